@@ -1,0 +1,7 @@
+import { z } from 'zod';
+import { Transaction } from './transactions';
+import { User, Wallet } from './wallet';
+
+/** All that the first screen needs, in one round trip. */
+export const Overview = z.object({ user: User, wallet: Wallet, recent: z.array(Transaction) });
+export type Overview = z.infer<typeof Overview>;

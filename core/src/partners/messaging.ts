@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { Code } from '../api/common';
+
+/** The SMS gateway's `POST /messages`. It sends each id once, however often we ask. */
+export const SmsRequest = z.object({
+  id: Code,
+  phone: z.string(),
+  text: z.string(),
+  route: z.literal('transactional').describe('Reaches Do-Not-Disturb numbers, at any hour.'),
+});
+export const SmsReply = z.object({ accepted: z.literal(true) });
+
+/** The push gateway's `POST /messages`. */
+export const PushRequest = z.object({
+  id: Code,
+  token: z.string(),
+  tokenKind: z.enum(['fcm', 'apns']),
+  phone: z.string(),
+  title: z.string(),
+  body: z.string(),
+  androidChannel: z.string(),
+  priority: z.literal('high'),
+  data: z.record(z.string(), z.string()),
+});
+export const PushReply = z.object({
+  outcome: z
+    .enum(['delivered', 'accepted', 'refused', 'dead_token'])
+    .describe('Only `delivered` proves that the phone has it.'),
+});

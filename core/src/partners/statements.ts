@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { Moment } from '../api/common';
+
+/** `GET /statement` on the bank, biller and issuer: what they took from `from` up to `to`. */
+export const StatementQuery = z.object({ from: Moment, to: Moment, cursor: z.string().optional() });
+
+/** Each line has the shape of the notice that tells, or should have told, of its latest state. */
+export const Statement = z.object({
+  items: z.array(z.looseObject({ type: z.string() })).max(1000),
+  nextCursor: z.string().nullable(),
+});

@@ -1,0 +1,19 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The only source of time, so that tests cover a day without waiting for one. */
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export const after = (moment: Date, durationMs: number): Date =>
+  new Date(moment.getTime() + durationMs);
+
+/** The West Africa Time day of a moment, as YYYY-MM-DD. WAT is UTC+1 all year. */
+export const watDay = (moment: Date): string => after(moment, HOUR_MS).toISOString().slice(0, 10);
+
+export const startOfWatDay = (day: string): Date => new Date(`${day}T00:00:00+01:00`);

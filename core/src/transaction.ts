@@ -1,0 +1,49 @@
+import type { Transaction } from './api/transactions';
+
+export const TRANSACTION_TYPES = [
+  'credit',
+  'transfer',
+  'airtime',
+  'data',
+  'cable',
+  'electricity',
+  'swap',
+  'giftcard',
+  'card_fund',
+  'card_create',
+  'card_spend',
+  'card_refund',
+  'reversal',
+  'fee',
+] as const;
+export type TransactionType = (typeof TRANSACTION_TYPES)[number];
+
+export const TRANSACTION_STATUSES = ['pending', 'successful', 'failed', 'reversed'] as const;
+export type TransactionStatus = (typeof TRANSACTION_STATUSES)[number];
+
+export const TYPE_LABELS: Record<TransactionType, string> = {
+  credit: 'Money received',
+  transfer: 'Bank transfer',
+  airtime: 'Airtime',
+  data: 'Data',
+  cable: 'Cable TV',
+  electricity: 'Electricity',
+  swap: 'Airtime swap',
+  giftcard: 'Gift card',
+  card_fund: 'Card funding',
+  card_create: 'New card',
+  card_spend: 'Card purchase',
+  card_refund: 'Card refund',
+  reversal: 'Refund',
+  fee: 'Fee',
+};
+
+export const STATUS_LABELS: Record<TransactionStatus, string> = {
+  pending: 'Pending',
+  successful: 'Successful',
+  failed: 'Failed',
+  reversed: 'Reversed',
+};
+
+export const totalKobo = (payment: Pick<Transaction, 'amountKobo' | 'feeKobo'>): number =>
+  payment.amountKobo + payment.feeKobo;
