@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import './connection';
+import { wentUnanswered, type RequestFailure } from './failure';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: RequestFailure;
+    /** `persist` keeps a query on the phone for offline use. Never set it on a secret. */
+    queryMeta: { persist?: boolean };
+  }
+}
+
+const MAX_RETRIES = 2;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // What is collected leaves the offline copy too. Queries that hold secrets set this to 0.
+      gcTime: Infinity,
+      retry: (failures, error) => failures < MAX_RETRIES && wentUnanswered(error),
+      refetchOnWindowFocus: false,
+    },
+    // A mutation may carry a PIN and move money: it is never queued, retried or kept.
+    mutations: { networkMode: 'always', retry: false, gcTime: 0 },
+  },
+});
+
+const persistence = {
+  queryClient,
+  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'cache' }),
+  // Another version of the app may expect other shapes.
+  buster: Constants.expoConfig?.version,
+};
+
+/** Loads the offline copy, then keeps it up to date. */
+export async function restoreCache(): Promise<void> {
+  // A copy that cannot be read has been discarded by the time this rejects.
+  await persistQueryClientRestore({
+    ...persistence,
+    maxAge: Infinity,
+  }).catch(() => undefined);
+  persistQueryClientSubscribe({
+    ...persistence,
+    dehydrateOptions: {
+      // A failed refresh must not cost the user the last good copy.
+      shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+    },
+  });
+}

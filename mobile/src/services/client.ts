@@ -1,0 +1,73 @@
+import type { Tokens } from '@money-transfer/core/api/auth';
+import type { AxiosRequestConfig } from 'axios';
+import { useSessionStore } from '../stores/session';
+import { failedWith, RequestFailure } from './failure';
+import { showLock, untilUnlocked } from './lock';
+import { endSession, keepTokens } from './session';
+import { exchange, postOpenly } from './transport';
+
+export { RequestFailure };
+
+export type RequestOptions = Pick<AxiosRequestConfig, 'params' | 'signal' | 'timeout'>;
+
+const NOT_UNLOCKED = { code: 'device_locked', message: 'Unlock the app and try again.' };
+
+let refreshing: Promise<void> | null = null;
+
+async function refreshTokens(): Promise<void> {
+  const { refreshToken, accessToken: expired } = useSessionStore.getState();
+  const tokens = await postOpenly<Tokens>('/auth/refresh', { refreshToken });
+  if (useSessionStore.getState().refreshToken !== refreshToken) return;
+  await keepTokens(tokens);
+  // If the app locked in the meantime, it stays locked.
+  useSessionStore.setState(({ accessToken }) =>
+    accessToken === expired ? { accessToken: tokens.accessToken } : {},
+  );
+}
+
+async function sendSigned<Reply>(request: AxiosRequestConfig, mayRefresh: boolean): Promise<Reply> {
+  // A read waits behind the lock. A write is never held back to be sent later.
+  if (request.method === 'get') await untilUnlocked();
+  const { accessToken } = useSessionStore.getState();
+  if (accessToken === null) throw new RequestFailure(403, NOT_UNLOCKED);
+  const isCurrent = (): boolean => useSessionStore.getState().accessToken === accessToken;
+
+  try {
+    return await exchange<Reply>({
+      ...request,
+      headers: { Authorization: `Bearer ${accessToken}` },
+    }).catch(async (error: unknown) => {
+      if (!mayRefresh || !failedWith(error, 'token_expired')) throw error;
+      if (isCurrent()) await (refreshing ??= refreshTokens().finally(() => (refreshing = null)));
+      return sendSigned<Reply>(request, false);
+    });
+  } catch (error) {
+    // A late refusal of an older token says nothing about the session as it is now.
+    if (error instanceof RequestFailure && isCurrent()) {
+      if (failedWith(error, 'signed_out')) await endSession(error.message);
+      if (failedWith(error, 'device_locked')) showLock();
+    }
+    const metTheLock = request.method === 'get' && failedWith(error, 'device_locked');
+    if (metTheLock && mayRefresh) return sendSigned<Reply>(request, false);
+    throw error;
+  }
+}
+
+const withoutBody =
+  (method: string) =>
+  <Reply>(url: string, options?: RequestOptions): Promise<Reply> =>
+    sendSigned<Reply>({ ...options, method, url }, true);
+
+const withBody =
+  (method: string) =>
+  <Reply>(url: string, data: object = {}, options?: RequestOptions): Promise<Reply> =>
+    sendSigned<Reply>({ ...options, method, url, data }, true);
+
+/** The signed-in API. Each call gives the reply's body or throws a `RequestFailure`. */
+export const api = {
+  get: withoutBody('get'),
+  delete: withoutBody('delete'),
+  post: withBody('post'),
+  put: withBody('put'),
+  patch: withBody('patch'),
+};

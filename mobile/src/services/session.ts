@@ -1,0 +1,62 @@
+// The start and end of this phone's session.
+import type { Tokens, Verified } from '@money-transfer/core/api/auth';
+import { useSessionStore } from '../stores/session';
+import { queryClient, restoreCache } from './cache';
+import { vault, wipeAfterReinstall, wipeUserData, type StoredSession } from './vault';
+
+async function keep({ resumeAt, ...session }: StoredSession): Promise<void> {
+  useSessionStore.setState(session);
+  await vault.write('session', { resumeAt, ...session });
+}
+
+export async function restoreSession(): Promise<void> {
+  await wipeAfterReinstall();
+  const [stored, deviceToken] = await Promise.all([
+    vault.read('session'),
+    vault.read('deviceToken'),
+    restoreCache(),
+  ]);
+  const { resumeAt, ...session } = stored ?? { resumeAt: 'signed_out' as const };
+  useSessionStore.setState({ ...session, deviceToken, phase: resumeAt });
+}
+
+/** The SMS code was right. Nothing opens until the PINs follow. */
+export async function beginSession(phone: string, verified: Verified): Promise<void> {
+  const { refreshToken, deviceToken, next } = verified;
+  const resumeAt = next === 'unlock' ? 'locked' : next;
+  await forgetUser();
+  await vault.write('deviceToken', deviceToken);
+  await keep({ resumeAt, phone, refreshToken, feedToken: null });
+  useSessionStore.setState({ deviceToken, phase: resumeAt, notice: null });
+}
+
+export async function keepTokens({ refreshToken, feedToken }: Tokens): Promise<void> {
+  const { phone } = useSessionStore.getState();
+  // The user signed out while these were on their way.
+  if (phone === null) return;
+  await keep({ resumeAt: 'locked', phone, refreshToken, feedToken });
+}
+
+/** Signs out on this phone. `notice` tells the user why, if they did not ask for it. */
+export async function endSession(notice: string | null = null): Promise<void> {
+  useSessionStore.setState({
+    phase: 'signed_out',
+    accessToken: null,
+    refreshToken: null,
+    feedToken: null,
+    phone: null,
+    notice,
+  });
+  await forgetUser();
+}
+
+/** For stores that hold a user's data in memory: `reset` runs when that user signs out. */
+export const onSignOut = (reset: () => void): (() => void) =>
+  useSessionStore.subscribe(({ phase }, before) => {
+    if (phase === 'signed_out' && before.phase !== 'signed_out') reset();
+  });
+
+async function forgetUser(): Promise<void> {
+  queryClient.clear();
+  await wipeUserData();
+}
