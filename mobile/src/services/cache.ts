@@ -4,6 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
+  type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import './connection';
@@ -32,9 +33,22 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** The last good copy outlives a failed refresh. The failure itself does not outlive the launch. */
+function serializeWithoutFailures({ clientState, ...client }: PersistedClient): string {
+  const queries = clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...client, clientState: { ...clientState, queries } });
+}
+
 const persistence = {
   queryClient,
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'cache' }),
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'cache',
+    serialize: serializeWithoutFailures,
+  }),
   // Another version of the app may expect other shapes.
   buster: Constants.expoConfig?.version,
 };
@@ -49,7 +63,6 @@ export async function restoreCache(): Promise<void> {
   persistQueryClientSubscribe({
     ...persistence,
     dehydrateOptions: {
-      // A failed refresh must not cost the user the last good copy.
       shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
       shouldDehydrateMutation: () => false,
     },
