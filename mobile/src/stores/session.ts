@@ -16,9 +16,11 @@ export interface SessionState {
   phone: string | null;
   /** Why the user is looking at the Lock or Sign in screen, when that is not obvious. */
   notice: string | null;
+  /** True from the first PIN entry on this phone until biometrics have been offered. */
+  isNewSignIn: boolean;
 }
 
-/** Read it anywhere. Only `services/session` and `services/lock` write it. */
+/** Read it anywhere. Only the session's own services write it. */
 export const useSessionStore = create<SessionState>(() => ({
   phase: 'starting',
   accessToken: null,
@@ -27,6 +29,7 @@ export const useSessionStore = create<SessionState>(() => ({
   deviceToken: null,
   phone: null,
   notice: null,
+  isNewSignIn: false,
 }));
 
 export const isUnlockedOffline = ({ phase, accessToken }: SessionState): boolean =>
