@@ -1,0 +1,36 @@
+import { Phone } from '@money-transfer/core/api/common';
+import { PushRequest, SmsRequest } from '@money-transfer/core/partners/messaging';
+import { z } from 'zod';
+import { listOf, outage } from '../http';
+import type { SandboxModule } from '../module';
+import { openInbox } from './inbox';
+
+const PUSH_OUTCOMES = {
+  ok: 'delivered',
+  silent: 'accepted',
+  fail: 'refused',
+  dead: 'dead_token',
+} as const;
+
+export const gateways: SandboxModule = ({ app, store, switches, clock }) => {
+  const inbox = openInbox(store, clock);
+
+  app.post('/sms/messages', { schema: { body: SmsRequest } }, ({ body: { id, phone, text } }) => {
+    if (switches.now().sms === 'fail') throw outage();
+    inbox.receive({ id, channel: 'sms', phone, text });
+    return { accepted: true };
+  });
+
+  app.post('/push/messages', { schema: { body: PushRequest } }, ({ body: push }) => {
+    const outcome = PUSH_OUTCOMES[switches.now().push];
+    if (outcome === 'delivered') {
+      inbox.receive({ ...push, channel: 'push', text: `${push.title}\n${push.body}` });
+    }
+    return { outcome };
+  });
+
+  const querystring = z.object({ phone: Phone.optional() });
+  app.get('/control/messages', { schema: { querystring } }, ({ query }) =>
+    listOf(query.phone ? inbox.of(query.phone) : inbox.latest()),
+  );
+};

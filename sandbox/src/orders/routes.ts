@@ -1,0 +1,60 @@
+import { IdParams } from '@money-transfer/core/api/common';
+import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
+import { Order, PROCESSING } from '@money-transfer/core/partners/orders';
+import { SECOND_MS } from '@money-transfer/core/time';
+import { outage, Refusal } from '../http';
+import type { SandboxContext } from '../module';
+import type { Behaviour } from '../switches';
+import { reportOf, type OrderBook, type Outcome } from './book';
+
+/** Chooses in place of the payment switch. Undefined leaves the choice to the switch. */
+export type BehaviourChooser = (order: Order) => Behaviour | undefined;
+
+const SLOW_DELIVERY_MS = 4 * SECOND_MS;
+const GATEWAY_ERROR_PAGE = '<html><body><h1>502 Bad Gateway</h1></body></html>';
+
+function firstOutcome(behaviour: Behaviour, order: Order, orders: OrderBook): Outcome {
+  switch (behaviour) {
+    case 'succeed':
+    case 'drop':
+    case 'garble':
+      return orders.fulfil(order);
+    case 'fail':
+      return { code: 'declined' };
+    case 'hang':
+      return { code: PROCESSING };
+    case 'slow':
+      return { code: PROCESSING, later: { afterMs: SLOW_DELIVERY_MS } };
+    default:
+      return { code: behaviour.slice('code:'.length) };
+  }
+}
+
+export function serveOrders(context: SandboxContext, choose?: BehaviourChooser): void {
+  const { app, orders, switches } = context;
+
+  for (const partner of ORDER_PARTNERS) {
+    app.post(`/${partner}/orders`, { schema: { body: Order } }, ({ body: order }, reply) => {
+      if (orders.get(order.id)) throw new Refusal(409, 'duplicate_id', 'That id was used before.');
+      const behaviour = choose?.(order) ?? switches.behaviourFor(order);
+      if (behaviour === 'down') throw outage();
+
+      const outcome = firstOutcome(behaviour, order, orders);
+      const { report } = orders.record({ partner, order, outcome });
+      if (behaviour === 'hang') reply.hijack();
+      else if (behaviour === 'drop') reply.hijack().raw.destroy();
+      else if (behaviour === 'garble') reply.code(502).type('text/html').send(GATEWAY_ERROR_PAGE);
+      else reply.send(report);
+    });
+
+    app.get(`/${partner}/orders/:id`, { schema: { params: IdParams } }, ({ params }) => {
+      const { query } = switches.now();
+      if (query === 'down') throw outage();
+      const taken = orders.get(params.id);
+      if (taken?.partner !== partner || query === 'not_found') {
+        throw new Refusal(404, 'not_found', 'There is no such order.');
+      }
+      return reportOf(taken);
+    });
+  }
+}

@@ -1,0 +1,52 @@
+import { ORDER_PARTNERS, type OrderPartner } from '@money-transfer/core/partners/common';
+import { StatementQuery } from '@money-transfer/core/partners/statements';
+import type { Clock } from '@money-transfer/core/time';
+import { z } from 'zod';
+import type { App } from './http';
+import type { Store } from './store/store';
+
+export interface Statements {
+  /** A line has the shape of its notice. Recording a key again changes the line, not its time. */
+  record<Line extends { type: string }>(partner: OrderPartner, key: string, line: Line): void;
+}
+
+interface Entry {
+  partner: OrderPartner;
+  takenAtMs: number;
+  line: object;
+}
+
+const PAGE_SIZE = 1000;
+
+const querystring = StatementQuery.extend({ cursor: z.coerce.number().int().min(0).default(0) });
+
+export function serveStatements(app: App, store: Store, clock: Clock): Statements {
+  const saved = store.map<Entry>('statements');
+  // A cursor is a position in this list, so reading a whole statement walks it once.
+  const entries = [...saved.values()];
+
+  for (const partner of ORDER_PARTNERS) {
+    app.get(`/${partner}/statement`, { schema: { querystring } }, ({ query }) => {
+      const [fromMs, toMs] = [Date.parse(query.from), Date.parse(query.to)];
+      const items: object[] = [];
+      let position = query.cursor;
+      for (; position < entries.length && items.length < PAGE_SIZE; position++) {
+        const entry = entries[position];
+        if (entry?.partner === partner && entry.takenAtMs >= fromMs && entry.takenAtMs < toMs) {
+          items.push(entry.line);
+        }
+      }
+      return { items, nextCursor: position < entries.length ? String(position) : null };
+    });
+  }
+
+  return {
+    record(partner, key, line) {
+      const known = saved.get(`${partner}/${key}`);
+      const entry = known ?? { partner, takenAtMs: clock.now().getTime(), line };
+      entry.line = line;
+      saved.set(`${partner}/${key}`, entry);
+      if (!known) entries.push(entry);
+    },
+  };
+}

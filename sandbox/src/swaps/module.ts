@@ -1,0 +1,3 @@
+import type { SandboxModule } from '../module';
+
+export const swaps: SandboxModule = () => undefined;
