@@ -1,0 +1,30 @@
+// Dates as people read them, always in West Africa Time, wherever the phone or server may be.
+import { after, HOUR_MS } from './time';
+
+type Moment = Date | string | number;
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** A date whose UTC fields read as a wall clock in Lagos. */
+const wallClock = (moment: Moment): Date => after(new Date(moment), HOUR_MS);
+
+const twoDigits = (count: number): string => String(count).padStart(2, '0');
+
+/** "6 Jan 2027". */
+export function formatDay(moment: Moment): string {
+  const clock = wallClock(moment);
+  return `${clock.getUTCDate()} ${MONTHS[clock.getUTCMonth()]} ${clock.getUTCFullYear()}`;
+}
+
+/** "7:05 am", or "7:05:09 am" with seconds. */
+export function formatClock(moment: Moment, { seconds = false } = {}): string {
+  const clock = wallClock(moment);
+  const hours = clock.getUTCHours();
+  const parts = [hours % 12 || 12, twoDigits(clock.getUTCMinutes())];
+  if (seconds) parts.push(twoDigits(clock.getUTCSeconds()));
+  return `${parts.join(':')} ${hours < 12 ? 'am' : 'pm'}`;
+}
+
+/** "6 Jan 2027, 7:05 am". */
+export const formatMoment = (moment: Moment): string =>
+  `${formatDay(moment)}, ${formatClock(moment)}`;

@@ -1,0 +1,54 @@
+import { formatNairaShort } from '@money-transfer/core/money';
+import type { ReactElement } from 'react';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { themedStyles } from '../theme/useTheme';
+import { Grid } from './Grid';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface AmountChipsProps {
+  amountsKobo: readonly number[];
+  chosenKobo?: number;
+  onChoose: (amountKobo: number) => void;
+}
+
+export function AmountChips({ amountsKobo, chosenKobo, onChoose }: AmountChipsProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Grid columns={3}>
+      {amountsKobo.map((amountKobo) => {
+        const chosen = amountKobo === chosenKobo;
+        return (
+          <Tap
+            key={amountKobo}
+            onPress={() => onChoose(amountKobo)}
+            style={[styles.chip, chosen && styles.chosen]}
+          >
+            <Text
+              variant="button"
+              weight={500}
+              colour={chosen ? 'brand' : 'text'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {formatNairaShort(amountKobo)}
+            </Text>
+          </Tap>
+        );
+      })}
+    </Grid>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  chip: {
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.tile,
+    borderColor: colours.rule,
+    backgroundColor: colours.surface,
+  },
+  chosen: { borderColor: colours.brand, backgroundColor: colours.tint },
+}));

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({
+  message,
+  onRetry,
+}: {
+  message: string;
+  onRetry: () => unknown;
+}): ReactElement {
+  return (
+    <EmptyState
+      icon="alert-circle"
+      tone="negative"
+      title="This did not load"
+      message={message}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}

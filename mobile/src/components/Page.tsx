@@ -1,0 +1,81 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import { GUTTER, SPACE, WIDE_GUTTER } from '../theme/metrics';
+import { themedStyles } from '../theme/useTheme';
+import { OfflineBanner } from './OfflineBanner';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+
+interface PageProps extends PageHeaderProps {
+  /** Replaces the usual header; null leaves none. */
+  header?: ReactNode;
+  /** Pinned beneath the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Floats over the content's bottom right corner. */
+  floating?: ReactNode;
+  /** False for a page that holds its own list, which then gets the whole area with no padding. */
+  scroll?: boolean;
+  /** 24-point gutters in place of 16. */
+  wide?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** The frame of every screen. Its children are sections, 24 points apart. */
+export function Page({
+  header,
+  footer,
+  floating,
+  scroll = true,
+  wide,
+  onRefresh,
+  children,
+  ...headerProps
+}: PageProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const pull = usePullToRefresh(onRefresh);
+  const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const gutters = { paddingHorizontal: wide ? WIDE_GUTTER : GUTTER };
+  const safeArea = { paddingTop: insets.top, paddingBottom: isAboveTabs ? 0 : insets.bottom };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.fill, safeArea]}>
+        {header === undefined ? <PageHeader {...headerProps} /> : header}
+        <OfflineBanner />
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView
+              testID="page-scroll"
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                gutters,
+                !!floating && styles.clearOfFloating,
+              ]}
+              refreshControl={onRefresh && <RefreshControl {...pull} />}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {floating && <View style={styles.floating}>{floating}</View>}
+        </View>
+        {footer && <View style={[styles.footer, gutters]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  page: { flex: 1, backgroundColor: colours.page },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.lg, paddingBottom: SPACE.xl },
+  clearOfFloating: { paddingBottom: 88 },
+  floating: { position: 'absolute', right: GUTTER, bottom: GUTTER },
+  footer: { gap: SPACE.sm, paddingVertical: SPACE.md },
+}));

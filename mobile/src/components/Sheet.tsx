@@ -1,0 +1,101 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE, WIDE_GUTTER } from '../theme/metrics';
+import { themedStyles } from '../theme/useTheme';
+import { IconButton } from './IconButton';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Text } from './Text';
+
+interface SheetProps extends OverlayProps {
+  /** Pinned beneath the content. */
+  footer?: ReactNode;
+  /** False for a sheet that holds its own list, which then gets a tall area with no padding. */
+  scroll?: boolean;
+}
+
+const RISE_POINTS = 80;
+
+/** Keep a sheet's form in the component that renders the sheet, so that it outlives the lock. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Overlay {...props} place="flex-end">
+      <SheetBody {...props} />
+    </Overlay>
+  );
+}
+
+function SheetBody({ title, onClose, footer, scroll = true, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(RISE_POINTS));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    if (reducedMotion) translateY.setValue(0);
+    else
+      Animated.spring(translateY, {
+        toValue: 0,
+        bounciness: 0,
+        speed: 24,
+        useNativeDriver,
+      }).start();
+  }, [reducedMotion, translateY]);
+
+  const safeArea = { marginTop: insets.top + SPACE.md, paddingBottom: insets.bottom + SPACE.md };
+  return (
+    <Animated.View
+      style={[styles.sheet, !scroll && styles.tall, safeArea, { transform: [{ translateY }] }]}
+    >
+      <View style={styles.handle} />
+      <View style={styles.header}>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="x" label="Close" colour="muted" onPress={onClose} />
+      </View>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colours.surface,
+  },
+  tall: { height: 600 },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: SPACE.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.rule,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: WIDE_GUTTER,
+    paddingRight: SPACE.md,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACE.lg, paddingHorizontal: WIDE_GUTTER, paddingVertical: SPACE.sm },
+  footer: { gap: SPACE.sm, paddingHorizontal: WIDE_GUTTER, paddingTop: SPACE.sm },
+}));

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { SvgXml } from 'react-native-svg';
+import { APP_NAME, LOGO_SVG } from '../theme/logo';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+interface WordmarkProps {
+  size?: number;
+  markOnly?: boolean;
+}
+
+export function Wordmark({ size = 32, markOnly }: WordmarkProps): ReactElement {
+  return (
+    <Stack row gap="sm" accessible role="img" aria-label={APP_NAME}>
+      <SvgXml xml={LOGO_SVG} width={size} height={size} />
+      {!markOnly && (
+        <Text
+          variant={size > 32 ? 'heading' : 'title'}
+          weight={700}
+          colour="brand"
+          maxFontSizeMultiplier={1.2}
+        >
+          {APP_NAME}
+        </Text>
+      )}
+    </Stack>
+  );
+}

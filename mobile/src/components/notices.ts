@@ -1,0 +1,26 @@
+import Toast from 'react-native-toast-message';
+import type { Tone } from '../theme/palette';
+
+type Notify = (title: string, message?: string, onPress?: () => void) => void;
+
+const notifier =
+  (tone: Tone): Notify =>
+  (title, message, onPress) =>
+    Toast.show({
+      type: 'notice',
+      text1: title,
+      text2: message,
+      props: { tone },
+      onPress: () => {
+        Toast.hide();
+        onPress?.();
+      },
+    });
+
+/** A banner at the top of the screen, for four seconds. */
+export const notify = {
+  success: notifier('positive'),
+  info: notifier('brand'),
+  warning: notifier('waiting'),
+  error: notifier('negative'),
+};

@@ -1,0 +1,38 @@
+import { BricolageGrotesque_400Regular } from '@expo-google-fonts/bricolage-grotesque/400Regular';
+import { BricolageGrotesque_500Medium } from '@expo-google-fonts/bricolage-grotesque/500Medium';
+import { BricolageGrotesque_600SemiBold } from '@expo-google-fonts/bricolage-grotesque/600SemiBold';
+import { BricolageGrotesque_700Bold } from '@expo-google-fonts/bricolage-grotesque/700Bold';
+import type { TextStyle } from 'react-native';
+import { fitted } from './metrics';
+
+export const FONT_FILES = {
+  Bricolage400: BricolageGrotesque_400Regular,
+  Bricolage500: BricolageGrotesque_500Medium,
+  Bricolage600: BricolageGrotesque_600SemiBold,
+  Bricolage700: BricolageGrotesque_700Bold,
+};
+
+export type Weight = 400 | 500 | 600 | 700;
+
+const TYPE_SCALE = {
+  balance: [fitted(32), 40, 500],
+  amount: [fitted(28), 34, 700],
+  heading: [24, 30, 700],
+  title: [18, 24, 600],
+  button: [16, 24, 600],
+  input: [16, 24, 400],
+  label: [14, 20, 500],
+  body: [14, 20, 400],
+  caption: [12, 16, 400],
+} satisfies Record<string, [size: number, lineHeight: number, weight: Weight]>;
+
+export type TextVariant = keyof typeof TYPE_SCALE;
+
+/** Bricolage lacks ṣ, ɓ and ƙ and misplaces some tone marks, so names take the system font. */
+export function lettering(variant: TextVariant, weight?: Weight, systemFont = false): TextStyle {
+  const [fontSize, lineHeight, usualWeight] = TYPE_SCALE[variant];
+  const fontWeight = weight ?? usualWeight;
+  return systemFont
+    ? { fontSize, lineHeight, fontWeight }
+    : { fontSize, lineHeight, fontFamily: `Bricolage${fontWeight}` };
+}
