@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from '../scripts/chromium';
+
+export default defineConfig({
+  globalSetup: '../scripts/ensure-built.ts',
+  outputDir: 'test-results',
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  // Generous, so that a slow or busy machine fails nothing.
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-NG',
+    timezoneId: 'Africa/Lagos',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+    },
+  },
+});

@@ -1,0 +1,61 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+import { importRules } from './scripts/import-rules.js';
+
+const TESTS = ['**/*.test.*', '**/test/**', 'e2e/**'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/test-results', '.data', 'mobile/{android,ios}']),
+  { linterOptions: { reportUnusedDisableDirectives: 'error' } },
+  js.configs.recommended,
+  {
+    files: ['mobile/**'],
+    extends: [expo],
+    // The compiler checks these, and it understands the workspaces' exports.
+    rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' },
+  },
+  typescript.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'max-lines': ['error', 300],
+      'no-restricted-properties': [
+        'error',
+        ...['test', 'it', 'describe'].flatMap((object) =>
+          ['only', 'skip'].map((property) => ({ object, property })),
+        ),
+      ],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  { files: TESTS, rules: { 'max-lines': 'off' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    // A promise that nobody awaits is a payment step that nobody checks.
+    files: ['{server,sandbox,cli}/src/**/*.ts'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  { files: ['**/*.js'], ignores: ['**/assets/**'], languageOptions: { globals: globals.node } },
+  { files: ['**/assets/**/*.js'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['mobile/*.js', 'mobile/test/**', 'mobile/**/*.test.*'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  importRules,
+);
