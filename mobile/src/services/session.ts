@@ -45,6 +45,7 @@ export async function endSession(notice: string | null = null): Promise<void> {
     refreshToken: null,
     feedToken: null,
     phone: null,
+    isNewSignIn: false,
     notice,
   });
   await forgetUser();

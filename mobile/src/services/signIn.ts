@@ -48,3 +48,5 @@ export async function submitPins(pins: PinPair): Promise<void> {
     throw error;
   }
 }
+
+export const finishSignIn = (): void => useSessionStore.setState({ isNewSignIn: false });

@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { submitPins } from '../../services/signIn';
+import { existingPin } from './pinPrompts';
+import { PinSteps } from './PinSteps';
+import { Recovery } from './Recovery';
+import { SignOutDialog } from './SignOutDialog';
+
+const PROMPTS = [existingPin('signInPin'), existingPin('transactionPin')];
+
+export function ConfirmPins(): ReactElement {
+  const [detour, setDetour] = useState<'recovery' | 'sign_out'>();
+  const resume = (): void => setDetour(undefined);
+  if (detour === 'recovery') return <Recovery suggested="signInPin" onClose={resume} />;
+  return (
+    <PinSteps
+      title="New phone"
+      prompts={PROMPTS}
+      onSubmit={submitPins}
+      onLeave={() => setDetour('sign_out')}
+    >
+      <Button label="Forgot a PIN?" kind="quiet" compact onPress={() => setDetour('recovery')} />
+      <SignOutDialog visible={detour === 'sign_out'} onCancel={resume} />
+    </PinSteps>
+  );
+}

@@ -1,0 +1,87 @@
+import { formatPhone } from '@money-transfer/core/phone';
+import { useState, type ReactElement } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Page } from '../../components/Page';
+import { PinPad } from '../../components/PinPad';
+import { Stack } from '../../components/Stack';
+import { Wordmark } from '../../components/Wordmark';
+import { BIOMETRIC_NAMES } from '../../hooks/useBiometricSetting';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useUnlock } from '../../hooks/useUnlock';
+import { failedWith } from '../../services/failure';
+import { useSessionStore } from '../../stores/session';
+import { BIOMETRIC_ICONS } from './BiometricOffer';
+import { Intro } from './Intro';
+import { PinLayout } from './PinLayout';
+import { Recovery } from './Recovery';
+import { SignOutDialog } from './SignOutDialog';
+
+const describeAttempts = (left: number): string =>
+  left === 1 ? '1 attempt left before you are signed out' : `${left} attempts left`;
+
+const maskedPhone = (phone: string): string => formatPhone(phone).replace(/ \d{3} /, ' ••• ');
+
+export function Lock({ isInFront }: { isInFront: boolean }): ReactElement {
+  const [isRecovering, setIsRecovering] = useState(false);
+  return isRecovering ? (
+    <Recovery suggested="signInPin" onClose={() => setIsRecovering(false)} />
+  ) : (
+    <LockPad isInFront={isInFront} onForgot={() => setIsRecovering(true)} />
+  );
+}
+
+function LockPad({
+  isInFront,
+  onForgot,
+}: {
+  isInFront: boolean;
+  onForgot: () => void;
+}): ReactElement {
+  const phone = useSessionStore((session) => session.phone ?? '');
+  const notice = useSessionStore((session) => session.notice);
+  const { attemptsLeft, failure, biometrics, withPin, withBiometrics } = useUnlock(isInFront);
+  const [isLeaving, setIsLeaving] = useState(false);
+  // Otherwise the button would reach the screens beneath the lock.
+  useHardwareBack(() => BackHandler.exitApp());
+
+  const attempts = attemptsLeft === undefined ? undefined : describeAttempts(attemptsLeft);
+  const intro = (
+    <>
+      <Wordmark size={44} markOnly />
+      <Intro
+        title="Welcome back"
+        message={notice ?? `Enter the sign-in PIN for ${maskedPhone(phone)}.`}
+        align="center"
+      />
+    </>
+  );
+  return (
+    <Page wide header={null}>
+      <PinLayout intro={intro}>
+        <PinPad
+          key={String(isInFront)}
+          onComplete={withPin}
+          hint={attempts}
+          error={failedWith(failure, 'wrong_pin') ? `Wrong PIN. ${attempts}.` : failure?.message}
+          extraKey={
+            biometrics
+              ? {
+                  icon: BIOMETRIC_ICONS[biometrics],
+                  label: `Unlock with ${BIOMETRIC_NAMES[biometrics]}`,
+                  onPress: withBiometrics,
+                }
+              : undefined
+          }
+        />
+        <Stack row style={styles.links}>
+          <Button label="Forgot PIN?" kind="quiet" compact onPress={onForgot} />
+          <Button label="Not you?" kind="quiet" compact onPress={() => setIsLeaving(true)} />
+        </Stack>
+      </PinLayout>
+      <SignOutDialog visible={isLeaving} onCancel={() => setIsLeaving(false)} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ links: { flexWrap: 'wrap', justifyContent: 'center' } });

@@ -1,0 +1,84 @@
+import type { Forgotten } from '@money-transfer/core/api/account';
+import { formatPhone, readPhone } from '@money-transfer/core/phone';
+import { useState, type ReactElement } from 'react';
+import { Callout } from '../../components/Callout';
+import type { Choice } from '../../components/choice';
+import { FilterChips } from '../../components/FilterChips';
+import { FormField } from '../../components/FormField';
+import { Page } from '../../components/Page';
+import { useFormRequest } from '../../hooks/useFormRequest';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useReaderForm } from '../../hooks/useReaderForm';
+import { requestRecoveryCode } from '../../services/recovery';
+import { useSessionStore } from '../../stores/session';
+import { OWN_PHONE_FIELD } from './fields';
+import { Intro } from './Intro';
+import { SubmitBar } from './SubmitBar';
+
+export interface RecoveryAttempt {
+  forgotten: Forgotten;
+  phone: string;
+  challengeId: string;
+}
+
+const CHOICES: Choice<Forgotten>[] = [
+  { value: 'password', label: 'Password' },
+  { value: 'signInPin', label: 'Sign-in PIN' },
+  { value: 'transactionPin', label: 'Transaction PIN' },
+  { value: 'bothPins', label: 'Both PINs' },
+];
+
+const NEEDS: Record<Forgotten, string> = {
+  password: 'You will need the code and both of your PINs.',
+  signInPin: 'You will need the code, your password and your transaction PIN.',
+  transactionPin: 'You will need the code, your password and your sign-in PIN.',
+  bothPins: 'You will need the code and your password. The new PINs start to work after 24 hours.',
+};
+
+interface RecoveryChoiceProps {
+  suggested: Forgotten;
+  typedPhone: string | undefined;
+  onCodeSent: (attempt: RecoveryAttempt) => void;
+  onBack: () => void;
+}
+
+export function RecoveryChoice({
+  suggested,
+  typedPhone,
+  onCodeSent,
+  onBack,
+}: RecoveryChoiceProps): ReactElement {
+  const ownPhone = useSessionStore((session) => session.phone);
+  const [forgotten, setForgotten] = useState(suggested);
+  const form = useReaderForm(
+    { phone: readPhone },
+    { phone: formatPhone(ownPhone ?? typedPhone ?? '') },
+  );
+  const request = useFormRequest(form, async ({ phone }) =>
+    onCodeSent({ forgotten, phone, ...(await requestRecoveryCode(phone)) }),
+  );
+  useHardwareBack(onBack);
+
+  return (
+    <Page wide onBack={onBack} footer={<SubmitBar label="Send code" {...request} />}>
+      <Intro
+        title="What did you forget?"
+        message="We will text you a code. A code alone resets nothing, so a stolen SIM cannot open your wallet."
+      />
+      <FilterChips
+        label="What you forgot"
+        choices={CHOICES}
+        value={forgotten}
+        onChange={setForgotten}
+      />
+      <FormField
+        control={form.control}
+        name="phone"
+        {...OWN_PHONE_FIELD}
+        readOnly={ownPhone !== null}
+        onSubmitEditing={request.submit}
+      />
+      <Callout message={NEEDS[forgotten]} />
+    </Page>
+  );
+}

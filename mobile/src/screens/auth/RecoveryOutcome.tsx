@@ -1,0 +1,39 @@
+import type { Forgotten, PendingReset } from '@money-transfer/core/api/account';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Page } from '../../components/Page';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { Announcement } from './Announcement';
+import { PIN_TITLES } from './pinPrompts';
+
+const NAMES: Record<Forgotten, string> = { ...PIN_TITLES, password: 'password', bothPins: 'PINs' };
+
+interface RecoveryOutcomeProps {
+  forgotten: Forgotten;
+  reset: PendingReset;
+  onClose: () => void;
+}
+
+export function RecoveryOutcome({ forgotten, reset, onClose }: RecoveryOutcomeProps): ReactElement {
+  useHardwareBack(onClose);
+  return (
+    <Page wide header={null} footer={<Button label="Done" onPress={onClose} />}>
+      {reset.effectiveAt ? (
+        <Announcement
+          icon="clock"
+          tone="waiting"
+          title="Your new PINs are waiting"
+          message={`They start to work on ${format(reset.effectiveAt, 'd MMM, h:mm a')}. The wait gives you time to stop anyone else who tries this.`}
+        />
+      ) : (
+        <Announcement
+          icon="check"
+          tone="positive"
+          title={`Your ${NAMES[forgotten]} is reset`}
+          message="Use the new one from now on. Any other phone has been signed out."
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,70 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { OverlaysHiddenContext } from '../../components/Overlay';
+import { Wordmark } from '../../components/Wordmark';
+import { useAutoLock } from '../../hooks/useAutoLock';
+import { CONCEALED, hideInAppSwitcher } from '../../platform/screenPrivacy';
+import { lockApp } from '../../services/lock';
+import { restoreSession } from '../../services/session';
+import { useSessionStore } from '../../stores/session';
+import { themedStyles } from '../../theme/useTheme';
+import { BiometricOffer } from './BiometricOffer';
+import { ConfirmPins } from './ConfirmPins';
+import { Lock } from './Lock';
+import { SetPins } from './SetPins';
+import { SignedOut } from './SignedOut';
+
+/** Shows its children, the signed-in app, only to someone who has unlocked it. */
+export function SessionGate({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const phase = useSessionStore((session) => session.phase);
+  const isNewSignIn = useSessionStore((session) => session.isNewSignIn);
+  const isInFront = useAutoLock();
+  const isCovered = phase === 'locked' || isNewSignIn;
+
+  useEffect(() => {
+    void hideInAppSwitcher();
+    // The last run may have ended before its lock reached the server.
+    void restoreSession().then(lockApp);
+  }, []);
+
+  useEffect(() => {
+    if (isCovered) Keyboard.dismiss();
+  }, [isCovered]);
+
+  return (
+    <View style={styles.fill}>
+      {phase === 'signed_out' && <SignedOut />}
+      {phase === 'set_pins' && <SetPins />}
+      {phase === 'confirm_pins' && <ConfirmPins />}
+      {(phase === 'locked' || phase === 'unlocked') && (
+        <>
+          {/* Mounted beneath the lock, so that the app keeps its place and its forms. */}
+          <View
+            collapsable={false}
+            aria-hidden={isCovered}
+            style={[styles.fill, isCovered && CONCEALED]}
+          >
+            <OverlaysHiddenContext value={isCovered}>{children}</OverlaysHiddenContext>
+          </View>
+          {isCovered && (
+            <View style={styles.cover}>
+              {phase === 'locked' ? <Lock isInFront={isInFront} /> : <BiometricOffer />}
+            </View>
+          )}
+        </>
+      )}
+      {!isInFront && phase !== 'locked' && (
+        <View testID="privacy-cover" style={[styles.cover, styles.centred]}>
+          <Wordmark size={40} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  fill: { flex: 1, backgroundColor: colours.page },
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: colours.page },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,53 @@
+import { readPassword } from '@money-transfer/core/fields';
+import { readPhone } from '@money-transfer/core/phone';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { FormField } from '../../components/FormField';
+import { Page } from '../../components/Page';
+import { Stack } from '../../components/Stack';
+import { useFormRequest } from '../../hooks/useFormRequest';
+import { useReaderForm } from '../../hooks/useReaderForm';
+import { requestSignIn } from '../../services/signIn';
+import { useSessionStore } from '../../stores/session';
+import { OWN_PHONE_FIELD } from './fields';
+import { Intro } from './Intro';
+import { PasswordField } from './PasswordField';
+import type { SignedOutProps } from './routes';
+import { SubmitBar } from './SubmitBar';
+
+export function SignIn({ navigation }: SignedOutProps<'SignIn'>): ReactElement {
+  const notice = useSessionStore((session) => session.notice);
+  const form = useReaderForm({ phone: readPhone, password: readPassword });
+  const request = useFormRequest(form, async (details) => {
+    const { challengeId } = await requestSignIn(details);
+    navigation.navigate('VerifyCode', { phone: details.phone, challengeId });
+  });
+
+  return (
+    <Page wide footer={<SubmitBar label="Continue" {...request} />}>
+      <Intro title="Sign in" message="We will text you a code to make sure it is you." />
+      {notice && <Callout message={notice} />}
+      <Stack>
+        <FormField
+          control={form.control}
+          name="phone"
+          {...OWN_PHONE_FIELD}
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          onSubmitEditing={request.submit}
+        />
+        <Button
+          label="Forgot your password or a PIN?"
+          kind="quiet"
+          compact
+          onPress={() => navigation.navigate('Recover', { typedPhone: form.getValues('phone') })}
+        />
+      </Stack>
+    </Page>
+  );
+}

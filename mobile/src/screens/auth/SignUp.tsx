@@ -1,0 +1,86 @@
+import {
+  readEmail,
+  readFirstName,
+  readLastName,
+  readNewPassword,
+} from '@money-transfer/core/fields';
+import { readPhone } from '@money-transfer/core/phone';
+import type { ReactElement } from 'react';
+import { FormField } from '../../components/FormField';
+import { Page } from '../../components/Page';
+import { Stack } from '../../components/Stack';
+import type { TextFieldProps } from '../../components/TextField';
+import { useFormRequest } from '../../hooks/useFormRequest';
+import { useReaderForm } from '../../hooks/useReaderForm';
+import { requestSignUp } from '../../services/signIn';
+import { OWN_PHONE_FIELD } from './fields';
+import { Intro } from './Intro';
+import { PasswordField } from './PasswordField';
+import type { SignedOutProps } from './routes';
+import { SubmitBar } from './SubmitBar';
+
+const READERS = {
+  phone: readPhone,
+  firstName: readFirstName,
+  lastName: readLastName,
+  email: readEmail,
+  password: readNewPassword,
+};
+
+const NAME_FIELD = { autoCapitalize: 'words', autoCorrect: false, systemFont: true } as const;
+
+export function SignUp({ navigation }: SignedOutProps<'SignUp'>): ReactElement {
+  const form = useReaderForm(READERS);
+  const request = useFormRequest(form, async (details) => {
+    const { challengeId } = await requestSignUp(details);
+    navigation.navigate('VerifyCode', { phone: details.phone, challengeId });
+  });
+  const { control } = form;
+  const leadsTo = (next: keyof typeof READERS): Partial<TextFieldProps> => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(next),
+  });
+
+  return (
+    <Page wide footer={<SubmitBar label="Continue" {...request} />}>
+      <Intro title="Create your account" message="Your name goes on your account number." />
+      <Stack>
+        <FormField control={control} name="phone" {...OWN_PHONE_FIELD} {...leadsTo('firstName')} />
+        <FormField
+          control={control}
+          name="firstName"
+          label="First name"
+          autoComplete="given-name"
+          {...NAME_FIELD}
+          {...leadsTo('lastName')}
+        />
+        <FormField
+          control={control}
+          name="lastName"
+          label="Last name"
+          autoComplete="family-name"
+          {...NAME_FIELD}
+          {...leadsTo('email')}
+        />
+        <FormField
+          control={control}
+          name="email"
+          label="Email"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...leadsTo('password')}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          label="Password"
+          isNew
+          onSubmitEditing={request.submit}
+        />
+      </Stack>
+    </Page>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import type { IconName } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { RipplePattern } from '../../components/RipplePattern';
+import { Text } from '../../components/Text';
+import { Wordmark } from '../../components/Wordmark';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import type { SignedOutProps } from './routes';
+
+const PROMISES: { icon: IconName; title: string; subtitle: string }[] = [
+  { icon: 'send', title: 'Send to any bank', subtitle: 'See the name before you pay.' },
+  { icon: 'zap', title: 'Airtime, data and bills', subtitle: 'A failed payment refunds itself.' },
+  { icon: 'bell', title: 'An alert for every kobo', subtitle: 'In the app, or by SMS.' },
+];
+
+export function Welcome({ navigation }: SignedOutProps<'Welcome'>): ReactElement {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const footer = (
+    <>
+      <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
+      <Button label="Sign in" kind="quiet" compact onPress={() => navigation.navigate('SignIn')} />
+    </>
+  );
+  return (
+    <Page wide header={null} footer={footer}>
+      <Wordmark />
+      <View style={styles.hero}>
+        <RipplePattern ink={colours.heroPattern} />
+        <Text role="heading" variant="amount" colour="onHero">
+          Your naira, where you can see it.
+        </Text>
+        <Text colour="onHeroMuted">Get your own account number in two minutes.</Text>
+      </View>
+      <View>
+        {PROMISES.map(({ icon, ...words }) => (
+          <ListRow key={icon} leading={<IconBadge icon={icon} />} {...words} />
+        ))}
+      </View>
+    </Page>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: SPACE.sm,
+    padding: SPACE.xl,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colours.hero,
+    overflow: 'hidden',
+  },
+}));

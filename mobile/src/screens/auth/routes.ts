@@ -1,0 +1,14 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SignedOutRoutes = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  VerifyCode: { phone: string; challengeId: string };
+  Recover: { typedPhone: string };
+};
+
+export type SignedOutProps<Route extends keyof SignedOutRoutes> = NativeStackScreenProps<
+  SignedOutRoutes,
+  Route
+>;
