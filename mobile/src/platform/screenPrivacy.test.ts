@@ -1,0 +1,29 @@
+import { renderHook } from '@testing-library/react-native';
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+import { hideInAppSwitcher, useCaptureBlock } from './screenPrivacy';
+
+beforeEach(() => jest.clearAllMocks());
+
+test('the app switcher is blurred on iOS and blanked on Android', async () => {
+  await hideInAppSwitcher();
+  expect({
+    blurs: ScreenCapture.enableAppSwitcherProtectionAsync.mock.calls,
+    blocks: ScreenCapture.preventScreenCaptureAsync.mock.calls,
+  }).toEqual(
+    Platform.OS === 'ios'
+      ? { blurs: [[1]], blocks: [] }
+      : { blurs: [], blocks: [['app-switcher']] },
+  );
+});
+
+test('each capture block lets go of its own hold and no other', () => {
+  const first = renderHook(() => useCaptureBlock());
+  renderHook(() => useCaptureBlock());
+  renderHook(() => useCaptureBlock(false));
+  const holds = ScreenCapture.preventScreenCaptureAsync.mock.calls.flat();
+  expect(new Set(holds).size).toBe(2);
+
+  first.unmount();
+  expect(ScreenCapture.allowScreenCaptureAsync.mock.calls).toEqual([[holds[0]]]);
+});
