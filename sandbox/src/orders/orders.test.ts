@@ -21,7 +21,11 @@ test('an order is delivered at once, with no notice, and its id cannot be used a
 test.each([
   ['fail', { status: 200, body: { code: 'declined' } }, { body: { code: 'declined' } }],
   ['code:099', { status: 200, body: { code: '099' } }, { body: { code: '099' } }],
-  ['garble', { status: 502, body: /<html>/ }, { body: { code: 'delivered' } }],
+  [
+    'garble',
+    { status: 502, body: expect.stringContaining('<html>') },
+    { body: { code: 'delivered' } },
+  ],
   ['drop', { error: 'TypeError' }, { body: { code: 'delivered' } }],
   ['down', { status: 503 }, { status: 404 }],
 ])('the payment switch at %s', async (payment, answer, queried) => {
@@ -30,8 +34,7 @@ test.each([
   await call('/control/switches', { payment });
 
   const reply = await call('/biller/orders', order).catch((error) => ({ error: error.name }));
-  const body = answer.body instanceof RegExp ? expect.stringMatching(answer.body) : answer.body;
-  expect(reply).toMatchObject(body ? { ...answer, body } : answer);
+  expect(reply).toMatchObject(answer);
   expect(await call(`/biller/orders/${order.id}`)).toMatchObject(queried);
   await sandbox.noticesDrained();
   expect(receiver.notices).toEqual([]);
@@ -78,9 +81,9 @@ test('a slow order is delivered by notice, unless it was decided first', async (
 
   expect((await call('/biller/orders', slow)).body.code).toBe('processing');
   await expect
-    .poll(() => receiver.notices, { timeout: 20_000 })
+    .poll(() => receiver.notices)
     .toMatchObject([{ body: { report: { id: slow.id, code: 'delivered' } } }]);
-}, 30_000);
+});
 
 test('an aimed switch touches only its orders, and an unaimed one clears it', async () => {
   const { call } = await startBench();
