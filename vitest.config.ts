@@ -21,13 +21,13 @@ export default defineConfig({
       project({ name: 'pglite', include: SERVER_TESTS, exclude: ['**/*.pg.test.ts'] }),
       project({
         name: 'postgres',
-        include: [...SERVER_TESTS, '{cli,scripts}/**/*.pg.test.ts'],
+        include: [...SERVER_TESTS, '{cli,e2e}/**/*.pg.test.ts'],
         globalSetup: 'scripts/vitest/start-postgres.ts',
         setupFiles: 'scripts/vitest/use-postgres.ts',
       }),
       project({
         name: 'cli',
-        include: ['cli/**/*.test.ts'],
+        include: ['{cli,e2e}/**/*.test.ts'],
         exclude: ['**/*.pg.test.ts', '**/node_modules/**'],
         globalSetup: 'scripts/ensure-built.ts',
       }),

@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from '../scripts/chromium';
 
 export default defineConfig({
+  testMatch: '**/*.spec.ts',
   globalSetup: '../scripts/ensure-built.ts',
   outputDir: 'test-results',
   workers: 2,
