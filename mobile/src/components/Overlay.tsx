@@ -1,7 +1,7 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
-import { useReducedMotion } from '../hooks/useReducedMotion';
-import { themedStyles } from '../theme/useTheme';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useEntrance } from '../hooks/useEntrance';
+import { useTheme } from '../theme/useTheme';
 import { NoticeHost } from './NoticeHost';
 
 /** True beneath the lock. A modal is a window of its own, and would otherwise show above it. */
@@ -14,7 +14,10 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-/** The scrim beneath sheets and dialogs. Its children unmount while it is hidden. */
+/**
+ * The window of a sheet or dialog. Its children unmount while it is hidden. The modal itself does
+ * not animate, because iOS refuses to present one while another is still leaving.
+ */
 export function Overlay({
   visible,
   title,
@@ -22,8 +25,6 @@ export function Overlay({
   place,
   children,
 }: OverlayProps & { place: 'flex-end' | 'center' }): ReactElement | null {
-  const styles = useStyles();
-  const reducedMotion = useReducedMotion();
   if (use(OverlaysHiddenContext) || !visible) return null;
   return (
     <Modal
@@ -31,16 +32,10 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={reducedMotion ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: place }]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
+      <Scrim onPress={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { justifyContent: place }]}>
         {children}
       </KeyboardAvoidingView>
       <NoticeHost />
@@ -48,6 +43,16 @@ export function Overlay({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
-  scrim: { flex: 1, alignItems: 'center', backgroundColor: colours.scrim },
-}));
+function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+  const look = { backgroundColor: useTheme().colours.scrim, opacity: useEntrance() };
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, look]}>
+      <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.fill} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  fill: { flex: 1 },
+});

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform, ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useEntrance } from '../hooks/useEntrance';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, WIDE_GUTTER } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
 import { IconButton } from './IconButton';
@@ -29,19 +29,10 @@ export function Sheet(props: SheetProps): ReactElement {
 function SheetBody({ title, onClose, footer, scroll = true, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const reducedMotion = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(RISE_POINTS));
-  useEffect(() => {
-    const useNativeDriver = Platform.OS !== 'web';
-    if (reducedMotion) translateY.setValue(0);
-    else
-      Animated.spring(translateY, {
-        toValue: 0,
-        bounciness: 0,
-        speed: 24,
-        useNativeDriver,
-      }).start();
-  }, [reducedMotion, translateY]);
+  const translateY = useEntrance().interpolate({
+    inputRange: [0, 1],
+    outputRange: [RISE_POINTS, 0],
+  });
 
   const safeArea = { marginTop: insets.top + SPACE.md, paddingBottom: insets.bottom + SPACE.md };
   return (

@@ -6,12 +6,20 @@ export type ThemePreference = 'system' | 'light' | 'dark';
 
 interface AppearanceState {
   preference: ThemePreference;
+  balanceHidden: boolean;
   setPreference: (preference: ThemePreference) => void;
+  toggleBalance: () => void;
 }
 
 export const useAppearanceStore = create<AppearanceState>()(
-  persist((set) => ({ preference: 'system', setPreference: (preference) => set({ preference }) }), {
-    name: 'appearance',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    (set) => ({
+      preference: 'system',
+      balanceHidden: false,
+      setPreference: (preference) => set({ preference }),
+      toggleBalance: () => set(({ balanceHidden }) => ({ balanceHidden: !balanceHidden })),
+    }),
+    // The prefix keeps it through a sign-out.
+    { name: 'device.appearance', storage: createJSONStorage(() => AsyncStorage) },
+  ),
 );

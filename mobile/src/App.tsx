@@ -1,0 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ICON_FONT } from './components/Icon';
+import { NoticeHost } from './components/NoticeHost';
+import { SignedIn } from './navigation/SignedIn';
+import { SessionGate } from './screens/auth/SessionGate';
+import { queryClient } from './services/cache';
+import { useIsLocked } from './stores/session';
+import { FONT_FILES } from './theme/lettering';
+import { MAX_CONTENT_WIDTH } from './theme/metrics';
+import { themedStyles, useTheme } from './theme/useTheme';
+
+export function App(): ReactElement {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const locked = useIsLocked();
+  const [fontsLoaded, fontFailure] = useFonts({ ...FONT_FILES, ...ICON_FONT });
+  return (
+    <SafeAreaProvider style={styles.window}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {(fontsLoaded || fontFailure) && (
+        <QueryClientProvider client={queryClient}>
+          <View style={styles.column}>
+            <SessionGate>
+              <SignedIn />
+            </SessionGate>
+            {!locked && <NoticeHost />}
+          </View>
+        </QueryClientProvider>
+      )}
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  window: { backgroundColor: colours.page },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+}));

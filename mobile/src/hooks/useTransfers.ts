@@ -1,0 +1,39 @@
+import type {
+  Bank,
+  BankLookup,
+  BankLookupQuery,
+  Beneficiary,
+} from '@money-transfer/core/api/transfers';
+import { DAY_MS } from '@money-transfer/core/time';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { RequestFailure } from '../services/failure';
+import { listBanks, listBeneficiaries, lookUpAccount } from '../services/transfers';
+
+const BENEFICIARIES_KEY = ['beneficiaries'];
+
+export const useBanks = (): UseQueryResult<Bank[]> =>
+  useQuery({ queryKey: ['banks'], queryFn: listBanks, staleTime: DAY_MS, meta: { persist: true } });
+
+/** Asks whose account it is, as soon as there is a whole number and a bank. */
+export const useAccountLookup = (account?: BankLookupQuery): UseQueryResult<BankLookup> =>
+  useQuery({
+    queryKey: ['bank-lookup', account],
+    queryFn: account ? () => lookUpAccount(account) : skipToken,
+    gcTime: 0,
+    retry: false,
+  });
+
+export const useBeneficiaries = (): UseQueryResult<Beneficiary[]> =>
+  useQuery({ queryKey: BENEFICIARIES_KEY, queryFn: listBeneficiaries, meta: { persist: true } });
+
+/** Saves or removes a beneficiary, and is done once the list shows it. */
+export function useBeneficiaryChange(
+  change: (id: string) => Promise<unknown>,
+): UseMutationResult<unknown, RequestFailure, string> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: change,
+    onSuccess: () => client.invalidateQueries({ queryKey: BENEFICIARIES_KEY }),
+  });
+}

@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { OverlaysHiddenContext } from '../components/Overlay';
+import { Confirm } from '../screens/pay/Confirm';
+import { useSessionStore } from '../stores/session';
+import { useTheme } from '../theme/useTheme';
+import { FeaturesContext, Slot } from './feature';
+import { FEATURES } from './features';
+import { navigationRef } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+// Each feature's description has already matched its screens to their params.
+const SCREENS = FEATURES.flatMap(({ screens = {} }) => Object.entries(screens)) as [
+  string,
+  ComponentType,
+][];
+
+export function SignedIn(): ReactElement {
+  const { scheme, colours } = useTheme();
+  const unlocked = useSessionStore(({ phase }) => phase === 'unlocked');
+  const [ready, setReady] = useState(false);
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <FeaturesContext value={FEATURES}>
+      <OverlaysHiddenContext value={!unlocked}>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
+          documentTitle={{ enabled: false }}
+          onReady={() => setReady(true)}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {SCREENS.map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+          <Confirm />
+          <Slot name="WhileSignedIn" props={{}} />
+          {ready && unlocked && <Slot name="WhileUnlocked" props={{}} />}
+        </NavigationContainer>
+      </OverlaysHiddenContext>
+    </FeaturesContext>
+  );
+}

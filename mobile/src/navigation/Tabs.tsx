@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { History } from '../screens/history/History';
+import { Home } from '../screens/home/Home';
+import { Send } from '../screens/send/Send';
+import { useFeatures } from './feature';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Tabs(): ReactElement {
+  const supplied = useFeatures().map((feature) => feature.tabs);
+  const cards = supplied.find((tabs) => tabs?.Cards)?.Cards;
+  const settings = supplied.find((tabs) => tabs?.Settings)?.Settings;
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+      <Tab.Screen name="Home" component={Home} />
+      {cards && <Tab.Screen name="Cards" component={cards} />}
+      <Tab.Screen name="Send" component={Send} />
+      <Tab.Screen name="History" component={History} />
+      {settings && <Tab.Screen name="Settings" component={settings} />}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Wallet } from '@money-transfer/core/api/wallet';
+import type { ReactElement } from 'react';
+import { BalanceLine } from '../../components/BalanceLine';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { DetailRows } from '../../components/DetailRows';
+import { EmptyState } from '../../components/EmptyState';
+import { notify } from '../../components/notices';
+import { Page } from '../../components/Page';
+import { QueryState } from '../../components/QueryState';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Valuables } from '../../components/Valuables';
+import { useOverview } from '../../hooks/useOverview';
+import { shareText } from '../../platform/shareText';
+
+async function share({
+  accountName,
+  virtualAccountNumber,
+  virtualBankName,
+}: Wallet): Promise<void> {
+  const outcome = await shareText([accountName, virtualAccountNumber, virtualBankName].join('\n'));
+  if (outcome === 'copied') notify.success('Account details copied');
+}
+
+function AccountDetails({ wallet }: { wallet: Wallet }): ReactElement {
+  const { virtualAccountNumber: number, virtualBankName: bank, accountName } = wallet;
+  if (!number || !bank) {
+    return (
+      <EmptyState
+        icon="clock"
+        title="Preparing your account number"
+        message="It will appear here as soon as the bank has issued it."
+      />
+    );
+  }
+  return (
+    <>
+      <Text colour="muted">
+        Transfer to this account from any Nigerian bank. It is yours alone.
+      </Text>
+      <Stack gap="md">
+        <Valuables rows={[{ label: 'Account number', value: number, copy: number }]} />
+        <DetailRows
+          rows={[
+            { label: 'Bank', value: bank },
+            { label: 'Account name', value: accountName, isUserText: true },
+          ]}
+        />
+      </Stack>
+      <Callout
+        icon="bell"
+        message="The money goes straight into your wallet, and we alert you when it arrives."
+      />
+    </>
+  );
+}
+
+export function FundWallet(): ReactElement {
+  const overview = useOverview();
+  const wallet = overview.data?.wallet;
+  const footer = wallet?.virtualAccountNumber && (
+    <>
+      <BalanceLine />
+      <Button icon="share-2" label="Share account details" onPress={() => share(wallet)} />
+    </>
+  );
+  return (
+    <Page title="Fund wallet" footer={footer} onRefresh={overview.refetch}>
+      <QueryState query={overview}>{(data) => <AccountDetails wallet={data.wallet} />}</QueryState>
+    </Page>
+  );
+}

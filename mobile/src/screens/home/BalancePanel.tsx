@@ -1,0 +1,110 @@
+import { formatNaira } from '@money-transfer/core/money';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { HIDDEN_BALANCE } from '../../components/BalanceLine';
+import { CachedNote } from '../../components/CachedNote';
+import { CopyButton } from '../../components/CopyButton';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { RipplePattern } from '../../components/RipplePattern';
+import { Stack } from '../../components/Stack';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { useOverview } from '../../hooks/useOverview';
+import { goTo } from '../../navigation/routes';
+import { useAppearanceStore } from '../../theme/appearance';
+import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+
+const LONG_BALANCE_LENGTH = 14;
+
+export function BalancePanel(): ReactElement {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const overview = useOverview();
+  const { balanceHidden, toggleBalance } = useAppearanceStore();
+  const wallet = overview.data?.wallet;
+  // An unknown balance is a dash: ₦0.00 would be a claim.
+  const figure = wallet ? formatNaira(wallet.balanceKobo) : '—';
+
+  return (
+    <View style={styles.panel}>
+      <View style={styles.hero}>
+        <RipplePattern ink={colours.heroPattern} />
+        <View style={styles.caption}>
+          <Text colour="onHeroMuted">Wallet balance</Text>
+          <IconButton
+            icon={balanceHidden ? 'eye' : 'eye-off'}
+            label={balanceHidden ? 'Show balance' : 'Hide balance'}
+            size={16}
+            colour="onHeroMuted"
+            onPress={toggleBalance}
+          />
+        </View>
+        <Text
+          testID="balance"
+          variant={figure.length > LONG_BALANCE_LENGTH ? 'amount' : 'balance'}
+          weight={600}
+          colour="onHero"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {balanceHidden ? HIDDEN_BALANCE : figure}
+        </Text>
+        <CachedNote query={overview} colour="onHeroMuted" />
+        <Tap aria-label="Fund wallet" onPress={() => goTo('FundWallet')} style={styles.fund}>
+          <Icon name="plus" size={16} colour="hero" />
+          <Text weight={600} colour="hero">
+            Fund wallet
+          </Text>
+        </Tap>
+      </View>
+      {wallet && (
+        <Stack row gap="sm" style={styles.account}>
+          <Text variant="caption" colour="muted" style={styles.bank}>
+            {wallet.virtualBankName ?? 'Preparing your account number…'}
+          </Text>
+          {wallet.virtualAccountNumber && (
+            <View style={styles.number}>
+              <Text testID="account-number" variant="button" maxFontSizeMultiplier={1.3}>
+                {wallet.virtualAccountNumber}
+              </Text>
+              <CopyButton label="Account number" text={wallet.virtualAccountNumber} />
+            </View>
+          )}
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  panel: { borderRadius: RADIUS.dialog, backgroundColor: colours.surface, boxShadow: SHADOW.panel },
+  hero: {
+    alignItems: 'center',
+    padding: SPACE.lg,
+    paddingTop: SPACE.sm,
+    overflow: 'hidden',
+    borderRadius: RADIUS.dialog,
+    backgroundColor: colours.hero,
+  },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: SPACE.xl,
+    marginBottom: -SPACE.sm,
+  },
+  fund: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    marginTop: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.onHero,
+  },
+  account: { minHeight: 52, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
+  bank: { flex: 1, paddingVertical: SPACE.sm },
+  number: { flexDirection: 'row', alignItems: 'center' },
+}));

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { NoTransactions } from '../../components/NoTransactions';
+import { Page } from '../../components/Page';
+import { QueryState } from '../../components/QueryState';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { TransactionRows } from '../../components/TransactionRows';
+import { Wordmark } from '../../components/Wordmark';
+import { useOverview } from '../../hooks/useOverview';
+import { Slot } from '../../navigation/feature';
+import { goToTab } from '../../navigation/routes';
+import { GUTTER, SPACE } from '../../theme/metrics';
+import { BalancePanel } from './BalancePanel';
+import { Tiles } from './Tiles';
+
+const SEE_ALL = { label: 'See all', onPress: () => goToTab('History') };
+
+export function Home(): ReactElement {
+  const overview = useOverview();
+  const header = (
+    <Stack row gap="md" style={styles.header}>
+      <Wordmark markOnly />
+      <Text role="heading" variant="title" systemFont numberOfLines={1} style={styles.greeting}>
+        {overview.data ? `Hello, ${overview.data.user.firstName}` : 'Hello'}
+      </Text>
+      <Slot name="HomeAction" props={{}} />
+    </Stack>
+  );
+  return (
+    <Page
+      header={header}
+      onRefresh={overview.refetch}
+      floating={<Slot name="HomeFloating" props={{}} />}
+    >
+      <BalancePanel />
+      <Tiles />
+      <Slot name="HomeSection" props={{}} />
+      <QueryState query={overview}>
+        {({ recent }) =>
+          recent.length === 0 ? (
+            <NoTransactions />
+          ) : (
+            <Section title="Recent transactions" action={SEE_ALL}>
+              <TransactionRows transactions={recent} />
+            </Section>
+          )
+        }
+      </QueryState>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, paddingLeft: GUTTER, paddingRight: SPACE.sm },
+  greeting: { flex: 1 },
+});

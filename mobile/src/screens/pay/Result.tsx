@@ -1,0 +1,105 @@
+import { formatNaira } from '@money-transfer/core/money';
+import { valuableRows } from '@money-transfer/core/receipt';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { DetailRows } from '../../components/DetailRows';
+import type { IconName } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
+import { Page } from '../../components/Page';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { TransactionRows } from '../../components/TransactionRows';
+import { Valuables } from '../../components/Valuables';
+import { useOnline } from '../../hooks/useOnline';
+import { usePaymentOutcome } from '../../hooks/usePaymentOutcome';
+import { Slot } from '../../navigation/feature';
+import { goTo, type ScreenProps } from '../../navigation/routes';
+import { haptics } from '../../platform/haptics';
+import { draftTotalKobo } from '../../services/payments';
+import { forgetAttempt } from '../../services/unansweredPayments';
+import { showCheckout } from '../../stores/checkout';
+import { SPACE } from '../../theme/metrics';
+import type { Tone } from '../../theme/palette';
+import { verdictOf, type Verdict } from './outcome-words';
+import { Timeline } from './Timeline';
+
+const MARKS: Record<Verdict['kind'], { icon: IconName; tone: Tone }> = {
+  successful: { icon: 'check', tone: 'positive' },
+  pending: { icon: 'clock', tone: 'waiting' },
+  mixed: { icon: 'alert-triangle', tone: 'waiting' },
+  failed: { icon: 'x', tone: 'negative' },
+};
+
+export function Result({ route, navigation }: ScreenProps<'Result'>): ReactElement {
+  const { attempt, accepted } = route.params;
+  const online = useOnline();
+  const outcome = usePaymentOutcome(attempt, accepted);
+  const { transactions, notReceived } = outcome;
+  const { kind, heading, sentence } = verdictOf(outcome);
+  const single = transactions.length === 1 ? transactions[0] : undefined;
+
+  useEffect(() => {
+    if (kind === 'successful') haptics.success();
+    else if (kind !== 'pending') haptics.error();
+  }, [kind]);
+
+  // Leaving a payment that never arrived gives it up. One of unknown fate is asked about again.
+  useEffect(() => {
+    if (notReceived)
+      return navigation.addListener('beforeRemove', () => void forgetAttempt(attempt));
+  }, [attempt, navigation, notReceived]);
+
+  const footer = (
+    <Stack row gap="md">
+      {single && (
+        <Button
+          kind="secondary"
+          label="View receipt"
+          onPress={() => goTo('Receipt', { id: single.id, preview: single })}
+          style={styles.half}
+        />
+      )}
+      <Button
+        kind={notReceived ? 'secondary' : 'primary'}
+        label={notReceived ? 'Leave it' : 'Done'}
+        onPress={() => navigation.goBack()}
+        style={styles.half}
+      />
+      {notReceived && (
+        <Button
+          label="Try again"
+          disabled={!online}
+          onPress={() => showCheckout({ attempt, isRetry: true, options: { returnHere: true } })}
+          style={styles.half}
+        />
+      )}
+    </Stack>
+  );
+
+  return (
+    <Page header={null} footer={footer}>
+      <Stack gap="sm" aria-live="polite" style={styles.verdict}>
+        <IconBadge {...MARKS[kind]} size={80} />
+        <Text role="heading" variant="heading" align="center" style={styles.heading}>
+          {heading}
+        </Text>
+        <Text variant="balance">{formatNaira(draftTotalKobo(attempt.draft))}</Text>
+        <Text colour="muted" align="center" systemFont={kind === 'successful' && !!single}>
+          {sentence}
+        </Text>
+      </Stack>
+      {transactions.length === 0 && <DetailRows rows={attempt.draft.rows} />}
+      {transactions.length > 1 && <TransactionRows transactions={transactions} />}
+      {single && <Valuables rows={valuableRows(single)} />}
+      {single && <Timeline payment={single} />}
+      {transactions.length > 0 && <Slot name="ResultSection" props={{ transactions }} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { alignItems: 'center', paddingTop: SPACE.xl },
+  heading: { marginTop: SPACE.sm },
+  half: { flex: 1 },
+});

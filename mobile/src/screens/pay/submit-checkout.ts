@@ -1,0 +1,76 @@
+import type { Problem } from '@money-transfer/core/api/common';
+import type { Transaction } from '@money-transfer/core/api/transactions';
+import { goTo, goToTab } from '../../navigation/routes';
+import { haptics } from '../../platform/haptics';
+import { RequestFailure } from '../../services/failure';
+import { draftTotalKobo, sendPayment } from '../../services/payments';
+import { forgetAttempt, rememberAttempt } from '../../services/unansweredPayments';
+import { showCheckout, useCheckoutStore, type Checkout } from '../../stores/checkout';
+
+const NOT_STORED: Problem = {
+  code: 'not_stored',
+  message: 'Nothing was sent, because this phone could not save the payment. Free some space.',
+};
+
+/** Refusals that Confirm deals with itself, even when they name a field. */
+const CONFIRM_CODES = ['wrong_pin', 'payments_locked', 'insufficient_funds'];
+
+const belongsToForm = ({ code, field, replacementId }: Problem): boolean =>
+  !CONFIRM_CODES.includes(code) && (code === 'lookup_expired' || !!field || !!replacementId);
+
+/** A reused reference is no refusal of the payment: it means that an earlier send arrived. */
+const isRefusal = (error: unknown): error is RequestFailure =>
+  error instanceof RequestFailure && !error.unanswered && error.problem.code !== 'reference_reused';
+
+function openResult({ attempt, options }: Checkout, accepted?: Transaction[]): void {
+  showCheckout(null);
+  options.onSent?.();
+  if (!options.returnHere) goToTab('Home');
+  goTo('Result', { attempt, accepted });
+}
+
+function showRefusal(checkout: Checkout, refusal: Problem): void {
+  const { attempt, options } = checkout;
+  haptics.error();
+  if (refusal.code === 'price_changed' && refusal.totalKobo !== undefined) {
+    const amountKobo = refusal.totalKobo - (attempt.draft.feeKobo ?? 0);
+    showCheckout({
+      ...checkout,
+      attempt: { ...attempt, draft: { ...attempt.draft, amountKobo } },
+      formerTotalKobo: draftTotalKobo(attempt.draft),
+      refusal: undefined,
+    });
+    options.onRepriced?.();
+  } else if (options.onRefused && belongsToForm(refusal)) {
+    showCheckout(null);
+    options.onRefused(refusal);
+  } else {
+    showCheckout({ ...checkout, refusal });
+  }
+}
+
+/** Sends what Confirm shows. Anything short of a clear refusal ends on the Result. */
+export async function submitCheckout(pin: string): Promise<void> {
+  const { checkout } = useCheckoutStore.getState();
+  if (!checkout || checkout.sending) return;
+  const sending = { ...checkout, sending: true, refusal: undefined };
+  showCheckout(sending);
+  try {
+    await rememberAttempt(checkout.attempt);
+  } catch {
+    return showRefusal(checkout, NOT_STORED);
+  }
+
+  const reply = await sendPayment(checkout.attempt, pin).then(
+    (accepted) => ({ accepted, refusal: undefined }),
+    (error: unknown) => ({
+      accepted: undefined,
+      refusal: isRefusal(error) ? error.problem : undefined,
+    }),
+  );
+  // The user was signed out while we waited.
+  if (useCheckoutStore.getState().checkout !== sending) return;
+  if (!reply.refusal) return openResult(checkout, reply.accepted);
+  if (!checkout.isRetry) void forgetAttempt(checkout.attempt);
+  showRefusal(checkout, reply.refusal);
+}

@@ -1,0 +1,52 @@
+import type { Transaction } from '@money-transfer/core/api/transactions';
+import { formatNaira } from '@money-transfer/core/money';
+import { receiptRows, tokenRows, type ReceiptRow } from '@money-transfer/core/receipt';
+import type { ReactElement, Ref } from 'react';
+import { View } from 'react-native';
+import { DetailRows } from '../../components/DetailRows';
+import { Stack } from '../../components/Stack';
+import { StatusPill } from '../../components/StatusPill';
+import { Text } from '../../components/Text';
+import { Valuables } from '../../components/Valuables';
+import { Wordmark } from '../../components/Wordmark';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/useTheme';
+
+interface PaperProps {
+  transaction: Transaction;
+  /** Without copy buttons or round corners, while its picture is taken. */
+  posing: boolean;
+  ref: Ref<View>;
+}
+
+/** The part of a receipt that is shared. */
+export function Paper({ transaction, posing, ref }: PaperProps): ReactElement {
+  const styles = useStyles();
+  const shown = (rows: ReceiptRow[]): ReceiptRow[] =>
+    posing ? rows.map((row) => ({ ...row, copy: undefined })) : rows;
+  return (
+    <View ref={ref} collapsable={false} style={[styles.paper, !posing && styles.rounded]}>
+      <Stack gap="sm" style={styles.head}>
+        <Wordmark size={24} />
+        <Text variant="amount" style={styles.amount}>
+          {formatNaira(transaction.amountKobo)}
+        </Text>
+        <StatusPill status={transaction.status} />
+      </Stack>
+      <Valuables rows={shown(tokenRows(transaction))} />
+      <DetailRows bare rows={shown(receiptRows(transaction))} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  paper: {
+    gap: SPACE.lg,
+    padding: SPACE.lg,
+    paddingBottom: SPACE.sm,
+    backgroundColor: colours.surface,
+  },
+  rounded: { borderRadius: RADIUS.panel },
+  head: { alignItems: 'center', paddingTop: SPACE.sm },
+  amount: { marginTop: SPACE.sm },
+}));

@@ -1,0 +1,113 @@
+import type { Transaction } from '@money-transfer/core/api/transactions';
+import { formatNaira } from '@money-transfer/core/money';
+import { giftRows } from '@money-transfer/core/receipt';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { DetailRow } from '../../components/DetailRow';
+import { ListRow } from '../../components/ListRow';
+import { notify } from '../../components/notices';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { QueryState } from '../../components/QueryState';
+import { Stack } from '../../components/Stack';
+import { Valuables } from '../../components/Valuables';
+import { useTransaction } from '../../hooks/useTransaction';
+import { Slot } from '../../navigation/feature';
+import type { ScreenProps } from '../../navigation/routes';
+import { saveAsPdf, shareAsImage } from '../../platform/receipt-export';
+import { Paper } from './Paper';
+import { receiptHtml, receiptName } from './receipt-html';
+
+const nextFrame = (): Promise<unknown> => new Promise((resolve) => requestAnimationFrame(resolve));
+
+/** What only the owner sees: the balance it left, and the other half of a refund. */
+function Aftermath({
+  transaction,
+  onOpen,
+}: {
+  transaction: Transaction;
+  onOpen: (id: string) => void;
+}): ReactElement | null {
+  const { balanceAfterKobo, parentId, detail } = transaction;
+  const linkedId = detail.reversalId ?? parentId;
+  if (balanceAfterKobo === null && !linkedId) return null;
+  return (
+    <Panel ruled>
+      {balanceAfterKobo !== null && (
+        <DetailRow label="Balance after" value={formatNaira(balanceAfterKobo)} />
+      )}
+      {linkedId && (
+        <ListRow
+          icon="rotate-ccw"
+          title={detail.reversalId ? 'View the refund' : 'View the original payment'}
+          onPress={() => onOpen(linkedId)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+export function Receipt({ route, navigation }: ScreenProps<'Receipt'>): ReactElement {
+  const query = useTransaction(route.params.id);
+  const transaction = query.data ?? route.params.preview;
+  const paper = useRef<View>(null);
+  const [exporting, setExporting] = useState<'image' | 'PDF'>();
+
+  async function exportAs(format: 'image' | 'PDF', shown: Transaction): Promise<void> {
+    setExporting(format);
+    try {
+      // Two frames, so that the paper has been drawn without its buttons.
+      await nextFrame().then(nextFrame);
+      if (format === 'PDF') await saveAsPdf(receiptHtml(shown), receiptName(shown));
+      else if (paper.current) await shareAsImage(paper.current, receiptName(shown));
+    } catch {
+      notify.error(`The ${format} could not be made`, 'Please try again.');
+    } finally {
+      setExporting(undefined);
+    }
+  }
+
+  const footer = transaction && (
+    <Stack row gap="md">
+      <Button
+        kind="secondary"
+        label="Share image"
+        busy={exporting === 'image'}
+        onPress={() => exportAs('image', transaction)}
+        style={styles.half}
+      />
+      <Button
+        label="Save PDF"
+        busy={exporting === 'PDF'}
+        onPress={() => exportAs('PDF', transaction)}
+        style={styles.half}
+      />
+    </Stack>
+  );
+
+  return (
+    <Page title="Receipt" footer={footer} onRefresh={query.refetch}>
+      <QueryState query={{ data: transaction, error: query.error, refetch: query.refetch }}>
+        {(shown) => (
+          <Stack>
+            {!query.data && (query.isPaused || query.isError) && (
+              <Callout
+                tone="neutral"
+                message="This is a saved copy. Its latest status, and any token or code, need a connection."
+                action={query.isError ? { label: 'Try again', onPress: query.refetch } : undefined}
+              />
+            )}
+            <Valuables rows={giftRows(shown)} />
+            <Paper ref={paper} transaction={shown} posing={exporting === 'image'} />
+            <Aftermath transaction={shown} onOpen={(id) => navigation.replace('Receipt', { id })} />
+            <Slot name="ReceiptSection" props={{ transaction: shown }} />
+          </Stack>
+        )}
+      </QueryState>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

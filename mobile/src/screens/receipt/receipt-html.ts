@@ -1,0 +1,48 @@
+import type { Transaction } from '@money-transfer/core/api/transactions';
+import { formatNaira } from '@money-transfer/core/money';
+import { receiptRows, tokenRows } from '@money-transfer/core/receipt';
+import { STATUS_LABELS } from '@money-transfer/core/transaction';
+import { STATUS_TONES } from '../../components/StatusPill';
+import { APP_NAME, LOGO_SVG } from '../../theme/logo';
+import { LIGHT, LIGHT_TONES } from '../../theme/palette';
+
+const asText = (text: string): string =>
+  text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+export const receiptName = ({ reference }: Transaction): string => `Receipt ${reference}`;
+
+// System fonts, since every phone's has ₦ and the marks of Nigerian names.
+const STYLE = `
+  @page { size: A4; margin: 18mm }
+  body { max-width: 520px; margin: 0 auto; color: ${LIGHT.text}; font: 14px/1.45 system-ui, sans-serif;
+    -webkit-print-color-adjust: exact; print-color-adjust: exact }
+  header { display: flex; align-items: center; gap: 10px; color: ${LIGHT.brand}; font-size: 18px; font-weight: 700 }
+  header svg { width: 32px; height: 32px }
+  header span { margin-left: auto; color: ${LIGHT.muted}; font-size: 14px; font-weight: 400 }
+  h1 { margin: 36px 0 8px; font-size: 32px; text-align: center }
+  .status { width: fit-content; margin: 0 auto 28px; padding: 3px 12px; border-radius: 20px; font-weight: 600 }
+  table { width: 100%; border-collapse: collapse }
+  th, td { padding: 11px 0; border-top: 1px solid ${LIGHT.rule}; vertical-align: top }
+  th { width: 150px; color: ${LIGHT.muted}; font-weight: 400; text-align: left }
+  td { font-weight: 500; text-align: right; overflow-wrap: anywhere }
+  .token td { color: ${LIGHT.brand}; font-size: 20px; font-weight: 700 }`;
+
+/** The receipt as a page to print. Like the shared image, it holds no balance and no gift code. */
+export function receiptHtml(transaction: Transaction): string {
+  const { fill, ink } = LIGHT_TONES[STATUS_TONES[transaction.status]];
+  const rowsOf = (kind: string, rows: { label: string; value: string }[]): string =>
+    rows
+      .map(
+        ({ label, value }) =>
+          `<tr class="${kind}"><th>${asText(label)}</th><td>${asText(value)}</td></tr>`,
+      )
+      .join('');
+  return `<!doctype html>
+<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width">
+<title>${asText(receiptName(transaction))}</title><style>${STYLE}</style></head>
+<body><header>${LOGO_SVG}${APP_NAME}<span>Transaction receipt</span></header>
+<h1>${formatNaira(transaction.amountKobo)}</h1>
+<p class="status" style="background: ${fill}; color: ${ink}">${STATUS_LABELS[transaction.status]}</p>
+<table>${rowsOf('token', tokenRows(transaction))}${rowsOf('field', receiptRows(transaction))}</table>
+</body></html>`;
+}

@@ -1,0 +1,67 @@
+import type { BankLookup, BankLookupQuery } from '@money-transfer/core/api/transfers';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Callout } from '../../components/Callout';
+import { notify } from '../../components/notices';
+import { useBeneficiaries, useBeneficiaryChange } from '../../hooks/useTransfers';
+import { saveBeneficiary } from '../../services/transfers';
+
+interface AccountNameProps {
+  account: BankLookupQuery;
+  lookup: UseQueryResult<BankLookup>;
+}
+
+/** What the bank says of the typed account, with an offer to save it. */
+export function AccountName({ account, lookup }: AccountNameProps): ReactElement {
+  const saved = useBeneficiaries().data;
+  const saving = useBeneficiaryChange(saveBeneficiary);
+
+  if (lookup.isError && !lookup.isFetching) {
+    const { message, problem } = lookup.error;
+    const retry = { label: 'Try again', onPress: lookup.refetch };
+    return (
+      <Callout
+        tone="negative"
+        message={message}
+        action={problem.code === 'account_not_verified' ? undefined : retry}
+      />
+    );
+  }
+  if (!lookup.isSuccess) {
+    return (
+      <Callout
+        tone="neutral"
+        icon="search"
+        message={
+          lookup.isPaused ? 'We will check the name when you are online.' : 'Checking the name…'
+        }
+      />
+    );
+  }
+
+  const { lookupId, accountName } = lookup.data;
+  const isSaved = saved?.some(
+    ({ bankCode, accountNumber }) =>
+      bankCode === account.bankCode && accountNumber === account.accountNumber,
+  );
+  const save = (): void =>
+    saving.mutate(lookupId, {
+      onSuccess: () => notify.success('Beneficiary saved'),
+      onError: (failure) => {
+        notify.error('Not saved', failure.message);
+        if (failure.problem.code === 'lookup_expired') void lookup.refetch();
+      },
+    });
+  return (
+    <Callout
+      tone="positive"
+      systemFont
+      message={accountName}
+      action={
+        isSaved
+          ? undefined
+          : { label: saving.isPending ? 'Saving…' : 'Save as beneficiary', onPress: save }
+      }
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { Beneficiary } from '@money-transfer/core/api/transfers';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Initials } from '../../components/Initials';
+import { Section } from '../../components/Section';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { useBeneficiaries } from '../../hooks/useTransfers';
+import { SPACE } from '../../theme/metrics';
+import { BeneficiarySheet } from './BeneficiarySheet';
+
+const SHOWN_ON_TOP = 10;
+
+export function Beneficiaries({
+  onChoose,
+}: {
+  onChoose: (beneficiary: Beneficiary) => void;
+}): ReactElement {
+  const { data: saved, isError, refetch } = useBeneficiaries();
+  const [listOpen, setListOpen] = useState(false);
+
+  if (!saved) {
+    return (
+      <Section
+        title="Beneficiaries"
+        action={isError ? { label: 'Try again', onPress: refetch } : undefined}
+      >
+        <Text colour="muted">
+          {isError ? 'Your saved accounts did not load.' : 'Your saved accounts will appear here.'}
+        </Text>
+      </Section>
+    );
+  }
+  const seeAll = { label: 'Manage', onPress: () => setListOpen(true) };
+  return (
+    <Section title="Beneficiaries" action={saved.length > 0 ? seeAll : undefined}>
+      {saved.length === 0 ? (
+        <Text colour="muted">None yet. Enter an account below to add your first beneficiary.</Text>
+      ) : (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.strip}
+        >
+          {saved.slice(0, SHOWN_ON_TOP).map((beneficiary) => (
+            <Tap
+              key={beneficiary.id}
+              aria-label={`${beneficiary.accountName}, ${beneficiary.bankName}`}
+              onPress={() => onChoose(beneficiary)}
+              style={styles.person}
+            >
+              <Initials name={beneficiary.accountName} size={48} />
+              <Text
+                variant="caption"
+                systemFont
+                align="center"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
+              >
+                {beneficiary.accountName}
+              </Text>
+            </Tap>
+          ))}
+        </ScrollView>
+      )}
+      <BeneficiarySheet
+        visible={listOpen}
+        saved={saved}
+        onChoose={onChoose}
+        onClose={() => setListOpen(false)}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: SPACE.sm },
+  person: { width: 84, alignItems: 'center', gap: SPACE.xs },
+});

@@ -1,0 +1,137 @@
+import {
+  NARRATION_MAX_LENGTH,
+  readAccountNumber,
+  readNarration,
+} from '@money-transfer/core/fields';
+import { AMOUNT_RULES, transferFeeKobo } from '@money-transfer/core/limits';
+import { formatNairaShort } from '@money-transfer/core/money';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { amountReader } from '../../components/amount-text';
+import { AmountField } from '../../components/AmountField';
+import { BalanceLine } from '../../components/BalanceLine';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { notify } from '../../components/notices';
+import { Page } from '../../components/Page';
+import { PickerField } from '../../components/PickerField';
+import { QueryState } from '../../components/QueryState';
+import { Stack } from '../../components/Stack';
+import { useOnline } from '../../hooks/useOnline';
+import { usePayment } from '../../hooks/usePayment';
+import { useReaderForm } from '../../hooks/useReaderForm';
+import { useAccountLookup, useBanks } from '../../hooks/useTransfers';
+import { AccountName } from './AccountName';
+import { Beneficiaries } from './Beneficiaries';
+
+const READERS = {
+  accountNumber: readAccountNumber,
+  amountKobo: amountReader(AMOUNT_RULES.transfer),
+  narration: readNarration,
+};
+
+export function Send(): ReactElement {
+  const online = useOnline();
+  const banks = useBanks();
+  const [bankCode, setBankCode] = useState<string>();
+  const { control, handleSubmit, reset, setError, setValue } = useReaderForm(READERS);
+  const typed = useWatch({ control });
+  const number = READERS.accountNumber(typed.accountNumber ?? '');
+  const amount = READERS.amountKobo(typed.amountKobo ?? '');
+  const account = bankCode && number.ok ? { bankCode, accountNumber: number.value } : undefined;
+  const lookup = useAccountLookup(account);
+
+  const pay = usePayment({
+    onSent: () => {
+      reset();
+      setBankCode(undefined);
+    },
+    onRefused: ({ field, message }) => {
+      if (field === 'amountKobo' || field === 'narration') return setError(field, { message });
+      notify.warning('Check the name and continue again', message);
+      void lookup.refetch();
+    },
+  });
+
+  const confirm = handleSubmit(({ accountNumber, amountKobo, narration }) => {
+    if (!lookup.isSuccess) return;
+    const bank = banks.data?.find(({ code }) => code === bankCode);
+    pay({
+      purchase: {
+        type: 'transfer',
+        amountKobo,
+        lookupId: lookup.data.lookupId,
+        narration: narration || undefined,
+      },
+      amountKobo,
+      feeKobo: transferFeeKobo(amountKobo),
+      rows: [
+        { label: 'Recipient', value: lookup.data.accountName, isUserText: true },
+        { label: 'Account', value: [accountNumber, bank?.name].filter(Boolean).join(' · ') },
+        ...(narration ? [{ label: 'Narration', value: narration, isUserText: true }] : []),
+      ],
+    });
+  });
+
+  const footer = (
+    <>
+      <BalanceLine />
+      <Button label="Continue" disabled={!online || !lookup.isSuccess} onPress={confirm} />
+    </>
+  );
+
+  return (
+    <Page title="Send to bank" footer={footer}>
+      <Beneficiaries
+        onChoose={(beneficiary) => {
+          setBankCode(beneficiary.bankCode);
+          setValue('accountNumber', beneficiary.accountNumber, { shouldValidate: true });
+        }}
+      />
+      <QueryState query={banks}>
+        {(list) => (
+          <Stack>
+            <PickerField
+              label="Bank"
+              placeholder="Choose a bank"
+              searchLabel="Search banks"
+              choices={list.map(({ code, name }) => ({ value: code, label: name }))}
+              value={bankCode}
+              onChange={setBankCode}
+              error={
+                number.ok && !bankCode
+                  ? 'Choose the bank, so that we can check the name.'
+                  : undefined
+              }
+            />
+            <FormField
+              control={control}
+              name="accountNumber"
+              label="Account number"
+              placeholder="10 digits"
+              inputMode="numeric"
+              autoComplete="off"
+              maxLength={24}
+            />
+            {account && <AccountName account={account} lookup={lookup} />}
+            <AmountField
+              control={control}
+              name="amountKobo"
+              hint={
+                amount.ok ? `Fee: ${formatNairaShort(transferFeeKobo(amount.value))}` : undefined
+              }
+            />
+            <FormField
+              control={control}
+              name="narration"
+              label="Narration (optional)"
+              placeholder="What is it for?"
+              maxLength={2 * NARRATION_MAX_LENGTH}
+              systemFont
+            />
+          </Stack>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

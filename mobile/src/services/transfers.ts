@@ -1,0 +1,22 @@
+import type { Page } from '@money-transfer/core/api/common';
+import type {
+  Bank,
+  BankLookup,
+  BankLookupQuery,
+  Beneficiary,
+} from '@money-transfer/core/api/transfers';
+import { api } from './client';
+
+export const listBanks = async (): Promise<Bank[]> => (await api.get<Page<Bank>>('/banks')).items;
+
+export const lookUpAccount = (params: BankLookupQuery): Promise<BankLookup> =>
+  api.get('/lookups/bank', { params });
+
+export const listBeneficiaries = async (): Promise<Beneficiary[]> =>
+  (await api.get<Page<Beneficiary>>('/beneficiaries')).items;
+
+export const saveBeneficiary = (lookupId: string): Promise<Beneficiary> =>
+  api.post('/beneficiaries', { lookupId });
+
+export const removeBeneficiary = (id: string): Promise<unknown> =>
+  api.delete(`/beneficiaries/${id}`);

@@ -1,0 +1,20 @@
+import type { Overview } from '@money-transfer/core/api/overview';
+import { queryClient } from './cache';
+import { api } from './client';
+
+export const OVERVIEW_KEY = ['overview'];
+/** Starts the key of every query that a transaction's change makes stale. */
+export const TRANSACTIONS_KEY = 'transactions';
+
+/** Replies can overtake each other, and an older balance must never replace a newer one. */
+export async function fetchOverview(): Promise<Overview> {
+  const fetched = await api.get<Overview>('/overview');
+  const held = queryClient.getQueryData<Overview>(OVERVIEW_KEY);
+  return held && held.wallet.ledgerVersion > fetched.wallet.ledgerVersion ? held : fetched;
+}
+
+/** Call it when money has moved: the balance, History and any open Result or receipt follow. */
+export function refreshMoney(): void {
+  void queryClient.invalidateQueries({ queryKey: OVERVIEW_KEY });
+  void queryClient.invalidateQueries({ queryKey: [TRANSACTIONS_KEY] });
+}

@@ -1,0 +1,34 @@
+import type { Problem } from '@money-transfer/core/api/common';
+import { create } from 'zustand';
+import type { PaymentAttempt } from '../services/payments';
+import { onSignOut } from '../services/session';
+
+export interface PaymentOptions {
+  /** Confirm has closed over something to fix: a `field`, a `replacementId` or an expired lookup. */
+  onRefused?: (problem: Problem) => void;
+  /** The price moved. Confirm asks again by itself; this is the moment to refresh a catalogue. */
+  onRepriced?: () => void;
+  /** The payment has left, and its Result is about to open. */
+  onSent?: () => void;
+  /** The Result's Done comes back to this screen. Otherwise it leads Home, away from the form. */
+  returnHere?: boolean;
+}
+
+/** The payment that Confirm is showing. */
+export interface Checkout {
+  attempt: PaymentAttempt;
+  options: PaymentOptions;
+  /** An earlier send went unanswered and may yet arrive, whatever this one is told. */
+  isRetry?: boolean;
+  sending?: boolean;
+  refusal?: Problem;
+  /** The total before the price moved. */
+  formerTotalKobo?: number;
+}
+
+export const useCheckoutStore = create<{ checkout: Checkout | null }>(() => ({ checkout: null }));
+
+export const showCheckout = (checkout: Checkout | null): void =>
+  useCheckoutStore.setState({ checkout });
+
+onSignOut(() => showCheckout(null));
