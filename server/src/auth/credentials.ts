@@ -1,0 +1,119 @@
+import { PIN_ATTEMPTS } from '@money-transfer/core/limits';
+import { after, DAY_MS, MINUTE_MS } from '@money-transfer/core/time';
+import type { Db } from '../db/database';
+import { statement } from '../db/statement';
+import type { Services } from '../services';
+import { hashSecret, secretMatches, usesOldKey } from './hashing';
+import type { SecretKind } from './tables';
+
+export const LOCKOUTS: Record<SecretKind, { attempts: number; lockMs: number }> = {
+  password: { attempts: 10, lockMs: 30 * MINUTE_MS },
+  // Across all devices, so that signing in again does not buy more guesses.
+  sign_in_pin: { attempts: 3 * PIN_ATTEMPTS, lockMs: DAY_MS },
+  transaction_pin: { attempts: PIN_ATTEMPTS, lockMs: 30 * MINUTE_MS },
+};
+
+export interface Guess {
+  userId: string;
+  secret: string;
+}
+
+export type Verdict =
+  | { outcome: 'right' }
+  | { outcome: 'wrong'; attemptsLeft: number }
+  | { outcome: 'locked'; minutesLeft: number; byThisGuess: boolean };
+
+/** Sets a password or PIN from its hash, and lifts its lockout. */
+export async function storeCredential(
+  db: Db,
+  credential: { userId: string; kind: SecretKind; hash: string },
+): Promise<void> {
+  await db
+    .insertInto('credentials')
+    .values(credential)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['userId', 'kind'])
+        .doUpdateSet({ hash: credential.hash, failures: 0, lockedUntil: null }),
+    )
+    .execute();
+}
+
+const selectHashes = statement<{ userId: string; hash: string }>(
+  'SELECT user_id, hash FROM credentials WHERE user_id = ANY ($1::uuid[]) AND kind = $2',
+);
+
+interface Tally {
+  userId: string;
+  failuresBefore: number;
+  lockedUntil: Date | null;
+}
+
+// Right and wrong guesses queue for the same row lock, so parallel ones are counted one by one.
+const countGuesses = statement<Tally>(`
+  WITH held AS (
+    SELECT user_id, failures, locked_until, user_id = ANY ($3::uuid[]) AS is_right
+    FROM credentials WHERE user_id = ANY ($1::uuid[]) AND kind = $2
+    ORDER BY user_id FOR NO KEY UPDATE
+  ), counted AS (
+    UPDATE credentials SET
+      failures = CASE WHEN is_right THEN 0 ELSE (held.failures + 1) % $4 END,
+      locked_until = CASE WHEN NOT is_right AND held.failures + 1 = $4 THEN $6::timestamptz END
+    FROM held
+    WHERE credentials.user_id = held.user_id AND kind = $2
+      AND (held.locked_until > $5) IS NOT TRUE AND (NOT is_right OR held.failures > 0)
+  )
+  SELECT user_id, failures AS failures_before,
+    CASE WHEN locked_until > $5 THEN locked_until END AS locked_until
+  FROM held`);
+
+const replaceHash = statement(
+  'UPDATE credentials SET hash = $4 WHERE user_id = $1 AND kind = $2 AND hash = $3',
+);
+
+function verdictOf(
+  kind: SecretKind,
+  isRight: boolean,
+  tally: Tally | undefined,
+  now: Date,
+): Verdict {
+  const { attempts, lockMs } = LOCKOUTS[kind];
+  if (tally?.lockedUntil) {
+    const minutesLeft = Math.ceil((tally.lockedUntil.getTime() - now.getTime()) / MINUTE_MS);
+    return { outcome: 'locked', minutesLeft, byThisGuess: false };
+  }
+  if (isRight) return { outcome: 'right' };
+  const attemptsLeft = attempts - (tally?.failuresBefore ?? 0) - 1;
+  return attemptsLeft > 0
+    ? { outcome: 'wrong', attemptsLeft }
+    : { outcome: 'locked', minutesLeft: lockMs / MINUTE_MS, byThisGuess: true };
+}
+
+/** Checks and counts one guess for each user. In a transaction, commit before refusing. */
+export async function judgeGuesses(
+  { keys, clock }: Services,
+  db: Db,
+  kind: SecretKind,
+  guesses: Guess[],
+): Promise<Verdict[]> {
+  const userIds = guesses.map(({ userId }) => userId);
+  const hashes = new Map((await selectHashes(db, userIds, kind)).map((r) => [r.userId, r.hash]));
+
+  const matches = await Promise.all(
+    guesses.map(async ({ userId, secret }) => {
+      const stored = hashes.get(userId);
+      if (!stored || !(await secretMatches(keys, stored, secret))) return false;
+      if (usesOldKey(keys, stored)) {
+        await replaceHash(db, userId, kind, stored, await hashSecret(keys, kind, secret));
+      }
+      return true;
+    }),
+  );
+
+  const now = clock.now();
+  const { attempts, lockMs } = LOCKOUTS[kind];
+  const rightIds = userIds.filter((_id, index) => matches[index]);
+  const rows = await countGuesses(db, userIds, kind, rightIds, attempts, now, after(now, lockMs));
+  const tallies = new Map(rows.map((row) => [row.userId, row]));
+  return userIds.map((id, index) => verdictOf(kind, matches[index] === true, tallies.get(id), now));
+}

@@ -1,0 +1,12 @@
+import { HOUR_MS } from '@money-transfer/core/time';
+import type { Feature } from '../feature';
+import { deviceRoutes, signInRoutes } from './routes';
+import { dropOldChallenges } from './sms-codes';
+import { migrations } from './tables';
+
+export const auth: Feature = {
+  migrations,
+  openRoutes: signInRoutes,
+  routes: deviceRoutes,
+  chores: [{ name: 'sms-challenges', everyMs: HOUR_MS, run: dropOldChallenges }],
+};

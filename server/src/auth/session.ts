@@ -1,0 +1,83 @@
+import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/time';
+import { batched } from '../db/batched';
+import { statement } from '../db/statement';
+import type { Api } from '../http/api';
+import { rateLimit } from '../http/rate-limits';
+import { Refusal, refused } from '../http/refusal';
+import type { Services } from '../services';
+import { deviceLocked, isOpen, signedOut } from './devices';
+import type { DeviceRow, UserRow } from './tables';
+import { bearerOf, readAccessToken } from './tokens';
+
+/** Activity is written down this often at most, which spares most requests a write. */
+const SEEN_STEP_MS = 30 * SECOND_MS;
+
+export interface Session {
+  userId: string;
+  deviceId: string;
+  phone: string;
+  status: UserRow['status'];
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    session: Session;
+  }
+}
+
+type SessionRow = Session & Pick<DeviceRow, 'sessionId' | 'unlocked' | 'unlockCount' | 'lastSeen'>;
+
+const selectSessions = statement<SessionRow>(`
+  SELECT session_id, devices.id AS device_id, user_id, unlocked, unlock_count, last_seen, phone, status
+  FROM devices JOIN users ON users.id = user_id
+  WHERE session_id = ANY ($1::uuid[]) AND status <> 'closed'`);
+
+const findSession = batched(async ({ db }, sessionIds: string[]) => {
+  const rows = new Map((await selectSessions(db, sessionIds)).map((row) => [row.sessionId, row]));
+  return sessionIds.map((id) => rows.get(id));
+});
+
+const updateLastSeen = statement(`
+  UPDATE devices SET last_seen = $2
+  WHERE id = ANY (ARRAY (
+    SELECT id FROM devices WHERE id = ANY ($1::uuid[]) FOR NO KEY UPDATE SKIP LOCKED
+  ))`);
+
+const markSeen = batched<string, void>(({ db, clock }, ids) =>
+  updateLastSeen(db, ids, clock.now()),
+);
+
+const limitUser = rateLimit({ name: 'user', max: 1_200, windowMs: MINUTE_MS, drawSize: 40 });
+
+async function authenticate(services: Services, accessToken: string): Promise<Session> {
+  const token = readAccessToken(services.keys, accessToken);
+  const row = token && (await findSession(services, token.sessionId));
+  if (!token || !row) throw signedOut();
+
+  const now = services.clock.now();
+  if (!isOpen(row, now)) throw deviceLocked();
+  if (token.unlockCount !== row.unlockCount || token.expiresAtMs <= now.getTime()) {
+    throw new Refusal(401, 'token_expired', 'Your session needs refreshing.');
+  }
+  await limitUser(services, row.userId);
+  if (row.lastSeen < after(now, -SEEN_STEP_MS)) await markSeen(services, row.deviceId);
+  return row;
+}
+
+/** Opens every route in this scope to unlocked devices only. */
+export function requireSession(scope: Api, services: Services): void {
+  scope.decorateRequest('session');
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ accessToken: [] }] };
+  });
+  scope.addHook('onRequest', async (request) => {
+    request.session = await authenticate(services, bearerOf(request.headers.authorization));
+  });
+}
+
+/** A locked user still signs in, reads and is credited, but cannot spend. */
+export function requireCanSpend({ status }: Pick<Session, 'status'>): void {
+  if (status !== 'active') {
+    throw refused('account_locked', 'Your account is locked, so it cannot pay. Contact support.');
+  }
+}

@@ -1,0 +1,159 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { PinsRequest, Tokens } from '@money-transfer/core/api/auth';
+import { PIN_ATTEMPTS } from '@money-transfer/core/limits';
+import { recordAlerts } from '../alerts/record';
+import type { Tx } from '../db/database';
+import { only } from '../db/statement';
+import { countOf, Refusal, refused } from '../http/refusal';
+import type { Services } from '../services';
+import { judgeGuesses } from './credentials';
+import {
+  deviceLocked,
+  hasPins,
+  isOpen,
+  SIGNED_OUT,
+  signedOut,
+  updateDevice,
+  withDevice,
+} from './devices';
+import { hashSecret } from './hashing';
+import type { DeviceRow } from './tables';
+import { tokensFor } from './tokens';
+import { requireTransactionPin } from './transaction-pin';
+
+async function open(
+  { keys, clock }: Services,
+  tx: Tx,
+  device: DeviceRow,
+  refreshCount: number,
+): Promise<Tokens> {
+  const now = clock.now();
+  const change = { known: true, unlocked: true, pinFailures: 0, refreshCount, lastSeen: now };
+  // Access tokens from before a lock stay dead after it.
+  const unlockCount = device.unlockCount + (isOpen(device, now) ? 0 : 1);
+  return tokensFor(keys, await updateDevice(tx, device.id, { ...change, unlockCount }), now);
+}
+
+/** Counts a sign-in PIN against the user and the locked device. Gives the refusal, if any. */
+export async function signInPinRefusal(
+  services: Services,
+  tx: Tx,
+  device: DeviceRow,
+  pin: string,
+  field = 'pin',
+): Promise<Refusal | undefined> {
+  const guess = { userId: device.userId, secret: pin };
+  const verdict = only(await judgeGuesses(services, tx, 'sign_in_pin', [guess]));
+  if (verdict.outcome === 'right') return undefined;
+
+  if (verdict.outcome === 'locked' && !verdict.byThisGuess) {
+    const { minutesLeft } = verdict;
+    const wait = countOf(Math.ceil(minutesLeft / 60), 'hour');
+    const message = `Too many wrong sign-in PINs. Reset your PIN, or try again in ${wait}.`;
+    return new Refusal(423, 'sign_in_locked', message, { minutesLeft });
+  }
+
+  const pinFailures = device.pinFailures + 1;
+  const userAttemptsLeft = verdict.outcome === 'wrong' ? verdict.attemptsLeft : 0;
+  const attemptsLeft = Math.min(PIN_ATTEMPTS - pinFailures, userAttemptsLeft);
+  await updateDevice(tx, device.id, attemptsLeft > 0 ? { pinFailures } : SIGNED_OUT);
+  if (attemptsLeft <= 0) return signedOut('Too many wrong PINs, so this device was signed out.');
+  const message = `Wrong sign-in PIN. ${countOf(attemptsLeft, 'attempt')} left.`;
+  return refused('wrong_pin', message, { field, attemptsLeft });
+}
+
+export const unlockWithPin = (
+  services: Services,
+  refreshToken: string,
+  pin: string,
+): Promise<Tokens> =>
+  withDevice(services, refreshToken, async (tx, device, refreshCount) => {
+    if (!device.known) {
+      throw new Refusal(403, 'pins_required', 'Enter both PINs on this device first.');
+    }
+    const refusal = await signInPinRefusal(services, tx, device, pin);
+    return refusal ?? open(services, tx, device, refreshCount);
+  });
+
+export const samePins = (field: string): Refusal =>
+  refused('same_pins', 'The sign-in PIN and the transaction PIN must differ.', { field });
+
+/** Sets the PINs of a user who has none. For anyone else it only confirms them. */
+export async function setOrConfirmPins(services: Services, request: PinsRequest): Promise<Tokens> {
+  const { refreshToken, signInPin, transactionPin } = request;
+  if (signInPin === transactionPin) throw samePins('transactionPin');
+
+  const first = await withDevice<Tokens | DeviceRow>(
+    services,
+    refreshToken,
+    async (tx, device, count) => {
+      const { userId } = device;
+      if (await hasPins(tx, userId)) {
+        return (await signInPinRefusal(services, tx, device, signInPin, 'signInPin')) ?? device;
+      }
+      const pins = [
+        ['sign_in_pin', signInPin],
+        ['transaction_pin', transactionPin],
+      ] as const;
+      const rows = await Promise.all(
+        pins.map(async ([kind, pin]) => ({
+          userId,
+          kind,
+          hash: await hashSecret(services.keys, kind, pin),
+        })),
+      );
+      const { numInsertedOrUpdatedRows } = await tx
+        .insertInto('credentials')
+        .values(rows)
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst();
+      if (!numInsertedOrUpdatedRows) {
+        throw new Refusal(409, 'pins_already_set', 'Your PINs were just set on another device.');
+      }
+      return open(services, tx, device, count);
+    },
+  );
+  if ('accessToken' in first) return first;
+
+  await requireTransactionPin(services, first.userId, transactionPin, 'transactionPin');
+  return withDevice(services, refreshToken, async (tx, device, refreshCount) => {
+    if (!device.known) {
+      await recordAlerts(tx, services.clock.now(), [
+        {
+          userId: device.userId,
+          category: 'security',
+          title: 'New device signed in',
+          body: 'Your wallet was opened on a new device. If this was not you, change your password and PINs now.',
+        },
+      ]);
+    }
+    return open(services, tx, device, refreshCount);
+  });
+}
+
+export const refresh = (services: Services, refreshToken: string): Promise<Tokens> =>
+  withDevice(services, refreshToken, async (tx, device, refreshCount) => {
+    const now = services.clock.now();
+    if (!isOpen(device, now)) throw deviceLocked();
+    const refreshed = await updateDevice(tx, device.id, { refreshCount, lastSeen: now });
+    return tokensFor(services.keys, refreshed, now);
+  });
+
+/** The phone keeps this secret behind its fingerprint or face check. */
+export async function enrolBiometrics({ db }: Services, deviceId: string): Promise<string> {
+  const secret = randomBytes(32).toString('base64url');
+  await updateDevice(db, deviceId, { biometricHash: hash('sha256', secret) });
+  return secret;
+}
+
+export const unlockWithBiometrics = (
+  services: Services,
+  refreshToken: string,
+  secret: string,
+): Promise<Tokens> =>
+  withDevice(services, refreshToken, async (tx, device, refreshCount) => {
+    if (!device.known || device.biometricHash !== hash('sha256', secret)) {
+      throw refused('biometrics_revoked', 'Biometrics are off on this device. Use your PIN.');
+    }
+    return open(services, tx, device, refreshCount);
+  });

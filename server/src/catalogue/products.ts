@@ -1,0 +1,45 @@
+import type { Product, ProductCategory, ProductQuery } from '@money-transfer/core/api/products';
+import { AMOUNT_RULES } from '@money-transfer/core/limits';
+import type { Db } from '../db/database';
+import { statement } from '../db/statement';
+import { refused } from '../http/refusal';
+import type { ProductRow } from './tables';
+
+export function presentProduct(row: ProductRow): Product {
+  const rule = row.category === 'airtime' ? AMOUNT_RULES.airtime : AMOUNT_RULES.electricity;
+  return { ...row, minKobo: row.priceKobo ?? rule.minKobo, maxKobo: row.priceKobo ?? rule.maxKobo };
+}
+
+export async function listProducts(
+  db: Db,
+  { category, provider }: ProductQuery,
+): Promise<Product[]> {
+  let query = db.selectFrom('products').selectAll().where('active', '=', true);
+  if (category) query = query.where('category', '=', category);
+  if (provider) query = query.where('provider', '=', provider);
+  const rows = await query.orderBy('provider').orderBy('priceKobo').orderBy('name').execute();
+  return rows.map(presentProduct);
+}
+
+export type PricedProduct = ProductRow & { priceKobo: number };
+
+const selectPriced = statement<PricedProduct>(
+  'SELECT * FROM products WHERE id = $1 AND category = $2 AND price_kobo IS NOT NULL',
+);
+
+/** A fixed-price product at today's price. A withdrawn one is refused, with any replacement. */
+export async function productOnSale(
+  db: Db,
+  category: ProductCategory,
+  id: string,
+  findReplacementId?: (withdrawn: PricedProduct) => Promise<string | undefined>,
+): Promise<PricedProduct> {
+  const field = 'productId';
+  const [product] = await selectPriced(db, id, category);
+  if (!product) throw refused('unknown_product', 'Choose one from the list.', { field });
+  if (product.active) return product;
+  throw refused('product_withdrawn', `${product.name} is no longer on sale.`, {
+    field,
+    replacementId: await findReplacementId?.(product),
+  });
+}

@@ -1,0 +1,54 @@
+import type { Selectable } from 'kysely';
+import type { Tables } from '../db/tables';
+
+export type FlagKind =
+  | 'pending_too_long'
+  | 'amount_mismatch'
+  | 'success_after_refund'
+  | 'unknown_order'
+  | 'float_exhausted'
+  | 'suspense'
+  | 'card_shortfall'
+  | 'unknown_card'
+  | 'unmatched_swap'
+  | 'statement_difference';
+
+declare module '../db/tables' {
+  interface Tables {
+    /** What the system cannot decide by itself, and leaves to a person. */
+    flags: {
+      id: string;
+      kind: FlagKind;
+      /** What it is about. A kind and subject are flagged once. */
+      subject: string;
+      summary: string;
+      userId: string | null;
+      transactionId: string | null;
+      /** On a `suspense` flag: the money that waits there. */
+      amountKobo: number | null;
+      createdAt: Date;
+      resolvedAt: Date | null;
+      resolution: string | null;
+    };
+  }
+}
+
+export type FlagRow = Selectable<Tables['flags']>;
+
+export const migrations = {
+  '012-flags': `
+    CREATE TABLE flags (
+      id uuid PRIMARY KEY,
+      kind text NOT NULL,
+      subject text NOT NULL,
+      summary text NOT NULL,
+      user_id uuid,
+      transaction_id uuid,
+      amount_kobo bigint,
+      created_at timestamptz NOT NULL,
+      resolved_at timestamptz,
+      resolution text,
+      UNIQUE (kind, subject)
+    );
+    CREATE INDEX flags_open ON flags (created_at, id) WHERE resolved_at IS NULL;`,
+};

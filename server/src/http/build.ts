@@ -1,0 +1,94 @@
+import helmet from '@fastify/helmet';
+import addressLimit from '@fastify/rate-limit';
+import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/time';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { requireSession } from '../auth/session';
+import type { Services } from '../services';
+import type { Api } from './api';
+import { answerError, BODY_LIMIT_BYTES } from './errors';
+import { serveReference } from './reference';
+import { notFound, tooFast } from './refusal';
+import { serveWebApp } from './web-app';
+
+// Loose, because a carrier puts thousands of people behind one address.
+const REQUESTS_PER_ADDRESS_A_MINUTE = 30_000;
+
+function createFastify({ log, settings }: Services): Api {
+  const api: Api = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    childLoggerFactory: (logger) => logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30 * SECOND_MS,
+    trustProxy: settings.trustedProxies,
+    frameworkErrors: answerError,
+  }).withTypeProvider();
+
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler(answerError);
+  api.setNotFoundHandler(() => Promise.reject(notFound('page')));
+
+  // Many clients label even an empty body as JSON.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => parseJson(request, body || '{}', done),
+  );
+
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  // The route's pattern is logged, never the URL: queries hold account and phone numbers.
+  api.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
+    done();
+  });
+  return api;
+}
+
+export async function buildApi(services: Services): Promise<Api> {
+  const { settings, features } = services;
+  const api = createFastify(services);
+
+  const isProduction = settings.mode === 'production';
+  await api.register(helmet, {
+    // The demo is plain HTTP, also to a phone on the same network.
+    hsts: isProduction,
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: isProduction ? [] : null } },
+  });
+  await api.register(addressLimit, {
+    max: REQUESTS_PER_ADDRESS_A_MINUTE,
+    timeWindow: MINUTE_MS,
+    errorResponseBuilder: (_request, { ttl }) => tooFast(ttl),
+  });
+  await serveReference(api);
+
+  const Health = z.object({ status: z.literal('ok') });
+  api.get(
+    '/health',
+    {
+      schema: { summary: 'Check that the node and its database are up', response: { 200: Health } },
+    },
+    () => sql`SELECT 1`.execute(services.db).then(() => ({ status: 'ok' as const })),
+  );
+
+  for (const { openRoutes } of features) {
+    if (openRoutes) await api.register(async (scope: Api) => openRoutes(scope, services));
+  }
+  await api.register(async (scope: Api) => {
+    requireSession(scope, services);
+    for (const feature of features) await feature.routes?.(scope, services);
+  });
+
+  const { appDirectory } = settings;
+  if (appDirectory && !isProduction) {
+    await api.register((scope: Api) => serveWebApp(scope, appDirectory, settings));
+  }
+  return api;
+}

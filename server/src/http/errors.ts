@@ -1,0 +1,48 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import pg from 'pg';
+import { malformed, Refusal } from './refusal';
+
+export const BODY_LIMIT_BYTES = 32 * 1024;
+
+const DATABASE_AWAY = /^(08|53|57P)/;
+const CONNECTION_LOST = /ECONNRE|EPIPE|Connection terminated|timeout exceeded|not queryable/;
+
+const isOutage = (error: Error): boolean =>
+  error instanceof pg.DatabaseError
+    ? DATABASE_AWAY.test(error.code ?? '')
+    : CONNECTION_LOST.test(error.message);
+
+function asRefusal(error: FastifyError): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const [{ instancePath = '', message = '' } = {}] = error.validation;
+    const field = instancePath.slice(1).replaceAll('/', '.') || undefined;
+    // Our own messages are whole sentences. zod's need the field's name to make sense.
+    return malformed(message.endsWith('.') ? message : `${field ?? 'Request'}: ${message}.`, field);
+  }
+  if (error.statusCode === 413) return new Refusal(413, 'too_large', 'That request is too large.');
+  if (error.statusCode === 415) return malformed('Send the request as JSON.');
+  if (error.statusCode && error.statusCode < 500)
+    return malformed('We could not read that request.');
+  if (error.statusCode === 503 || isOutage(error)) {
+    return new Refusal(503, 'unavailable', 'We are busy right now. Try again in a moment.');
+  }
+  return undefined;
+}
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = asRefusal(error);
+  if (!refusal) {
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+    reply.code(500).send({ code: 'server_error', message: 'Something went wrong on our side.' });
+    return;
+  }
+  const { retryAfterSeconds } = refusal.problem;
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  reply.code(refusal.status).send(refusal.problem);
+}

@@ -1,0 +1,103 @@
+import { HOUR_MS } from '@money-transfer/core/time';
+import { batched } from '../db/batched';
+import { statement } from '../db/statement';
+import type { Feature } from '../feature';
+import type { Services } from '../services';
+import { tooFast } from './refusal';
+
+export interface RateLimit {
+  name: string;
+  max: number;
+  windowMs: number;
+  /** A node draws this many turns from the database at once, to spare it a write a request. */
+  drawSize?: number;
+}
+
+interface Draw {
+  key: string;
+  windowEndsAt: Date;
+  turns: number;
+}
+
+const countDraws = statement<{ key: string; used: number }>(`
+  INSERT INTO rate_windows AS current (key, ends_at, used)
+  SELECT * FROM unnest($1::text[], $2::timestamptz[], $3::int[]) ORDER BY 1
+  ON CONFLICT (key) DO UPDATE SET
+    used = excluded.used + CASE WHEN current.ends_at >= excluded.ends_at THEN current.used ELSE 0 END,
+    ends_at = greatest(current.ends_at, excluded.ends_at)
+  RETURNING key, used`);
+
+const draw = batched(
+  async ({ db }, draws: Draw[]) => {
+    const rows = await countDraws(
+      db,
+      draws.map(({ key }) => key),
+      draws.map(({ windowEndsAt }) => windowEndsAt),
+      draws.map(({ turns }) => turns),
+    );
+    const used = new Map(rows.map((row) => [row.key, row.used]));
+    return draws.map(({ key }) => used.get(key) ?? Infinity);
+  },
+  ({ key }) => key,
+);
+
+interface Allowance {
+  turnsLeft: number;
+  spent: boolean;
+  drawing?: Promise<void>;
+}
+
+/** Gives a check that throws 429 once a subject has used its turns, counted across all nodes. */
+export function rateLimit({
+  name,
+  max,
+  windowMs,
+  drawSize = 1,
+}: RateLimit): (services: Services, subject: string) => Promise<void> {
+  const windows = new WeakMap<Services, { endsAtMs: number; bySubject: Map<string, Allowance> }>();
+
+  return async (services, subject) => {
+    const nowMs = services.clock.now().getTime();
+    const endsAtMs = nowMs - (nowMs % windowMs) + windowMs;
+    let window = windows.get(services);
+    if (window?.endsAtMs !== endsAtMs) {
+      window = { endsAtMs, bySubject: new Map() };
+      windows.set(services, window);
+    }
+    const allowance = window.bySubject.get(subject) ?? { turnsLeft: 0, spent: false };
+    window.bySubject.set(subject, allowance);
+
+    while (allowance.turnsLeft === 0) {
+      if (allowance.spent) throw tooFast(endsAtMs - nowMs);
+      const key = `${name}:${subject}`;
+      allowance.drawing ??= draw(services, {
+        key,
+        windowEndsAt: new Date(endsAtMs),
+        turns: drawSize,
+      })
+        .then((used) => {
+          allowance.spent = used > max;
+          if (!allowance.spent) allowance.turnsLeft += drawSize;
+        })
+        .finally(() => (allowance.drawing = undefined));
+      await allowance.drawing;
+    }
+    allowance.turnsLeft -= 1;
+  };
+}
+
+const dropEnded = statement('DELETE FROM rate_windows WHERE ends_at < $1');
+
+export const rateLimits: Feature = {
+  migrations: {
+    '002-rate-limits': `
+      CREATE UNLOGGED TABLE rate_windows (
+        key text PRIMARY KEY,
+        ends_at timestamptz NOT NULL,
+        used int NOT NULL
+      );`,
+  },
+  chores: [
+    { name: 'rate-windows', everyMs: HOUR_MS, run: ({ db, clock }) => dropEnded(db, clock.now()) },
+  ],
+};

@@ -1,0 +1,43 @@
+import type { OrderPartner } from '@money-transfer/core/partners/common';
+
+/** The operator's accounts have entries but no balance row, so no payment waits on them. */
+type OperatorAccount = OrderPartner | 'fees' | 'suspense';
+
+export type AccountKind = OperatorAccount | 'wallet' | 'card' | 'card_hold';
+
+/** `wallet` is the wallet of the posting's user. */
+export type Account = OperatorAccount | 'wallet' | { card: string } | { cardHold: string };
+
+export interface Move {
+  from: Account;
+  to: Account;
+  amountKobo: number;
+}
+
+export interface Entry {
+  account: AccountKind;
+  ownerId: string | null;
+  amountKobo: number;
+}
+
+function entryIn(account: Account, userId: string | null, amountKobo: number): Entry {
+  if (typeof account === 'string') {
+    if (account === 'wallet' && !userId) throw new Error('A posting with no user has no wallet.');
+    return { account, ownerId: account === 'wallet' ? userId : null, amountKobo };
+  }
+  return 'card' in account
+    ? { account: 'card', ownerId: account.card, amountKobo }
+    : { account: 'card_hold', ownerId: account.cardHold, amountKobo };
+}
+
+/** Both sides of each move. A move of nothing makes no entry. */
+export const entriesOf = (moves: Move[], userId: string | null): Entry[] =>
+  moves.flatMap(({ from, to, amountKobo }) => {
+    if (!Number.isSafeInteger(amountKobo) || amountKobo < 0) {
+      throw new Error(`A move needs a whole, positive amount, not ${amountKobo}.`);
+    }
+    return amountKobo ? [entryIn(from, userId, -amountKobo), entryIn(to, userId, amountKobo)] : [];
+  });
+
+export const netKobo = (entries: Entry[], account: AccountKind): number =>
+  entries.reduce((net, entry) => (entry.account === account ? net + entry.amountKobo : net), 0);

@@ -1,0 +1,4 @@
+import type { Feature } from '../feature';
+import { migrations } from './tables';
+
+export const ledger: Feature = { migrations };

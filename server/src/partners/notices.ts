@@ -1,0 +1,105 @@
+import { PARTNERS, type PartnerName } from '@money-transfer/core/partners/common';
+import { Webhook, WebhookVerificationError } from 'standardwebhooks';
+import { z } from 'zod';
+import { Code } from '@money-transfer/core/api/common';
+import { batched } from '../db/batched';
+import { statement } from '../db/statement';
+import type { Feature } from '../feature';
+import type { Api } from '../http/api';
+import { malformed, Refusal } from '../http/refusal';
+import type { Services } from '../services';
+
+export interface Notice {
+  type: string;
+}
+
+export interface NoticeHandler<Body extends Notice = Notice> {
+  type: Body['type'];
+  from: readonly PartnerName[];
+  /** Only the fields that it names are stored, which keeps card secrets out. */
+  schema: z.ZodType<Body>;
+  /** Must be safe repeated, concurrent and out of order. What it returns is the reply. */
+  handle(services: Services, notice: Body, partner: PartnerName): Promise<object | void>;
+}
+
+export const noticeHandlersOf = ({ features }: Services): NoticeHandler[] =>
+  features.flatMap(({ notices = [] }) => notices);
+
+const insertNotices = statement(`
+  INSERT INTO notices (partner, id, type, sealed_body, received_at)
+  SELECT partner, id, type, "sealedBody", $2
+  FROM json_to_recordset($1) AS notice (partner text, id text, type text, "sealedBody" text)
+  ORDER BY partner, id
+  ON CONFLICT DO NOTHING`);
+
+const store = batched<{ partner: PartnerName; id: string; type: string; sealedBody: string }, void>(
+  ({ db, clock }, notices) => insertNotices(db, JSON.stringify(notices), clock.now()),
+);
+
+function readSigned(verifiers: Webhook[], bytes: Buffer, headers: object): unknown {
+  for (const verifier of verifiers) {
+    try {
+      return verifier.verify(bytes, headers as Record<string, string>);
+    } catch (error) {
+      if (!(error instanceof WebhookVerificationError)) throw malformed('The notice is not JSON.');
+    }
+  }
+  throw new Refusal(401, 'bad_signature', 'The notice is unsigned, stale or altered.');
+}
+
+function readAs<Body>(schema: z.ZodType<Body>, body: unknown): Body {
+  const { data, error } = schema.safeParse(body);
+  if (error) throw malformed(z.prettifyError(error));
+  return data;
+}
+
+const AnyNotice = z.object({ type: Code });
+
+function receiveNotices(api: Api, services: Services): void {
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes),
+  );
+
+  for (const partner of PARTNERS) {
+    const handlers = noticeHandlersOf(services).filter(({ from }) => from.includes(partner));
+    if (handlers.length === 0) continue;
+    const verifiers = services.settings.partners[partner].noticeSecrets.map((s) => new Webhook(s));
+
+    api.post<{ Body: Buffer | undefined }>(
+      `/notices/${partner}`,
+      { schema: { hide: true } },
+      async ({ body = Buffer.alloc(0), headers }) => {
+        const signed = readSigned(verifiers, body, headers);
+        const { type } = readAs(AnyNotice, signed);
+        const handler = handlers.find((candidate) => candidate.type === type);
+        if (!handler) throw malformed('We take no notice of that type from this partner.', 'type');
+
+        const notice = readAs(handler.schema, signed);
+        const id = readAs(Code, headers['webhook-id']);
+        await store(services, {
+          partner,
+          id,
+          type,
+          sealedBody: services.keys.seal('notice', notice),
+        });
+        return (await handler.handle(services, notice, partner)) ?? {};
+      },
+    );
+  }
+}
+
+export const notices: Feature = {
+  migrations: {
+    '003-notices': `
+      CREATE TABLE notices (
+        partner text NOT NULL,
+        id text NOT NULL,
+        type text NOT NULL,
+        sealed_body text NOT NULL,
+        received_at timestamptz NOT NULL,
+        PRIMARY KEY (partner, id)
+      );`,
+  },
+  openRoutes: receiveNotices,
+};

@@ -1,0 +1,4 @@
+import type { Feature } from '../feature';
+import { airtimeKind } from './airtime';
+
+export const topups: Feature = { paymentKinds: [airtimeKind] };

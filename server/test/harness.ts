@@ -1,0 +1,116 @@
+// The real server and sandbox over HTTP, on a clock that only the test moves.
+import { randomBytes } from 'node:crypto';
+import { startSandbox } from '@money-transfer/sandbox/sandbox';
+import pg from 'pg';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { startServer } from '../src/server';
+import { jsonClient, ok } from './client';
+import { createUser } from './users';
+
+export { ok };
+
+export const newSecret = () => randomBytes(32).toString('base64');
+
+/** An empty PostgreSQL database when the run has a server, and PGlite in memory otherwise. */
+export async function newDatabase() {
+  const adminUrl = process.env.TEST_DATABASE_URL;
+  if (!adminUrl) return 'memory';
+  const name = `test_${randomBytes(6).toString('hex')}`;
+  const admin = new pg.Client(adminUrl);
+  await admin.connect();
+  await admin.query(`CREATE DATABASE ${name}`);
+  await admin.end();
+  return { url: new URL(name, adminUrl).href };
+}
+
+export async function startWorld({ settings: overrides = {}, sandbox: sandboxOptions = {} } = {}) {
+  let nowMs = Date.parse('2027-03-10T09:00:00+01:00');
+  const clock = { now: () => new Date(nowMs) };
+  const logs = [];
+  const noticeSecret = newSecret();
+  const sandbox = await startSandbox({
+    port: 0,
+    clock,
+    apiKey: newSecret(),
+    noticeSecret,
+    ...sandboxOptions,
+  });
+  const settings = {
+    mode: 'demo',
+    host: '127.0.0.1',
+    port: 0,
+    database: await newDatabase(),
+    secretKeys: [newSecret()],
+    partners: sandbox.partners,
+    // Waited out in real time by every test of a partner that hangs.
+    partnerTimeoutMs: 4_000,
+    ...overrides,
+  };
+  const startNode = (change = {}) =>
+    startServer({ ...settings, ...change }, { clock, logTo: { write: (line) => logs.push(line) } });
+  const nodes = [await startNode()];
+  sandbox.connect(nodes[0].url);
+  const controls = jsonClient(() => `${sandbox.url}/control/`);
+
+  const world = {
+    sandbox,
+    settings,
+    clock,
+    logs,
+    noticeSecret,
+    get server() {
+      return nodes[0];
+    },
+    get db() {
+      return nodes[0].services.db;
+    },
+    api: jsonClient(() => nodes[0].url),
+    controls,
+    /** Posts a sandbox control, or gets it when there is no body. */
+    control: (path, body = undefined) => ok(body ? controls.post(path, body) : controls.get(path)),
+    messages: async (phone) =>
+      (await world.control(`messages?phone=${encodeURIComponent(phone)}`)).items,
+    lastCode: async (phone) =>
+      (await world.messages(phone))
+        .map(({ text }) => /^\d{6}(?= is your)/.exec(text)?.[0])
+        .find(Boolean),
+    orders: async (transactionId) =>
+      (await world.control(`orders?transactionId=${transactionId}`)).items,
+    createUser: (options = undefined) => createUser(world, options),
+
+    /** Waits until everything that is due has been done. */
+    async idle() {
+      await Promise.all(nodes.map((node) => node.idle()));
+    },
+    async advance(durationMs) {
+      await world.idle();
+      nowMs += durationMs;
+      await world.idle();
+    },
+    /** Another node on the same PostgreSQL. */
+    async addNode() {
+      nodes.push(await startNode());
+      return nodes.at(-1);
+    },
+    /** Needs a database that outlives its server. */
+    async restart(change = {}) {
+      await nodes[0].close();
+      nodes[0] = await startNode(change);
+      sandbox.connect(nodes[0].url);
+    },
+    async close() {
+      await sandbox.close();
+      await Promise.all(nodes.map((node) => node.close()));
+    },
+  };
+  return world;
+}
+
+/** One world for a whole test file, with the sandbox's switches reset before each test. */
+export function sharedWorld(options = undefined) {
+  const world = {};
+  beforeAll(async () => void Object.setPrototypeOf(world, await startWorld(options)));
+  beforeEach(() => world.control('switches/reset', {}));
+  afterAll(() => world.close());
+  return world;
+}
