@@ -49,7 +49,7 @@ export function servePage(app: App): ControlPage {
   app.get('/control/demo', () => demo);
 
   app.get('/', ({ hostname, port }, reply) => {
-    // The server lets only this spelling of our address frame the app.
+    // A frame from another site gets storage of its own, and the app would forget its user.
     if (hostname !== '127.0.0.1') return reply.redirect(`http://127.0.0.1:${port}/`);
     const policy = [
       "default-src 'self'",
