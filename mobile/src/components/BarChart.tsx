@@ -1,7 +1,7 @@
 import { formatNairaShort } from '@money-transfer/core/money';
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import { RADIUS, SPACE } from '../theme/metrics';
+import { RADIUS } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
 import { Stack } from './Stack';
 import { Text } from './Text';

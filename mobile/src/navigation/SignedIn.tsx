@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { OverlaysHiddenContext } from '../components/Overlay';
 import { Confirm } from '../screens/pay/Confirm';
 import { useSessionStore } from '../stores/session';
 import { useTheme } from '../theme/useTheme';
@@ -25,24 +24,22 @@ export function SignedIn(): ReactElement {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <FeaturesContext value={FEATURES}>
-      <OverlaysHiddenContext value={!unlocked}>
-        <NavigationContainer
-          ref={navigationRef}
-          theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
-          documentTitle={{ enabled: false }}
-          onReady={() => setReady(true)}
-        >
-          <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            {SCREENS.map(([name, component]) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Navigator>
-          <Confirm />
-          <Slot name="WhileSignedIn" props={{}} />
-          {ready && unlocked && <Slot name="WhileUnlocked" props={{}} />}
-        </NavigationContainer>
-      </OverlaysHiddenContext>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
+        documentTitle={{ enabled: false }}
+        onReady={() => setReady(true)}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {SCREENS.map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+        <Confirm />
+        <Slot name="WhileSignedIn" props={{}} />
+        {ready && unlocked && <Slot name="WhileUnlocked" props={{}} />}
+      </NavigationContainer>
     </FeaturesContext>
   );
 }
