@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { migrations } from './tables';
 
-export const support: Feature = {};
+export const support: Feature = { migrations };
