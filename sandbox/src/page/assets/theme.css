@@ -63,6 +63,7 @@ a {
 
 form {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 12px;
 }
 label {
