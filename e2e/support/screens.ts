@@ -1,0 +1,106 @@
+import type { Challenge, Tokens, Verified } from '@money-transfer/core/api/auth';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { apiAt } from './api';
+import { sandboxAt, type SandboxControls } from './sandbox';
+import type { Person, TestUser } from './users';
+
+export const button = (page: Page, name: string): Locator =>
+  page.getByRole('button', { name, exact: true });
+
+export const heading = (page: Page, name: string): Locator =>
+  page.getByRole('heading', { name, exact: true });
+
+/** Skips the fields of screens further down the stack. */
+export const field = (page: Page, label: string): Locator =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+export const lockScreen = (page: Page): Locator => heading(page, 'Welcome back');
+
+/** Types on whichever PIN pad is showing. */
+export async function enterPin(page: Page, pin: string): Promise<void> {
+  for (const digit of pin) await button(page, digit).click();
+}
+
+export async function unlock(page: Page, { signInPin }: Pick<Person, 'signInPin'>): Promise<void> {
+  await expect(lockScreen(page)).toBeVisible();
+  await enterPin(page, signInPin);
+  await expect(lockScreen(page)).toBeHidden();
+}
+
+/** Switching tabs does not change a headless page's visibility, so this does. */
+export async function setVisibility(page: Page, state: 'hidden' | 'visible'): Promise<void> {
+  await page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+}
+
+/** Ends on the Lock screen. */
+export async function backgroundAndReturn(page: Page): Promise<void> {
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
+  await expect(lockScreen(page)).toBeVisible();
+}
+
+/** From a fresh install to Home. */
+export async function signUpInApp(
+  page: Page,
+  sandbox: SandboxControls,
+  person: Person,
+): Promise<void> {
+  await page.goto('/app/');
+  await button(page, 'Create account').click();
+  await field(page, 'Phone number').fill(person.phone);
+  await field(page, 'First name').fill(person.firstName);
+  await field(page, 'Last name').fill(person.lastName);
+  await field(page, 'Email').fill(person.email);
+  await field(page, 'Password').fill(person.password);
+  await button(page, 'Continue').click();
+  await field(page, 'SMS code').fill(await sandbox.smsCode(person.phone));
+  const { signInPin, transactionPin } = person;
+  for (const pin of [signInPin, signInPin, transactionPin, transactionPin])
+    await enterPin(page, pin);
+  await expect(heading(page, 'Set your PINs')).toBeHidden();
+}
+
+/** From the Sign in screen to whatever follows the SMS code. */
+export async function signInInApp(
+  page: Page,
+  sandbox: SandboxControls,
+  person: Person,
+): Promise<void> {
+  await field(page, 'Phone number').fill(person.phone);
+  await field(page, 'Password').fill(person.password);
+  await button(page, 'Continue').click();
+  await field(page, 'SMS code').fill(await sandbox.smsCode(person.phone));
+}
+
+/**
+ * The quick way to an unlocked Home. The browser is a second device of the user's, so locking it
+ * leaves `user.api` open. After a reload, call `unlock`.
+ */
+export async function openApp(page: Page, user: TestUser): Promise<void> {
+  const { phone, password, signInPin, transactionPin } = user;
+  const health = await page.request.get('/health');
+  const server = new URL(health.url());
+  const visitor = apiAt(server.origin);
+  const sandbox = sandboxAt(`http://${server.hostname}:${Number(server.port) + 1}`);
+
+  const { challengeId } = await visitor.post<Challenge>('/auth/signin', { phone, password });
+  const code = await sandbox.smsCode(phone);
+  const verified = await visitor.post<Verified>('/auth/verify', { challengeId, code });
+  const pins = { refreshToken: verified.refreshToken, signInPin, transactionPin };
+  const { refreshToken, feedToken } = await visitor.post<Tokens>('/auth/pins', pins);
+
+  const stored = {
+    'device.installed': true,
+    'device.secret.deviceToken': verified.deviceToken,
+    'device.secret.session': { resumeAt: 'locked', phone, refreshToken, feedToken },
+  };
+  await page.addInitScript((entries) => {
+    if (location.protocol !== 'http:' || localStorage.getItem('device.installed')) return;
+    for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify(value));
+  }, Object.entries(stored));
+  await page.goto('/app/');
+  await unlock(page, user);
+}
