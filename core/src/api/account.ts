@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { readNewPassword, readPassword } from '../fields';
-import { VerifyRequest } from './auth';
 import { Moment, Phone, Pin, Token, typed } from './common';
 
 export const PinName = z.enum(['signInPin', 'transactionPin']);
@@ -20,7 +19,12 @@ export const RecoveryStart = z.object({ phone: Phone });
 export const Forgotten = z.enum(['password', 'signInPin', 'transactionPin', 'bothPins']);
 export type Forgotten = z.infer<typeof Forgotten>;
 
-export const RecoveryRequest = VerifyRequest.extend({
+export const RecoveryPass = z.object({
+  recoveryToken: Token.describe('Proof of the SMS code. It lasts ten minutes, or until a reset.'),
+});
+export type RecoveryPass = z.infer<typeof RecoveryPass>;
+
+export const RecoveryRequest = RecoveryPass.extend({
   forgotten: Forgotten.describe('What this names is given new. The rest must be right.'),
   password: typed(readNewPassword),
   signInPin: Pin,

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { requestNewCode } from '../services/signIn';
 
-export interface CodeResend {
+interface CodeResend {
   /** That of the latest code. */
   challengeId: string;
   secondsLeft: number;

@@ -8,8 +8,9 @@ import { vault } from './vault';
 const digestOf = (salt: string, pin: string): Promise<string> =>
   digestStringAsync(CryptoDigestAlgorithm.SHA256, `${salt}:${pin}`);
 
-/** Never rejects: the server has accepted this PIN, and offline access is only an extra. */
+/** For a PIN that the server has accepted. Offline access is an extra, so it may fail quietly. */
 export async function rememberPin(pin: string): Promise<void> {
+  await vault.erase('wrongPins');
   const salt = uuid();
   try {
     await vault.write('pinCheck', { salt, digest: await digestOf(salt, pin) });

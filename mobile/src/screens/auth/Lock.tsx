@@ -13,6 +13,7 @@ import { failedWith } from '../../services/failure';
 import { useSessionStore } from '../../stores/session';
 import { BIOMETRIC_ICONS } from './BiometricOffer';
 import { Intro } from './Intro';
+import { PendingResetWarning } from './PendingResetWarning';
 import { PinLayout } from './PinLayout';
 import { Recovery } from './Recovery';
 import { SignOutDialog } from './SignOutDialog';
@@ -58,6 +59,7 @@ function LockPad({
   );
   return (
     <Page wide header={null}>
+      <PendingResetWarning />
       <PinLayout intro={intro}>
         <PinPad
           key={String(isInFront)}

@@ -1,6 +1,10 @@
 import type { Forgotten, PendingReset } from '@money-transfer/core/api/account';
+import { formatPhone } from '@money-transfer/core/phone';
 import { useState, type ReactElement } from 'react';
-import { RecoveryChoice, type RecoveryAttempt } from './RecoveryChoice';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { submitRecoveryCode } from '../../services/recovery';
+import { CodeStep } from './CodeStep';
+import { RecoveryChoice } from './RecoveryChoice';
 import { RecoveryOutcome } from './RecoveryOutcome';
 import { RecoveryProof } from './RecoveryProof';
 
@@ -11,29 +15,54 @@ interface RecoveryProps {
   onClose: () => void;
 }
 
-/** Resets a forgotten password or PIN. It needs no navigator, so that it also runs over the lock. */
-export function Recovery({ suggested, typedPhone, onClose }: RecoveryProps): ReactElement {
-  const [attempt, setAttempt] = useState<RecoveryAttempt>();
-  const [isProving, setIsProving] = useState(false);
-  const [reset, setReset] = useState<PendingReset>();
+type Step =
+  | { name: 'choice'; notice?: string }
+  | { name: 'code'; challengeId: string }
+  | { name: 'proof'; recoveryToken: string }
+  | { name: 'outcome'; reset: PendingReset };
 
-  if (attempt && reset) {
-    return <RecoveryOutcome forgotten={attempt.forgotten} reset={reset} onClose={onClose} />;
+/** Resets a forgotten password or PIN. It needs no navigator, so that it also runs over the lock. */
+export function Recovery({ suggested, typedPhone = '', onClose }: RecoveryProps): ReactElement {
+  const [{ forgotten, phone }, setSubject] = useState({ forgotten: suggested, phone: typedPhone });
+  const [step, setStep] = useState<Step>({ name: 'choice' });
+  const restart = (notice?: string): void => setStep({ name: 'choice', notice });
+  useHardwareBack(step.name === 'code' || step.name === 'proof' ? restart : onClose);
+
+  switch (step.name) {
+    case 'choice':
+      return (
+        <RecoveryChoice
+          suggested={forgotten}
+          typedPhone={phone}
+          notice={step.notice}
+          onBack={onClose}
+          onCodeSent={({ challengeId, ...subject }) => {
+            setSubject(subject);
+            setStep({ name: 'code', challengeId });
+          }}
+        />
+      );
+    case 'code':
+      return (
+        <CodeStep
+          challengeId={step.challengeId}
+          message={`If ${formatPhone(phone)} has a wallet, we sent it a six-digit code by SMS.`}
+          onSubmit={async (answer) =>
+            setStep({ name: 'proof', ...(await submitRecoveryCode(answer)) })
+          }
+          onBack={restart}
+        />
+      );
+    case 'proof':
+      return (
+        <RecoveryProof
+          forgotten={forgotten}
+          recoveryToken={step.recoveryToken}
+          onReset={(reset) => setStep({ name: 'outcome', reset })}
+          onRestart={restart}
+        />
+      );
+    case 'outcome':
+      return <RecoveryOutcome forgotten={forgotten} reset={step.reset} onClose={onClose} />;
   }
-  if (attempt && isProving) {
-    return (
-      <RecoveryProof attempt={attempt} onReset={setReset} onBack={() => setIsProving(false)} />
-    );
-  }
-  return (
-    <RecoveryChoice
-      suggested={attempt?.forgotten ?? suggested}
-      typedPhone={attempt?.phone ?? typedPhone}
-      onBack={onClose}
-      onCodeSent={(sent) => {
-        setAttempt(sent);
-        setIsProving(true);
-      }}
-    />
-  );
 }

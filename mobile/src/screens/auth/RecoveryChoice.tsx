@@ -7,7 +7,6 @@ import { FilterChips } from '../../components/FilterChips';
 import { FormField } from '../../components/FormField';
 import { Page } from '../../components/Page';
 import { useFormRequest } from '../../hooks/useFormRequest';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useReaderForm } from '../../hooks/useReaderForm';
 import { requestRecoveryCode } from '../../services/recovery';
 import { useSessionStore } from '../../stores/session';
@@ -15,7 +14,7 @@ import { OWN_PHONE_FIELD } from './fields';
 import { Intro } from './Intro';
 import { SubmitBar } from './SubmitBar';
 
-export interface RecoveryAttempt {
+interface RecoveryAttempt {
   forgotten: Forgotten;
   phone: string;
   challengeId: string;
@@ -37,7 +36,9 @@ const NEEDS: Record<Forgotten, string> = {
 
 interface RecoveryChoiceProps {
   suggested: Forgotten;
-  typedPhone: string | undefined;
+  typedPhone: string;
+  /** Why the user is starting again. */
+  notice: string | undefined;
   onCodeSent: (attempt: RecoveryAttempt) => void;
   onBack: () => void;
 }
@@ -45,19 +46,16 @@ interface RecoveryChoiceProps {
 export function RecoveryChoice({
   suggested,
   typedPhone,
+  notice,
   onCodeSent,
   onBack,
 }: RecoveryChoiceProps): ReactElement {
   const ownPhone = useSessionStore((session) => session.phone);
   const [forgotten, setForgotten] = useState(suggested);
-  const form = useReaderForm(
-    { phone: readPhone },
-    { phone: formatPhone(ownPhone ?? typedPhone ?? '') },
-  );
+  const form = useReaderForm({ phone: readPhone }, { phone: formatPhone(ownPhone ?? typedPhone) });
   const request = useFormRequest(form, async ({ phone }) =>
     onCodeSent({ forgotten, phone, ...(await requestRecoveryCode(phone)) }),
   );
-  useHardwareBack(onBack);
 
   return (
     <Page wide onBack={onBack} footer={<SubmitBar label="Send code" {...request} />}>
@@ -65,6 +63,7 @@ export function RecoveryChoice({
         title="What did you forget?"
         message="We will text you a code. A code alone resets nothing, so a stolen SIM cannot open your wallet."
       />
+      {notice && <Callout tone="negative" message={notice} />}
       <FilterChips
         label="What you forgot"
         choices={CHOICES}

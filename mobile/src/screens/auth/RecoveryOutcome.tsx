@@ -1,9 +1,8 @@
 import type { Forgotten, PendingReset } from '@money-transfer/core/api/account';
-import { format } from 'date-fns/format';
+import { formatMoment } from '@money-transfer/core/wat-format';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { Announcement } from './Announcement';
 import { PIN_TITLES } from './pinPrompts';
 
@@ -16,7 +15,6 @@ interface RecoveryOutcomeProps {
 }
 
 export function RecoveryOutcome({ forgotten, reset, onClose }: RecoveryOutcomeProps): ReactElement {
-  useHardwareBack(onClose);
   return (
     <Page wide header={null} footer={<Button label="Done" onPress={onClose} />}>
       {reset.effectiveAt ? (
@@ -24,7 +22,7 @@ export function RecoveryOutcome({ forgotten, reset, onClose }: RecoveryOutcomePr
           icon="clock"
           tone="waiting"
           title="Your new PINs are waiting"
-          message={`They start to work on ${format(reset.effectiveAt, 'd MMM, h:mm a')}. The wait gives you time to stop anyone else who tries this.`}
+          message={`They start to work on ${formatMoment(reset.effectiveAt)}. The wait gives you time to stop anyone else who tries this.`}
         />
       ) : (
         <Announcement

@@ -1,13 +1,8 @@
 import type { Forgotten, PendingReset, PinName } from '@money-transfer/core/api/account';
-import { readNewPassword, readSmsCode } from '@money-transfer/core/fields';
-import { formatPhone } from '@money-transfer/core/phone';
+import { readNewPassword } from '@money-transfer/core/fields';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
 import { Page } from '../../components/Page';
-import { Stack } from '../../components/Stack';
-import { useCodeResend } from '../../hooks/useCodeResend';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { PinPrompt } from '../../hooks/usePinSequence';
 import { useReaderForm } from '../../hooks/useReaderForm';
 import { RequestFailure } from '../../services/failure';
@@ -17,8 +12,6 @@ import { Intro } from './Intro';
 import { PasswordField } from './PasswordField';
 import { chosenPin, existingPin } from './pinPrompts';
 import { PinSteps } from './PinSteps';
-import type { RecoveryAttempt } from './RecoveryChoice';
-import { ResendCode } from './ResendCode';
 
 const PROMPTS: Record<Forgotten, PinPrompt<PinName>[]> = {
   password: [existingPin('signInPin'), existingPin('transactionPin')],
@@ -28,68 +21,60 @@ const PROMPTS: Record<Forgotten, PinPrompt<PinName>[]> = {
 };
 
 interface RecoveryProofProps {
-  attempt: RecoveryAttempt;
+  forgotten: Forgotten;
+  recoveryToken: string;
   onReset: (reset: PendingReset) => void;
-  onBack: () => void;
+  onRestart: (notice?: string) => void;
 }
 
-/** Gathers the code, the password and both PINs, of which the forgotten ones are new. */
-export function RecoveryProof({ attempt, onReset, onBack }: RecoveryProofProps): ReactElement {
-  const { forgotten, phone } = attempt;
-  const resend = useCodeResend(attempt.challengeId);
-  const form = useReaderForm({ code: readSmsCode, password: readNewPassword });
-  const [typed, setTyped] = useState<{ code: string; password: string }>();
-  const goOn = form.handleSubmit(setTyped);
-  useHardwareBack(typed ? null : onBack);
+/** Gathers the password and both PINs, of which the forgotten ones are new. */
+export function RecoveryProof({
+  onReset,
+  onRestart,
+  ...request
+}: RecoveryProofProps): ReactElement {
+  const form = useReaderForm({ password: readNewPassword });
+  const [password, setPassword] = useState<string>();
+  const goOn = form.handleSubmit((values) => setPassword(values.password));
 
-  if (typed) {
+  if (password !== undefined) {
     const submit = async (pins: PinPair): Promise<void> => {
       try {
-        onReset(
-          await resetForgotten({ challengeId: resend.challengeId, forgotten, ...typed, ...pins }),
-        );
+        onReset(await resetForgotten({ ...request, password, ...pins }));
       } catch (error) {
         if (!(error instanceof RequestFailure)) throw error;
         const { field, message } = error.problem;
-        if (field !== 'code' && field !== 'password') throw error;
+        if (field === 'recoveryToken') return onRestart(message);
+        if (field !== 'password') throw error;
         form.setError(field, { message });
-        setTyped(undefined);
+        setPassword(undefined);
       }
     };
     return (
       <PinSteps
         title="Reset"
-        prompts={PROMPTS[forgotten]}
+        prompts={PROMPTS[request.forgotten]}
         onSubmit={submit}
-        onLeave={() => setTyped(undefined)}
+        onLeave={() => setPassword(undefined)}
       />
     );
   }
 
-  const isNew = forgotten === 'password';
+  const isNew = request.forgotten === 'password';
   return (
-    <Page wide onBack={onBack} footer={<Button label="Continue" onPress={goOn} />}>
+    <Page wide onBack={onRestart} footer={<Button label="Continue" onPress={goOn} />}>
       <Intro
-        title="Check your messages"
-        message={`If ${formatPhone(phone)} has an account, we sent it six digits by SMS.`}
+        title={isNew ? 'Choose a new password' : 'Enter your password'}
+        message={isNew ? 'Your two PINs come next, to show that it is you.' : 'The PINs come next.'}
       />
-      <Stack>
-        <FormField
-          control={form.control}
-          name="code"
-          label="SMS code"
-          inputMode="numeric"
-          autoComplete="one-time-code"
-        />
-        <PasswordField
-          control={form.control}
-          name="password"
-          label={isNew ? 'New password' : 'Password'}
-          isNew={isNew}
-          onSubmitEditing={() => void goOn()}
-        />
-        <ResendCode {...resend} />
-      </Stack>
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={isNew ? 'New password' : 'Password'}
+        isNew={isNew}
+        autoFocus
+        onSubmitEditing={() => void goOn()}
+      />
     </Page>
   );
 }

@@ -11,6 +11,8 @@ const PURPOSES: Record<PinName, string> = {
   transactionPin: 'The four digits that approve each payment.',
 };
 
+export const PIN_NAMES = Object.keys(PIN_TITLES) as PinName[];
+
 export const existingPin = (name: PinName): PinPrompt<PinName> => ({
   name,
   title: `Enter your ${PIN_TITLES[name]}`,

@@ -1,3 +1,25 @@
+import type { PinName } from '@money-transfer/core/api/account';
 import type { Feature } from '../../navigation/feature';
+import { PendingResetWarning } from '../auth/PendingResetWarning';
+import { AccountClosing } from './AccountClosing';
+import { ForgottenSecret } from './ForgottenSecret';
+import { NewPassword } from './NewPassword';
+import { PinReplacement } from './PinReplacement';
+import { Profile } from './Profile';
+import { Settings } from './Settings';
 
-export const settingsFeature: Feature = {};
+declare module '../../navigation/routes' {
+  interface StackParams {
+    Profile: undefined;
+    PinReplacement: { name: PinName };
+    NewPassword: undefined;
+    ForgottenSecret: { name: PinName } | undefined;
+    AccountClosing: undefined;
+  }
+}
+
+export const settingsFeature: Feature = {
+  screens: { Profile, PinReplacement, NewPassword, ForgottenSecret, AccountClosing },
+  tabs: { Settings },
+  HomeSection: PendingResetWarning,
+};

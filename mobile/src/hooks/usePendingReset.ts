@@ -1,0 +1,19 @@
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import type { RequestFailure } from '../services/failure';
+import { cancelPendingReset, fetchPendingReset, PENDING_RESET_KEY } from '../services/recovery';
+
+interface PendingResetControl {
+  /** When both PINs will be reset, if someone has asked for that. */
+  effectiveAt: string | null;
+  cancel: UseMutationResult<void, RequestFailure, void>;
+}
+
+export function usePendingReset(): PendingResetControl {
+  const { data } = useQuery({
+    queryKey: PENDING_RESET_KEY,
+    queryFn: fetchPendingReset,
+    retry: false,
+  });
+  const cancel = useMutation({ mutationFn: cancelPendingReset });
+  return { effectiveAt: data?.effectiveAt ?? null, cancel };
+}

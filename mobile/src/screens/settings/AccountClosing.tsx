@@ -1,0 +1,81 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { QueryState } from '../../components/QueryState';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { TransactionPinPad } from '../../components/TransactionPinPad';
+import { useClosingCheck } from '../../hooks/useClosingCheck';
+import { useOnline } from '../../hooks/useOnline';
+import { closeAccount } from '../../services/account';
+
+export function AccountClosing(): ReactElement {
+  const check = useClosingCheck();
+  const online = useOnline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closing = useMutation({ mutationFn: closeAccount, onError: () => void check.refetch() });
+  const canClose = check.data?.blockers.length === 0;
+
+  const footer = (
+    <Button
+      label="Close my account"
+      kind="danger"
+      disabled={!canClose || !online}
+      onPress={() => setIsConfirming(true)}
+    />
+  );
+  return (
+    <Page title="Close account" footer={footer}>
+      <QueryState query={check}>
+        {({ blockers }) =>
+          canClose ? (
+            <Callout tone="positive" message="Your wallet is empty and nothing is pending." />
+          ) : (
+            <Section title="Before you can close it">
+              {blockers.map((blocker) => (
+                <Callout key={blocker} tone="waiting" message={blocker} />
+              ))}
+            </Section>
+          )
+        }
+      </QueryState>
+      <Section title="What closing does">
+        <Panel ruled>
+          <ListRow
+            icon="slash"
+            title="Your account number stops working"
+            subtitle="Tell anyone who sends you money."
+          />
+          <ListRow
+            icon="file-text"
+            title="You lose your history and receipts"
+            subtitle="Save any that you need. We keep the records for our books."
+          />
+          <ListRow
+            icon="log-out"
+            title="Every phone is signed out"
+            subtitle="You can sign up again later, with a new wallet."
+          />
+        </Panel>
+      </Section>
+      <Sheet
+        visible={isConfirming && canClose}
+        title="Close your account?"
+        onClose={() => setIsConfirming(false)}
+        footer={
+          <TransactionPinPad
+            onComplete={(pin) => closing.mutateAsync(pin).catch(() => undefined)}
+            refusal={closing.error?.problem}
+          />
+        }
+      >
+        <Text colour="muted">This cannot be undone.</Text>
+      </Sheet>
+    </Page>
+  );
+}

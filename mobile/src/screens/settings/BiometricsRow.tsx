@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { notify } from '../../components/notices';
+import { SwitchRow } from '../../components/SwitchRow';
+import { BIOMETRIC_NAMES, useBiometricSetting } from '../../hooks/useBiometricSetting';
+import { useOnline } from '../../hooks/useOnline';
+import type { BiometricKind } from '../../platform/biometrics';
+import { BIOMETRIC_ICONS } from '../auth/BiometricOffer';
+
+export function BiometricsRow({ kind }: { kind: BiometricKind }): ReactElement {
+  const { setting, change } = useBiometricSetting();
+  const online = useOnline();
+  return (
+    <SwitchRow
+      icon={BIOMETRIC_ICONS[kind]}
+      title={`Unlock with ${BIOMETRIC_NAMES[kind]}`}
+      subtitle="Payments still need your transaction PIN."
+      value={setting?.isOn ?? false}
+      disabled={change.isPending || !online}
+      onChange={(isOn) =>
+        change.mutate(isOn, { onError: ({ message }) => notify.error('Not changed', message) })
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { formatPhone } from '@money-transfer/core/phone';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useOverview } from '../../hooks/useOverview';
+import { RADIUS } from '../../theme/metrics';
+import { themedStyles } from '../../theme/useTheme';
+
+const initialOf = (name: string): string => /\p{L}/u.exec(name)?.[0].toUpperCase() ?? '';
+
+export function Identity(): ReactElement | null {
+  const styles = useStyles();
+  const user = useOverview().data?.user;
+  if (!user) return null;
+  return (
+    <Stack row>
+      <View aria-hidden style={styles.avatar}>
+        <Text variant="heading" weight={600} colour="onHero" systemFont maxFontSizeMultiplier={1}>
+          {initialOf(user.firstName) + initialOf(user.lastName)}
+        </Text>
+      </View>
+      <View style={styles.words}>
+        <Text variant="title" systemFont numberOfLines={2}>
+          {user.firstName} {user.lastName}
+        </Text>
+        <Text colour="muted">{formatPhone(user.phone)}</Text>
+      </View>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  avatar: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.hero,
+  },
+  words: { flex: 1 },
+}));

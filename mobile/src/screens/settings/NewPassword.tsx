@@ -1,0 +1,39 @@
+import { readNewPassword, readPassword } from '@money-transfer/core/fields';
+import type { ReactElement } from 'react';
+import { Page } from '../../components/Page';
+import { Stack } from '../../components/Stack';
+import { useFormRequest } from '../../hooks/useFormRequest';
+import { useReaderForm } from '../../hooks/useReaderForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { replacePassword } from '../../services/account';
+import { PasswordField } from '../auth/PasswordField';
+import { SubmitBar } from '../auth/SubmitBar';
+import { announceChange } from './announceChange';
+
+export function NewPassword({ navigation }: ScreenProps<'NewPassword'>): ReactElement {
+  const form = useReaderForm({ currentPassword: readPassword, newPassword: readNewPassword });
+  const request = useFormRequest(form, async (change) => {
+    await replacePassword(change);
+    announceChange('password');
+    navigation.goBack();
+  });
+  return (
+    <Page title="Change password" footer={<SubmitBar label="Save password" {...request} />}>
+      <Stack>
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label="Current password"
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+        <PasswordField
+          control={form.control}
+          name="newPassword"
+          label="New password"
+          isNew
+          onSubmitEditing={request.submit}
+        />
+      </Stack>
+    </Page>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { Section } from '../../components/Section';
+import { useBiometricSetting } from '../../hooks/useBiometricSetting';
+import { useFeatures } from '../../navigation/feature';
+import { goTo } from '../../navigation/routes';
+import { PendingResetWarning } from '../auth/PendingResetWarning';
+import { PIN_NAMES, PIN_TITLES } from '../auth/pinPrompts';
+import { SignOutDialog } from '../auth/SignOutDialog';
+import { BiometricsRow } from './BiometricsRow';
+import { Identity } from './Identity';
+import { ThemeRow } from './ThemeRow';
+
+export function Settings(): ReactElement {
+  const featureRows = useFeatures().flatMap(({ settingsRows = [] }) => settingsRows);
+  const biometricKind = useBiometricSetting().setting?.kind;
+  const [isSigningOut, setIsSigningOut] = useState(false);
+  return (
+    <Page title="Settings">
+      <Identity />
+      <PendingResetWarning />
+      <Panel ruled>
+        <ListRow icon="user" title="Profile" onPress={() => goTo('Profile')} />
+        {featureRows.map((Row, index) => (
+          <Row key={index} />
+        ))}
+        <ThemeRow />
+      </Panel>
+      <Section title="Security">
+        <Panel ruled>
+          {biometricKind && <BiometricsRow kind={biometricKind} />}
+          {PIN_NAMES.map((name) => (
+            <ListRow
+              key={name}
+              icon={name === 'signInPin' ? 'lock' : 'shield'}
+              title={`Change ${PIN_TITLES[name]}`}
+              onPress={() => goTo('PinReplacement', { name })}
+            />
+          ))}
+          <ListRow icon="key" title="Change password" onPress={() => goTo('NewPassword')} />
+          <ListRow
+            icon="rotate-ccw"
+            title="Forgot a PIN or password"
+            onPress={() => goTo('ForgottenSecret')}
+          />
+        </Panel>
+      </Section>
+      <Panel ruled>
+        <ListRow icon="user-x" title="Close account" onPress={() => goTo('AccountClosing')} />
+        <ListRow
+          icon="log-out"
+          title="Sign out"
+          destructive
+          trailing={null}
+          onPress={() => setIsSigningOut(true)}
+        />
+      </Panel>
+      <SignOutDialog visible={isSigningOut} onCancel={() => setIsSigningOut(false)} />
+    </Page>
+  );
+}

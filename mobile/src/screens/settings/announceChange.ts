@@ -1,0 +1,4 @@
+import { notify } from '../../components/notices';
+
+export const announceChange = (secret: string): void =>
+  notify.success(`Your ${secret} is changed`, 'Any other phone has been signed out.');
