@@ -15,7 +15,7 @@ export interface DemoProcess {
 
 export interface DemoLaunch {
   data: string;
-  /** The program and its first arguments. By default, this checkout's build. */
+  /** What comes before the options. By default, the demo of this checkout's build. */
   command?: [string, ...string[]];
   port?: number;
   cwd?: string;
@@ -37,9 +37,9 @@ async function freePortPair(): Promise<number> {
 
 /** Runs `money-transfer demo`. Rejects with its output if it ends before it is ready. */
 export async function launchDemo(launch: DemoLaunch): Promise<DemoProcess> {
-  const [program, ...args] = launch.command ?? BUILT_COMMAND;
+  const [program, ...args] = launch.command ?? [...BUILT_COMMAND, 'demo'];
   const port = launch.port ?? (await freePortPair());
-  const child = spawn(program, [...args, 'demo', '--port', String(port), '--data', launch.data], {
+  const child = spawn(program, [...args, '--port', String(port), '--data', launch.data], {
     cwd: launch.cwd,
     env: { ...process.env, DATABASE_URL: undefined, ...launch.env },
   });

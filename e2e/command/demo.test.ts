@@ -3,6 +3,7 @@ import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { BUILT_COMMAND } from '../../scripts/demo-process';
+import { ROOT } from '../../scripts/shell';
 import { buyAirtime, startDemo, statusOf, temporaryFolder } from './helpers';
 
 test.each([
@@ -56,4 +57,12 @@ test.each(['0', '65535', '80a'])('--port %s is refused with the reason', (port) 
 
   expect(status).toBe(1);
   expect(String(stderr)).toContain('Use a whole number from 1 to 65534.');
+});
+
+test('stopping `npm start` stops the demo', async () => {
+  const demo = await startDemo({ command: ['npm', 'start', '--'], cwd: ROOT, data: 'memory' });
+  expect((await fetch(`${demo.serverUrl}/health`)).status).toBe(200);
+
+  await demo.stop('SIGTERM');
+  await expect(fetch(`${demo.serverUrl}/health`)).rejects.toThrow('fetch failed');
 });

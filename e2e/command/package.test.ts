@@ -18,7 +18,7 @@ test('the packed demo, installed elsewhere, serves its pages and makes a payment
   await npm(folder, 'install', '--prefer-offline', '--no-audit', `./${tarball}`);
   expect(builtFiles(join(folder, 'node_modules/money-transfer'))).toEqual(builtFiles(ROOT));
 
-  const command = [join(folder, 'node_modules/.bin/money-transfer')];
+  const command = [join(folder, 'node_modules/.bin/money-transfer'), 'demo'];
   const demo = await startDemo({ command, cwd: folder, data: 'data' });
   const user = await demo.createUser({ balanceKobo: 500_000 });
   await statusOf(user, await buyAirtime(user)).toBe('successful');

@@ -117,11 +117,17 @@ main {
 #messages p {
   white-space: pre-line;
 }
+#accounts {
+  flex-wrap: nowrap;
+  overflow-x: auto;
+}
 #accounts button {
+  flex: none;
+  outline-offset: -2px;
   display: flex;
   gap: 8px;
   align-items: center;
-  max-width: 100%;
+  max-width: 80%;
   font-weight: 400;
   white-space: nowrap;
 }

@@ -37,7 +37,7 @@ let suggestedNumber = '';
 
 watch('/control/accounts', ({ items }) => {
   find('#accounts').replaceChildren(
-    ...items.slice(0, 6).map(({ accountNumber, accountName }) => {
+    ...items.map(({ accountNumber, accountName }) => {
       const onclick = () => (accountField.value = accountNumber);
       const properties = { type: 'button', className: 'quiet', onclick };
       return element('button', properties, span('name', accountName), accountNumber);
