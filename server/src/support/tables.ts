@@ -105,7 +105,7 @@ export const migrations = {
       updated_at timestamptz NOT NULL,
       UNIQUE (user_id, reference)
     );
-    CREATE INDEX tickets_queue ON tickets (status, created_at, id);
+    CREATE INDEX tickets_queue ON tickets (status, id);
 
     CREATE TABLE ticket_messages (
       id uuid PRIMARY KEY,

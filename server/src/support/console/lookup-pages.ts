@@ -1,0 +1,67 @@
+import { Code, IdParams } from '@money-transfer/core/api/common';
+import { z } from 'zod';
+import type { Api } from '../../http/api';
+import { notFound } from '../../http/refusal';
+import type { Services } from '../../services';
+import { listTransactions } from '../../wallet/history';
+import { findTransaction, listTickets } from '../threads';
+import { recordLook } from './audit';
+import { readField, showFormAgain } from './forms';
+import { readCustomer, transactionsWithReference, usersWithPhone } from './records';
+import { render } from './render';
+import { readSearch } from './search';
+
+const HISTORY_PAGE_SIZE = 25;
+
+const LookupQuery = z.object({ q: z.string().optional() });
+const PageQuery = z.object({ cursor: Code.optional() });
+
+export function lookupPages(scope: Api, services: Services): void {
+  const { db } = services;
+
+  scope.get('/lookup', { schema: { querystring: LookupQuery } }, async (request, reply) => {
+    const { agent, query } = request;
+    if (query.q === undefined) return render(reply, 'lookup', { q: '' });
+    try {
+      const { phone, reference = '' } = readField('q', readSearch(query.q));
+      if (phone) {
+        await recordLook(services, agent, 'lookup.phone', phone);
+        const users = await usersWithPhone(db, phone);
+        if (users.length === 1) return reply.redirect(`/console/customers/${users[0]?.id}`, 303);
+        return render(reply, 'lookup', { ...query, users });
+      }
+      await recordLook(services, agent, 'lookup.reference', reference);
+      const transactions = await transactionsWithReference(db, reference);
+      return render(reply, 'lookup', { ...query, transactions });
+    } catch (error) {
+      return showFormAgain(reply, error, 'lookup', query);
+    }
+  });
+
+  scope.get(
+    '/customers/:id',
+    { schema: { params: IdParams, querystring: PageQuery } },
+    async ({ agent, params: { id }, query }, reply) => {
+      await recordLook(services, agent, 'customer.view', id);
+      return render(reply, 'customer', {
+        customer: await readCustomer(db, id),
+        tickets: (await listTickets(db, id)).items,
+        page: await listTransactions(db, id, { ...query, limit: HISTORY_PAGE_SIZE }),
+      });
+    },
+  );
+
+  scope.get(
+    '/transactions/:id',
+    { schema: { params: IdParams } },
+    async ({ agent, params: { id } }, reply) => {
+      await recordLook(services, agent, 'transaction.view', id);
+      const transaction = await findTransaction(db, id);
+      if (!transaction) throw notFound('transaction');
+      return render(reply, 'transaction', {
+        transaction,
+        customer: await readCustomer(db, transaction.userId),
+      });
+    },
+  );
+}

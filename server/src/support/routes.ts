@@ -1,0 +1,55 @@
+import { IdParams, pageOf } from '@money-transfer/core/api/common';
+import {
+  NewMessage,
+  NewTicket,
+  Ticket,
+  TicketsQuery,
+  TicketThread,
+} from '@money-transfer/core/api/support';
+import type { Api } from '../http/api';
+import type { Services } from '../services';
+import { openTicket, writeToSupport } from './asking';
+import { listTickets, readThread } from './threads';
+
+export function ticketRoutes(api: Api, services: Services): void {
+  const { db } = services;
+  const response = { 200: TicketThread };
+
+  api.get(
+    '/tickets',
+    {
+      schema: {
+        summary: 'Support tickets, newest first',
+        querystring: TicketsQuery,
+        response: { 200: pageOf(Ticket) },
+      },
+    },
+    ({ session, query }) => listTickets(db, session.userId, query.cursor),
+  );
+
+  api.post(
+    '/tickets',
+    { schema: { summary: 'Open a ticket', body: NewTicket, response } },
+    ({ session, body }) => openTicket(services, session.userId, body),
+  );
+
+  api.get(
+    '/tickets/:id',
+    { schema: { summary: 'One ticket, with its messages', params: IdParams, response } },
+    ({ session: { userId }, params: { id } }) => readThread(db, { id, userId }),
+  );
+
+  api.post(
+    '/tickets/:id/messages',
+    {
+      schema: {
+        summary: 'Add a message, which reopens the ticket',
+        params: IdParams,
+        body: NewMessage,
+        response,
+      },
+    },
+    ({ session: { userId }, params: { id }, body }) =>
+      writeToSupport(services, { id, userId }, body),
+  );
+}
