@@ -48,7 +48,11 @@ export async function createAgent(
   });
 }
 
-export const disableAgent = ({ db, clock }: Services, actor: string, email: string): Promise<void> =>
+export const disableAgent = (
+  { db, clock }: Services,
+  actor: string,
+  email: string,
+): Promise<void> =>
   db.transaction().execute(async (tx) => {
     const agent = await tx
       .updateTable('agents')

@@ -35,7 +35,11 @@ export async function setStatus(
   ticketId: string,
   status: TicketStatus,
 ): Promise<void> {
-  await tx.updateTable('tickets').set({ status, updatedAt: now }).where('id', '=', ticketId).execute();
+  await tx
+    .updateTable('tickets')
+    .set({ status, updatedAt: now })
+    .where('id', '=', ticketId)
+    .execute();
 }
 
 /** A user's message opens the ticket, and an agent's answers it. Lock the ticket first. */

@@ -1,3 +1,21 @@
+import type { Transaction } from '@money-transfer/core/api/transactions';
 import type { Feature } from '../../navigation/feature';
+import { GetHelpRow, SupportCircle, SupportRow } from './Entrances';
+import { NewTicket } from './NewTicket';
+import { Support } from './Support';
+import { Ticket } from './Ticket';
 
-export const supportFeature: Feature = {};
+declare module '../../navigation/routes' {
+  interface StackParams {
+    Support: undefined;
+    NewTicket: { about: Transaction } | undefined;
+    Ticket: { ticketId: string };
+  }
+}
+
+export const supportFeature: Feature = {
+  screens: { Support, NewTicket, Ticket },
+  HomeFloating: SupportCircle,
+  ReceiptSection: GetHelpRow,
+  settingsRows: [SupportRow],
+};

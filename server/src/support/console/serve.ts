@@ -35,7 +35,11 @@ function showProblemsAsPages(scope: Api): void {
   scope.setNotFoundHandler(() => Promise.reject(notFound('page')));
   scope.setErrorHandler((error: FastifyError) => {
     if (!error.code?.startsWith('FST_CSRF')) throw error;
-    throw new Refusal(403, 'stale_form', 'That form has expired. Go back, reload it and try again.');
+    throw new Refusal(
+      403,
+      'stale_form',
+      'That form has expired. Go back, reload it and try again.',
+    );
   });
   scope.addHook('onSend', async (_request, reply, payload) => {
     reply.header('content-security-policy', POLICY);

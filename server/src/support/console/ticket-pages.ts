@@ -21,7 +21,10 @@ const AnswerForm = z.object({
   intent: z.enum(['reply', 'resolve']),
   message: z.string(),
   reference: Id,
-  seenCount: z.string().regex(/^\d{1,4}$/).transform(Number),
+  seenCount: z
+    .string()
+    .regex(/^\d{1,4}$/)
+    .transform(Number),
 });
 
 export function ticketPages(scope: Api, services: Services): void {

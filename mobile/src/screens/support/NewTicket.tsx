@@ -1,0 +1,68 @@
+import { accept, type Reader } from '@money-transfer/core/reading';
+import { readMessage, readSubject } from '@money-transfer/core/tickets';
+import { TYPE_LABELS } from '@money-transfer/core/transaction';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FormField } from '../../components/FormField';
+import { Page } from '../../components/Page';
+import { Stack } from '../../components/Stack';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { showThread } from '../../hooks/useTickets';
+import type { ScreenProps } from '../../navigation/routes';
+import { openTicket } from '../../services/support';
+import { SubmitBar } from '../auth/SubmitBar';
+import { lengthHint } from './length-hint';
+import { TransactionPicker } from './TransactionPicker';
+
+const readChoice: Reader<string | undefined> = (id) => accept(id || undefined);
+const READERS = { subject: readSubject, message: readMessage, transactionId: readChoice };
+
+export function NewTicket({ route, navigation }: ScreenProps<'NewTicket'>): ReactElement {
+  const about = route.params?.about;
+  const blank = {
+    subject: about ? `Help with: ${TYPE_LABELS[about.type]}` : '',
+    message: '',
+    transactionId: about?.id ?? '',
+  };
+  const { form, ...request } = useDraftForm(
+    `new-ticket:${blank.transactionId}`,
+    READERS,
+    blank,
+    async (ticket) => {
+      const thread = await openTicket(ticket);
+      await showThread(thread);
+      if (navigation.isFocused()) navigation.replace('Ticket', { ticketId: thread.id });
+    },
+  );
+  const { control } = form;
+  const [message, transactionId] = useWatch({ control, name: ['message', 'transactionId'] });
+
+  return (
+    <Page title="New ticket" footer={<SubmitBar label="Send to support" {...request} />}>
+      <Stack>
+        <FormField
+          control={control}
+          name="subject"
+          label="Subject"
+          systemFont
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('message')}
+        />
+        <FormField
+          control={control}
+          name="message"
+          label="Message"
+          placeholder="Tell us what happened"
+          systemFont
+          multiline
+          hint={lengthHint(message) ?? 'We never ask for your PIN, password or SMS code.'}
+        />
+        <TransactionPicker
+          about={about}
+          value={transactionId}
+          onChange={(id) => form.setValue('transactionId', id)}
+        />
+      </Stack>
+    </Page>
+  );
+}

@@ -1,0 +1,63 @@
+import { formatMoment } from '@money-transfer/core/wat-format';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { CachedNote } from '../../components/CachedNote';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { QueryState } from '../../components/QueryState';
+import { Stack } from '../../components/Stack';
+import { useTickets } from '../../hooks/useTickets';
+import { goTo } from '../../navigation/routes';
+import { TicketPill } from './TicketPill';
+
+export function Support(): ReactElement {
+  const query = useTickets();
+  const tickets = query.data?.pages.flatMap(({ items }) => items) ?? [];
+
+  return (
+    <Page
+      title="Support"
+      onRefresh={query.refetch}
+      footer={<Button label="New ticket" icon="edit-3" onPress={() => goTo('NewTicket')} />}
+    >
+      <QueryState query={query}>
+        {() =>
+          tickets.length === 0 ? (
+            <EmptyState
+              icon="message-circle"
+              title="How can we help?"
+              message="Open a ticket and tell us what happened. You get an alert when we reply."
+            />
+          ) : (
+            <Stack gap="md">
+              <CachedNote query={query} />
+              <Panel ruled>
+                {tickets.map(({ id, subject, status, updatedAt }) => (
+                  <ListRow
+                    key={id}
+                    title={subject}
+                    systemFont
+                    subtitle={formatMoment(updatedAt)}
+                    trailing={<TicketPill status={status} />}
+                    onPress={() => goTo('Ticket', { ticketId: id })}
+                  />
+                ))}
+              </Panel>
+              {query.hasNextPage && (
+                <Button
+                  kind="quiet"
+                  compact
+                  label="Show older tickets"
+                  busy={query.isFetchingNextPage}
+                  onPress={query.fetchNextPage}
+                />
+              )}
+            </Stack>
+          )
+        }
+      </QueryState>
+    </Page>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Transaction } from '@money-transfer/core/api/transactions';
+import { signedAmount, transactionTitle } from '@money-transfer/core/receipt';
+import { STATUS_LABELS } from '@money-transfer/core/transaction';
+import { formatMoment } from '@money-transfer/core/wat-format';
+import type { ReactElement } from 'react';
+import type { Choice } from '../../components/choice';
+import { PickerField } from '../../components/PickerField';
+import { useTransactionList } from '../../hooks/useTransactionList';
+
+const EVERYTHING = {};
+const NONE: Choice<string> = { value: '', label: 'None' };
+
+const figuresOf = (transaction: Transaction): string =>
+  [
+    signedAmount(transaction),
+    STATUS_LABELS[transaction.status],
+    formatMoment(transaction.createdAt),
+  ].join(' · ');
+
+interface TransactionPickerProps {
+  /** Offered first, however old it is. */
+  about?: Transaction;
+  value: string;
+  onChange: (transactionId: string) => void;
+}
+
+export function TransactionPicker({
+  about,
+  value,
+  onChange,
+}: TransactionPickerProps): ReactElement {
+  const { rows, more } = useTransactionList(EVERYTHING);
+  const transactions = about ? [about, ...rows.filter(({ id }) => id !== about.id)] : rows;
+  const choices = transactions.map((transaction) => ({
+    value: transaction.id,
+    label: transactionTitle(transaction),
+    detail: figuresOf(transaction),
+  }));
+  const olderHint = more === 'none' ? undefined : 'For an older one, tap Get help on its receipt.';
+  return (
+    <PickerField
+      label="Transaction (optional)"
+      placeholder="None"
+      choices={[NONE, ...choices]}
+      value={value}
+      onChange={onChange}
+      hint={choices.find((choice) => choice.value === value)?.detail ?? olderHint}
+    />
+  );
+}

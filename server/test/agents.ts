@@ -1,0 +1,71 @@
+import { createAgent } from '../src/support/agents';
+
+export const AGENT_PASSWORD = 'a long generated password';
+
+const hiddenFields = (html) =>
+  Object.fromEntries(
+    [...html.matchAll(/type="hidden" name="(\w+)" value="([^"]*)"/g)].map((match) =>
+      match.slice(1),
+    ),
+  );
+
+/** Keeps cookies and fills in forms as a browser would, but follows no redirect. */
+export function consoleBrowser(world, node = () => world.server) {
+  const cookies = new Map();
+  const cookieHeader = () => [...cookies].map((pair) => pair.join('=')).join('; ');
+
+  async function send(path, form = undefined) {
+    const response = await fetch(node().url + path, {
+      method: form ? 'POST' : 'GET',
+      body: form && new URLSearchParams(form),
+      headers: { cookie: cookieHeader() },
+      redirect: 'manual',
+    });
+    for (const line of response.headers.getSetCookie()) {
+      const [, name, value] = /^([^=]+)=([^;]*)/.exec(line);
+      cookies.set(name, value);
+    }
+    const { status, headers } = response;
+    const html = await response.text();
+    return {
+      status,
+      headers,
+      html,
+      location: headers.get('location'),
+      hidden: hiddenFields(html),
+      /** Posts this page's form, to the page's own address unless given another. */
+      submit: (fields, action = path) => send(action, { ...hiddenFields(html), ...fields }),
+    };
+  }
+
+  return {
+    cookies,
+    cookieHeader,
+    open: (path) => send(path),
+    post: send,
+    signIn: async (email, password = AGENT_PASSWORD) =>
+      (await send('/console/sign-in')).submit({ email, password }),
+  };
+}
+
+let agents = 0;
+
+export async function newAgent(world) {
+  const email = `agent${(agents += 1)}@example.com`;
+  const details = { email, name: 'Ngozi', password: AGENT_PASSWORD };
+  await createAgent(world.server.services, 'operator:test', details);
+  return email;
+}
+
+export async function signedInAgent(world) {
+  const email = await newAgent(world);
+  const browser = consoleBrowser(world);
+  const { status } = await browser.signIn(email);
+  if (status !== 303) throw new Error(`Signing in answered ${status}.`);
+  return {
+    ...browser,
+    email,
+    answer: async (ticketId, message, intent = 'reply') =>
+      (await browser.open(`/console/tickets/${ticketId}`)).submit({ message, intent }),
+  };
+}
