@@ -1,0 +1,167 @@
+import type { Page } from '@playwright/test';
+import type { Api } from './support/api';
+import { expect, test } from './support/fixtures';
+import {
+  backgroundAndReturn,
+  button,
+  enterPin,
+  field,
+  heading,
+  lockScreen,
+  openApp,
+  unlock,
+} from './support/screens';
+
+/** 403 once the server has locked the browser's device. */
+async function refreshStatus(page: Page, api: Api) {
+  const { refreshToken } = await page.evaluate(() =>
+    JSON.parse(localStorage['device.secret.session']),
+  );
+  return (await api.send('POST', '/auth/refresh', { refreshToken })).status;
+}
+
+/** Cuts off the API but not the app's own files, which a phone carries with it. */
+const cutOffServer = (page: Page) =>
+  page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
+
+async function confirmTransfer(page: Page) {
+  await page.getByRole('tab', { name: 'Send' }).click();
+  await page.getByRole('button', { name: /^Bank/ }).click();
+  await field(page, 'Search banks').fill('guaranty');
+  await page.getByRole('button', { name: /Guaranty/ }).click();
+  await field(page, 'Account number').fill('0123456789');
+  await field(page, 'Amount').fill('2000');
+  await button(page, 'Continue').click();
+  await expect(heading(page, 'Confirm payment')).toBeVisible();
+}
+
+test('five wrong transaction PINs lock payments for 30 minutes', async ({ page, createUser }) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await openApp(page, user);
+  await confirmTransfer(page);
+  for (const left of ['4 attempts', '3 attempts', '2 attempts', '1 attempt']) {
+    await enterPin(page, '0000');
+    await expect(page.getByText(`${left} left`)).toBeVisible();
+  }
+  await enterPin(page, '0000');
+  await expect(
+    page
+      .getByRole('dialog')
+      .getByText(/Payments are locked for 30 minutes/)
+      .first(),
+  ).toBeVisible();
+
+  const reply = page.waitForResponse('**/payments');
+  await enterPin(page, user.transactionPin);
+  expect((await reply).status()).toBe(423);
+  expect(await user.balanceKobo()).toBe(500_000);
+});
+
+test('five wrong sign-in PINs sign the device out', async ({ page, createUser }) => {
+  await openApp(page, await createUser());
+  await page.reload();
+  await expect(page.getByText('5 attempts left')).toBeVisible();
+  for (const left of ['4 attempts', '3 attempts', '2 attempts', '1 attempt']) {
+    await enterPin(page, '0000');
+    await expect(page.getByText(`Wrong PIN. ${left} left`)).toBeVisible();
+  }
+  await enterPin(page, '0000');
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText(/Too many wrong PINs/)).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toMatch(/session|pinCheck/);
+});
+
+test('leaving the app locks it, on the screen and on the server', async ({
+  page,
+  createUser,
+  api,
+}) => {
+  await openApp(page, await createUser());
+  await expect(page.getByTestId('balance')).toBeVisible();
+  await backgroundAndReturn(page);
+  await expect(page.getByTestId('balance')).toBeHidden();
+  await expect.poll(() => refreshStatus(page, api)).toBe(403);
+});
+
+test('the lock keeps the place and the form, and forgets a half-typed PIN', async ({
+  page,
+  createUser,
+}) => {
+  const user = await createUser({ balanceKobo: 500_000 });
+  await openApp(page, user);
+  await confirmTransfer(page);
+  await enterPin(page, '00');
+  await backgroundAndReturn(page);
+  await expect(page.getByText('Confirm payment')).toBeHidden();
+  await unlock(page, user);
+  await enterPin(page, user.transactionPin);
+  await expect.poll(() => user.balanceKobo()).toBe(299_000);
+});
+
+test('after an unlock Home shows what it had, then one reply makes it fresh', async ({
+  page,
+  createUser,
+  sandbox,
+}) => {
+  const user = await createUser({ balanceKobo: 100_000 });
+  await openApp(page, user);
+  await expect.poll(() => page.evaluate(() => localStorage.cache)).toContain(user.accountNumber);
+  await page.goto('about:blank');
+  await sandbox.credit(user.accountNumber, 50_000);
+
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route('**/overview', (route) => released.then(() => route.continue()));
+  await page.goto('/app/');
+  await unlock(page, user);
+  await expect(page.getByTestId('balance')).toHaveText('₦1,000.00');
+  release();
+  await expect(page.getByTestId('balance')).toHaveText('₦1,500.00');
+});
+
+test('offline, the PIN opens the cached screens until the server is back', async ({
+  page,
+  createUser,
+  api,
+}) => {
+  const user = await createUser({ balanceKobo: 100_000 });
+  await openApp(page, user);
+  await expect.poll(() => page.evaluate(() => localStorage.cache)).toContain(user.accountNumber);
+  await cutOffServer(page);
+  await page.reload();
+  await enterPin(page, '0000');
+  await expect(page.getByText('Wrong PIN. 4 attempts left.')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('4 attempts left')).toBeVisible();
+
+  await unlock(page, user);
+  await expect(page.getByTestId('balance')).toHaveText('₦1,000.00');
+  await expect(page.getByText(/^As of /).first()).toBeVisible();
+  await expect(page.getByText(/You are offline/)).toBeVisible();
+
+  await page.unrouteAll();
+  await expect(page.getByText('You are back online. Unlock to continue.')).toBeVisible();
+  expect(await refreshStatus(page, api)).toBe(403);
+  await unlock(page, user);
+  await expect(page.getByText(/^As of /)).toBeHidden();
+});
+
+test('a lock made in airplane mode reaches the server afterwards', async ({
+  page,
+  context,
+  createUser,
+  api,
+}) => {
+  await openApp(page, await createUser());
+  await context.setOffline(true);
+  await expect(page.getByText(/You are offline/)).toBeVisible();
+  await backgroundAndReturn(page);
+  await context.setOffline(false);
+  await expect.poll(() => refreshStatus(page, api)).toBe(403);
+  await expect(lockScreen(page)).toBeVisible();
+});
