@@ -104,12 +104,13 @@ function purchaseRows({ detail }: Described): Draft[] {
   ];
 }
 
-/** Every field that is fit to share: no balance, token or gift code. */
-export function receiptRows(transaction: Transaction): ReceiptRow[] {
+/** Every field that is fit to share: no balance, token or gift code. `holderName` owns the wallet. */
+export function receiptRows(transaction: Transaction, holderName?: string): ReceiptRow[] {
   const { detail, direction } = transaction;
   return present([
     { label: 'Type', value: TYPE_LABELS[transaction.type] },
     { label: 'Refund of', value: detail.refundOf && TYPE_LABELS[detail.refundOf] },
+    { label: direction === 'out' ? 'Paid by' : 'Paid to', value: holderName, isUserText: true },
     ...partyRows(transaction),
     ...purchaseRows(transaction),
     { label: 'Amount', value: formatNaira(transaction.amountKobo) },

@@ -157,6 +157,7 @@ describe('a receipt', () => {
     );
     const [[{ html }]] = printToFileAsync.mock.calls;
     expect(html).toContain('₦1,000.00');
+    expect(html).toContain('Ada Okafor');
     expect(html).toContain('1234 5678 9012 3456 7890');
     expect(html).toContain('Ṣadé &#60;b&#62;Ọláwálé');
     expect(html).not.toContain('4,000');

@@ -21,6 +21,7 @@ export function AmountChips({ amountsKobo, chosenKobo, onChoose }: AmountChipsPr
         return (
           <Tap
             key={amountKobo}
+            accessibilityState={{ selected: chosen }}
             onPress={() => onChoose(amountKobo)}
             style={[styles.chip, chosen && styles.chosen]}
           >

@@ -88,5 +88,11 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   title: { flex: 1 },
   content: { gap: SPACE.lg, paddingHorizontal: WIDE_GUTTER, paddingVertical: SPACE.sm },
-  footer: { gap: SPACE.sm, paddingHorizontal: WIDE_GUTTER, paddingTop: SPACE.sm },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: WIDE_GUTTER,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.rule,
+  },
 }));

@@ -3,6 +3,9 @@ import type { Tone } from '../theme/palette';
 
 type Notify = (title: string, message?: string, onPress?: () => void) => void;
 
+const GLANCE_MS = 2_500;
+const READING_MS = 4_000;
+
 const notifier =
   (tone: Tone): Notify =>
   (title, message, onPress) =>
@@ -11,13 +14,14 @@ const notifier =
       text1: title,
       text2: message,
       props: { tone },
+      visibilityTime: message ? READING_MS : GLANCE_MS,
       onPress: () => {
         Toast.hide();
         onPress?.();
       },
     });
 
-/** A banner at the top of the screen, for four seconds. */
+/** A banner at the top of the screen, which leaves by itself. */
 export const notify = {
   success: notifier('positive'),
   info: notifier('brand'),

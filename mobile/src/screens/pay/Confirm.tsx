@@ -1,5 +1,6 @@
-import { formatNaira } from '@money-transfer/core/money';
+import { formatNaira, formatNairaShort } from '@money-transfer/core/money';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Callout } from '../../components/Callout';
 import { DetailRows } from '../../components/DetailRows';
 import { Sheet } from '../../components/Sheet';
@@ -39,13 +40,20 @@ function ConfirmSheet({ attempt, sending, refusal, formerTotalKobo }: Checkout):
         shortByKobo > 0 ? (
           <ShortfallCallout shortByKobo={shortByKobo} onLeave={close} />
         ) : (
-          <TransactionPinPad onComplete={submitCheckout} refusal={refusal} />
+          <TransactionPinPad onComplete={submitCheckout} refusal={refusal} disabled={sending} />
         )
       }
     >
-      <Text variant="amount" align="center">
-        {formatNaira(totalKobo)}
-      </Text>
+      <View>
+        <Text variant="amount" align="center">
+          {formatNaira(totalKobo)}
+        </Text>
+        {!!draft.feeKobo && (
+          <Text variant="caption" colour="muted" align="center">
+            Includes a {formatNairaShort(draft.feeKobo)} fee
+          </Text>
+        )}
+      </View>
       {formerTotalKobo !== undefined && (
         <Callout
           tone="waiting"

@@ -1,5 +1,5 @@
 import { formatNaira } from '@money-transfer/core/money';
-import { valuableRows } from '@money-transfer/core/receipt';
+import { transactionTitle, valuableRows } from '@money-transfer/core/receipt';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -85,9 +85,16 @@ export function Result({ route, navigation }: ScreenProps<'Result'>): ReactEleme
           {heading}
         </Text>
         <Text variant="balance">{formatNaira(draftTotalKobo(attempt.draft))}</Text>
-        <Text colour="muted" align="center" systemFont={kind === 'successful' && !!single}>
-          {sentence}
-        </Text>
+        {single && (
+          <Text variant="label" align="center" systemFont>
+            {transactionTitle(single)}
+          </Text>
+        )}
+        {!!sentence && (
+          <Text colour="muted" align="center">
+            {sentence}
+          </Text>
+        )}
       </Stack>
       {transactions.length === 0 && <DetailRows rows={attempt.draft.rows} />}
       {transactions.length > 1 && <TransactionRows transactions={transactions} />}

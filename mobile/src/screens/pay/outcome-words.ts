@@ -1,6 +1,5 @@
 import type { Transaction } from '@money-transfer/core/api/transactions';
 import { formatNaira, sumKobo } from '@money-transfer/core/money';
-import { transactionTitle } from '@money-transfer/core/receipt';
 import { totalKobo } from '@money-transfer/core/transaction';
 import type { PaymentOutcome } from '../../hooks/usePaymentOutcome';
 import { isPending } from '../../services/transactions';
@@ -8,7 +7,7 @@ import { isPending } from '../../services/transactions';
 export interface Verdict {
   kind: 'successful' | 'pending' | 'failed' | 'mixed';
   heading: string;
-  sentence: string;
+  sentence?: string;
 }
 
 const pending = (sentence: string): Verdict => ({
@@ -36,7 +35,7 @@ export function verdictOf({ transactions, notReceived }: PaymentOutcome): Verdic
   const failed = transactions.filter(didFail);
   const count = transactions.length;
   if (failed.length === 0) {
-    const sentence = count === 1 ? transactionTitle(first) : `All ${count} top-ups were delivered.`;
+    const sentence = count === 1 ? undefined : `All ${count} top-ups were delivered.`;
     return { kind: 'successful', heading: 'Payment successful', sentence };
   }
   const refund = `${formatNaira(sumKobo(failed.map(totalKobo)))} is back in your wallet.`;

@@ -14,13 +14,14 @@ import { themedStyles } from '../../theme/useTheme';
 
 interface PaperProps {
   transaction: Transaction;
+  holderName?: string;
   /** Without copy buttons or round corners, while its picture is taken. */
   posing: boolean;
   ref: Ref<View>;
 }
 
 /** The part of a receipt that is shared. */
-export function Paper({ transaction, posing, ref }: PaperProps): ReactElement {
+export function Paper({ transaction, holderName, posing, ref }: PaperProps): ReactElement {
   const styles = useStyles();
   const shown = (rows: ReceiptRow[]): ReceiptRow[] =>
     posing ? rows.map((row) => ({ ...row, copy: undefined })) : rows;
@@ -34,7 +35,7 @@ export function Paper({ transaction, posing, ref }: PaperProps): ReactElement {
         <StatusPill status={transaction.status} />
       </Stack>
       <Valuables rows={shown(tokenRows(transaction))} />
-      <DetailRows bare rows={shown(receiptRows(transaction))} />
+      <DetailRows bare rows={shown(receiptRows(transaction, holderName))} />
     </View>
   );
 }

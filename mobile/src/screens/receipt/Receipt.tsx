@@ -13,6 +13,7 @@ import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
 import { Stack } from '../../components/Stack';
 import { Valuables } from '../../components/Valuables';
+import { useOverview } from '../../hooks/useOverview';
 import { useTransaction } from '../../hooks/useTransaction';
 import { Slot } from '../../navigation/feature';
 import type { ScreenProps } from '../../navigation/routes';
@@ -52,6 +53,7 @@ function Aftermath({
 export function Receipt({ route, navigation }: ScreenProps<'Receipt'>): ReactElement {
   const query = useTransaction(route.params.id);
   const transaction = query.data ?? route.params.preview;
+  const holderName = useOverview().data?.wallet.accountName;
   const paper = useRef<View>(null);
   const [exporting, setExporting] = useState<'image' | 'PDF'>();
 
@@ -60,7 +62,7 @@ export function Receipt({ route, navigation }: ScreenProps<'Receipt'>): ReactEle
     try {
       // Two frames, so that the paper has been drawn without its buttons.
       await nextFrame().then(nextFrame);
-      if (format === 'PDF') await saveAsPdf(receiptHtml(shown), receiptName(shown));
+      if (format === 'PDF') await saveAsPdf(receiptHtml(shown, holderName), receiptName(shown));
       else if (paper.current) await shareAsImage(paper.current, receiptName(shown));
     } catch {
       notify.error(`The ${format} could not be made`, 'Please try again.');
@@ -100,7 +102,12 @@ export function Receipt({ route, navigation }: ScreenProps<'Receipt'>): ReactEle
               />
             )}
             <Valuables rows={giftRows(shown)} />
-            <Paper ref={paper} transaction={shown} posing={exporting === 'image'} />
+            <Paper
+              ref={paper}
+              transaction={shown}
+              holderName={holderName}
+              posing={exporting === 'image'}
+            />
             <Aftermath transaction={shown} onOpen={(id) => navigation.replace('Receipt', { id })} />
             <Slot name="ReceiptSection" props={{ transaction: shown }} />
           </Stack>

@@ -28,7 +28,7 @@ const STYLE = `
   .token td { color: ${LIGHT.brand}; font-size: 20px; font-weight: 700 }`;
 
 /** The receipt as a page to print. Like the shared image, it holds no balance and no gift code. */
-export function receiptHtml(transaction: Transaction): string {
+export function receiptHtml(transaction: Transaction, holderName?: string): string {
   const { fill, ink } = LIGHT_TONES[STATUS_TONES[transaction.status]];
   const rowsOf = (kind: string, rows: { label: string; value: string }[]): string =>
     rows
@@ -43,6 +43,6 @@ export function receiptHtml(transaction: Transaction): string {
 <body><header>${LOGO_SVG}${APP_NAME}<span>Transaction receipt</span></header>
 <h1>${formatNaira(transaction.amountKobo)}</h1>
 <p class="status" style="background: ${fill}; color: ${ink}">${STATUS_LABELS[transaction.status]}</p>
-<table>${rowsOf('token', tokenRows(transaction))}${rowsOf('field', receiptRows(transaction))}</table>
+<table>${rowsOf('token', tokenRows(transaction))}${rowsOf('field', receiptRows(transaction, holderName))}</table>
 </body></html>`;
 }

@@ -55,10 +55,13 @@ export function Beneficiaries({
                 variant="caption"
                 systemFont
                 align="center"
-                numberOfLines={2}
+                numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
               >
                 {beneficiary.accountName}
+              </Text>
+              <Text variant="caption" colour="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {beneficiary.bankName}
               </Text>
             </Tap>
           ))}
@@ -76,5 +79,5 @@ export function Beneficiaries({
 
 const styles = StyleSheet.create({
   strip: { gap: SPACE.sm },
-  person: { width: 84, alignItems: 'center', gap: SPACE.xs },
+  person: { width: 88, alignItems: 'center', gap: 2 },
 });
