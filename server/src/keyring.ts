@@ -20,6 +20,7 @@ interface Key {
 /** The secrets held outside the database. A purpose binds each token or box to its one use. */
 export interface Keyring {
   currentId: string;
+  ids: string[];
   pepper(keyId: string): Buffer;
   mac(purpose: string, text: string): string;
   macMatches(purpose: string, text: string, mac: string): boolean;
@@ -53,6 +54,7 @@ export function createKeyring(secrets: string[]): Keyring {
 
   const keyring: Keyring = {
     currentId: current.id,
+    ids: keys.map(({ id }) => id),
 
     pepper(keyId) {
       const key = keyWithId(keyId);

@@ -6,6 +6,7 @@ import type { Listen } from './db/driver';
 import { migrate } from './db/migrate';
 import type { Feature } from './feature';
 import { createKeyring, type Keyring } from './keyring';
+import { requireKeysInUse } from './operations/keys';
 import { createPartnerClient, type PartnerClient } from './partners/client';
 import type { Settings } from './settings';
 
@@ -43,6 +44,7 @@ export async function openServices(
   const database = await openDatabase(settings.database, log);
   try {
     await migrate(database.db, settings.mode, features);
+    if (settings.mode === 'production') await requireKeysInUse(database.db, keys);
   } catch (error) {
     await database.close();
     throw error;

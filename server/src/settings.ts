@@ -19,4 +19,6 @@ export interface Settings {
   partnerTimeoutMs?: number;
   /** Addresses or ranges of the load balancers whose X-Forwarded-For is believed. */
   trustedProxies?: string[];
+  /** Prometheus metrics have a port of their own, so the public one never shows them. */
+  metrics?: { host: string; port: number };
 }

@@ -25,7 +25,10 @@ export const presentTransaction = (row: TransactionRow): Transaction => ({
 export const sealValuables = (keys: Keyring, transactionId: string, valuables: Valuables): string =>
   keys.seal(`valuables:${transactionId}`, valuables);
 
-export function openValuables(keys: Keyring, { id, sealedValuables }: TransactionRow): Valuables {
+export function openValuables(
+  keys: Keyring,
+  { id, sealedValuables }: Pick<TransactionRow, 'id' | 'sealedValuables'>,
+): Valuables {
   if (!sealedValuables) return {};
   const valuables = keys.open<Valuables>(`valuables:${id}`, sealedValuables);
   if (!valuables) throw new Error(`No secret key opens what transaction ${id} delivered.`);

@@ -1,4 +1,4 @@
-import type { PartnerName } from '@money-transfer/core/partners/common';
+import { PARTNERS, type PartnerName } from '@money-transfer/core/partners/common';
 import { SECOND_MS } from '@money-transfer/core/time';
 import type { Logger } from 'pino';
 import { Agent, request } from 'undici';
@@ -23,6 +23,8 @@ export interface PartnerCall<Body> {
 
 export interface PartnerClient {
   timeoutMs: number;
+  /** Calls that got no usable reply since this node started. */
+  failures: ReadonlyMap<PartnerName, number>;
   /** Never throws, and is never called inside a database transaction. */
   call<Body>(call: PartnerCall<Body>): Promise<PartnerReply<Body>>;
   hangUp(): Promise<void>;
@@ -31,6 +33,7 @@ export interface PartnerClient {
 export function createPartnerClient(settings: Settings, log: Logger): PartnerClient {
   const timeoutMs = settings.partnerTimeoutMs ?? DEFAULT_TIMEOUT_MS;
   const dispatcher = new Agent({ maxResponseSize: MAX_REPLY_BYTES });
+  const failures = new Map(PARTNERS.map((partner) => [partner, 0]));
 
   async function exchange<Body>(
     { partner, path, body, expect }: PartnerCall<Body>,
@@ -55,6 +58,7 @@ export function createPartnerClient(settings: Settings, log: Logger): PartnerCli
 
   return {
     timeoutMs,
+    failures,
     async call(call) {
       const deadline = new AbortController();
       const timer = setTimeout(() => deadline.abort(), call.timeoutMs ?? timeoutMs);
@@ -64,6 +68,7 @@ export function createPartnerClient(settings: Settings, log: Logger): PartnerCli
         // Only the kind of error: its message may quote a reply that holds a token or card number.
         const { name, code } = error as NodeJS.ErrnoException;
         log.warn({ partner: call.partner, error: name, code }, 'no usable reply from a partner');
+        failures.set(call.partner, (failures.get(call.partner) ?? 0) + 1);
         return { outcome: 'unknown' };
       } finally {
         clearTimeout(timer);

@@ -2,12 +2,11 @@ import { PARTNERS, type PartnerName } from '@money-transfer/core/partners/common
 import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import { z } from 'zod';
 import { Code } from '@money-transfer/core/api/common';
-import { batched } from '../db/batched';
-import { statement } from '../db/statement';
 import type { Feature } from '../feature';
 import type { Api } from '../http/api';
 import { malformed, Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { migrations, storeNotice } from './notice-store';
 
 export interface Notice {
   type: string;
@@ -18,23 +17,14 @@ export interface NoticeHandler<Body extends Notice = Notice> {
   from: readonly PartnerName[];
   /** Only the fields that it names are stored, which keeps card secrets out. */
   schema: z.ZodType<Body>;
+  /** The partner's statement repeats this notice, field for field, so reconciliation expects it. */
+  onStatement?: boolean;
   /** Must be safe repeated, concurrent and out of order. What it returns is the reply. */
   handle(services: Services, notice: Body, partner: PartnerName): Promise<object | void>;
 }
 
 export const noticeHandlersOf = ({ features }: Services): NoticeHandler[] =>
   features.flatMap(({ notices = [] }) => notices);
-
-const insertNotices = statement(`
-  INSERT INTO notices (partner, id, type, sealed_body, received_at)
-  SELECT partner, id, type, "sealedBody", $2
-  FROM json_to_recordset($1) AS notice (partner text, id text, type text, "sealedBody" text)
-  ORDER BY partner, id
-  ON CONFLICT DO NOTHING`);
-
-const store = batched<{ partner: PartnerName; id: string; type: string; sealedBody: string }, void>(
-  ({ db, clock }, notices) => insertNotices(db, JSON.stringify(notices), clock.now()),
-);
 
 function readSigned(verifiers: Webhook[], bytes: Buffer, headers: object): unknown {
   for (const verifier of verifiers) {
@@ -77,29 +67,11 @@ function receiveNotices(api: Api, services: Services): void {
 
         const notice = readAs(handler.schema, signed);
         const id = readAs(Code, headers['webhook-id']);
-        await store(services, {
-          partner,
-          id,
-          type,
-          sealedBody: services.keys.seal('notice', notice),
-        });
+        await storeNotice(services, { partner, id, notice });
         return (await handler.handle(services, notice, partner)) ?? {};
       },
     );
   }
 }
 
-export const notices: Feature = {
-  migrations: {
-    '003-notices': `
-      CREATE TABLE notices (
-        partner text NOT NULL,
-        id text NOT NULL,
-        type text NOT NULL,
-        sealed_body text NOT NULL,
-        received_at timestamptz NOT NULL,
-        PRIMARY KEY (partner, id)
-      );`,
-  },
-  openRoutes: receiveNotices,
-};
+export const notices: Feature = { migrations, openRoutes: receiveNotices };

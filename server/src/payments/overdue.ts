@@ -12,9 +12,15 @@ const selectOverdue = statement<TransactionRow>(`
     AND NOT EXISTS (SELECT FROM flags WHERE kind = 'pending_too_long' AND subject = transactions.id::text)
   LIMIT 5000`);
 
+const closeSettledFlags = statement(`
+  UPDATE flags SET resolved_at = $1, resolution = 'The partner decided it.'
+  WHERE kind = 'pending_too_long' AND resolved_at IS NULL
+    AND NOT EXISTS (SELECT FROM orders WHERE transaction_id = flags.transaction_id)`);
+
 /** The payment stays pending and is still queried. The flag only brings a person to it. */
 export async function flagOverduePayments({ db, clock }: Services): Promise<void> {
   const now = clock.now();
+  await closeSettledFlags(db, now);
   for (const { id, userId, type, amountKobo } of await selectOverdue(db, after(now, -DAY_MS))) {
     const summary = `${TYPE_LABELS[type]} of ${formatNaira(amountKobo)} has been pending for 24 hours.`;
     await raiseFlag(db, now, {

@@ -1,0 +1,36 @@
+import { openDatabase } from '@money-transfer/server/db/database';
+import { audit as checkBooks, type AuditReport } from '@money-transfer/server/operations/audit';
+import type { DatabaseLocation } from '@money-transfer/server/settings';
+import { pino } from 'pino';
+import { openDemoData } from '../demo/data-folder';
+import { existingDemoFolder, operatorCommand, type OperatorOptions } from '../operator';
+
+async function auditAt(location: DatabaseLocation): Promise<AuditReport> {
+  const { db, close } = await openDatabase(location, pino(process.stderr));
+  const startedMs = performance.now();
+  return checkBooks(db, (step, steps, claim) => {
+    const seconds = ((performance.now() - startedMs) / 1000).toFixed(1);
+    console.error(`[${step}/${steps}, ${seconds} s] ${claim}`);
+  }).finally(close);
+}
+
+/** It only reads, so a live PostgreSQL needs nothing but its address. */
+async function auditInstallation({ data }: OperatorOptions): Promise<AuditReport> {
+  const url = process.env.DATABASE_URL;
+  if (url) return auditAt({ url });
+  const { database, release } = await openDemoData(existingDemoFolder(data));
+  return auditAt(database).finally(release);
+}
+
+export const audit = operatorCommand('audit')
+  .description('check the books, in DATABASE_URL or a stopped demo; exits 1 if anything is off')
+  .action(async (options: OperatorOptions) => {
+    const { wallets, transactions, faults } = await auditInstallation(options);
+    for (const { claim, count, examples } of faults) {
+      console.log(`\nNot true, in ${count} cases: ${claim}.`);
+      for (const example of examples) console.log(`  ${example}`);
+    }
+    const verdict = faults.length === 0 ? 'The books are right' : '\nThe books are off';
+    console.log(`${verdict}: ${wallets} wallets and ${transactions} transactions checked.`);
+    process.exitCode = faults.length === 0 ? 0 : 1;
+  });

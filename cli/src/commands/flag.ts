@@ -1,0 +1,85 @@
+import { Id } from '@money-transfer/core/api/common';
+import { Report } from '@money-transfer/core/partners/orders';
+import { readPhone } from '@money-transfer/core/phone';
+import { endFlag, type Ending } from '@money-transfer/server/operations/end-flag';
+import { Command, InvalidArgumentError } from 'commander';
+import {
+  auditedCommand,
+  mandateOf,
+  operatorCommand,
+  typedArgument,
+  withServices,
+  type AuditedOptions,
+  type OperatorOptions,
+} from '../operator';
+
+const LISTED_AT_MOST = 500;
+
+function readId(text: string): string {
+  if (Id.safeParse(text.trim()).success) return text.trim();
+  throw new InvalidArgumentError('Copy the id from `money-transfer flag list`.');
+}
+
+function readDelivery(text: string): Report['delivery'] {
+  try {
+    return Report.shape.delivery.parse(JSON.parse(text));
+  } catch {
+    throw new InvalidArgumentError('Give JSON such as {"token":"1234 5678 9012 3456 7890"}.');
+  }
+}
+
+const ending = (name: Ending['action'], description: string): Command =>
+  auditedCommand(name).description(description).argument('<id>', 'the flagged item', readId);
+
+const end = async (id: string, how: Ending, options: AuditedOptions): Promise<void> =>
+  console.log(
+    await withServices(options, (services) => endFlag(services, id, how, mandateOf(options))),
+  );
+
+async function list(options: OperatorOptions): Promise<void> {
+  const open = await withServices(options, ({ db }) =>
+    db
+      .selectFrom('flags')
+      .selectAll()
+      .where('resolvedAt', 'is', null)
+      .orderBy('createdAt')
+      .limit(LISTED_AT_MOST)
+      .execute(),
+  );
+  for (const { id, kind, createdAt, summary } of open) {
+    console.log(`${id}  ${createdAt.toISOString()}  ${kind}\n  ${summary}`);
+  }
+  if (open.length === 0) console.log('Nothing is flagged.');
+}
+
+export const flag = new Command('flag')
+  .description('list and end the items that wait for the operator')
+  .addCommand(
+    operatorCommand('list')
+      .description(`show the oldest ${LISTED_AT_MOST} open items`)
+      .action(list),
+  )
+  .addCommand(
+    ending('settle', 'mark its pending payment successful')
+      .option('--delivery <json>', 'the token, gift code or card, as in a report', readDelivery)
+      .action((id: string, options: AuditedOptions & Pick<Report, 'delivery'>) =>
+        end(id, { action: 'settle', delivery: options.delivery }, options),
+      ),
+  )
+  .addCommand(
+    ending('refund', 'refund its payment, or book suspense money as returned to its sender').action(
+      (id: string, options: AuditedOptions) => end(id, { action: 'refund' }, options),
+    ),
+  )
+  .addCommand(
+    ending('assign', 'pay its suspense money into a wallet')
+      .argument('<phone>', "the wallet's number", typedArgument(readPhone))
+      .action((id: string, phone: string, options: AuditedOptions) =>
+        end(id, { action: 'assign', phone }, options),
+      ),
+  )
+  .addCommand(
+    ending('dismiss', "end it, leaving every user's money as it is").action(
+      (id: string, options: AuditedOptions) => end(id, { action: 'dismiss' }, options),
+    ),
+  );

@@ -1,0 +1,25 @@
+import { Day } from '@money-transfer/core/api/common';
+import { reconcile as compare, yesterday } from '@money-transfer/server/operations/reconcile';
+import { InvalidArgumentError } from 'commander';
+import { operatorCommand, withServices, type OperatorOptions } from '../operator';
+
+function readDay(text: string): string {
+  if (Day.safeParse(text).success) return text;
+  throw new InvalidArgumentError('Write the day like 2027-01-31.');
+}
+
+export const reconcile = operatorCommand('reconcile')
+  .description("compare our records with each partner's statement; exits 1 on a difference")
+  .option('--day <day>', 'the last West Africa Time day to compare (default: yesterday)', readDay)
+  .action(async (options: OperatorOptions & { day?: string }) => {
+    const results = await withServices(options, (services) =>
+      compare(services, options.day ?? yesterday(services)),
+    );
+    for (const { partner, day, lines, creditsBooked, differences } of results) {
+      console.log(
+        `${day} ${partner}: ${lines} lines, ${creditsBooked} missed credits booked, ${differences.length} differences`,
+      );
+      for (const difference of differences) console.log(`  ${difference}`);
+      if (differences.length > 0) process.exitCode = 1;
+    }
+  });

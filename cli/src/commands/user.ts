@@ -1,0 +1,47 @@
+import { readPhone } from '@money-transfer/core/phone';
+import {
+  restoreAccess,
+  setUserStatus,
+  type Restoration,
+} from '@money-transfer/server/operations/users';
+import { Command } from 'commander';
+import {
+  auditedCommand,
+  mandateOf,
+  typedArgument,
+  withServices,
+  type AuditedOptions,
+} from '../operator';
+
+const onUser = (name: string, description: string): Command =>
+  auditedCommand(name)
+    .description(description)
+    .argument('<phone>', "the user's number", typedArgument(readPhone));
+
+const setStatus =
+  (status: 'active' | 'locked') =>
+  async (phone: string, options: AuditedOptions): Promise<void> => {
+    await withServices(options, (services) =>
+      setUserStatus(services, phone, status, mandateOf(options)),
+    );
+    console.log(`${phone} is ${status}.`);
+  };
+
+async function restore(phone: string, options: AuditedOptions & Restoration): Promise<void> {
+  const password = await withServices(options, (services) =>
+    restoreAccess(services, phone, options, mandateOf(options)),
+  );
+  console.log(`Every device is signed out. The user now signs in as ${options.newPhone ?? phone}.`);
+  if (password) console.log(`Their new password, shown only now: ${password}`);
+}
+
+export const user = new Command('user')
+  .description('lock, unlock or restore an account')
+  .addCommand(onUser('lock', 'stop it spending; it is still credited').action(setStatus('locked')))
+  .addCommand(onUser('unlock', 'let it spend again').action(setStatus('active')))
+  .addCommand(
+    onUser('restore', 'give access back after a lost SIM or forgotten secrets')
+      .option('--new-phone <phone>', 'move the account to this number', typedArgument(readPhone))
+      .option('--reset-secrets', 'generate a password, and have both PINs set again')
+      .action(restore),
+  );

@@ -1,0 +1,86 @@
+import {
+  PARTNERS,
+  type PartnerAccess,
+  type PartnerName,
+} from '@money-transfer/core/partners/common';
+import { z } from 'zod';
+import type { Settings } from './settings';
+
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+const list = (text: string): string[] =>
+  text
+    .split(',')
+    .map((item) => item.trim())
+    .filter(Boolean);
+
+const Required = z.string('is not set');
+
+const secrets = (minBytes: number): z.ZodType<string[], string> =>
+  Required.transform(list).refine(
+    (keys) =>
+      keys.length > 0 &&
+      keys.every(
+        (key) => z.base64().safeParse(key).success && Buffer.byteLength(key, 'base64') >= minBytes,
+      ),
+    `must be base64 of at least ${minBytes} bytes, or several with commas between (try: openssl rand -base64 32)`,
+  );
+
+const Port = z.coerce
+  .number('must be a port number')
+  .int('must be a port number')
+  .min(0, 'must be a port number')
+  .max(65_535, 'must be a port number');
+
+const PartnerUrl = Required.refine((text) => {
+  const url = URL.parse(text);
+  return url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.test(url.hostname));
+}, 'must be an https address, or http on this machine').transform((url) => url.replace(/\/+$/, ''));
+
+const DatabaseUrl = Required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://');
+
+const LogLevel = z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error');
+
+/** Reads production's settings from the environment, or throws one error that names every fault. */
+export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
+  const faults: string[] = [];
+
+  function read<Value>(name: string, schema: z.ZodType<Value>): Value {
+    const { data, error } = schema.safeParse(env[name]?.trim() || undefined);
+    // The value is never shown, since it may be a secret.
+    if (error) faults.push(`  ${name} ${error.issues[0]?.message}`);
+    return data as Value;
+  }
+
+  const readPartner = (partner: PartnerName): [PartnerName, PartnerAccess] => {
+    const prefix = partner.toUpperCase();
+    const sendsNotices = partner !== 'sms' && partner !== 'push';
+    return [
+      partner,
+      {
+        url: read(`${prefix}_URL`, PartnerUrl),
+        apiKey: read(`${prefix}_API_KEY`, Required),
+        noticeSecrets: read(
+          `${prefix}_NOTICE_SECRETS`,
+          sendsNotices ? secrets(24) : secrets(24).default([]),
+        ),
+      },
+    ];
+  };
+
+  const metricsPort = read('METRICS_PORT', Port.optional());
+  const metricsHost = read('METRICS_HOST', z.string().default('127.0.0.1'));
+  const settings: Settings = {
+    mode: 'production',
+    host: read('HOST', z.string().default('127.0.0.1')),
+    port: read('PORT', Port.default(4000)),
+    database: { url: read('DATABASE_URL', DatabaseUrl) },
+    secretKeys: read('SECRET_KEYS', secrets(32)),
+    partners: Object.fromEntries(PARTNERS.map(readPartner)) as Settings['partners'],
+    logLevel: read('LOG_LEVEL', LogLevel.default('info')),
+    trustedProxies: read('TRUSTED_PROXIES', z.string().transform(list).optional()),
+    metrics: metricsPort === undefined ? undefined : { host: metricsHost, port: metricsPort },
+  };
+  if (faults.length > 0) throw new Error(`These settings need fixing:\n${faults.join('\n')}`);
+  return settings;
+}
