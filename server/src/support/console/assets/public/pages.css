@@ -182,6 +182,16 @@ code {
   .bar {
     column-gap: 8px;
   }
+  .wordmark {
+    font-size: 1rem;
+  }
+  .account button,
+  .chips a {
+    padding-inline: 12px;
+  }
+  .chips {
+    gap: 8px;
+  }
   .account .muted {
     display: none;
   }
