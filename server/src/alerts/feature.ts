@@ -1,4 +1,16 @@
 import type { Feature } from '../feature';
+import { feedRoutes } from './feed-routes';
+import { pushQueue } from './push';
+import { inboxRoutes, preferenceRoutes } from './routes';
+import { smsQueue } from './sms';
 import { migrations } from './tables';
 
-export const alerts: Feature = { migrations };
+export const alerts: Feature = {
+  migrations,
+  openRoutes: feedRoutes,
+  routes(api, services) {
+    inboxRoutes(api, services);
+    preferenceRoutes(api, services);
+  },
+  queues: [pushQueue, smsQueue],
+};

@@ -1,0 +1,60 @@
+import type { CheckResult } from '@money-transfer/core/api/alerts';
+import { after, DAY_MS } from '@money-transfer/core/time';
+import { statement } from '../db/statement';
+import { presentTransaction } from '../ledger/present';
+import type { TransactionRow } from '../ledger/tables';
+import type { Services } from '../services';
+import { claimsIn } from './claims';
+import { movesCardOnly } from './words';
+
+const selectNamed = statement<TransactionRow>(`
+  SELECT found.* FROM unnest($2::text[]) AS opening, LATERAL (
+    SELECT * FROM transactions
+    WHERE reference >= opening AND reference < opening || '~' AND user_id = $1
+    ORDER BY reference LIMIT 1
+  ) AS found
+  UNION ALL
+  SELECT found.* FROM inbound_credits AS credit, LATERAL (
+    SELECT * FROM transactions
+    WHERE user_id = $1 AND created_at = credit.created_at AND partner_ref = credit.partner_ref LIMIT 1
+  ) AS found
+  WHERE session_id = ANY ($3::text[])`);
+
+const selectSimilar = statement<TransactionRow>(`
+  SELECT * FROM (
+    SELECT * FROM transactions WHERE user_id = $1 AND type = 'credit' AND created_at > $3
+    ORDER BY created_at DESC LIMIT 1000
+  ) AS recent
+  WHERE amount_kobo = $2 AND status = 'successful' ORDER BY created_at DESC LIMIT 3`);
+
+const reachedWallet = (row: TransactionRow): boolean =>
+  row.direction === 'in' && row.status === 'successful' && !movesCardOnly(row);
+
+/** Holds a message against this user's own ledger. Anyone else's payment is simply not found. */
+export async function checkMessage(
+  { db, clock }: Services,
+  userId: string,
+  text: string,
+): Promise<CheckResult> {
+  const now = clock.now();
+  const { references, sessionIds, amountsKobo } = claimsIn(text);
+  const [row] = await selectNamed(db, userId, references, sessionIds);
+  // One true amount among false ones must not make a message pass.
+  const falseKobo = amountsKobo.find((amountKobo) => amountKobo !== row?.amountKobo);
+  const claimedKobo = falseKobo ?? amountsKobo[0] ?? null;
+  const answer = { claimedKobo, checkedAt: now.toISOString() };
+
+  if (!row) {
+    const similar = claimedKobo
+      ? await selectSimilar(db, userId, claimedKobo, after(now, -DAY_MS))
+      : [];
+    return {
+      ...answer,
+      verdict: 'not_found',
+      transaction: null,
+      similar: similar.map(presentTransaction),
+    };
+  }
+  const verdict = !reachedWallet(row) ? 'not_received' : falseKobo ? 'altered' : 'genuine';
+  return { ...answer, verdict, transaction: presentTransaction(row), similar: [] };
+}

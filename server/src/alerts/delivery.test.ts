@@ -1,0 +1,265 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/time';
+import { describe, expect, test } from 'vitest';
+import { acknowledge, inboxOf, openFeed, received, registerToken } from '../../test/alerts';
+import { ok, sharedWorld } from '../../test/harness';
+import { recordAlerts } from './record';
+import { alertTrails } from './trail';
+
+const world = sharedWorld();
+const patiently = { timeout: 20_000 };
+
+async function userWithToken(fields = {}) {
+  const user = await world.createUser();
+  return Object.assign(user, { token: await registerToken(user, fields) });
+}
+
+/** Checks that, long afterwards, one credit has made one alert and just these messages. */
+async function expectOneAlert(user, counts) {
+  await world.advance(2 * MINUTE_MS);
+  const { sms, push } = await received(world, user);
+  expect({ sms: sms.length, push: push.length }).toEqual(counts);
+  const alerts = await inboxOf(user, '?filter=money_in');
+  expect(alerts).toHaveLength(1);
+  return alerts[0];
+}
+
+describe('push and SMS', () => {
+  test('with no token, an SMS goes at once', async () => {
+    const user = await world.createUser();
+    await user.credit(500_000, { senderName: 'Ṣadé Ọlá' });
+    const [{ id, reference }] = await user.history();
+
+    expect((await received(world, user)).sms).toMatchObject([
+      { text: `NGN5,000 from "Sade Ola" is in your wallet. Bal NGN5,000. Ref ${reference}` },
+    ]);
+    expect(await expectOneAlert(user, { sms: 1, push: 0 })).toMatchObject({
+      transactionId: id,
+      body: '₦5,000 from “Ṣadé Ọlá” is in your wallet. Balance ₦5,000.',
+      channel: 'sms',
+    });
+  });
+
+  test('with permission denied, the feed still fills and the SMS goes at once', async () => {
+    const user = await userWithToken({ kind: 'local' });
+    await ok(user.api.delete('/devices/current/push-token'));
+    const feed = await openFeed(world.server, user);
+    await user.credit(500_000);
+
+    await expect.poll(feed.alerts, patiently).toHaveLength(1);
+    expect((await received(world, user)).sms).toHaveLength(1);
+    await expectOneAlert(user, { sms: 1, push: 0 });
+  });
+
+  test('a push that the gateway confirms needs no SMS', async () => {
+    const user = await userWithToken();
+    await user.credit(500_000);
+
+    const alert = await expectOneAlert(user, { sms: 0, push: 1 });
+    expect(alert).toMatchObject({ channel: 'push', delivered: true });
+    expect((await received(world, user)).push[0]).toMatchObject({
+      text: `${alert.title}\n${alert.body}`,
+      androidChannel: 'money-in',
+      data: { alertId: alert.id },
+    });
+  });
+
+  test('a refused push is followed by an SMS at once, and agents see why', async () => {
+    const user = await userWithToken();
+    await world.control('switches', { push: 'fail' });
+    await user.credit(500_000);
+
+    expect((await received(world, user)).sms).toHaveLength(1);
+    const { transactionId } = await expectOneAlert(user, { sms: 1, push: 0 });
+    const [{ trail }] = await alertTrails(world.db, transactionId);
+    expect(trail.map(({ label }) => label)).toEqual(['Made', 'Push refused', 'Sent by SMS']);
+  });
+
+  test.each([
+    ['a silent push', 'fcm'],
+    ['a closed app on the local channel', 'local'],
+  ])('after %s, the SMS goes at 30 seconds and no sooner', async (_name, kind) => {
+    const user = await userWithToken({ kind });
+    await world.control('switches', { push: 'silent' });
+    await user.credit(500_000);
+
+    await world.advance(29 * SECOND_MS);
+    expect((await received(world, user)).sms).toHaveLength(0);
+    await world.advance(SECOND_MS);
+    expect((await received(world, user)).sms).toHaveLength(1);
+    expect((await expectOneAlert(user, { sms: 1, push: 0 })).delivery.sms.reason).toBe('silence');
+  });
+
+  test('a locked phone acknowledges an alert, which spares the SMS', async () => {
+    const user = await userWithToken({ kind: 'local' });
+    await ok(world.api.post('/auth/lock', { refreshToken: user.refreshToken }));
+    const feed = await openFeed(world.server, user);
+    await user.credit(500_000);
+    await expect.poll(feed.alerts, patiently).toHaveLength(1);
+    await ok(acknowledge(world.server, user, feed.alerts()));
+
+    expect((await expectOneAlert(user, { sms: 0, push: 0 })).delivered).toBe(true);
+  });
+
+  test("another user's acknowledgement counts for nothing", async () => {
+    const user = await userWithToken({ kind: 'local' });
+    await user.credit(500_000);
+    await ok(acknowledge(world.server, await world.createUser(), await inboxOf(user)));
+
+    expect((await expectOneAlert(user, { sms: 1, push: 0 })).delivered).toBe(false);
+  });
+
+  test('an SMS is retried while its gateway is down, and arrives once', async () => {
+    const user = await world.createUser();
+    await world.control('switches', { sms: 'fail' });
+    await user.credit(500_000);
+    for (let minute = 0; minute < 3; minute += 1) await world.advance(MINUTE_MS);
+    expect((await inboxOf(user))[0].delivery.sms.outcome).toBe('retrying');
+
+    await world.control('switches', { sms: 'ok' });
+    const alert = await expectOneAlert(user, { sms: 1, push: 0 });
+    expect((await received(world, user)).sms[0].id).toBe(alert.id);
+    expect(alert.delivery.sms.outcome).toBe('sent');
+  });
+
+  test('an SMS is given up after three days, and the trail says so', async () => {
+    const user = await world.createUser();
+    await world.control('switches', { sms: 'fail' });
+    await user.credit(500_000);
+    await world.advance(3 * DAY_MS);
+    await world.control('switches', { sms: 'ok' });
+
+    expect((await expectOneAlert(user, { sms: 0, push: 0 })).delivery.sms.outcome).toBe(
+      'abandoned',
+    );
+  });
+
+  test.each([
+    ['ok', { sms: 0, push: 2 }],
+    ['fail', { sms: 1, push: 0 }],
+    ['silent', { sms: 1, push: 0 }],
+  ])('two devices with push at %s share at most one SMS', async (push, counts) => {
+    const user = await userWithToken();
+    await registerToken(await user.addDevice());
+    await world.control('switches', { push });
+    await user.credit(500_000);
+
+    await expectOneAlert(user, counts);
+  });
+
+  test('a dead token is dropped', async () => {
+    const user = await userWithToken();
+    await world.control('switches', { push: 'dead' });
+    await user.credit(500_000);
+    await expectOneAlert(user, { sms: 1, push: 0 });
+
+    await world.control('switches', { push: 'ok' });
+    await user.credit(100);
+    expect(await received(world, user)).toMatchObject({ sms: [{}, {}], push: [] });
+  });
+
+  test("a phone's next user never gets the last one's alerts", async () => {
+    const last = await userWithToken();
+    const next = await userWithToken({ token: last.token });
+    await last.credit(500_000);
+    await next.credit(700_000);
+
+    await expectOneAlert(last, { sms: 1, push: 0 });
+    await expectOneAlert(next, { sms: 0, push: 1 });
+  });
+
+  test('a failed payment and its refund are one alert', async () => {
+    const user = await world.createUser({ balanceKobo: 299_000 });
+    await world.control('switches', { payment: 'fail' });
+    const { id } = await ok(user.pay(user.airtime(50_000, { phone: '0803 123 4567' })));
+
+    expect((await received(world, user, /failed/)).sms).toHaveLength(1);
+    const [refund, ...earlier] = await inboxOf(user);
+    expect(earlier).toHaveLength(1);
+    expect(refund.transactionId).toBe(id);
+    expect(refund.body).toMatch(
+      /^₦500 MTN airtime to 0803 123 4567 failed\. ₦500 is back in your wallet\. .* Balance ₦2,990\.$/,
+    );
+  });
+
+  test('reminders and support replies cost no SMS, and card events do', async () => {
+    const user = await world.createUser();
+    const alerts = ['reminder', 'support', 'card'].map((category) => ({
+      userId: user.id,
+      category,
+      title: 'News',
+      body: category,
+    }));
+    await recordAlerts(world.db, world.clock.now(), alerts);
+    await world.advance(MINUTE_MS);
+
+    expect((await received(world, user, /News/)).sms).toMatchObject([{ text: 'News: card' }]);
+  });
+});
+
+describe('settings', () => {
+  const change = (user, settings) => user.api.patch('/alerts/settings', settings);
+
+  test('hidden amounts stay out of the push, and in the inbox', async () => {
+    const user = await userWithToken();
+    await ok(change(user, { hideAmounts: true }));
+    await user.credit(512_345, { senderName: 'Bola' });
+
+    expect((await received(world, user)).push[0].body).toBe(
+      '₦••• from “Bola” is in your wallet. Balance ₦•••.',
+    );
+    expect((await inboxOf(user))[0].body).toContain('₦5,123.45');
+  });
+
+  test('from the chosen amount, an SMS goes as well as the push', async () => {
+    const user = await userWithToken();
+    await ok(change(user, { smsFromKobo: 1_000_000 }));
+    await user.credit(999_999);
+    await user.credit(1_000_000);
+    await world.advance(MINUTE_MS);
+
+    expect(await received(world, user)).toMatchObject({
+      sms: [{ text: expect.stringMatching(/^NGN10,000 /) }],
+      push: [{}, {}],
+    });
+  });
+
+  test('the low-balance warning comes once for each fall', async () => {
+    const user = await world.createUser({ balanceKobo: 200_000 });
+    await ok(change(user, { lowBalanceKobo: 100_000 }));
+    const spend = (amountKobo) => ok(user.pay(user.airtime(amountKobo))).then(world.idle);
+    const warnings = async () => (await inboxOf(user, '?filter=reminder')).map(({ body }) => body);
+
+    await spend(100_000);
+    expect(await warnings()).toEqual([]);
+    await spend(10_000);
+    await spend(20_000);
+    expect(await warnings()).toEqual(['You have ₦900 left, which is below the ₦1,000 you set.']);
+    await user.credit(100_000);
+    await spend(150_000);
+    expect(await warnings()).toHaveLength(2);
+  });
+
+  test('each setting changes alone, and none switches alerts off', async () => {
+    const user = await world.createUser();
+    await ok(change(user, { smsFromKobo: 500 }));
+    await ok(change(user, { hideAmounts: true }));
+
+    expect((await change(user, { enabled: false })).status).toBe(400);
+    expect((await change(user, { lowBalanceKobo: -1 })).body.field).toBe('lowBalanceKobo');
+    expect(await ok(user.api.get('/alerts/settings'))).toEqual({
+      hideAmounts: true,
+      smsFromKobo: 500,
+      lowBalanceKobo: null,
+    });
+  });
+
+  test('a test alert goes the way a real one would, five times an hour', async () => {
+    const user = await world.createUser();
+    const replies = [];
+    for (let count = 0; count < 6; count += 1) replies.push(await user.api.post('/alerts/test'));
+
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 200, 200, 200, 429]);
+    expect((await received(world, user, /Test alert/)).sms).toHaveLength(5);
+    expect((await ok(user.api.get(`/alerts/${replies[0].body.id}`))).channel).toBe('sms');
+  });
+});

@@ -1,0 +1,57 @@
+import type { FeedEvent } from '@money-transfer/core/api/alerts';
+import type { Db } from '../db/database';
+import { statement } from '../db/statement';
+import { presentAlert } from './present';
+import type { AlertRow } from './tables';
+
+const ALERTS_PER_EVENT = 50;
+
+export interface FeedPlace {
+  sessionId: string;
+  /** The last alert that this feed was sent. Unknown for one that starts from now. */
+  position: number | undefined;
+}
+
+type NewsRow = (AlertRow | { id: null }) &
+  Pick<FeedEvent, 'unreadCount' | 'hideAmounts'> & {
+    feedIndex: number;
+    lastPosition: number;
+    readUpTo: number;
+  };
+
+const selectNews = statement<NewsRow>(`
+  SELECT ordinality - 1 AS feed_index, coalesce(last_position, 0) AS last_position, read_up_to,
+    coalesce(last_position - read_count, 0) AS unread_count, hide_amounts IS TRUE AS hide_amounts, alert.*
+  FROM unnest($1::uuid[], $2::bigint[]) WITH ORDINALITY AS feed (session, seen)
+  CROSS JOIN LATERAL (SELECT user_id FROM devices WHERE session_id = session LIMIT 1) AS device
+  LEFT JOIN LATERAL (SELECT * FROM inboxes WHERE user_id = device.user_id LIMIT 1) AS inbox ON true
+  LEFT JOIN LATERAL (
+    SELECT * FROM alerts WHERE user_id = device.user_id AND position > seen
+    ORDER BY position LIMIT ${ALERTS_PER_EVENT}
+  ) AS alert ON true
+  ORDER BY ordinality, position`);
+
+/** Each feed's next event, from one query. A feed whose session has ended has none. */
+export async function nextEvents(db: Db, places: FeedPlace[]): Promise<(FeedEvent | undefined)[]> {
+  const rows = await selectNews(
+    db,
+    places.map(({ sessionId }) => sessionId),
+    places.map(({ position }) => position),
+  );
+  const events: (FeedEvent | undefined)[] = [];
+  for (const row of rows) {
+    const { feedIndex, lastPosition, unreadCount, hideAmounts } = row;
+    const event = (events[feedIndex] ??= {
+      position: lastPosition,
+      hasMore: false,
+      unreadCount,
+      hideAmounts,
+      alerts: [],
+    });
+    if (row.id === null) continue;
+    event.alerts.push(presentAlert(row));
+    event.position = row.position;
+    event.hasMore = row.position < lastPosition;
+  }
+  return events;
+}

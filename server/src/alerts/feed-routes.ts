@@ -1,0 +1,107 @@
+import {
+  Acknowledgement,
+  FeedEvent,
+  FeedHeaders,
+  FeedQuery,
+} from '@money-transfer/core/api/alerts';
+import { Done } from '@money-transfer/core/api/common';
+import { MINUTE_MS } from '@money-transfer/core/time';
+import type { FastifyRequest } from 'fastify';
+import { signedOut } from '../auth/devices';
+import { bearerOf, readFeedToken } from '../auth/tokens';
+import { batched } from '../db/batched';
+import { statement } from '../db/statement';
+import type { Api } from '../http/api';
+import { rateLimit } from '../http/rate-limits';
+import type { Services } from '../services';
+import { createFeeds } from './feeds';
+import { pushQueue } from './push';
+import { LOCKED_ALERT_IDS } from './queue';
+import { smsQueue } from './sms';
+import { NEWS_CHANNEL } from './tables';
+
+interface Listener {
+  sessionId: string;
+  userId: string;
+}
+
+const selectListeners = statement<Listener>(
+  'SELECT session_id, user_id FROM devices WHERE session_id = ANY ($1::uuid[])',
+);
+
+const findListener = batched(async ({ db }, sessionIds: string[]) => {
+  const rows = new Map((await selectListeners(db, sessionIds)).map((row) => [row.sessionId, row]));
+  return sessionIds.map((id) => rows.get(id));
+});
+
+const limitListener = rateLimit({ name: 'feed', max: 600, windowMs: MINUTE_MS, drawSize: 20 });
+
+async function requireListener(services: Services, { headers }: FastifyRequest): Promise<Listener> {
+  const sessionId = readFeedToken(services.keys, bearerOf(headers.authorization));
+  const listener = sessionId && (await findListener(services, sessionId));
+  if (!listener) throw signedOut();
+  await limitListener(services, sessionId);
+  return listener;
+}
+
+const writeAcknowledgements = statement(`
+  UPDATE alerts SET acknowledged_at = $3
+  WHERE id = ANY (${LOCKED_ALERT_IDS}) AND acknowledged_at IS NULL
+    AND (id, user_id) IN (SELECT * FROM unnest($1::uuid[], $2::uuid[]))`);
+
+const acknowledge = batched<{ userId: string; alertIds: string[] }, void>(({ db, clock }, lists) =>
+  writeAcknowledgements(
+    db,
+    lists.flatMap(({ alertIds }) => alertIds),
+    lists.flatMap(({ userId, alertIds }) => alertIds.map(() => userId)),
+    clock.now(),
+  ),
+);
+
+export async function feedRoutes(api: Api, services: Services): Promise<void> {
+  const feeds = createFeeds(services);
+  api.addHook('preClose', async () => feeds.close());
+  await services.listen(NEWS_CHANNEL, (userId) => {
+    feeds.refresh(userId);
+    services.wakeUps.emit(pushQueue.name);
+    services.wakeUps.emit(smsQueue.name);
+  });
+
+  const description =
+    'Takes `Authorization: Bearer <feedToken>`, and works while the app is locked.';
+  api.get(
+    '/alerts/feed',
+    {
+      exposeHeadRoute: false,
+      schema: {
+        summary: 'Follow alerts live, as server-sent events',
+        description,
+        querystring: FeedQuery,
+        headers: FeedHeaders,
+        response: { 200: FeedEvent },
+      },
+    },
+    async (request, reply) => {
+      const listener = await requireListener(services, request);
+      const position = request.headers['last-event-id'] ?? request.query.after;
+      feeds.open({ ...listener, position, response: reply.hijack().raw });
+    },
+  );
+
+  api.post(
+    '/alerts/acknowledgements',
+    {
+      schema: {
+        summary: 'Confirm that this device showed alerts, which spares their SMS',
+        description,
+        body: Acknowledgement,
+        response: { 200: Done },
+      },
+    },
+    async (request) => {
+      const { userId } = await requireListener(services, request);
+      await acknowledge(services, { userId, ...request.body });
+      return {};
+    },
+  );
+}

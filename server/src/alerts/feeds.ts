@@ -1,0 +1,99 @@
+// The feeds open on this node. A notification only says whose turn it is: alerts are always read
+// from the table by position, so a missed or repeated one costs nothing.
+import type { ServerResponse } from 'node:http';
+import { SECOND_MS } from '@money-transfer/core/time';
+import { batched } from '../db/batched';
+import type { Services } from '../services';
+import { nextEvents, type FeedPlace } from './feed-events';
+
+const HEARTBEAT_MS = 25 * SECOND_MS;
+const MAX_UNSENT_BYTES = 64 * 1024;
+const MAX_FEEDS_PER_SESSION = 4;
+
+export interface Feed extends FeedPlace {
+  userId: string;
+  response: ServerResponse;
+}
+
+export interface Feeds {
+  open(feed: Feed): void;
+  /** Sends a user's feeds what is new to them, or every feed if the user is not known. */
+  refresh(userId: string | null): void;
+  close(): void;
+}
+
+/** A client that has stopped reading is dropped. It loses nothing, since it resumes by position. */
+function write({ response }: Feed, text: string, onSent?: () => void): void {
+  if (response.writableLength > MAX_UNSENT_BYTES) response.destroy();
+  else response.write(text, onSent);
+}
+
+// Batches run one at a time, so no two ever read from the same position of a feed.
+const sendNews = batched<Feed, void>(async (services, asked) => {
+  const feeds = [...new Set(asked)];
+  const events = await nextEvents(services.db, feeds);
+  feeds.forEach((feed, index) => {
+    const event = events[index];
+    if (!event) return void feed.response.destroy();
+    feed.position = event.position;
+    const onSent = event.hasMore ? (): void => catchUp(services, feed) : undefined;
+    write(feed, `id: ${event.position}\ndata: ${JSON.stringify(event)}\n\n`, onSent);
+  });
+});
+
+function catchUp(services: Services, feed: Feed): void {
+  if (feed.response.destroyed) return;
+  sendNews(services, feed).catch((err: unknown) => {
+    services.log.warn({ err }, 'alert feed dropped');
+    feed.response.destroy();
+  });
+}
+
+export function createFeeds(services: Services): Feeds {
+  const byUser = new Map<string, Feed[]>();
+  const all = (): Feed[] => [...byUser.values()].flat();
+  let stalled = new Set<Feed>();
+  let closed = false;
+
+  const heartbeat = setInterval(() => {
+    const waiting = all().filter(({ response }) => response.writableLength > 0);
+    for (const feed of waiting) if (stalled.has(feed)) feed.response.destroy();
+    stalled = new Set(waiting);
+    for (const feed of all()) write(feed, ':\n\n');
+  }, HEARTBEAT_MS).unref();
+
+  function forget(feed: Feed): void {
+    const rest = byUser.get(feed.userId)?.filter((other) => other !== feed) ?? [];
+    if (rest.length > 0) byUser.set(feed.userId, rest);
+    else byUser.delete(feed.userId);
+  }
+
+  return {
+    open(feed) {
+      const { userId, sessionId, response } = feed;
+      if (closed || response.destroyed) return void response.destroy();
+      const feeds = [...(byUser.get(userId) ?? []), feed];
+      byUser.set(userId, feeds);
+      response.once('close', () => forget(feed));
+      // A phone that changes network leaves its old connections behind, unclosed.
+      const own = feeds.filter((other) => other.sessionId === sessionId);
+      for (const old of own.slice(0, -MAX_FEEDS_PER_SESSION)) old.response.destroy();
+
+      response.writeHead(200, {
+        'content-type': 'text/event-stream',
+        'cache-control': 'no-store, no-transform',
+        'x-accel-buffering': 'no',
+      });
+      catchUp(services, feed);
+    },
+    refresh(userId) {
+      for (const feed of userId === null ? all() : (byUser.get(userId) ?? []))
+        catchUp(services, feed);
+    },
+    close() {
+      closed = true;
+      clearInterval(heartbeat);
+      for (const { response } of all()) response.destroy();
+    },
+  };
+}

@@ -1,0 +1,129 @@
+import {
+  Alert,
+  AlertSettings,
+  CheckRequest,
+  CheckResult,
+  InboxQuery,
+  PushTokenRequest,
+  ReadAllRequest,
+  Unread,
+} from '@money-transfer/core/api/alerts';
+import { Done, IdParams, pageOf } from '@money-transfer/core/api/common';
+import { HOUR_MS, MINUTE_MS } from '@money-transfer/core/time';
+import type { Api } from '../http/api';
+import { rateLimit } from '../http/rate-limits';
+import { newId } from '../ledger/posting';
+import type { Services } from '../services';
+import { checkMessage } from './check';
+import { findAlert, listAlerts, markAllRead, markRead } from './inbox';
+import { changeSettings, readSettings, registerPushToken, removePushToken } from './preferences';
+import { recordAlerts } from './record';
+
+const limitChecks = rateLimit({ name: 'alert-check', max: 60, windowMs: MINUTE_MS });
+// Each may cost an SMS.
+const limitTests = rateLimit({ name: 'alert-test', max: 5, windowMs: HOUR_MS });
+
+async function sendTestAlert(services: Services, userId: string): Promise<Alert> {
+  await limitTests(services, userId);
+  const id = newId();
+  const body = 'You asked for this test. No money has moved.';
+  await recordAlerts(services.db, services.clock.now(), [
+    { id, userId, category: 'test', title: 'Test alert', body },
+  ]);
+  return findAlert(services.db, userId, id);
+}
+
+export function inboxRoutes(api: Api, services: Services): void {
+  const { db } = services;
+
+  api.get(
+    '/alerts',
+    {
+      schema: {
+        summary: 'Alerts, newest first',
+        querystring: InboxQuery,
+        response: { 200: pageOf(Alert) },
+      },
+    },
+    ({ session, query }) => listAlerts(db, session.userId, query),
+  );
+
+  api.get(
+    '/alerts/:id',
+    {
+      schema: { summary: 'One alert and its delivery', params: IdParams, response: { 200: Alert } },
+    },
+    ({ session, params }) => findAlert(db, session.userId, params.id),
+  );
+
+  api.post(
+    '/alerts/:id/read',
+    { schema: { summary: 'Mark an alert read', params: IdParams, response: { 200: Unread } } },
+    ({ session, params }) => markRead(db, session.userId, params.id),
+  );
+
+  api.post(
+    '/alerts/read',
+    { schema: { summary: 'Mark all read', body: ReadAllRequest, response: { 200: Unread } } },
+    ({ session, body }) => markAllRead(db, session.userId, body.upToPosition),
+  );
+
+  api.post(
+    '/alerts/check',
+    {
+      schema: {
+        summary: 'Hold a message or reference against the ledger',
+        body: CheckRequest,
+        response: { 200: CheckResult },
+      },
+    },
+    async ({ session: { userId }, body }) => {
+      await limitChecks(services, userId);
+      return checkMessage(services, userId, body.text);
+    },
+  );
+
+  api.post(
+    '/alerts/test',
+    { schema: { summary: 'Send a test alert the way a real one goes', response: { 200: Alert } } },
+    ({ session }) => sendTestAlert(services, session.userId),
+  );
+}
+
+export function preferenceRoutes(api: Api, { db }: Services): void {
+  api.get(
+    '/alerts/settings',
+    { schema: { summary: 'Alert settings', response: { 200: AlertSettings } } },
+    ({ session }) => readSettings(db, session.userId),
+  );
+
+  api.patch(
+    '/alerts/settings',
+    {
+      schema: {
+        summary: 'Change alert settings. None switches alerts off',
+        body: AlertSettings.partial().strict(),
+        response: { 200: AlertSettings },
+      },
+    },
+    ({ session, body }) => changeSettings(db, session.userId, body),
+  );
+
+  api.put(
+    '/devices/current/push-token',
+    {
+      schema: {
+        summary: 'Have alerts pushed to this device',
+        body: PushTokenRequest,
+        response: { 200: Done },
+      },
+    },
+    ({ session, body }) => registerPushToken(db, session, body).then(() => ({})),
+  );
+
+  api.delete(
+    '/devices/current/push-token',
+    { schema: { summary: 'Stop pushing to this device', response: { 200: Done } } },
+    ({ session }) => removePushToken(db, session).then(() => ({})),
+  );
+}

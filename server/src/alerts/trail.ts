@@ -1,0 +1,18 @@
+import { trailOf, type TrailStep } from '@money-transfer/core/alert-trail';
+import type { Alert } from '@money-transfer/core/api/alerts';
+import type { Db } from '../db/database';
+import { selectAlerts } from './inbox';
+import { presentAlert } from './present';
+
+export interface TrailedAlert extends Alert {
+  trail: TrailStep[];
+}
+
+/** A transaction's alerts, oldest first, each with the steps that its owner sees in the app. */
+export async function alertTrails(db: Db, transactionId: string): Promise<TrailedAlert[]> {
+  const rows = await selectAlerts(db)
+    .where('transactionId', '=', transactionId)
+    .orderBy('position')
+    .execute();
+  return rows.map(presentAlert).map((alert) => ({ ...alert, trail: trailOf(alert) }));
+}
