@@ -1,0 +1,51 @@
+// Cards are made and funded by orders. Every message names a card by the `cardId` of its order.
+import { z } from 'zod';
+import { CardSecrets } from '../api/cards';
+import { AmountKobo, Code, Id, Moment } from '../api/common';
+import { PartnerText } from './common';
+
+const Merchant = PartnerText.overwrite((name) => name || 'Unnamed merchant');
+
+/** `GET /cards/:cardId/secrets`. We pass the answer to the cardholder and keep none of it. */
+export const SecretsReply = CardSecrets.omit({ nameOnCard: true });
+export type SecretsReply = z.infer<typeof SecretsReply>;
+
+/** `POST /cards/:cardId/close`, safe to repeat. A ClosureNotice follows either answer. */
+export const ClosureReply = z.object({ status: z.enum(['closing', 'closed']) });
+export type ClosureReply = z.infer<typeof ClosureReply>;
+
+/** Without our answer in this time the issuer declines, and voids the authorisation. */
+export const AUTHORISATION_TIMEOUT_MS = 4_000;
+
+/** A notice that asks a question: our reply to it is an AuthorisationAnswer. */
+export const AuthorisationRequest = z.object({
+  type: z.literal('card_authorisation'),
+  authorisationId: Code,
+  cardId: Id,
+  amountKobo: AmountKobo,
+  merchant: Merchant,
+  codeCheck: z.enum(['right', 'wrong', 'absent']).describe('The issuer checks the security code.'),
+});
+export type AuthorisationRequest = z.infer<typeof AuthorisationRequest>;
+
+export const AuthorisationAnswer = z.object({ approved: z.boolean(), reason: Code.nullable() });
+export type AuthorisationAnswer = z.infer<typeof AuthorisationAnswer>;
+
+/** What became of a purchase. None of these can be refused. */
+export const ClearingNotice = z.object({
+  type: z.literal('card_clearing'),
+  id: Code.describe('The same on every repeat, and on the statement.'),
+  kind: z.enum(['capture', 'void', 'expiry', 'refund']),
+  cardId: Id,
+  authorisationId: Code.nullish(),
+  amountKobo: AmountKobo.describe('A void or expiry releases at most what is still held.'),
+  merchant: Merchant,
+  final: z.boolean().optional().describe('On a capture: release the rest of the hold.'),
+  recurring: z.boolean().optional().describe('The merchant marked it as a subscription.'),
+  occurredAt: Moment,
+});
+export type ClearingNotice = z.infer<typeof ClearingNotice>;
+
+/** The issuer has closed a card, because we asked or by its own decision. */
+export const ClosureNotice = z.object({ type: z.literal('card_closure'), cardId: Id });
+export type ClosureNotice = z.infer<typeof ClosureNotice>;

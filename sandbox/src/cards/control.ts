@@ -1,0 +1,89 @@
+import { AmountKobo, Code, Moment, typed } from '@money-transfer/core/api/common';
+import { digitsReader } from '@money-transfer/core/fields';
+import { z } from 'zod';
+import { Refusal } from '../http';
+import type { Notices } from '../notices/notices';
+import type { IssuedCard, Issuer } from './issuer';
+import type { Ask, Network, Purchase } from './network';
+import { secretsOf } from './secrets';
+
+const DEFAULT_MERCHANT = 'Test Shop';
+
+export const CardNumber = typed(digitsReader('card number', 13, 19));
+
+export const CardCommand = z.object({
+  action: z.enum(['authorise', 'capture', 'void', 'expire', 'refund', 'close']),
+  number: CardNumber.optional().describe('Not needed with a known authorisation.'),
+  amountKobo: AmountKobo.nullish().describe('By default, all that the authorisation has left.'),
+  merchant: z.string().max(1000).nullish(),
+  authorisationId: Code.nullish(),
+  securityCode: z.string().max(8).optional(),
+  final: z.boolean().optional(),
+  recurring: z.boolean().optional(),
+  occurredAt: Moment.optional(),
+  clearingId: Code.optional().describe('The same id again repeats a notice.'),
+  notify: z.boolean().optional().describe('False leaves it for the statement to tell.'),
+});
+export type CardCommand = z.input<typeof CardCommand>;
+
+export interface CardOutcome {
+  approved: boolean;
+  reason: string | null;
+  authorisationId: string | null;
+}
+
+function amountOf({ action, amountKobo }: CardCommand, purchase: Purchase | undefined): number {
+  const leftKobo =
+    purchase &&
+    (action === 'refund'
+      ? purchase.capturedKobo - purchase.refundedKobo
+      : action === 'capture'
+        ? purchase.heldKobo
+        : purchase.amountKobo);
+  const chosenKobo = amountKobo ?? leftKobo ?? 0;
+  if (chosenKobo <= 0) throw new Refusal(400, 'malformed', `Give the amount to ${action}.`);
+  return chosenKobo;
+}
+
+function checkCode(card: IssuedCard, securityCode: string | undefined): Ask['codeCheck'] {
+  if (securityCode === undefined) return 'absent';
+  return securityCode === secretsOf(card).securityCode ? 'right' : 'wrong';
+}
+
+/** Acts as a merchant or the issuer, and answers once the server has heard of it. */
+export const cardControl =
+  (issuer: Issuer, network: Network, notices: Notices) =>
+  async (command: CardCommand): Promise<CardOutcome> => {
+    const { action, number, final, recurring, occurredAt, notify = true } = command;
+    const authorisationId = command.authorisationId ?? undefined;
+    const purchase = network.purchase(authorisationId ?? '');
+    const card = number ? issuer.byNumber(number) : purchase && issuer.byId(purchase.cardId);
+    const done = { approved: true, reason: null, authorisationId: authorisationId ?? null };
+    if (!card) return { ...done, approved: false, reason: 'unknown_card' };
+
+    if (action === 'close') {
+      const closure = issuer.close(card);
+      if (notify) await notices.deliver('issuer', closure);
+      return done;
+    }
+    if (!authorisationId && (action === 'void' || action === 'expire')) {
+      throw new Refusal(400, 'malformed', `Name the authorisation to ${action}.`);
+    }
+
+    const merchant = command.merchant ?? purchase?.merchant ?? DEFAULT_MERCHANT;
+    const sale = { authorisationId, merchant, amountKobo: amountOf(command, purchase) };
+    if (action === 'authorise') {
+      return network.authorise(card, { ...sale, codeCheck: checkCode(card, command.securityCode) });
+    }
+    const notice = network.clear({
+      ...sale,
+      id: command.clearingId,
+      kind: action === 'expire' ? 'expiry' : action,
+      cardId: card.cardId,
+      final,
+      recurring,
+      occurredAt,
+    });
+    if (notify) await notices.deliver('issuer', notice);
+    return done;
+  };

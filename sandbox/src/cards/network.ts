@@ -1,0 +1,101 @@
+// The card network: it carries merchants' requests to the server and remembers each purchase.
+import { randomUUID } from 'node:crypto';
+import {
+  AUTHORISATION_TIMEOUT_MS,
+  AuthorisationAnswer,
+  type AuthorisationRequest,
+  type ClearingNotice,
+} from '@money-transfer/core/partners/issuer';
+import type { SandboxContext } from '../module';
+import type { IssuedCard } from './issuer';
+
+export interface Purchase {
+  authorisationId: string;
+  cardId: string;
+  merchant: string;
+  amountKobo: number;
+  /** Why it was declined, or null. */
+  reason: string | null;
+  heldKobo: number;
+  capturedKobo: number;
+  refundedKobo: number;
+}
+
+export type Ask = Pick<AuthorisationRequest, 'amountKobo' | 'merchant' | 'codeCheck'> & {
+  authorisationId?: string;
+};
+
+export type Clearing = Omit<ClearingNotice, 'type' | 'id' | 'occurredAt'> &
+  Partial<Pick<ClearingNotice, 'id' | 'occurredAt'>>;
+
+export interface Network {
+  authorise(card: IssuedCard, ask: Ask): Promise<AuthorisationAnswer & { authorisationId: string }>;
+  /** Puts it on the statement, and gives the notice that would tell of it. */
+  clear(clearing: Clearing): ClearingNotice;
+  purchase(authorisationId: string): Purchase | undefined;
+  /** Newest first. */
+  latest(count: number): Purchase[];
+}
+
+function cleared(purchase: Purchase, { kind, amountKobo, final }: Clearing): Purchase {
+  if (kind === 'refund') return { ...purchase, refundedKobo: purchase.refundedKobo + amountKobo };
+  return {
+    ...purchase,
+    heldKobo: final ? 0 : Math.max(0, purchase.heldKobo - amountKobo),
+    capturedKobo: purchase.capturedKobo + (kind === 'capture' ? amountKobo : 0),
+  };
+}
+
+export function openNetwork({ clock, notices, statements, store }: SandboxContext): Network {
+  const purchases = store.map<Purchase>('card-purchases');
+  const clearedIds = store.map<true>('card-clearings');
+  const purchaseIds = [...purchases.keys()];
+
+  function clear(clearing: Clearing): ClearingNotice {
+    const { id = `CLR-${randomUUID()}`, occurredAt = clock.now().toISOString() } = clearing;
+    const notice: ClearingNotice = { ...clearing, type: 'card_clearing', id, occurredAt };
+    if (clearedIds.has(id)) return notice;
+    clearedIds.set(id, true);
+    statements.record('issuer', `clearing/${id}`, notice);
+    const purchase = purchases.get(clearing.authorisationId ?? '');
+    if (purchase) purchases.set(purchase.authorisationId, cleared(purchase, clearing));
+    return notice;
+  }
+
+  async function askServer(request: AuthorisationRequest): Promise<AuthorisationAnswer> {
+    const reply = await notices.ask('issuer', request, AUTHORISATION_TIMEOUT_MS);
+    if (reply) return AuthorisationAnswer.parse(reply);
+    const { cardId, authorisationId, amountKobo, merchant } = request;
+    if (!purchases.has(authorisationId)) {
+      // The server may have held the money and been too slow to say so.
+      const voided = clear({ kind: 'void', cardId, authorisationId, amountKobo, merchant });
+      notices.post('issuer', voided);
+    }
+    return { approved: false, reason: 'no_answer' };
+  }
+
+  return {
+    clear,
+    purchase: (authorisationId) => purchases.get(authorisationId),
+    latest: (count) =>
+      purchaseIds
+        .slice(-count)
+        .reverse()
+        .flatMap((id) => purchases.get(id) ?? []),
+
+    async authorise({ cardId, closed }, { codeCheck, ...ask }) {
+      const { authorisationId = `AUTH-${randomUUID()}`, amountKobo, merchant } = ask;
+      const sale = { authorisationId, cardId, amountKobo, merchant };
+      const { approved, reason } = closed
+        ? { approved: false, reason: 'terminated' }
+        : await askServer({ ...sale, type: 'card_authorisation', codeCheck });
+
+      if (!purchases.has(authorisationId)) {
+        const money = { heldKobo: approved ? amountKobo : 0, capturedKobo: 0, refundedKobo: 0 };
+        purchases.set(authorisationId, { ...sale, ...money, reason });
+        purchaseIds.push(authorisationId);
+      }
+      return { approved, reason, authorisationId };
+    },
+  };
+}

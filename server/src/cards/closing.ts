@@ -1,0 +1,81 @@
+import { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issuer';
+import { formatNaira } from '@money-transfer/core/money';
+import { SECOND_MS } from '@money-transfer/core/time';
+import { recordAlerts } from '../alerts/record';
+import type { Tx } from '../db/database';
+import { raiseFlag } from '../flags/raise';
+import type { NoticeHandler } from '../partners/notices';
+import type { Services } from '../services';
+import { sweepIfTerminated } from './book';
+import { changeCard, selectCardsOf, type Card } from './store';
+import { forgetDecline } from './usage';
+import { terminationAlert } from './wording';
+
+const CLOSE_TIMEOUT_MS = 5 * SECOND_MS;
+const RETRIED_AT_ONCE = 50;
+
+/** Only on the issuer's word: until then it could still be charged. */
+export async function markTerminated(tx: Tx, now: Date, card: Card): Promise<void> {
+  if (card.status === 'terminated') return;
+  card.terminatedBy = card.closing ? 'user' : 'issuer';
+  card.terminatedAt = now;
+  card.status = 'terminated';
+  card.closing = false;
+  card.openUntil = null;
+  forgetDecline(card.usage);
+  await sweepIfTerminated(tx, now, card);
+  await recordAlerts(tx, now, [terminationAlert(card)]);
+}
+
+async function confirmClosure({ db, clock }: Services, cardId: string): Promise<void> {
+  const now = clock.now();
+  await db.transaction().execute(async (tx) => {
+    if (await changeCard(tx, cardId, (card) => markTerminated(tx, now, card))) return;
+    const summary = `The issuer closed card ${cardId}, which we do not have.`;
+    await raiseFlag(tx, now, { kind: 'unknown_card', subject: cardId, summary });
+  });
+}
+
+export async function askIssuerToClose(services: Services, cardId: string): Promise<void> {
+  const reply = await services.partners.call({
+    partner: 'issuer',
+    path: `/cards/${cardId}/close`,
+    body: {},
+    expect: ClosureReply,
+    timeoutMs: CLOSE_TIMEOUT_MS,
+  });
+  if (reply.outcome === 'answered' && reply.body.status === 'closed') {
+    await confirmClosure(services, cardId);
+  }
+}
+
+export async function retryClosures(services: Services): Promise<void> {
+  const waiting = await services.db
+    .selectFrom('cards')
+    .select('id')
+    .where('closing', '=', true)
+    // At random, so that a few cards which never close cannot starve the rest.
+    .orderBy(({ fn }) => fn('random'))
+    .limit(RETRIED_AT_ONCE)
+    .execute();
+  await Promise.all(waiting.map(({ id }) => askIssuerToClose(services, id)));
+}
+
+export const closureNotices: NoticeHandler<ClosureNotice> = {
+  type: 'card_closure',
+  from: ['issuer'],
+  schema: ClosureNotice,
+  onStatement: true,
+  handle: (services, { cardId }) => confirmClosure(services, cardId),
+};
+
+export async function closingBlocker(tx: Tx, userId: string): Promise<string | undefined> {
+  const cards = await selectCardsOf(tx, userId);
+  const owing = cards.find(({ availableKobo }) => availableKobo < 0);
+  if (owing) return `A card owes ${formatNaira(-owing.availableKobo)}. Fund it first.`;
+  if (cards.some(({ status }) => status !== 'terminated')) return 'Terminate your cards first.';
+  if (cards.some(({ heldKobo }) => heldKobo > 0)) {
+    return 'A card still has money on hold. Wait until the merchant takes or releases it.';
+  }
+  return undefined;
+}

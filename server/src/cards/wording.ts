@@ -1,0 +1,69 @@
+// The alerts of card events that are not transactions.
+import type { Decline } from '@money-transfer/core/api/cards';
+import { adviseOn, declineLine } from '@money-transfer/core/card-declines';
+import { cardTitle, WRONG_CODES_TO_FREEZE } from '@money-transfer/core/cards';
+import { formatNaira, formatNairaShort } from '@money-transfer/core/money';
+import type { NewAlert } from '../alerts/record';
+import type { Card } from './store';
+
+export const cardAlert = (card: Card, title: string, body: string): NewAlert => ({
+  userId: card.userId,
+  category: 'card',
+  title,
+  body,
+  link: { to: 'card', cardId: card.id },
+});
+
+export const withTopUp = (alert: NewAlert, cardId: string, amountKobo: number): NewAlert => ({
+  ...alert,
+  link: { to: 'fund_card', cardId, amountKobo },
+});
+
+export const holdAlert = (card: Card, merchant: string, amountKobo: number): NewAlert =>
+  cardAlert(
+    card,
+    'Card purchase approved',
+    `${formatNaira(amountKobo)} is on hold for ${merchant}. ${cardTitle(card)} has ${formatNaira(card.availableKobo)} left.`,
+  );
+
+export const releaseAlert = (card: Card, merchant: string, amountKobo: number): NewAlert =>
+  cardAlert(
+    card,
+    'Hold released',
+    `${formatNaira(amountKobo)} held for ${merchant} is back on ${cardTitle(card)}.`,
+  );
+
+export function declineAlert(card: Card, decline: Decline): NewAlert {
+  const { amountKobo, merchant, gapKobo = 0, owingCardId = card.id } = decline;
+  const alert = cardAlert(
+    card,
+    'Card declined',
+    `${declineLine(decline)}. ${formatNaira(amountKobo)} at ${merchant} on ${cardTitle(card)}. Declines are free.`,
+  );
+  return adviseOn(decline).remedy === 'fund' ? withTopUp(alert, owingCardId, gapKobo) : alert;
+}
+
+export const guessingAlert = (card: Card): NewAlert =>
+  cardAlert(
+    card,
+    'Card frozen for your safety',
+    `${cardTitle(card)} was tried with a wrong security code ${WRONG_CODES_TO_FREEZE} times. If that was not you, terminate it.`,
+  );
+
+export function owingAlert(card: Card): NewAlert {
+  const owedKobo = -card.availableKobo;
+  const body = `${cardTitle(card)} was charged more than it had. Add ${formatNairaShort(owedKobo)} to use your cards again. Your wallet was not touched.`;
+  return withTopUp(cardAlert(card, 'Card owes money', body), card.id, owedKobo);
+}
+
+export function terminationAlert(card: Card): NewAlert {
+  const what =
+    card.terminatedBy === 'issuer'
+      ? `The issuer closed ${cardTitle(card)}.`
+      : `${cardTitle(card)} can no longer be used.`;
+  const holds =
+    card.heldKobo > 0
+      ? ` ${formatNaira(card.heldKobo)} is still on hold. What merchants do not take goes to your wallet.`
+      : ' Any later refund goes to your wallet.';
+  return cardAlert(card, 'Card terminated', what + holds);
+}

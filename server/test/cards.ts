@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/limits';
+import { ok } from './client';
+import { TRANSACTION_PIN } from './users';
+
+export const cardOrder = (user, amountKobo, fields = {}) =>
+  user.payment({
+    type: 'card_create',
+    amountKobo,
+    expectedTotalKobo: amountKobo + CARD_CREATION_FEE_KOBO,
+    ...fields,
+  });
+
+/** A funded card, with what its holder and a merchant can do to it. */
+export async function createCard(world, user, amountKobo, fields = {}) {
+  const creation = await ok(user.pay(cardOrder(user, amountKobo, fields)));
+  await world.idle();
+  const id = creation.detail.cardId;
+  const act = (action, body = {}) =>
+    user.api.post(`/cards/${id}/${action}`, { pin: TRANSACTION_PIN, ...body });
+  const secrets = await ok(act('reveal'));
+  const merchantDoes =
+    (action) =>
+    (amountKobo = undefined, more = {}) =>
+      world.control('card', { number: secrets.number, action, amountKobo, ...more });
+
+  const card = {
+    id,
+    creation,
+    secrets,
+    act,
+    read: () => ok(user.api.get(`/cards/${id}`)),
+    money: () => card.read().then(({ balance, held }) => [balance, held]),
+    list: async (name) => (await ok(user.api.get(`/cards/${id}/${name}`))).items,
+    change: (change) => user.api.patch(`/cards/${id}`, change),
+    withdraw: (amountKobo, reference = randomUUID()) => act('withdraw', { amountKobo, reference }),
+    async fund(amountKobo) {
+      const reply = await user.pay(user.payment({ type: 'card_fund', amountKobo, cardId: id }));
+      await world.idle();
+      return reply;
+    },
+    authorise: merchantDoes('authorise'),
+    capture: merchantDoes('capture'),
+    void: merchantDoes('void'),
+    expire: merchantDoes('expire'),
+    refund: merchantDoes('refund'),
+    closeByIssuer: merchantDoes('close'),
+    /** Null when the purchase is approved. */
+    reasonFor: async (amountKobo, more = {}) => (await card.authorise(amountKobo, more)).reason,
+  };
+  return card;
+}
+
+/** What the ledger's entries add up to, for one owner's accounts. */
+export async function enteredFor(world, ownerId) {
+  const rows = await world.db
+    .selectFrom('entries')
+    .select(({ fn }) => ['account', fn.sum('amountKobo').as('kobo')])
+    .where('ownerId', '=', ownerId)
+    .groupBy('account')
+    .execute();
+  return {
+    wallet: 0,
+    card: 0,
+    card_hold: 0,
+    ...Object.fromEntries(rows.map((r) => [r.account, r.kobo])),
+  };
+}
