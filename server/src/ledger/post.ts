@@ -1,7 +1,7 @@
 // The only code that changes a balance.
 import type { Db, Tx } from '../db/database';
 import { statement } from '../db/statement';
-import { entriesOf, netKobo, type Entry, type Move } from './accounts';
+import { entriesOf, netKobo, type Move } from './accounts';
 import { draftPostings, type Draft, type Posting } from './posting';
 import { lockWallet } from './wallets';
 
@@ -67,26 +67,41 @@ export async function commitDrafts(db: Db, drafts: Draft[], now: Date): Promise<
   return drafts.map(({ before }) => written.has(before.userId));
 }
 
-const updateCardBalance = statement<{ cardId: string }>(`
-  UPDATE card_balances SET available_kobo = available_kobo + $3, held_kobo = held_kobo + $4
-  WHERE card_id = $1 AND user_id = $2 RETURNING card_id`);
+const updateCardBalances = statement<{ cardId: string }>(`
+  UPDATE card_balances
+  SET available_kobo = available_kobo + "availableKobo", held_kobo = held_kobo + "heldKobo"
+  FROM json_to_recordset($2) AS change (
+    "cardId" uuid, "userId" uuid, "availableKobo" bigint, "heldKobo" bigint
+  )
+  WHERE card_id = "cardId" AND user_id = "userId" AND card_id = ANY ($1::uuid[])
+  RETURNING card_id`);
 
-async function moveCardMoney(tx: Tx, userId: string, entries: Entry[]): Promise<void> {
-  const onCards = entries.filter(({ account }) => account === 'card' || account === 'card_hold');
-  for (const cardId of new Set(onCards.map(({ ownerId }) => ownerId))) {
-    const own = onCards.filter(({ ownerId }) => ownerId === cardId);
-    const changes = [netKobo(own, 'card'), netKobo(own, 'card_hold')];
-    const updated = await updateCardBalance(tx, cardId, userId, ...changes);
-    if (updated.length === 0) throw new Error(`Card ${cardId} has no account under this user.`);
-  }
+async function moveCardMoney(tx: Tx, drafts: Draft[]): Promise<void> {
+  const changes = drafts.flatMap(({ before: { userId }, entries }) => {
+    const onCards = entries.filter(({ account }) => account === 'card' || account === 'card_hold');
+    return [...new Set(onCards.map(({ ownerId }) => ownerId))].map((cardId) => {
+      const own = onCards.filter(({ ownerId }) => ownerId === cardId);
+      const [availableKobo, heldKobo] = [netKobo(own, 'card'), netKobo(own, 'card_hold')];
+      return { cardId, userId, availableKobo, heldKobo };
+    });
+  });
+  if (changes.length === 0) return;
+  const cardIds = changes.map(({ cardId }) => cardId);
+  const updated = await updateCardBalances(tx, cardIds, JSON.stringify(changes));
+  if (updated.length < changes.length) throw new Error('A card has no account under its user.');
+}
+
+/** Posts for several users at once, from drafts of wallets that this transaction has locked. */
+export async function postDrafts(tx: Tx, now: Date, drafts: Draft[]): Promise<void> {
+  const written = await commitDrafts(tx, drafts, now);
+  if (written.includes(false)) throw new Error('A locked wallet changed.');
+  await moveCardMoney(tx, drafts);
 }
 
 /** Posts for one user inside a transaction, taking their wallet's lock if it is not yet held. */
 export async function post(tx: Tx, now: Date, userId: string, postings: Posting[]): Promise<Draft> {
   const draft = draftPostings(await lockWallet(tx, userId), postings, now);
-  const [written] = await commitDrafts(tx, [draft], now);
-  if (!written) throw new Error('A locked wallet changed.');
-  await moveCardMoney(tx, userId, draft.entries);
+  await postDrafts(tx, now, [draft]);
   return draft;
 }
 
