@@ -43,6 +43,8 @@ test('each slip in signing up is named where it was made, and costs nothing type
   await field(page, 'Password').fill(person.password);
   await button(page, 'Continue').click();
   const code = await sandbox.smsCode(person.phone);
+  await button(page, 'Back').click();
+  await button(page, 'Continue').click();
   await expect(page.getByRole('button', { name: /Send a new code in/ })).toBeDisabled();
   await page.clock.fastForward('01:01');
   await expect(button(page, 'Send a new code')).toBeEnabled();

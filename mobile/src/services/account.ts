@@ -28,5 +28,5 @@ export const fetchClosingCheck = (): Promise<ClosingCheck> => api.get('/account/
 
 export async function closeAccount(pin: string): Promise<void> {
   await api.post('/account/close', { pin });
-  await endSession('Your account is closed. Thank you for having used it.');
+  await endSession('Your account is closed.');
 }

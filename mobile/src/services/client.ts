@@ -3,7 +3,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { useSessionStore } from '../stores/session';
 import { failedWith, RequestFailure } from './failure';
 import { showLock, untilUnlocked } from './lock';
-import { endSession, keepTokens } from './session';
+import { endSessionIfRevoked, keepTokens } from './session';
 import { exchange, postOpenly } from './transport';
 
 export { RequestFailure };
@@ -43,8 +43,8 @@ async function sendSigned<Reply>(request: AxiosRequestConfig, mayRefresh: boolea
     });
   } catch (error) {
     // A late refusal of an older token says nothing about the session as it is now.
-    if (error instanceof RequestFailure && isCurrent()) {
-      if (failedWith(error, 'signed_out')) await endSession(error.message);
+    if (isCurrent()) {
+      await endSessionIfRevoked(error);
       if (failedWith(error, 'device_locked')) showLock();
     }
     const metTheLock = request.method === 'get' && failedWith(error, 'device_locked');

@@ -1,8 +1,7 @@
 // The lock on the screen, and its twin on the server.
 import { useSessionStore } from '../stores/session';
 import { queryClient } from './cache';
-import { failedWith, RequestFailure } from './failure';
-import { endSession } from './session';
+import { endSessionIfRevoked } from './session';
 import { postOpenly } from './transport';
 
 const LOCK_TIMEOUT_MS = 5_000;
@@ -34,11 +33,8 @@ function lockOnServer(): void {
       if (useSessionStore.getState().accessToken === null) showLock(BACK_ONLINE);
     } catch (error) {
       if (useSessionStore.getState().refreshToken !== refreshToken) return;
-      if (error instanceof RequestFailure && failedWith(error, 'signed_out')) {
-        await endSession(error.message);
-      } else {
-        retry = setTimeout(lockOnServer, LOCK_RETRY_MS);
-      }
+      await endSessionIfRevoked(error);
+      retry = setTimeout(lockOnServer, LOCK_RETRY_MS);
     }
   });
 }

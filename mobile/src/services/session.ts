@@ -2,6 +2,7 @@
 import type { Tokens, Verified } from '@money-transfer/core/api/auth';
 import { useSessionStore } from '../stores/session';
 import { queryClient, restoreCache } from './cache';
+import { failedWith, type RequestFailure } from './failure';
 import { vault, wipeAfterReinstall, wipeUserData, type StoredSession } from './vault';
 
 async function keep({ resumeAt, ...session }: StoredSession): Promise<void> {
@@ -9,7 +10,11 @@ async function keep({ resumeAt, ...session }: StoredSession): Promise<void> {
   await vault.write('session', { resumeAt, ...session });
 }
 
-export async function restoreSession(): Promise<void> {
+/** A keychain that cannot be read, as after some Android updates, means signing in again. */
+export const restoreSession = (): Promise<void> =>
+  loadSession().catch(() => endSession('We could not read this phone’s sign-in. Sign in again.'));
+
+async function loadSession(): Promise<void> {
   await wipeAfterReinstall();
   const [stored, deviceToken] = await Promise.all([
     vault.read('session'),
@@ -49,6 +54,11 @@ export async function endSession(notice: string | null = null): Promise<void> {
     notice,
   });
   await forgetUser();
+}
+
+/** Follows the server, when a refusal says that it has signed this phone out. */
+export async function endSessionIfRevoked(error: unknown): Promise<void> {
+  if (failedWith(error, 'signed_out')) await endSession((error as RequestFailure).message);
 }
 
 /** For stores that hold a user's data in memory: `reset` runs when that user signs out. */

@@ -7,9 +7,8 @@ import type {
   VerifyRequest,
 } from '@money-transfer/core/api/auth';
 import { useSessionStore } from '../stores/session';
-import { failedWith, RequestFailure } from './failure';
 import { rememberPin } from './offlinePin';
-import { beginSession, endSession } from './session';
+import { beginSession, endSessionIfRevoked } from './session';
 import { postOpenly } from './transport';
 import { admit } from './unlock';
 
@@ -42,9 +41,7 @@ export async function submitPins(pins: PinPair): Promise<void> {
     useSessionStore.setState({ isNewSignIn: true });
     await admit(tokens);
   } catch (error) {
-    if (error instanceof RequestFailure && failedWith(error, 'signed_out')) {
-      await endSession(error.message);
-    }
+    await endSessionIfRevoked(error);
     throw error;
   }
 }

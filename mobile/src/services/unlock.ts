@@ -14,7 +14,7 @@ import {
   rememberPin,
   writeAttemptsLeft,
 } from './offlinePin';
-import { endSession, keepTokens } from './session';
+import { endSessionIfRevoked, keepTokens } from './session';
 import { signOut } from './signOut';
 import { postOpenly } from './transport';
 
@@ -34,9 +34,7 @@ async function askServer(path: string, proof: object): Promise<Tokens | null> {
     return await postOpenly<Tokens>(path, { refreshToken, ...proof }, UNLOCK_TIMEOUT_MS);
   } catch (error) {
     if (wentUnanswered(error)) return null;
-    if (error instanceof RequestFailure && failedWith(error, 'signed_out')) {
-      await endSession(error.message);
-    }
+    await endSessionIfRevoked(error);
     throw error;
   }
 }

@@ -1,8 +1,9 @@
 import type { Forgotten, PendingReset } from '@money-transfer/core/api/account';
 import { formatPhone } from '@money-transfer/core/phone';
 import { useState, type ReactElement } from 'react';
+import { useCodeRequest } from '../../hooks/useCodeRequest';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { submitRecoveryCode } from '../../services/recovery';
+import { requestRecoveryCode, submitRecoveryCode } from '../../services/recovery';
 import { CodeStep } from './CodeStep';
 import { RecoveryChoice } from './RecoveryChoice';
 import { RecoveryOutcome } from './RecoveryOutcome';
@@ -25,6 +26,7 @@ type Step =
 export function Recovery({ suggested, typedPhone = '', onClose }: RecoveryProps): ReactElement {
   const [{ forgotten, phone }, setSubject] = useState({ forgotten: suggested, phone: typedPhone });
   const [step, setStep] = useState<Step>({ name: 'choice' });
+  const requestCode = useCodeRequest(requestRecoveryCode);
   const restart = (notice?: string): void => setStep({ name: 'choice', notice });
   useHardwareBack(step.name === 'code' || step.name === 'proof' ? restart : onClose);
 
@@ -36,7 +38,8 @@ export function Recovery({ suggested, typedPhone = '', onClose }: RecoveryProps)
           typedPhone={phone}
           notice={step.notice}
           onBack={onClose}
-          onCodeSent={({ challengeId, ...subject }) => {
+          onChoose={async (subject) => {
+            const { challengeId } = await requestCode(subject.phone);
             setSubject(subject);
             setStep({ name: 'code', challengeId });
           }}

@@ -8,17 +8,10 @@ import { FormField } from '../../components/FormField';
 import { Page } from '../../components/Page';
 import { useFormRequest } from '../../hooks/useFormRequest';
 import { useReaderForm } from '../../hooks/useReaderForm';
-import { requestRecoveryCode } from '../../services/recovery';
 import { useSessionStore } from '../../stores/session';
 import { OWN_PHONE_FIELD } from './fields';
 import { Intro } from './Intro';
 import { SubmitBar } from './SubmitBar';
-
-interface RecoveryAttempt {
-  forgotten: Forgotten;
-  phone: string;
-  challengeId: string;
-}
 
 const CHOICES: Choice<Forgotten>[] = [
   { value: 'password', label: 'Password' },
@@ -39,7 +32,7 @@ interface RecoveryChoiceProps {
   typedPhone: string;
   /** Why the user is starting again. */
   notice: string | undefined;
-  onCodeSent: (attempt: RecoveryAttempt) => void;
+  onChoose: (subject: { forgotten: Forgotten; phone: string }) => Promise<void>;
   onBack: () => void;
 }
 
@@ -47,15 +40,13 @@ export function RecoveryChoice({
   suggested,
   typedPhone,
   notice,
-  onCodeSent,
+  onChoose,
   onBack,
 }: RecoveryChoiceProps): ReactElement {
   const ownPhone = useSessionStore((session) => session.phone);
   const [forgotten, setForgotten] = useState(suggested);
   const form = useReaderForm({ phone: readPhone }, { phone: formatPhone(ownPhone ?? typedPhone) });
-  const request = useFormRequest(form, async ({ phone }) =>
-    onCodeSent({ forgotten, phone, ...(await requestRecoveryCode(phone)) }),
-  );
+  const request = useFormRequest(form, ({ phone }) => onChoose({ forgotten, phone }));
 
   return (
     <Page wide onBack={onBack} footer={<SubmitBar label="Send code" {...request} />}>

@@ -198,6 +198,12 @@ describe('the secure store', () => {
     }
   });
 
+  test('that cannot be read leads to signing in, not to a blank screen', async () => {
+    secureStore.getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt'));
+    launch();
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
   test('is wiped when the app has been reinstalled', async () => {
     await AsyncStorage.clear();
     launch();

@@ -6,6 +6,7 @@ import { Callout } from '../../components/Callout';
 import { FormField } from '../../components/FormField';
 import { Page } from '../../components/Page';
 import { Stack } from '../../components/Stack';
+import { useCodeRequest } from '../../hooks/useCodeRequest';
 import { useFormRequest } from '../../hooks/useFormRequest';
 import { useReaderForm } from '../../hooks/useReaderForm';
 import { requestSignIn } from '../../services/signIn';
@@ -19,8 +20,9 @@ import { SubmitBar } from './SubmitBar';
 export function SignIn({ navigation }: SignedOutProps<'SignIn'>): ReactElement {
   const notice = useSessionStore((session) => session.notice);
   const form = useReaderForm({ phone: readPhone, password: readPassword });
+  const requestCode = useCodeRequest(requestSignIn);
   const request = useFormRequest(form, async (details) => {
-    const { challengeId } = await requestSignIn(details);
+    const { challengeId } = await requestCode(details);
     navigation.navigate('VerifyCode', { phone: details.phone, challengeId });
   });
 

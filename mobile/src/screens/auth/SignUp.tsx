@@ -10,6 +10,7 @@ import { FormField } from '../../components/FormField';
 import { Page } from '../../components/Page';
 import { Stack } from '../../components/Stack';
 import type { TextFieldProps } from '../../components/TextField';
+import { useCodeRequest } from '../../hooks/useCodeRequest';
 import { useFormRequest } from '../../hooks/useFormRequest';
 import { useReaderForm } from '../../hooks/useReaderForm';
 import { requestSignUp } from '../../services/signIn';
@@ -31,8 +32,9 @@ const NAME_FIELD = { autoCapitalize: 'words', autoCorrect: false, systemFont: tr
 
 export function SignUp({ navigation }: SignedOutProps<'SignUp'>): ReactElement {
   const form = useReaderForm(READERS);
+  const requestCode = useCodeRequest(requestSignUp);
   const request = useFormRequest(form, async (details) => {
-    const { challengeId } = await requestSignUp(details);
+    const { challengeId } = await requestCode(details);
     navigation.navigate('VerifyCode', { phone: details.phone, challengeId });
   });
   const { control } = form;

@@ -9,7 +9,7 @@ export function VerifyCode({ route }: SignedOutProps<'VerifyCode'>): ReactElemen
   return (
     <CodeStep
       challengeId={challengeId}
-      message={`We sent a six-digit code by SMS to ${formatPhone(phone)}.`}
+      message={`We texted ${formatPhone(phone)} a six-digit code.`}
       onSubmit={(answer) => submitCode(phone, answer)}
     />
   );

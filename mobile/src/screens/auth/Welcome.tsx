@@ -35,7 +35,7 @@ export function Welcome({ navigation }: SignedOutProps<'Welcome'>): ReactElement
         <Text role="heading" variant="amount" colour="onHero">
           Your naira, where you can see it.
         </Text>
-        <Text colour="onHeroMuted">Get your own account number in two minutes.</Text>
+        <Text colour="onHeroMuted">A wallet with its own account number.</Text>
       </View>
       <View>
         {PROMISES.map(({ icon, ...words }) => (

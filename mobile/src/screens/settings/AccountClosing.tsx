@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -7,9 +6,7 @@ import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
 import { Section } from '../../components/Section';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { TransactionPinPad } from '../../components/TransactionPinPad';
+import { TransactionPinSheet } from '../../components/TransactionPinSheet';
 import { useClosingCheck } from '../../hooks/useClosingCheck';
 import { useOnline } from '../../hooks/useOnline';
 import { closeAccount } from '../../services/account';
@@ -18,7 +15,6 @@ export function AccountClosing(): ReactElement {
   const check = useClosingCheck();
   const online = useOnline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const closing = useMutation({ mutationFn: closeAccount, onError: () => void check.refetch() });
   const canClose = check.data?.blockers.length === 0;
 
   const footer = (
@@ -63,19 +59,16 @@ export function AccountClosing(): ReactElement {
           />
         </Panel>
       </Section>
-      <Sheet
-        visible={isConfirming && canClose}
+      <TransactionPinSheet
+        visible={isConfirming}
         title="Close your account?"
-        onClose={() => setIsConfirming(false)}
-        footer={
-          <TransactionPinPad
-            onComplete={(pin) => closing.mutateAsync(pin).catch(() => undefined)}
-            refusal={closing.error?.problem}
-          />
-        }
-      >
-        <Text colour="muted">This cannot be undone.</Text>
-      </Sheet>
+        message="This cannot be undone."
+        onSubmit={closeAccount}
+        onClose={() => {
+          setIsConfirming(false);
+          void check.refetch();
+        }}
+      />
     </Page>
   );
 }

@@ -21,7 +21,7 @@ export function Identity(): ReactElement | null {
         </Text>
       </View>
       <View style={styles.words}>
-        <Text variant="title" systemFont numberOfLines={2}>
+        <Text variant="title" systemFont>
           {user.firstName} {user.lastName}
         </Text>
         <Text colour="muted">{formatPhone(user.phone)}</Text>

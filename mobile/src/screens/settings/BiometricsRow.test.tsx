@@ -1,0 +1,47 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fakeServer } from '../../../test/fakeServer';
+import { keychain, secureStore } from '../../../test/keychain';
+import { queryClient } from '../../services/cache';
+import { useSessionStore } from '../../stores/session';
+import { BiometricsRow } from './BiometricsRow';
+
+const TURN_OFF = 'DELETE /devices/current/biometrics';
+const toggle = (checked) => screen.findByRole('switch', { checked, disabled: false });
+
+let server;
+
+beforeEach(() => {
+  keychain.clear();
+  queryClient.clear();
+  secureStore.canUseBiometricAuthentication.mockReturnValue(true);
+  useSessionStore.setState({ phase: 'unlocked', accessToken: 'access' });
+  server = fakeServer({
+    'PUT /devices/current/biometrics': () => ({ biometricSecret: 'issued-secret' }),
+    [TURN_OFF]: () => ({}),
+  });
+  render(
+    <QueryClientProvider client={queryClient}>
+      <BiometricsRow kind="fingerprint" />
+    </QueryClientProvider>,
+  );
+});
+
+test('turning biometrics off revokes the secret on the server and erases it here', async () => {
+  fireEvent.press(await toggle(false));
+  const isOn = await toggle(true);
+  expect(keychain.get('biometrics/biometricSecret')).toBe('issued-secret');
+
+  fireEvent.press(isOn);
+  await toggle(false);
+  expect(server.callsTo(TURN_OFF)).toHaveLength(1);
+  expect(keychain.size).toBe(0);
+});
+
+test("dismissing the phone's prompt leaves them off on both sides", async () => {
+  secureStore.setItemAsync.mockRejectedValueOnce(new Error('Cancelled'));
+  fireEvent.press(await toggle(false));
+  await waitFor(() => expect(server.callsTo(TURN_OFF)).toHaveLength(1));
+  await toggle(false);
+  expect(keychain.size).toBe(0);
+});
