@@ -79,3 +79,16 @@ for (const colorScheme of ['light', 'dark']) {
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
   });
 }
+
+test('the agent that the page shows can sign in to the console', async ({ page, sandbox }) => {
+  await page.goto(sandbox.url);
+  const agent = panel(page, 'Answer as a support agent');
+  await expect(agent).toBeVisible();
+  const [email, password] = await agent.getByRole('definition').allTextContents();
+
+  await page.goto(await agent.getByRole('link', { name: 'console' }).getAttribute('href'));
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+});

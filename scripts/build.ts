@@ -18,6 +18,8 @@ function exportApp(): void {
   if (!run('npm run export:web -w mobile >&2')) throw new Error('The app did not build.');
   rmSync(join(DIST, 'app'), { recursive: true, force: true });
   cpSync(join(ROOT, 'mobile/.expo/web'), join(DIST, 'app'), { recursive: true });
+  // Expo keeps its resized icons in the same folder.
+  rmSync(join(DIST, 'app/cache'), { recursive: true, force: true });
 }
 
 const PARTS: Record<string, Part> = {

@@ -1,12 +1,26 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
+import { agent } from './commands/agent';
+import { audit } from './commands/audit';
 import { demo } from './commands/demo';
+import { flag } from './commands/flag';
+import { keys } from './commands/keys';
+import { reconcile } from './commands/reconcile';
+import { serve } from './commands/serve';
+import { user } from './commands/user';
 
 const program = new Command(manifest.name)
   .description(manifest.description)
   .version(manifest.version)
-  .addCommand(demo);
+  .addCommand(demo)
+  .addCommand(serve)
+  .addCommand(audit)
+  .addCommand(reconcile)
+  .addCommand(flag)
+  .addCommand(user)
+  .addCommand(agent)
+  .addCommand(keys);
 
 try {
   await program.parseAsync();

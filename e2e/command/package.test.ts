@@ -24,7 +24,7 @@ test('the packed demo, installed elsewhere, serves its pages and makes a payment
   await statusOf(user, await buyAirtime(user)).toBe('successful');
   expect(await user.balanceKobo()).toBe(450_000);
 
-  const pages = ['/app', '/docs'].map((path) => demo.serverUrl + path);
+  const pages = ['/app', '/console', '/docs'].map((path) => demo.serverUrl + path);
   for (const url of [...pages, demo.sandboxUrl]) {
     expect(await (await fetch(url)).text(), url).toMatch(/<!doctype html>/i);
   }
