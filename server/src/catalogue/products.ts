@@ -2,7 +2,7 @@ import type { Product, ProductCategory, ProductQuery } from '@money-transfer/cor
 import { AMOUNT_RULES } from '@money-transfer/core/limits';
 import type { Db } from '../db/database';
 import { statement } from '../db/statement';
-import { refused } from '../http/refusal';
+import { refused, type Refusal } from '../http/refusal';
 import type { ProductRow } from './tables';
 
 export function presentProduct(row: ProductRow): Product {
@@ -27,6 +27,9 @@ const selectPriced = statement<PricedProduct>(
   'SELECT * FROM products WHERE id = $1 AND category = $2 AND price_kobo IS NOT NULL',
 );
 
+export const unknownProduct = (field = 'productId'): Refusal =>
+  refused('unknown_product', 'Choose one from the list.', { field });
+
 /** A fixed-price product at today's price. A withdrawn one is refused, with any replacement. */
 export async function productOnSale(
   db: Db,
@@ -34,12 +37,11 @@ export async function productOnSale(
   id: string,
   findReplacementId?: (withdrawn: PricedProduct) => Promise<string | undefined>,
 ): Promise<PricedProduct> {
-  const field = 'productId';
   const [product] = await selectPriced(db, id, category);
-  if (!product) throw refused('unknown_product', 'Choose one from the list.', { field });
+  if (!product) throw unknownProduct();
   if (product.active) return product;
   throw refused('product_withdrawn', `${product.name} is no longer on sale.`, {
-    field,
+    field: 'productId',
     replacementId: await findReplacementId?.(product),
   });
 }

@@ -1,0 +1,60 @@
+import type { TopUp, TopUpHabits, TopUpPurchase } from '@money-transfer/core/api/top-ups';
+import { purchaseIn, purchaseKey, usualAmounts, type Bought } from '@money-transfer/core/top-ups';
+import type { Db } from '../db/database';
+import { only, statement } from '../db/statement';
+import { notFound } from '../http/refusal';
+import { stored } from '../payments/kind';
+import type { Services } from '../services';
+import { priceToday, quoteLines } from './bundles';
+
+/** Of airtime and of data, each. Nothing is counted when a payment is made. */
+export const PURCHASES_READ = 100;
+const MAX_RECENT = 40;
+
+type Latest = Bought & { createdAt: Date; pending: boolean; removed: boolean };
+
+const selectLatest = statement<Latest>(`
+  SELECT type, amount_kobo, counterparty, detail, created_at, status = 'pending' AS pending,
+    coalesce(created_at <= removed_at, false) AS removed
+  FROM unnest('{airtime,data}'::text[]) AS kind, LATERAL (
+    SELECT * FROM transactions WHERE user_id = $1 AND type = kind
+    ORDER BY created_at DESC, id DESC LIMIT $2
+  ) AS latest
+  LEFT JOIN top_up_numbers AS saved ON saved.user_id = $1 AND phone = counterparty->>'phone'
+  WHERE status IN ('pending', 'successful')
+  ORDER BY created_at DESC, id DESC`);
+
+const purchaseFrom = (bought: Bought): TopUpPurchase => stored(purchaseIn(bought));
+
+export async function readHabits({ db, clock }: Services, userId: string): Promise<TopUpHabits> {
+  const latest = await selectLatest(db, userId, PURCHASES_READ);
+  const keys = latest.map((row) => purchaseKey(purchaseFrom(row)));
+  const distinct = latest
+    .filter((_row, index) => keys.indexOf(stored(keys[index])) === index)
+    .slice(0, MAX_RECENT);
+  const priced = await priceToday(db, distinct.map(purchaseFrom));
+
+  return {
+    asOf: clock.now().toISOString(),
+    recent: distinct.flatMap(({ createdAt, pending, removed }, index) => {
+      const topUp = priced[index];
+      return topUp ? { ...topUp, boughtAt: createdAt.toISOString(), pending, removed } : [];
+    }),
+    usualAmountsKobo: usualAmounts(
+      latest.filter(({ type }) => type === 'airtime').map(({ amountKobo }) => amountKobo),
+    ),
+  };
+}
+
+/** What one of the user's own top-ups would be if it were bought today. */
+export async function quoteAgain(db: Db, userId: string, transactionId: string): Promise<TopUp> {
+  const bought = await db
+    .selectFrom('transactions')
+    .select(['type', 'amountKobo', 'counterparty', 'detail'])
+    .where('id', '=', transactionId)
+    .where('userId', '=', userId)
+    .where('type', 'in', ['airtime', 'data'])
+    .executeTakeFirst();
+  if (!bought) throw notFound('top-up');
+  return only(await quoteLines(db, [purchaseFrom(bought)]));
+}
