@@ -1,3 +1,35 @@
 import type { Feature } from '../../navigation/feature';
+import { goTo } from '../../navigation/routes';
+import { AfterTopUp, BuyAgainButton } from './AfterTopUp';
+import { BuyAgain } from './BuyAgain';
+import { HomeBuyAgain } from './BuyAgainStrip';
+import { BuyAirtime } from './BuyAirtime';
+import { BuyData } from './BuyData';
+import { RemindersRow } from './RemindersRow';
+import { SeveralPeople } from './SeveralPeople';
+import { Spending } from './Spending';
+import { TopUpWarnings } from './TopUpWarnings';
 
-export const topupsFeature: Feature = {};
+/** With `forList`, the screen adds a line to the list for several people and pays nothing. */
+type FormParams = { forList: boolean } | undefined;
+
+declare module '../../navigation/routes' {
+  interface StackParams {
+    Airtime: FormParams;
+    Data: FormParams;
+    SeveralPeople: undefined;
+    TopUpSpending: undefined;
+    /** Opens Confirm for a past top-up, at today's price. */
+    BuyAgain: { transactionId: string };
+  }
+}
+
+export const topupsFeature: Feature = {
+  screens: { Airtime: BuyAirtime, Data: BuyData, SeveralPeople, TopUpSpending: Spending, BuyAgain },
+  tiles: { Airtime: () => goTo('Airtime'), Data: () => goTo('Data') },
+  settingsRows: [RemindersRow],
+  HomeSection: HomeBuyAgain,
+  ConfirmWarning: TopUpWarnings,
+  ResultSection: AfterTopUp,
+  ReceiptSection: BuyAgainButton,
+};

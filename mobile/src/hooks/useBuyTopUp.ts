@@ -1,0 +1,61 @@
+import type { Problem } from '@money-transfer/core/api/common';
+import type { TopUp } from '@money-transfer/core/api/top-ups';
+import { describeBundle } from '@money-transfer/core/bundles';
+import { NETWORK_NAMES } from '@money-transfer/core/networks';
+import { formatPhone } from '@money-transfer/core/phone';
+import { purchaseOf } from '@money-transfer/core/top-ups';
+import { useRef } from 'react';
+import { notify } from '../components/notices';
+import { quoteLines } from '../services/top-ups';
+import { useNumberBook } from './useNumberBook';
+import { usePayment } from './usePayment';
+import { refreshPrices } from './useTopUps';
+
+/** The same line, with the nearest bundle in place of its withdrawn one. */
+export const withReplacement = ({ replacement, ...topUp }: TopUp): TopUp | undefined =>
+  replacement && { ...topUp, bundle: replacement, amountKobo: replacement.priceKobo };
+
+/** Gives `buy(topUp)`, which opens Confirm. For a withdrawn bundle, Confirm offers the nearest. */
+export function useBuyTopUp(): (topUp: TopUp) => void {
+  const { nameOf } = useNumberBook();
+  const confirming = useRef<TopUp>(undefined);
+  const pay = usePayment({ onRepriced: refreshPrices, onRefused: (problem) => void recover(problem) });
+
+  function confirm(topUp: TopUp, warnings?: string[]): void {
+    const { phone, network, amountKobo, bundle } = topUp;
+    const recipient = [nameOf(phone), formatPhone(phone)].filter(Boolean).join(' · ');
+    const product = `${NETWORK_NAMES[network]} ${bundle ? describeBundle(bundle) : 'airtime'}`;
+    confirming.current = topUp;
+    pay({
+      purchase: purchaseOf(topUp),
+      amountKobo,
+      warnings,
+      rows: [
+        { label: 'Recipient', value: recipient, isUserText: true },
+        { label: 'Product', value: product },
+      ],
+    });
+  }
+
+  function buy(topUp: TopUp): void {
+    if (!topUp.bundle || topUp.bundle.active) return confirm(topUp);
+    const gone = `${topUp.bundle.name} is no longer on sale.`;
+    const nearest = withReplacement(topUp);
+    if (!nearest?.bundle) return notify.warning('Nothing was paid', gone);
+    confirm(nearest, [
+      `${gone} The nearest is ${describeBundle(nearest.bundle)}. Enter your PIN to buy that instead.`,
+    ]);
+  }
+
+  async function recover({ code, message }: Problem): Promise<void> {
+    refreshPrices();
+    const [today] =
+      code === 'product_withdrawn' && confirming.current
+        ? await quoteLines([purchaseOf(confirming.current)]).catch(() => [])
+        : [];
+    if (today) buy(today);
+    else notify.warning('Nothing was paid', message);
+  }
+
+  return buy;
+}

@@ -1,0 +1,75 @@
+import type { Problem } from '@money-transfer/core/api/common';
+import type { SavedList, TopUp } from '@money-transfer/core/api/top-ups';
+import { describeBundle } from '@money-transfer/core/bundles';
+import { sumKobo } from '@money-transfer/core/money';
+import { NETWORK_NAMES } from '@money-transfer/core/networks';
+import { formatPhone } from '@money-transfer/core/phone';
+import { purchaseOf, topUpLabel } from '@money-transfer/core/top-ups';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { notify } from '../components/notices';
+import { quoteLines } from '../services/top-ups';
+import { clearDraftList, useDraftList } from '../stores/top-up-list';
+import { useNumberBook } from './useNumberBook';
+import { usePayment } from './usePayment';
+import { refreshPrices } from './useTopUps';
+
+export const describeLine = (line: TopUp): string =>
+  `${NETWORK_NAMES[line.network]} ${line.bundle ? describeBundle(line.bundle) : topUpLabel(line)}`;
+
+export interface ListCheckout {
+  lines: TopUp[];
+  totalKobo: number;
+  /** Prices are being fetched, and the lines are about to be replaced. */
+  quoting: boolean;
+  problemOf(line: TopUp): string | undefined;
+  /** Replaces the draft with these lines at today's prices. */
+  load(list: Omit<SavedList, 'id'>): void;
+  confirm(): void;
+}
+
+export function useListCheckout(): ListCheckout {
+  const { lines, name } = useDraftList();
+  const { nameOf } = useNumberBook();
+  const [refused, setRefused] = useState<{ line: TopUp; message: string }>();
+  const totalKobo = sumKobo(lines.map(({ amountKobo }) => amountKobo));
+
+  const quote = useMutation({
+    mutationFn: (list: Omit<SavedList, 'id'>) => quoteLines(list.lines),
+    onSuccess: (quoted, list) => useDraftList.setState({ lines: quoted, name: list.name }),
+    onError: ({ message }) => notify.error("We could not get today's prices", message),
+  });
+
+  function requote(): void {
+    refreshPrices();
+    quote.mutate({ name, lines: lines.map(purchaseOf) });
+  }
+
+  function showRefusal({ code, field, message }: Problem): void {
+    const line = lines[Number(field?.split('.')[1])];
+    if (line) setRefused({ line, message });
+    notify.warning('Nothing was paid', message);
+    if (code === 'product_withdrawn') requote();
+  }
+
+  const pay = usePayment({ onSent: clearDraftList, onRepriced: requote, onRefused: showRefusal });
+
+  return {
+    lines,
+    totalKobo,
+    quoting: quote.isPending,
+    problemOf: (line) => (refused?.line === line ? refused.message : undefined),
+    load: quote.mutate,
+    confirm: () =>
+      pay({
+        lines: lines.map(purchaseOf),
+        amountKobo: totalKobo,
+        // Without bundles' prices, which would go stale if Confirm had to ask again.
+        rows: lines.map((line) => ({
+          label: formatPhone(line.phone),
+          value: [nameOf(line.phone), describeLine(line)].filter(Boolean).join(' · '),
+          isUserText: true,
+        })),
+      }),
+  };
+}

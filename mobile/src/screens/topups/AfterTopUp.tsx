@@ -1,0 +1,47 @@
+import type { Transaction } from '@money-transfer/core/api/transactions';
+import { purchaseIn } from '@money-transfer/core/top-ups';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { useNumberBook } from '../../hooks/useNumberBook';
+import { goTo } from '../../navigation/routes';
+import { isPending } from '../../services/transactions';
+import { PersonSheet } from './PersonSheet';
+import { SaveListButton } from './SaveListButton';
+
+/** Not while it is pending, when buying again would be the very mistake to avoid. */
+export function BuyAgainButton({ transaction }: { transaction: Transaction }): ReactElement | null {
+  if (!purchaseIn(transaction) || isPending(transaction)) return null;
+  return (
+    <Button
+      kind="secondary"
+      compact
+      icon="repeat"
+      label="Buy again"
+      onPress={() => goTo('BuyAgain', { transactionId: transaction.id })}
+    />
+  );
+}
+
+function SaveNumberButton({ phone }: { phone: string }): ReactElement | null {
+  const [saving, setSaving] = useState(false);
+  if (useNumberBook().nameOf(phone)) return null;
+  return (
+    <>
+      <Button kind="quiet" compact icon="user-plus" label="Save this number" onPress={() => setSaving(true)} />
+      {saving && <PersonSheet person={{ phone }} onClose={() => setSaving(false)} />}
+    </>
+  );
+}
+
+/** What a Result offers after a top-up: to keep the list or the number, or to try again. */
+export function AfterTopUp({ transactions }: { transactions: Transaction[] }): ReactElement | null {
+  const lines = transactions.flatMap((transaction) => purchaseIn(transaction) ?? []);
+  const [[first], [line]] = [transactions, lines];
+  if (!first || !line) return null;
+  if (lines.length > 1) return <SaveListButton lines={lines} />;
+  return first.status === 'successful' ? (
+    <SaveNumberButton phone={line.phone} />
+  ) : (
+    <BuyAgainButton transaction={first} />
+  );
+}

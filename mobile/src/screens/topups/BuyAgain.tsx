@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { BalanceLine } from '../../components/BalanceLine';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { QueryState } from '../../components/QueryState';
+import { useBuyTopUp } from '../../hooks/useBuyTopUp';
+import { useOnline } from '../../hooks/useOnline';
+import { useQuoteAgain } from '../../hooks/useTopUps';
+import type { ScreenProps } from '../../navigation/routes';
+import { LineRow } from './LineRow';
+
+/** Where a reminder or a receipt leads. Confirm opens by itself once today's price is known. */
+export function BuyAgain({ route }: ScreenProps<'BuyAgain'>): ReactElement {
+  const online = useOnline();
+  const quote = useQuoteAgain(route.params.transactionId);
+  const topUp = quote.data;
+  const buy = useBuyTopUp();
+  const openConfirm = useEffectEvent(buy);
+  useEffect(() => topUp && openConfirm(topUp), [topUp]);
+
+  const footer = topUp && (
+    <>
+      <BalanceLine />
+      <Button label="Continue" disabled={!online} onPress={() => buy(topUp)} />
+    </>
+  );
+  return (
+    <Page title="Buy again" footer={footer}>
+      <QueryState query={quote}>
+        {(line) => (
+          <>
+            <Panel ruled>
+              <LineRow line={line} />
+            </Panel>
+            {line.bundle?.active === false && (
+              <Callout tone="waiting" message="This bundle has been withdrawn." />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

@@ -1,0 +1,89 @@
+import type { TopUp } from '@money-transfer/core/api/top-ups';
+import { formatNairaShort } from '@money-transfer/core/money';
+import { purchaseKey, purchaseOf, topUpLabel } from '@money-transfer/core/top-ups';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Section } from '../../components/Section';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { useBuyTopUp } from '../../hooks/useBuyTopUp';
+import { describeLine } from '../../hooks/useListCheckout';
+import { useNumberBook } from '../../hooks/useNumberBook';
+import { useHabits, useKnownBundles } from '../../hooks/useTopUps';
+import { GUTTER, RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/useTheme';
+import { NetworkDot } from './NetworkDot';
+
+const MAX_CARDS = 6;
+
+function caption(topUp: TopUp): string {
+  if (!topUp.bundle) return topUpLabel(topUp);
+  return `${topUpLabel(topUp)} · ${topUp.bundle.active ? formatNairaShort(topUp.amountKobo) : 'withdrawn'}`;
+}
+
+/** The latest top-ups, each one tap from Confirm. Nothing shows until there has been one. */
+export function BuyAgainStrip({ only }: { only?: 'airtime' | 'data' }): ReactElement | null {
+  const styles = useStyles();
+  const { labelOf } = useNumberBook();
+  const buy = useBuyTopUp();
+  const recent = (useHabits().data?.recent ?? [])
+    .filter((topUp) => !topUp.removed && (!only || purchaseOf(topUp).type === only))
+    .slice(0, MAX_CARDS);
+  if (recent.length === 0) return null;
+
+  return (
+    <Section title="Buy again">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.strip}
+        contentContainerStyle={styles.cards}
+      >
+        {recent.map((topUp) => (
+          <Tap
+            key={purchaseKey(purchaseOf(topUp))}
+            aria-label={`Buy again for ${labelOf(topUp.phone)}: ${describeLine(topUp)}`}
+            onPress={() => buy(topUp)}
+            style={styles.card}
+          >
+            <NetworkDot network={topUp.network} />
+            <View style={styles.words}>
+              <Text variant="label" systemFont numberOfLines={1}>
+                {labelOf(topUp.phone)}
+              </Text>
+              <Text variant="caption" colour="muted" numberOfLines={1}>
+                {caption(topUp)}
+              </Text>
+            </View>
+          </Tap>
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+/** Home also fetches the catalogue, so that it can be browsed offline before Data was ever opened. */
+export function HomeBuyAgain(): ReactElement {
+  useKnownBundles();
+  return <BuyAgainStrip />;
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  strip: { marginHorizontal: -GUTTER },
+  cards: { gap: SPACE.sm, paddingHorizontal: GUTTER },
+  card: {
+    minHeight: 56,
+    maxWidth: 240,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.lg,
+    borderWidth: 1,
+    borderRadius: RADIUS.tile,
+    borderColor: colours.rule,
+    backgroundColor: colours.surface,
+  },
+  words: { flexShrink: 1, paddingVertical: SPACE.sm },
+}));

@@ -1,0 +1,64 @@
+import { AMOUNT_RULES } from '@money-transfer/core/limits';
+import { formatNairaShort } from '@money-transfer/core/money';
+import { usualAmounts } from '@money-transfer/core/top-ups';
+import { useRef, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { TextInput } from 'react-native';
+import { amountReader, amountText } from '../../components/amount-text';
+import { AmountChips } from '../../components/AmountChips';
+import { AmountField } from '../../components/AmountField';
+import { Section } from '../../components/Section';
+import { useReaderForm } from '../../hooks/useReaderForm';
+import { useRecipient } from '../../hooks/useRecipient';
+import { useHabits } from '../../hooks/useTopUps';
+import type { ScreenProps } from '../../navigation/routes';
+import { BuyAgainStrip } from './BuyAgainStrip';
+import { RecipientFields } from './RecipientFields';
+import { TopUpPage } from './TopUpPage';
+
+const READERS = { amountKobo: amountReader(AMOUNT_RULES.airtime) };
+const { minKobo, maxKobo } = AMOUNT_RULES.airtime;
+
+export function BuyAirtime({ route }: ScreenProps<'Airtime'>): ReactElement {
+  const forList = route.params?.forList ?? false;
+  const recipient = useRecipient({ startBlank: forList });
+  const phoneInput = useRef<TextInput>(null);
+  const usualKobo = useHabits().data?.usualAmountsKobo ?? usualAmounts([]);
+  const { control, handleSubmit, setValue } = useReaderForm(READERS);
+  const amount = READERS.amountKobo(useWatch({ control, name: 'amountKobo' }));
+  const priceKobo = amount.ok ? amount.value : undefined;
+
+  return (
+    <TopUpPage
+      title="Airtime"
+      forList={forList}
+      priceKobo={priceKobo}
+      onSubmit={(proceed) => {
+        const to = recipient.check();
+        return handleSubmit(({ amountKobo }) => {
+          if (!to) return phoneInput.current?.focus();
+          recipient.remember();
+          proceed({ ...to, amountKobo });
+        })();
+      }}
+    >
+      {!forList && <BuyAgainStrip only="airtime" />}
+      <RecipientFields ref={phoneInput} recipient={recipient} />
+      <Section title="Amount">
+        <AmountChips
+          amountsKobo={usualKobo}
+          chosenKobo={priceKobo}
+          onChoose={(chosenKobo) => setValue('amountKobo', amountText(chosenKobo), { shouldValidate: true })}
+        />
+        <AmountField
+          control={control}
+          name="amountKobo"
+          labelHidden
+          inputMode="numeric"
+          placeholder="Another amount"
+          hint={`From ${formatNairaShort(minKobo)} to ${formatNairaShort(maxKobo)}`}
+        />
+      </Section>
+    </TopUpPage>
+  );
+}

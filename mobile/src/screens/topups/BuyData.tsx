@@ -1,0 +1,148 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { Bundle } from '@money-transfer/core/bundles';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { CachedNote } from '../../components/CachedNote';
+import { EmptyState } from '../../components/EmptyState';
+import { FieldMessage } from '../../components/FieldMessage';
+import { QueryState } from '../../components/QueryState';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useBundleShelf, type BundleShelf } from '../../hooks/useBundleShelf';
+import { useRecipient } from '../../hooks/useRecipient';
+import { useBundles } from '../../hooks/useTopUps';
+import type { ScreenProps } from '../../navigation/routes';
+import { GUTTER, SPACE } from '../../theme/metrics';
+import { BundleTile, TILE_MARGIN } from './BundleTile';
+import { BuyAgainStrip } from './BuyAgainStrip';
+import { ChosenBundle } from './ChosenBundle';
+import { RecipientFields } from './RecipientFields';
+import { ShelfControls } from './ShelfControls';
+import { TopUpPage } from './TopUpPage';
+
+const LARGE_TEXT_SCALE = 1.3;
+const NO_ANCHORING = { disabled: true };
+
+function NoBundles({ shelf, hasNetwork }: { shelf: BundleShelf; hasNetwork: boolean }): ReactElement {
+  if (!hasNetwork) return <EmptyState icon="wifi" title="Choose a network to see its bundles" />;
+  return shelf.stocked.length === 0 ? (
+    <EmptyState icon="wifi" title="No bundles on sale" message="Try later, or buy airtime." />
+  ) : (
+    <EmptyState icon="search" title="No bundle matches" message="Try a size or price, like 2gb or 1500." />
+  );
+}
+
+export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
+  const forList = route.params?.forList ?? false;
+  const { fontScale, height } = useWindowDimensions();
+  const recipient = useRecipient({ startBlank: forList });
+  const catalogue = useBundles();
+  const shelf = useBundleShelf(catalogue.data, recipient.network);
+  const { bestIds, favouriteIds, tab, setTab } = shelf;
+  const [chosenId, setChosenId] = useState<string>();
+  const [asked, setAsked] = useState(false);
+  const chosen = shelf.stocked.find(({ id }) => id === chosenId);
+  const list = useRef<FlashListRef<Bundle>>(null);
+  const phoneInput = useRef<TextInput>(null);
+  const [recipientHeight, setRecipientHeight] = useState(0);
+
+  const choose = useCallback(
+    (id: string) => {
+      setChosenId(id);
+      // Holds the tab, which would otherwise jump to Favourites when the first one is starred.
+      setTab(tab);
+    },
+    [setTab, tab],
+  );
+  const renderTile = useCallback(
+    ({ item }: { item: Bundle }) => (
+      <BundleTile
+        bundle={item}
+        chosen={item.id === chosenId}
+        best={bestIds.has(item.id)}
+        favourite={favouriteIds.has(item.id)}
+        onChoose={choose}
+      />
+    ),
+    [bestIds, choose, chosenId, favouriteIds],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <Stack gap="xl" style={styles.recipient} onLayout={({ nativeEvent }) => setRecipientHeight(nativeEvent.layout.height)}>
+        {!forList && <BuyAgainStrip only="data" />}
+        <RecipientFields ref={phoneInput} recipient={recipient} />
+      </Stack>
+      {shelf.stocked.length > 0 && (
+        <ShelfControls
+          shelf={shelf}
+          // Lifts the results clear of the keyboard.
+          onSearch={() => list.current?.scrollToOffset({ offset: recipientHeight })}
+        />
+      )}
+    </View>
+  );
+  const footer = (
+    <Stack gap="xs" style={[styles.footer, shelf.search !== '' && { minHeight: height }]}>
+      <CachedNote query={catalogue} align="center" />
+      {shelf.shown.some(({ sample }) => sample) && (
+        <Text variant="caption" colour="muted" align="center">
+          These are sample bundles, not the network&apos;s own offers.
+        </Text>
+      )}
+    </Stack>
+  );
+
+  return (
+    <TopUpPage
+      title="Data"
+      scroll={false}
+      forList={forList}
+      priceKobo={chosen?.priceKobo}
+      summary={
+        chosen ? (
+          <ChosenBundle bundle={chosen} favourite={favouriteIds.has(chosen.id)} />
+        ) : (
+          <FieldMessage error={asked ? 'Choose a bundle.' : undefined} align="center" />
+        )
+      }
+      onSubmit={(proceed) => {
+        const to = recipient.check();
+        if (!to) {
+          list.current?.scrollToOffset({ offset: 0 });
+          return phoneInput.current?.focus();
+        }
+        setAsked(!chosen);
+        if (!chosen) return;
+        recipient.remember();
+        proceed({ ...to, amountKobo: chosen.priceKobo, bundle: chosen });
+      }}
+    >
+      <FlashList
+        ref={list}
+        testID="bundles"
+        data={shelf.shown}
+        numColumns={fontScale > LARGE_TEXT_SCALE ? 2 : 3}
+        keyExtractor={({ id }) => id}
+        renderItem={renderTile}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_ANCHORING}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={
+          <QueryState query={catalogue}>
+            {() => <NoBundles shelf={shelf} hasNetwork={!!recipient.network} />}
+          </QueryState>
+        }
+      />
+    </TopUpPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER - TILE_MARGIN },
+  header: { paddingHorizontal: TILE_MARGIN, paddingBottom: SPACE.sm },
+  recipient: { paddingTop: SPACE.lg, paddingBottom: SPACE.md },
+  footer: { padding: SPACE.md },
+});

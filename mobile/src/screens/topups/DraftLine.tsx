@@ -1,0 +1,44 @@
+import type { TopUp } from '@money-transfer/core/api/top-ups';
+import { describeBundle } from '@money-transfer/core/bundles';
+import { formatNairaShort } from '@money-transfer/core/money';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Callout } from '../../components/Callout';
+import { IconButton } from '../../components/IconButton';
+import { withReplacement } from '../../hooks/useBuyTopUp';
+import { useNumberBook } from '../../hooks/useNumberBook';
+import { changeLines } from '../../stores/top-up-list';
+import { SPACE } from '../../theme/metrics';
+import { LineRow } from './LineRow';
+
+export const isWithdrawn = ({ bundle }: TopUp): boolean => bundle?.active === false;
+
+/** One line of the list, with anything that stands in the way of paying it. */
+export function DraftLine({ line, problem }: { line: TopUp; problem?: string }): ReactElement {
+  const { labelOf } = useNumberBook();
+  const replaceWith = (...others: TopUp[]): void =>
+    changeLines((lines) => lines.flatMap((held) => (held === line ? others : held)));
+
+  const nearest = withReplacement(line);
+  const remedy = nearest?.bundle && {
+    label: `Use ${describeBundle(nearest.bundle)} for ${formatNairaShort(nearest.amountKobo)}`,
+    onPress: () => replaceWith(nearest),
+  };
+  const message = isWithdrawn(line) ? 'This bundle is no longer on sale.' : problem;
+  const remove = (
+    <View style={styles.remove}>
+      <IconButton icon="x" size={18} colour="muted" label={`Remove ${labelOf(line.phone)}`} onPress={() => replaceWith()} />
+    </View>
+  );
+  return (
+    <View style={!!message && styles.flagged}>
+      <LineRow line={line} action={remove} />
+      {!!message && <Callout tone="waiting" message={message} action={remedy} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  remove: { marginRight: -SPACE.md },
+  flagged: { paddingBottom: SPACE.md },
+});

@@ -1,0 +1,22 @@
+import type { TopUp } from '@money-transfer/core/api/top-ups';
+import { formatNairaShort } from '@money-transfer/core/money';
+import type { ReactElement, ReactNode } from 'react';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { describeLine } from '../../hooks/useListCheckout';
+import { useNumberBook } from '../../hooks/useNumberBook';
+import { NetworkDot } from './NetworkDot';
+
+export function LineRow({ line, action }: { line: TopUp; action?: ReactNode }): ReactElement {
+  const { labelOf } = useNumberBook();
+  return (
+    <ListRow
+      systemFont
+      leading={<NetworkDot network={line.network} />}
+      title={labelOf(line.phone)}
+      subtitle={describeLine(line)}
+      trailing={<Text weight={600}>{formatNairaShort(line.amountKobo)}</Text>}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { formatPhone } from '@money-transfer/core/phone';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconBadge } from '../../components/IconBadge';
+import { IconButton } from '../../components/IconButton';
+import { Initials } from '../../components/Initials';
+import { ListRow } from '../../components/ListRow';
+import { QueryState } from '../../components/QueryState';
+import { SearchField } from '../../components/SearchField';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useNumberBook } from '../../hooks/useNumberBook';
+import { usePeopleRows, type PersonRow } from '../../hooks/usePeopleRows';
+import { useSavedTopUps } from '../../hooks/useTopUps';
+import { SPACE, WIDE_GUTTER } from '../../theme/metrics';
+import { PersonSheet, type Person } from './PersonSheet';
+
+const NO_ANCHORING = { disabled: true };
+
+interface PeopleSheetProps {
+  onChoose: (phone: string) => void;
+  onClose: () => void;
+}
+
+export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactElement {
+  const [search, setSearch] = useState('');
+  const [editing, setEditing] = useState<Person>();
+  const saved = useSavedTopUps();
+  const { ownPhone } = useNumberBook();
+  const rows = usePeopleRows(search);
+
+  const renderRow = useCallback(
+    ({ item: { phone, name, heading } }: { item: PersonRow }) => (
+      <View>
+        {heading && (
+          <Text role="heading" aria-level={3} variant="caption" colour="muted" style={styles.heading}>
+            {heading}
+          </Text>
+        )}
+        <ListRow
+          systemFont
+          leading={name && phone !== ownPhone ? <Initials name={name} size={40} /> : <IconBadge icon="smartphone" />}
+          title={name ?? formatPhone(phone)}
+          subtitle={name && formatPhone(phone)}
+          trailing={null}
+          onPress={() => {
+            onClose();
+            onChoose(phone);
+          }}
+          action={
+            phone !== ownPhone && (
+              <IconButton
+                icon="edit-2"
+                size={18}
+                colour="muted"
+                label={`Edit ${name ?? formatPhone(phone)}`}
+                onPress={() => setEditing({ phone, name })}
+              />
+            )
+          }
+        />
+      </View>
+    ),
+    [onChoose, onClose, ownPhone],
+  );
+
+  if (editing) {
+    return <PersonSheet person={editing} removable={!!editing.phone} onClose={() => setEditing(undefined)} />;
+  }
+  const footer = (
+    <Button kind="secondary" compact icon="user-plus" label="Add a person" onPress={() => setEditing({})} />
+  );
+  return (
+    <Sheet visible title="People" scroll={false} onClose={onClose} footer={footer}>
+      <View style={styles.padded}>
+        <SearchField label="Search people" value={search} onChange={setSearch} />
+      </View>
+      <View style={styles.list}>
+        <QueryState query={saved}>
+          {() => (
+            <FlashList
+              testID="people"
+              data={rows}
+              keyExtractor={({ phone }) => phone}
+              renderItem={renderRow}
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={NO_ANCHORING}
+              contentContainerStyle={styles.padded}
+              ListEmptyComponent={
+                <EmptyState icon="search" title="Nobody matches" message="Try fewer letters or digits." />
+              }
+              ListFooterComponent={
+                search === '' && rows.length === 1 ? (
+                  <EmptyState icon="users" title="Add your family" message="People you save or top up appear here." />
+                ) : null
+              }
+            />
+          )}
+        </QueryState>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: WIDE_GUTTER, paddingVertical: SPACE.xs },
+  list: { flex: 1 },
+  heading: { paddingTop: SPACE.md },
+});

@@ -1,0 +1,90 @@
+import { NETWORK_NAMES, NETWORKS } from '@money-transfer/core/networks';
+import { useState, type ReactElement, type Ref } from 'react';
+import type { TextInput } from 'react-native';
+import { FieldMessage } from '../../components/FieldMessage';
+import { Grid } from '../../components/Grid';
+import { IconButton } from '../../components/IconButton';
+import { PickerSheet } from '../../components/PickerSheet';
+import { ProviderTile } from '../../components/ProviderTile';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useContactPicker } from '../../hooks/useContactPicker';
+import type { Recipient } from '../../hooks/useRecipient';
+import { NetworkTrouble } from './NetworkTrouble';
+import { PeopleSheet } from './PeopleSheet';
+
+interface RecipientFieldsProps {
+  recipient: Recipient;
+  ref?: Ref<TextInput>;
+}
+
+export function RecipientFields({ recipient, ref }: RecipientFieldsProps): ReactElement {
+  const { text, name, network, setText } = recipient;
+  const [peopleOpen, setPeopleOpen] = useState(false);
+  const contacts = useContactPicker(setText);
+
+  return (
+    <Stack>
+      <Section title="Phone number" action={{ label: 'People', onPress: () => setPeopleOpen(true) }}>
+        <TextField
+          ref={ref}
+          label="Phone number"
+          labelHidden
+          placeholder="0803 123 4567"
+          inputMode="tel"
+          autoComplete="off"
+          maxLength={40}
+          selectTextOnFocus
+          value={text}
+          onChangeText={(typed) => {
+            contacts.dismiss();
+            setText(typed);
+          }}
+          onBlur={() => text !== '' && recipient.check()}
+          error={recipient.phoneError}
+          trailing={
+            <>
+              {!!name && (
+                <Text variant="caption" colour="muted" systemFont numberOfLines={1} style={{ maxWidth: '30%' }}>
+                  {name}
+                </Text>
+              )}
+              <IconButton icon="book" colour="brand" label="Choose from contacts" onPress={contacts.open} />
+            </>
+          }
+        />
+        <FieldMessage hint={contacts.note} />
+      </Section>
+
+      <Stack gap="md">
+        <Grid columns={4} role="radiogroup" aria-label="Network">
+          {NETWORKS.map((choice) => (
+            <ProviderTile
+              key={choice}
+              provider={choice}
+              name={NETWORK_NAMES[choice]}
+              chosen={choice === network}
+              onPress={() => recipient.chooseNetwork(choice)}
+            />
+          ))}
+        </Grid>
+        <FieldMessage error={recipient.networkError} hint={recipient.networkHint} />
+        <NetworkTrouble networks={network ? [network] : []} />
+      </Stack>
+
+      {peopleOpen && <PeopleSheet onChoose={setText} onClose={() => setPeopleOpen(false)} />}
+      {contacts.several && (
+        <PickerSheet
+          visible
+          label="Which number?"
+          choices={contacts.several.choices}
+          value={undefined}
+          onChange={(phone) => setText(phone, contacts.several?.name)}
+          onClose={contacts.dismiss}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { notify } from '../../components/notices';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useSavedChange, useSavedTopUps } from '../../hooks/useTopUps';
+import { setReminders } from '../../services/top-ups';
+
+export function RemindersRow(): ReactElement {
+  const saved = useSavedTopUps().data;
+  const change = useSavedChange(setReminders);
+  return (
+    <SwitchRow
+      icon="clock"
+      title="Data expiry reminders"
+      subtitle="The day before a bundle should end"
+      value={change.isPending ? change.variables : (saved?.remindersOn ?? true)}
+      disabled={!saved || change.isPending}
+      onChange={(on) =>
+        change.mutate(on, { onError: ({ message }) => notify.error('Not changed', message) })
+      }
+    />
+  );
+}

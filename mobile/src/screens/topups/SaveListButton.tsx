@@ -1,0 +1,68 @@
+import type { TopUpPurchase } from '@money-transfer/core/api/top-ups';
+import { NICKNAME_MAX_LENGTH, purchaseKey, readNickname } from '@money-transfer/core/top-ups';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { FormField } from '../../components/FormField';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useFormRequest } from '../../hooks/useFormRequest';
+import { useReaderForm } from '../../hooks/useReaderForm';
+import { useSavedChange, useSavedTopUps } from '../../hooks/useTopUps';
+import { saveList } from '../../services/top-ups';
+
+const READERS = { name: readNickname };
+
+const contentsOf = (lines: TopUpPurchase[]): string => lines.map(purchaseKey).join();
+
+interface SaveListButtonProps {
+  lines: TopUpPurchase[];
+  name?: string;
+}
+
+export function SaveListButton({ lines, name = '' }: SaveListButtonProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  const lists = useSavedTopUps().data?.lists ?? [];
+  const form = useReaderForm(READERS, { name });
+  const typedName = useWatch({ control: form.control, name: 'name' }).trim();
+  const change = useSavedChange(saveList);
+  const request = useFormRequest(form, async (values) => {
+    await change.mutateAsync({ ...values, lines });
+    setOpen(false);
+  });
+
+  const savedAs = lists.find((list) => contentsOf(list.lines) === contentsOf(lines));
+  if (savedAs) {
+    return (
+      <Text colour="muted" align="center" systemFont>
+        Saved as {savedAs.name}
+      </Text>
+    );
+  }
+  const replaces = lists.some((list) => list.name === typedName);
+  return (
+    <>
+      <Button kind="quiet" compact icon="bookmark" label="Save this list" onPress={() => setOpen(true)} />
+      <Sheet
+        visible={open}
+        title="Save this list"
+        onClose={() => setOpen(false)}
+        footer={<Button label={replaces ? 'Replace' : 'Save'} busy={request.busy} onPress={request.submit} />}
+      >
+        <FormField
+          control={form.control}
+          name="name"
+          label="List name"
+          placeholder="Family"
+          hint={replaces ? 'This replaces your list of the same name.' : undefined}
+          maxLength={2 * NICKNAME_MAX_LENGTH}
+          autoFocus
+          systemFont
+          onSubmitEditing={request.submit}
+        />
+        {!!request.problem && <Callout tone="negative" message={request.problem} />}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { Sheet } from '../../components/Sheet';
+import { goTo } from '../../navigation/routes';
+import { RemindersRow } from './RemindersRow';
+
+export function TopUpMenu(): ReactElement {
+  const [open, setOpen] = useState(false);
+  const leadTo = (screen: 'SeveralPeople' | 'TopUpSpending') => () => {
+    setOpen(false);
+    goTo(screen);
+  };
+  return (
+    <>
+      <IconButton icon="more-horizontal" label="More" onPress={() => setOpen(true)} />
+      <Sheet visible={open} title="Airtime and data" onClose={() => setOpen(false)}>
+        <Panel ruled bare>
+          <ListRow
+            icon="users"
+            title="Several people at once"
+            subtitle="Up to ten top-ups with one PIN"
+            onPress={leadTo('SeveralPeople')}
+          />
+          <ListRow
+            icon="bar-chart-2"
+            title="Spending"
+            subtitle="By month and by person"
+            onPress={leadTo('TopUpSpending')}
+          />
+          <RemindersRow />
+        </Panel>
+      </Sheet>
+    </>
+  );
+}

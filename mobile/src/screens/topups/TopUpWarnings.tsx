@@ -1,0 +1,45 @@
+import type { TopUpPurchase } from '@money-transfer/core/api/top-ups';
+import { NETWORKS } from '@money-transfer/core/networks';
+import { after } from '@money-transfer/core/time';
+import { mistakeWarnings } from '@money-transfer/core/top-up-guard';
+import { useState, type ReactElement } from 'react';
+import { Callout } from '../../components/Callout';
+import { useNumberBook } from '../../hooks/useNumberBook';
+import { useHabits, useKnownBundles } from '../../hooks/useTopUps';
+import { draftPurchases, type PaymentDraft } from '../../services/payments';
+import { NetworkTrouble } from './NetworkTrouble';
+
+/** What Confirm says of a top-up that looks like a mistake, or is bound for a troubled network. */
+export function TopUpWarnings({ draft }: { draft: PaymentDraft }): ReactElement | null {
+  const purchases = draftPurchases(draft).filter(
+    (purchase) => purchase.type === 'airtime' || purchase.type === 'data',
+  );
+  return purchases.length > 0 ? <Warnings purchases={purchases} /> : null;
+}
+
+function Warnings({ purchases }: { purchases: TopUpPurchase[] }): ReactElement {
+  const { saved, ownPhone } = useNumberBook();
+  const { data: habits, dataUpdatedAt } = useHabits();
+  const bundles = useKnownBundles();
+  const [openedAtMs] = useState(Date.now);
+
+  const names = new Map<string, string>(ownPhone ? [[ownPhone, 'your own number']] : []);
+  for (const { phone, name } of saved.values()) if (name) names.set(phone, name);
+  // The phone's clock only measures how old the answer is, so a wrong one misleads nobody.
+  const now = after(new Date(habits?.asOf ?? 0), Math.max(0, openedAtMs - dataUpdatedAt));
+  const warnings = mistakeWarnings(purchases, { recent: habits?.recent ?? [], names, now });
+
+  const providers = purchases.map((purchase) =>
+    purchase.type === 'airtime'
+      ? purchase.network
+      : bundles?.find(({ id }) => id === purchase.productId)?.provider,
+  );
+  return (
+    <>
+      {warnings.map((warning) => (
+        <Callout key={warning} tone="waiting" message={warning} systemFont />
+      ))}
+      <NetworkTrouble networks={NETWORKS.filter((network) => providers.includes(network))} />
+    </>
+  );
+}

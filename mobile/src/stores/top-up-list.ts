@@ -1,0 +1,21 @@
+import type { TopUp } from '@money-transfer/core/api/top-ups';
+import { create } from 'zustand';
+import { onSignOut } from '../services/session';
+
+/** The list being put together. It outlives its screen, which is left to add each line. */
+interface DraftList {
+  lines: TopUp[];
+  /** The saved list that it came from, or was saved as. */
+  name: string;
+}
+
+const EMPTY: DraftList = { lines: [], name: '' };
+
+export const useDraftList = create<DraftList>(() => EMPTY);
+
+export const changeLines = (change: (lines: TopUp[]) => TopUp[]): void =>
+  useDraftList.setState(({ lines }) => ({ lines: change(lines) }));
+
+export const clearDraftList = (): void => useDraftList.setState(EMPTY);
+
+onSignOut(clearDraftList);
