@@ -1,3 +1,32 @@
 import type { Feature } from '../../navigation/feature';
+import { goToTab } from '../../navigation/routes';
+import { BlockedMerchants } from './BlockedMerchants';
+import { CardLimits } from './CardLimits';
+import { CardLook } from './CardLook';
+import { CardPage } from './CardPage';
+import { CardsTab } from './CardsTab';
+import { CardTermination } from './CardTermination';
+import { CardWithdrawal } from './CardWithdrawal';
+import { NewCardRow, ViewCardRow } from './Entrances';
+import { FundCard } from './FundCard';
+import { ManageCard } from './ManageCard';
+import { NewCard } from './NewCard';
+import { screenOfCard } from './WithCard';
 
-export const cardsFeature: Feature = {};
+export const cardsFeature: Feature = {
+  screens: {
+    NewCard,
+    FundCard,
+    Card: screenOfCard('Card', CardPage),
+    ManageCard: screenOfCard('Manage card', ManageCard),
+    CardLimits: screenOfCard('Spending limits', CardLimits),
+    BlockedMerchants: screenOfCard('Blocked merchants', BlockedMerchants),
+    CardLook: screenOfCard('Name and colour', CardLook),
+    CardWithdrawal: screenOfCard('Withdraw to wallet', CardWithdrawal),
+    CardTermination: screenOfCard('Terminate card', CardTermination),
+  },
+  tabs: { Cards: CardsTab },
+  tiles: { Cards: () => goToTab('Cards') },
+  ResultSection: NewCardRow,
+  ReceiptSection: ViewCardRow,
+};

@@ -1,0 +1,41 @@
+import type { CardList, CardSecrets } from '@money-transfer/core/api/cards';
+import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/limits';
+import type { CardCommand, CardOutcome } from '@money-transfer/sandbox/cards/control';
+import type { Page } from '@playwright/test';
+import { waitFor, type SandboxControls } from './sandbox';
+import { tab } from './transfers';
+import type { TestUser } from './users';
+
+/** Makes a card over the API, and gives what a merchant needs to charge it. */
+export async function issueCard(
+  user: TestUser,
+  sandbox: SandboxControls,
+  amountKobo: number,
+  design: { name?: string; colour?: string } = {},
+) {
+  const expectedTotalKobo = amountKobo + CARD_CREATION_FEE_KOBO;
+  const { detail } = await user.pay({
+    type: 'card_create',
+    amountKobo,
+    expectedTotalKobo,
+    ...design,
+  });
+  const card = await waitFor('the card', async () =>
+    (await user.api.get<CardList>('/cards')).items.find(({ id }) => id === detail.cardId),
+  );
+  const pin = user.transactionPin;
+  const secrets = await user.api.post<CardSecrets>(`/cards/${card.id}/reveal`, { pin });
+  const run = (action: CardCommand['action'], kobo?: number, more: Partial<CardCommand> = {}) =>
+    sandbox.post<CardOutcome>('/control/card', {
+      number: secrets.number,
+      action,
+      amountKobo: kobo,
+      ...more,
+    });
+  return { ...card, secrets, run };
+}
+
+export async function openCard(page: Page, last4 = '\\d{4}'): Promise<void> {
+  await tab(page, 'Cards').click();
+  await page.getByRole('button', { name: new RegExp(`ending ${last4},`) }).click();
+}

@@ -1,0 +1,70 @@
+import { cardTitle } from '@money-transfer/core/cards';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { DetailRows } from '../../components/DetailRows';
+import { Panel } from '../../components/Panel';
+import { QueryState } from '../../components/QueryState';
+import { Sheet } from '../../components/Sheet';
+import { useCardActivity, useCardPart } from '../../hooks/useCards';
+import { goTo } from '../../navigation/routes';
+import { EventRow, type CardEvent } from './EventRow';
+import { activityEvent, holdEvent } from './events';
+import { remedyFor, type CardMoves } from './remedies';
+import type { CardProps } from './WithCard';
+
+export function ActivityList({ card, moves }: CardProps & { moves: CardMoves }): ReactElement {
+  const holds = useCardPart(card.id, 'holds');
+  const activity = useCardActivity(card.id);
+  const [shown, setShown] = useState<CardEvent>();
+  const remedy = shown?.decline && remedyFor(card, shown.decline, moves);
+
+  const open = (event: CardEvent): void =>
+    event.transactionId ? goTo('Receipt', { id: event.transactionId }) : setShown(event);
+
+  return (
+    <QueryState query={activity}>
+      {(items) => (
+        <>
+          <Panel ruled>
+            {[...(holds.data ?? []).map(holdEvent), ...items.map(activityEvent)].map((event) => (
+              <EventRow key={event.key} event={event} onPress={() => open(event)} />
+            ))}
+          </Panel>
+          {activity.hasNextPage && (
+            <Button
+              kind="secondary"
+              compact
+              label={activity.isFetchNextPageError ? 'That did not load. Try again' : 'Show older'}
+              busy={activity.isFetchingNextPage}
+              onPress={activity.fetchNextPage}
+            />
+          )}
+          <Sheet
+            visible={!!shown}
+            title={shown?.decline ? 'Declined purchase' : (shown?.note ?? '')}
+            onClose={() => setShown(undefined)}
+            footer={
+              remedy && (
+                <Button
+                  label={remedy.label}
+                  onPress={() => {
+                    setShown(undefined);
+                    remedy.onPress();
+                  }}
+                />
+              )
+            }
+          >
+            <DetailRows
+              bare
+              rows={[
+                { label: 'Card', value: cardTitle(card), isUserText: true },
+                ...(shown?.rows ?? []),
+              ]}
+            />
+          </Sheet>
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,90 @@
+import { readMerchant } from '@money-transfer/core/card-design';
+import { includesMerchant } from '@money-transfer/core/cards';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { showChanged, useCardActivity, useCardPart, useCardTap } from '../../hooks/useCards';
+import { useFormRequest } from '../../hooks/useFormRequest';
+import { useOnline } from '../../hooks/useOnline';
+import { useReaderForm } from '../../hooks/useReaderForm';
+import { changeCard } from '../../services/cards';
+import type { CardProps } from './WithCard';
+
+const READERS = { block: readMerchant };
+const MAX_SUGGESTIONS = 8;
+
+export function BlockedMerchants({ card }: CardProps): ReactElement {
+  const { blockedMerchants } = card.controls;
+  const online = useOnline();
+  const { send, busy } = useCardTap();
+  const form = useReaderForm(READERS);
+  const adding = useFormRequest(form, (change) =>
+    showChanged(changeCard(card.id, change)).then(() => form.reset()),
+  );
+
+  const holds = useCardPart(card.id, 'holds').data ?? [];
+  const activity = useCardActivity(card.id).data ?? [];
+  const seen = new Set([...holds, ...activity].flatMap(({ merchant }) => merchant ?? []));
+  const recent = [...seen].filter((name) => !includesMerchant(blockedMerchants, name));
+
+  const list = (title: string, merchants: string[], verb: 'Block' | 'Unblock'): ReactNode =>
+    merchants.length > 0 && (
+      <Section title={title}>
+        <Panel ruled>
+          {merchants.map((name) => (
+            <ListRow
+              key={name}
+              systemFont
+              title={name}
+              action={
+                <Button
+                  kind="quiet"
+                  compact
+                  label={verb}
+                  aria-label={`${verb} ${name}`}
+                  disabled={busy || !online}
+                  onPress={() =>
+                    send(() =>
+                      changeCard(card.id, verb === 'Block' ? { block: name } : { unblock: name }),
+                    )
+                  }
+                />
+              }
+            />
+          ))}
+        </Panel>
+      </Section>
+    );
+
+  return (
+    <Page title="Blocked merchants">
+      <Stack gap="md">
+        <FormField
+          control={form.control}
+          name="block"
+          label="Merchant to block"
+          hint="Its whole name, as your card's activity shows it."
+          error={adding.problem}
+          maxLength={400}
+          systemFont
+          onSubmitEditing={adding.submit}
+        />
+        <Button
+          kind="secondary"
+          compact
+          label="Block"
+          busy={adding.busy}
+          disabled={!online}
+          onPress={adding.submit}
+        />
+      </Stack>
+      {list('Blocked', blockedMerchants, 'Unblock')}
+      {list('Recent merchants', recent.slice(0, MAX_SUGGESTIONS), 'Block')}
+    </Page>
+  );
+}

@@ -1,0 +1,108 @@
+import type { VirtualCard } from '@money-transfer/core/api/cards';
+import type { CardColour } from '@money-transfer/core/card-design';
+import { formatNaira } from '@money-transfer/core/money';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { HIDDEN_BALANCE } from '../../components/BalanceLine';
+import { Icon, type IconName } from '../../components/Icon';
+import { RipplePattern } from '../../components/RipplePattern';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { CARD_FACES, FACE_PILL_FILL, FACE_RATIO, FROZEN_FACE } from '../../theme/card-faces';
+import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
+
+interface CardFaceProps {
+  name: string;
+  colour: CardColour;
+  /** Already in words, since it may be hidden. */
+  amount: string;
+  caption: string;
+  status: { label: string; icon?: IconName };
+  frozen?: boolean;
+  last4?: string;
+  brand?: string;
+}
+
+export function CardFace(props: CardFaceProps): ReactElement {
+  const { name, colour, amount, caption, status, frozen, last4 = '••••', brand } = props;
+  const { fill, pattern } = frozen ? FROZEN_FACE : CARD_FACES[colour];
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  return (
+    <View style={[styles.face, { backgroundColor: fill, minHeight: width / FACE_RATIO }]}>
+      <RipplePattern ink={pattern} />
+      <Stack row gap="sm" style={styles.ends}>
+        <Stack row gap="xs" style={styles.pill}>
+          {status.icon && <Icon name={status.icon} size={12} colour="onHero" />}
+          <Text variant="caption" weight={500} colour="onHero" style={styles.shrinking}>
+            {status.label}
+          </Text>
+        </Stack>
+        <Text variant="title" weight={700} colour="onHero" maxFontSizeMultiplier={1.2}>
+          {brand?.toUpperCase()}
+        </Text>
+      </Stack>
+      <View>
+        <Text variant="heading" weight={600} colour="onHero" maxFontSizeMultiplier={1.2}>
+          {amount}
+        </Text>
+        <Text variant="caption" colour="onHero">
+          {caption}
+        </Text>
+      </View>
+      <Stack row gap="md" style={styles.ends}>
+        <Text variant="label" colour="onHero" systemFont numberOfLines={1} style={styles.shrinking}>
+          {name}
+        </Text>
+        <Text variant="button" weight={500} colour="onHero" maxFontSizeMultiplier={1.3}>
+          •••• {last4}
+        </Text>
+      </Stack>
+    </View>
+  );
+}
+
+export function statusOf({ status, closing, openUntil }: VirtualCard): CardFaceProps['status'] {
+  if (status === 'terminated') return { label: 'Terminated', icon: 'x-circle' };
+  if (closing) return { label: 'Being terminated', icon: 'clock' };
+  if (openUntil) return { label: 'Open for one payment', icon: 'unlock' };
+  return status === 'frozen' ? { label: 'Frozen', icon: 'lock' } : { label: 'Active' };
+}
+
+export function IssuedFace({
+  card,
+  hidden,
+}: {
+  card: VirtualCard;
+  hidden?: boolean;
+}): ReactElement {
+  const { balance, held } = card;
+  const standing = balance < 0 ? 'Owed' : 'Available';
+  return (
+    <CardFace
+      {...card}
+      amount={hidden ? HIDDEN_BALANCE : formatNaira(balance)}
+      caption={held > 0 && !hidden ? `${standing} · ${formatNaira(held)} on hold` : standing}
+      status={statusOf(card)}
+      frozen={card.status !== 'active'}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+    padding: 20,
+    overflow: 'hidden',
+    borderRadius: RADIUS.dialog,
+  },
+  ends: { justifyContent: 'space-between' },
+  pill: {
+    flexShrink: 1,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: FACE_PILL_FILL,
+  },
+  shrinking: { flexShrink: 1 },
+});

@@ -1,0 +1,66 @@
+import { adviseOn } from '@money-transfer/core/card-declines';
+import { isInUse } from '@money-transfer/core/cards';
+import { formatNaira, formatNairaShort } from '@money-transfer/core/money';
+import { formatClock, formatDay } from '@money-transfer/core/wat-format';
+import type { ReactElement } from 'react';
+import { Callout } from '../../components/Callout';
+import { goTo } from '../../navigation/routes';
+import { remedyFor, type CardMoves } from './remedies';
+import type { CardProps } from './WithCard';
+
+/** Some issuers close a card after this many declines. */
+const RISKY_DECLINES = 3;
+
+/** Whatever about the card needs its holder's eye, with its remedy. */
+export function CardNotices({ card, moves }: CardProps & { moves: CardMoves }): ReactElement {
+  const { id: cardId, balance, closing, openUntil, lastDecline, terminatedAt } = card;
+  return (
+    <>
+      {balance < 0 && (
+        <Callout
+          tone="negative"
+          title={`This card owes ${formatNairaShort(-balance)}`}
+          message="It was charged more than it had. Your cards cannot spend until it is paid off."
+          action={{
+            label: 'Pay it off',
+            onPress: () => goTo('FundCard', { cardId, amountKobo: -balance }),
+          }}
+        />
+      )}
+      {closing && (
+        <Callout
+          tone="waiting"
+          icon="clock"
+          title="Waiting for the issuer"
+          message="The card can no longer be used. Its money returns to your wallet when the issuer confirms, and we will alert you."
+        />
+      )}
+      {terminatedAt && (
+        <Callout
+          tone="neutral"
+          message={`${card.terminatedBy === 'issuer' ? 'The issuer closed' : 'You terminated'} this card on ${formatDay(terminatedAt)}. Released holds and refunds go to your wallet.`}
+        />
+      )}
+      {openUntil && (
+        <Callout
+          icon="unlock"
+          message={`It freezes again after one purchase, or at ${formatClock(openUntil)}.`}
+        />
+      )}
+      {lastDecline && isInUse(card) && balance >= 0 && (
+        <Callout
+          systemFont
+          tone="waiting"
+          title={`Declined: ${adviseOn(lastDecline).cause}`}
+          message={
+            `${formatNaira(lastDecline.amountKobo)} at ${lastDecline.merchant}. You were not charged.` +
+            (card.declinesInARow >= RISKY_DECLINES
+              ? ' Many declines in a row can make the issuer close the card.'
+              : '')
+          }
+          action={remedyFor(card, lastDecline, moves)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { isInUse, REVEAL_SECONDS } from '@money-transfer/core/cards';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { ActionTile } from '../../components/ActionTile';
+import { CachedNote } from '../../components/CachedNote';
+import { Grid } from '../../components/Grid';
+import { Page } from '../../components/Page';
+import { Stack } from '../../components/Stack';
+import { TransactionPinSheet } from '../../components/TransactionPinSheet';
+import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { useCardReveal } from '../../hooks/useCardReveal';
+import { refreshCards, useCard, useCardTap } from '../../hooks/useCards';
+import { useOnline } from '../../hooks/useOnline';
+import { goTo } from '../../navigation/routes';
+import { changeCard, freezeCard } from '../../services/cards';
+import { ActivityList } from './ActivityList';
+import { IssuedFace } from './CardFace';
+import { CardNotices } from './CardNotices';
+import type { CardMoves } from './remedies';
+import { RevealedDetails } from './RevealedDetails';
+import { Spending } from './Spending';
+import { Subscriptions } from './Subscriptions';
+import { UnfreezeSheet } from './UnfreezeSheet';
+import type { CardProps } from './WithCard';
+
+const PARTS = [
+  { value: 'activity', label: 'Activity' },
+  { value: 'subscriptions', label: 'Subscriptions' },
+  { value: 'spending', label: 'Spending' },
+] as const;
+
+export function CardPage({ card }: CardProps): ReactElement {
+  const { id: cardId } = card;
+  const online = useOnline();
+  const query = useCard(cardId);
+  const reveal = useCardReveal(cardId, useIsFocused() && isInUse(card));
+  const { send, busy } = useCardTap();
+  const [unfreezing, setUnfreezing] = useState(false);
+  const [part, setPart] = useState<(typeof PARTS)[number]['value']>('activity');
+
+  const moves: CardMoves = {
+    reveal: reveal.ask,
+    unfreeze: () => setUnfreezing(true),
+    change: (change) => send(() => changeCard(cardId, change)),
+  };
+
+  return (
+    <Page title="Card" onRefresh={refreshCards}>
+      <Stack gap="sm">
+        {/* The details take the face's place, so that even a small phone shows them at once. */}
+        {reveal.secrets ? (
+          <RevealedDetails secrets={reveal.secrets} secondsLeft={reveal.secondsLeft} />
+        ) : (
+          <IssuedFace card={card} />
+        )}
+        <CachedNote query={query} align="center" />
+      </Stack>
+      {isInUse(card) && (
+        <Grid columns={4} gap="xs">
+          {reveal.secrets ? (
+            <ActionTile icon="eye-off" label="Hide" onPress={reveal.hide} />
+          ) : (
+            <ActionTile icon="eye" label="Reveal" disabled={!online} onPress={reveal.ask} />
+          )}
+          <ActionTile icon="plus" label="Fund" onPress={() => goTo('FundCard', { cardId })} />
+          {card.status === 'frozen' ? (
+            <ActionTile
+              icon="unlock"
+              label="Unfreeze"
+              disabled={!online}
+              onPress={moves.unfreeze}
+            />
+          ) : (
+            <ActionTile
+              icon="lock"
+              label="Freeze"
+              disabled={!online || busy}
+              onPress={() => send(() => freezeCard(cardId))}
+            />
+          )}
+          <ActionTile
+            icon="sliders"
+            label="Manage"
+            onPress={() => goTo('ManageCard', { cardId })}
+          />
+        </Grid>
+      )}
+      <CardNotices card={card} moves={moves} />
+      <Stack>
+        <UnderlineTabs label="About this card" choices={PARTS} value={part} onChange={setPart} />
+        {part === 'activity' && <ActivityList card={card} moves={moves} />}
+        {part === 'subscriptions' && <Subscriptions card={card} />}
+        {part === 'spending' && <Spending card={card} />}
+      </Stack>
+      <TransactionPinSheet
+        visible={reveal.asking}
+        title="Reveal card details"
+        message={`They show for ${REVEAL_SECONDS} seconds, and are never saved on this phone.`}
+        onSubmit={reveal.submit}
+        onClose={reveal.stopAsking}
+      />
+      <UnfreezeSheet card={card} visible={unfreezing} onClose={() => setUnfreezing(false)} />
+    </Page>
+  );
+}

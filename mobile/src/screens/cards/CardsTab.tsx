@@ -1,0 +1,122 @@
+import type { PendingCard, VirtualCard } from '@money-transfer/core/api/cards';
+import { cardTitle, MAX_OPEN_CARDS } from '@money-transfer/core/cards';
+import { formatNaira } from '@money-transfer/core/money';
+import { formatDay } from '@money-transfer/core/wat-format';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { HIDDEN_BALANCE } from '../../components/BalanceLine';
+import { Button } from '../../components/Button';
+import { CachedNote } from '../../components/CachedNote';
+import { IconBadge } from '../../components/IconBadge';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { QueryState } from '../../components/QueryState';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { refreshCards, useCards } from '../../hooks/useCards';
+import { goTo } from '../../navigation/routes';
+import { useAppearanceStore } from '../../theme/appearance';
+import { CardFace, IssuedFace, statusOf } from './CardFace';
+import { NoCards } from './NoCards';
+
+const isOpen = ({ status }: VirtualCard): boolean => status !== 'terminated';
+
+function endOf({ balance, held, terminatedAt, createdAt }: VirtualCard): string {
+  if (balance < 0) return `Owes ${formatNaira(-balance)}`;
+  return held > 0
+    ? `${formatNaira(held)} on hold`
+    : `Terminated ${formatDay(terminatedAt ?? createdAt)}`;
+}
+
+export function CardsTab(): ReactElement {
+  const cards = useCards();
+  useFocusEffect(useCallback(() => void refreshCards(), []));
+  const { items = [], pending = [] } = cards.data ?? {};
+  const isFull = items.filter(isOpen).length + pending.length >= MAX_OPEN_CARDS;
+
+  const footer = (
+    <>
+      {isFull && (
+        <Text variant="caption" colour="muted" align="center">
+          You can have {MAX_OPEN_CARDS} cards at a time. Terminate one to create another.
+        </Text>
+      )}
+      <Button label="Create card" icon="plus" disabled={isFull} onPress={() => goTo('NewCard')} />
+    </>
+  );
+
+  return (
+    <Page title="Cards" footer={footer} onRefresh={cards.refetch}>
+      <CachedNote query={cards} align="center" />
+      <QueryState query={cards}>
+        {() => (
+          <>
+            {items.some(isOpen) || pending.length > 0 ? (
+              <Faces cards={items.filter(isOpen)} pending={pending} />
+            ) : (
+              items.length === 0 && <NoCards />
+            )}
+            <TerminatedCards cards={items.filter((card) => !isOpen(card))} />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}
+
+function Faces({ cards, pending }: { cards: VirtualCard[]; pending: PendingCard[] }): ReactElement {
+  const hidden = useAppearanceStore((state) => state.balanceHidden);
+  const money = (amountKobo: number): string => (hidden ? HIDDEN_BALANCE : formatNaira(amountKobo));
+  return (
+    <Stack>
+      {pending.map(({ transactionId, amountKobo, ...design }) => (
+        <Tap
+          key={transactionId}
+          aria-label={`${design.name}, being made`}
+          onPress={() => goTo('Receipt', { id: transactionId })}
+        >
+          <CardFace
+            {...design}
+            amount={money(amountKobo)}
+            caption="We will alert you when it is ready"
+            status={{ label: 'Being made', icon: 'clock' }}
+          />
+        </Tap>
+      ))}
+      {cards.map((card) => (
+        <Tap
+          key={card.id}
+          aria-label={`${card.name} ending ${card.last4}, ${statusOf(card).label}, ${hidden ? 'balance hidden' : money(card.balance)}`}
+          onPress={() => goTo('Card', { cardId: card.id })}
+        >
+          <IssuedFace card={card} hidden={hidden} />
+        </Tap>
+      ))}
+    </Stack>
+  );
+}
+
+function TerminatedCards({ cards }: { cards: VirtualCard[] }): ReactElement | null {
+  if (cards.length === 0) return null;
+  return (
+    <Section title="Terminated cards">
+      <Panel ruled>
+        {cards.map((card) => (
+          <ListRow
+            key={card.id}
+            systemFont
+            leading={
+              <IconBadge icon="credit-card" tone={card.balance < 0 ? 'negative' : 'neutral'} />
+            }
+            title={cardTitle(card)}
+            subtitle={endOf(card)}
+            onPress={() => goTo('Card', { cardId: card.id })}
+          />
+        ))}
+      </Panel>
+    </Section>
+  );
+}

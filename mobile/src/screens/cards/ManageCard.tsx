@@ -1,0 +1,99 @@
+import type { CardChange, VirtualCard } from '@money-transfer/core/api/cards';
+import { formatNairaShort } from '@money-transfer/core/money';
+import type { ReactElement } from 'react';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { Section } from '../../components/Section';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useCardTap } from '../../hooks/useCards';
+import { useOnline } from '../../hooks/useOnline';
+import { goTo } from '../../navigation/routes';
+import { changeCard } from '../../services/cards';
+import { CardLine, type CardProps } from './WithCard';
+
+function limitsOf({ controls }: VirtualCard): string {
+  const limits = [
+    [controls.purchaseLimitKobo, 'a purchase'],
+    [controls.dailyLimitKobo, 'a day'],
+    [controls.monthlyLimitKobo, 'a month'],
+  ] as const;
+  const set = limits.flatMap(([kobo, span]) => (kobo ? `${formatNairaShort(kobo)} ${span}` : []));
+  return set.join(', ') || 'None';
+}
+
+export function ManageCard({ card }: CardProps): ReactElement {
+  const { id: cardId, controls } = card;
+  const online = useOnline();
+  const { send, busy } = useCardTap();
+  const change = (settings: CardChange): void => send(() => changeCard(cardId, settings));
+  const disabled = busy || !online;
+
+  return (
+    <Page title="Manage card">
+      <CardLine card={card} />
+      <Section title="Controls">
+        <Panel ruled>
+          <ListRow
+            icon="sliders"
+            title="Spending limits"
+            subtitle={limitsOf(card)}
+            onPress={() => goTo('CardLimits', { cardId })}
+          />
+          <SwitchRow
+            icon="link"
+            title="Lock to one merchant"
+            subtitle={
+              controls.lockedTo
+                ? `Locked to ${controls.lockedTo}.`
+                : 'Only the first one you pay can charge it.'
+            }
+            value={controls.merchantLock}
+            disabled={disabled}
+            onChange={(merchantLock) => change({ merchantLock })}
+          />
+          <SwitchRow
+            icon="zap"
+            title="Single use"
+            subtitle={
+              controls.usedOnce
+                ? 'Used. Further purchases are declined.'
+                : 'Allow one purchase, then decline the rest.'
+            }
+            value={controls.singleUse}
+            disabled={disabled}
+            onChange={(singleUse) => change({ singleUse })}
+          />
+          <ListRow
+            icon="slash"
+            title="Blocked merchants"
+            subtitle={
+              controls.blockedMerchants.length > 0
+                ? `${controls.blockedMerchants.length} blocked`
+                : 'None'
+            }
+            onPress={() => goTo('BlockedMerchants', { cardId })}
+          />
+        </Panel>
+      </Section>
+      <Panel ruled>
+        <ListRow
+          icon="edit-2"
+          title="Name and colour"
+          onPress={() => goTo('CardLook', { cardId })}
+        />
+        <ListRow
+          icon="arrow-up-right"
+          title="Withdraw to wallet"
+          onPress={() => goTo('CardWithdrawal', { cardId })}
+        />
+        <ListRow
+          destructive
+          icon="trash-2"
+          title="Terminate card"
+          onPress={() => goTo('CardTermination', { cardId })}
+        />
+      </Panel>
+    </Page>
+  );
+}

@@ -1,0 +1,100 @@
+import { DEFAULT_CARD_NAME, readCardName, type CardColour } from '@money-transfer/core/card-design';
+import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/limits';
+import { formatNaira, formatNairaShort } from '@money-transfer/core/money';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { amountText } from '../../components/amount-text';
+import { AmountChips } from '../../components/AmountChips';
+import { AmountField } from '../../components/AmountField';
+import { BalanceLine } from '../../components/BalanceLine';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { FormField } from '../../components/FormField';
+import { Page } from '../../components/Page';
+import { Stack } from '../../components/Stack';
+import { useOnline } from '../../hooks/useOnline';
+import { usePayment } from '../../hooks/usePayment';
+import { useReaderForm } from '../../hooks/useReaderForm';
+import { goToTab } from '../../navigation/routes';
+import { CardFace } from './CardFace';
+import { ColourChoice } from './ColourChoice';
+import { FUNDING_CHIPS_KOBO, readFunding } from './funding';
+
+const READERS = {
+  name: (typed: string) => readCardName(typed.trim() || DEFAULT_CARD_NAME),
+  amountKobo: readFunding,
+};
+
+const FOREIGN_WARNING = 'This is a naira card. Some foreign merchants refuse naira cards.';
+
+export function NewCard(): ReactElement {
+  const online = useOnline();
+  const [colour, setColour] = useState<CardColour>('indigo');
+  const { control, handleSubmit, setError, setValue } = useReaderForm(READERS);
+  const typed = useWatch({ control });
+  const amount = readFunding(typed.amountKobo ?? '');
+  const fundingKobo = amount.ok ? amount.value : 0;
+
+  const pay = usePayment({
+    returnHere: true,
+    onSent: () => goToTab('Cards'),
+    onRefused: ({ field, message }) =>
+      setError(field === 'name' ? field : 'amountKobo', { message }),
+  });
+
+  const confirm = handleSubmit(({ name, amountKobo }) =>
+    pay({
+      purchase: { type: 'card_create', amountKobo, name, colour },
+      amountKobo,
+      feeKobo: CARD_CREATION_FEE_KOBO,
+      rows: [{ label: 'New card', value: name, isUserText: true }],
+      warnings: [FOREIGN_WARNING],
+    }),
+  );
+
+  const fee = `${formatNairaShort(CARD_CREATION_FEE_KOBO)} fee`;
+  const total = formatNairaShort(fundingKobo + CARD_CREATION_FEE_KOBO);
+  const footer = (
+    <>
+      <BalanceLine />
+      <Button label="Continue" disabled={!online} onPress={confirm} />
+    </>
+  );
+
+  return (
+    <Page title="New card" footer={footer}>
+      <Stack gap="md">
+        <CardFace
+          name={typed.name?.trim() || DEFAULT_CARD_NAME}
+          colour={colour}
+          amount={formatNaira(fundingKobo)}
+          caption="To start with"
+          status={{ label: `One-off ${fee}` }}
+        />
+        <ColourChoice value={colour} onChange={setColour} />
+      </Stack>
+      <Stack>
+        <FormField
+          control={control}
+          name="name"
+          label="Card name (optional)"
+          placeholder="Shopping, Streaming, School"
+          maxLength={48}
+          systemFont
+        />
+        <AmountField
+          control={control}
+          name="amountKobo"
+          label="Amount to put on it"
+          hint={amount.ok ? `${total} in all, with the ${fee}.` : `A one-off ${fee} is added.`}
+        />
+        <AmountChips
+          amountsKobo={FUNDING_CHIPS_KOBO}
+          chosenKobo={fundingKobo}
+          onChoose={(kobo) => setValue('amountKobo', amountText(kobo), { shouldValidate: true })}
+        />
+        <Callout message={FOREIGN_WARNING} />
+      </Stack>
+    </Page>
+  );
+}

@@ -1,0 +1,123 @@
+import type { Subscription, VirtualCard } from '@money-transfer/core/api/cards';
+import { includesMerchant, isInUse, type Cadence } from '@money-transfer/core/cards';
+import { formatNairaShort } from '@money-transfer/core/money';
+import { formatDay } from '@money-transfer/core/wat-format';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { notify } from '../../components/notices';
+import { Panel } from '../../components/Panel';
+import { QueryState } from '../../components/QueryState';
+import { Stack } from '../../components/Stack';
+import { useCardPart, useCardTap } from '../../hooks/useCards';
+import { useOnline } from '../../hooks/useOnline';
+import { goTo } from '../../navigation/routes';
+import { changeCard } from '../../services/cards';
+import { SPACE } from '../../theme/metrics';
+import type { CardProps } from './WithCard';
+
+const PERIODS: Record<Cadence, string> = { weekly: 'week', monthly: 'month', yearly: 'year' };
+
+export const priceOf = ({ amountKobo, cadence }: Subscription): string =>
+  `${formatNairaShort(amountKobo)} a ${PERIODS[cadence]}`;
+
+export function Subscriptions({ card }: CardProps): ReactElement {
+  const subscriptions = useCardPart(card.id, 'subscriptions');
+  return (
+    <QueryState query={subscriptions}>
+      {(items) =>
+        items.length === 0 ? (
+          <EmptyState
+            icon="repeat"
+            title="No subscriptions"
+            message={
+              isInUse(card)
+                ? 'Charges that repeat will appear here, with their next date.'
+                : 'Nothing renews on a terminated card.'
+            }
+          />
+        ) : (
+          <Panel ruled>
+            {items.map((item) => (
+              <SubscriptionRow key={item.merchant} card={card} subscription={item} />
+            ))}
+          </Panel>
+        )
+      }
+    </QueryState>
+  );
+}
+
+function SubscriptionRow({
+  card,
+  subscription,
+}: CardProps & { subscription: Subscription }): ReactElement {
+  const { merchant, nextDueAt, roseFromKobo, shortByKobo } = subscription;
+  const online = useOnline();
+  const { send, busy } = useCardTap();
+  const blocked = includesMerchant(card.controls.blockedMerchants, merchant);
+  const verb = blocked ? 'Unblock' : 'Block';
+
+  async function toggle(): Promise<VirtualCard> {
+    const changed = await changeCard(
+      card.id,
+      blocked ? { unblock: merchant } : { block: merchant },
+    );
+    if (!blocked)
+      notify.success(
+        `${merchant} is blocked`,
+        'Cancel with them too, so that they stop billing you.',
+      );
+    return changed;
+  }
+
+  return (
+    <View>
+      <ListRow
+        systemFont
+        title={merchant}
+        subtitle={`${priceOf(subscription)} · ${blocked ? 'Blocked' : `Next on ${formatDay(nextDueAt)}`}`}
+        action={
+          <Button
+            kind="secondary"
+            compact
+            label={verb}
+            aria-label={`${verb} ${merchant}`}
+            busy={busy}
+            disabled={!online}
+            onPress={() => send(toggle)}
+            style={styles.toggle}
+          />
+        }
+      />
+      {!blocked && (roseFromKobo !== null || shortByKobo > 0) && (
+        <Stack gap="sm" style={styles.warnings}>
+          {roseFromKobo !== null && (
+            <Callout
+              icon="trending-up"
+              message={`The price rose from ${formatNairaShort(roseFromKobo)}.`}
+            />
+          )}
+          {shortByKobo > 0 && (
+            <Callout
+              tone="waiting"
+              message={`The card will be ${formatNairaShort(shortByKobo)} short.`}
+              action={{
+                label: `Add ${formatNairaShort(shortByKobo)}`,
+                onPress: () => goTo('FundCard', { cardId: card.id, amountKobo: shortByKobo }),
+              }}
+            />
+          )}
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { marginLeft: SPACE.md },
+  warnings: { paddingBottom: SPACE.lg },
+});

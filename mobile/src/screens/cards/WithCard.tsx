@@ -1,0 +1,69 @@
+import type { VirtualCard } from '@money-transfer/core/api/cards';
+import { cardTitle } from '@money-transfer/core/cards';
+import { formatNaira } from '@money-transfer/core/money';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { QueryState } from '../../components/QueryState';
+import { useCard } from '../../hooks/useCards';
+import { CARD_FACES, FACE_RATIO } from '../../theme/card-faces';
+import { SPACE } from '../../theme/metrics';
+
+export interface CardProps {
+  card: VirtualCard;
+}
+
+interface WithCardProps {
+  cardId: string;
+  /** Of the page that stands in until the card is known. */
+  title: string;
+  children: (card: VirtualCard) => ReactElement;
+}
+
+export function WithCard({ cardId, title, children }: WithCardProps): ReactElement {
+  const query = useCard(cardId);
+  if (query.data) return children(query.data);
+  return (
+    <Page title={title}>
+      <QueryState query={query}>{children}</QueryState>
+    </Page>
+  );
+}
+
+type ScreenOfCard = (props: { route: { params: { cardId: string } } }) => ReactElement;
+
+/** Makes a screen of a page that needs nothing but its card. */
+export const screenOfCard = (
+  title: string,
+  Body: (props: CardProps) => ReactElement,
+): ScreenOfCard =>
+  function CardScreen({ route }) {
+    return (
+      <WithCard cardId={route.params.cardId} title={title}>
+        {(card) => <Body key={card.id} card={card} />}
+      </WithCard>
+    );
+  };
+
+/** Which card a form is about. */
+export function CardLine({ card }: CardProps): ReactElement {
+  const standing = card.balance < 0 ? 'owed' : 'available';
+  return (
+    <Panel ruled>
+      <ListRow
+        systemFont
+        leading={
+          <View style={[styles.miniature, { backgroundColor: CARD_FACES[card.colour].pattern }]} />
+        }
+        title={cardTitle(card)}
+        subtitle={`${formatNaira(Math.abs(card.balance))} ${standing}`}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  miniature: { width: 44, height: 44 / FACE_RATIO, borderRadius: SPACE.xs },
+});

@@ -1,0 +1,99 @@
+// How holds and activity read, as rows and as receipts.
+import type { CardActivity, CardHold } from '@money-transfer/core/api/cards';
+import { adviseOn } from '@money-transfer/core/card-declines';
+import { formatNaira } from '@money-transfer/core/money';
+import type { ReceiptRow } from '@money-transfer/core/receipt';
+import { formatDay, formatMoment } from '@money-transfer/core/wat-format';
+import type { CardEvent } from './EventRow';
+
+type Look = Pick<CardEvent, 'icon' | 'tone' | 'note'> & { sign: string; title?: string };
+
+const LOOKS: Record<CardActivity['kind'], Look> = {
+  purchase: { icon: 'shopping-bag', tone: 'brand', note: 'Purchase', sign: '−' },
+  refund: { icon: 'rotate-ccw', tone: 'positive', note: 'Refund', sign: '+' },
+  decline: { icon: 'slash', tone: 'negative', note: 'Declined', sign: '' },
+  release: { icon: 'corner-up-left', tone: 'neutral', note: 'Hold released', sign: '' },
+  funding: {
+    icon: 'plus',
+    tone: 'positive',
+    note: 'Funding',
+    sign: '+',
+    title: 'From your wallet',
+  },
+  return: {
+    icon: 'arrow-up-right',
+    tone: 'brand',
+    note: 'Withdrawal',
+    sign: '−',
+    title: 'To your wallet',
+  },
+  reversal: {
+    icon: 'rotate-ccw',
+    tone: 'brand',
+    note: 'Refunded to your wallet',
+    sign: '−',
+    title: 'Funding reversed',
+  },
+};
+
+const receipt = (
+  merchant: string,
+  amountKobo: number,
+  createdAt: string,
+  more: ReceiptRow[],
+): ReceiptRow[] => [
+  { label: 'Merchant', value: merchant, isUserText: true },
+  { label: 'Amount', value: formatNaira(amountKobo) },
+  ...more,
+  { label: 'Date', value: `${formatMoment(createdAt)} WAT` },
+];
+
+export function activityEvent(activity: CardActivity): CardEvent {
+  const { id, kind, amountKobo, merchant, decline, attempts, createdAt, transactionId } = activity;
+  const { sign, title = merchant ?? '', note, ...look } = LOOKS[kind];
+  const status = attempts > 1 ? `${note} ${attempts} times` : note;
+  const cause = decline && adviseOn(decline).cause;
+  return {
+    ...look,
+    key: id,
+    title,
+    note: cause ? `${status}: ${cause}` : status,
+    amount: sign + formatNaira(amountKobo),
+    createdAt,
+    transactionId,
+    decline,
+    rows: receipt(title, amountKobo, createdAt, [
+      { label: 'Status', value: status },
+      ...(cause
+        ? [
+            { label: 'Reason', value: cause },
+            { label: 'Fee', value: formatNaira(0) },
+          ]
+        : []),
+    ]),
+  };
+}
+
+export const holdEvent = ({
+  id,
+  merchant,
+  amountKobo,
+  heldKobo,
+  createdAt,
+  expiresAt,
+}: CardHold): CardEvent => ({
+  key: id,
+  icon: 'clock',
+  tone: 'waiting',
+  title: merchant,
+  note: 'On hold',
+  amount: formatNaira(heldKobo),
+  createdAt,
+  transactionId: null,
+  decline: null,
+  rows: receipt(merchant, amountKobo, createdAt, [
+    { label: 'Still on hold', value: formatNaira(heldKobo) },
+    { label: 'Released by', value: `${formatDay(expiresAt)}, if not taken` },
+    { label: 'Reference', value: id, copy: id },
+  ]),
+});
