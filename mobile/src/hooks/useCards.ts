@@ -1,7 +1,6 @@
 import type { CardActivity, CardList, VirtualCard } from '@money-transfer/core/api/cards';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
-import { notify } from '../components/notices';
 import { queryClient } from '../services/cache';
 import { fetchCard, fetchCardActivity, fetchCardPart, fetchCards } from '../services/cards';
 import type { CardParts } from '../services/cards';
@@ -64,18 +63,4 @@ export async function showChanged(request: Promise<VirtualCard>): Promise<void> 
   } finally {
     refreshMoney();
   }
-}
-
-export interface CardTap {
-  send: (request: () => Promise<VirtualCard>) => void;
-  busy: boolean;
-}
-
-/** For a change that takes one tap, and has no field at which to show a failure. */
-export function useCardTap(): CardTap {
-  const { mutate, isPending } = useMutation({
-    mutationFn: (request: () => Promise<VirtualCard>) => showChanged(request()),
-    onError: ({ message }) => notify.error('That did not go through', message),
-  });
-  return { send: mutate, busy: isPending };
 }

@@ -8,8 +8,8 @@ import { recordAlerts, type NewAlert } from '../alerts/record';
 import { batched } from '../db/batched';
 import type { Tx } from '../db/database';
 import { raiseFlag } from '../flags/raise';
-import { post } from '../ledger/post';
-import { newId, type Posting } from '../ledger/posting';
+import { postDrafts } from '../ledger/post';
+import { draftPostings, newId, type Posting } from '../ledger/posting';
 import type { WalletState } from '../ledger/wallets';
 import type { NoticeHandler } from '../partners/notices';
 import { decide } from './decide';
@@ -75,10 +75,11 @@ async function postHolds(
   wallets: WalletState[],
   holds: Unwritten['holds'],
 ): Promise<void> {
-  for (const wallet of wallets) {
+  const drafts = wallets.flatMap((wallet) => {
     const own = holds.filter(({ userId }) => userId === wallet.userId);
-    if (own.length > 0) await post(tx, now, wallet.userId, own);
-  }
+    return own.length > 0 ? [draftPostings(wallet, own, now)] : [];
+  });
+  if (drafts.length > 0) await postDrafts(tx, now, drafts);
 }
 
 async function authoriseAll(

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { naira } from '@money-transfer/core/money';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@money-transfer/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, watDay } from '@money-transfer/core/time';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { cardOrder, createCard } from '../../test/cards';
 import { ok, sharedWorld } from '../../test/harness';
+import { postNotice } from '../../test/notices';
 import { TRANSACTION_PIN } from '../../test/users';
-import { clearingNotices } from './clearing';
+import { reconcile } from '../operations/reconcile';
 import { closingBlocker } from './closing';
 
 const world = sharedWorld();
@@ -404,8 +405,8 @@ describe('spending', () => {
       merchant: 'Shop',
       occurredAt: world.clock.now().toISOString(),
     };
-    await clearingNotices.handle(world.server.services, notice, 'issuer');
-    await clearingNotices.handle(world.server.services, notice, 'issuer');
+    await ok(postNotice(world, 'issuer', notice));
+    await ok(postNotice(world, 'issuer', notice));
     expect(
       await world.db
         .selectFrom('flags')
@@ -423,6 +424,21 @@ describe('spending', () => {
     await world.sandbox.noticesDrained();
     expect(reason).toBe('no_answer');
     expect(await card.reasonFor(naira(900), { authorisationId })).toBe('too_late');
+  });
+
+  it("agrees with the issuer's statement, which shows up a notice that was lost", async () => {
+    await world.advance(DAY_MS);
+    const { card } = await holder();
+    const { authorisationId } = await card.authorise(naira(900));
+    await card.capture(naira(600), { authorisationId, final: true });
+    await card.refund(naira(100), { clearingId: 'lost-refund', notify: false });
+    await ok(card.act('terminate'));
+    await world.sandbox.noticesDrained();
+    const today = watDay(world.clock.now());
+    const results = await reconcile(world.server.services, today);
+    expect(results.find(({ partner, day }) => partner === 'issuer' && day === today)).toMatchObject(
+      { lines: 4, differences: [expect.stringContaining('lost-refund')] },
+    );
   });
 
   it('pages through activity without a skip or a repeat', async () => {

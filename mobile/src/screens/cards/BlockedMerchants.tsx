@@ -8,11 +8,12 @@ import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
-import { showChanged, useCardActivity, useCardPart, useCardTap } from '../../hooks/useCards';
+import { showChanged, useCardActivity, useCardPart } from '../../hooks/useCards';
 import { useFormRequest } from '../../hooks/useFormRequest';
 import { useOnline } from '../../hooks/useOnline';
 import { useReaderForm } from '../../hooks/useReaderForm';
 import { changeCard } from '../../services/cards';
+import { useCardTap } from './useCardTap';
 import type { CardProps } from './WithCard';
 
 const READERS = { block: readMerchant };

@@ -9,7 +9,7 @@ import { Stack } from '../../components/Stack';
 import { TransactionPinSheet } from '../../components/TransactionPinSheet';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useCardReveal } from '../../hooks/useCardReveal';
-import { refreshCards, useCard, useCardTap } from '../../hooks/useCards';
+import { refreshCards, useCard } from '../../hooks/useCards';
 import { useOnline } from '../../hooks/useOnline';
 import { goTo } from '../../navigation/routes';
 import { changeCard, freezeCard } from '../../services/cards';
@@ -21,6 +21,7 @@ import { RevealedDetails } from './RevealedDetails';
 import { Spending } from './Spending';
 import { Subscriptions } from './Subscriptions';
 import { UnfreezeSheet } from './UnfreezeSheet';
+import { useCardTap } from './useCardTap';
 import type { CardProps } from './WithCard';
 
 const PARTS = [

@@ -6,10 +6,10 @@ import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useCardTap } from '../../hooks/useCards';
 import { useOnline } from '../../hooks/useOnline';
 import { goTo } from '../../navigation/routes';
 import { changeCard } from '../../services/cards';
+import { useCardTap } from './useCardTap';
 import { CardLine, type CardProps } from './WithCard';
 
 function limitsOf({ controls }: VirtualCard): string {

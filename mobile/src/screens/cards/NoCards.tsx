@@ -1,6 +1,6 @@
 import type { CardColour } from '@money-transfer/core/card-design';
 import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/limits';
-import { formatNairaShort, naira } from '@money-transfer/core/money';
+import { formatNairaShort } from '@money-transfer/core/money';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../../components/ListRow';

@@ -12,11 +12,12 @@ import { notify } from '../../components/notices';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
 import { Stack } from '../../components/Stack';
-import { useCardPart, useCardTap } from '../../hooks/useCards';
+import { useCardPart } from '../../hooks/useCards';
 import { useOnline } from '../../hooks/useOnline';
 import { goTo } from '../../navigation/routes';
 import { changeCard } from '../../services/cards';
 import { SPACE } from '../../theme/metrics';
+import { useCardTap } from './useCardTap';
 import type { CardProps } from './WithCard';
 
 const PERIODS: Record<Cadence, string> = { weekly: 'week', monthly: 'month', yearly: 'year' };

@@ -1,0 +1,18 @@
+import type { VirtualCard } from '@money-transfer/core/api/cards';
+import { useMutation } from '@tanstack/react-query';
+import { notify } from '../../components/notices';
+import { showChanged } from '../../hooks/useCards';
+
+export interface CardTap {
+  send: (request: () => Promise<VirtualCard>) => void;
+  busy: boolean;
+}
+
+/** For a change that takes one tap, and has no field at which to show a failure. */
+export function useCardTap(): CardTap {
+  const { mutate, isPending } = useMutation({
+    mutationFn: (request: () => Promise<VirtualCard>) => showChanged(request()),
+    onError: ({ message }) => notify.error('That did not go through', message),
+  });
+  return { send: mutate, busy: isPending };
+}
