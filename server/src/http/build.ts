@@ -9,6 +9,8 @@ import { requireSession } from '../auth/session';
 import type { Services } from '../services';
 import type { Api } from './api';
 import { answerError, BODY_LIMIT_BYTES } from './errors';
+import { nestingProblem } from './nesting';
+import { createGates } from './overload';
 import { serveReference } from './reference';
 import { notFound, tooFast } from './refusal';
 import { serveWebApp } from './web-app';
@@ -37,7 +39,10 @@ function createFastify({ log, settings }: Services): Api {
   api.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
-    (request, body, done) => parseJson(request, body || '{}', done),
+    (request, body, done) =>
+      parseJson(request, body || '{}', (error, value) =>
+        done(error ?? nestingProblem(value), value),
+      ),
   );
 
   api.addHook('onRequest', (_request, reply, done) => {
@@ -78,10 +83,16 @@ export async function buildApi(services: Services): Promise<Api> {
     () => sql`SELECT 1`.execute(services.db).then(() => ({ status: 'ok' as const })),
   );
 
-  for (const { openRoutes } of features) {
-    if (openRoutes) await api.register(async (scope: Api) => openRoutes(scope, services));
-  }
+  const gates = createGates();
+  await api.register(async (open: Api) => {
+    // Once the body is in, so that slow senders, who may be anyone, hold no place.
+    open.addHook('preValidation', gates.open);
+    for (const { openRoutes } of features) {
+      if (openRoutes) await open.register(async (scope: Api) => openRoutes(scope, services));
+    }
+  });
   await api.register(async (scope: Api) => {
+    scope.addHook('onRequest', gates.signedIn);
     requireSession(scope, services);
     for (const feature of features) await feature.routes?.(scope, services);
   });

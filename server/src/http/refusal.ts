@@ -30,6 +30,11 @@ export const notFound = (thing: string): Refusal =>
 export const partnerUnavailable = (message: string): Refusal =>
   new Refusal(503, 'partner_unavailable', message);
 
+export const busy = (): Refusal =>
+  new Refusal(503, 'unavailable', 'We are busy right now. Try again in a moment.', {
+    retryAfterSeconds: 2,
+  });
+
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 

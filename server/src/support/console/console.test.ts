@@ -153,6 +153,14 @@ describe('the pages', () => {
   });
 });
 
+test('a transaction’s page tells how its alert was delivered', async () => {
+  const user = await world.createUser({ balanceKobo: 70_000 });
+  const [{ id }] = await user.history();
+  await world.idle();
+  const { html } = await (await signedInAgent(world)).open(`/console/transactions/${id}`);
+  expect(html).toMatch(/No phone has notifications on.*Sent by SMS/s);
+});
+
 describe('lookups', () => {
   const lookUp = (agent, q) => agent.open(`/console/lookup?${new URLSearchParams({ q })}`);
 

@@ -1,5 +1,6 @@
 import { Code, IdParams } from '@money-transfer/core/api/common';
 import { z } from 'zod';
+import { alertTrails } from '../../alerts/trail';
 import type { Api } from '../../http/api';
 import { notFound } from '../../http/refusal';
 import type { Services } from '../../services';
@@ -61,6 +62,8 @@ export function lookupPages(scope: Api, services: Services): void {
       return render(reply, 'transaction', {
         transaction,
         customer: await readCustomer(db, transaction.userId),
+        // A refund shares its payment's alert.
+        alerts: await alertTrails(db, transaction.parentId ?? id),
       });
     },
   );

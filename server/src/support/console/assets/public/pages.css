@@ -178,6 +178,32 @@ code {
   padding-inline: 4px;
 }
 
+h3 {
+  font-size: inherit;
+  font-weight: 600;
+}
+.trail li {
+  position: relative;
+  display: grid;
+  margin-top: 12px;
+  padding-left: 22px;
+}
+.trail li::before {
+  content: '';
+  position: absolute;
+  top: 6px;
+  left: 0;
+  width: 6px;
+  height: 6px;
+  border: 2px solid var(--brand);
+  border-radius: 50%;
+  background: var(--brand);
+}
+.trail .missed::before {
+  border-color: var(--muted);
+  background: none;
+}
+
 @media (width < 760px) {
   .bar {
     column-gap: 8px;
