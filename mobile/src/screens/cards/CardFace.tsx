@@ -50,7 +50,7 @@ export function CardFace(props: CardFaceProps): ReactElement {
         </Text>
       </View>
       <Stack row gap="md" style={styles.ends}>
-        <Text variant="label" colour="onHero" systemFont numberOfLines={1} style={styles.shrinking}>
+        <Text variant="label" colour="onHero" systemFont numberOfLines={1} style={styles.name}>
           {name}
         </Text>
         <Text variant="button" weight={500} colour="onHero" maxFontSizeMultiplier={1.3}>
@@ -105,4 +105,5 @@ const styles = StyleSheet.create({
     backgroundColor: FACE_PILL_FILL,
   },
   shrinking: { flexShrink: 1 },
+  name: { flex: 1 },
 });

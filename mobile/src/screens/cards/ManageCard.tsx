@@ -58,7 +58,7 @@ export function ManageCard({ card }: CardProps): ReactElement {
             subtitle={
               controls.usedOnce
                 ? 'Used. Further purchases are declined.'
-                : 'Allow one purchase, then decline the rest.'
+                : 'Allows only the next purchase.'
             }
             value={controls.singleUse}
             disabled={disabled}
