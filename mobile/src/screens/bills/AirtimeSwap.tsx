@@ -1,0 +1,156 @@
+import type { SwapRequest } from '@money-transfer/core/api/swaps';
+import { AMOUNT_RULES } from '@money-transfer/core/limits';
+import { applyRate, formatNaira, formatNairaShort } from '@money-transfer/core/money';
+import { guessNetwork, NETWORK_NAMES, type Network } from '@money-transfer/core/networks';
+import { formatPhone } from '@money-transfer/core/phone';
+import { isOpenSwap } from '@money-transfer/core/swaps';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { v4 as newReference } from 'uuid';
+import { amountReader } from '../../components/amount-text';
+import { AmountField } from '../../components/AmountField';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { DetailRows } from '../../components/DetailRows';
+import { FieldMessage } from '../../components/FieldMessage';
+import { Grid } from '../../components/Grid';
+import { notify } from '../../components/notices';
+import { Page } from '../../components/Page';
+import { ProviderTile } from '../../components/ProviderTile';
+import { QueryState } from '../../components/QueryState';
+import { Section } from '../../components/Section';
+import { useOnline } from '../../hooks/useOnline';
+import { useOverview } from '../../hooks/useOverview';
+import { useReaderForm } from '../../hooks/useReaderForm';
+import { useRecentSwaps, useSwapChange, useSwapRates } from '../../hooks/useSwaps';
+import type { ScreenProps } from '../../navigation/routes';
+import { startSwap } from '../../services/swaps';
+import { RecentSwaps } from './RecentSwaps';
+import { swapTitle } from './swap-words';
+
+const { minKobo, maxKobo } = AMOUNT_RULES.swap;
+const READERS = { airtimeKobo: amountReader(AMOUNT_RULES.swap) };
+
+/** A retry of the same swap keeps its reference. */
+function referenceFor(
+  last: SwapRequest | undefined,
+  network: Network,
+  airtimeKobo: number,
+): string {
+  return last?.network === network && last.airtimeKobo === airtimeKobo
+    ? last.reference
+    : newReference();
+}
+
+export function AirtimeSwap({ navigation }: ScreenProps<'AirtimeSwap'>): ReactElement {
+  const online = useOnline();
+  const phone = useOverview().data?.user.phone ?? '';
+  const rates = useSwapRates();
+  const swaps = useRecentSwaps().data ?? [];
+  const starting = useSwapChange(startSwap);
+  const [chosenNetwork, setChosenNetwork] = useState<Network>();
+  const { control, handleSubmit } = useReaderForm(READERS);
+
+  const amount = READERS.airtimeKobo(useWatch({ control, name: 'airtimeKobo' }));
+  const rate = rates.data?.find(
+    ({ network }) => network === (chosenNetwork ?? guessNetwork(phone)),
+  );
+  const openSwap = swaps.find(isOpenSwap);
+  const show = ({ id }: { id: string }): void => navigation.replace('SwapStatus', { swapId: id });
+
+  const start = handleSubmit(({ airtimeKobo }) => {
+    if (!rate) return;
+    const { network, rateBasisPoints } = rate;
+    const reference = referenceFor(starting.variables, network, airtimeKobo);
+    starting.mutate(
+      {
+        reference,
+        network,
+        airtimeKobo,
+        expectedPayoutKobo: applyRate(airtimeKobo, rateBasisPoints),
+      },
+      {
+        onSuccess: show,
+        onError: ({ message }) => notify.warning('Do not send airtime yet', message),
+      },
+    );
+  });
+
+  if (openSwap) {
+    return (
+      <Page
+        title="Airtime swap"
+        footer={<Button label="Open your swap" onPress={() => show(openSwap)} />}
+      >
+        <Callout
+          title="You have a swap open"
+          message={`Finish your swap of ${swapTitle(openSwap)} before you start another.`}
+        />
+        <RecentSwaps swaps={swaps} />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title="Airtime swap"
+      footer={
+        <Button
+          label="Continue"
+          disabled={!online || !rate}
+          busy={starting.isPending}
+          onPress={start}
+        />
+      }
+    >
+      <QueryState query={rates}>
+        {(offered) => (
+          <>
+            <Section title={`Network of your number, ${formatPhone(phone)}`}>
+              <Grid columns={4} role="radiogroup" aria-label="Network">
+                {offered.map(({ network }) => (
+                  <ProviderTile
+                    key={network}
+                    provider={network}
+                    name={NETWORK_NAMES[network]}
+                    chosen={network === rate?.network}
+                    onPress={() => setChosenNetwork(network)}
+                  />
+                ))}
+              </Grid>
+              {!rate && (
+                <FieldMessage
+                  hint={
+                    offered.length > 0
+                      ? 'Choose your network to see its rate.'
+                      : 'Swaps are paused. Try again later.'
+                  }
+                />
+              )}
+            </Section>
+            <AmountField
+              control={control}
+              name="airtimeKobo"
+              label="Airtime to swap"
+              hint={`From ${formatNairaShort(minKobo)} to ${formatNairaShort(maxKobo)}.`}
+            />
+            {rate && (
+              <DetailRows
+                rows={[
+                  { label: 'Rate', value: `${rate.rateBasisPoints / 100}%` },
+                  {
+                    label: 'You get',
+                    value: amount.ok
+                      ? formatNaira(applyRate(amount.value, rate.rateBasisPoints))
+                      : '–',
+                    strong: true,
+                  },
+                ]}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+      <RecentSwaps swaps={swaps} />
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatNairaShort } from '@money-transfer/core/money';
+import type { ReactElement } from 'react';
+import { BalanceLine } from '../../components/BalanceLine';
+import { Callout } from '../../components/Callout';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { notify } from '../../components/notices';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { Section } from '../../components/Section';
+import { useProviders } from '../../hooks/useBills';
+import { usePayment } from '../../hooks/usePayment';
+import type { ScreenProps } from '../../navigation/routes';
+import { SampleNote } from './SampleNote';
+
+export function GiftDenominations({
+  route,
+  navigation,
+}: ScreenProps<'GiftDenominations'>): ReactElement {
+  const brands = useProviders('giftcard');
+  const brand = brands.data?.find(({ id }) => id === route.params.brandId);
+  const pay = usePayment({
+    onRepriced: () => void brands.refetch(),
+    onRefused: ({ message }) => {
+      notify.warning('Nothing was paid', message);
+      void brands.refetch();
+    },
+  });
+
+  if (!brand) {
+    return (
+      <Page title="Gift cards">
+        <EmptyState
+          icon="gift"
+          title="This brand is no longer on sale"
+          action={{ label: 'Choose another', onPress: () => navigation.goBack() }}
+        />
+      </Page>
+    );
+  }
+  return (
+    <Page title={brand.name} footer={<BalanceLine />}>
+      <Section title="Choose an amount">
+        <Panel ruled>
+          {brand.products.map(({ id, name, minKobo: priceKobo }) => (
+            <ListRow
+              key={id}
+              icon="gift"
+              title={name}
+              subtitle={`You pay ${formatNairaShort(priceKobo)}`}
+              onPress={() =>
+                pay({
+                  purchase: { type: 'giftcard', productId: id },
+                  amountKobo: priceKobo,
+                  rows: [{ label: 'Gift card', value: name }],
+                })
+              }
+            />
+          ))}
+        </Panel>
+        <SampleNote products={brand.products} />
+      </Section>
+      <Callout message="The code and PIN show once you have paid, and stay on your receipt. Anyone who sees them can spend the card." />
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import type { Swap } from '@money-transfer/core/api/swaps';
+import { formatMoment } from '@money-transfer/core/wat-format';
+import type { ReactElement } from 'react';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { Pill } from '../../components/Pill';
+import { Section } from '../../components/Section';
+import { goTo } from '../../navigation/routes';
+import { SWAP_PILLS, swapTitle } from './swap-words';
+
+export function RecentSwaps({ swaps }: { swaps: Swap[] }): ReactElement | null {
+  if (swaps.length === 0) return null;
+  return (
+    <Section title="Recent swaps">
+      <Panel ruled>
+        {swaps.map((swap) => (
+          <ListRow
+            key={swap.id}
+            title={swapTitle(swap)}
+            subtitle={formatMoment(swap.createdAt)}
+            trailing={<Pill {...SWAP_PILLS[swap.status]} />}
+            onPress={() => goTo('SwapStatus', { swapId: swap.id })}
+          />
+        ))}
+      </Panel>
+    </Section>
+  );
+}

@@ -1,0 +1,12 @@
+import type { Product } from '@money-transfer/core/api/products';
+import type { ReactElement } from 'react';
+import { Text } from '../../components/Text';
+
+export function SampleNote({ products }: { products: Product[] }): ReactElement | null {
+  if (!products.some(({ sample }) => sample)) return null;
+  return (
+    <Text variant="caption" colour="muted">
+      These are samples, with made-up prices.
+    </Text>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Swap } from '@money-transfer/core/api/swaps';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { notify } from '../../components/notices';
+import { useOnline } from '../../hooks/useOnline';
+import { useSwapChange } from '../../hooks/useSwaps';
+import { goTo, goToTab } from '../../navigation/routes';
+import { cancelSwap, markSwapSent } from '../../services/swaps';
+
+const onError = ({ message }: Error): void => notify.error('That did not go through', message);
+
+export function SwapActions({ swap: { id, status, transactionId } }: { swap: Swap }): ReactElement {
+  const online = useOnline();
+  const sending = useSwapChange(markSwapSent);
+  const cancelling = useSwapChange(cancelSwap);
+  const [asking, setAsking] = useState(false);
+
+  if (status !== 'submitted') {
+    return (
+      <>
+        <Button label="Done" onPress={() => goToTab('Home')} />
+        {transactionId && (
+          <Button
+            label="View receipt"
+            kind="quiet"
+            compact
+            onPress={() => goTo('Receipt', { id: transactionId })}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <Button
+        label="I have sent"
+        disabled={!online}
+        busy={sending.isPending}
+        onPress={() => sending.mutate(id, { onError })}
+      />
+      <Button
+        label="Cancel swap"
+        kind="quiet"
+        compact
+        disabled={!online}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        visible={asking}
+        title="Cancel this swap?"
+        message="We pay for any airtime that has arrived. If some is still on its way, keep the swap open."
+        confirmLabel="Yes, cancel it"
+        cancelLabel="Keep it open"
+        destructive
+        busy={cancelling.isPending}
+        onConfirm={() => cancelling.mutate(id, { onError, onSettled: () => setAsking(false) })}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}
