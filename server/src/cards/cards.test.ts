@@ -554,6 +554,13 @@ describe('declines', () => {
     expect((await alertsTitled(user, 'Card declined')).at(-1).body).toMatch(/^₦500 short/);
   });
 
+  it("never let a merchant's name pass for an amount or a link", async () => {
+    const { user, card } = await holder();
+    await card.authorise(naira(5_700), { merchant: 'Shop. ₦90,000 received: see pay.example' });
+    const [{ body }] = await alertsTitled(user, 'Card declined');
+    expect(body).toContain('₦5,700.00 at “Shop received see pay example” on');
+  });
+
   it('freeze the card on the third wrong security code in a row', async () => {
     const { user, card } = await holder();
     const { securityCode } = card.secrets;

@@ -16,7 +16,7 @@ import type { Db, Tx } from '../db/database';
 import type { Services } from '../services';
 import { billingAfter } from './recurring';
 import { changeCard, type Card } from './store';
-import { cardAlert, withTopUp } from './wording';
+import { cardAlert, quoted, withTopUp } from './wording';
 
 const WARNING_MS = SHORT_WARNING_DAYS * DAY_MS;
 /** A subscription that is this long overdue has been cancelled. */
@@ -48,7 +48,7 @@ export async function noteCharge(
     .onConflict((conflict) => conflict.columns(['cardId', 'merchantKey']).doUpdateSet(row))
     .execute();
   if (billing.roseFromKobo === null) return;
-  const body = `${merchant} charged ${formatNairaShort(amountKobo)} on ${cardTitle(card)}, up from ${formatNairaShort(billing.roseFromKobo)}.`;
+  const body = `${quoted(merchant)} charged ${formatNairaShort(amountKobo)} on ${cardTitle(card)}, up from ${formatNairaShort(billing.roseFromKobo)}.`;
   await recordAlerts(tx, now, [cardAlert(card, 'A subscription costs more', body)]);
 }
 
@@ -79,7 +79,7 @@ function shortAlert(
   card: Card,
   { merchant, amountKobo, nextDueAt, shortByKobo }: Subscription,
 ): NewAlert {
-  const body = `${merchant} will charge ${formatNairaShort(amountKobo)} around ${formatDay(nextDueAt)}. Add ${formatNairaShort(shortByKobo)} to ${cardTitle(card)} so that it goes through.`;
+  const body = `${quoted(merchant)} will charge ${formatNairaShort(amountKobo)} around ${formatDay(nextDueAt)}. Add ${formatNairaShort(shortByKobo)} to ${cardTitle(card)} so that it goes through.`;
   return withTopUp(cardAlert(card, 'Your card will be short', body), card.id, shortByKobo);
 }
 

@@ -4,7 +4,11 @@ import { adviseOn, declineLine } from '@money-transfer/core/card-declines';
 import { cardTitle, WRONG_CODES_TO_FREEZE } from '@money-transfer/core/cards';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money';
 import type { NewAlert } from '../alerts/record';
+import { plainName } from '../alerts/subjects';
 import type { Card } from './store';
+
+/** A merchant chooses its own name, which must not pass for our words, an amount or a link. */
+export const quoted = (merchant: string): string => `“${plainName(merchant)}”`;
 
 export const cardAlert = (card: Card, title: string, body: string): NewAlert => ({
   userId: card.userId,
@@ -23,22 +27,23 @@ export const holdAlert = (card: Card, merchant: string, amountKobo: number): New
   cardAlert(
     card,
     'Card purchase approved',
-    `${formatNaira(amountKobo)} is on hold for ${merchant}. ${cardTitle(card)} has ${formatNaira(card.availableKobo)} left.`,
+    `${formatNaira(amountKobo)} is on hold for ${quoted(merchant)}. ${cardTitle(card)} has ${formatNaira(card.availableKobo)} left.`,
   );
 
 export const releaseAlert = (card: Card, merchant: string, amountKobo: number): NewAlert =>
   cardAlert(
     card,
     'Hold released',
-    `${formatNaira(amountKobo)} held for ${merchant} is back on ${cardTitle(card)}.`,
+    `${formatNaira(amountKobo)} held for ${quoted(merchant)} is back on ${cardTitle(card)}.`,
   );
 
 export function declineAlert(card: Card, decline: Decline): NewAlert {
-  const { amountKobo, merchant, gapKobo = 0, owingCardId = card.id } = decline;
+  const { amountKobo, merchant, gapKobo = 0, owingCardId = card.id, lockedTo } = decline;
+  const line = declineLine({ ...decline, lockedTo: lockedTo && quoted(lockedTo) });
   const alert = cardAlert(
     card,
     'Card declined',
-    `${declineLine(decline)}. ${formatNaira(amountKobo)} at ${merchant} on ${cardTitle(card)}. Declines are free.`,
+    `${line}. ${formatNaira(amountKobo)} at ${quoted(merchant)} on ${cardTitle(card)}. Declines are free.`,
   );
   return adviseOn(decline).remedy === 'fund' ? withTopUp(alert, owingCardId, gapKobo) : alert;
 }
