@@ -25,6 +25,8 @@ function createFastify({ log, settings }: Services): Api {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 30 * SECOND_MS,
+    // Node's own values would let a silent sender stay three times as long.
+    http: { headersTimeout: 20 * SECOND_MS, connectionsCheckingInterval: 2 * SECOND_MS },
     trustProxy: settings.trustedProxies,
     frameworkErrors: answerError,
   }).withTypeProvider();

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/limits';
+import { naira } from '@money-transfer/core/money';
+import { ok } from '../client';
+
+const LOOKUPS = {
+  transfer: 'bank?bankCode=000013&accountNumber=0123456789',
+  cable: 'cable?provider=gotv&smartcardNumber=7012345678',
+  electricity: 'meter?provider=ikeja&meterType=prepaid&meterNumber=04123456789',
+};
+
+export const AMOUNT_KOBO = naira(1_000);
+
+/** Makes each thing when it is first asked for. */
+function once(make) {
+  const made = new Map();
+  return (key = undefined) => made.get(key) ?? made.set(key, make(key)).get(key);
+}
+
+/** A user who has one record of every kind. `records` gives their ids, by the route that serves them. */
+export async function newOwner(world) {
+  const user = await world.createUser({ balanceKobo: naira(500_000) });
+  const get = (path) => ok(user.api.get(path));
+  const post = (path, body) => ok(user.api.post(path, { reference: randomUUID(), ...body }));
+
+  async function bought(body) {
+    const { id } = await ok(user.pay(body));
+    await world.idle();
+    return user.transaction(id);
+  }
+
+  const product = once(async (category) => {
+    const provider = { cable: '&provider=gotv', data: '&provider=mtn' }[category] ?? '';
+    const { items } = await get(`/products?category=${category}${provider}`);
+    return items.toSorted((a, b) => a.priceKobo - b.priceKobo)[0];
+  });
+  const lookupId = once(async (type) => (await get(`/lookups/${LOOKUPS[type]}`)).lookupId);
+  const payment = once(() => bought(user.airtime(AMOUNT_KOBO)));
+  const swapPayoutKobo = once(async () => {
+    const { items } = await get('/swaps/rates');
+    return (AMOUNT_KOBO * items.find(({ network }) => network === 'mtn').rateBasisPoints) / 10_000;
+  });
+  const card = once(async () => {
+    const fields = { type: 'card_create', amountKobo: 5 * AMOUNT_KOBO };
+    const expectedTotalKobo = fields.amountKobo + CARD_CREATION_FEE_KOBO;
+    const { detail } = await bought(user.payment({ ...fields, expectedTotalKobo }));
+    return world.db
+      .selectFrom('cards')
+      .selectAll()
+      .where('id', '=', detail.cardId)
+      .executeTakeFirstOrThrow();
+  });
+
+  const makers = {
+    transactions: payment,
+    cards: card,
+    alerts: async () => (await get('/alerts')).items[0],
+    beneficiaries: async () => post('/beneficiaries', { lookupId: await lookupId('transfer') }),
+    tickets: () => post('/tickets', { subject: 'Help', message: 'Please.' }),
+    swaps: async () =>
+      post('/swaps', {
+        network: 'mtn',
+        airtimeKobo: AMOUNT_KOBO,
+        expectedPayoutKobo: await swapPayoutKobo(),
+      }),
+    lists: async () => {
+      const line = { type: 'airtime', amountKobo: AMOUNT_KOBO, phone: user.phone, network: 'mtn' };
+      return (await post('/top-ups/lists', { name: 'Family', lines: [line] })).lists[0];
+    },
+    again: payment,
+    customers: async () => user,
+  };
+  const idOf = once(async (kind) => {
+    if (!makers[kind]) throw new Error(`Teach owner.ts to make a record for /${kind}.`);
+    return (await makers[kind]()).id;
+  });
+
+  return Object.assign(user, {
+    bought,
+    product,
+    lookupId,
+    paid: payment,
+    card,
+    swapPayoutKobo,
+    idOf,
+    kinds: Object.keys(makers),
+  });
+}
