@@ -1,8 +1,22 @@
 import { spawnSync } from 'node:child_process';
 import { expect, test } from 'vitest';
 import { BUILT_COMMAND } from '../../scripts/demo-process';
-import { consoleBrowser } from '../../server/test/agents';
 import { startDemo, temporaryFolder } from './helpers';
+
+const cookieOf = ({ headers }) => headers.get('set-cookie').split(';')[0];
+
+/** Gives the cookie that opens the console. */
+async function signIn({ serverUrl }, email, password) {
+  const url = `${serverUrl}/console/sign-in`;
+  const page = await fetch(url);
+  const [, _csrf] = /name="_csrf" value="([^"]+)"/.exec(await page.text());
+  const body = new URLSearchParams({ _csrf, email, password });
+  const headers = { cookie: cookieOf(page) };
+  return cookieOf(await fetch(url, { method: 'POST', body, headers, redirect: 'manual' }));
+}
+
+const openConsole = ({ serverUrl }, cookie) =>
+  fetch(`${serverUrl}/console`, { headers: { cookie } });
 
 test('an agent is made and disabled by command, which ends their sign-in', async () => {
   const data = temporaryFolder();
@@ -13,14 +27,13 @@ test('an agent is made and disabled by command, which ends their sign-in', async
       env: { ...process.env, DATABASE_URL: undefined },
     });
   let demo = await startDemo({ data });
-  const browser = consoleBrowser({}, () => ({ url: demo.serverUrl }));
   await demo.stop();
 
   const created = agent('create', 'Bisi@Example.com', '--name', 'Bísí');
   const password = created.stdout.trim().split('\n').at(-1);
   demo = await startDemo({ data });
-  await browser.signIn('bisi@example.com', password);
-  expect((await browser.open('/console')).html).toContain('Bísí');
+  const cookie = await signIn(demo, 'bisi@example.com', password);
+  expect(await (await openConsole(demo, cookie)).text()).toContain('Bísí');
   await demo.stop();
 
   expect(agent('disable', 'nobody@example.com')).toMatchObject({
@@ -29,5 +42,5 @@ test('an agent is made and disabled by command, which ends their sign-in', async
   });
   expect(agent('disable', 'bisi@example.com').status).toBe(0);
   demo = await startDemo({ data });
-  expect((await browser.open('/console')).location).toBe('/console/sign-in');
+  expect((await openConsole(demo, cookie)).url).toBe(`${demo.serverUrl}/console/sign-in`);
 });
