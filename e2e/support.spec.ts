@@ -71,6 +71,11 @@ test('check 12: a ticket about a transaction shows "answered" with the reply', a
   await button(page, 'Back').click();
   await expect(page.getByRole('button', { name: /Who sent this\?.*Open/ })).toBeVisible();
   await snap('support-list');
+
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: /Support$/ }).click();
+  await expect(button(page, 'New ticket')).toBeVisible();
 });
 
 test('words outlive their screen, and a lost answer doubles nothing', async ({
