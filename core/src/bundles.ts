@@ -65,7 +65,7 @@ export const pricePerGbKobo = (bundle: Bundle): number | undefined =>
     : undefined;
 
 export const BUNDLE_ORDERS = {
-  price: (a, b) => a.priceKobo - b.priceKobo,
+  price: (a, b) => a.priceKobo - b.priceKobo || (b.allowanceMb ?? 0) - (a.allowanceMb ?? 0),
   size: (a, b) => (b.allowanceMb ?? 0) - (a.allowanceMb ?? 0) || a.priceKobo - b.priceKobo,
   value: (a, b) => koboPerMb(a) - koboPerMb(b) || a.priceKobo - b.priceKobo,
 } satisfies Record<string, (a: Bundle, b: Bundle) => number>;

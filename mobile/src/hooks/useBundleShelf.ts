@@ -43,7 +43,8 @@ export function useBundleShelf(catalogue: Bundle[] | undefined, network?: Networ
 
   const favouriteIds = useMemo(() => new Set(savedIds), [savedIds]);
   const stocked = useMemo(
-    () => (catalogue ?? []).filter(({ provider }) => provider === network).sort(BUNDLE_ORDERS[order]),
+    () =>
+      (catalogue ?? []).filter(({ provider }) => provider === network).sort(BUNDLE_ORDERS[order]),
     [catalogue, network, order],
   );
   const bestIds = useMemo(() => bestValueIds(stocked), [stocked]);
@@ -59,13 +60,28 @@ export function useBundleShelf(catalogue: Bundle[] | undefined, network?: Networ
   }, [stocked, favouriteIds]);
 
   const tabs = [...byTab.keys()];
-  const tab = [chosenTab, 'favourites' as const, lastBought && validityGroup(lastBought), tabs[0]].find(
-    (candidate) => candidate && byTab.has(candidate),
-  );
+  const tab = [
+    chosenTab,
+    'favourites' as const,
+    lastBought && validityGroup(lastBought),
+    tabs[0],
+  ].find((candidate) => candidate && byTab.has(candidate));
   const shown = useMemo(
     () => (sought ? searchBundles(stocked, sought) : ((tab && byTab.get(tab)) ?? [])),
     [byTab, sought, stocked, tab],
   );
 
-  return { stocked, shown, bestIds, favouriteIds, tabs, tab, search, order, setTab, setSearch, setOrder };
+  return {
+    stocked,
+    shown,
+    bestIds,
+    favouriteIds,
+    tabs,
+    tab,
+    search,
+    order,
+    setTab,
+    setSearch,
+    setOrder,
+  };
 }

@@ -31,7 +31,11 @@ export function useContactPicker(onPick: (phone: string, name: string) => void):
     for (const { number, label } of pick.numbers) {
       const phone = readPhone(number);
       if (!phone.ok || byPhone.has(phone.value)) continue;
-      byPhone.set(phone.value, { value: phone.value, label: formatPhone(phone.value), detail: label });
+      byPhone.set(phone.value, {
+        value: phone.value,
+        label: formatPhone(phone.value),
+        detail: label,
+      });
     }
     const choices = [...byPhone.values()];
     const [first] = choices;

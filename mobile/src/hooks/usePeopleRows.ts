@@ -28,7 +28,10 @@ export function usePeopleRows(search: string): PersonRow[] {
 
   const people = useMemo(() => {
     const bought = (recent ?? []).filter(({ removed }) => !removed).map(({ phone }) => phone);
-    const latest = [...new Set(ownPhone ? [ownPhone, ...bought] : bought)].slice(0, MAX_RECENT_ROWS);
+    const latest = [...new Set(ownPhone ? [ownPhone, ...bought] : bought)].slice(
+      0,
+      MAX_RECENT_ROWS,
+    );
     const named = [...saved.keys()].filter((phone) => nameOf(phone) && !latest.includes(phone));
     return [...latest, ...named].map((phone) => ({
       phone,
@@ -43,8 +46,14 @@ export function usePeopleRows(search: string): PersonRow[] {
       sought
         ? people.filter(({ terms }) => terms.includes(sought))
         : [
-            ...headed('Recent', people.filter(({ isRecent }) => isRecent)),
-            ...headed('Saved', people.filter(({ isRecent }) => !isRecent)),
+            ...headed(
+              'Recent',
+              people.filter(({ isRecent }) => isRecent),
+            ),
+            ...headed(
+              'Saved',
+              people.filter(({ isRecent }) => !isRecent),
+            ),
           ],
     [people, sought],
   );

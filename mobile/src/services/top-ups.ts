@@ -15,7 +15,9 @@ import { nationalPhone } from '@money-transfer/core/phone';
 import { api } from './client';
 
 export const listBundles = async (): Promise<Bundle[]> =>
-  (await api.get<Page<Product>>('/products', { params: { category: 'data' } })).items.filter(isBundle);
+  (await api.get<Page<Product>>('/products', { params: { category: 'data' } })).items.filter(
+    isBundle,
+  );
 
 export const fetchHabits = (): Promise<TopUpHabits> => api.get('/top-ups/habits');
 
@@ -31,17 +33,22 @@ export const quoteLines = async (lines: TopUpPurchase[]): Promise<TopUp[]> =>
 
 export const fetchSaved = (): Promise<SavedTopUps> => api.get('/top-ups/saved');
 
-export const saveNumber = ({ phone, ...change }: NumberChange & { phone: string }): Promise<SavedTopUps> =>
+export const saveNumber = ({
+  phone,
+  ...change
+}: NumberChange & { phone: string }): Promise<SavedTopUps> =>
   api.put(`/top-ups/numbers/${nationalPhone(phone)}`, change);
 
 export const removeNumber = (phone: string): Promise<SavedTopUps> =>
   api.delete(`/top-ups/numbers/${nationalPhone(phone)}`);
 
-export const saveList = (list: SaveListRequest): Promise<SavedTopUps> => api.post('/top-ups/lists', list);
+export const saveList = (list: SaveListRequest): Promise<SavedTopUps> =>
+  api.post('/top-ups/lists', list);
 
 export const removeList = (id: string): Promise<SavedTopUps> => api.delete(`/top-ups/lists/${id}`);
 
 export const setFavourite = ({ id, on }: { id: string; on: boolean }): Promise<SavedTopUps> =>
   (on ? api.put : api.delete)<SavedTopUps>(`/top-ups/favourites/${id}`);
 
-export const setReminders = (on: boolean): Promise<SavedTopUps> => api.put('/top-ups/reminders', { on });
+export const setReminders = (on: boolean): Promise<SavedTopUps> =>
+  api.put('/top-ups/reminders', { on });

@@ -27,7 +27,13 @@ function SaveNumberButton({ phone }: { phone: string }): ReactElement | null {
   if (useNumberBook().nameOf(phone)) return null;
   return (
     <>
-      <Button kind="quiet" compact icon="user-plus" label="Save this number" onPress={() => setSaving(true)} />
+      <Button
+        kind="quiet"
+        compact
+        icon="user-plus"
+        label="Save this number"
+        onPress={() => setSaving(true)}
+      />
       {saving && <PersonSheet person={{ phone }} onClose={() => setSaving(false)} />}
     </>
   );

@@ -30,8 +30,16 @@ export const BundleTile = memo(function BundleTile(props: BundleTileProps): Reac
   const price = formatNairaShort(bundle.priceKobo);
   const perGbKobo = pricePerGbKobo(bundle);
   const perGb = perGbKobo !== undefined && `${formatNairaShort(perGbKobo)}/GB`;
-  const mark = best ? 'Best value' : bundle.restrictions.map((it) => RESTRICTION_LABELS[it]).join(', ');
-  const spoken = [describeBundle(bundle), price, perGb, best && 'best value', favourite && 'favourite'];
+  const mark = best
+    ? 'Best value'
+    : bundle.restrictions.map((it) => RESTRICTION_LABELS[it]).join(', ');
+  const spoken = [
+    describeBundle(bundle),
+    price,
+    perGb,
+    best && 'best value',
+    favourite && 'favourite',
+  ];
 
   return (
     <Tap
@@ -58,7 +66,12 @@ export const BundleTile = memo(function BundleTile(props: BundleTileProps): Reac
         {perGb}
       </Text>
       {mark !== '' && (
-        <Text variant="caption" weight={600} align="center" style={best ? styles.best : styles.restricted}>
+        <Text
+          variant="caption"
+          weight={600}
+          align="center"
+          style={best ? styles.best : styles.restricted}
+        >
           {mark}
         </Text>
       )}

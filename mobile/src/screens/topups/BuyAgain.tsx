@@ -5,7 +5,7 @@ import { Callout } from '../../components/Callout';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
-import { useBuyTopUp } from '../../hooks/useBuyTopUp';
+import { useBuyTopUp } from './useBuyTopUp';
 import { useOnline } from '../../hooks/useOnline';
 import { useQuoteAgain } from '../../hooks/useTopUps';
 import type { ScreenProps } from '../../navigation/routes';

@@ -9,7 +9,7 @@ import { AmountChips } from '../../components/AmountChips';
 import { AmountField } from '../../components/AmountField';
 import { Section } from '../../components/Section';
 import { useReaderForm } from '../../hooks/useReaderForm';
-import { useRecipient } from '../../hooks/useRecipient';
+import { useRecipient } from './useRecipient';
 import { useHabits } from '../../hooks/useTopUps';
 import type { ScreenProps } from '../../navigation/routes';
 import { BuyAgainStrip } from './BuyAgainStrip';
@@ -48,7 +48,9 @@ export function BuyAirtime({ route }: ScreenProps<'Airtime'>): ReactElement {
         <AmountChips
           amountsKobo={usualKobo}
           chosenKobo={priceKobo}
-          onChoose={(chosenKobo) => setValue('amountKobo', amountText(chosenKobo), { shouldValidate: true })}
+          onChoose={(chosenKobo) =>
+            setValue('amountKobo', amountText(chosenKobo), { shouldValidate: true })
+          }
         />
         <AmountField
           control={control}

@@ -9,7 +9,7 @@ import { QueryState } from '../../components/QueryState';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useBundleShelf, type BundleShelf } from '../../hooks/useBundleShelf';
-import { useRecipient } from '../../hooks/useRecipient';
+import { useRecipient } from './useRecipient';
 import { useBundles } from '../../hooks/useTopUps';
 import type { ScreenProps } from '../../navigation/routes';
 import { GUTTER, SPACE } from '../../theme/metrics';
@@ -23,12 +23,22 @@ import { TopUpPage } from './TopUpPage';
 const LARGE_TEXT_SCALE = 1.3;
 const NO_ANCHORING = { disabled: true };
 
-function NoBundles({ shelf, hasNetwork }: { shelf: BundleShelf; hasNetwork: boolean }): ReactElement {
+function NoBundles({
+  shelf,
+  hasNetwork,
+}: {
+  shelf: BundleShelf;
+  hasNetwork: boolean;
+}): ReactElement {
   if (!hasNetwork) return <EmptyState icon="wifi" title="Choose a network to see its bundles" />;
   return shelf.stocked.length === 0 ? (
     <EmptyState icon="wifi" title="No bundles on sale" message="Try later, or buy airtime." />
   ) : (
-    <EmptyState icon="search" title="No bundle matches" message="Try a size or price, like 2gb or 1500." />
+    <EmptyState
+      icon="search"
+      title="No bundle matches"
+      message="Try a size or price, like 2gb or 1500."
+    />
   );
 }
 
@@ -69,7 +79,11 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <Stack gap="xl" style={styles.recipient} onLayout={({ nativeEvent }) => setRecipientHeight(nativeEvent.layout.height)}>
+      <Stack
+        gap="xl"
+        style={styles.recipient}
+        onLayout={({ nativeEvent }) => setRecipientHeight(nativeEvent.layout.height)}
+      >
         {!forList && <BuyAgainStrip only="data" />}
         <RecipientFields ref={phoneInput} recipient={recipient} />
       </Stack>

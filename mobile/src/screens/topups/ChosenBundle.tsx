@@ -20,7 +20,8 @@ interface ChosenBundleProps {
 export function ChosenBundle({ bundle, favourite }: ChosenBundleProps): ReactElement {
   const styles = useStyles();
   const change = useSavedChange(setFavourite);
-  const on = change.isPending && change.variables.id === bundle.id ? change.variables.on : favourite;
+  const on =
+    change.isPending && change.variables.id === bundle.id ? change.variables.on : favourite;
   return (
     <Stack row gap="sm" style={styles.bar}>
       <Text variant="label" numberOfLines={2} style={styles.name}>

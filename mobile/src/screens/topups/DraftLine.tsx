@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/Callout';
 import { IconButton } from '../../components/IconButton';
-import { withReplacement } from '../../hooks/useBuyTopUp';
+import { withReplacement } from './useBuyTopUp';
 import { useNumberBook } from '../../hooks/useNumberBook';
 import { changeLines } from '../../stores/top-up-list';
 import { SPACE } from '../../theme/metrics';
@@ -27,7 +27,13 @@ export function DraftLine({ line, problem }: { line: TopUp; problem?: string }):
   const message = isWithdrawn(line) ? 'This bundle is no longer on sale.' : problem;
   const remove = (
     <View style={styles.remove}>
-      <IconButton icon="x" size={18} colour="muted" label={`Remove ${labelOf(line.phone)}`} onPress={() => replaceWith()} />
+      <IconButton
+        icon="x"
+        size={18}
+        colour="muted"
+        label={`Remove ${labelOf(line.phone)}`}
+        onPress={() => replaceWith()}
+      />
     </View>
   );
   return (

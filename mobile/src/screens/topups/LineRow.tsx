@@ -3,7 +3,7 @@ import { formatNairaShort } from '@money-transfer/core/money';
 import type { ReactElement, ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { describeLine } from '../../hooks/useListCheckout';
+import { describeLine } from './useListCheckout';
 import { useNumberBook } from '../../hooks/useNumberBook';
 import { NetworkDot } from './NetworkDot';
 

@@ -18,5 +18,11 @@ export function NetworkDot({ network }: { network: Network }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  dot: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
 });

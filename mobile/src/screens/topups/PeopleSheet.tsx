@@ -36,13 +36,25 @@ export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactEleme
     ({ item: { phone, name, heading } }: { item: PersonRow }) => (
       <View>
         {heading && (
-          <Text role="heading" aria-level={3} variant="caption" colour="muted" style={styles.heading}>
+          <Text
+            role="heading"
+            aria-level={3}
+            variant="caption"
+            colour="muted"
+            style={styles.heading}
+          >
             {heading}
           </Text>
         )}
         <ListRow
           systemFont
-          leading={name && phone !== ownPhone ? <Initials name={name} size={40} /> : <IconBadge icon="smartphone" />}
+          leading={
+            name && phone !== ownPhone ? (
+              <Initials name={name} size={40} />
+            ) : (
+              <IconBadge icon="smartphone" />
+            )
+          }
           title={name ?? formatPhone(phone)}
           subtitle={name && formatPhone(phone)}
           trailing={null}
@@ -68,10 +80,22 @@ export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactEleme
   );
 
   if (editing) {
-    return <PersonSheet person={editing} removable={!!editing.phone} onClose={() => setEditing(undefined)} />;
+    return (
+      <PersonSheet
+        person={editing}
+        removable={!!editing.phone}
+        onClose={() => setEditing(undefined)}
+      />
+    );
   }
   const footer = (
-    <Button kind="secondary" compact icon="user-plus" label="Add a person" onPress={() => setEditing({})} />
+    <Button
+      kind="secondary"
+      compact
+      icon="user-plus"
+      label="Add a person"
+      onPress={() => setEditing({})}
+    />
   );
   return (
     <Sheet visible title="People" scroll={false} onClose={onClose} footer={footer}>
@@ -90,11 +114,19 @@ export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactEleme
               maintainVisibleContentPosition={NO_ANCHORING}
               contentContainerStyle={styles.padded}
               ListEmptyComponent={
-                <EmptyState icon="search" title="Nobody matches" message="Try fewer letters or digits." />
+                <EmptyState
+                  icon="search"
+                  title="Nobody matches"
+                  message="Try fewer letters or digits."
+                />
               }
               ListFooterComponent={
                 search === '' && rows.length === 1 ? (
-                  <EmptyState icon="users" title="Add your family" message="People you save or top up appear here." />
+                  <EmptyState
+                    icon="users"
+                    title="Add your family"
+                    message="People you save or top up appear here."
+                  />
                 ) : null
               }
             />

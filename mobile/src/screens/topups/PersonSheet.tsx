@@ -58,11 +58,18 @@ export function PersonSheet({ person, removable, onClose }: PersonSheetProps): R
   const footer = (
     <>
       <Button label="Save" busy={request.busy} onPress={request.submit} />
-      {removable && <Button kind="quiet" compact label="Remove" onPress={() => setRemoving(true)} />}
+      {removable && (
+        <Button kind="quiet" compact label="Remove" onPress={() => setRemoving(true)} />
+      )}
     </>
   );
   return (
-    <Sheet visible title={phone ? formatPhone(phone) : 'Add a person'} onClose={onClose} footer={footer}>
+    <Sheet
+      visible
+      title={phone ? formatPhone(phone) : 'Add a person'}
+      onClose={onClose}
+      footer={footer}
+    >
       <FormField
         control={form.control}
         name="name"

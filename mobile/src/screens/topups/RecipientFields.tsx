@@ -11,7 +11,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useContactPicker } from '../../hooks/useContactPicker';
-import type { Recipient } from '../../hooks/useRecipient';
+import type { Recipient } from './useRecipient';
 import { NetworkTrouble } from './NetworkTrouble';
 import { PeopleSheet } from './PeopleSheet';
 
@@ -27,7 +27,10 @@ export function RecipientFields({ recipient, ref }: RecipientFieldsProps): React
 
   return (
     <Stack>
-      <Section title="Phone number" action={{ label: 'People', onPress: () => setPeopleOpen(true) }}>
+      <Section
+        title="Phone number"
+        action={{ label: 'People', onPress: () => setPeopleOpen(true) }}
+      >
         <TextField
           ref={ref}
           label="Phone number"
@@ -47,11 +50,22 @@ export function RecipientFields({ recipient, ref }: RecipientFieldsProps): React
           trailing={
             <>
               {!!name && (
-                <Text variant="caption" colour="muted" systemFont numberOfLines={1} style={{ maxWidth: '30%' }}>
+                <Text
+                  variant="caption"
+                  colour="muted"
+                  systemFont
+                  numberOfLines={1}
+                  style={{ maxWidth: '30%' }}
+                >
                   {name}
                 </Text>
               )}
-              <IconButton icon="book" colour="brand" label="Choose from contacts" onPress={contacts.open} />
+              <IconButton
+                icon="book"
+                colour="brand"
+                label="Choose from contacts"
+                onPress={contacts.open}
+              />
             </>
           }
         />

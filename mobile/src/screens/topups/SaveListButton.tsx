@@ -43,12 +43,24 @@ export function SaveListButton({ lines, name = '' }: SaveListButtonProps): React
   const replaces = lists.some((list) => list.name === typedName);
   return (
     <>
-      <Button kind="quiet" compact icon="bookmark" label="Save this list" onPress={() => setOpen(true)} />
+      <Button
+        kind="quiet"
+        compact
+        icon="bookmark"
+        label="Save this list"
+        onPress={() => setOpen(true)}
+      />
       <Sheet
         visible={open}
         title="Save this list"
         onClose={() => setOpen(false)}
-        footer={<Button label={replaces ? 'Replace' : 'Save'} busy={request.busy} onPress={request.submit} />}
+        footer={
+          <Button
+            label={replaces ? 'Replace' : 'Save'}
+            busy={request.busy}
+            onPress={request.submit}
+          />
+        }
       >
         <FormField
           control={form.control}

@@ -39,7 +39,13 @@ export function SavedLists({ lists, onChoose }: SavedListsProps): ReactElement |
             subtitle={[...new Set(list.lines.map(({ phone }) => labelOf(phone)))].join(', ')}
             onPress={() => onChoose(list)}
             action={
-              <IconButton icon="trash-2" size={18} colour="muted" label={`Remove ${list.name}`} onPress={() => setLeaving(list)} />
+              <IconButton
+                icon="trash-2"
+                size={18}
+                colour="muted"
+                label={`Remove ${list.name}`}
+                onPress={() => setLeaving(list)}
+              />
             }
           />
         ))}

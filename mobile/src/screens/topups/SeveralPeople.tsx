@@ -14,7 +14,7 @@ import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
 import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
-import { useListCheckout } from '../../hooks/useListCheckout';
+import { useListCheckout } from './useListCheckout';
 import { useOnline } from '../../hooks/useOnline';
 import { useSavedTopUps } from '../../hooks/useTopUps';
 import { goTo } from '../../navigation/routes';
@@ -44,7 +44,10 @@ function AddButtons({ full = false }: { full?: boolean }): ReactElement {
           />
         ))}
       </Stack>
-      <FieldMessage hint={full ? `A list holds at most ${MAX_BATCH_LINES} lines.` : undefined} align="center" />
+      <FieldMessage
+        hint={full ? `A list holds at most ${MAX_BATCH_LINES} lines.` : undefined}
+        align="center"
+      />
     </Stack>
   );
 }
@@ -72,7 +75,9 @@ export function SeveralPeople(): ReactElement {
           message="Add up to ten lines of airtime or data. Each gets its own receipt, and its own refund if it fails."
         />
         <AddButtons />
-        <QueryState query={saved}>{({ lists }) => <SavedLists lists={lists} onChoose={load} />}</QueryState>
+        <QueryState query={saved}>
+          {({ lists }) => <SavedLists lists={lists} onChoose={load} />}
+        </QueryState>
       </Page>
     );
   }

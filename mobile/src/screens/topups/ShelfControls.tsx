@@ -45,7 +45,12 @@ export function ShelfControls({ shelf, onSearch }: ShelfControlsProps): ReactEle
             }}
           />
         </View>
-        <IconButton icon="sliders" colour="brand" label="Sort bundles" onPress={() => setSorting(true)} />
+        <IconButton
+          icon="sliders"
+          colour="brand"
+          label="Sort bundles"
+          onPress={() => setSorting(true)}
+        />
       </Stack>
       {shelf.search.trim() === '' && (
         <UnderlineTabs

@@ -5,5 +5,7 @@ import { useOverview } from '../../hooks/useOverview';
 /** Advice only: the balance here may be old, and Confirm fetches its own. */
 export function Shortfall({ priceKobo = 0 }: { priceKobo?: number }): ReactElement | null {
   const balanceKobo = useOverview().data?.wallet.balanceKobo ?? priceKobo;
-  return priceKobo > balanceKobo ? <ShortfallCallout shortByKobo={priceKobo - balanceKobo} /> : null;
+  return priceKobo > balanceKobo ? (
+    <ShortfallCallout shortByKobo={priceKobo - balanceKobo} />
+  ) : null;
 }

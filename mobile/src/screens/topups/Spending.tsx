@@ -16,7 +16,8 @@ import { useNumberBook } from '../../hooks/useNumberBook';
 import { useSpending } from '../../hooks/useTopUps';
 
 /** "2027-01" is "Jan 2027". */
-const monthLabel = (month: string): string => formatDay(startOfWatDay(`${month}-01`)).slice('1 '.length);
+const monthLabel = (month: string): string =>
+  formatDay(startOfWatDay(`${month}-01`)).slice('1 '.length);
 
 function Charts({ months, people, complete }: TopUpSpending): ReactElement {
   const { labelOf } = useNumberBook();
@@ -33,7 +34,10 @@ function Charts({ months, people, complete }: TopUpSpending): ReactElement {
     );
   }
 
-  const byMonth = months.map((it) => ({ label: monthLabel(it.month), amountKobo: it.airtimeKobo + it.dataKobo }));
+  const byMonth = months.map((it) => ({
+    label: monthLabel(it.month),
+    amountKobo: it.airtimeKobo + it.dataKobo,
+  }));
   const byPerson = people.map((it) => ({ label: labelOf(it.phone), amountKobo: it.totalKobo }));
   const othersKobo = totalKobo - sumKobo(byPerson.map(({ amountKobo }) => amountKobo));
   if (othersKobo > 0) byPerson.push({ label: 'Everyone else', amountKobo: othersKobo });
@@ -42,7 +46,9 @@ function Charts({ months, people, complete }: TopUpSpending): ReactElement {
     <>
       <Stack gap="xs">
         <Text colour="muted" align="center">
-          {complete ? 'Delivered in the last six months' : 'Your latest top-ups; older ones are left out'}
+          {complete
+            ? 'Delivered in the last six months'
+            : 'Your latest top-ups; older ones are left out'}
         </Text>
         <Text variant="balance" align="center">
           {formatNairaShort(totalKobo)}
@@ -54,7 +60,9 @@ function Charts({ months, people, complete }: TopUpSpending): ReactElement {
       <Section title="By month">
         <Panel>
           {/* The months before the first purchase say nothing. */}
-          <BarChart bars={byMonth.slice(0, byMonth.findLastIndex((bar) => bar.amountKobo > 0) + 1)} />
+          <BarChart
+            bars={byMonth.slice(0, byMonth.findLastIndex((bar) => bar.amountKobo > 0) + 1)}
+          />
         </Panel>
       </Section>
       <Section title="By person">

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { BalanceLine } from '../../components/BalanceLine';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
-import { useBuyTopUp } from '../../hooks/useBuyTopUp';
+import { useBuyTopUp } from './useBuyTopUp';
 import { useOnline } from '../../hooks/useOnline';
 import { changeLines } from '../../stores/top-up-list';
 import { Shortfall } from './Shortfall';
@@ -25,7 +25,14 @@ interface TopUpPageProps {
 }
 
 /** The frame that Airtime and Data share, whether they pay at once or add a line to a list. */
-export function TopUpPage({ title, forList, priceKobo, onSubmit, summary, ...page }: TopUpPageProps): ReactElement {
+export function TopUpPage({
+  title,
+  forList,
+  priceKobo,
+  onSubmit,
+  summary,
+  ...page
+}: TopUpPageProps): ReactElement {
   const navigation = useNavigation();
   const online = useOnline();
   const buy = useBuyTopUp();

@@ -2,10 +2,10 @@ import { guessNetwork, NETWORK_NAMES, type Network } from '@money-transfer/core/
 import { formatPhone, readPhone } from '@money-transfer/core/phone';
 import { withoutSeparators } from '@money-transfer/core/reading';
 import { useState } from 'react';
-import { notify } from '../components/notices';
-import { saveNumber } from '../services/top-ups';
-import { useNumberBook } from './useNumberBook';
-import { useHabits, useSavedChange } from './useTopUps';
+import { notify } from '../../components/notices';
+import { saveNumber } from '../../services/top-ups';
+import { useNumberBook } from '../../hooks/useNumberBook';
+import { useHabits, useSavedChange } from '../../hooks/useTopUps';
 
 export interface Recipient {
   text: string;
@@ -66,7 +66,8 @@ export function useRecipient({ startBlank = false } = {}): Recipient {
     network,
     name: phone && (book.nameOf(phone) ?? entry.contactName),
     phoneError: isMistake && !reading.ok ? reading.message : undefined,
-    networkError: entry.checked && phone && !network ? 'Choose the network of this number.' : undefined,
+    networkError:
+      entry.checked && phone && !network ? 'Choose the network of this number.' : undefined,
     networkHint: networkHint(),
 
     setText(typed, contactName) {

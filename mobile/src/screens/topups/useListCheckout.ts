@@ -7,12 +7,12 @@ import { formatPhone } from '@money-transfer/core/phone';
 import { purchaseOf, topUpLabel } from '@money-transfer/core/top-ups';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { notify } from '../components/notices';
-import { quoteLines } from '../services/top-ups';
-import { clearDraftList, useDraftList } from '../stores/top-up-list';
-import { useNumberBook } from './useNumberBook';
-import { usePayment } from './usePayment';
-import { refreshPrices } from './useTopUps';
+import { notify } from '../../components/notices';
+import { quoteLines } from '../../services/top-ups';
+import { clearDraftList, useDraftList } from '../../stores/top-up-list';
+import { useNumberBook } from '../../hooks/useNumberBook';
+import { usePayment } from '../../hooks/usePayment';
+import { refreshPrices } from '../../hooks/useTopUps';
 
 export const describeLine = (line: TopUp): string =>
   `${NETWORK_NAMES[line.network]} ${line.bundle ? describeBundle(line.bundle) : topUpLabel(line)}`;

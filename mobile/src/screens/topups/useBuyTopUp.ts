@@ -5,11 +5,11 @@ import { NETWORK_NAMES } from '@money-transfer/core/networks';
 import { formatPhone } from '@money-transfer/core/phone';
 import { purchaseOf } from '@money-transfer/core/top-ups';
 import { useRef } from 'react';
-import { notify } from '../components/notices';
-import { quoteLines } from '../services/top-ups';
-import { useNumberBook } from './useNumberBook';
-import { usePayment } from './usePayment';
-import { refreshPrices } from './useTopUps';
+import { notify } from '../../components/notices';
+import { quoteLines } from '../../services/top-ups';
+import { useNumberBook } from '../../hooks/useNumberBook';
+import { usePayment } from '../../hooks/usePayment';
+import { refreshPrices } from '../../hooks/useTopUps';
 
 /** The same line, with the nearest bundle in place of its withdrawn one. */
 export const withReplacement = ({ replacement, ...topUp }: TopUp): TopUp | undefined =>
@@ -19,7 +19,10 @@ export const withReplacement = ({ replacement, ...topUp }: TopUp): TopUp | undef
 export function useBuyTopUp(): (topUp: TopUp) => void {
   const { nameOf } = useNumberBook();
   const confirming = useRef<TopUp>(undefined);
-  const pay = usePayment({ onRepriced: refreshPrices, onRefused: (problem) => void recover(problem) });
+  const pay = usePayment({
+    onRepriced: refreshPrices,
+    onRefused: (problem) => void recover(problem),
+  });
 
   function confirm(topUp: TopUp, warnings?: string[]): void {
     const { phone, network, amountKobo, bundle } = topUp;

@@ -1,0 +1,46 @@
+import type { Page as List } from '@money-transfer/core/api/common';
+import type { Product } from '@money-transfer/core/api/products';
+import { naira } from '@money-transfer/core/money';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { enterPin, heading } from './screens';
+import type { TestUser } from './users';
+
+export const MUM = '+2348035550101';
+export const DAD = '+2348055550202';
+export const MONTHLY_2GB = 'mtn-2048mb-720h';
+
+export const radio = (page: Page, name: string | RegExp): Locator =>
+  page.getByRole('radio', { name, exact: true });
+
+export const validityTab = (page: Page, name: string): Locator =>
+  page.getByRole('tab', { name, exact: true });
+
+export const confirmSheet = (page: Page): Locator =>
+  page.getByRole('dialog', { name: 'Confirm payment' });
+
+export const buyAgainCard = (page: Page, words: string): Locator =>
+  page.getByRole('button', { name: `Buy again for ${words}` });
+
+export async function payAndSee(page: Page, user: TestUser, outcome = 'Payment successful') {
+  await expect(confirmSheet(page)).toBeVisible();
+  await enterPin(page, user.transactionPin);
+  await expect(heading(page, outcome)).toBeVisible();
+}
+
+export const saveName = (user: TestUser, phone: string, name: string) =>
+  user.api.put(`/top-ups/numbers/${phone}`, { name });
+
+async function settled(user: TestUser, purchase: Parameters<TestUser['pay']>[0]) {
+  const { id } = await user.pay(purchase);
+  const status = async () => (await user.api.get<{ status: string }>(`/transactions/${id}`)).status;
+  await expect.poll(status).not.toBe('pending');
+}
+
+export const buyAirtime = (user: TestUser, phone: string, amount: number, network = 'mtn') =>
+  settled(user, { type: 'airtime', phone, network, amountKobo: naira(amount) });
+
+export async function buyData(user: TestUser, phone: string, code = MONTHLY_2GB) {
+  const { items } = await user.api.get<List<Product>>('/products?category=data');
+  const { id, priceKobo } = items.find((product) => product.code === code)!;
+  await settled(user, { type: 'data', phone, productId: id, expectedTotalKobo: priceKobo });
+}
