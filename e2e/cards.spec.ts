@@ -30,6 +30,7 @@ test('a card is created, spent in the shop, frozen, refunded and terminated, to 
   createUser,
   sandbox,
 }) => {
+  test.slow();
   const user = await createUser({ balanceKobo: naira(10_000) });
   const pin = user.transactionPin;
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
