@@ -614,6 +614,13 @@ describe('subscriptions', () => {
     expect(await alertsTitled(user, 'A subscription costs more')).toHaveLength(1);
   });
 
+  it('take a charge that is dated ahead as made now', async () => {
+    const { card } = await holder();
+    await card.capture(100, { merchant, recurring: true, occurredAt: '9999-12-31T00:00:00Z' });
+    const [{ nextDueAt }] = await card.list('subscriptions');
+    expect(Date.parse(nextDueAt) - world.clock.now()).toBeLessThanOrEqual(31 * DAY_MS);
+  });
+
   it('warn when the money leaves inside the three days, but not for a blocked merchant', async () => {
     const { user, card } = await holder();
     await card.capture(naira(1_000), { merchant, recurring: true });

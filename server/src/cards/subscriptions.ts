@@ -37,7 +37,8 @@ export async function noteCharge(
     .selectAll()
     .where((where) => where.and(key))
     .executeTakeFirst();
-  const chargedAt = new Date(occurredAt);
+  // A charge dated ahead would hide every later one from this merchant.
+  const chargedAt = new Date(Math.min(Date.parse(occurredAt), now.getTime()));
   const billing = billingAfter(last, { merchant, amountKobo, chargedAt, declared });
   if (!billing) return;
 
