@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { ALERT_CATEGORIES, CHECKED_TEXT_MAX_LENGTH } from '../alerts';
+import { ALERT_CATEGORIES, readCheckedText } from '../alerts';
 import { AlertLink } from './alert-links';
-import { AmountKobo, Id, Kobo, Moment, Token } from './common';
+import { AmountKobo, Id, Kobo, Moment, Token, typed } from './common';
 import { Transaction } from './transactions';
 
 const Position = z.int().min(0);
@@ -95,13 +95,7 @@ export const AlertSettings = z.object({
 });
 export type AlertSettings = z.infer<typeof AlertSettings>;
 
-export const CheckRequest = z.object({
-  text: z
-    .string()
-    .trim()
-    .min(1, 'Paste the message, or type its reference.')
-    .max(CHECKED_TEXT_MAX_LENGTH, 'That is too long. Paste one message only.'),
-});
+export const CheckRequest = z.object({ text: typed(readCheckedText) });
 
 export const CheckResult = z.object({
   verdict: z

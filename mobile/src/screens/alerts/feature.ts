@@ -1,3 +1,29 @@
+import type { Alert } from '@money-transfer/core/api/alerts';
 import type { Feature } from '../../navigation/feature';
+import { AlertCheck } from './AlertCheck';
+import { AlertCheckUp } from './AlertCheckUp';
+import { AlertPreferences } from './AlertPreferences';
+import { AlertTrail } from './AlertTrail';
+import { Bell, NotificationsRow } from './Entrances';
+import { Inbox } from './Inbox';
+import { AlertListener, UnlockedAlertWork } from './Listeners';
+import { HomeExplainer } from './Permission';
 
-export const alertsFeature: Feature = {};
+declare module '../../navigation/routes' {
+  interface StackParams {
+    Inbox: undefined;
+    AlertTrail: { alert: Alert };
+    AlertCheck: undefined;
+    AlertPreferences: undefined;
+    AlertCheckUp: undefined;
+  }
+}
+
+export const alertsFeature: Feature = {
+  screens: { Inbox, AlertTrail, AlertCheck, AlertPreferences, AlertCheckUp },
+  HomeAction: Bell,
+  HomeSection: HomeExplainer,
+  settingsRows: [NotificationsRow],
+  WhileSignedIn: AlertListener,
+  WhileUnlocked: UnlockedAlertWork,
+};

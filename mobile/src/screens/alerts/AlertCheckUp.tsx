@@ -1,0 +1,102 @@
+import type { Alert } from '@money-transfer/core/api/alerts';
+import { useMutation } from '@tanstack/react-query';
+import { manufacturer } from 'expo-device';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { FilterChips } from '../../components/FilterChips';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useFollowedAlert } from '../../hooks/useFollowedAlert';
+import { useOnline } from '../../hooks/useOnline';
+import { openNotificationSettings } from '../../platform/notifications';
+import { sendTestAlert } from '../../services/alerts';
+import { Trail } from './AlertTrail';
+import { findingOf, makeOf, PHONE_MAKES } from './check-up-words';
+import { PermissionAdvice } from './Permission';
+
+const ON_ITS_WAY = {
+  icon: 'clock',
+  title: 'On its way',
+  message: 'If your phone does not confirm it in 30 seconds, an SMS follows.',
+} as const;
+
+function TestResult({ sent }: { sent: Alert }): ReactElement {
+  const alert = useFollowedAlert(sent);
+  return (
+    <Stack gap="md" aria-live="polite">
+      <Callout {...(findingOf(alert) ?? ON_ITS_WAY)} />
+      <Trail alert={alert} />
+    </Stack>
+  );
+}
+
+function BatteryAdvice(): ReactElement {
+  const [make, setMake] = useState(makeOf(manufacturer).value);
+  const steps = PHONE_MAKES.find(({ value }) => value === make)?.steps ?? [];
+  return (
+    <Section title="If alerts come late">
+      <Text colour="muted">
+        Many phones stop apps to save battery. Menu names differ a little between models.
+      </Text>
+      <FilterChips label="Your phone" choices={PHONE_MAKES} value={make} onChange={setMake} />
+      <Panel role="list" aria-label="Steps">
+        {steps.map((step, index) => (
+          <Stack key={step} role="listitem" row gap="md" style={styles.step}>
+            <Text weight={700} colour="brand" style={styles.number}>
+              {index + 1}
+            </Text>
+            <Text style={styles.fill}>{step}</Text>
+          </Stack>
+        ))}
+      </Panel>
+      {openNotificationSettings && (
+        <Button
+          kind="secondary"
+          compact
+          label="Open this app’s settings"
+          onPress={openNotificationSettings}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function AlertCheckUp(): ReactElement {
+  const online = useOnline();
+  const { mutate, data: sent, isPending, error } = useMutation({ mutationFn: sendTestAlert });
+  return (
+    <Page
+      title="Alert check-up"
+      footer={
+        <Button
+          label="Send a test alert"
+          busy={isPending}
+          disabled={!online}
+          onPress={() => mutate()}
+        />
+      }
+    >
+      {error && <Callout tone="negative" title="No test was sent" message={error.message} />}
+      {sent ? (
+        <TestResult key={sent.id} sent={sent} />
+      ) : (
+        <Text colour="muted">
+          A test travels the same way as a real alert, and shows you how it arrived.
+        </Text>
+      )}
+      <PermissionAdvice />
+      <BatteryAdvice />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { alignItems: 'flex-start' },
+  number: { minWidth: 12 },
+  fill: { flex: 1 },
+});

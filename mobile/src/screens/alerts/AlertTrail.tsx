@@ -1,0 +1,65 @@
+import { trailOf } from '@money-transfer/core/alert-trail';
+import type { Alert } from '@money-transfer/core/api/alerts';
+import { formatClock, formatDay } from '@money-transfer/core/wat-format';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useFollowedAlert } from '../../hooks/useFollowedAlert';
+import { goTo, goToTab, type ScreenProps } from '../../navigation/routes';
+import { AlertWords } from './AlertPanel';
+
+export function Trail({ alert }: { alert: Alert }): ReactElement {
+  return (
+    <Panel ruled role="list" aria-label="Delivery">
+      {trailOf(alert).map(({ label, note, at, wentWell }) => (
+        <View key={label} role="listitem">
+          <ListRow
+            title={label}
+            subtitle={note}
+            leading={
+              <Icon
+                name={wentWell ? 'check-circle' : 'minus-circle'}
+                size={18}
+                colour={wentWell ? 'positive' : 'muted'}
+              />
+            }
+            trailing={
+              <Text variant="caption" colour="muted" align="right">
+                {formatDay(at) !== formatDay(alert.createdAt) && `${formatDay(at)}\n`}
+                {formatClock(at, { seconds: true })}
+              </Text>
+            }
+          />
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
+function nextStep({ transactionId, category }: Alert): ReactElement | undefined {
+  if (transactionId)
+    return <Button label="View receipt" onPress={() => goTo('Receipt', { id: transactionId })} />;
+  if (category === 'security')
+    return <Button label="Review security settings" onPress={() => goToTab('Settings')} />;
+  return undefined;
+}
+
+export function AlertTrail({ route }: ScreenProps<'AlertTrail'>): ReactElement {
+  const alert = useFollowedAlert(route.params.alert);
+  return (
+    <Page title="Alert" footer={nextStep(alert)}>
+      <Panel>
+        <AlertWords alert={alert} />
+      </Panel>
+      <Section title={`Delivery on ${formatDay(alert.createdAt)}`}>
+        <Trail alert={alert} />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,99 @@
+import type { InboxFilter } from '@money-transfer/core/api/alerts';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { FilterChips } from '../../components/FilterChips';
+import { IconButton } from '../../components/IconButton';
+import { notify } from '../../components/notices';
+import { Page } from '../../components/Page';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useInbox, useInboxTrimming } from '../../hooks/useInbox';
+import { useOnline } from '../../hooks/useOnline';
+import { goTo } from '../../navigation/routes';
+import { markAllRead } from '../../services/alerts';
+import { useAlertsStore } from '../../stores/alerts';
+import { GUTTER, SPACE } from '../../theme/metrics';
+import { InboxList } from './InboxList';
+
+const FILTERS: { value: InboxFilter | 'all'; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'unread', label: 'Unread' },
+  { value: 'money_in', label: 'Money in' },
+  { value: 'money_out', label: 'Money out' },
+  { value: 'card', label: 'Cards' },
+  { value: 'security', label: 'Security' },
+];
+
+function UnreadLine(): ReactElement | null {
+  const online = useOnline();
+  const unreadCount = useAlertsStore((alerts) => alerts.unreadCount);
+  const newest = useInbox().data?.[0];
+  const { mutate, isPending } = useMutation({
+    mutationFn: markAllRead,
+    onError: ({ message }) => notify.error('Not marked as read', message),
+  });
+  if (unreadCount === 0 || !newest) return null;
+  return (
+    <Stack row gap="sm" style={styles.unread}>
+      <Text variant="label" style={styles.fill}>
+        {unreadCount} unread
+      </Text>
+      <Button
+        kind="quiet"
+        compact
+        icon="check"
+        label="Mark all read"
+        busy={isPending}
+        disabled={!online}
+        onPress={() => mutate(newest.position)}
+      />
+    </Stack>
+  );
+}
+
+export function Inbox(): ReactElement {
+  const [filter, setFilter] = useState<InboxFilter | 'all'>('all');
+  useInboxTrimming();
+  return (
+    <Page
+      title="Alerts"
+      scroll={false}
+      action={
+        <IconButton
+          icon="sliders"
+          label="Alert settings"
+          onPress={() => goTo('AlertPreferences')}
+        />
+      }
+      footer={
+        <Button
+          kind="secondary"
+          compact
+          icon="shield"
+          label="Check an alert"
+          onPress={() => goTo('AlertCheck')}
+        />
+      }
+    >
+      <View>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.filters}
+        >
+          <FilterChips label="Show" choices={FILTERS} value={filter} onChange={setFilter} />
+        </ScrollView>
+      </View>
+      <UnreadLine />
+      <InboxList key={filter} filter={filter === 'all' ? undefined : filter} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  unread: { paddingLeft: GUTTER, paddingRight: SPACE.xs },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { notify } from '../../components/notices';
+import { useOnline } from '../../hooks/useOnline';
+import { goTo } from '../../navigation/routes';
+import { clearNotifications, onNotificationTap, setBadge } from '../../platform/notifications';
+import type { Banner } from '../../services/alertAnnouncer';
+import { alertChannel } from '../../services/alertChannel';
+import { refreshPermission } from '../../services/alertPermission';
+import { fetchAlert } from '../../services/alerts';
+import { isOnline } from '../../services/connection';
+import { onSignOut } from '../../services/session';
+import { useAlertsStore } from '../../stores/alerts';
+import { useSessionStore } from '../../stores/session';
+import { openAlert } from './open-alert';
+
+const REGISTER_RETRY_MS = 15_000;
+
+const openInbox = (): void => goTo('Inbox');
+
+function showBanner({ title, body, alert }: Banner): void {
+  const show = alert?.category === 'security' ? notify.warning : notify.info;
+  show(title, body, () => (alert ? openAlert(alert) : openInbox()));
+}
+
+onSignOut(() => {
+  useAlertsStore.setState({ unreadCount: 0, tapped: null });
+  void Promise.allSettled([clearNotifications(), alertChannel.release()]);
+});
+
+/** Runs from sign-in to sign-out, also behind the lock. */
+export function AlertListener(): null {
+  const client = useQueryClient();
+  const feedToken = useSessionStore((session) => session.feedToken);
+  const unreadCount = useAlertsStore((alerts) => alerts.unreadCount);
+
+  useEffect(
+    () =>
+      alertChannel.onAlert((arrival) => {
+        if (arrival.kind === 'banner') showBanner(arrival);
+        // Behind the lock nothing can be fetched, and unlocking refreshes everything.
+        else if (useSessionStore.getState().phase === 'unlocked') void client.invalidateQueries();
+      }),
+    [client, feedToken],
+  );
+  useEffect(
+    () => onNotificationTap((alertId) => useAlertsStore.setState({ tapped: { alertId } })),
+    [],
+  );
+  useEffect(() => void setBadge(unreadCount), [unreadCount]);
+  return null;
+}
+
+/** What has to wait for the lock to lift: the token, and a notification that was tapped. */
+export function UnlockedAlertWork(): null {
+  const online = useOnline();
+  const permission = useAlertsStore((alerts) => alerts.permission);
+  const tapped = useAlertsStore((alerts) => alerts.tapped);
+
+  // Coming back from the system's settings always passes through the lock, and so through here.
+  useEffect(() => void refreshPermission(), []);
+
+  useEffect(() => {
+    if (!online || !permission) return;
+    const register = (): void =>
+      void alertChannel.registerToken().then(
+        () => clearInterval(retry),
+        () => undefined,
+      );
+    const retry = setInterval(register, REGISTER_RETRY_MS);
+    register();
+    return () => clearInterval(retry);
+  }, [online, permission]);
+
+  useEffect(() => {
+    if (!tapped) return;
+    useAlertsStore.setState({ tapped: null });
+    if (tapped.alertId && isOnline()) fetchAlert(tapped.alertId).then(openAlert, openInbox);
+    else openInbox();
+  }, [tapped]);
+  return null;
+}

@@ -1,0 +1,94 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { IconBadge } from '../../components/IconBadge';
+import { notify } from '../../components/notices';
+import { Panel } from '../../components/Panel';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { openNotificationSettings } from '../../platform/notifications';
+import {
+  askPermission,
+  dismissExplainer,
+  wasExplainerDismissed,
+} from '../../services/alertPermission';
+import { useAlertsStore } from '../../stores/alerts';
+import { SPACE } from '../../theme/metrics';
+import { DENIED_HINT } from './Entrances';
+
+async function turnOn(): Promise<void> {
+  if ((await askPermission()) === 'granted') notify.success('Notifications are on');
+  else notify.info(DENIED_HINT);
+}
+
+/** The system asks only once, so the reason comes first. */
+function Explainer({ onDismiss }: { onDismiss?: () => void }): ReactElement {
+  return (
+    <Panel>
+      <Stack row gap="md" style={styles.top}>
+        <IconBadge icon="bell" />
+        <Stack gap="xs" style={styles.fill}>
+          <Text role="heading" aria-level={2} variant="label" weight={600}>
+            Know the moment money moves
+          </Text>
+          <Text colour="muted">
+            Allow notifications to hear of each payment, refund and new sign-in. No adverts. Until
+            then, alerts come by SMS.
+          </Text>
+        </Stack>
+      </Stack>
+      <Stack row gap="sm" style={styles.buttons}>
+        {onDismiss && <Button kind="quiet" compact label="Keep SMS" onPress={onDismiss} />}
+        <Button compact label="Allow notifications" onPress={turnOn} style={styles.main} />
+      </Stack>
+    </Panel>
+  );
+}
+
+export function HomeExplainer(): ReactElement | null {
+  const permission = useAlertsStore((alerts) => alerts.permission);
+  const [dismissed, setDismissed] = useState(true);
+  useEffect(() => void wasExplainerDismissed().then(setDismissed), []);
+
+  if (permission !== 'unasked' || dismissed) return null;
+  return (
+    <Explainer
+      onDismiss={() => {
+        setDismissed(true);
+        void dismissExplainer();
+      }}
+    />
+  );
+}
+
+/** What stands between this phone and its notifications, if anything does. */
+export function PermissionAdvice(): ReactElement | null {
+  const permission = useAlertsStore((alerts) => alerts.permission);
+  if (permission === 'unasked') return <Explainer />;
+  if (permission !== 'denied') return null;
+  const place = openNotificationSettings
+    ? 'your phone’s settings'
+    : 'your browser’s settings for this site';
+  return (
+    <Callout
+      tone="waiting"
+      icon="bell-off"
+      title="Notifications are blocked"
+      message={`SMS alerts still go out, and your inbox still fills. To get notifications, allow them in ${place}.`}
+      action={
+        openNotificationSettings && {
+          label: 'Open phone settings',
+          onPress: openNotificationSettings,
+        }
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
+  buttons: { flexWrap: 'wrap-reverse', justifyContent: 'center' },
+  main: { flexGrow: 1, paddingHorizontal: SPACE.md },
+});
