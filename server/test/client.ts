@@ -1,8 +1,10 @@
+import { request } from 'undici';
+
 export const jsonClient = (baseUrl, headers = () => ({})) => {
   const send =
     (method) =>
     async (path, body = undefined) => {
-      const response = await fetch(baseUrl() + path, {
+      const response = await request(baseUrl() + path, {
         method,
         headers: {
           ...(body !== undefined && { 'content-type': 'application/json' }),
@@ -10,7 +12,7 @@ export const jsonClient = (baseUrl, headers = () => ({})) => {
         },
         body: JSON.stringify(body),
       });
-      return { status: response.status, body: await response.json() };
+      return { status: response.statusCode, body: await response.body.json() };
     };
   return {
     get: send('GET'),

@@ -5,6 +5,7 @@ import pg from 'pg';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { startServer } from '../src/server';
 import { jsonClient, ok } from './client';
+import { sandboxControls } from './controls';
 import { createUser } from './users';
 
 export { ok };
@@ -50,7 +51,6 @@ export async function startWorld({ settings: overrides = {}, sandbox: sandboxOpt
     startServer({ ...settings, ...change }, { clock, logTo: { write: (line) => logs.push(line) } });
   const nodes = [await startNode()];
   sandbox.connect(nodes[0].url);
-  const controls = jsonClient(() => `${sandbox.url}/control/`);
 
   const world = {
     sandbox,
@@ -65,17 +65,7 @@ export async function startWorld({ settings: overrides = {}, sandbox: sandboxOpt
       return nodes[0].services.db;
     },
     api: jsonClient(() => nodes[0].url),
-    controls,
-    /** Posts a sandbox control, or gets it when there is no body. */
-    control: (path, body = undefined) => ok(body ? controls.post(path, body) : controls.get(path)),
-    messages: async (phone) =>
-      (await world.control(`messages?phone=${encodeURIComponent(phone)}`)).items,
-    lastCode: async (phone) =>
-      (await world.messages(phone))
-        .map(({ text }) => /^\d{6}(?= is your)/.exec(text)?.[0])
-        .find(Boolean),
-    orders: async (transactionId) =>
-      (await world.control(`orders?transactionId=${transactionId}`)).items,
+    ...sandboxControls(sandbox.url),
     createUser: (options = undefined) => createUser(world, options),
 
     /** Waits until everything that is due has been done. */
