@@ -2,7 +2,10 @@ import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { Problem } from '@money-transfer/core/api/common';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { describePartnerProtocols } from '../partners/openapi';
 import type { Api } from './api';
+
+const PARTNER_PROTOCOLS = '/docs/partners.json';
 
 /** Serves /docs, made from the same schemas that check each request. */
 export async function serveReference(api: Api): Promise<void> {
@@ -23,5 +26,21 @@ export async function serveReference(api: Api): Promise<void> {
       return jsonSchemaTransform({ ...route, schema: { tags, ...schema, response } });
     },
   });
-  await api.register(swaggerUi, { routePrefix: '/docs', uiConfig: { validatorUrl: null } });
+
+  let protocols: object | undefined;
+  api.get(
+    PARTNER_PROTOCOLS,
+    { schema: { hide: true } },
+    async () => (protocols ??= describePartnerProtocols()),
+  );
+
+  const urls = [
+    { name: 'Wallet API', url: '/docs/json' },
+    { name: 'Partner protocols', url: PARTNER_PROTOCOLS },
+  ];
+  await api.register(swaggerUi, {
+    routePrefix: '/docs',
+    theme: { title: 'Money Transfer reference' },
+    uiConfig: { urls, validatorUrl: null },
+  });
 }
