@@ -1,0 +1,120 @@
+// Each release's data, opened by today's code. A kept dump never changes: add a migration instead.
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { MINUTE_MS } from '@money-transfer/core/time';
+import { sql } from 'kysely';
+import { pino } from 'pino';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import manifest from '../../../package.json' with { type: 'json' };
+import { openDatabase } from '../../src/db/database';
+import { audit } from '../../src/operations/audit';
+import { jsonClient } from '../client';
+import { newDatabase, ok, startWorld } from '../harness';
+import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN, verifyByPhone } from '../users';
+
+const FOLDER = new URL('releases/', import.meta.url);
+const RELEASES = readdirSync(FOLDER).flatMap((name) => /^(.+)\.sql$/.exec(name)?.[1] ?? []);
+
+/** What every dump must hold. No release has made a `fee` row, or left a payment `failed`. */
+const KINDS = {
+  'transactions.type':
+    'airtime cable card_create card_fund card_refund card_spend credit data electricity giftcard reversal swap transfer',
+  'transactions.status': 'pending reversed successful',
+  'entries.account': 'bank biller card card_hold fees issuer suspense wallet',
+  'users.status': 'active closed locked',
+  'cards.status': 'active frozen terminated',
+  'swaps.status': 'paid rejected submitted verifying',
+  'tickets.status': 'answered closed open',
+  'flags.kind':
+    'amount_mismatch card_shortfall float_exhausted pending_too_long statement_difference success_after_refund suspense unknown_card unknown_order unmatched_swap',
+};
+
+/** Loads a dump, and says what it holds before any migration has touched it. */
+async function restore(location, dump) {
+  const { db, close } = await openDatabase(location, pino({ level: 'silent' }));
+  await sql.raw(dump).execute(db);
+
+  const emptyTables = [];
+  for (const { name } of await db.introspection.getTables()) {
+    const { rows } = await sql`SELECT 1 FROM ${sql.table(name)} LIMIT 1`.execute(db);
+    if (rows.length === 0) emptyTables.push(name);
+  }
+  const kinds = {};
+  for (const column of Object.keys(KINDS)) {
+    const [table] = column.split('.');
+    const rows = await db.selectFrom(table).select(`${column} as kind`).distinct().execute();
+    kinds[column] = rows.map(({ kind }) => kind);
+  }
+  await close();
+  return { emptyTables, kinds };
+}
+
+async function signIn(world, phone) {
+  const challenge = await ok(world.api.post('/auth/signin', { phone, password: PASSWORD }));
+  const { refreshToken } = await verifyByPhone(world, phone, challenge);
+  const pins = { refreshToken, signInPin: SIGN_IN_PIN, transactionPin: TRANSACTION_PIN };
+  const { accessToken } = await ok(world.api.post('/auth/pins', pins));
+  return jsonClient(
+    () => world.server.url,
+    () => ({ authorization: `Bearer ${accessToken}` }),
+  );
+}
+
+test('this release has its dump', () => expect(RELEASES).toContain(manifest.version));
+
+describe.each(RELEASES)('the data of release %s', (release) => {
+  const read = (extension) => readFileSync(new URL(`${release}.${extension}`, FOLDER), 'utf8');
+  const facts = JSON.parse(read('json'));
+  let directory, held, world, user;
+
+  beforeAll(async () => {
+    directory = mkdtempSync(join(tmpdir(), 'money-transfer-upgrade-'));
+    const fresh = await newDatabase();
+    const database = fresh === 'memory' ? { directory } : fresh;
+    held = await restore(database, read('sql'));
+    world = await startWorld({
+      settings: { mode: 'production', database, secretKeys: [facts.throwawayKey] },
+    });
+    await world.advance(Date.parse(facts.takenAt) - world.clock.now() + 15 * MINUTE_MS);
+    user = await signIn(world, facts.phone);
+  });
+
+  afterAll(async () => {
+    await world?.close();
+    rmSync(directory, { recursive: true });
+  });
+
+  test('has rows in every table, and every kind of record', () => {
+    expect(held.emptyTables).toEqual([]);
+    for (const [column, kinds] of Object.entries(KINDS)) {
+      expect(held.kinds[column], column).toEqual(expect.arrayContaining(kinds.split(' ')));
+    }
+  });
+
+  test('passes the audit', async () => {
+    expect(await audit(world.db)).toMatchObject({ faults: [] });
+  });
+
+  test('shows a user their money', async () => {
+    expect(await ok(user.get('/wallet'))).toMatchObject({ balanceKobo: facts.balanceKobo });
+    expect(await ok(user.get(`/cards/${facts.card.id}`))).toMatchObject(facts.card);
+  });
+
+  test('opens an electricity token and a gift code', async () => {
+    const detailOf = async ({ id }) => (await ok(user.get(`/transactions/${id}`))).detail;
+    expect(facts.electricity.token).toMatch(/^\d{20}$/);
+    expect((await detailOf(facts.electricity)).token).toBe(facts.electricity.token);
+    expect(await detailOf(facts.giftCard)).toMatchObject({ giftCode: facts.giftCard.giftCode });
+  });
+
+  test.each(['transactions', 'alerts', 'cards', 'swaps', 'tickets', 'beneficiaries'])(
+    'lists their %s',
+    async (list) => expect((await ok(user.get(`/${list}`))).items).not.toEqual([]),
+  );
+
+  test('finishes the payment that was pending', async () => {
+    const payment = await ok(user.get(`/transactions/${facts.pendingId}`));
+    expect(payment.status).toBe('successful');
+  });
+});
