@@ -1,9 +1,29 @@
 import { naira } from '@money-transfer/core/money';
 import { expect, test } from './support/fixtures';
 import { button, openApp, unlock } from './support/screens';
-import { balance } from './support/transfers';
+import { balance, shown, tab, transactionRows } from './support/transfers';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+test('a credit shows by itself, and its repeated notice adds nothing', async ({
+  page,
+  createUser,
+  sandbox,
+}) => {
+  const user = await createUser();
+  await openApp(page, user);
+  await expect(balance(page)).toHaveText('₦0.00');
+  await expect(shown(page, 'Fund your wallet to get started')).toBeVisible();
+
+  const sessionId = `session-${user.accountNumber}`;
+  await sandbox.credit(user.accountNumber, naira(5_000), { sessionId });
+  await expect(balance(page)).toHaveText('₦5,000.00');
+
+  await sandbox.credit(user.accountNumber, naira(5_000), { sessionId });
+  expect(await user.balanceKobo()).toBe(naira(5_000));
+  await tab(page, 'History').click();
+  await expect(transactionRows(page)).toHaveText([/\+₦5,000.00/]);
+});
 
 test('the account number is copied and shared, and the balance stays hidden', async ({
   page,
