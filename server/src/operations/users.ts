@@ -68,6 +68,8 @@ export async function restoreAccess(
 
   await db.transaction().execute(async (tx) => {
     const { id: userId } = await requireUser(tx, phone);
+    // A reset that a thief left waiting would otherwise replace the owner's new PINs.
+    await tx.deleteFrom('pinResets').where('userId', '=', userId).execute();
     await signOutDevices(tx, userId);
     // Whoever holds the lost SIM may have a code that is still good.
     await tx.deleteFrom('smsChallenges').where('phone', '=', phone).execute();
