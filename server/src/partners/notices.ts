@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Code } from '@money-transfer/core/api/common';
 import type { Feature } from '../feature';
 import type { Api } from '../http/api';
+import { nestingProblem } from '../http/nesting';
 import { malformed, Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { migrations, storeNotice } from './notice-store';
@@ -43,6 +44,9 @@ function readAs<Body>(schema: z.ZodType<Body>, body: unknown): Body {
   return data;
 }
 
+// A partner speaks for every user from a few addresses, and a refused authorisation is a decline.
+const NOTICES_PER_ADDRESS_A_MINUTE = 1_000_000;
+
 const AnyNotice = z.object({ type: Code });
 
 function receiveNotices(api: Api, services: Services): void {
@@ -58,9 +62,11 @@ function receiveNotices(api: Api, services: Services): void {
 
     api.post<{ Body: Buffer | undefined }>(
       `/notices/${partner}`,
-      { schema: { hide: true } },
+      { schema: { hide: true }, config: { rateLimit: { max: NOTICES_PER_ADDRESS_A_MINUTE } } },
       async ({ body = Buffer.alloc(0), headers }) => {
         const signed = readSigned(verifiers, body, headers);
+        const tooDeep = nestingProblem(signed);
+        if (tooDeep) throw tooDeep;
         const { type } = readAs(AnyNotice, signed);
         const handler = handlers.find((candidate) => candidate.type === type);
         if (!handler) throw malformed('We take no notice of that type from this partner.', 'type');
