@@ -43,6 +43,14 @@ function buildRegistry({ db, clock, partners }: Services): Registry {
     (now) => sql`SELECT lane, extract(epoch FROM ${now} - min(created_at)) FROM orders GROUP BY 1`,
   );
   gauge(
+    'oldest_undelivered_alert_seconds',
+    'The age of the oldest alert whose push or SMS has not gone out yet.',
+    'lane',
+    (now) => sql`
+      SELECT lane, extract(epoch FROM ${now} - min((SELECT created_at FROM alerts WHERE id = alert_id)))
+      FROM alert_deliveries GROUP BY 1`,
+  );
+  gauge(
     'open_flags',
     'Flagged items that wait for the operator.',
     'kind',

@@ -72,13 +72,15 @@ it('rotates its secret key with nobody locked out', async () => {
 it('keeps metrics off the public port, and secrets out of its log', async () => {
   const port = await getPort();
   const world = await production({ metrics: { host: '127.0.0.1', port } });
-  const user = await world.createUser({ balanceKobo: naira(500) });
-  await world.control('switches', { payment: 'down' });
+  const user = await world.createUser();
+  await world.control('switches', { payment: 'down', sms: 'fail' });
+  await user.credit(naira(500));
   await ok(user.pay(user.transfer(naira(100))));
   await world.advance(MINUTE_MS);
 
   const metrics = await (await fetch(`http://127.0.0.1:${port}/metrics`)).text();
   expect(metrics).toContain('money_transfer_oldest_pending_seconds{lane="bank"} 60');
+  expect(metrics).toContain('money_transfer_oldest_undelivered_alert_seconds{lane="sms"} 60');
   expect(metrics).toContain('money_transfer_partner_errors_total{partner="bank"} 2');
   expect((await world.api.get('/metrics')).status).toBe(404);
   expect((await world.api.get('/app')).status).toBe(404);

@@ -8,6 +8,7 @@ import { statement } from '../db/statement';
 import { raiseFlag } from '../flags/raise';
 import { sealValuables } from '../ledger/present';
 import type { TransactionRow } from '../ledger/tables';
+import { lockWallet } from '../ledger/wallets';
 import type { Services } from '../services';
 import { findKind } from './kind';
 import { isDefinite, nextStep } from './outcome';
@@ -81,8 +82,11 @@ async function apply(
         detail: { ...payment.detail, ...detail },
         sealedValuables: valuables ? sealValuables(services.keys, payment.id, valuables) : null,
       };
-      await kind.afterDelivery?.(tx, now, delivered, report);
-      return { transaction: delivered, balanceKobo };
+      if (!kind.afterDelivery) return { transaction: delivered, balanceKobo };
+      await kind.afterDelivery(tx, now, delivered, report);
+      // It may have moved money, and the alert tells the balance after everything.
+      const wallet = await lockWallet(tx, payment.userId);
+      return { transaction: delivered, balanceKobo: wallet.balanceKobo };
     }
   }
 }
