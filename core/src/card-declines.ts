@@ -16,7 +16,6 @@ export const DECLINE_REASONS = [
   'monthly_limit',
   'insufficient_funds',
 ] as const;
-export type DeclineReason = (typeof DECLINE_REASONS)[number];
 
 export type Remedy =
   'fund' | 'unfreeze' | 'unblock' | 'controls' | 'reveal' | 'support' | 'new_card';

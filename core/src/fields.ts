@@ -12,7 +12,7 @@ import {
 export const NAME_MAX_LENGTH = 60;
 export const NARRATION_MAX_LENGTH = 100;
 export const PASSWORD_MIN_LENGTH = 8;
-export const PASSWORD_MAX_LENGTH = 128;
+const PASSWORD_MAX_LENGTH = 128;
 
 // With the u flag, a surrogate matches only when it has lost its pair.
 // eslint-disable-next-line no-control-regex

@@ -1,6 +1,6 @@
 import { formatNairaShort, KOBO_PER_NAIRA, naira } from './money';
 
-export const PAYMENT_MAX_KOBO = naira(1_000_000);
+const PAYMENT_MAX_KOBO = naira(1_000_000);
 export const DAILY_MAX_KOBO = naira(2_000_000);
 export const CARD_CREATION_FEE_KOBO = naira(1_000);
 

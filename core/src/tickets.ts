@@ -9,7 +9,7 @@ export const TICKET_STATUS_LABELS: Record<TicketStatus, string> = {
   closed: 'Resolved',
 };
 
-export const SUBJECT_MAX_LENGTH = 100;
+const SUBJECT_MAX_LENGTH = 100;
 export const MESSAGE_MAX_LENGTH = 2_000;
 
 export const readSubject = textReader({ label: 'subject', maxLength: SUBJECT_MAX_LENGTH });

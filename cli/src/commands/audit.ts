@@ -1,4 +1,5 @@
 import { openDatabase } from '@money-transfer/server/db/database';
+import { countOf } from '@money-transfer/server/http/refusal';
 import { audit as checkBooks, type AuditReport } from '@money-transfer/server/operations/audit';
 import type { DatabaseLocation } from '@money-transfer/server/settings';
 import { pino } from 'pino';
@@ -27,10 +28,12 @@ export const audit = operatorCommand('audit')
   .action(async (options: OperatorOptions) => {
     const { wallets, transactions, faults } = await auditInstallation(options);
     for (const { claim, count, examples } of faults) {
-      console.log(`\nNot true, in ${count} cases: ${claim}.`);
+      console.log(`\nNot true, in ${countOf(count, 'case')}: ${claim}.`);
       for (const example of examples) console.log(`  ${example}`);
     }
     const verdict = faults.length === 0 ? 'The books are right' : '\nThe books are off';
-    console.log(`${verdict}: ${wallets} wallets and ${transactions} transactions checked.`);
+    console.log(
+      `${verdict}: ${countOf(wallets, 'wallet')} and ${countOf(transactions, 'transaction')} checked.`,
+    );
     process.exitCode = faults.length === 0 ? 0 : 1;
   });

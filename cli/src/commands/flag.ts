@@ -1,7 +1,9 @@
 import { Id } from '@money-transfer/core/api/common';
+import { readAmount } from '@money-transfer/core/money';
 import { Report } from '@money-transfer/core/partners/orders';
 import { readPhone } from '@money-transfer/core/phone';
-import { endFlag, type Ending } from '@money-transfer/server/operations/end-flag';
+import { endFlag } from '@money-transfer/server/operations/end-flag';
+import type { Ending } from '@money-transfer/server/operations/endings';
 import { Command, InvalidArgumentError } from 'commander';
 import {
   auditedCommand,
@@ -60,7 +62,7 @@ export const flag = new Command('flag')
       .action(list),
   )
   .addCommand(
-    ending('settle', 'mark its pending payment successful')
+    ending('settle', 'mark its pending payment successful, or end its overdue swap')
       .option('--delivery <json>', 'the token, gift code or card, as in a report', readDelivery)
       .action((id: string, options: AuditedOptions & Pick<Report, 'delivery'>) =>
         end(id, { action: 'settle', delivery: options.delivery }, options),
@@ -72,10 +74,11 @@ export const flag = new Command('flag')
     ),
   )
   .addCommand(
-    ending('assign', 'pay its suspense money into a wallet')
+    ending('assign', 'pay its suspense money, or for its unmatched airtime, into a wallet')
       .argument('<phone>', "the wallet's number", typedArgument(readPhone))
-      .action((id: string, phone: string, options: AuditedOptions) =>
-        end(id, { action: 'assign', phone }, options),
+      .option('--amount <naira>', 'what unmatched airtime pays', typedArgument(readAmount))
+      .action((id: string, phone: string, options: AuditedOptions & { amount?: number }) =>
+        end(id, { action: 'assign', phone, amountKobo: options.amount }, options),
       ),
   )
   .addCommand(

@@ -125,8 +125,6 @@ export const CardActivity = z.object({
 });
 export type CardActivity = z.infer<typeof CardActivity>;
 
-export const ActivityQuery = z.object({ cursor: Code.optional() });
-
 export const Subscription = z.object({
   merchant: z.string(),
   cadence: z.enum(CADENCES),

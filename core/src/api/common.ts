@@ -31,6 +31,8 @@ export const Pin = typed(readPin);
 export const NetworkId = z.enum(NETWORKS, 'Choose MTN, Airtel, Glo or 9mobile.');
 export const Done = z.object({});
 
+export const PageQuery = z.object({ cursor: Code.optional() });
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -62,7 +62,7 @@ export const PaymentRequest = z.discriminatedUnion(
 );
 export type PaymentRequest = z.infer<typeof PaymentRequest>;
 
-export const TopUpLine = z.discriminatedUnion('type', [
+const TopUpLine = z.discriminatedUnion('type', [
   PURCHASES.airtime.extend({ reference: Reference }),
   PURCHASES.data.extend({ reference: Reference }),
 ]);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readMessage, readSubject, TICKET_STATUSES } from '../tickets';
-import { Code, Id, Moment, typed } from './common';
+import { Id, Moment, typed } from './common';
 import { Transaction } from './transactions';
 
 export const Ticket = z.object({
@@ -41,5 +41,3 @@ export const NewTicket = NewMessage.extend({
   transactionId: Id.optional(),
 });
 export type NewTicket = z.infer<typeof NewTicket>;
-
-export const TicketsQuery = z.object({ cursor: Code.optional() });

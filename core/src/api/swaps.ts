@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SWAP_STATUSES } from '../swaps';
-import { AmountKobo, Code, Id, Kobo, Moment, NetworkId } from './common';
+import { AmountKobo, Id, Kobo, Moment, NetworkId } from './common';
 
 const RateBasisPoints = z.int().describe('8000 pays 80% of the airtime, rounded down to a kobo.');
 
@@ -25,6 +25,7 @@ export const Swap = z.object({
   payoutKobo: Kobo.describe('What was quoted or, once paid, what was paid.'),
   senderPhone: z.string().describe("The user's verified number. Only its airtime counts."),
   receivingPhone: z.string(),
+  sample: z.boolean().describe('True in the demo, where nobody receives real airtime.'),
   transferMaxKobo: Kobo.describe('The most that the network moves in one transfer.'),
   receivedKobo: Kobo.describe('The airtime that the biller has confirmed so far.'),
   status: z.enum(SWAP_STATUSES),
@@ -34,5 +35,3 @@ export const Swap = z.object({
   createdAt: Moment,
 });
 export type Swap = z.infer<typeof Swap>;
-
-export const SwapQuery = z.object({ cursor: Code.optional() });

@@ -2,7 +2,8 @@ import { naira } from '@money-transfer/core/money';
 import { DAY_MS, MINUTE_MS } from '@money-transfer/core/time';
 import { describe, expect, it } from 'vitest';
 import { ok, sharedWorld } from '../../test/harness';
-import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN } from '../../test/users';
+import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN, verifyByPhone } from '../../test/users';
+import { restoreAccess } from '../operations/users';
 
 const world = sharedWorld();
 
@@ -35,7 +36,25 @@ async function recover({ phone }) {
     world.api.post('/auth/recovery/reset', { ...pass, ...KNOWN, forgotten, ...fields });
 }
 
+const restore = ({ phone }, restoration) =>
+  restoreAccess(world.server.services, phone, restoration, {
+    actor: 'operator:test',
+    reason: 'Lost SIM.',
+  });
+
 describe('changing a secret', () => {
+  it('ends a sign-in that was begun with the old password', async () => {
+    const user = await world.createUser();
+    const challenge = await ok(signIn(user, PASSWORD));
+    const code = await world.lastCode(user.phone);
+    await ok(
+      user.api.put('/account/password', { currentPassword: PASSWORD, newPassword: FRESH.password }),
+    );
+    expect(await world.api.post('/auth/verify', { ...challenge, code })).toMatchObject(
+      refusal(422, 'code_expired'),
+    );
+  });
+
   it('replaces the sign-in PIN, signs other devices out and alerts', async () => {
     const user = await world.createUser();
     const other = await user.addDevice();
@@ -216,6 +235,25 @@ describe('resetting both PINs', () => {
     expect(await pending(user)).toEqual({ effectiveAt: null });
     await world.advance(2 * DAY_MS);
     await ok(unlock(user, SIGN_IN_PIN));
+  });
+
+  it('is taken from whoever has the lost SIM when support restores the account', async () => {
+    const user = await world.createUser();
+    const reset = await recover(user);
+    await ok(reset('bothPins', NEW_PINS));
+    const phone = '+2348099990001';
+    await restore(user, { newPhone: phone });
+    expect(await reset('bothPins', NEW_PINS)).toMatchObject(refusal(422, 'recovery_expired'));
+
+    await world.advance(2 * DAY_MS);
+    const { refreshToken } = await verifyByPhone(
+      world,
+      phone,
+      await ok(signIn({ phone }, PASSWORD)),
+    );
+    const confirm = (pins) => world.api.post('/auth/pins', { refreshToken, ...pins });
+    expect(await confirm(NEW_PINS)).toMatchObject(refusal(422, 'wrong_pin'));
+    await ok(confirm(KNOWN));
   });
 
   it('cannot be seen or cancelled by another user', async () => {

@@ -34,7 +34,7 @@ const PROOFS: Record<Forgotten, SecretName[]> = {
 interface Pass {
   userId: string;
   expiresAtMs: number;
-  /** Ties the pass to the secrets as they were, so that any change uses it up. */
+  /** Ties the pass to the secrets and the number as they were, so that any change uses it up. */
   secretsDigest: string;
 }
 
@@ -43,7 +43,8 @@ const limitResets = rateLimit({ name: 'resets', max: 30, windowMs: 15 * MINUTE_M
 async function digestSecrets(db: Db, userId: string): Promise<string> {
   const rows = await db
     .selectFrom('credentials')
-    .select('hash')
+    .innerJoin('users', 'id', 'userId')
+    .select(['hash', 'phone'])
     .where('userId', '=', userId)
     .orderBy('kind')
     .execute();

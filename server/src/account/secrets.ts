@@ -58,10 +58,15 @@ export interface Replacement {
   news: string;
 }
 
-/** Whoever knew the old secret loses their sessions and any reset that they had waiting. */
+/** Whoever knew the old secret loses their sessions, and any sign-in or reset under way. */
 export async function replaceSecrets(tx: Tx, now: Date, replacement: Replacement): Promise<void> {
   const { userId, deviceId, hashes, news } = replacement;
   await tx.deleteFrom('pinResets').where('userId', '=', userId).execute();
+  await tx
+    .deleteFrom('smsChallenges')
+    .where('purpose', '=', 'sign_in')
+    .where('phone', '=', tx.selectFrom('users').select('phone').where('id', '=', userId))
+    .execute();
   // Devices before credentials, the order in which an unlock locks them.
   await signOutDevices(tx, userId, deviceId);
   if (deviceId) await updateDevice(tx, deviceId, { pinFailures: 0 });

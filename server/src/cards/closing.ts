@@ -4,6 +4,7 @@ import { SECOND_MS } from '@money-transfer/core/time';
 import { recordAlerts } from '../alerts/record';
 import type { Tx } from '../db/database';
 import { raiseFlag } from '../flags/raise';
+import { storeFetched } from '../partners/notice-store';
 import type { NoticeHandler } from '../partners/notices';
 import type { Services } from '../services';
 import { sweepIfTerminated } from './book';
@@ -46,6 +47,8 @@ export async function askIssuerToClose(services: Services, cardId: string): Prom
   });
   if (reply.outcome === 'answered' && reply.body.status === 'closed') {
     await confirmClosure(services, cardId);
+    const closure: ClosureNotice = { type: 'card_closure', cardId };
+    await storeFetched(services, 'issuer', closure);
   }
 }
 

@@ -1,7 +1,7 @@
 import type { CardActivity, CardList, VirtualCard } from '@money-transfer/core/api/cards';
 import type { Page } from '@money-transfer/core/api/common';
 import type { Db } from '../db/database';
-import { olderThan, pageFrom, wholeList } from '../http/paging';
+import { readPage, wholeList } from '../http/paging';
 import { isOpenOnce } from './decide';
 import { designOf } from './kinds';
 import { selectCardsOf, type Card } from './store';
@@ -51,19 +51,13 @@ export async function listCards(db: Db, now: Date, userId: string): Promise<Card
   };
 }
 
-export async function listActivity(
+export function listActivity(
   db: Db,
   cardId: string,
   cursor: string | undefined,
 ): Promise<Page<CardActivity>> {
-  let query = db.selectFrom('cardActivity').selectAll().where('cardId', '=', cardId);
-  if (cursor) query = query.where(olderThan(cursor));
-  const rows = await query
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(ACTIVITY_PAGE_SIZE + 1)
-    .execute();
-  return pageFrom(rows, ACTIVITY_PAGE_SIZE, (row) => ({
+  const query = db.selectFrom('cardActivity').selectAll().where('cardId', '=', cardId);
+  return readPage(query, { cursor, size: ACTIVITY_PAGE_SIZE }, (row) => ({
     ...row,
     createdAt: row.createdAt.toISOString(),
   }));

@@ -1,5 +1,4 @@
 import {
-  ActivityQuery,
   CardActivity,
   CardHold,
   CardList,
@@ -7,7 +6,7 @@ import {
   Subscription,
   VirtualCard,
 } from '@money-transfer/core/api/cards';
-import { IdParams, pageOf } from '@money-transfer/core/api/common';
+import { IdParams, pageOf, PageQuery } from '@money-transfer/core/api/common';
 import type { z } from 'zod';
 import type { Api } from '../http/api';
 import { wholeList } from '../http/paging';
@@ -38,7 +37,7 @@ export function readRoutes(api: Api, { db, clock }: Services): void {
       schema: {
         summary: "A card's purchases, refunds, declines and funding, newest first",
         params: IdParams,
-        querystring: ActivityQuery,
+        querystring: PageQuery,
         response: { 200: pageOf(CardActivity) },
       },
     },

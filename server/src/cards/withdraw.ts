@@ -2,7 +2,7 @@ import type { WithdrawalRequest } from '@money-transfer/core/api/cards';
 import { formatNaira } from '@money-transfer/core/money';
 import type { Tx } from '../db/database';
 import { only } from '../db/statement';
-import { Refusal, refused } from '../http/refusal';
+import { referenceReused, refused } from '../http/refusal';
 import type { TransactionRow } from '../ledger/tables';
 import { returnToWallet } from './book';
 import { requireInUse, requireNoDebt } from './guards';
@@ -23,9 +23,7 @@ export async function withdraw(
     .where('userId', '=', card.userId)
     .executeTakeFirst();
   if (original?.fingerprint === fingerprint) return original;
-  if (original) {
-    throw new Refusal(409, 'reference_reused', 'That reference belongs to a different payment.');
-  }
+  if (original) throw referenceReused('payment');
 
   requireInUse(card, 'be withdrawn from');
   requireNoDebt(card.debt, 'withdraw');

@@ -11,6 +11,7 @@ export type FlagKind =
   | 'card_shortfall'
   | 'unknown_card'
   | 'unmatched_swap'
+  | 'swap_overdue'
   | 'statement_difference';
 
 declare module '../db/tables' {
@@ -24,7 +25,7 @@ declare module '../db/tables' {
       summary: string;
       userId: string | null;
       transactionId: string | null;
-      /** On a `suspense` flag: the money that waits there. */
+      /** The money that waits in suspense, or the airtime that matched no swap. */
       amountKobo: number | null;
       createdAt: Date;
       resolvedAt: Date | null;

@@ -1,6 +1,6 @@
 import { malformed, type Refusal } from './refusal';
 
-export const MAX_NESTING = 16;
+const MAX_NESTING = 16;
 
 const nestsBeyond = (value: unknown, levels: number): boolean =>
   typeof value === 'object' &&

@@ -1,5 +1,6 @@
 import type { Page } from '@money-transfer/core/api/common';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Tables } from '../db/tables';
 import { malformed } from './refusal';
 
 interface Dated {
@@ -28,4 +29,18 @@ export function olderThan(cursor: string): RawBuilder<boolean> {
     /^(\d{1,14})_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/.exec(cursor) ?? [];
   if (!id) throw malformed('That page marker is not one of ours.', 'cursor');
   return sql`(created_at, id) < (${new Date(Number(timeMs))}, ${id})`;
+}
+
+/** One page of a query's rows, newest first. */
+export async function readPage<Table extends keyof Tables, Row extends Dated, Item>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  { cursor, size }: { cursor: string | undefined; size: number },
+  present: (row: Row) => Item,
+): Promise<Page<Item>> {
+  const rows = await (cursor ? query.where(olderThan(cursor)) : query)
+    .orderBy(sql`created_at`, 'desc')
+    .orderBy(sql`id`, 'desc')
+    .limit(size + 1)
+    .execute();
+  return pageFrom(rows, size, present);
 }

@@ -27,6 +27,9 @@ export const malformed = (message: string, field?: string): Refusal =>
 export const notFound = (thing: string): Refusal =>
   new Refusal(404, 'not_found', `We could not find that ${thing}.`);
 
+export const referenceReused = (thing: string): Refusal =>
+  new Refusal(409, 'reference_reused', `That reference belongs to a different ${thing}.`);
+
 export const partnerUnavailable = (message: string): Refusal =>
   new Refusal(503, 'partner_unavailable', message);
 

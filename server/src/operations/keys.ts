@@ -19,6 +19,8 @@ export async function countKeyUse(db: Db): Promise<KeyUse[]> {
       count(*) FILTER (WHERE NOT is_credential) AS sealed
     FROM (
       SELECT split_part(hash, '$', 1), true FROM credentials
+      UNION ALL SELECT split_part(sign_in_pin_hash, '$', 1), true FROM pin_resets
+      UNION ALL SELECT split_part(password_hash, '$', 1), true FROM agents WHERE disabled_at IS NULL
       UNION ALL SELECT split_part(sealed_body, '.', 1), false FROM notices
       UNION ALL SELECT split_part(sealed_valuables, '.', 1), false FROM transactions
         WHERE sealed_valuables IS NOT NULL

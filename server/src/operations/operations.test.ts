@@ -3,20 +3,38 @@ import { naira } from '@money-transfer/core/money';
 import { DAY_MS, MINUTE_MS, watDay } from '@money-transfer/core/time';
 import { sql } from 'kysely';
 import { afterEach, describe, expect, it } from 'vitest';
+import { createCard } from '../../test/cards';
 import { ok, sharedWorld } from '../../test/harness';
 import { openFlags, postNotice } from '../../test/notices';
 import { verifyByPhone } from '../../test/users';
+import { raiseFlag } from '../flags/raise';
+import { createAgent } from '../support/agents';
 import { audit } from './audit';
 import { CHECKS } from './audit-checks';
 import { endFlag } from './end-flag';
+import { countKeyUse } from './keys';
 import { reconcile } from './reconcile';
 import { restoreAccess, setUserStatus } from './users';
 
-const world = sharedWorld();
+let losesNotices = false;
+const world = sharedWorld({ sandbox: { interceptNotice: () => (losesNotices ? [] : [0]) } });
 const mandate = { actor: 'operator:test', reason: 'Checked with the partner.' };
 const end = (flag, ending) => endFlag(world.server.services, flag.id, ending, mandate);
 const flagOn = async (kind, subject) =>
   (await openFlags(world, kind)).find((flag) => flag.subject.includes(subject));
+
+const reconcileToday = () => reconcile(world.server.services, watDay(world.clock.now()));
+const startSwap = (user) =>
+  ok(
+    user.api.post('/swaps', {
+      reference: randomUUID(),
+      network: 'mtn',
+      airtimeKobo: naira(1_000),
+      expectedPayoutKobo: naira(800),
+    }),
+  );
+const airtimeFrom = ({ phone }, amountKobo, more = {}) =>
+  world.control('swaps/airtime', { senderPhone: phone, network: 'mtn', amountKobo, ...more });
 
 async function airtimeWith(payment, user) {
   await world.control('switches', { payment });
@@ -74,6 +92,72 @@ describe('reconciliation', () => {
     expect(await openFlags(world, 'statement_difference')).toEqual([]);
   });
 
+  it('takes an old credit that it booked late for listed', async () => {
+    const user = await world.createUser();
+    const day = watDay(world.clock.now());
+    await user.credit(900, { notify: false });
+    await sql`UPDATE chores SET due_at = due_at + interval '12 days' WHERE name = 'reconciliation'`.execute(
+      world.db,
+    );
+    await world.advance(10 * DAY_MS);
+    await world.db.deleteFrom('reconciledDays').where('day', '>=', day).execute();
+    await reconcileToday();
+    await reconcileToday();
+    expect(await user.balanceKobo()).toBe(900);
+    expect(await openFlags(world, 'statement_difference')).toEqual([]);
+  });
+
+  it('accepts a swap receipt and a card closure that we fetched, their notices lost', async () => {
+    const user = await world.createUser({ balanceKobo: naira(1_100) });
+    const card = await createCard(world, user, naira(100));
+    const { id } = await startSwap(user);
+    await airtimeFrom(user, naira(1_000), { notify: false });
+    losesNotices = true;
+    await ok(user.api.post(`/swaps/${id}/sent`));
+    await ok(card.act('terminate'));
+    await world.idle();
+    losesNotices = false;
+
+    await reconcileToday();
+    expect(await user.balanceKobo()).toBe(naira(900));
+    expect(await openFlags(world, 'statement_difference')).toEqual([]);
+  });
+
+  it('flags a swap receipt that no statement lists, and a capture that failed to book', async () => {
+    const user = await world.createUser({ balanceKobo: naira(1_100) });
+    const card = await createCard(world, user, naira(100));
+    const receipt = {
+      type: 'swap_receipt',
+      receiptId: 'unlisted',
+      network: 'mtn',
+      senderPhone: user.phone,
+      amountKobo: 1,
+    };
+    await ok(postNotice(world, 'biller', receipt));
+    const capture = {
+      id: 'unbooked',
+      occurredAt: world.clock.now().toISOString(),
+      amountKobo: 1,
+      merchant: 'Jumia',
+    };
+    await card.capture(1, { ...capture, clearingId: capture.id, notify: false });
+    await sql`ALTER TABLE card_clearings ADD CONSTRAINT fault CHECK (id <> 'unbooked')`.execute(
+      world.db,
+    );
+    const notice = { ...capture, type: 'card_clearing', kind: 'capture', cardId: card.id };
+    expect((await postNotice(world, 'issuer', notice)).status).toBe(500);
+
+    await reconcileToday();
+    const flags = await openFlags(world, 'statement_difference');
+    expect(flags.map(({ summary }) => summary).sort()).toEqual([
+      expect.stringMatching(/^The issuer's statement lists a notice.*unbooked/),
+      expect.stringContaining("We booked the biller's swap_receipt"),
+    ]);
+    await sql`ALTER TABLE card_clearings DROP CONSTRAINT fault`.execute(world.db);
+    await ok(postNotice(world, 'issuer', notice));
+    for (const flag of flags) await end(flag, { action: 'dismiss' });
+  });
+
   it('flags what only one side has, and what the two disagree on', async () => {
     const user = await world.createUser({ balanceKobo: naira(500) });
     const tell = (id, code) =>
@@ -113,19 +197,16 @@ describe('reconciliation', () => {
     });
 
     const balanceKobo = await user.balanceKobo();
-    await reconcile(world.server.services, watDay(world.clock.now()));
-    await reconcile(world.server.services, watDay(world.clock.now()));
+    await reconcileToday();
+    await reconcileToday();
     const subjects = (await openFlags(world, 'statement_difference')).map(({ subject }) => subject);
     expect(subjects.sort()).toEqual(
-      [
-        `${declinedThere.id}:099`,
-        unknownThere.id,
-        `${deliveredThere.id}:delivered`,
-        'credit:unlisted',
-        unknownHere,
-      ].sort(),
+      [`${declinedThere.id}:099`, unknownThere.id, 'credit:unlisted', unknownHere].sort(),
     );
     expect(await user.balanceKobo()).toBe(balanceKobo);
+    expect(
+      await end(await flagOn('success_after_refund', deliveredThere.id), { action: 'dismiss' }),
+    ).toBe('₦100.00 is written off.');
 
     await end(await flagOn('statement_difference', unknownThere.id), { action: 'refund' });
     expect(await user.balanceKobo()).toBe(balanceKobo + naira(100));
@@ -142,6 +223,7 @@ describe('a flagged item', () => {
     await world.advance(DAY_MS);
     const flag = await flagOn('pending_too_long', id);
     await expect(end(flag, { action: 'assign', phone: user.phone })).rejects.toThrow('suspense');
+    await expect(end(flag, { action: 'dismiss' })).rejects.toThrow('still pending');
     await end(flag, { action });
     await expect(end(flag, { action })).rejects.toThrow('already');
 
@@ -180,12 +262,54 @@ describe('a flagged item', () => {
     expect(await openFlags(world, 'suspense')).toEqual([]);
   });
 
+  it('pays once for unmatched airtime, and never more than arrived', async () => {
+    const user = await world.createUser();
+    const { receiptId } = await airtimeFrom(user, naira(1_000));
+    const flag = await flagOn('unmatched_swap', receiptId);
+    const pay = (amountKobo) => end(flag, { action: 'assign', phone: user.phone, amountKobo });
+    await expect(pay(undefined)).rejects.toThrow('--amount');
+    await expect(pay(naira(1_000) + 1)).rejects.toThrow('at most ₦1,000.00');
+    await Promise.allSettled([pay(naira(800)), pay(naira(800))]);
+    expect(await user.balanceKobo()).toBe(naira(800));
+  });
+
+  it('stays on a swap that the biller cannot report, until the operator ends it', async () => {
+    const user = await world.createUser();
+    const { id } = await startSwap(user);
+    await airtimeFrom(user, naira(500));
+    await world.control('switches', { query: 'down' });
+    await world.advance(DAY_MS + MINUTE_MS);
+    await world.advance(2 * MINUTE_MS);
+    const flag = await flagOn('swap_overdue', id);
+    await expect(end(flag, { action: 'dismiss' })).rejects.toThrow('still open');
+    await end(flag, { action: 'settle' });
+    expect(await user.balanceKobo()).toBe(naira(400));
+    await startSwap(user);
+  });
+
+  it.each([
+    'amount_mismatch',
+    'unknown_order',
+    'unknown_card',
+    'float_exhausted',
+    'card_shortfall',
+    'unmatched_swap',
+  ])('of kind %s can be dismissed, and has no payment to refund', async (kind) => {
+    const subject = randomUUID();
+    await raiseFlag(world.db, world.clock.now(), { kind, subject, summary: 'Something is off.' });
+    const flag = await flagOn(kind, subject);
+    await expect(end(flag, { action: 'refund' })).rejects.toThrow(/dismiss it/i);
+    await end(flag, { action: 'dismiss' });
+    expect(await flagOn(kind, subject)).toBeUndefined();
+  });
+
   it('writes off a success that came after the refund', async () => {
     const user = await world.createUser({ balanceKobo: naira(100) });
     const { id } = await airtimeWith('fail', user);
     await world.control('notice', { transactionId: id, outcome: 'successful' });
     const flag = await flagOn('success_after_refund', id);
     await expect(end(flag, { action: 'settle' })).rejects.toThrow('refunded');
+    await expect(end(flag, { action: 'refund' })).rejects.toThrow('refunded');
     expect(await end(flag, { action: 'dismiss' })).toBe('₦100.00 is written off.');
     expect(await user.balanceKobo()).toBe(naira(100));
   });
@@ -216,4 +340,16 @@ describe('a user', () => {
     const challenge = await ok(world.api.post('/auth/signin', { phone: newPhone, password }));
     expect((await verifyByPhone(world, newPhone, challenge)).next).toBe('set_pins');
   });
+});
+
+it("counts an agent's password among what a key guards", async () => {
+  const guarded = async () => (await countKeyUse(world.db))[0].credentials;
+  await world.createUser();
+  const before = await guarded();
+  await createAgent(world.server.services, mandate.actor, {
+    email: 'tunde@example.com',
+    name: 'Tunde',
+    password: 'a long password',
+  });
+  expect(await guarded()).toBe(before + 1);
 });

@@ -38,6 +38,7 @@ async function* statementPages(
 ): AsyncGenerator<Notice[]> {
   const [from = '', to = ''] = [day, daysAfter(day, 1)].map((d) => startOfWatDay(d).toISOString());
   const query = new URLSearchParams({ from, to });
+  const cursors = new Set<string>();
   for (;;) {
     const reply = await partners.call({ partner, path: `/statement?${query}`, expect: Statement });
     if (reply.outcome !== 'answered')
@@ -45,8 +46,8 @@ async function* statementPages(
     yield reply.body.items;
     const { nextCursor } = reply.body;
     if (!nextCursor) return;
-    if (nextCursor === query.get('cursor'))
-      throw new Error(`The ${partner}'s statement never ends.`);
+    if (cursors.has(nextCursor)) throw new Error(`The ${partner}'s statement never ends.`);
+    cursors.add(nextCursor);
     query.set('cursor', nextCursor);
   }
 }
@@ -67,7 +68,7 @@ async function reconcileDay(
 
   async function flag(differences: Difference[]): Promise<void> {
     for (const difference of differences) {
-      await raiseFlag(db, clock.now(), { ...difference, kind: 'statement_difference' });
+      await raiseFlag(db, clock.now(), { kind: 'statement_difference', ...difference });
       result.differences.push(difference.summary);
     }
   }
@@ -80,7 +81,8 @@ async function reconcileDay(
       const summary = `The ${partner}'s statement for ${day} has lines that we cannot read.`;
       await flag([{ subject: `${partner}:${day}:unreadable`, summary }]);
     }
-    await rememberLines(db, partner, day, lines.map(keyOf));
+    // Kept from today, since a credit that an old statement makes us book is dated today.
+    await rememberLines(db, partner, watDay(startedAt), lines.map(keyOf));
     result.lines += page.length;
     result.creditsBooked += await bookMissedCredits(services, lines);
     await flag(await compareOrders(services, partner, lines));

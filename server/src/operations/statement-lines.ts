@@ -16,7 +16,7 @@ import { settle } from '../payments/settle';
 import type { Services } from '../services';
 import { creditNotices } from '../wallet/credits';
 
-export type Difference = Omit<NewFlag, 'kind'>;
+export type Difference = Omit<NewFlag, 'kind'> & Partial<Pick<NewFlag, 'kind'>>;
 
 const isOrder = (line: Notice): line is OrderNotice => line.type === 'order';
 const isCredit = (line: Notice): line is CreditNotice => line.type === 'credit';
@@ -43,13 +43,17 @@ export function orderDifference(
     failed: false,
     reversed: isFailureCode(code),
   };
-  if (expected[payment.status] && payment.amountKobo === amountKobo) return undefined;
-  return {
-    subject: `${id}:${code}`,
+  const isSameAmount = payment.amountKobo === amountKobo;
+  if (expected[payment.status] && isSameAmount) return undefined;
+  const difference = {
     summary: `${theirs}, and we have it as ${payment.status} for ${formatNaira(payment.amountKobo)}.`,
     userId: payment.userId,
     transactionId: id,
   };
+  // The same item that a late notice raises, so the loss is written off, and only once.
+  return payment.status === 'reversed' && code === DELIVERED && isSameAmount
+    ? { ...difference, kind: 'success_after_refund', subject: id }
+    : { ...difference, subject: `${id}:${code}` };
 }
 
 export async function compareOrders(
@@ -100,7 +104,7 @@ export async function bookMissedCredits(services: Services, lines: Notice[]): Pr
   return (await countBooked()).size - booked.size;
 }
 
-/** Card and swap lines agree when we were sent that very notice. */
+/** Card and swap lines agree when we booked that very notice. */
 export async function compareOtherLines(
   { db }: Services,
   partner: OrderPartner,

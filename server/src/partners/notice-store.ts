@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import type { PartnerName } from '@money-transfer/core/partners/common';
 import { batched } from '../db/batched';
 import { statement } from '../db/statement';
+import type { Services } from '../services';
 import type { Notice } from './notices';
 
 declare module '../db/tables' {
@@ -59,3 +60,10 @@ export const storeNotice = batched<{ partner: PartnerName; id: string; notice: N
     return insertNotices(db, JSON.stringify(rows), clock.now());
   },
 );
+
+/** Keeps what we booked from a reply as if its notice had come, which that notice may never do. */
+export const storeFetched = (
+  services: Services,
+  partner: PartnerName,
+  notice: Notice,
+): Promise<void> => storeNotice(services, { partner, id: `fetched/${digestOf(notice)}`, notice });

@@ -73,8 +73,10 @@ function receiveNotices(api: Api, services: Services): void {
 
         const notice = readAs(handler.schema, signed);
         const id = readAs(Code, headers['webhook-id']);
+        const answer = await handler.handle(services, notice, partner);
+        // Only now, because reconciliation takes a stored notice for a booked one.
         await storeNotice(services, { partner, id, notice });
-        return (await handler.handle(services, notice, partner)) ?? {};
+        return answer ?? {};
       },
     );
   }

@@ -3,10 +3,10 @@ import type { NewMessage, NewTicket, TicketThread } from '@money-transfer/core/a
 import { DAY_MS, MINUTE_MS } from '@money-transfer/core/time';
 import type { Db } from '../db/database';
 import { rateLimit } from '../http/rate-limits';
-import { notFound, refused } from '../http/refusal';
+import { notFound, referenceReused, refused } from '../http/refusal';
 import { newId } from '../ledger/posting';
 import type { Services } from '../services';
-import { appendMessage, countUserMessages, isResend, referenceReused } from './messages';
+import { appendMessage, countUserMessages, isResend } from './messages';
 import { findTicket, findTransaction, readThread } from './threads';
 
 const MAX_USER_MESSAGES = 100;
@@ -27,7 +27,7 @@ async function openedBy(db: Db, userId: string, sent: NewTicket): Promise<string
     ticket.subject === sent.subject &&
     ticket.transactionId === (sent.transactionId ?? null) &&
     (await isResend(db, ticket.id, sent));
-  if (!isSame) throw referenceReused();
+  if (!isSame) throw referenceReused('ticket');
   return ticket.id;
 }
 

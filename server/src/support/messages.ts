@@ -1,11 +1,8 @@
 import type { NewMessage } from '@money-transfer/core/api/support';
 import type { TicketStatus } from '@money-transfer/core/tickets';
 import type { Db, Tx } from '../db/database';
-import { Refusal } from '../http/refusal';
+import { referenceReused } from '../http/refusal';
 import { newId } from '../ledger/posting';
-
-export const referenceReused = (): Refusal =>
-  new Refusal(409, 'reference_reused', 'That reference was already used for another message.');
 
 /** Whether the thread already has this very message. */
 export async function isResend(db: Db, ticketId: string, sent: NewMessage): Promise<boolean> {
@@ -15,7 +12,7 @@ export async function isResend(db: Db, ticketId: string, sent: NewMessage): Prom
     .where('ticketId', '=', ticketId)
     .where('reference', '=', sent.reference)
     .executeTakeFirst();
-  if (earlier && earlier.body !== sent.message) throw referenceReused();
+  if (earlier && earlier.body !== sent.message) throw referenceReused('message');
   return earlier !== undefined;
 }
 

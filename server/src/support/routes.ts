@@ -1,11 +1,5 @@
-import { IdParams, pageOf } from '@money-transfer/core/api/common';
-import {
-  NewMessage,
-  NewTicket,
-  Ticket,
-  TicketsQuery,
-  TicketThread,
-} from '@money-transfer/core/api/support';
+import { IdParams, pageOf, PageQuery } from '@money-transfer/core/api/common';
+import { NewMessage, NewTicket, Ticket, TicketThread } from '@money-transfer/core/api/support';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { openTicket, writeToSupport } from './asking';
@@ -20,7 +14,7 @@ export function ticketRoutes(api: Api, services: Services): void {
     {
       schema: {
         summary: 'Support tickets, newest first',
-        querystring: TicketsQuery,
+        querystring: PageQuery,
         response: { 200: pageOf(Ticket) },
       },
     },

@@ -2,7 +2,7 @@ import type { Page } from '@money-transfer/core/api/common';
 import type { Ticket, TicketThread } from '@money-transfer/core/api/support';
 import type { Transaction } from '@money-transfer/core/api/transactions';
 import type { Db } from '../db/database';
-import { olderThan, pageFrom } from '../http/paging';
+import { readPage } from '../http/paging';
 import { notFound } from '../http/refusal';
 import { presentTransaction } from '../ledger/present';
 import type { TicketRow } from './tables';
@@ -40,15 +40,9 @@ export async function findTicket(
   return ticket;
 }
 
-export async function listTickets(db: Db, userId: string, cursor?: string): Promise<Page<Ticket>> {
-  let query = db.selectFrom('tickets').selectAll().where('userId', '=', userId);
-  if (cursor) query = query.where(olderThan(cursor));
-  const rows = await query
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return pageFrom(rows, PAGE_SIZE, presentTicket);
+export function listTickets(db: Db, userId: string, cursor?: string): Promise<Page<Ticket>> {
+  const query = db.selectFrom('tickets').selectAll().where('userId', '=', userId);
+  return readPage(query, { cursor, size: PAGE_SIZE }, presentTicket);
 }
 
 /** Never with its token or gift code, so agents may see it. */

@@ -44,30 +44,32 @@ interface Ending {
 }
 
 /** Ends a swap short of its amount. It pays for what arrived, and is rejected if nothing did. */
-export const endEarly = (
-  { db, clock }: Services,
+export async function endWithin(
+  tx: Tx,
+  now: Date,
   id: string,
   { reason, byUser }: Ending,
-): Promise<void> =>
-  db.transaction().execute(async (tx) => {
-    const swap = await lockOpenSwap(tx, { id });
-    if (!swap) return;
-    const now = clock.now();
-    if (payoutOf(swap) > 0) return payOut(tx, now, swap, reason);
+): Promise<void> {
+  const swap = await lockOpenSwap(tx, { id });
+  if (!swap) return;
+  if (payoutOf(swap) > 0) return payOut(tx, now, swap, reason);
 
-    await tx
-      .updateTable('swaps')
-      .set({ status: 'rejected', reason, dueAt: null })
-      .where('id', '=', id)
-      .execute();
-    if (byUser) return;
-    await recordAlerts(tx, now, [
-      {
-        userId: swap.userId,
-        category: 'money_in',
-        title: 'Airtime swap rejected',
-        body: `Your swap of ${formatNaira(swap.airtimeKobo)} ${NETWORK_NAMES[swap.network]} airtime was not paid. ${reason}`,
-        link: { to: 'swap', swapId: id },
-      },
-    ]);
-  });
+  await tx
+    .updateTable('swaps')
+    .set({ status: 'rejected', reason, dueAt: null })
+    .where('id', '=', id)
+    .execute();
+  if (byUser) return;
+  await recordAlerts(tx, now, [
+    {
+      userId: swap.userId,
+      category: 'money_in',
+      title: 'Airtime swap rejected',
+      body: `Your swap of ${formatNaira(swap.airtimeKobo)} ${NETWORK_NAMES[swap.network]} airtime was not paid. ${reason}`,
+      link: { to: 'swap', swapId: id },
+    },
+  ]);
+}
+
+export const endEarly = ({ db, clock }: Services, id: string, ending: Ending): Promise<void> =>
+  db.transaction().execute((tx) => endWithin(tx, clock.now(), id, ending));

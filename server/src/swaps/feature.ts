@@ -1,5 +1,5 @@
-import { IdParams, pageOf } from '@money-transfer/core/api/common';
-import { Swap, SwapQuery, SwapRate, SwapRequest } from '@money-transfer/core/api/swaps';
+import { IdParams, pageOf, PageQuery } from '@money-transfer/core/api/common';
+import { Swap, SwapRate, SwapRequest } from '@money-transfer/core/api/swaps';
 import type { Feature } from '../feature';
 import type { Api } from '../http/api';
 import { wholeList } from '../http/paging';
@@ -8,10 +8,11 @@ import { cancelSwap, markSent, swapQueue } from './follow';
 import { receiptNotices, rejectionNotices } from './notices';
 import { findOpenSwap, listSwaps, presentSwap, readSwap } from './queries';
 import { fetchTerms, startSwap } from './start';
-import { migrations } from './tables';
+import { migrations, type SwapRow } from './tables';
 
 function routes(api: Api, services: Services): void {
   const { db } = services;
+  const present = (row: SwapRow): Swap => presentSwap(services, row);
   const oneSwap = { params: IdParams, response: { 200: Swap } };
 
   api.get(
@@ -31,7 +32,7 @@ function routes(api: Api, services: Services): void {
         response: { 200: Swap },
       },
     },
-    ({ session, body }) => startSwap(services, session, body).then(presentSwap),
+    ({ session, body }) => startSwap(services, session, body).then(present),
   );
 
   api.get(
@@ -39,29 +40,29 @@ function routes(api: Api, services: Services): void {
     {
       schema: {
         summary: 'Airtime swaps, newest first',
-        querystring: SwapQuery,
+        querystring: PageQuery,
         response: { 200: pageOf(Swap) },
       },
     },
-    ({ session, query }) => listSwaps(db, session.userId, query.cursor),
+    ({ session, query }) => listSwaps(services, session.userId, query.cursor),
   );
 
   api.get(
     '/swaps/:id',
     { schema: { summary: 'One swap, with where to send its airtime', ...oneSwap } },
-    ({ session, params }) => readSwap(db, session.userId, params.id).then(presentSwap),
+    ({ session, params }) => readSwap(db, session.userId, params.id).then(present),
   );
 
   api.post(
     '/swaps/:id/sent',
     { schema: { summary: 'Say that the airtime has been sent', ...oneSwap } },
-    ({ session, params }) => markSent(services, session.userId, params.id).then(presentSwap),
+    ({ session, params }) => markSent(services, session.userId, params.id).then(present),
   );
 
   api.post(
     '/swaps/:id/cancel',
     { schema: { summary: 'Give up a swap, and be paid for what arrived', ...oneSwap } },
-    ({ session, params }) => cancelSwap(services, session.userId, params.id).then(presentSwap),
+    ({ session, params }) => cancelSwap(services, session.userId, params.id).then(present),
   );
 }
 

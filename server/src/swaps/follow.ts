@@ -6,6 +6,7 @@ import { after, DAY_MS, MINUTE_MS } from '@money-transfer/core/time';
 import { statement } from '../db/statement';
 import { raiseFlag } from '../flags/raise';
 import { refused } from '../http/refusal';
+import { storeFetched } from '../partners/notice-store';
 import type { Services } from '../services';
 import type { Job, Queue } from '../work/queue';
 import { endEarly } from './end';
@@ -32,6 +33,7 @@ export async function catchUp(services: Services, id: string): Promise<boolean> 
   const { receipts, rejection } = reply.body;
   for (const receipt of receipts) {
     await db.transaction().execute((tx) => countReceipt(tx, clock.now(), receipt));
+    await storeFetched(services, 'biller', receipt);
   }
   if (rejection) await endEarly(services, id, { reason: rejectionReason(rejection) });
   return true;
@@ -84,8 +86,8 @@ export const swapQueue: Queue<SwapRow & Job> = {
     }
     if (!answered && askedAt > after(createdAt, DAY_MS)) {
       await raiseFlag(services.db, askedAt, {
-        kind: 'pending_too_long',
-        subject: `swap:${id}`,
+        kind: 'swap_overdue',
+        subject: id,
         summary: `A day on, the biller has not said what arrived for swap ${id} of ${formatNaira(airtimeKobo)}.`,
         userId,
       });

@@ -10,6 +10,7 @@ export const receiptNotices: NoticeHandler<SwapReceiptNotice> = {
   type: 'swap_receipt',
   from: ['biller'],
   schema: SwapReceiptNotice,
+  onStatement: true,
   handle: ({ db, clock }, receipt) =>
     db.transaction().execute((tx) => countReceipt(tx, clock.now(), receipt)),
 };

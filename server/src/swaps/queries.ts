@@ -1,17 +1,19 @@
 import type { Page } from '@money-transfer/core/api/common';
 import type { Swap } from '@money-transfer/core/api/swaps';
 import type { Db, Tx } from '../db/database';
-import { olderThan, pageFrom } from '../http/paging';
+import { readPage } from '../http/paging';
 import { notFound } from '../http/refusal';
 import { lockWallet } from '../ledger/wallets';
+import type { Services } from '../services';
 import type { SwapRow } from './tables';
 
 const PAGE_SIZE = 10;
 
 type Match = Partial<Pick<SwapRow, 'id' | 'userId' | 'reference' | 'senderPhone' | 'network'>>;
 
-export const presentSwap = (row: SwapRow): Swap => ({
+export const presentSwap = ({ settings }: Services, row: SwapRow): Swap => ({
   ...row,
+  sample: settings.mode === 'demo',
   expiresAt: row.expiresAt.toISOString(),
   createdAt: row.createdAt.toISOString(),
 });
@@ -45,13 +47,11 @@ export async function readSwap(db: Db, userId: string, id: string): Promise<Swap
   return swap;
 }
 
-export async function listSwaps(db: Db, userId: string, cursor?: string): Promise<Page<Swap>> {
-  let query = db.selectFrom('swaps').selectAll().where('userId', '=', userId);
-  if (cursor) query = query.where(olderThan(cursor));
-  const rows = await query
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return pageFrom(rows, PAGE_SIZE, presentSwap);
+export function listSwaps(
+  services: Services,
+  userId: string,
+  cursor?: string,
+): Promise<Page<Swap>> {
+  const query = services.db.selectFrom('swaps').selectAll().where('userId', '=', userId);
+  return readPage(query, { cursor, size: PAGE_SIZE }, (row) => presentSwap(services, row));
 }

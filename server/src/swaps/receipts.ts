@@ -35,6 +35,7 @@ async function flagUnmatched(tx: Tx, now: Date, receipt: SwapReceiptNotice): Pro
     subject: receiptId,
     summary: `${formatNaira(amountKobo)} of ${NETWORK_NAMES[network]} airtime from ${formatPhone(senderPhone)} matches no open swap (receipt ${receiptId}).`,
     userId: sender?.id,
+    amountKobo,
   });
 }
 

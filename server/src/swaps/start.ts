@@ -13,7 +13,7 @@ import { signedOut } from '../auth/devices';
 import type { Session } from '../auth/session';
 import type { Db } from '../db/database';
 import { rateLimit } from '../http/rate-limits';
-import { partnerUnavailable, Refusal, refused } from '../http/refusal';
+import { partnerUnavailable, referenceReused, Refusal, refused } from '../http/refusal';
 import { newId } from '../ledger/posting';
 import { lockWallet } from '../ledger/wallets';
 import type { Services } from '../services';
@@ -49,9 +49,7 @@ async function findOriginal(
   const open = await findOpenSwap(db, { userId });
   const original = await findSwap(db, { userId, reference });
   if (original?.network === network && original.airtimeKobo === airtimeKobo) return original;
-  if (original) {
-    throw new Refusal(409, 'reference_reused', 'That reference belongs to a different swap.');
-  }
+  if (original) throw referenceReused('swap');
   // Airtime carries no reference, so two open swaps from one number could not be told apart.
   if (open) throw new Refusal(409, 'swap_open', 'Finish your open swap before you start another.');
   return undefined;

@@ -42,6 +42,7 @@ describe('starting a swap', () => {
       status: 'submitted',
       senderPhone: user.phone,
       receivingPhone: '+2348030000000',
+      sample: true,
       payoutKobo: naira(1_600),
     });
     await ok(act('sent'));
@@ -205,7 +206,7 @@ describe('a swap that ends early', () => {
     await world.advance(DAY_MS + MINUTE_MS);
     expect((await act('cancel')).status).toBe(503);
     expect((await read()).status).toBe('submitted');
-    expect(await rowsOf('flags', user)).toMatchObject([{ kind: 'pending_too_long' }]);
+    expect(await rowsOf('flags', user)).toMatchObject([{ kind: 'swap_overdue' }]);
   });
 
   it('can be cancelled until "I have sent", and keeps the account open until then', async () => {

@@ -1,6 +1,6 @@
 import type { Swap } from '@money-transfer/core/api/swaps';
 
-export interface SwapRow extends Omit<Swap, 'expiresAt' | 'createdAt'> {
+export interface SwapRow extends Omit<Swap, 'sample' | 'expiresAt' | 'createdAt'> {
   /** When we next ask the biller about it. Null once it has ended. */
   dueAt: Date | null;
   expiresAt: Date;

@@ -1,4 +1,7 @@
-<p class="hint">Play the partner that receives the airtime. Nothing is paid until you confirm.</p>
+<p class="hint">
+  Never send real airtime: the receiving numbers are made up, and may be a stranger's. Play the
+  partner here instead. Nothing is paid until you confirm.
+</p>
 <div class="fields">
   <label
     >Airtime that arrived

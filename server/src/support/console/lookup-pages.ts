@@ -1,4 +1,4 @@
-import { Code, IdParams } from '@money-transfer/core/api/common';
+import { PageQuery, IdParams } from '@money-transfer/core/api/common';
 import { z } from 'zod';
 import { alertTrails } from '../../alerts/trail';
 import type { Api } from '../../http/api';
@@ -15,7 +15,6 @@ import { readSearch } from './search';
 const HISTORY_PAGE_SIZE = 25;
 
 const LookupQuery = z.object({ q: z.string().optional() });
-const PageQuery = z.object({ cursor: Code.optional() });
 
 export function lookupPages(scope: Api, services: Services): void {
   const { db } = services;

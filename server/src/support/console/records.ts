@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { UserRow } from '../../auth/tables';
 import type { Db } from '../../db/database';
 import type { FlagRow } from '../../flags/tables';
-import { olderThan, pageFrom } from '../../http/paging';
+import { readPage } from '../../http/paging';
 import { notFound } from '../../http/refusal';
 import { presentTransaction } from '../../ledger/present';
 import type { WalletRow } from '../../ledger/tables';
@@ -78,13 +78,7 @@ export async function transactionsWithReference(db: Db, start: string): Promise<
   return rows.map(presentTransaction);
 }
 
-export async function readOpenFlags(db: Db, cursor?: string): Promise<Page<FlagRow>> {
-  let query = db.selectFrom('flags').selectAll().where('resolvedAt', 'is', null);
-  if (cursor) query = query.where(olderThan(cursor));
-  const rows = await query
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return pageFrom(rows, PAGE_SIZE, (flag) => flag);
+export function readOpenFlags(db: Db, cursor?: string): Promise<Page<FlagRow>> {
+  const query = db.selectFrom('flags').selectAll().where('resolvedAt', 'is', null);
+  return readPage(query, { cursor, size: PAGE_SIZE }, (flag) => flag);
 }
