@@ -1,0 +1,108 @@
+// The operator's commands, as built, on the folder of a demo that has stopped.
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { watDay } from '@money-transfer/core/time';
+import { openDatabase } from '@money-transfer/server/db/database';
+import { sql } from 'kysely';
+import { pino } from 'pino';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { launchDemo } from '../../scripts/demo-process';
+import { ok } from '../../server/test/client';
+import { runCommand, visit } from './outsider';
+
+const data = mkdtempSync(join(tmpdir(), 'money-transfer-operator-'));
+const REASON = ['--reason', 'Checked with the partner.'];
+const NEW_PHONE = '+2348099990000';
+let user;
+let whileRunning;
+
+const run = (...args) => runCommand(...args, '--data', data);
+const saying = (exitCode, words) => ({ exitCode, output: expect.stringContaining(words) });
+
+async function withDemo(work) {
+  const demo = await launchDemo({ data });
+  await work(visit(demo)).finally(() => demo.stop());
+}
+
+beforeAll(() =>
+  withDemo(async ({ signUp, control }) => {
+    user = await signUp(10_000);
+    await control('credit', { accountNumber: user.accountNumber, amountKobo: 700, notify: false });
+    await control('credit', { accountNumber: '0000000001', amountKobo: 30 });
+    await control('swaps/airtime', {
+      senderPhone: user.phone,
+      network: 'mtn',
+      amountKobo: 200_000,
+    });
+    const { id } = await user.buy({
+      type: 'airtime',
+      amountKobo: 5_000,
+      phone: user.phone,
+      network: 'mtn',
+    });
+    await control('notice', { transactionId: id, outcome: 'failed', notify: false });
+    whileRunning = await run('audit');
+  }),
+);
+afterAll(() => rmSync(data, { recursive: true }));
+
+it('starts nothing without its settings, its folder, or the folder to itself', async () => {
+  expect(await runCommand('serve')).toEqual(saying(1, 'DATABASE_URL is not set'));
+  expect(await runCommand('audit', '--data', join(data, 'typo'))).toEqual(
+    saying(1, 'holds no demo'),
+  );
+  expect(await run('user', 'lock', user.phone)).toEqual(saying(1, '--reason'));
+  expect(whileRunning).toEqual(saying(1, 'Another process is using'));
+});
+
+it(
+  'reconciles, ends each flag and restores a user, who finds the money right',
+  { timeout: 400_000 },
+  async () => {
+    expect(await run('reconcile', '--day', watDay(new Date()))).toEqual(
+      saying(1, '1 missed credits booked'),
+    );
+    const { output: listed } = await run('flag', 'list');
+    const idOf = (kind) => new RegExp(`^(\\S+) .* ${kind}$`, 'm').exec(listed)[1];
+    const end = (action, kind, ...more) => run('flag', action, idOf(kind), ...more, ...REASON);
+    expect(await end('refund', 'statement_difference')).toEqual(saying(0, 'is reversed'));
+    expect(await end('dismiss', 'suspense')).toEqual(saying(1, 'must be assigned or refunded'));
+    expect(await end('assign', 'suspense', user.phone)).toEqual(saying(0, '₦0.30 went to'));
+    expect(await end('assign', 'unmatched_swap', user.phone, '--amount', '₦1,600')).toEqual(
+      saying(0, '₦1,600.00 went to'),
+    );
+
+    expect(await run('user', 'lock', user.phone, ...REASON)).toEqual(saying(0, 'is locked'));
+    const restored = await run(
+      'user',
+      'restore',
+      user.phone,
+      '--new-phone',
+      '0809 999 0000',
+      '--reset-secrets',
+      ...REASON,
+    );
+    const password = /shown only now: (\S+)/.exec(restored.output)[1];
+    expect(await run('keys', '--reseal')).toEqual(saying(0, 'guards 2 passwords and PINs'));
+
+    await withDemo(async ({ api, bearing, verify }) => {
+      const challenge = await ok(api.post('/auth/signin', { phone: NEW_PHONE, password }));
+      const { refreshToken } = await verify(NEW_PHONE, challenge);
+      const { accessToken } = await ok(api.post('/auth/pins', { refreshToken, ...user.pins }));
+      expect(await ok(bearing(accessToken).get('/overview'))).toMatchObject({
+        user: { status: 'locked' },
+        wallet: { balanceKobo: 10_000 + 700 + 30 + 160_000 },
+      });
+    });
+  },
+);
+
+it('passes the audit, until a balance is tampered with', async () => {
+  expect(await run('audit')).toEqual(saying(0, 'The books are right'));
+  const { db, close } = await openDatabase({ directory: join(data, 'server') }, pino());
+  await sql`UPDATE wallets SET balance_kobo = balance_kobo + 1`.execute(db).finally(close);
+  expect(await run('audit')).toEqual(
+    saying(1, 'Not true, in 1 case: Each wallet equals its entries'),
+  );
+});
