@@ -211,6 +211,19 @@ describe('the life of a card', () => {
     ]);
   });
 
+  it('tells the true balance when funding lands on a card that has since closed', async () => {
+    const { user, card } = await holder();
+    await world.control('switches', { payment: 'code:099' });
+    const { id } = await ok(card.fund(naira(1_000)));
+    await card.closeByIssuer();
+    await world.control('notice', { transactionId: id, outcome: 'successful' });
+    const [latest] = (await ok(user.api.get('/alerts'))).items;
+    expect(latest).toMatchObject({
+      transactionId: id,
+      body: expect.stringContaining('Balance ₦9,000.'),
+    });
+  });
+
   it('says why a terminated card can do nothing more', async () => {
     const { user, card } = await holder();
     await ok(card.act('terminate'));
