@@ -1,0 +1,185 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, render, waitFor } from '@testing-library/react-native';
+import { fetch } from 'expo/fetch';
+import { AppState, Platform } from 'react-native';
+import { fakeServer } from '../../../test/fakeServer';
+import { notifications as system } from '../../../test/notifications';
+import { goTo } from '../../navigation/routes';
+import { gatewayChannel, localChannel } from '../../services/alertChannel';
+import { askPermission } from '../../services/alertPermission';
+import { queryClient } from '../../services/cache';
+import { endSession } from '../../services/session';
+import { useSessionStore } from '../../stores/session';
+import { AlertListener, UnlockedAlertWork } from './Listeners';
+
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('../../../test/notifications').notifications,
+);
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+jest.mock('../../navigation/routes');
+
+const PUT_TOKEN = 'PUT /devices/current/push-token';
+const DELETE_TOKEN = 'DELETE /devices/current/push-token';
+const ACKNOWLEDGE = 'POST /alerts/acknowledgements';
+const isAndroid = Platform.OS === 'android';
+
+const credit = (position, push = null) => ({
+  id: `a${position}`,
+  position,
+  transactionId: `t${position}`,
+  category: 'money_in',
+  title: 'Money in',
+  body: '₦5,000 from “Bola” is in your wallet.',
+  delivery: { push },
+});
+const notification = (alertId, type = 'push') => ({
+  request: { content: { data: { alertId } }, trigger: { type } },
+});
+
+let server, lines, stop, handler;
+
+const allow = (granted) =>
+  system.getPermissionsAsync.mockResolvedValue({ granted, canAskAgain: true });
+const shown = () => system.scheduleNotificationAsync.mock.calls.map(([request]) => request);
+const acknowledged = () => server.callsTo(ACKNOWLEDGE).flatMap(({ body }) => body.alertIds);
+const pushArrives = async (id) =>
+  (await system.setNotificationHandler.mock.lastCall[0].handleNotification(notification(id)))
+    .shouldShowBanner;
+
+async function send(alerts, more = {}, line = 0) {
+  await waitFor(() => expect(lines[line]).toBeDefined());
+  const event = { alerts, position: alerts.at(-1).position, unreadCount: alerts.length, ...more };
+  await act(async () =>
+    lines[line].stream.enqueue(Buffer.from(`data: ${JSON.stringify(event)}\n\n`)),
+  );
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+  allow(true);
+  AppState.currentState = 'active';
+  system.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: 'native' });
+  useSessionStore.setState({ phase: 'unlocked', accessToken: 'access', feedToken: 'feed' });
+  server = fakeServer({
+    [PUT_TOKEN]: () => ({}),
+    [DELETE_TOKEN]: () => ({}),
+    [ACKNOWLEDGE]: () => ({}),
+  });
+  handler = jest.fn();
+  lines = [];
+  const { ReadableStream } = jest.requireActual('node:stream/web');
+  fetch.mockImplementation(async (url, { signal }) => ({
+    ok: true,
+    body: new ReadableStream({
+      start(stream) {
+        lines.push({ url, stream });
+        signal.addEventListener('abort', () => stream.error(new Error('Aborted')));
+      },
+    }),
+  }));
+});
+afterEach(() => stop?.());
+
+describe.each([
+  ['local', localChannel, { token: expect.stringMatching(/^local-/), kind: 'local' }],
+  ['gateway', gatewayChannel, { token: 'native', kind: isAndroid ? 'fcm' : 'apns' }],
+])('the %s channel', (_name, channel, token) => {
+  test('registers its token with permission, and removes it without, never asking by itself', async () => {
+    await channel.registerToken();
+    allow(false);
+    await channel.registerToken();
+
+    expect(server.callsTo(PUT_TOKEN).map(({ body }) => body)).toEqual([token]);
+    expect(server.callsTo(DELETE_TOKEN)).toHaveLength(1);
+    expect(system.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('notifies and acknowledges behind the lock, with amounts hidden', async () => {
+    useSessionStore.setState({ phase: 'locked', accessToken: null });
+    stop = channel.onAlert(handler);
+    await send([credit(1)], { hideAmounts: true });
+
+    await waitFor(() => expect(server.callsTo(ACKNOWLEDGE)).toMatchObject([{ token: 'feed' }]));
+    expect(shown()).toMatchObject([
+      {
+        content: { body: '₦••• from “Bola” is in your wallet.' },
+        trigger: isAndroid ? { channelId: 'money-in' } : null,
+      },
+    ]);
+  });
+
+  test('without permission, acknowledges only what its own banner showed', async () => {
+    allow(false);
+    useSessionStore.setState({ phase: 'locked' });
+    stop = channel.onAlert(handler);
+    await send([credit(1)]);
+    await waitFor(() => expect(system.getPermissionsAsync).toHaveBeenCalled());
+    useSessionStore.setState({ phase: 'unlocked' });
+    await send([credit(2)]);
+
+    await waitFor(() => expect(acknowledged()).toEqual(['a2']));
+    expect(handler).toHaveBeenLastCalledWith(
+      expect.objectContaining({ kind: 'banner', alert: credit(2) }),
+    );
+    expect(shown()).toEqual([]);
+  });
+
+  test('resumes a cut feed, and makes one summary of the backlog', async () => {
+    stop = channel.onAlert(handler);
+    await send([credit(1)]);
+    lines[0].stream.close();
+    await send([credit(2), credit(3)], { hasMore: true }, 1);
+    await send([credit(4)], {}, 1);
+
+    await waitFor(() => expect(acknowledged()).toEqual(['a1', 'a2', 'a3', 'a4']));
+    expect(lines[1].url).toMatch(/after=1$/);
+    expect(shown().map(({ content }) => content.title)).toEqual(['Money in', '3 new alerts']);
+  });
+});
+
+test('the gateway channel shows an alert once, whichever of push and feed is first', async () => {
+  stop = gatewayChannel.onAlert(handler);
+  expect(await pushArrives('a1')).toBe(true);
+  await send([credit(1), credit(2, { outcome: 'delivered' }), credit(3)]);
+  await waitFor(() => expect(acknowledged()).toEqual(['a1', 'a3']));
+
+  expect(await pushArrives('a3')).toBe(false);
+  expect(shown().map(({ identifier }) => identifier)).toEqual(['a3']);
+});
+
+test('Android has its channels before it asks, and a refusal is remembered', async () => {
+  allow(false);
+  let channelsAtPrompt;
+  system.requestPermissionsAsync.mockImplementationOnce(async () => {
+    channelsAtPrompt = system.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+  });
+
+  expect(await askPermission()).toBe('denied');
+  expect(channelsAtPrompt).toEqual(
+    isAndroid ? ['money-in', 'money-out', 'security', 'updates'] : [],
+  );
+});
+
+test('a tap that starts the app opens the receipt after the lock, and sign-out clears the tray', async () => {
+  const app = (isUnlocked) => (
+    <QueryClientProvider client={queryClient}>
+      <AlertListener />
+      {isUnlocked && <UnlockedAlertWork />}
+    </QueryClientProvider>
+  );
+  server.routes['GET /alerts/a1'] = () => ({ ...credit(1), read: true });
+  system.getLastNotificationResponse.mockReturnValueOnce({ notification: notification('a1') });
+  const { rerender } = render(app(false));
+  await send([credit(1)]);
+  await waitFor(() => expect(system.setBadgeCountAsync).toHaveBeenLastCalledWith(1));
+  expect(goTo).not.toHaveBeenCalled();
+
+  rerender(app(true));
+  await waitFor(() => expect(goTo.mock.calls).toEqual([['Receipt', { id: 't1' }]]));
+  await act(() => endSession());
+  expect(system.dismissAllNotificationsAsync).toHaveBeenCalled();
+  expect(system.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
+});
