@@ -1,21 +1,25 @@
 import type { AlertLink } from '@money-transfer/core/api/alert-links';
 import type { Alert } from '@money-transfer/core/api/alerts';
-import { CommonActions } from '@react-navigation/native';
-import { goTo, goToTab, navigationRef } from '../../navigation/routes';
+import { goTo, goToTab } from '../../navigation/routes';
 import { markRead } from '../../services/alerts';
 
-const SCREENS = {
-  card: 'Card',
-  fund_card: 'FundCard',
-  buy_again: 'BuyAgain',
-  swap: 'SwapStatus',
-  ticket: 'Ticket',
-  fund_wallet: 'FundWallet',
-};
-
-function follow({ to, ...params }: AlertLink): void {
-  if (to === 'settings') return goToTab('Settings');
-  navigationRef.dispatch(CommonActions.navigate(SCREENS[to], params));
+function follow(link: AlertLink): void {
+  switch (link.to) {
+    case 'card':
+      return goTo('Card', { cardId: link.cardId });
+    case 'fund_card':
+      return goTo('FundCard', { cardId: link.cardId, amountKobo: link.amountKobo });
+    case 'buy_again':
+      return goTo('BuyAgain', { transactionId: link.transactionId });
+    case 'swap':
+      return goTo('SwapStatus', { swapId: link.swapId });
+    case 'ticket':
+      return goTo('Ticket', { ticketId: link.ticketId });
+    case 'fund_wallet':
+      return goTo('FundWallet');
+    case 'settings':
+      return goToTab('Settings');
+  }
 }
 
 /** Marks it read, and goes to its link, its receipt or, with neither, its own page. */
