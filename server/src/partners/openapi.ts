@@ -65,7 +65,7 @@ function describeNotice(partner: PartnerName, { type, schema }: NoticeHandler): 
     parameters: parametersIn('header', SignatureHeaders),
     requestBody: { required: true, ...json(schema) },
     responses: {
-      200: { description: 'Stored and applied.', ...json(isQuestion ? AuthorisationAnswer : Done) },
+      200: { description: 'Booked and stored.', ...json(isQuestion ? AuthorisationAnswer : Done) },
       400: { description: 'Malformed. Sending it again will not help.', ...json(Problem) },
       401: { description: 'Unsigned, stale or altered.', ...json(Problem) },
       default: { description: 'Sign it afresh and send it again, under the same id.' },

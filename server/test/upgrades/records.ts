@@ -1,6 +1,6 @@
 // Makes every kind of record, through the API, the console and the sandbox.
 import { randomUUID } from 'node:crypto';
-import { applyRate, naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money';
 import { DAY_MS, HOUR_MS } from '@money-transfer/core/time';
 import { endFlag } from '../../src/operations/end-flag';
 import { setUserStatus } from '../../src/operations/users';
@@ -77,13 +77,14 @@ async function useCards(world, owner) {
 }
 
 async function swap(world, owner) {
-  const { items } = await ok(owner.api.get('/swaps/rates'));
-  const [{ network, rateBasisPoints }] = items;
-  const expectedPayoutKobo = applyRate(AMOUNT_KOBO, rateBasisPoints);
-  const terms = { network, airtimeKobo: AMOUNT_KOBO, expectedPayoutKobo };
+  const terms = {
+    network: 'mtn',
+    airtimeKobo: AMOUNT_KOBO,
+    expectedPayoutKobo: await owner.swapPayoutKobo(),
+  };
   const start = (user) => ok(user.api.post('/swaps', { reference: randomUUID(), ...terms }));
-  const arrive = () =>
-    world.control('swaps/airtime', { network, senderPhone: owner.phone, amountKobo: AMOUNT_KOBO });
+  const airtime = { network: 'mtn', senderPhone: owner.phone, amountKobo: AMOUNT_KOBO };
+  const arrive = () => world.control('swaps/airtime', airtime);
 
   await start(owner);
   await arrive();
@@ -134,10 +135,11 @@ export async function makeRecords(world) {
   await owner.credit(AMOUNT_KOBO, { accountNumber: '0000000001' });
   const [stray] = await openFlags(world, 'suspense');
   await endFlag(world.server.services, stray.id, { action: 'assign', phone: owner.phone }, MANDATE);
-
-  // Brings on the overdue flag, reconciliation and the bundle's reminder.
-  await world.advance(DAY_MS + HOUR_MS);
   await swap(world, owner);
+
+  // A day without answers brings on the overdue flags, reconciliation and the bundle's reminder.
+  await world.control('switches', { query: 'down' });
+  await world.advance(DAY_MS + HOUR_MS);
   await askForHelp(world, owner, pending.id);
   await leaveAccountsMidway(world);
   // Leaves an alert waiting to be sent.
