@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { notify } from '../../components/notices';
 import { useOnline } from '../../hooks/useOnline';
-import { goTo } from '../../navigation/routes';
+import { goTo, navigationRef, type Routes } from '../../navigation/routes';
 import { clearNotifications, onNotificationTap, setBadge } from '../../platform/notifications';
 import type { Banner } from '../../services/alertAnnouncer';
 import { alertChannel } from '../../services/alertChannel';
@@ -18,7 +18,15 @@ const REGISTER_RETRY_MS = 15_000;
 
 const openInbox = (): void => goTo('Inbox');
 
+/** A Result tells its payment's outcome itself, and a banner would only cover it. */
+function isOnScreen(transactionId: string | null | undefined): boolean {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  if (route?.name !== 'Result') return false;
+  return !!(route.params as Routes['Result']).accepted?.some(({ id }) => id === transactionId);
+}
+
 function showBanner({ title, body, alert }: Banner): void {
+  if (isOnScreen(alert?.transactionId)) return;
   const show = alert?.category === 'security' ? notify.warning : notify.info;
   show(title, body, () => (alert ? openAlert(alert) : openInbox()));
 }
