@@ -34,7 +34,7 @@ export function ActionTile({ icon, label, onPress, disabled }: ActionTileProps):
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  tile: { alignItems: 'center', gap: SPACE.sm, paddingBottom: SPACE.xs },
+  tile: { alignItems: 'center', gap: SPACE.sm, paddingBottom: SPACE.sm },
   disabled: { opacity: 0.4 },
   square: {
     width: 52,

@@ -15,7 +15,7 @@ interface AmountChipsProps {
 export function AmountChips({ amountsKobo, chosenKobo, onChoose }: AmountChipsProps): ReactElement {
   const styles = useStyles();
   return (
-    <Grid columns={3}>
+    <Grid columns={3} crampedColumns={2}>
       {amountsKobo.map((amountKobo) => {
         const chosen = amountKobo === chosenKobo;
         return (
@@ -29,7 +29,7 @@ export function AmountChips({ amountsKobo, chosenKobo, onChoose }: AmountChipsPr
               variant="button"
               weight={500}
               colour={chosen ? 'brand' : 'text'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.6}
             >
               {formatNairaShort(amountKobo)}
             </Text>

@@ -2,6 +2,7 @@ import { formatNairaShort } from '@money-transfer/core/money';
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { RADIUS } from '../theme/metrics';
+import { useRoom } from '../theme/useRoom';
 import { themedStyles } from '../theme/useTheme';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ export interface Bar {
 /** Bars lie on their side, so that a long name and a full amount fit on the narrowest phone. */
 export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
   const styles = useStyles();
+  const { cramped } = useRoom();
   const largestKobo = Math.max(1, ...bars.map((bar) => bar.amountKobo));
   const share = (amountKobo: number): DimensionValue =>
     `${Math.ceil((100 * Math.max(0, amountKobo)) / largestKobo)}%`;
@@ -21,8 +23,8 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
     <Stack gap="md" role="list">
       {bars.map(({ label, amountKobo }, index) => (
         <Stack key={index} gap="xs" role="listitem" accessible>
-          <Stack row gap="sm">
-            <Text systemFont numberOfLines={1} style={styles.label}>
+          <Stack row={!cramped} gap={cramped ? 'xs' : 'sm'}>
+            <Text systemFont numberOfLines={1} style={!cramped && styles.label}>
               {label}
             </Text>
             <Text weight={600}>{formatNairaShort(amountKobo)}</Text>

@@ -57,6 +57,7 @@ export function Button({
         weight={600}
         colour={ink}
         align="center"
+        maxFontSizeMultiplier={compact ? 1.5 : undefined}
         style={styles.label}
       >
         {label}
@@ -67,6 +68,7 @@ export function Button({
 
 const useStyles = themedStyles(({ colours }) => ({
   button: {
+    minWidth: TOUCH_TARGET,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',

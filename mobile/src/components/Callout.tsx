@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
 import type { Tone } from '../theme/palette';
+import { useRoom } from '../theme/useRoom';
 import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
@@ -34,12 +35,13 @@ export function Callout({
   systemFont,
 }: CalloutProps): ReactElement {
   const { fill, ink } = useTheme().tones[tone];
+  const { cramped } = useRoom();
   return (
     <View
       role={tone === 'negative' ? 'alert' : undefined}
       style={[styles.callout, { backgroundColor: fill }]}
     >
-      <Icon name={icon} size={20} ink={ink} />
+      {!cramped && <Icon name={icon} size={20} ink={ink} />}
       <View style={styles.words}>
         {!!title && (
           <Text weight={600} systemFont={systemFont} style={{ color: ink }}>

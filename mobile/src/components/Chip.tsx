@@ -16,7 +16,7 @@ export function Chip({ label, chosen, trailingIcon, ...rest }: ChipProps): React
   const colour = chosen ? 'brand' : 'text';
   return (
     <Tap style={[styles.chip, chosen && styles.chosen]} {...rest}>
-      <Text variant="label" colour={colour} style={styles.label}>
+      <Text variant="label" colour={colour} maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} colour={colour} />}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_TARGET } from '../theme/metrics';
+import { useRoom } from '../theme/useRoom';
 import { CopyButton } from './CopyButton';
 import { Text } from './Text';
 
@@ -21,14 +22,17 @@ export function DetailRow({
   strong,
   systemFont,
 }: DetailRowProps): ReactElement {
+  const { cramped } = useRoom();
   return (
     <View style={styles.row}>
-      <Text colour="muted" style={styles.label}>
-        {label}
-      </Text>
-      <Text weight={strong ? 700 : 500} align="right" systemFont={systemFont} style={styles.value}>
-        {value}
-      </Text>
+      <View style={[styles.words, !cramped && styles.sideBySide]}>
+        <Text colour="muted" style={!cramped && styles.label}>
+          {label}
+        </Text>
+        <Text weight={strong ? 700 : 500} systemFont={systemFont} style={!cramped && styles.value}>
+          {value}
+        </Text>
+      </View>
       {copy !== undefined && (
         <View style={styles.copy}>
           <CopyButton label={label} text={copy} />
@@ -40,7 +44,9 @@ export function DetailRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
-  label: { maxWidth: '45%', marginRight: SPACE.lg, paddingVertical: SPACE.sm },
-  value: { flex: 1, minWidth: 0, paddingVertical: SPACE.sm },
+  words: { flex: 1, paddingVertical: SPACE.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  label: { maxWidth: '45%' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
   copy: { marginRight: -SPACE.md },
 });

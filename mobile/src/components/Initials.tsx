@@ -13,7 +13,7 @@ export function Initials({ name, size = 44 }: { name: string; size?: number }): 
         variant={size > 56 ? 'heading' : 'label'}
         weight={600}
         systemFont
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ color: ink }}
       >
         {letters.join('').toUpperCase()}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../theme/metrics';
+import { useRoom } from '../theme/useRoom';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -13,6 +14,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** In place of the chevron; null leaves none. */
   trailing?: ReactNode;
+  /** An amount, time or status in place of the chevron. Large text moves it beneath the words. */
+  value?: ReactNode;
   /** A control of its own, beside the part of the row that is pressed. */
   action?: ReactNode;
   onPress?: () => unknown;
@@ -27,15 +30,24 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  value,
   action,
   onPress,
   destructive,
   systemFont,
 }: ListRowProps): ReactElement {
-  const chevron = onPress && !action && <Icon name="chevron-right" size={20} colour="muted" />;
+  const chevron = onPress && !action && !value && (
+    <Icon name="chevron-right" size={20} colour="muted" />
+  );
+  const { cramped } = useRoom();
+  const mark = icon ? (
+    <Icon name={icon} size={22} colour={destructive ? 'negative' : 'brand'} />
+  ) : (
+    leading
+  );
   const content = (
     <>
-      {icon ? <Icon name={icon} size={22} colour={destructive ? 'negative' : 'brand'} /> : leading}
+      {!cramped && mark}
       <View style={styles.words}>
         <Text variant="label" colour={destructive ? 'negative' : 'text'} systemFont={systemFont}>
           {title}
@@ -45,7 +57,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {cramped && value && <View style={styles.valueBeneath}>{value}</View>}
       </View>
+      {!cramped && value}
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -73,5 +87,6 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingVertical: SPACE.md,
   },
+  valueBeneath: { alignItems: 'flex-start' },
   words: { flex: 1, gap: 2 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { MAX_CONTENT_WIDTH, RADIUS, SHADOW, SPACE } from '../theme/metrics';
@@ -7,6 +7,7 @@ import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/useTheme';
 import { TONE_ICONS } from './Callout';
 import { Icon } from './Icon';
+import { Pinned } from './Pinned';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -19,7 +20,7 @@ function Notice({ text1, text2, props, onPress }: ToastConfigParams<{ tone: Tone
       style={[styles.notice, { backgroundColor: fill, borderLeftColor: ink }]}
     >
       <Icon name={TONE_ICONS[props.tone]} size={20} ink={ink} />
-      <View style={styles.words}>
+      <Pinned style={styles.words}>
         <Text weight={600} style={{ color: ink }}>
           {text1}
         </Text>
@@ -28,7 +29,7 @@ function Notice({ text1, text2, props, onPress }: ToastConfigParams<{ tone: Tone
             {text2}
           </Text>
         )}
-      </View>
+      </Pinned>
     </Tap>
   );
 }

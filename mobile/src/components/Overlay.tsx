@@ -3,6 +3,7 @@ import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 're
 import { useEntrance } from '../hooks/useEntrance';
 import { useTheme } from '../theme/useTheme';
 import { NoticeHost } from './NoticeHost';
+import { TextScaleLimitContext } from './Pinned';
 
 /** True beneath the lock. A modal is a window of its own, and would otherwise show above it. */
 export const OverlaysHiddenContext = createContext(false);
@@ -36,7 +37,8 @@ export function Overlay({
     >
       <Scrim onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, { justifyContent: place }]}>
-        {children}
+        {/* What opened it may be a header or footer. */}
+        <TextScaleLimitContext value={Infinity}>{children}</TextScaleLimitContext>
       </KeyboardAvoidingView>
       <NoticeHost />
     </Modal>

@@ -1,12 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { GUTTER, SPACE, WIDE_GUTTER } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
+import { FormScroll } from './FormScroll';
 import { OfflineBanner } from './OfflineBanner';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { Pinned } from './Pinned';
 
 interface PageProps extends PageHeaderProps {
   /** Replaces the usual header; null leaves none. */
@@ -43,14 +45,14 @@ export function Page({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[styles.fill, safeArea]}>
-        {header === undefined ? <PageHeader {...headerProps} /> : header}
-        <OfflineBanner />
+        <Pinned>
+          {header === undefined ? <PageHeader {...headerProps} /> : header}
+          <OfflineBanner />
+        </Pinned>
         <View style={styles.fill}>
           {scroll ? (
-            <ScrollView
+            <FormScroll
               testID="page-scroll"
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
                 gutters,
@@ -59,13 +61,13 @@ export function Page({
               refreshControl={onRefresh && <RefreshControl {...pull} />}
             >
               {children}
-            </ScrollView>
+            </FormScroll>
           ) : (
             children
           )}
           {floating && <View style={styles.floating}>{floating}</View>}
         </View>
-        {footer && <View style={[styles.footer, gutters]}>{footer}</View>}
+        {footer && <Pinned style={[styles.footer, gutters]}>{footer}</Pinned>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -77,5 +79,10 @@ const useStyles = themedStyles(({ colours }) => ({
   content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.lg, paddingBottom: SPACE.xl },
   clearOfFloating: { paddingBottom: 88 },
   floating: { position: 'absolute', right: GUTTER, bottom: GUTTER },
-  footer: { gap: SPACE.sm, paddingVertical: SPACE.md },
+  footer: {
+    gap: SPACE.sm,
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.rule,
+  },
 }));

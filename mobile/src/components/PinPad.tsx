@@ -86,6 +86,7 @@ export function PinPad({
             role={error ? 'alert' : undefined}
             colour={error ? 'negative' : 'muted'}
             align="center"
+            maxFontSizeMultiplier={1.4}
           >
             {error || hint}
           </Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { providerSwatch } from '../theme/swatches';
+import { useRoom } from '../theme/useRoom';
 import { themedStyles } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -19,6 +20,7 @@ interface ProviderTileProps {
 /** A network, biller or brand. Lay these out with `<Grid role="radiogroup">`. */
 export function ProviderTile({ provider, name, chosen, onPress }: ProviderTileProps): ReactElement {
   const styles = useStyles();
+  const { cramped } = useRoom();
   const { fill, ink } = providerSwatch(provider);
   return (
     <Tap
@@ -29,7 +31,12 @@ export function ProviderTile({ provider, name, chosen, onPress }: ProviderTilePr
       style={[styles.ring, chosen && styles.chosen]}
     >
       <View style={[styles.face, { backgroundColor: fill }]}>
-        <Text weight={700} align="center" maxFontSizeMultiplier={1.2} style={{ color: ink }}>
+        <Text
+          weight={700}
+          align="center"
+          maxFontSizeMultiplier={cramped ? 1.4 : 1}
+          style={{ color: ink }}
+        >
           {name}
         </Text>
       </View>

@@ -15,7 +15,14 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   return (
     <Stack gap="md">
       <Stack row gap="sm">
-        <Text role="heading" aria-level={2} variant="label" colour="muted" style={styles.title}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="label"
+          colour="muted"
+          maxFontSizeMultiplier={1.6}
+          style={styles.title}
+        >
           {title}
         </Text>
         {action && <Button kind="quiet" compact style={styles.action} {...action} />}

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../hooks/useEntrance';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, WIDE_GUTTER } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
+import { Pinned } from './Pinned';
 import { Text } from './Text';
 
 interface SheetProps extends OverlayProps {
@@ -40,24 +42,18 @@ function SheetBody({ title, onClose, footer, scroll = true, children }: SheetPro
       style={[styles.sheet, !scroll && styles.tall, safeArea, { transform: [{ translateY }] }]}
     >
       <View style={styles.handle} />
-      <View style={styles.header}>
+      <Pinned style={styles.header}>
         <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
         <IconButton icon="x" label="Close" colour="muted" onPress={onClose} />
-      </View>
+      </Pinned>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
       ) : (
         children
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <Pinned style={styles.footer}>{footer}</Pinned>}
     </Animated.View>
   );
 }
@@ -87,7 +83,12 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingRight: SPACE.md,
   },
   title: { flex: 1 },
-  content: { gap: SPACE.lg, paddingHorizontal: WIDE_GUTTER, paddingVertical: SPACE.sm },
+  content: {
+    gap: SPACE.lg,
+    paddingHorizontal: WIDE_GUTTER,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
   footer: {
     gap: SPACE.sm,
     paddingHorizontal: WIDE_GUTTER,

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { lettering, type TextVariant, type Weight } from '../theme/lettering';
+import { lettering, maxScaleOf, type TextVariant, type Weight } from '../theme/lettering';
 import type { ColourName } from '../theme/palette';
+import { enlargeable } from '../theme/text-scale';
 import { useTheme } from '../theme/useTheme';
+import { TextScaleLimitContext } from './Pinned';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,6 +13,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
   /** For people's names and anything else that people typed. */
   systemFont?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Text({
@@ -19,16 +22,13 @@ export function Text({
   weight,
   align,
   systemFont,
+  maxFontSizeMultiplier = maxScaleOf(variant),
   style,
   ...rest
 }: TextProps): ReactElement {
   const { colours } = useTheme();
+  const maxScale = Math.min(maxFontSizeMultiplier, use(TextScaleLimitContext));
+  const font = enlargeable(lettering(variant, weight, systemFont), maxScale);
   const look = { color: colours[colour], textAlign: align };
-  return (
-    <NativeText
-      maxFontSizeMultiplier={2}
-      style={[lettering(variant, weight, systemFont), look, style]}
-      {...rest}
-    />
-  );
+  return <NativeText maxFontSizeMultiplier={maxScale} style={[font, look, style]} {...rest} />;
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { lettering } from '../theme/lettering';
 import { SPACE } from '../theme/metrics';
+import { enlargeable } from '../theme/text-scale';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { FieldFrame } from './FieldFrame';
 
@@ -17,6 +18,9 @@ export interface TextFieldProps extends TextInputProps {
   systemFont?: boolean;
   ref?: Ref<TextInput>;
 }
+
+/** A field cannot wrap, and at this size a whole phone number still fits the narrowest one. */
+const MAX_FIELD_SCALE = 1.5;
 
 export function TextField({
   label,
@@ -34,7 +38,10 @@ export function TextField({
   const styles = useStyles();
   const { colours, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
-  const { lineHeight, ...font } = lettering('input', undefined, systemFont);
+  const { lineHeight, ...font } = enlargeable(
+    lettering('input', undefined, systemFont),
+    MAX_FIELD_SCALE,
+  );
   return (
     <FieldFrame label={labelHidden ? undefined : label} error={error} hint={hint} focused={focused}>
       {leading}
@@ -43,7 +50,7 @@ export function TextField({
         aria-invalid={!!error}
         placeholderTextColor={colours.muted}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FIELD_SCALE}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -31,7 +31,11 @@ export function UnderlineTabs<Value extends string>({
               onPress={() => onChange(choice.value)}
               style={[styles.tab, chosen && styles.chosen]}
             >
-              <Text weight={chosen ? 600 : 500} colour={chosen ? 'brand' : 'muted'}>
+              <Text
+                weight={chosen ? 600 : 500}
+                colour={chosen ? 'brand' : 'muted'}
+                maxFontSizeMultiplier={1.5}
+              >
                 {choice.label}
               </Text>
             </Tap>

@@ -1,11 +1,14 @@
 import type { ReceiptRow } from '@money-transfer/core/receipt';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACE } from '../theme/metrics';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
 import { CopyButton } from './CopyButton';
 import { Stack } from './Stack';
 import { Text } from './Text';
+
+/** A longer value is set smaller, so that a token's twenty digits keep to one line. */
+const SHORT_VALUE_LENGTH = 12;
 
 /** Tokens and gift codes, large enough to read out or to type into a meter. */
 export function Valuables({ rows }: { rows: ReceiptRow[] }): ReactElement | null {
@@ -14,17 +17,21 @@ export function Valuables({ rows }: { rows: ReceiptRow[] }): ReactElement | null
   return (
     <Stack gap="sm">
       {rows.map(({ label, value, copy }) => (
-        <Stack key={label} row gap="xs" style={styles.box}>
-          <View style={styles.words}>
-            <Text variant="caption" weight={500}>
+        <View key={label} style={styles.box}>
+          <Stack row gap="xs" style={styles.head}>
+            <Text variant="caption" weight={500} style={styles.label}>
               {label}
             </Text>
-            <Text variant="heading" colour="brand" style={styles.value}>
-              {value}
-            </Text>
-          </View>
-          {copy !== undefined && <CopyButton label={label} text={copy} />}
-        </Stack>
+            {copy !== undefined && <CopyButton label={label} text={copy} />}
+          </Stack>
+          <Text
+            variant={value.length > SHORT_VALUE_LENGTH ? 'code' : 'heading'}
+            colour="brand"
+            style={styles.value}
+          >
+            {value}
+          </Text>
+        </View>
       ))}
     </Stack>
   );
@@ -32,12 +39,12 @@ export function Valuables({ rows }: { rows: ReceiptRow[] }): ReactElement | null
 
 const useStyles = themedStyles(({ colours }) => ({
   box: {
-    paddingVertical: SPACE.md,
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.md,
     borderRadius: RADIUS.panel,
     backgroundColor: colours.tint,
   },
-  words: { flex: 1, gap: 2 },
+  head: { minHeight: TOUCH_TARGET, marginRight: -SPACE.md, marginBottom: -SPACE.sm, zIndex: 1 },
+  label: { flex: 1 },
   value: { fontVariant: ['tabular-nums'] },
 }));

@@ -14,19 +14,23 @@ export const FONT_FILES = {
 
 export type Weight = 400 | 500 | 600 | 700;
 
+// As on the phones themselves, text that is already large grows less.
 const TYPE_SCALE = {
-  balance: [fitted(32), 40, 500],
-  amount: [fitted(28), 34, 700],
-  heading: [24, 30, 700],
-  title: [18, 24, 600],
-  button: [16, 24, 600],
-  input: [16, 24, 400],
-  label: [14, 20, 500],
-  body: [14, 20, 400],
-  caption: [12, 16, 400],
-} satisfies Record<string, [size: number, lineHeight: number, weight: Weight]>;
+  balance: [fitted(32), 40, 500, 1.15],
+  amount: [fitted(28), 34, 700, 1.25],
+  heading: [24, 30, 700, 1.4],
+  code: [20, 28, 700, 1.5],
+  title: [18, 24, 600, 1.7],
+  button: [16, 24, 600, 1.75],
+  input: [16, 24, 400, 1.75],
+  label: [14, 20, 500, 2],
+  body: [14, 20, 400, 2],
+  caption: [12, 16, 400, 2],
+} satisfies Record<string, [size: number, lineHeight: number, weight: Weight, maxScale: number]>;
 
 export type TextVariant = keyof typeof TYPE_SCALE;
+
+export const maxScaleOf = (variant: TextVariant): number => TYPE_SCALE[variant][3];
 
 /** Bricolage lacks ṣ, ɓ and ƙ and misplaces some tone marks, so names take the system font. */
 export function lettering(variant: TextVariant, weight?: Weight, systemFont = false): TextStyle {

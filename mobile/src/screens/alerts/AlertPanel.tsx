@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { goTo } from '../../navigation/routes';
 import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
+import { useRoom } from '../../theme/useRoom';
 import { themedStyles } from '../../theme/useTheme';
 import { openAlert } from './open-alert';
 
@@ -28,9 +29,10 @@ const BADGES: Record<AlertCategory, { icon: IconName; tone: Tone }> = {
 
 export function AlertWords({ alert, unread }: { alert: Alert; unread?: boolean }): ReactElement {
   const styles = useStyles();
+  const { cramped } = useRoom();
   return (
     <Stack row gap="md" style={styles.top}>
-      <IconBadge {...BADGES[alert.category]} size={BADGE_SIZE} />
+      {!cramped && <IconBadge {...BADGES[alert.category]} size={BADGE_SIZE} />}
       <Stack gap="xs" style={styles.fill}>
         <Stack row gap="sm">
           <Text variant="label" weight={unread ? 700 : 500} style={styles.fill}>
@@ -48,6 +50,7 @@ export function AlertWords({ alert, unread }: { alert: Alert; unread?: boolean }
 
 export function AlertPanel({ alert }: { alert: Alert }): ReactElement {
   const styles = useStyles();
+  const { cramped } = useRoom();
   const { read, title, body, createdAt } = alert;
   return (
     <View style={styles.panel}>
@@ -57,9 +60,11 @@ export function AlertPanel({ alert }: { alert: Alert }): ReactElement {
         style={styles.main}
       >
         <AlertWords alert={alert} unread={!read} />
-        <Text variant="caption" colour="muted" style={styles.time}>
-          {formatClock(createdAt)}
-        </Text>
+        <View style={styles.foot}>
+          <Text variant="caption" colour="muted" style={!cramped && styles.time}>
+            {formatClock(createdAt)}
+          </Text>
+        </View>
       </Tap>
       <Tap
         aria-label={`Delivery of ${title}`}
@@ -82,10 +87,11 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.surface,
     boxShadow: SHADOW.panel,
   },
-  main: { padding: SPACE.lg, paddingBottom: 14, gap: SPACE.md },
+  main: { padding: SPACE.lg, paddingBottom: 0 },
   top: { alignItems: 'flex-start' },
   fill: { flex: 1 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colours.brand },
+  foot: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   time: { marginLeft: BADGE_SIZE + SPACE.md },
   delivery: {
     position: 'absolute',

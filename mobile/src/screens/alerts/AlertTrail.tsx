@@ -29,7 +29,7 @@ export function Trail({ alert }: { alert: Alert }): ReactElement {
                 colour={wentWell ? 'positive' : 'muted'}
               />
             }
-            trailing={
+            value={
               <Text variant="caption" colour="muted" align="right">
                 {formatDay(at) !== formatDay(alert.createdAt) && `${formatDay(at)}\n`}
                 {formatClock(at, { seconds: true })}

@@ -37,7 +37,7 @@ function UnreadLine(): ReactElement | null {
   if (unreadCount === 0 || !newest) return null;
   return (
     <Stack row gap="sm" style={styles.unread}>
-      <Text variant="label" style={styles.fill}>
+      <Text variant="label" maxFontSizeMultiplier={1.5} style={styles.fill}>
         {unreadCount} unread
       </Text>
       <Button

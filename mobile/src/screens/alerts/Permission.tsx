@@ -15,6 +15,7 @@ import {
 } from '../../services/alertPermission';
 import { useAlertsStore } from '../../stores/alerts';
 import { SPACE } from '../../theme/metrics';
+import { useRoom } from '../../theme/useRoom';
 import { DENIED_HINT } from './Entrances';
 
 async function turnOn(): Promise<void> {
@@ -24,10 +25,11 @@ async function turnOn(): Promise<void> {
 
 /** The system asks only once, so the reason comes first. */
 function Explainer({ onDismiss }: { onDismiss?: () => void }): ReactElement {
+  const { cramped } = useRoom();
   return (
     <Panel>
       <Stack row gap="md" style={styles.top}>
-        <IconBadge icon="bell" />
+        {!cramped && <IconBadge icon="bell" />}
         <Stack gap="xs" style={styles.fill}>
           <Text role="heading" aria-level={2} variant="label" weight={600}>
             Know the moment money moves

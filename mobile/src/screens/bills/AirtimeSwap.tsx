@@ -106,7 +106,7 @@ export function AirtimeSwap({ navigation }: ScreenProps<'AirtimeSwap'>): ReactEl
         {(offered) => (
           <>
             <Section title={`Network of your number, ${formatPhone(phone)}`}>
-              <Grid columns={4} role="radiogroup" aria-label="Network">
+              <Grid columns={4} crampedColumns={2} role="radiogroup" aria-label="Network">
                 {offered.map(({ network }) => (
                   <ProviderTile
                     key={network}

@@ -18,7 +18,7 @@ export function RecentSwaps({ swaps }: { swaps: Swap[] }): ReactElement | null {
             key={swap.id}
             title={swapTitle(swap)}
             subtitle={formatMoment(swap.createdAt)}
-            trailing={<Pill {...SWAP_PILLS[swap.status]} />}
+            value={<Pill {...SWAP_PILLS[swap.status]} />}
             onPress={() => goTo('SwapStatus', { swapId: swap.id })}
           />
         ))}

@@ -73,7 +73,7 @@ export function TvRenewal(): ReactElement {
         {(list) => (
           <>
             <Section title="Provider">
-              <Grid columns={3} role="radiogroup" aria-label="Provider">
+              <Grid columns={3} crampedColumns={2} role="radiogroup" aria-label="Provider">
                 {list.map(({ id, name }) => (
                   <ProviderTile
                     key={id}

@@ -33,7 +33,13 @@ export function CardFace(props: CardFaceProps): ReactElement {
       <Stack row gap="sm" style={styles.ends}>
         <Stack row gap="xs" style={styles.pill}>
           {status.icon && <Icon name={status.icon} size={12} colour="onHero" />}
-          <Text variant="caption" weight={500} colour="onHero" style={styles.shrinking}>
+          <Text
+            variant="caption"
+            weight={500}
+            colour="onHero"
+            maxFontSizeMultiplier={1.5}
+            style={styles.shrinking}
+          >
             {status.label}
           </Text>
         </Stack>
@@ -45,12 +51,19 @@ export function CardFace(props: CardFaceProps): ReactElement {
         <Text variant="heading" weight={600} colour="onHero" maxFontSizeMultiplier={1.2}>
           {amount}
         </Text>
-        <Text variant="caption" colour="onHero">
+        <Text variant="caption" colour="onHero" maxFontSizeMultiplier={1.5}>
           {caption}
         </Text>
       </View>
       <Stack row gap="md" style={styles.ends}>
-        <Text variant="label" colour="onHero" systemFont numberOfLines={1} style={styles.name}>
+        <Text
+          variant="label"
+          colour="onHero"
+          systemFont
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
           {name}
         </Text>
         <Text variant="button" weight={500} colour="onHero" maxFontSizeMultiplier={1.3}>

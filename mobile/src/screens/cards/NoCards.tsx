@@ -33,7 +33,7 @@ export function NoCards(): ReactElement {
           >
             <RipplePattern ink={CARD_FACES[colour].pattern} />
             <View style={styles.chip} />
-            <Text variant="caption" colour="onHero" allowFontScaling={false}>
+            <Text variant="caption" colour="onHero" maxFontSizeMultiplier={1}>
               •••• •••• •••• ••••
             </Text>
           </View>

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { RADIUS, SPACE, TOUCH_TARGET, WIDE_GUTTER } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 import { addMonths, daysOfMonth, firstOfMonth, type DayRange } from './day-range';
 
@@ -83,7 +83,8 @@ export function Calendar({ range: { from, to }, today, onPick }: CalendarProps):
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  calendar: { marginHorizontal: -SPACE.lg },
+  // Nearly the sheet's whole width, so that seven days are a thumb wide on the smallest phone.
+  calendar: { marginHorizontal: SPACE.xs - WIDE_GUTTER },
   month: { flex: 1 },
   days: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
   column: { width: '14.28%' },

@@ -16,6 +16,7 @@ import { useAppearanceStore } from '../../theme/appearance';
 import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 
+const SHORT_BALANCE_LENGTH = 10;
 const LONG_BALANCE_LENGTH = 14;
 
 export function BalancePanel(): ReactElement {
@@ -26,13 +27,16 @@ export function BalancePanel(): ReactElement {
   const wallet = overview.data?.wallet;
   // An unknown balance is a dash: ₦0.00 would be a claim.
   const figure = wallet ? formatNaira(wallet.balanceKobo) : '—';
+  const isLong = figure.length > LONG_BALANCE_LENGTH;
 
   return (
     <View style={styles.panel}>
       <View style={styles.hero}>
         <RipplePattern ink={colours.heroPattern} />
         <View style={styles.caption}>
-          <Text colour="onHeroMuted">Wallet balance</Text>
+          <Text colour="onHeroMuted" maxFontSizeMultiplier={1.6}>
+            Wallet balance
+          </Text>
           <IconButton
             icon={balanceHidden ? 'eye' : 'eye-off'}
             label={balanceHidden ? 'Show balance' : 'Hide balance'}
@@ -43,7 +47,8 @@ export function BalancePanel(): ReactElement {
         </View>
         <Text
           testID="balance"
-          variant={figure.length > LONG_BALANCE_LENGTH ? 'amount' : 'balance'}
+          variant={isLong ? 'amount' : 'balance'}
+          maxFontSizeMultiplier={figure.length > SHORT_BALANCE_LENGTH ? 1 : 1.4}
           weight={600}
           colour="onHero"
           numberOfLines={1}
@@ -51,17 +56,17 @@ export function BalancePanel(): ReactElement {
         >
           {balanceHidden ? HIDDEN_BALANCE : figure}
         </Text>
-        <CachedNote query={overview} colour="onHeroMuted" />
+        <CachedNote query={overview} colour="onHeroMuted" align="center" />
         <Tap aria-label="Fund wallet" onPress={() => goTo('FundWallet')} style={styles.fund}>
           <Icon name="plus" size={16} colour="hero" />
-          <Text weight={600} colour="hero">
+          <Text weight={600} colour="hero" maxFontSizeMultiplier={1.5}>
             Fund wallet
           </Text>
         </Tap>
       </View>
       {wallet && (
         <Stack row gap="sm" style={styles.account}>
-          <Text variant="caption" colour="muted" style={styles.bank}>
+          <Text variant="caption" colour="muted" maxFontSizeMultiplier={1.4} style={styles.bank}>
             {wallet.virtualBankName ?? 'Preparing your account number…'}
           </Text>
           {wallet.virtualAccountNumber && (

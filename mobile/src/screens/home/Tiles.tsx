@@ -19,7 +19,7 @@ const TILES: [TileName, IconName][] = [
 export function Tiles(): ReactElement {
   const features = useFeatures();
   return (
-    <Grid columns={4}>
+    <Grid columns={4} crampedColumns={3} gap="sm">
       {TILES.map(([name, icon]) => {
         const open = features.map(({ tiles }) => tiles?.[name]).find(Boolean);
         return open && <ActionTile key={name} icon={icon} label={name} onPress={open} />;

@@ -117,4 +117,4 @@ export function Receipt({ route, navigation }: ScreenProps<'Receipt'>): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ half: { flex: 1, alignSelf: 'stretch' } });

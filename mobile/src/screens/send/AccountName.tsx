@@ -2,6 +2,7 @@ import type { BankLookup, BankLookupQuery } from '@money-transfer/core/api/trans
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Callout } from '../../components/Callout';
+import { NameCheck } from '../../components/NameCheck';
 import { notify } from '../../components/notices';
 import { useBeneficiaries, useBeneficiaryChange } from '../../hooks/useTransfers';
 import { saveBeneficiary } from '../../services/transfers';
@@ -16,35 +17,11 @@ export function AccountName({ account, lookup }: AccountNameProps): ReactElement
   const saved = useBeneficiaries().data;
   const saving = useBeneficiaryChange(saveBeneficiary);
 
-  if (lookup.isError && !lookup.isFetching) {
-    const { message, problem } = lookup.error;
-    const retry = { label: 'Try again', onPress: lookup.refetch };
-    return (
-      <Callout
-        tone="negative"
-        message={message}
-        action={problem.code === 'account_not_verified' ? undefined : retry}
-      />
-    );
-  }
-  if (!lookup.isSuccess) {
-    return (
-      <Callout
-        tone="neutral"
-        icon="search"
-        message={
-          lookup.isPaused ? 'We will check the name when you are online.' : 'Checking the name…'
-        }
-      />
-    );
-  }
-
-  const { lookupId, accountName } = lookup.data;
   const isSaved = saved?.some(
     ({ bankCode, accountNumber }) =>
       bankCode === account.bankCode && accountNumber === account.accountNumber,
   );
-  const save = (): void =>
+  const save = (lookupId: string): void =>
     saving.mutate(lookupId, {
       onSuccess: () => notify.success('Beneficiary saved'),
       onError: (failure) => {
@@ -53,15 +30,22 @@ export function AccountName({ account, lookup }: AccountNameProps): ReactElement
       },
     });
   return (
-    <Callout
-      tone="positive"
-      systemFont
-      message={accountName}
-      action={
-        isSaved
-          ? undefined
-          : { label: saving.isPending ? 'Saving…' : 'Save as beneficiary', onPress: save }
-      }
-    />
+    <NameCheck lookup={lookup}>
+      {({ lookupId, accountName }) => (
+        <Callout
+          tone="positive"
+          systemFont
+          message={accountName}
+          action={
+            isSaved
+              ? undefined
+              : {
+                  label: saving.isPending ? 'Saving…' : 'Save as beneficiary',
+                  onPress: () => save(lookupId),
+                }
+          }
+        />
+      )}
+    </NameCheck>
   );
 }

@@ -5,22 +5,24 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useOverview } from '../../hooks/useOverview';
 import { RADIUS } from '../../theme/metrics';
+import { useRoom } from '../../theme/useRoom';
 import { themedStyles } from '../../theme/useTheme';
 
 const initialOf = (name: string): string => /\p{L}/u.exec(name)?.[0].toUpperCase() ?? '';
 
 export function Identity(): ReactElement | null {
   const styles = useStyles();
+  const { cramped } = useRoom();
   const user = useOverview().data?.user;
   if (!user) return null;
   return (
-    <Stack row>
+    <Stack row={!cramped}>
       <View aria-hidden style={styles.avatar}>
         <Text variant="heading" weight={600} colour="onHero" systemFont maxFontSizeMultiplier={1}>
           {initialOf(user.firstName) + initialOf(user.lastName)}
         </Text>
       </View>
-      <View style={styles.words}>
+      <View style={!cramped && styles.words}>
         <Text variant="title" systemFont>
           {user.firstName} {user.lastName}
         </Text>

@@ -40,7 +40,7 @@ export function Support(): ReactElement {
                     title={subject}
                     systemFont
                     subtitle={formatMoment(updatedAt)}
-                    trailing={<TicketPill status={status} />}
+                    value={<TicketPill status={status} />}
                     onPress={() => goTo('Ticket', { ticketId: id })}
                   />
                 ))}

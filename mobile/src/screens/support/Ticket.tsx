@@ -24,7 +24,7 @@ const WHAT_NEXT: Record<TicketStatus, string> = {
 function Thread({ subject, status, transaction, messages }: TicketThread): ReactElement {
   return (
     <>
-      <Stack row gap="md">
+      <Stack row gap="md" style={styles.head}>
         <Text role="heading" aria-level={2} variant="title" systemFont style={styles.subject}>
           {subject}
         </Text>
@@ -70,5 +70,6 @@ export function Ticket({ route }: ScreenProps<'Ticket'>): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.lg, padding: GUTTER },
-  subject: { flex: 1 },
+  head: { flexWrap: 'wrap' },
+  subject: { flex: 1, minWidth: 200 },
 });

@@ -70,6 +70,7 @@ export const BundleTile = memo(function BundleTile(props: BundleTileProps): Reac
           variant="caption"
           weight={600}
           align="center"
+          maxFontSizeMultiplier={1.3}
           style={best ? styles.best : styles.restricted}
         >
           {mark}

@@ -49,10 +49,10 @@ export function BuyAgainStrip({ only }: { only?: 'airtime' | 'data' }): ReactEle
           >
             <NetworkDot network={topUp.network} />
             <View style={styles.words}>
-              <Text variant="label" systemFont numberOfLines={1}>
+              <Text variant="label" systemFont numberOfLines={1} maxFontSizeMultiplier={1.6}>
                 {labelOf(topUp.phone)}
               </Text>
-              <Text variant="caption" colour="muted" numberOfLines={1}>
+              <Text variant="caption" colour="muted" numberOfLines={1} maxFontSizeMultiplier={1.6}>
                 {caption(topUp)}
               </Text>
             </View>

@@ -9,6 +9,7 @@ import { QueryState } from '../../components/QueryState';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useBundleShelf, type BundleShelf } from '../../hooks/useBundleShelf';
+import { useRoom } from '../../theme/useRoom';
 import { useRecipient } from './useRecipient';
 import { useBundles } from '../../hooks/useTopUps';
 import type { ScreenProps } from '../../navigation/routes';
@@ -20,7 +21,6 @@ import { RecipientFields } from './RecipientFields';
 import { ShelfControls } from './ShelfControls';
 import { TopUpPage } from './TopUpPage';
 
-const LARGE_TEXT_SCALE = 1.3;
 const NO_ANCHORING = { disabled: true };
 
 function NoBundles({
@@ -44,7 +44,8 @@ function NoBundles({
 
 export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
   const forList = route.params?.forList ?? false;
-  const { fontScale, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const { cramped } = useRoom();
   const recipient = useRecipient({ startBlank: forList });
   const catalogue = useBundles();
   const shelf = useBundleShelf(catalogue.data, recipient.network);
@@ -136,7 +137,7 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
         ref={list}
         testID="bundles"
         data={shelf.shown}
-        numColumns={fontScale > LARGE_TEXT_SCALE ? 2 : 3}
+        numColumns={cramped ? 2 : 3}
         keyExtractor={({ id }) => id}
         renderItem={renderTile}
         keyboardShouldPersistTaps="handled"

@@ -15,7 +15,7 @@ export function LineRow({ line, action }: { line: TopUp; action?: ReactNode }): 
       leading={<NetworkDot network={line.network} />}
       title={labelOf(line.phone)}
       subtitle={describeLine(line)}
-      trailing={<Text weight={600}>{formatNairaShort(line.amountKobo)}</Text>}
+      value={<Text weight={600}>{formatNairaShort(line.amountKobo)}</Text>}
       action={action}
     />
   );

@@ -10,7 +10,7 @@ export function NetworkDot({ network }: { network: Network }): ReactElement {
   const { fill, ink } = providerSwatch(network);
   return (
     <View aria-hidden style={[styles.dot, { backgroundColor: fill }]}>
-      <Text weight={700} allowFontScaling={false} style={{ color: ink }}>
+      <Text weight={700} maxFontSizeMultiplier={1} style={{ color: ink }}>
         {NETWORK_NAMES[network].charAt(0)}
       </Text>
     </View>

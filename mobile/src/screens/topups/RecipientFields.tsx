@@ -11,6 +11,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useContactPicker } from '../../hooks/useContactPicker';
+import { useRoom } from '../../theme/useRoom';
 import type { Recipient } from './useRecipient';
 import { NetworkTrouble } from './NetworkTrouble';
 import { PeopleSheet } from './PeopleSheet';
@@ -23,6 +24,7 @@ interface RecipientFieldsProps {
 export function RecipientFields({ recipient, ref }: RecipientFieldsProps): ReactElement {
   const { text, name, network, setText } = recipient;
   const [peopleOpen, setPeopleOpen] = useState(false);
+  const { cramped } = useRoom();
   const contacts = useContactPicker(setText);
 
   return (
@@ -49,7 +51,7 @@ export function RecipientFields({ recipient, ref }: RecipientFieldsProps): React
           error={recipient.phoneError}
           trailing={
             <>
-              {!!name && (
+              {!!name && !cramped && (
                 <Text
                   variant="caption"
                   colour="muted"
@@ -69,11 +71,16 @@ export function RecipientFields({ recipient, ref }: RecipientFieldsProps): React
             </>
           }
         />
+        {!!name && cramped && (
+          <Text variant="caption" colour="muted" systemFont>
+            {name}
+          </Text>
+        )}
         <FieldMessage hint={contacts.note} />
       </Section>
 
       <Stack gap="md">
-        <Grid columns={4} role="radiogroup" aria-label="Network">
+        <Grid columns={4} crampedColumns={2} role="radiogroup" aria-label="Network">
           {NETWORKS.map((choice) => (
             <ProviderTile
               key={choice}

@@ -2,12 +2,12 @@ import { MAX_BATCH_LINES } from '@money-transfer/core/limits';
 import { formatNairaShort } from '@money-transfer/core/money';
 import { purchaseOf } from '@money-transfer/core/top-ups';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { BalanceLine } from '../../components/BalanceLine';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldMessage } from '../../components/FieldMessage';
+import { Grid } from '../../components/Grid';
 import { LoadingState } from '../../components/LoadingState';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
@@ -30,7 +30,7 @@ const TITLE = 'Several people';
 function AddButtons({ full = false }: { full?: boolean }): ReactElement {
   return (
     <Stack gap="sm">
-      <Stack row gap="md">
+      <Grid columns={2} crampedColumns={1}>
         {(['Airtime', 'Data'] as const).map((screen) => (
           <Button
             key={screen}
@@ -40,10 +40,9 @@ function AddButtons({ full = false }: { full?: boolean }): ReactElement {
             label={`Add ${screen.toLowerCase()}`}
             disabled={full}
             onPress={() => goTo(screen, { forList: true })}
-            style={styles.half}
           />
         ))}
-      </Stack>
+      </Grid>
       <FieldMessage
         hint={full ? `A list holds at most ${MAX_BATCH_LINES} lines.` : undefined}
         align="center"
@@ -122,5 +121,3 @@ export function SeveralPeople(): ReactElement {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -1,0 +1,18 @@
+import { useWindowDimensions } from 'react-native';
+import { useTextScale } from './text-scale';
+
+/** Widths are in points of text at its usual size, so larger text makes a screen narrower. */
+const ROOMY_WIDTH = 350;
+const CRAMPED_WIDTH = 260;
+
+interface Room {
+  /** There is room for ornaments, such as a row's badge. */
+  roomy: boolean;
+  /** What usually lies side by side has to be stacked. */
+  cramped: boolean;
+}
+
+export function useRoom(): Room {
+  const width = useWindowDimensions().width / useTextScale();
+  return { roomy: width >= ROOMY_WIDTH, cramped: width < CRAMPED_WIDTH };
+}
