@@ -1,0 +1,46 @@
+import { naira } from '@money-transfer/core/money';
+import { field, openApp, unlock } from '../support/screens';
+import { buyAirtime, MUM } from '../support/top-ups';
+import { tab } from '../support/transfers';
+import { LONG_NAME, press, TOURIST, type Chapter } from './walk';
+
+export const alerts: Chapter = async ({ page, sandbox, createUser, stop }) => {
+  const user = await createUser(TOURIST);
+  await buyAirtime(user, MUM, 50_000);
+  await sandbox.credit(user.accountNumber, naira(50_000), { senderName: LONG_NAME });
+  await openApp(page, user);
+  await press(page, /^Alerts/);
+  await stop('inbox', 'Today');
+  await press(page, /^Delivery of/);
+  await stop('alert-delivery', 'Made');
+  await press(page, 'Back', 'Check an alert');
+  await field(page, 'Message or reference').fill('Credit NGN80,000 from MUSA. Ref 0a1b2c3d');
+  await stop('alert-check', 'Check');
+  await press(page, 'Check');
+  await stop('alert-verdict', /No such payment/);
+  await page.reload();
+  await unlock(page, user);
+  await tab(page, 'Settings').click();
+  await press(page, /Notifications/);
+  await stop('alert-settings', 'Low-balance warning');
+  await press(page, /Low-balance warning/);
+  await stop('alert-threshold', 'Save');
+  await press(page, 'Close', /Alert check-up/);
+  await stop('alert-check-up', 'Send a test alert');
+};
+
+export const support: Chapter = async ({ page, createUser, stop }) => {
+  await openApp(page, await createUser(TOURIST));
+  await press(page, 'Support');
+  await stop('support-empty', 'How can we help?');
+  await press(page, 'New ticket', /^Transaction \(optional\)/);
+  await stop('ticket-transaction', /\+₦999/);
+  await press(page, /\+₦999/);
+  await field(page, 'Subject').fill('Who sent this money to my wallet last night?');
+  await field(page, 'Message').fill('I was not expecting it.\nIs it mine to keep?');
+  await stop('ticket-new', 'Send to support');
+  await press(page, 'Send to support');
+  await stop('ticket', 'Open');
+  await press(page, 'Back');
+  await stop('support', 'New ticket');
+};

@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/fixtures';
+import { shown } from '../support/transfers';
+import { settings, signingIn } from './account';
+import { alerts, support } from './alerts';
+import { bills } from './bills';
+import { cards } from './cards';
+import { topUps } from './top-ups';
+import { atRest, type Chapter } from './walk';
+import { wallet } from './wallet';
+
+const CHAPTERS: Record<string, Chapter> = {
+  'signing in': signingIn,
+  wallet,
+  'top-ups': topUps,
+  cards,
+  alerts,
+  bills,
+  support,
+  settings,
+};
+
+/** Declares a test for each chapter of a walk past every screen and sheet of the app. */
+export function tour(look: (page: Page, stopName: string) => Promise<void>): void {
+  test.describe.configure({ mode: 'parallel' });
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+  for (const [title, chapter] of Object.entries(CHAPTERS)) {
+    test(title, ({ page, sandbox, createUser }) =>
+      chapter({
+        page,
+        sandbox,
+        createUser,
+        stop: (name, ready) =>
+          test.step(name, async () => {
+            await expect(shown(page, ready).first()).toBeVisible();
+            await atRest(page);
+            await look(page, name);
+          }),
+      }),
+    );
+  }
+}

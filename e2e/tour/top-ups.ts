@@ -1,0 +1,56 @@
+import { enterPin, field, openApp } from '../support/screens';
+import { buyAirtime, buyData, DAD, MUM, radio, saveName, validityTab } from '../support/top-ups';
+import { press, TOURIST, type Chapter } from './walk';
+
+export const topUps: Chapter = async ({ page, sandbox, createUser, stop }) => {
+  const user = await createUser(TOURIST);
+  await saveName(user, MUM, 'Mama Chukwuemeka in Onitsha');
+  await buyData(user, MUM);
+  await buyAirtime(user, DAD, 50_000, 'glo');
+  await openApp(page, user);
+
+  await press(page, 'Data');
+  await field(page, 'Phone number').fill(MUM);
+  await validityTab(page, 'Monthly').click();
+  await radio(page, /^2 GB, 30 days/).click();
+  await stop('data', '2 GB, 30 days');
+  await press(page, 'Sort bundles');
+  await stop('data-sorting', 'Most data');
+  await press(page, 'Close', 'Continue');
+  await stop('confirm-data', /^You bought/);
+  await enterPin(page, user.transactionPin);
+  await stop('result-data', 'Payment successful');
+
+  await press(page, 'Done', 'Airtime', '₦500');
+  await stop('airtime', 'Buy again');
+  await press(page, 'People');
+  await stop('people', 'Add a person');
+  await press(page, /^Edit Mama/);
+  await stop('person', 'Save');
+  await press(page, 'Close', 'Close', 'More');
+  await stop('top-up-menu', 'Several people at once');
+  await press(page, /Spending/);
+  await stop('top-up-spending', /^Airtime ₦/);
+
+  await press(page, 'Back', 'More', /Several people at once/);
+  await stop('several-empty', 'Add airtime');
+  for (const phone of [MUM, DAD]) {
+    await press(page, 'Add airtime');
+    await field(page, 'Phone number').fill(phone);
+    await field(page, 'Amount').fill('25,000');
+    await press(page, 'Add to list');
+  }
+  await press(page, 'Save this list');
+  await field(page, 'List name').fill('Family in the village');
+  await stop('several-saving', 'Save');
+  await press(page, 'Save');
+  await stop('several-people', /^Saved as/);
+  await press(page, /^Continue with/);
+  await stop('confirm-several', 'Confirm payment');
+  await sandbox.setSwitches({ payment: 'hang' });
+  await enterPin(page, user.transactionPin);
+  await stop('result-several', 'Done');
+  await press(page, 'Done', /^Buy again for Mama.*2 GB/);
+  await enterPin(page, user.transactionPin);
+  await stop('result-pending', 'Payment pending');
+};
