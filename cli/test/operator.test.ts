@@ -53,6 +53,7 @@ it('starts nothing without its settings, its folder, or the folder to itself', a
     saying(1, 'holds no demo'),
   );
   expect(await run('user', 'lock', user.phone)).toEqual(saying(1, '--reason'));
+  expect(await run('reconcile', '--day', '2999-01-01')).toEqual(saying(1, 'has not begun'));
   expect(whileRunning).toEqual(saying(1, 'Another process is using'));
 });
 

@@ -1,6 +1,7 @@
 // What a data bundle is worth, read from its fields and never guessed from its name.
 import type { Product } from './api/products';
 import { KOBO_PER_NAIRA } from './money';
+import { countOf } from './words';
 
 export const MB_PER_GB = 1024;
 export const HOURS_PER_DAY = 24;
@@ -25,7 +26,7 @@ export function formatValidity(validityHours: number): string {
     validityHours % HOURS_PER_DAY === 0
       ? [validityHours / HOURS_PER_DAY, 'day']
       : [validityHours, 'hour'];
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
+  return countOf(count, unit);
 }
 
 /** Its allowance, or its name when the partner states none. */

@@ -17,3 +17,14 @@ export const after = (moment: Date, durationMs: number): Date =>
 export const watDay = (moment: Date): string => after(moment, HOUR_MS).toISOString().slice(0, 10);
 
 export const startOfWatDay = (day: string): Date => new Date(`${day}T00:00:00+01:00`);
+
+export const watMonth = (moment: Date): string => watDay(moment).slice(0, 7);
+
+/** By the calendar in Lagos. A month after 31 January is the last day of February. */
+export function monthsAfter(moment: Date, months: number): Date {
+  const wallClock = after(moment, HOUR_MS);
+  const day = wallClock.getUTCDate();
+  wallClock.setUTCMonth(wallClock.getUTCMonth() + months);
+  if (wallClock.getUTCDate() !== day) wallClock.setUTCDate(0);
+  return after(wallClock, -HOUR_MS);
+}

@@ -3,6 +3,7 @@ import type { RecentTopUp, TopUpPurchase } from './api/top-ups';
 import { formatPhone } from './phone';
 import { MINUTE_MS } from './time';
 import { purchaseKey, purchaseOf, topUpLabel } from './top-ups';
+import { countOf } from './words';
 
 export const REPEAT_WINDOW_MS = 10 * MINUTE_MS;
 
@@ -21,7 +22,7 @@ function repeatWarning(purchase: TopUpPurchase, context: GuardContext): string |
   if (ageMs > REPEAT_WINDOW_MS) return undefined;
 
   const minutes = Math.floor(ageMs / MINUTE_MS);
-  const when = minutes < 1 ? 'moments' : `${minutes} minute${minutes === 1 ? '' : 's'}`;
+  const when = minutes < 1 ? 'moments' : countOf(minutes, 'minute');
   const fate = earlier.pending ? ' It is still on its way.' : '';
   return `You bought ${topUpLabel(earlier)} for ${formatPhone(purchase.phone)} ${when} ago.${fate}`;
 }

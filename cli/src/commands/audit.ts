@@ -1,5 +1,5 @@
+import { countOf } from '@money-transfer/core/words';
 import { openDatabase } from '@money-transfer/server/db/database';
-import { countOf } from '@money-transfer/server/http/refusal';
 import { audit as checkBooks, type AuditReport } from '@money-transfer/server/operations/audit';
 import type { DatabaseLocation } from '@money-transfer/server/settings';
 import { pino } from 'pino';

@@ -62,7 +62,7 @@ export const flag = new Command('flag')
       .action(list),
   )
   .addCommand(
-    ending('settle', 'mark its pending payment successful, or end its overdue swap')
+    ending('settle', 'mark its pending payment successful, or end its overdue swap or card closure')
       .option('--delivery <json>', 'the token, gift code or card, as in a report', readDelivery)
       .action((id: string, options: AuditedOptions & Pick<Report, 'delivery'>) =>
         end(id, { action: 'settle', delivery: options.delivery }, options),

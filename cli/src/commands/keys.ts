@@ -1,4 +1,5 @@
-import { countKeyUse, reseal } from '@money-transfer/server/operations/keys';
+import { countKeyUse } from '@money-transfer/server/operations/keys';
+import { reseal } from '@money-transfer/server/operations/reseal';
 import { operatorCommand, withServices, type OperatorOptions } from '../operator';
 
 export const keys = operatorCommand('keys')

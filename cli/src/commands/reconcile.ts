@@ -1,11 +1,14 @@
 import { Day } from '@money-transfer/core/api/common';
+import { watDay } from '@money-transfer/core/time';
 import { reconcile as compare, yesterday } from '@money-transfer/server/operations/reconcile';
 import { InvalidArgumentError } from 'commander';
 import { operatorCommand, withServices, type OperatorOptions } from '../operator';
 
 function readDay(text: string): string {
-  if (Day.safeParse(text).success) return text;
-  throw new InvalidArgumentError('Write the day like 2027-01-31.');
+  if (!Day.safeParse(text).success)
+    throw new InvalidArgumentError('Write the day like 2027-01-31.');
+  if (text > watDay(new Date())) throw new InvalidArgumentError('That day has not begun.');
+  return text;
 }
 
 export const reconcile = operatorCommand('reconcile')

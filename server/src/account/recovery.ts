@@ -8,10 +8,10 @@ import type {
 } from '@money-transfer/core/api/account';
 import type { Challenge, VerifyRequest } from '@money-transfer/core/api/auth';
 import { MINUTE_MS } from '@money-transfer/core/time';
+import { samePins } from '../auth/set-pins';
 import { findUserByPhone } from '../auth/sign-in';
 import { redeemCode, sendCode } from '../auth/sms-codes';
 import { readRefreshToken } from '../auth/tokens';
-import { samePins } from '../auth/unlock';
 import type { Db } from '../db/database';
 import { rateLimit } from '../http/rate-limits';
 import { refused } from '../http/refusal';

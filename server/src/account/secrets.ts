@@ -1,5 +1,6 @@
 // Proving and replacing a user's password and PINs.
 import type { PinName } from '@money-transfer/core/api/account';
+import { countOf } from '@money-transfer/core/words';
 import { recordAlerts } from '../alerts/record';
 import { judgeGuesses, storeCredential, type Guess } from '../auth/credentials';
 import { signOutDevices, updateDevice } from '../auth/devices';
@@ -8,7 +9,7 @@ import type { SecretKind } from '../auth/tables';
 import { requireTransactionPin } from '../auth/transaction-pin';
 import type { Tx } from '../db/database';
 import { only } from '../db/statement';
-import { countOf, Refusal, refused } from '../http/refusal';
+import { Refusal, refused } from '../http/refusal';
 import type { Services } from '../services';
 
 export type SecretName = PinName | 'password';

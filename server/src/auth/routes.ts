@@ -16,15 +16,10 @@ import type { z } from 'zod';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { SIGNED_OUT, updateDevice, withDevice } from './devices';
+import { setOrConfirmPins } from './set-pins';
 import { signIn, signUp, verifyCode } from './sign-in';
 import { resendCode } from './sms-codes';
-import {
-  enrolBiometrics,
-  refresh,
-  setOrConfirmPins,
-  unlockWithBiometrics,
-  unlockWithPin,
-} from './unlock';
+import { enrolBiometrics, refresh, unlockWithBiometrics, unlockWithPin } from './unlock';
 
 export function signInRoutes(api: Api, services: Services): void {
   function step<Body, Reply>(

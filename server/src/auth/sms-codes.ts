@@ -2,9 +2,10 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { Challenge } from '@money-transfer/core/api/auth';
 import { SMS_CODE_LENGTH, SMS_RESEND_SECONDS } from '@money-transfer/core/limits';
 import { after, HOUR_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/time';
+import { countOf } from '@money-transfer/core/words';
 import { sql } from 'kysely';
 import { rateLimit } from '../http/rate-limits';
-import { countOf, partnerUnavailable, refused, tooFast, type Refusal } from '../http/refusal';
+import { partnerUnavailable, refused, tooFast, type Refusal } from '../http/refusal';
 import { sendSms } from '../partners/sms';
 import type { Services } from '../services';
 

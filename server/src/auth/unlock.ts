@@ -1,27 +1,17 @@
 import { hash, randomBytes } from 'node:crypto';
-import type { PinsRequest, Tokens } from '@money-transfer/core/api/auth';
+import type { Tokens } from '@money-transfer/core/api/auth';
 import { PIN_ATTEMPTS } from '@money-transfer/core/limits';
-import { recordAlerts } from '../alerts/record';
+import { countOf } from '@money-transfer/core/words';
 import type { Tx } from '../db/database';
 import { only } from '../db/statement';
-import { countOf, Refusal, refused } from '../http/refusal';
+import { Refusal, refused } from '../http/refusal';
 import type { Services } from '../services';
 import { judgeGuesses } from './credentials';
-import {
-  deviceLocked,
-  hasPins,
-  isOpen,
-  SIGNED_OUT,
-  signedOut,
-  updateDevice,
-  withDevice,
-} from './devices';
-import { hashSecret } from './hashing';
+import { deviceLocked, isOpen, SIGNED_OUT, signedOut, updateDevice, withDevice } from './devices';
 import type { DeviceRow } from './tables';
 import { tokensFor } from './tokens';
-import { requireTransactionPin } from './transaction-pin';
 
-async function open(
+export async function openDevice(
   { keys, clock }: Services,
   tx: Tx,
   device: DeviceRow,
@@ -72,64 +62,8 @@ export const unlockWithPin = (
       throw new Refusal(403, 'pins_required', 'Enter both PINs on this device first.');
     }
     const refusal = await signInPinRefusal(services, tx, device, pin);
-    return refusal ?? open(services, tx, device, refreshCount);
+    return refusal ?? openDevice(services, tx, device, refreshCount);
   });
-
-export const samePins = (field: string): Refusal =>
-  refused('same_pins', 'The sign-in PIN and the transaction PIN must differ.', { field });
-
-/** Sets the PINs of a user who has none. For anyone else it only confirms them. */
-export async function setOrConfirmPins(services: Services, request: PinsRequest): Promise<Tokens> {
-  const { refreshToken, signInPin, transactionPin } = request;
-  if (signInPin === transactionPin) throw samePins('transactionPin');
-
-  const first = await withDevice<Tokens | DeviceRow>(
-    services,
-    refreshToken,
-    async (tx, device, count) => {
-      const { userId } = device;
-      if (await hasPins(tx, userId)) {
-        return (await signInPinRefusal(services, tx, device, signInPin, 'signInPin')) ?? device;
-      }
-      const pins = [
-        ['sign_in_pin', signInPin],
-        ['transaction_pin', transactionPin],
-      ] as const;
-      const rows = await Promise.all(
-        pins.map(async ([kind, pin]) => ({
-          userId,
-          kind,
-          hash: await hashSecret(services.keys, kind, pin),
-        })),
-      );
-      const { numInsertedOrUpdatedRows } = await tx
-        .insertInto('credentials')
-        .values(rows)
-        .onConflict((conflict) => conflict.doNothing())
-        .executeTakeFirst();
-      if (!numInsertedOrUpdatedRows) {
-        throw new Refusal(409, 'pins_already_set', 'Your PINs were just set on another device.');
-      }
-      return open(services, tx, device, count);
-    },
-  );
-  if ('accessToken' in first) return first;
-
-  await requireTransactionPin(services, first.userId, transactionPin, 'transactionPin');
-  return withDevice(services, refreshToken, async (tx, device, refreshCount) => {
-    if (!device.known) {
-      await recordAlerts(tx, services.clock.now(), [
-        {
-          userId: device.userId,
-          category: 'security',
-          title: 'New device signed in',
-          body: 'Your wallet was opened on a new device. If this was not you, change your password and PINs now.',
-        },
-      ]);
-    }
-    return open(services, tx, device, refreshCount);
-  });
-}
 
 export const refresh = (services: Services, refreshToken: string): Promise<Tokens> =>
   withDevice(services, refreshToken, async (tx, device, refreshCount) => {
@@ -155,5 +89,5 @@ export const unlockWithBiometrics = (
     if (!device.known || device.biometricHash !== hash('sha256', secret)) {
       throw refused('biometrics_revoked', 'Biometrics are off on this device. Use your PIN.');
     }
-    return open(services, tx, device, refreshCount);
+    return openDevice(services, tx, device, refreshCount);
   });

@@ -35,10 +35,11 @@ export const openOnce: Action = (card, now) => {
   card.usage.wrongCodes = 0;
 };
 
-export const startClosing: Action = (card) => {
+export const startClosing: Action = (card, now) => {
   if (!card.closing) requireInUse(card, 'be terminated again');
   freeze(card);
   card.closing = true;
+  card.usage.closingSince ??= now.toISOString();
 };
 
 function blockedAfter(

@@ -1,6 +1,6 @@
 import { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issuer';
 import { formatNaira } from '@money-transfer/core/money';
-import { SECOND_MS } from '@money-transfer/core/time';
+import { after, DAY_MS, SECOND_MS } from '@money-transfer/core/time';
 import { recordAlerts } from '../alerts/record';
 import type { Tx } from '../db/database';
 import { raiseFlag } from '../flags/raise';
@@ -9,6 +9,7 @@ import type { NoticeHandler } from '../partners/notices';
 import type { Services } from '../services';
 import { sweepIfTerminated } from './book';
 import { changeCard, selectCardsOf, type Card } from './store';
+import type { CardRow } from './tables';
 import { forgetDecline } from './usage';
 import { terminationAlert } from './wording';
 
@@ -37,7 +38,8 @@ async function confirmClosure({ db, clock }: Services, cardId: string): Promise<
   });
 }
 
-export async function askIssuerToClose(services: Services, cardId: string): Promise<void> {
+/** Says whether the issuer confirmed it. */
+export async function askIssuerToClose(services: Services, cardId: string): Promise<boolean> {
   const reply = await services.partners.call({
     partner: 'issuer',
     path: `/cards/${cardId}/close`,
@@ -45,23 +47,38 @@ export async function askIssuerToClose(services: Services, cardId: string): Prom
     expect: ClosureReply,
     timeoutMs: CLOSE_TIMEOUT_MS,
   });
-  if (reply.outcome === 'answered' && reply.body.status === 'closed') {
-    await confirmClosure(services, cardId);
-    const closure: ClosureNotice = { type: 'card_closure', cardId };
-    await storeFetched(services, 'issuer', closure);
-  }
+  if (reply.outcome !== 'answered' || reply.body.status !== 'closed') return false;
+  await confirmClosure(services, cardId);
+  const closure: ClosureNotice = { type: 'card_closure', cardId };
+  await storeFetched(services, 'issuer', closure);
+  return true;
+}
+
+/** The card's money is out of its holder's reach until the issuer answers, or a person steps in. */
+async function flagIfOverdue(
+  { db, clock }: Services,
+  { id, userId, last4, usage }: CardRow,
+): Promise<void> {
+  const now = clock.now();
+  if (!usage.closingSince || now < after(new Date(usage.closingSince), DAY_MS)) return;
+  const summary = `A day on, the issuer has not confirmed that it closed card ${id}, ending ${last4}.`;
+  await raiseFlag(db, now, { kind: 'closure_overdue', subject: id, summary, userId });
 }
 
 export async function retryClosures(services: Services): Promise<void> {
   const waiting = await services.db
     .selectFrom('cards')
-    .select('id')
+    .selectAll()
     .where('closing', '=', true)
     // At random, so that a few cards which never close cannot starve the rest.
     .orderBy(({ fn }) => fn('random'))
     .limit(RETRIED_AT_ONCE)
     .execute();
-  await Promise.all(waiting.map(({ id }) => askIssuerToClose(services, id)));
+  await Promise.all(
+    waiting.map(async (card) => {
+      if (!(await askIssuerToClose(services, card.id))) await flagIfOverdue(services, card);
+    }),
+  );
 }
 
 export const closureNotices: NoticeHandler<ClosureNotice> = {

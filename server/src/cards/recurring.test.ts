@@ -1,6 +1,6 @@
-import { after, DAY_MS } from '@money-transfer/core/time';
+import { after, DAY_MS, monthsAfter } from '@money-transfer/core/time';
 import { expect, it } from 'vitest';
-import { billingAfter, monthsAfter } from './recurring';
+import { billingAfter } from './recurring';
 
 const START = new Date('2027-01-10T09:00:00+01:00');
 

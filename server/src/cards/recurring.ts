@@ -1,6 +1,6 @@
 // Recognises a subscription from a merchant's charges. No I/O.
 import { CADENCES, type Cadence } from '@money-transfer/core/cards';
-import { after, DAY_MS, HOUR_MS } from '@money-transfer/core/time';
+import { after, DAY_MS, monthsAfter } from '@money-transfer/core/time';
 import type { Billing } from './tables';
 
 export interface Charge extends Pick<Billing, 'merchant' | 'amountKobo' | 'chargedAt'> {
@@ -13,15 +13,6 @@ const GAP_DAYS: Record<Cadence, { min: number; max: number }> = {
   monthly: { min: 26, max: 35 },
   yearly: { min: 355, max: 375 },
 };
-
-/** By the calendar in Lagos. A month after 31 January is the last day of February. */
-export function monthsAfter(moment: Date, months: number): Date {
-  const wallClock = after(moment, HOUR_MS);
-  const day = wallClock.getUTCDate();
-  wallClock.setUTCMonth(wallClock.getUTCMonth() + months);
-  if (wallClock.getUTCDate() !== day) wallClock.setUTCDate(0);
-  return after(wallClock, -HOUR_MS);
-}
 
 const nextDue = (chargedAt: Date, cadence: Cadence): Date =>
   cadence === 'weekly'

@@ -1,9 +1,8 @@
 import type { MonthOfSpending } from '@money-transfer/core/api/cards';
 import { merchantKey } from '@money-transfer/core/cards';
+import { monthsAfter, watMonth } from '@money-transfer/core/time';
 import type { Db, Tx } from '../db/database';
 import { statement } from '../db/statement';
-import { monthsAfter } from './recurring';
-import { watMonth } from './usage';
 
 const CHARTED_MONTHS = 6;
 const NAMED_MERCHANTS = 6;

@@ -19,6 +19,8 @@ export interface Usage {
   lastDecline: Decline | null;
   /** Rises whenever the next decline would be news, and not a repeat of the last. */
   round: number;
+  /** When the holder first asked for it to be terminated. */
+  closingSince?: string;
 }
 
 type Shown = 'id' | 'userId' | 'partnerCardId' | 'name' | 'colour' | 'last4' | 'brand';

@@ -1,7 +1,5 @@
-import { watDay } from '@money-transfer/core/time';
+import { watDay, watMonth } from '@money-transfer/core/time';
 import type { Usage } from './tables';
-
-export const watMonth = (moment: Date): string => watDay(moment).slice(0, 7);
 
 export const newUsage = (now: Date): Usage => ({
   day: watDay(now),

@@ -10,6 +10,7 @@ export type FlagKind =
   | 'suspense'
   | 'card_shortfall'
   | 'unknown_card'
+  | 'closure_overdue'
   | 'unmatched_swap'
   | 'swap_overdue'
   | 'statement_difference';

@@ -1,4 +1,5 @@
 import type { Problem } from '@money-transfer/core/api/common';
+import { countOf } from '@money-transfer/core/words';
 
 type Extras = Omit<Problem, 'code' | 'message'>;
 
@@ -38,9 +39,6 @@ export const busy = (): Refusal =>
     retryAfterSeconds: 2,
   });
 
-export const countOf = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 export function tooFast(waitMs: number, opening = 'Too many tries.'): Refusal {
   const seconds = Math.max(1, Math.ceil(waitMs / 1000));
   const wait =
@@ -49,3 +47,5 @@ export function tooFast(waitMs: number, opening = 'Too many tries.'): Refusal {
     retryAfterSeconds: seconds,
   });
 }
+
+export { countOf };

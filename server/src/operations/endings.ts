@@ -2,6 +2,8 @@
 import { formatNaira } from '@money-transfer/core/money';
 import { DELIVERED, type Report } from '@money-transfer/core/partners/orders';
 import { alertStatusChanges } from '../alerts/record';
+import { markTerminated } from '../cards/closing';
+import { changeCard } from '../cards/store';
 import type { Tx } from '../db/database';
 import type { FlagKind, FlagRow } from '../flags/tables';
 import type { Move } from '../ledger/accounts';
@@ -128,12 +130,23 @@ const endOverdueSwap: End = async ({ clock }, tx, { subject: id }, { action }) =
   return `Swap ${id} is ended, and paid for the airtime that the biller had confirmed.`;
 };
 
+/** Settling is the operator's word that the issuer has closed the card. */
+const endOverdueClosure: End = async ({ clock }, tx, { subject: id }, { action }) => {
+  await changeCard(tx, id, (card) => {
+    if (card.closing && action !== 'settle')
+      throw new Error('This card is still open. Settle it once the issuer has closed it.');
+    return markTerminated(tx, clock.now(), card);
+  });
+  return `Card ${id} is terminated.`;
+};
+
 export const ENDINGS: Record<FlagKind, End> = {
   pending_too_long: endOverdue,
   success_after_refund: writeOff,
   suspense: endSuspense,
   unmatched_swap: endUnmatchedAirtime,
   swap_overdue: endOverdueSwap,
+  closure_overdue: endOverdueClosure,
   amount_mismatch: decidePayment,
   statement_difference: decidePayment,
   unknown_order: decidePayment,

@@ -7,7 +7,8 @@ import { newDatabase, newSecret, ok, startWorld } from '../../test/harness';
 import { PASSWORD } from '../../test/users';
 import { readProductionSettings } from '../production-settings';
 import { startServer } from '../server';
-import { countKeyUse, reseal } from './keys';
+import { countKeyUse } from './keys';
+import { reseal } from './reseal';
 
 async function production(settings = {}) {
   const world = await startWorld({ settings: { mode: 'production', ...settings } });

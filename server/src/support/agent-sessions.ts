@@ -1,7 +1,8 @@
 import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/time';
+import { countOf } from '@money-transfer/core/words';
 import { hashSecret, secretMatches, usesOldKey } from '../auth/hashing';
 import { only, statement } from '../db/statement';
-import { countOf, Refusal, refused } from '../http/refusal';
+import { Refusal, refused } from '../http/refusal';
 import { newId } from '../ledger/posting';
 import type { Services } from '../services';
 import { actorOf, type Agent } from './agents';

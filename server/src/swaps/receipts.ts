@@ -2,6 +2,7 @@ import { formatNaira } from '@money-transfer/core/money';
 import { NETWORK_NAMES } from '@money-transfer/core/networks';
 import type { SwapReceiptNotice } from '@money-transfer/core/partners/swaps';
 import { formatPhone } from '@money-transfer/core/phone';
+import { findUserByPhone } from '../auth/sign-in';
 import type { Tx } from '../db/database';
 import { raiseFlag } from '../flags/raise';
 import { payableKobo, payOut } from './end';
@@ -24,12 +25,7 @@ async function flagIfAmountChanged(tx: Tx, now: Date, receipt: SwapReceiptNotice
 
 async function flagUnmatched(tx: Tx, now: Date, receipt: SwapReceiptNotice): Promise<void> {
   const { receiptId, amountKobo, network, senderPhone } = receipt;
-  const sender = await tx
-    .selectFrom('users')
-    .select('id')
-    .where('phone', '=', senderPhone)
-    .where('status', '<>', 'closed')
-    .executeTakeFirst();
+  const sender = await findUserByPhone(tx, senderPhone);
   await raiseFlag(tx, now, {
     kind: 'unmatched_swap',
     subject: receiptId,

@@ -1,5 +1,5 @@
 import type { TopUpSpending } from '@money-transfer/core/api/top-ups';
-import { startOfWatDay, watDay } from '@money-transfer/core/time';
+import { monthsAfter, startOfWatDay, watMonth } from '@money-transfer/core/time';
 import { statement } from '../db/statement';
 import type { Services } from '../services';
 
@@ -29,11 +29,8 @@ const selectTotals = statement<Total>(`
   GROUP BY GROUPING SETS ((type, month), (phone))
   ORDER BY total_kobo DESC, phone`);
 
-function monthBefore(now: Date, monthsBack: number): string {
-  const first = new Date(`${watDay(now).slice(0, 7)}-01T00:00:00Z`);
-  first.setUTCMonth(first.getUTCMonth() - monthsBack);
-  return first.toISOString().slice(0, 7);
-}
+const monthBefore = (now: Date, monthsBack: number): string =>
+  watMonth(monthsAfter(now, -monthsBack));
 
 /** What was delivered in the last six months. Refunded and pending purchases are left out. */
 export async function readSpending(
@@ -45,7 +42,7 @@ export async function readSpending(
   const totals = await selectTotals(db, userId, since, PURCHASES_READ);
   const spentKobo = (type: string, month: string): number =>
     totals.find((total) => total.type === type && total.month === month)?.totalKobo ?? 0;
-  const countOf = (type: string): number =>
+  const purchasesOf = (type: string): number =>
     totals.reduce((count, total) => count + (total.type === type ? total.purchases : 0), 0);
 
   return {
@@ -60,6 +57,6 @@ export async function readSpending(
     people: totals
       .flatMap(({ phone, totalKobo }) => (phone && totalKobo > 0 ? { phone, totalKobo } : []))
       .slice(0, PEOPLE_SHOWN),
-    complete: Math.max(countOf('airtime'), countOf('data')) < PURCHASES_READ,
+    complete: Math.max(purchasesOf('airtime'), purchasesOf('data')) < PURCHASES_READ,
   };
 }
