@@ -46,7 +46,7 @@ test('the README', async ({ page, sandbox, createUser }) => {
   await openCard(page);
   await save('card', 'Jumia');
 
-  await page.setViewportSize({ width: 1_280, height: 900 });
+  await page.setViewportSize({ width: 1_280, height: 800 });
   await page.goto(sandbox.url);
   const app = page.frameLocator('iframe');
   for (const digit of user.signInPin)

@@ -19,7 +19,7 @@ const TYPE_SCALE = {
   balance: [fitted(32), 40, 500, 1.15],
   amount: [fitted(28), 34, 700, 1.25],
   heading: [24, 30, 700, 1.4],
-  code: [20, 28, 700, 1.5],
+  code: [fitted(20), 28, 700, 1.5],
   title: [18, 24, 600, 1.7],
   button: [16, 24, 600, 1.75],
   input: [16, 24, 400, 1.75],
