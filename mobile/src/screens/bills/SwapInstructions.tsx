@@ -2,6 +2,7 @@ import type { Swap } from '@money-transfer/core/api/swaps';
 import { formatPhone, nationalPhone } from '@money-transfer/core/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Callout } from '../../components/Callout';
 import { Panel } from '../../components/Panel';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -17,6 +18,13 @@ export function SwapInstructions({ swap }: { swap: Swap }): ReactElement {
   };
   return (
     <Panel>
+      {swap.sample && (
+        <Callout
+          tone="waiting"
+          title="Do not send real airtime"
+          message="This is a demo, and the number is made up. Confirm the swap on the sandbox's page."
+        />
+      )}
       <Valuables rows={[number]} />
       {swapSteps(swap).map((step, index) => (
         <Stack key={step} row gap="sm" style={styles.step}>
