@@ -1,5 +1,6 @@
 // What people, merchants and partners do. Each gives true when it took effect.
 import { randomUUID } from 'node:crypto';
+import { transferFeeKobo } from '@money-transfer/core/limits';
 import { applyRate, naira } from '@money-transfer/core/money';
 import { NETWORKS } from '@money-transfer/core/networks';
 import { cardOrder } from '../cards';
@@ -11,7 +12,8 @@ const RECENT_PAYMENTS = 50;
 async function attempt(pending) {
   const { status, body } = await pending;
   if (status === 200) return body;
-  if ([404, 409, 422].includes(status) || body.code === 'partner_unavailable') return undefined;
+  if ([404, 409, 422, 429].includes(status) || body.code === 'partner_unavailable')
+    return undefined;
   throw new Error(`Unexpected ${status}: ${JSON.stringify(body)}`);
 }
 
@@ -89,8 +91,13 @@ export const OPERATIONS = {
   ],
   transfer: [
     6,
-    async (step) =>
-      pay(step, await step.user.transfer(step.dice.between(naira(100), naira(9_000)))),
+    (step) => {
+      const amountKobo = step.dice.between(naira(100), naira(9_000));
+      const expectedTotalKobo = amountKobo + transferFeeKobo(amountKobo);
+      return payAfterLookup(step, 'bank?bankCode=000013&accountNumber=0123456789', () =>
+        step.user.payment({ type: 'transfer', amountKobo, expectedTotalKobo }),
+      );
+    },
   ],
   cable: [
     2,
