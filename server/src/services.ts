@@ -20,7 +20,7 @@ export interface Services {
   keys: Keyring;
   partners: PartnerClient;
   log: Logger;
-  /** Emit a queue's name to have this node look for its due rows now. */
+  /** Emit a queue's name, and the lane if it is known, to have this node look for its due rows now. */
   wakeUps: EventEmitter;
   close(): Promise<void>;
 }

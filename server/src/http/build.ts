@@ -1,8 +1,8 @@
-import helmet from '@fastify/helmet';
 import addressLimit from '@fastify/rate-limit';
 import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/time';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { requireSession } from '../auth/session';
@@ -64,11 +64,15 @@ export async function buildApi(services: Services): Promise<Api> {
   const api = createFastify(services);
 
   const isProduction = settings.mode === 'production';
-  await api.register(helmet, {
+  // Built once. Fastify's own plugin for it builds every header again on each request.
+  const secureHeaders = helmet({
     // The demo is plain HTTP, also to a phone on the same network.
-    hsts: isProduction,
+    strictTransportSecurity: isProduction,
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: isProduction ? [] : null } },
   });
+  api.addHook('onRequest', (request, reply, done) =>
+    secureHeaders(request.raw, reply.raw, () => done()),
+  );
   await api.register(addressLimit, {
     max: REQUESTS_PER_ADDRESS_A_MINUTE,
     timeWindow: MINUTE_MS,

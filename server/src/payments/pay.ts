@@ -97,7 +97,7 @@ async function debit(
       now,
     );
     if (await commitDebit(services, draft)) {
-      services.wakeUps.emit(orderQueue.name);
+      for (const { lane } of draft.orders) services.wakeUps.emit(orderQueue.name, lane);
       return draft.transactions;
     }
   }

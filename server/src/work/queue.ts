@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Services } from '../services';
 
 const POLL_MS = 500;
@@ -54,6 +55,8 @@ export function startWorker(services: Services, queue: Queue): Worker {
 
   async function claimWhileWanted(): Promise<void> {
     while (wanted && !stopped) {
+      // Waiting a turn lets one claim serve every wake-up of this one.
+      await nextTurn();
       wanted = false;
       const room = lanes.map(roomIn);
       const jobs = await queue.claim(services, lanes, room);
@@ -75,7 +78,11 @@ export function startWorker(services: Services, queue: Queue): Worker {
   }
 
   const poll = setInterval(wake, POLL_MS);
-  services.wakeUps.on(queue.name, wake);
+  services.wakeUps.on(queue.name, (lane?: string) => {
+    // A full lane is claimed from again as soon as one of its jobs ends.
+    if (lane && roomIn(lane) === 0) backloggedLanes.add(lane);
+    else wake();
+  });
   wake();
 
   return {
