@@ -138,7 +138,9 @@ export async function makeRecords(world) {
   await swap(world, owner);
 
   // A day without answers brings on the overdue flags, reconciliation and the bundle's reminder.
-  await world.control('switches', { query: 'down' });
+  const closing = await createCard(world, owner, AMOUNT_KOBO);
+  await world.control('switches', { query: 'down', payment: 'hang' });
+  await ok(closing.act('terminate'));
   await world.advance(DAY_MS + HOUR_MS);
   await askForHelp(world, owner, pending.id);
   await leaveAccountsMidway(world);

@@ -27,7 +27,7 @@ const KINDS = {
   'swaps.status': 'paid rejected submitted verifying',
   'tickets.status': 'answered closed open',
   'flags.kind':
-    'amount_mismatch card_shortfall float_exhausted pending_too_long statement_difference success_after_refund suspense swap_overdue unknown_card unknown_order unmatched_swap',
+    'amount_mismatch card_shortfall closure_overdue float_exhausted pending_too_long statement_difference success_after_refund suspense swap_overdue unknown_card unknown_order unmatched_swap',
 };
 
 /** Loads a dump, and says what it holds before any migration has touched it. */
