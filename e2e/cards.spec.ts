@@ -79,7 +79,7 @@ test('a card is created, spent in the shop, frozen, refunded and terminated, to 
   await button(page, 'Freeze').click();
   await expect(shown(page, 'Frozen')).toBeVisible();
   await shopDoes('Pay', 'Declined: frozen.');
-  await expect(shown(page, 'Declined: Frozen')).toBeVisible();
+  await expect(row(page, /^Lagos Books, ₦1,250.75, Declined: Frozen/)).toBeVisible();
   await pressWithPin(page, 'Unfreeze', pin);
   await expect(shown(page, 'Active')).toBeVisible();
 

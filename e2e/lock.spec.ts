@@ -1,16 +1,17 @@
 import type { Page } from '@playwright/test';
 import type { Api } from './support/api';
+import { isApiCall } from './support/bad-connection';
 import { expect, test } from './support/fixtures';
 import {
   backgroundAndReturn,
   button,
   enterPin,
-  field,
   heading,
   lockScreen,
   openApp,
   unlock,
 } from './support/screens';
+import { balance, confirmTransfer, tab } from './support/transfers';
 
 /** 403 once the server has locked the browser's device. */
 async function refreshStatus(page: Page, api: Api) {
@@ -20,28 +21,12 @@ async function refreshStatus(page: Page, api: Api) {
   return (await api.send('POST', '/auth/refresh', { refreshToken })).status;
 }
 
-/** Cuts off the API but not the app's own files, which a phone carries with it. */
-const cutOffServer = (page: Page) =>
-  page.route(
-    (url) => !url.pathname.startsWith('/app'),
-    (route) => route.abort(),
-  );
-
-async function confirmTransfer(page: Page) {
-  await page.getByRole('tab', { name: 'Send' }).click();
-  await page.getByRole('button', { name: /^Bank/ }).click();
-  await field(page, 'Search banks').fill('guaranty');
-  await page.getByRole('button', { name: /Guaranty/ }).click();
-  await field(page, 'Account number').fill('0123456789');
-  await field(page, 'Amount').fill('2000');
-  await button(page, 'Continue').click();
-  await expect(heading(page, 'Confirm payment')).toBeVisible();
-}
+const cutOffServer = (page: Page) => page.route(isApiCall, (route) => route.abort());
 
 test('five wrong transaction PINs lock payments for 30 minutes', async ({ page, createUser }) => {
   const user = await createUser({ balanceKobo: 500_000 });
   await openApp(page, user);
-  await confirmTransfer(page);
+  await confirmTransfer(page, '2000');
   for (const left of ['4 attempts', '3 attempts', '2 attempts', '1 attempt']) {
     await enterPin(page, '0000');
     await expect(page.getByText(`${left} left`)).toBeVisible();
@@ -82,9 +67,9 @@ test('leaving the app locks it, on the screen and on the server', async ({
   api,
 }) => {
   await openApp(page, await createUser());
-  await expect(page.getByTestId('balance')).toBeVisible();
+  await expect(balance(page)).toBeVisible();
   await backgroundAndReturn(page);
-  await expect(page.getByTestId('balance')).toBeHidden();
+  await expect(balance(page)).toBeHidden();
   await expect.poll(() => refreshStatus(page, api)).toBe(403);
 });
 
@@ -94,7 +79,7 @@ test('the lock keeps the place and the form, and forgets a half-typed PIN', asyn
 }) => {
   const user = await createUser({ balanceKobo: 500_000 });
   await openApp(page, user);
-  await confirmTransfer(page);
+  await confirmTransfer(page, '2000');
   await enterPin(page, '00');
   await backgroundAndReturn(page);
   await expect(page.getByText('Confirm payment')).toBeHidden();
@@ -119,9 +104,9 @@ test('after an unlock Home shows what it had, then one reply makes it fresh', as
   await page.route('**/overview', (route) => released.then(() => route.continue()));
   await page.goto('/app/');
   await unlock(page, user);
-  await expect(page.getByTestId('balance')).toHaveText('₦1,000.00');
+  await expect(balance(page)).toHaveText('₦1,000.00');
   release();
-  await expect(page.getByTestId('balance')).toHaveText('₦1,500.00');
+  await expect(balance(page)).toHaveText('₦1,500.00');
 });
 
 test('offline, the PIN opens the cached screens until the server is back', async ({
@@ -140,7 +125,7 @@ test('offline, the PIN opens the cached screens until the server is back', async
   await expect(page.getByText('4 attempts left')).toBeVisible();
 
   await unlock(page, user);
-  await expect(page.getByTestId('balance')).toHaveText('₦1,000.00');
+  await expect(balance(page)).toHaveText('₦1,000.00');
   await expect(page.getByText(/^As of /).first()).toBeVisible();
   await expect(page.getByText(/You are offline/)).toBeVisible();
 
@@ -164,4 +149,50 @@ test('a lock made in airplane mode reaches the server afterwards', async ({
   await context.setOffline(false);
   await expect.poll(() => refreshStatus(page, api)).toBe(403);
   await expect(lockScreen(page)).toBeVisible();
+});
+
+test('an unlock refreshes what belongs to the user, and spends no data on catalogues', async ({
+  page,
+  createUser,
+  sandbox,
+}) => {
+  const user = await createUser();
+  await openApp(page, user);
+  await tab(page, 'Send').click();
+  await tab(page, 'Home').click();
+  await expect
+    .poll(() => page.evaluate(() => localStorage.cache))
+    .toMatch(/^(?=.*"banks")(?=.*"bundles")/);
+  await backgroundAndReturn(page);
+  await sandbox.credit(user.accountNumber, 50_000);
+
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  await unlock(page, user);
+  await expect(balance(page)).toHaveText('₦500.00');
+  expect(asked.filter((path) => ['/banks', '/products'].includes(path))).toEqual([]);
+});
+
+test('two tabs take turns without signing anyone out, and sign out together', async ({
+  page,
+  context,
+  createUser,
+}) => {
+  const user = await createUser({ balanceKobo: 100_000 });
+  await openApp(page, user);
+  const other = await context.newPage();
+  await other.goto('/app/');
+  // Each unlock renews the refresh token, and the server accepts only the last two.
+  for (const current of [other, other, other, page, page, page, other]) {
+    await current.bringToFront();
+    await backgroundAndReturn(current);
+    await unlock(current, user);
+    await expect(balance(current)).toHaveText('₦1,000.00');
+  }
+
+  await backgroundAndReturn(other);
+  await button(other, 'Not you?').click();
+  await other.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(page, 'Create account')).toBeVisible();
+  await expect(balance(page)).toHaveCount(0);
 });

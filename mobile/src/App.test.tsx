@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
@@ -8,6 +9,7 @@ import { fakeServer, refusal } from '../test/fakeServer';
 import { App } from './App';
 import { usePayment } from './hooks/usePayment';
 import { queryClient } from './services/cache';
+import { signOut } from './services/signOut';
 import { vault } from './services/vault';
 import { showCheckout } from './stores/checkout';
 import { useSessionStore } from './stores/session';
@@ -72,6 +74,7 @@ async function enterPin(pin) {
 async function launch(routes = {}) {
   server = fakeServer({
     'POST /auth/lock': () => ({}),
+    'POST /auth/signout': () => ({}),
     'POST /auth/unlock': () => ({ accessToken: 'access', refreshToken: 'next', feedToken: 'feed' }),
     'GET /overview': () => overview(400_000, 2),
     'GET /transactions/power': () => ({ ...POWER, detail: { token: '12345678901234567890' } }),
@@ -92,6 +95,8 @@ async function launch(routes = {}) {
   await screen.findByText('Wallet balance');
 }
 
+// Polls, notices and the cache's writer all keep timers, which would outlive the tests.
+jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 
 describe('Home', () => {
@@ -127,6 +132,13 @@ describe('Home', () => {
 });
 
 describe('a receipt', () => {
+  const sharedFile = () => new File(shareAsync.mock.calls[0][0]);
+  function temporary(name) {
+    const file = new File(`file:///mock/cache/${name}`);
+    file.create({ overwrite: true });
+    return file.uri;
+  }
+
   beforeEach(async () => {
     await launch();
     await press(/^Electricity for/);
@@ -134,24 +146,23 @@ describe('a receipt', () => {
   });
 
   it('is shared as a picture file', async () => {
-    captureRef.mockResolvedValue(
-      Platform.select({ ios: '/tmp/a.png', android: 'file:///tmp/a.png' }),
-    );
+    const uri = temporary('a.png');
+    captureRef.mockResolvedValue(Platform.OS === 'ios' ? uri.replace('file://', '') : uri);
     await press('Share image');
     await waitFor(() =>
       expect(shareAsync).toHaveBeenCalledWith(
-        'file:///tmp/a.png',
+        'file:///mock/cache/shared/Receipt-ref-power.png',
         expect.objectContaining({ mimeType: 'image/png' }),
       ),
     );
   });
 
   it('is saved as a PDF with its token, its text as text, and no balance', async () => {
-    printToFileAsync.mockResolvedValue({ uri: 'file:///tmp/a.pdf' });
+    printToFileAsync.mockResolvedValue({ uri: temporary('a.pdf') });
     await press('Save PDF');
     await waitFor(() =>
       expect(shareAsync).toHaveBeenCalledWith(
-        'file:///tmp/a.pdf',
+        'file:///mock/cache/shared/Receipt-ref-power.pdf',
         expect.objectContaining({ mimeType: 'application/pdf' }),
       ),
     );
@@ -161,6 +172,16 @@ describe('a receipt', () => {
     expect(html).toContain('1234 5678 9012 3456 7890');
     expect(html).toContain('Ṣadé &#60;b&#62;Ọláwálé');
     expect(html).not.toContain('4,000');
+  });
+
+  it('leaves no file with its token behind once the user signs out', async () => {
+    const uri = temporary('a.pdf');
+    printToFileAsync.mockResolvedValue({ uri });
+    await press('Save PDF');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    expect([new File(uri).exists, sharedFile().exists]).toEqual([false, true]);
+    await act(() => signOut());
+    expect(sharedFile().exists).toBe(false);
   });
 
   it('says so when the file could not be made', async () => {

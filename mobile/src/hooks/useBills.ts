@@ -1,7 +1,7 @@
 import type { Product, ProductCategory } from '@money-transfer/core/api/products';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { listBillProducts } from '../services/bills';
+import { listProducts } from '../services/products';
 
 export interface Provider {
   id: string;
@@ -23,9 +23,9 @@ function byProvider(products: Product[]): Provider[] {
 export const useProviders = (category: ProductCategory): UseQueryResult<Provider[]> =>
   useQuery({
     queryKey: ['bill-products', category],
-    queryFn: () => listBillProducts(category),
+    queryFn: () => listProducts(category),
     select: byProvider,
-    meta: { persist: true },
+    meta: { persist: true, sameForEveryone: true },
   });
 
 export interface CustomerCheck<Found> {

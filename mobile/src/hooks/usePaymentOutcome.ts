@@ -1,6 +1,7 @@
 import type { Transaction } from '@money-transfer/core/api/transactions';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { queryClient } from '../services/cache';
 import { checkPayment, type PaymentAttempt } from '../services/payments';
 import { isPending } from '../services/transactions';
 import { forgetAttempt } from '../services/unansweredPayments';
@@ -19,13 +20,23 @@ export interface PaymentOutcome {
 const isSettled = (lines: Transaction[] = []): boolean =>
   lines.length > 0 && !lines.some(isPending);
 
+const outcomeKey = ({ references }: PaymentAttempt): unknown[] => [
+  TRANSACTIONS_KEY,
+  'outcome',
+  references,
+];
+
+/** What the server said before a payment was sent again no longer holds. */
+export const forgetOutcome = (attempt: PaymentAttempt): void =>
+  void queryClient.resetQueries({ queryKey: outcomeKey(attempt) });
+
 /** Follows a payment until every line has settled, asking quickly at first and then less often. */
 export function usePaymentOutcome(
   attempt: PaymentAttempt,
   accepted: Transaction[] = [],
 ): PaymentOutcome {
   const { data, isSuccess } = useQuery({
-    queryKey: [TRANSACTIONS_KEY, 'outcome', attempt.references],
+    queryKey: outcomeKey(attempt),
     queryFn: ({ client, queryKey }) => {
       const known = client.getQueryData<Transaction[]>(queryKey);
       return checkPayment(attempt, known?.length ? known : accepted);

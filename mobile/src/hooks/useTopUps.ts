@@ -18,7 +18,11 @@ import { TRANSACTIONS_KEY } from '../services/wallet';
 const SHARED_FOR_MS = 5 * SECOND_MS;
 const HEALTH_POLL_MS = 15 * SECOND_MS;
 
-const BUNDLES = { queryKey: ['bundles'], queryFn: topUps.listBundles, meta: { persist: true } };
+const BUNDLES = {
+  queryKey: ['bundles'],
+  queryFn: topUps.listBundles,
+  meta: { persist: true, sameForEveryone: true },
+};
 const HABITS_KEY = [TRANSACTIONS_KEY, 'top-up-habits'];
 const SAVED_KEY = ['saved-top-ups'];
 
@@ -77,11 +81,11 @@ export const useSpending = (): UseQueryResult<TopUpSpending> =>
     meta: { persist: true },
   });
 
-/** Asked once each time its screen opens. */
+/** Asked once each time its screen opens: a second answer would open a second Confirm. */
 export const useQuoteAgain = (transactionId: string): UseQueryResult<TopUp> =>
   useQuery({
     queryKey: ['top-up-again', transactionId],
     queryFn: () => topUps.quoteAgain(transactionId),
-    staleTime: Infinity,
+    staleTime: 'static',
     gcTime: 0,
   });

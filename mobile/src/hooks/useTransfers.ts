@@ -13,7 +13,12 @@ import { listBanks, listBeneficiaries, lookUpAccount } from '../services/transfe
 const BENEFICIARIES_KEY = ['beneficiaries'];
 
 export const useBanks = (): UseQueryResult<Bank[]> =>
-  useQuery({ queryKey: ['banks'], queryFn: listBanks, staleTime: DAY_MS, meta: { persist: true } });
+  useQuery({
+    queryKey: ['banks'],
+    queryFn: listBanks,
+    staleTime: DAY_MS,
+    meta: { persist: true, sameForEveryone: true },
+  });
 
 /** Asks whose account it is, as soon as there is a whole number and a bank. */
 export const useAccountLookup = (account?: BankLookupQuery): UseQueryResult<BankLookup> =>

@@ -11,3 +11,6 @@ export const writeSecret = (key: string, value: string): Promise<void> =>
 
 export const eraseSecret = (key: string): Promise<void> =>
   SecureStore.deleteItemAsync(key, OPTIONS);
+
+/** A phone runs one copy of the app, so nothing changes a secret behind its back. */
+export const onSecretChangedElsewhere: (key: string, listener: () => void) => void = () => {};

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type InvalidateOptions } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -13,8 +13,12 @@ import { wentUnanswered, type RequestFailure } from './failure';
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: RequestFailure;
-    /** `persist` keeps a query on the phone for offline use. Never set it on a secret. */
-    queryMeta: { persist?: boolean };
+    queryMeta: {
+      /** Keeps a query on the phone for offline use. Never set it on a secret. */
+      persist?: boolean;
+      /** A catalogue, which nothing that happens to this user can change. */
+      sameForEveryone?: boolean;
+    };
   }
 }
 
@@ -32,6 +36,11 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', retry: false, gcTime: 0 },
   },
 });
+
+/** After an unlock or an alert. Catalogues are left alone, since the user pays for every byte. */
+export function refreshUserData(options?: InvalidateOptions): void {
+  void queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.sameForEveryone }, options);
+}
 
 /** The last good copy outlives a failed refresh. The failure itself does not outlive the launch. */
 function serializeWithoutFailures({ clientState, ...client }: PersistedClient): string {

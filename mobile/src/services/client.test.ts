@@ -65,3 +65,17 @@ test('a server error is an unknown outcome', async () => {
   fakeServer({ 'POST /payments': () => refusal(500, 'internal') });
   await expect(api.post('/payments')).rejects.toMatchObject({ status: 500, unanswered: true });
 });
+
+test.each([
+  ['a reply', { balanceKobo: 500_000 }],
+  ['an expired token', refusal(401, 'token_expired')],
+])("%s that outlasts a sign-out stays away from the phone's next user", async (_what, reply) => {
+  const server = fakeServer({
+    'POST /cards/1/freeze': () => {
+      useSessionStore.setState({ phone: '+2348099999999', accessToken: 'next-user' });
+      return reply;
+    },
+  });
+  await expect(api.post('/cards/1/freeze')).rejects.toBeInstanceOf(Error);
+  expect(server.callsTo('POST /cards/1/freeze').map(({ token }) => token)).toEqual(['old']);
+});

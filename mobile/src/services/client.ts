@@ -28,19 +28,24 @@ async function refreshTokens(): Promise<void> {
 async function sendSigned<Reply>(request: AxiosRequestConfig, mayRefresh: boolean): Promise<Reply> {
   // A read waits behind the lock. A write is never held back to be sent later.
   if (request.method === 'get') await untilUnlocked();
-  const { accessToken } = useSessionStore.getState();
+  const { accessToken, phone } = useSessionStore.getState();
   if (accessToken === null) throw new RequestFailure(403, NOT_UNLOCKED);
   const isCurrent = (): boolean => useSessionStore.getState().accessToken === accessToken;
+  // A slow request can outlast a sign-out, and must not cross over to the phone's next user.
+  const hasChangedHands = (): boolean => ![phone, null].includes(useSessionStore.getState().phone);
 
   try {
-    return await exchange<Reply>({
+    const reply = await exchange<Reply>({
       ...request,
       headers: { Authorization: `Bearer ${accessToken}` },
     }).catch(async (error: unknown) => {
       if (!mayRefresh || !failedWith(error, 'token_expired')) throw error;
       if (isCurrent()) await (refreshing ??= refreshTokens().finally(() => (refreshing = null)));
+      if (hasChangedHands()) throw error;
       return sendSigned<Reply>(request, false);
     });
+    if (hasChangedHands()) throw new RequestFailure(403, NOT_UNLOCKED);
+    return reply;
   } catch (error) {
     // A late refusal of an older token says nothing about the session as it is now.
     if (isCurrent()) {

@@ -1,6 +1,6 @@
 // The lock on the screen, and its twin on the server.
 import { useSessionStore } from '../stores/session';
-import { queryClient } from './cache';
+import { refreshUserData } from './cache';
 import { endSessionIfRevoked } from './session';
 import { postOpenly } from './transport';
 
@@ -55,7 +55,7 @@ export function liftLock(accessToken: string | null): void {
   useSessionStore.setState({ phase: 'unlocked', accessToken, notice: null });
   if (accessToken === null) return lockOnServer();
   clearTimeout(retry);
-  void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  refreshUserData({ cancelRefetch: false });
 }
 
 export function untilUnlocked(): Promise<void> {

@@ -1,9 +1,20 @@
 // The start and end of this phone's session.
 import type { Tokens, Verified } from '@money-transfer/core/api/auth';
+import { onSecretChangedElsewhere } from '../platform/secureStore';
+import { eraseSharedFiles } from '../platform/sharedFiles';
 import { useSessionStore } from '../stores/session';
 import { queryClient, restoreCache } from './cache';
 import { failedWith, type RequestFailure } from './failure';
 import { vault, wipeAfterReinstall, wipeUserData, type StoredSession } from './vault';
+
+const SIGNED_OUT = {
+  phase: 'signed_out',
+  accessToken: null,
+  refreshToken: null,
+  feedToken: null,
+  phone: null,
+  isNewSignIn: false,
+} as const;
 
 async function keep({ resumeAt, ...session }: StoredSession): Promise<void> {
   useSessionStore.setState(session);
@@ -16,6 +27,7 @@ export const restoreSession = (): Promise<void> =>
 
 async function loadSession(): Promise<void> {
   await wipeAfterReinstall();
+  eraseSharedFiles();
   const [stored, deviceToken] = await Promise.all([
     vault.read('session'),
     vault.read('deviceToken'),
@@ -44,17 +56,24 @@ export async function keepTokens({ refreshToken, feedToken }: Tokens): Promise<v
 
 /** Signs out on this phone. `notice` tells the user why, if they did not ask for it. */
 export async function endSession(notice: string | null = null): Promise<void> {
-  useSessionStore.setState({
-    phase: 'signed_out',
-    accessToken: null,
-    refreshToken: null,
-    feedToken: null,
-    phone: null,
-    isNewSignIn: false,
-    notice,
-  });
+  useSessionStore.setState({ ...SIGNED_OUT, notice });
   await forgetUser();
 }
+
+/** Tabs take turns with one refresh token, and the server signs out whoever shows it a stale one. */
+async function followOtherTab(): Promise<void> {
+  const stored = await vault.read('session');
+  const { phase, phone } = useSessionStore.getState();
+  if (stored?.phone !== phone && phone !== null) {
+    useSessionStore.setState(SIGNED_OUT);
+    queryClient.clear();
+  } else if (stored) {
+    const { resumeAt, ...session } = stored;
+    useSessionStore.setState({ ...session, phase: phase === 'unlocked' ? phase : resumeAt });
+  }
+}
+
+onSecretChangedElsewhere('session', () => void followOtherTab());
 
 /** Follows the server, when a refusal says that it has signed this phone out. */
 export async function endSessionIfRevoked(error: unknown): Promise<void> {
@@ -70,4 +89,5 @@ export const onSignOut = (reset: () => void): (() => void) =>
 async function forgetUser(): Promise<void> {
   queryClient.clear();
   await wipeUserData();
+  eraseSharedFiles();
 }

@@ -1,5 +1,4 @@
 import type { Page } from '@money-transfer/core/api/common';
-import type { Product } from '@money-transfer/core/api/products';
 import type {
   NetworkHealth,
   NumberChange,
@@ -13,11 +12,10 @@ import type {
 import { isBundle, type Bundle } from '@money-transfer/core/bundles';
 import { nationalPhone } from '@money-transfer/core/phone';
 import { api } from './client';
+import { listProducts } from './products';
 
 export const listBundles = async (): Promise<Bundle[]> =>
-  (await api.get<Page<Product>>('/products', { params: { category: 'data' } })).items.filter(
-    isBundle,
-  );
+  (await listProducts('data')).filter(isBundle);
 
 export const fetchHabits = (): Promise<TopUpHabits> => api.get('/top-ups/habits');
 

@@ -12,8 +12,12 @@ export const rememberAttempt = (attempt: PaymentAttempt): Promise<void> =>
 export const forgetAttempt = (attempt: PaymentAttempt): Promise<void> =>
   AsyncStorage.removeItem(keyOf(attempt));
 
-export async function findUnansweredAttempt(): Promise<PaymentAttempt | undefined> {
-  const key = (await AsyncStorage.getAllKeys()).find((name) => name.startsWith(KEY_PREFIX));
+export async function findUnansweredAttempt(
+  otherThan?: PaymentAttempt,
+): Promise<PaymentAttempt | undefined> {
+  const key = (await AsyncStorage.getAllKeys()).find(
+    (name) => name.startsWith(KEY_PREFIX) && name !== (otherThan && keyOf(otherThan)),
+  );
   const stored = key && (await AsyncStorage.getItem(key));
   return stored ? (JSON.parse(stored) as PaymentAttempt) : undefined;
 }

@@ -12,6 +12,7 @@ import { Slot } from '../../navigation/feature';
 import { draftTotalKobo } from '../../services/payments';
 import { showCheckout, useCheckoutStore, type Checkout } from '../../stores/checkout';
 import { submitCheckout } from './submit-checkout';
+import { UnansweredWarning } from './UnansweredWarning';
 
 /** The one sheet on which every payment is checked and authorised. */
 export function Confirm(): ReactElement | null {
@@ -61,6 +62,7 @@ function ConfirmSheet({ attempt, sending, refusal, formerTotalKobo }: Checkout):
           message={`It was ${formatNaira(formerTotalKobo)} and is now ${formatNaira(totalKobo)}. Nothing was paid. Enter your PIN again to accept it.`}
         />
       )}
+      <UnansweredWarning attempt={attempt} sending={sending} />
       {draft.warnings?.map((warning) => (
         <Callout key={warning} tone="waiting" message={warning} />
       ))}

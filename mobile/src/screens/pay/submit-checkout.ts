@@ -1,5 +1,6 @@
 import type { Problem } from '@money-transfer/core/api/common';
 import type { Transaction } from '@money-transfer/core/api/transactions';
+import { forgetOutcome } from '../../hooks/usePaymentOutcome';
 import { goTo, goToTab } from '../../navigation/routes';
 import { haptics } from '../../platform/haptics';
 import { RequestFailure } from '../../services/failure';
@@ -23,6 +24,7 @@ const isRefusal = (error: unknown): error is RequestFailure =>
   error instanceof RequestFailure && !error.unanswered && error.problem.code !== 'reference_reused';
 
 function openResult({ attempt, options }: Checkout, accepted?: Transaction[]): void {
+  forgetOutcome(attempt);
   showCheckout(null);
   options.onSent?.();
   if (!options.returnHere) goToTab('Home');
