@@ -193,6 +193,6 @@ test('two tabs take turns without signing anyone out, and sign out together', as
   await backgroundAndReturn(other);
   await button(other, 'Not you?').click();
   await other.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(button(page, 'Create account')).toBeVisible();
+  await expect(heading(page, 'Sign in')).toBeVisible();
   await expect(balance(page)).toHaveCount(0);
 });

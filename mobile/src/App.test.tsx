@@ -58,7 +58,7 @@ const overview = (balanceKobo, ledgerVersion) => ({
 let server;
 
 const press = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  void fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const pull = () =>
   act(async () => screen.getByTestId('page-scroll').props.refreshControl.props.onRefresh());
 const pullEnded = () =>
