@@ -108,5 +108,5 @@ export function Result({ route, navigation }: ScreenProps<'Result'>): ReactEleme
 const styles = StyleSheet.create({
   verdict: { alignItems: 'center', paddingTop: SPACE.xl },
   heading: { marginTop: SPACE.sm },
-  half: { flex: 1 },
+  half: { flex: 1, alignSelf: 'stretch' },
 });

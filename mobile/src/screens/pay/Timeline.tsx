@@ -8,6 +8,7 @@ import { Panel } from '../../components/Panel';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../theme/metrics';
+import { useRoom } from '../../theme/useRoom';
 import { themedStyles } from '../../theme/useTheme';
 import { didFail } from './outcome-words';
 
@@ -46,6 +47,7 @@ function stepsOf(payment: Transaction): Step[] {
 
 export function Timeline({ payment }: { payment: Transaction }): ReactElement {
   const styles = useStyles();
+  const { cramped } = useRoom();
   return (
     <Panel role="list" aria-label="Progress" style={styles.panel}>
       {stepsOf(payment).map((step, index) => (
@@ -53,14 +55,20 @@ export function Timeline({ payment }: { payment: Transaction }): ReactElement {
           {index > 0 && <View style={styles.link} />}
           <Stack row gap="md">
             <Icon name={step.icon} size={18} colour={step.done ? 'positive' : 'muted'} />
-            <Text variant="label" colour={step.done ? 'text' : 'muted'} style={styles.label}>
-              {step.label}
-            </Text>
-            {!!step.at && (
-              <Text variant="caption" colour="muted">
-                {formatClock(step.at, { seconds: true })}
+            <Stack row={!cramped} gap="xs" style={styles.words}>
+              <Text
+                variant="label"
+                colour={step.done ? 'text' : 'muted'}
+                style={!cramped && styles.words}
+              >
+                {step.label}
               </Text>
-            )}
+              {!!step.at && (
+                <Text variant="caption" colour="muted">
+                  {formatClock(step.at, { seconds: true })}
+                </Text>
+              )}
+            </Stack>
           </Stack>
         </View>
       ))}
@@ -77,5 +85,5 @@ const useStyles = themedStyles(({ colours }) => ({
     marginVertical: 2,
     backgroundColor: colours.rule,
   },
-  label: { flex: 1 },
+  words: { flex: 1 },
 }));
