@@ -4,10 +4,10 @@ import type { Tx } from '../db/database';
 import { only } from '../db/statement';
 import { raiseFlag } from '../flags/raise';
 import type { Move } from './accounts';
-import { post } from './post';
-import { newId, type NewTransaction, type Posting } from './posting';
+import { postDrafts } from './post';
+import { draftPostings, newId, type NewTransaction, type Posting } from './posting';
 import type { TransactionRow } from './tables';
-import { lockWallet } from './wallets';
+import { lockWallets } from './wallets';
 
 export interface Credit extends Pick<Posting, 'spend'> {
   userId: string;
@@ -20,30 +20,55 @@ export interface Credited {
   balanceKobo: number;
 }
 
-/** Pays money into a wallet, or into suspense with a flag if the wallet has been closed. */
-export async function creditWallet(tx: Tx, now: Date, credit: Credit): Promise<Credited> {
-  const { userId, sources, spend } = credit;
-  const { closed } = await lockWallet(tx, userId);
-  const id = newId();
-  const amountKobo = sumKobo(sources.map((source) => source.amountKobo));
+const postingOf = ({ sources, spend, transaction }: Credit, to: Move['to']): Posting => ({
+  id: newId(),
+  spend,
+  moves: sources.map((source) => ({ ...source, to })),
+  transaction: {
+    ...transaction,
+    amountKobo: sumKobo(sources.map(({ amountKobo }) => amountKobo)),
+    direction: 'in',
+    status: 'successful',
+  },
+});
 
-  const { transactions, after } = await post(tx, now, userId, [
-    {
-      id,
-      spend,
-      moves: sources.map((source) => ({ ...source, to: closed ? 'suspense' : 'wallet' })),
-      transaction: { ...credit.transaction, amountKobo, direction: 'in', status: 'successful' },
-    },
-  ]);
-  if (closed) {
+/** Pays money into wallets, or into suspense with a flag where a wallet has been closed. */
+export async function creditWallets(tx: Tx, now: Date, credits: Credit[]): Promise<Credited[]> {
+  if (credits.length === 0) return [];
+  const wallets = await lockWallets(
+    tx,
+    credits.map(({ userId }) => userId),
+  );
+  const drafts = [...wallets.values()].map((wallet) => {
+    const own = credits.filter(({ userId }) => userId === wallet.userId);
+    const to = wallet.closed ? 'suspense' : 'wallet';
+    return draftPostings(
+      wallet,
+      own.map((credit) => postingOf(credit, to)),
+      now,
+    );
+  });
+  const transactions = drafts.flatMap((draft) => draft.transactions);
+  if (transactions.length < credits.length) throw new Error('A credit has no wallet.');
+  await postDrafts(tx, now, drafts);
+
+  for (const { id, userId, type, amountKobo } of transactions) {
+    if (!wallets.get(userId)?.closed) continue;
     await raiseFlag(tx, now, {
       kind: 'suspense',
       subject: id,
-      summary: `${TYPE_LABELS[credit.transaction.type]} of ${formatNaira(amountKobo)} reached a closed account.`,
+      summary: `${TYPE_LABELS[type]} of ${formatNaira(amountKobo)} reached a closed account.`,
       userId,
       transactionId: id,
       amountKobo,
     });
   }
-  return { transaction: only(transactions), balanceKobo: after.balanceKobo };
+  // A closed wallet did not move, and is empty.
+  return transactions.map((transaction) => ({
+    transaction,
+    balanceKobo: transaction.balanceAfterKobo ?? 0,
+  }));
 }
+
+export const creditWallet = async (tx: Tx, now: Date, credit: Credit): Promise<Credited> =>
+  only(await creditWallets(tx, now, [credit]));

@@ -3,7 +3,7 @@ import { requireCanSpend, type Session } from '../auth/session';
 import { requireTransactionPin } from '../auth/transaction-pin';
 import { batched } from '../db/batched';
 import { statement } from '../db/statement';
-import { malformed, Refusal } from '../http/refusal';
+import { malformed, referenceReused, Refusal } from '../http/refusal';
 import { commitDrafts } from '../ledger/post';
 import { draftPostings, type Draft } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
@@ -69,7 +69,7 @@ async function findOriginals(
   return lines.map((line) => {
     const original = rows.find(({ reference }) => reference === line.reference);
     if (original?.fingerprint === fingerprintOf(line)) return original;
-    throw new Refusal(409, 'reference_reused', 'That reference belongs to a different payment.');
+    throw referenceReused('payment');
   });
 }
 

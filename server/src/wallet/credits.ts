@@ -1,18 +1,27 @@
 import { formatNaira } from '@money-transfer/core/money';
 import { CreditNotice } from '@money-transfer/core/partners/bank';
 import { alertStatusChanges } from '../alerts/record';
+import { batched } from '../db/batched';
 import type { Tx } from '../db/database';
 import { statement } from '../db/statement';
 import { raiseFlag } from '../flags/raise';
-import { creditWallet } from '../ledger/credit';
+import { creditWallets, type Credit } from '../ledger/credit';
 import { postForOperator } from '../ledger/post';
 import { newId } from '../ledger/posting';
 import type { NoticeHandler } from '../partners/notices';
 
-const insertIfNew = statement<{ userId: string | null }>(`
-  INSERT INTO inbound_credits (partner_ref, session_id, amount_kobo, created_at)
-  VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING
-  RETURNING (SELECT user_id FROM wallets WHERE virtual_account_number = $5)`);
+const insertNew = statement<{ partnerRef: string; userId: string | null }>(`
+  WITH told AS (
+    SELECT * FROM json_to_recordset($1) AS notice (
+      "partnerRef" text, "sessionId" text, "amountKobo" bigint, "accountNumber" text
+    )
+  ), fresh AS (
+    INSERT INTO inbound_credits (partner_ref, session_id, amount_kobo, created_at)
+    SELECT "partnerRef", nullif("sessionId", ''), "amountKobo", $2 FROM told ORDER BY 2, 1
+    ON CONFLICT DO NOTHING RETURNING partner_ref
+  )
+  SELECT partner_ref, (SELECT user_id FROM wallets WHERE virtual_account_number = "accountNumber")
+  FROM fresh JOIN told ON "partnerRef" = partner_ref`);
 
 const selectDisagreeing = statement<{ amountKobo: number }>(`
   SELECT amount_kobo FROM inbound_credits
@@ -41,31 +50,41 @@ async function holdInSuspense(tx: Tx, now: Date, notice: CreditNotice): Promise<
   });
 }
 
-async function bookCredit(tx: Tx, now: Date, notice: CreditNotice): Promise<void> {
-  const { partnerRef, amountKobo, accountNumber, senderName, senderBank, narration } = notice;
-  const sessionId = notice.sessionId || undefined;
-
-  const [fresh] = await insertIfNew(tx, partnerRef, sessionId, amountKobo, now, accountNumber);
-  if (!fresh) return flagIfAmountChanged(tx, now, notice);
-  if (!fresh.userId) return holdInSuspense(tx, now, notice);
-
-  const credited = await creditWallet(tx, now, {
-    userId: fresh.userId,
+function creditOf(userId: string, notice: CreditNotice): Credit {
+  const { partnerRef, amountKobo, sessionId, senderName, senderBank, narration } = notice;
+  return {
+    userId,
     sources: [{ from: 'bank', amountKobo }],
     transaction: {
       type: 'credit',
       partnerRef,
       counterparty: { name: senderName || 'Bank transfer', bankName: senderBank || undefined },
-      detail: { sessionId, narration: narration || undefined },
+      detail: { sessionId: sessionId || undefined, narration: narration || undefined },
     },
-  });
-  await alertStatusChanges(tx, now, [credited]);
+  };
+}
+
+async function bookCredits(tx: Tx, now: Date, notices: CreditNotice[]): Promise<void> {
+  const rows = await insertNew(tx, JSON.stringify(notices), now);
+  const ownerByRef = new Map(rows.map(({ partnerRef, userId }) => [partnerRef, userId]));
+
+  const credits: Credit[] = [];
+  for (const notice of notices) {
+    const userId = ownerByRef.get(notice.partnerRef);
+    if (userId) credits.push(creditOf(userId, notice));
+    else if (userId === null) await holdInSuspense(tx, now, notice);
+    else await flagIfAmountChanged(tx, now, notice);
+  }
+  await alertStatusChanges(tx, now, await creditWallets(tx, now, credits));
 }
 
 export const creditNotices: NoticeHandler<CreditNotice> = {
   type: 'credit',
   from: ['bank'],
   schema: CreditNotice,
-  handle: ({ db, clock }, notice) =>
-    db.transaction().execute((tx) => bookCredit(tx, clock.now(), notice)),
+  handle: batched<CreditNotice, void>(
+    ({ db, clock }, notices) =>
+      db.transaction().execute((tx) => bookCredits(tx, clock.now(), notices)),
+    ({ partnerRef }) => partnerRef,
+  ),
 };
