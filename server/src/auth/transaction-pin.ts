@@ -1,6 +1,7 @@
+import { countOf } from '@money-transfer/core/words';
 import { recordAlerts } from '../alerts/record';
 import { batched } from '../db/batched';
-import { countOf, Refusal, refused } from '../http/refusal';
+import { Refusal, refused } from '../http/refusal';
 import type { Services } from '../services';
 import { judgeGuesses, type Guess } from './credentials';
 

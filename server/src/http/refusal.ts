@@ -47,5 +47,3 @@ export function tooFast(waitMs: number, opening = 'Too many tries.'): Refusal {
     retryAfterSeconds: seconds,
   });
 }
-
-export { countOf };

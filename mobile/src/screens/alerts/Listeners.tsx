@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { notify } from '../../components/notices';
 import { useOnline } from '../../hooks/useOnline';
@@ -8,6 +7,7 @@ import type { Banner } from '../../services/alertAnnouncer';
 import { alertChannel } from '../../services/alertChannel';
 import { refreshPermission } from '../../services/alertPermission';
 import { fetchAlert } from '../../services/alerts';
+import { refreshUserData } from '../../services/cache';
 import { isOnline } from '../../services/connection';
 import { onSignOut } from '../../services/session';
 import { useAlertsStore } from '../../stores/alerts';
@@ -38,7 +38,6 @@ onSignOut(() => {
 
 /** Runs from sign-in to sign-out, also behind the lock. */
 export function AlertListener(): null {
-  const client = useQueryClient();
   const feedToken = useSessionStore((session) => session.feedToken);
   const unreadCount = useAlertsStore((alerts) => alerts.unreadCount);
 
@@ -47,9 +46,9 @@ export function AlertListener(): null {
       alertChannel.onAlert((arrival) => {
         if (arrival.kind === 'banner') showBanner(arrival);
         // Behind the lock nothing can be fetched, and unlocking refreshes everything.
-        else if (useSessionStore.getState().phase === 'unlocked') void client.invalidateQueries();
+        else if (useSessionStore.getState().phase === 'unlocked') refreshUserData();
       }),
-    [client, feedToken],
+    [feedToken],
   );
   useEffect(
     () => onNotificationTap((alertId) => useAlertsStore.setState({ tapped: { alertId } })),

@@ -1,26 +1,27 @@
 // Days are YYYY-MM-DD in West Africa Time, which is how the server reads them.
-import { after, DAY_MS, watDay } from '@money-transfer/core/time';
 import { formatDay } from '@money-transfer/core/wat-format';
+import { add } from 'date-fns/add';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 export interface DayRange {
   from?: string;
   to?: string;
 }
 
-export const addDays = (day: string, count: number): string =>
-  watDay(after(new Date(day), count * DAY_MS));
+const asDay = (date: Date): string => lightFormat(date, 'yyyy-MM-dd');
+
+export const addDays = (day: string, days: number): string => asDay(add(parseISO(day), { days }));
+
+export const addMonths = (day: string, months: number): string =>
+  asDay(add(parseISO(day), { months }));
 
 export const firstOfMonth = (day: string): string => `${day.slice(0, 8)}01`;
 
-export function addMonths(firstDay: string, count: number): string {
-  const date = new Date(firstDay);
-  date.setUTCMonth(date.getUTCMonth() + count);
-  return watDay(date);
-}
-
 export const daysOfMonth = (firstDay: string): string[] =>
-  Array.from({ length: 31 }, (_, index) => addDays(firstDay, index)).filter(
-    (day) => firstOfMonth(day) === firstDay,
+  Array.from({ length: getDaysInMonth(parseISO(firstDay)) }, (_, index) =>
+    addDays(firstDay, index),
   );
 
 /** The first tap picks one day, and the second stretches it, in either direction. */
