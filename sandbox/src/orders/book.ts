@@ -88,7 +88,8 @@ export function openOrderBook({ store, statements, notices, timers }: Parts): Or
     return notice;
   }
 
-  for (const taken of orders.values()) follow(taken);
+  // Recorded again, since a kill can fall between saving an order and saving its statement line.
+  for (const taken of orders.values()) record(taken);
 
   return {
     fulfil,
