@@ -66,6 +66,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
   const { port, apiKey, noticeSecret, clock = systemClock } = options;
   const app = createApp(apiKey);
   const store = openStore(options.stateDirectory);
+  app.addHook('onSend', store.saved);
   const timers = createTimers();
   const courier = createCourier(noticeSecret);
   const notices = startNotices({ courier, store, timers, intercept: options.interceptNotice });

@@ -88,8 +88,7 @@ export function openOrderBook({ store, statements, notices, timers }: Parts): Or
     return notice;
   }
 
-  // Recorded again, since a kill can fall between saving an order and saving its statement line.
-  for (const taken of orders.values()) record(taken);
+  for (const taken of orders.values()) follow(taken);
 
   return {
     fulfil,

@@ -7,7 +7,8 @@ export type Tables = Map<string, Map<string, unknown>>;
 export type Change = [table: string, key: string, value?: unknown];
 
 export interface Journal {
-  append(change: Change): void;
+  /** Writes them as one line, so they are read back together or not at all. */
+  append(changes: Change[]): void;
   close(): void;
 }
 
@@ -19,13 +20,19 @@ export function tableOf(tables: Tables, name: string): Map<string, unknown> {
   return table;
 }
 
+/** Release 1.0.0 wrote one bare change to a line. */
+const changesIn = (line: Change | Change[]): Change[] =>
+  (typeof line[0] === 'string' ? [line] : line) as Change[];
+
 /** Only whole lines count: a process that was killed may have left half of its last one. */
 function replay(path: string, tables: Tables): void {
   const bytes = readFileSync(path, { flag: 'a+' });
   for (let start = 0, end; (end = bytes.indexOf(NEWLINE, start)) !== -1; start = end + 1) {
-    const [name, key, value] = JSON.parse(bytes.toString('utf8', start, end)) as Change;
-    if (value === undefined) tableOf(tables, name).delete(key);
-    else tableOf(tables, name).set(key, value);
+    const line = JSON.parse(bytes.toString('utf8', start, end)) as Change | Change[];
+    for (const [name, key, value] of changesIn(line)) {
+      if (value === undefined) tableOf(tables, name).delete(key);
+      else tableOf(tables, name).set(key, value);
+    }
   }
 }
 
@@ -36,9 +43,9 @@ export function openJournal(directory: string, tables: Tables): Journal {
   replay(path, tables);
 
   const file = openSync(`${path}.new`, 'w', 0o600);
-  const append = (change: Change): void => appendFileSync(file, `${JSON.stringify(change)}\n`);
+  const append = (changes: Change[]): void => appendFileSync(file, `${JSON.stringify(changes)}\n`);
   for (const [name, table] of tables) {
-    for (const [key, value] of table) append([name, key, value]);
+    for (const [key, value] of table) append([[name, key, value]]);
   }
   renameSync(`${path}.new`, path);
   return { append, close: () => closeSync(file) };

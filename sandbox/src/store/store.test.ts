@@ -1,12 +1,16 @@
-import { appendFileSync, readFileSync } from 'node:fs';
+import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { ServerResponse } from 'node:http';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
-import { temporaryDirectory } from '../../test/harness';
+import { Webhook } from 'standardwebhooks';
+import { expect, test, vi } from 'vitest';
+import { airtimeOrder, startBench, temporaryDirectory } from '../../test/harness';
 import { openStore } from './store';
 
-test('a store that was never closed reopens without its torn last line or its dead lines', () => {
+const journalIn = (directory) => join(directory, 'journal.jsonl');
+const linesIn = (directory) => readFileSync(journalIn(directory), 'utf8').match(/.*\n/g) ?? [];
+
+test('a store that was never closed reopens without its torn last line or its dead lines', async () => {
   const directory = temporaryDirectory();
-  const journal = join(directory, 'journal.jsonl');
   const killed = openStore(directory);
   const names = killed.map('names');
   names.set('a', 'Ada');
@@ -14,13 +18,83 @@ test('a store that was never closed reopens without its torn last line or its de
   names.set('a', 'Adaeze');
   names.set('c', 'Chi');
   names.delete('c');
-  appendFileSync(journal, '["names","d","Da');
+  await killed.saved();
+  appendFileSync(journalIn(directory), '[["names","d","Dayo"],["names","a","A');
 
   const reopened = openStore(directory);
   reopened.map('names').set('e', 'Efe');
+  reopened.close();
   const third = openStore(directory);
 
   expect([...third.map('names').values()]).toEqual(['Adaeze', 'Bọlá\n', 'Efe']);
-  expect(readFileSync(journal, 'utf8').trim().split('\n')).toHaveLength(3);
-  for (const store of [killed, reopened, third]) store.close();
+  expect(linesIn(directory)).toHaveLength(3);
+  for (const store of [killed, third]) store.close();
+});
+
+test('a journal of release 1.0.0 opens', () => {
+  const directory = temporaryDirectory();
+  const lines = ['["names","a",["Ada"]]', '["names","b","Bola"]', '["names","b"]', '["names","c'];
+  writeFileSync(journalIn(directory), lines.join('\n'));
+  const store = openStore(directory);
+
+  expect([...store.map('names').values()]).toEqual([['Ada']]);
+  store.close();
+});
+
+test('wherever a kill cuts the journal, each order, statement line and notice agree', async () => {
+  const stateDirectory = temporaryDirectory();
+  const { call, receiver, sandbox } = await startBench({ stateDirectory });
+  const order = airtimeOrder();
+  await call('/control/top-ups', { mtn: 'slow', delayMs: 50 });
+  await call('/biller/orders', order);
+  await expect.poll(() => receiver.notices).toHaveLength(1);
+  await sandbox.noticesDrained();
+  await sandbox.close();
+
+  const lines = linesIn(stateDirectory);
+  const states = lines.map((_line, index) => {
+    const directory = temporaryDirectory();
+    writeFileSync(journalIn(directory), lines.slice(0, index + 1).join(''));
+    const store = openStore(directory);
+    store.close();
+    return [
+      store.map('orders').get(order.id)?.outcome.code,
+      store.map('statements').get(`biller/${order.id}`)?.line.report.code,
+      [...store.map('outbox').values()][0]?.body.report.code,
+    ];
+  });
+
+  expect(states).toEqual([
+    [undefined, undefined, undefined],
+    ['processing', 'processing', undefined],
+    ['delivered', 'delivered', 'delivered'],
+    ['delivered', 'delivered', undefined],
+  ]);
+});
+
+test('a change is in the journal before its reply or its notice leaves', async () => {
+  const stateDirectory = temporaryDirectory();
+  const { call } = await startBench({ stateDirectory });
+  const order = airtimeOrder();
+  const journals = [];
+  const look = () => journals.push(linesIn(stateDirectory).at(-1));
+  const { end } = ServerResponse.prototype;
+  vi.spyOn(ServerResponse.prototype, 'end').mockImplementationOnce(function (...parts) {
+    look();
+    return end.apply(this, parts);
+  });
+  await call('/biller/orders', order);
+
+  const { sign } = Webhook.prototype;
+  vi.spyOn(Webhook.prototype, 'sign').mockImplementationOnce(function (...parts) {
+    look();
+    return sign.apply(this, parts);
+  });
+  await call('/control/notice', { transactionId: order.id, outcome: 'failed' });
+  vi.restoreAllMocks();
+
+  expect(journals).toEqual([
+    expect.stringContaining('"delivered"'),
+    expect.stringContaining('"reversed"'),
+  ]);
 });

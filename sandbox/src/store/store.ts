@@ -1,4 +1,5 @@
-import { openJournal, tableOf, type Tables } from './journal';
+import { setImmediate as endOfTurn } from 'node:timers/promises';
+import { openJournal, tableOf, type Change, type Tables } from './journal';
 
 /** Values are plain JSON. One that is changed in place is saved only when it is set again. */
 export interface PersistentMap<Value> {
@@ -13,13 +14,29 @@ export interface PersistentMap<Value> {
 
 export interface Store {
   map<Value>(name: string): PersistentMap<Value>;
+  /** Resolves once every change so far would survive `kill -9`. Tell nobody of one before that. */
+  saved(): Promise<void>;
   close(): void;
 }
 
-/** Each change reaches the operating system before `set` returns, so `kill -9` loses none. */
+/**
+ * The changes of one turn of the event loop are written together, so a kill cannot fall between
+ * those of one request or timer.
+ */
 export function openStore(directory: string | undefined): Store {
   const tables: Tables = new Map();
   let journal = directory === undefined ? undefined : openJournal(directory, tables);
+  let unsaved: Change[] = [];
+  let saving = Promise.resolve();
+
+  function save(): void {
+    if (unsaved.length > 0) journal?.append(unsaved);
+    unsaved = [];
+  }
+
+  function note(change: Change): void {
+    if (journal && unsaved.push(change) === 1) saving = endOfTurn().then(save);
+  }
 
   function map<Value>(name: string): PersistentMap<Value> {
     const table = tableOf(tables, name) as Map<string, Value>;
@@ -29,18 +46,20 @@ export function openStore(directory: string | undefined): Store {
       keys: () => table.keys(),
       values: () => table.values(),
       set(key, value) {
-        journal?.append([name, key, value]);
+        note([name, key, value]);
         table.set(key, value);
       },
       delete(key) {
-        if (table.delete(key)) journal?.append([name, key]);
+        if (table.delete(key)) note([name, key]);
       },
     };
   }
 
   return {
     map,
+    saved: () => saving,
     close() {
+      save();
       journal?.close();
       journal = undefined;
     },
