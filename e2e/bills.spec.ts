@@ -3,13 +3,12 @@ import type { Transaction } from '@money-transfer/core/api/transactions';
 import { naira } from '@money-transfer/core/money';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { button, enterPin, field, openApp } from './support/screens';
+import { button, enterPin, field } from './support/screens';
+import { confirmSheet, radio } from './support/top-ups';
 import { balance, shown, transactionRows } from './support/transfers';
 import type { TestUser } from './support/users';
 
 const TOKEN = /^\d{4}( \d{4}){4}$/;
-
-const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
 async function lastPayment({ api }: TestUser) {
   const { items } = await api.get<Listing<Transaction>>('/transactions');
@@ -25,19 +24,18 @@ async function verifyMeter(page: Page, meterNumber: string) {
 }
 
 async function payWith(page: Page, user: TestUser, shownOnConfirm: string) {
-  await expect(page.getByRole('dialog', { name: 'Confirm payment' })).toContainText(shownOnConfirm);
+  await expect(confirmSheet(page)).toContainText(shownOnConfirm);
   await enterPin(page, user.transactionPin);
 }
 
-test('acceptance 7: prepaid electricity shows its token to copy, and the receipt holds it', async ({
+test('prepaid electricity shows its token to copy, and the receipt holds it', async ({
   page,
   context,
-  createUser,
+  openWallet,
   snap,
 }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  const user = await createUser({ balanceKobo: naira(2_990) });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: naira(2_990) });
   await verifyMeter(page, '0412 3456 789');
   await expect(shown(page, 'You get a token for this meter.')).toBeVisible();
 
@@ -64,9 +62,8 @@ test('acceptance 7: prepaid electricity shows its token to copy, and the receipt
   expect(await user.balanceKobo()).toBe(naira(1_990));
 });
 
-test('key change tokens come before the credit token', async ({ page, createUser }) => {
-  const user = await createUser({ balanceKobo: naira(1_000) });
-  await openApp(page, user);
+test('key change tokens come before the credit token', async ({ page, openWallet }) => {
+  const user = await openWallet({ balanceKobo: naira(1_000) });
   await verifyMeter(page, '04123459902');
   await button(page, '₦1,000').click();
   await button(page, 'Continue').click();
@@ -81,10 +78,10 @@ test('key change tokens come before the credit token', async ({ page, createUser
 
 test('a failed or outdated meter lookup blocks paying and says why', async ({
   page,
-  createUser,
+  openWallet,
   sandbox,
 }) => {
-  await openApp(page, await createUser({ balanceKobo: naira(5_000) }));
+  await openWallet({ balanceKobo: naira(5_000) });
   await verifyMeter(page, '04123450000');
   await expect(shown(page, 'Meter could not be verified')).toBeVisible();
   await expect(button(page, 'Continue')).toBeDisabled();
@@ -102,9 +99,8 @@ test('a failed or outdated meter lookup blocks paying and says why', async ({
   await expect(button(page, 'Continue')).toBeDisabled();
 });
 
-test('a TV bouquet is renewed once the customer has shown', async ({ page, createUser, snap }) => {
-  const user = await createUser({ balanceKobo: naira(10_000) });
-  await openApp(page, user);
+test('a TV bouquet is renewed once the customer has shown', async ({ page, openWallet, snap }) => {
+  const user = await openWallet({ balanceKobo: naira(10_000) });
   await button(page, 'TV').click();
   await button(page, 'Verify').click();
   await expect(shown(page, 'Choose your provider.')).toBeVisible();
@@ -129,11 +125,10 @@ test('a TV bouquet is renewed once the customer has shown', async ({ page, creat
 
 test('a gift card shows its code and PIN, then again from its receipt', async ({
   page,
-  createUser,
+  openWallet,
   snap,
 }) => {
-  const user = await createUser({ balanceKobo: naira(5_000) });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: naira(5_000) });
   await button(page, 'Gift cards').click();
   await expect(button(page, 'Jumia')).toBeVisible();
   await snap('gift-brands');

@@ -1,17 +1,16 @@
 import { naira } from '@money-transfer/core/money';
 import { expect, test } from './support/fixtures';
-import { button, openApp, unlock } from './support/screens';
+import { button, openApp, restart } from './support/screens';
 import { balance, shown, tab, transactionRows } from './support/transfers';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 test('a credit shows by itself, and its repeated notice adds nothing', async ({
   page,
-  createUser,
+  openWallet,
   sandbox,
 }) => {
-  const user = await createUser();
-  await openApp(page, user);
+  const user = await openWallet();
   await expect(balance(page)).toHaveText('₦0.00');
   await expect(shown(page, 'Fund your wallet to get started')).toBeVisible();
 
@@ -36,8 +35,7 @@ test('the account number is copied and shared, and the balance stays hidden', as
   await expect.poll(clipboard).toBe(user.accountNumber);
 
   await button(page, 'Hide balance').click();
-  await page.reload();
-  await unlock(page, user);
+  await restart(page, user);
   await expect(balance(page)).not.toContainText('5,000');
   await button(page, 'Show balance').click();
   await expect(balance(page)).toHaveText('₦5,000.00');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Api } from './support/api';
-import { isApiCall } from './support/bad-connection';
+import { cutOffServer } from './support/connection';
 import { expect, test } from './support/fixtures';
 import {
   backgroundAndReturn,
@@ -8,7 +8,6 @@ import {
   enterPin,
   heading,
   lockScreen,
-  openApp,
   unlock,
 } from './support/screens';
 import { balance, confirmTransfer, tab } from './support/transfers';
@@ -21,11 +20,8 @@ async function refreshStatus(page: Page, api: Api) {
   return (await api.send('POST', '/auth/refresh', { refreshToken })).status;
 }
 
-const cutOffServer = (page: Page) => page.route(isApiCall, (route) => route.abort());
-
-test('five wrong transaction PINs lock payments for 30 minutes', async ({ page, createUser }) => {
-  const user = await createUser({ balanceKobo: 500_000 });
-  await openApp(page, user);
+test('five wrong transaction PINs lock payments for 30 minutes', async ({ page, openWallet }) => {
+  const user = await openWallet({ balanceKobo: 500_000 });
   await confirmTransfer(page, '2000');
   for (const left of ['4 attempts', '3 attempts', '2 attempts', '1 attempt']) {
     await enterPin(page, '0000');
@@ -45,8 +41,8 @@ test('five wrong transaction PINs lock payments for 30 minutes', async ({ page, 
   expect(await user.balanceKobo()).toBe(500_000);
 });
 
-test('five wrong sign-in PINs sign the device out', async ({ page, createUser }) => {
-  await openApp(page, await createUser());
+test('five wrong sign-in PINs sign the device out', async ({ page, openWallet }) => {
+  await openWallet();
   await page.reload();
   await expect(page.getByText('5 attempts left')).toBeVisible();
   for (const left of ['4 attempts', '3 attempts', '2 attempts', '1 attempt']) {
@@ -63,10 +59,10 @@ test('five wrong sign-in PINs sign the device out', async ({ page, createUser })
 
 test('leaving the app locks it, on the screen and on the server', async ({
   page,
-  createUser,
+  openWallet,
   api,
 }) => {
-  await openApp(page, await createUser());
+  await openWallet();
   await expect(balance(page)).toBeVisible();
   await backgroundAndReturn(page);
   await expect(balance(page)).toBeHidden();
@@ -75,10 +71,9 @@ test('leaving the app locks it, on the screen and on the server', async ({
 
 test('the lock keeps the place and the form, and forgets a half-typed PIN', async ({
   page,
-  createUser,
+  openWallet,
 }) => {
-  const user = await createUser({ balanceKobo: 500_000 });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: 500_000 });
   await confirmTransfer(page, '2000');
   await enterPin(page, '00');
   await backgroundAndReturn(page);
@@ -90,11 +85,10 @@ test('the lock keeps the place and the form, and forgets a half-typed PIN', asyn
 
 test('after an unlock Home shows what it had, then one reply makes it fresh', async ({
   page,
-  createUser,
+  openWallet,
   sandbox,
 }) => {
-  const user = await createUser({ balanceKobo: 100_000 });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: 100_000 });
   await expect.poll(() => page.evaluate(() => localStorage.cache)).toContain(user.accountNumber);
   await page.goto('about:blank');
   await sandbox.credit(user.accountNumber, 50_000);
@@ -111,11 +105,10 @@ test('after an unlock Home shows what it had, then one reply makes it fresh', as
 
 test('offline, the PIN opens the cached screens until the server is back', async ({
   page,
-  createUser,
+  openWallet,
   api,
 }) => {
-  const user = await createUser({ balanceKobo: 100_000 });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: 100_000 });
   await expect.poll(() => page.evaluate(() => localStorage.cache)).toContain(user.accountNumber);
   await cutOffServer(page);
   await page.reload();
@@ -139,10 +132,10 @@ test('offline, the PIN opens the cached screens until the server is back', async
 test('a lock made in airplane mode reaches the server afterwards', async ({
   page,
   context,
-  createUser,
+  openWallet,
   api,
 }) => {
-  await openApp(page, await createUser());
+  await openWallet();
   await context.setOffline(true);
   await expect(page.getByText(/You are offline/)).toBeVisible();
   await backgroundAndReturn(page);
@@ -153,11 +146,10 @@ test('a lock made in airplane mode reaches the server afterwards', async ({
 
 test('an unlock refreshes what belongs to the user, and spends no data on catalogues', async ({
   page,
-  createUser,
+  openWallet,
   sandbox,
 }) => {
-  const user = await createUser();
-  await openApp(page, user);
+  const user = await openWallet();
   await tab(page, 'Send').click();
   await tab(page, 'Home').click();
   await expect
@@ -176,10 +168,9 @@ test('an unlock refreshes what belongs to the user, and spends no data on catalo
 test('two tabs take turns without signing anyone out, and sign out together', async ({
   page,
   context,
-  createUser,
+  openWallet,
 }) => {
-  const user = await createUser({ balanceKobo: 100_000 });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: 100_000 });
   const other = await context.newPage();
   await other.goto('/app/');
   // Each unlock renews the refresh token, and the server accepts only the last two.

@@ -8,17 +8,16 @@ import {
   enterPin,
   field,
   heading,
-  openApp,
+  restart,
   unlock,
 } from './support/screens';
 import { balance, confirmTransfer, enterAccount, shown, tab } from './support/transfers';
 
 test('a transfer costs its fee, and its receipt lists the name and reference', async ({
   page,
-  createUser,
+  openWallet,
 }) => {
-  const user = await createUser({ balanceKobo: naira(5_000) });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: naira(5_000) });
   const sheet = await confirmTransfer(page, '₦2,000', 'Rent');
   await expect(sheet).toContainText('Fee₦10.00Total₦2,010.00');
   await enterPin(page, user.transactionPin);
@@ -39,10 +38,10 @@ test('a transfer costs its fee, and its receipt lists the name and reference', a
 
 test('an account that cannot be verified blocks paying, and an outage reads differently', async ({
   page,
-  createUser,
+  openWallet,
   sandbox,
 }) => {
-  await openApp(page, await createUser({ balanceKobo: naira(5_000) }));
+  await openWallet({ balanceKobo: naira(5_000) });
   await enterAccount(page, '0123450000');
   await field(page, 'Amount').fill('2000');
   await expect(shown(page, /Account could not be verified/)).toBeVisible();
@@ -61,10 +60,9 @@ test('an account that cannot be verified blocks paying, and an outage reads diff
 
 test('a bad amount is explained at its field, and a shortfall leads to Fund wallet', async ({
   page,
-  createUser,
+  openWallet,
 }) => {
-  const user = await createUser({ balanceKobo: naira(1_000) });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: naira(1_000) });
   await enterAccount(page, '0123456789');
   for (const [typed, message] of [
     ['100,50', /The comma in 100,50 is unclear/],
@@ -87,10 +85,9 @@ test('a bad amount is explained at its field, and a shortfall leads to Fund wall
 
 test('the lock hides Confirm and forgets its digits; wrong PINs count down', async ({
   page,
-  createUser,
+  openWallet,
 }) => {
-  const user = await createUser({ balanceKobo: naira(5_000) });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: naira(5_000) });
   const sheet = await confirmTransfer(page, '2000');
   await enterPin(page, '73');
   await backgroundAndReturn(page);
@@ -110,17 +107,15 @@ test('the lock hides Confirm and forgets its digits; wrong PINs count down', asy
   expect(await user.balanceKobo()).toBe(naira(5_000));
 });
 
-test('a beneficiary is saved, fills the form, and is removed', async ({ page, createUser }) => {
-  const user = await createUser();
-  await openApp(page, user);
+test('a beneficiary is saved, fills the form, and is removed', async ({ page, openWallet }) => {
+  const user = await openWallet();
   await enterAccount(page, '0123456789');
   await expect(shown(page, /add your first beneficiary/)).toBeVisible();
   await button(page, 'Save as beneficiary').click();
   const saved = page.getByRole('button', { name: /^(?!Bank:).*, Zenith/ });
   await expect(saved).toBeVisible();
 
-  await page.reload();
-  await unlock(page, user);
+  await restart(page, user);
   await tab(page, 'Send').click();
   await saved.click();
   await expect(field(page, 'Account number')).toHaveValue('0123456789');
@@ -136,9 +131,9 @@ test('a beneficiary is saved, fills the form, and is removed', async ({ page, cr
 test('offline, nothing can be paid and cached figures carry their time', async ({
   page,
   context,
-  createUser,
+  openWallet,
 }) => {
-  await openApp(page, await createUser({ balanceKobo: naira(5_000) }));
+  await openWallet({ balanceKobo: naira(5_000) });
   await tab(page, 'History').click();
   await expect(shown(page, '+₦5,000.00')).toBeVisible();
   const sheet = await confirmTransfer(page, '2000');

@@ -80,11 +80,10 @@ test('a new device asks for both existing PINs', async ({ page, sandbox, createU
 test('signing out wipes the phone, which then returns as a known device', async ({
   page,
   sandbox,
-  createUser,
+  openWallet,
   api,
 }) => {
-  const user = await createUser({ balanceKobo: 123_400 });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: 123_400 });
   const stored = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(stored).toContain(user.accountNumber);
   const { refreshToken } = await page.evaluate(() =>

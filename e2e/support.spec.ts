@@ -1,36 +1,18 @@
-import AxeBuilder from '@axe-core/playwright';
+import { loseNextAnswer } from './support/connection';
+import { link, openConsole } from './support/console';
 import { expect, test } from './support/fixtures';
-import { button, field, heading, openApp } from './support/screens';
+import { button, field } from './support/screens';
 
-const link = (page, name) => page.getByRole('link', { name });
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.map(({ id, nodes }) => [id, nodes.map(({ html }) => html)])).toEqual([]);
-}
-
-/** Signs in with what the sandbox's page shows. */
-async function openConsole(context, sandbox) {
-  const { agent } = await sandbox.get('/control/demo');
-  const desk = await context.newPage();
-  await desk.setViewportSize({ width: 1280, height: 800 });
-  await desk.goto('/console');
-  await field(desk, 'Email address').fill(agent.email);
-  await field(desk, 'Password').fill(agent.password);
-  await button(desk, 'Sign in').click();
-  await expect(heading(desk, 'Tickets')).toBeVisible();
-  return desk;
-}
-
-test('check 12: a ticket about a transaction shows "answered" with the reply', async ({
+test('a ticket about a transaction shows "answered" with the reply', async ({
   page,
   context,
   sandbox,
-  createUser,
+  openWallet,
   snap,
 }) => {
-  await openApp(page, await createUser({ balanceKobo: 500_000 }));
+  await openWallet({ balanceKobo: 500_000 });
   await button(page, 'Support').click();
   await expect(page.getByText('How can we help?')).toBeVisible();
   await snap('support-empty');
@@ -81,13 +63,12 @@ test('check 12: a ticket about a transaction shows "answered" with the reply', a
 test('words outlive their screen, and a lost answer doubles nothing', async ({
   page,
   context,
-  createUser,
+  openWallet,
   snap,
 }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.emulateMedia({ colorScheme: 'dark' });
-  const user = await createUser({ balanceKobo: 500_000 });
-  await openApp(page, user);
+  const user = await openWallet({ balanceKobo: 500_000 });
   await page.getByRole('button', { name: /\+₦5,000\.00/ }).click();
   const getHelp = () => page.getByRole('button', { name: /Get help/ }).click();
   await getHelp();
@@ -96,10 +77,8 @@ test('words outlive their screen, and a lost answer doubles nothing', async ({
   await getHelp();
   await expect(field(page, 'Message')).toHaveValue('Please send me proof of this payment.');
 
-  const loseNextAnswer = (path) =>
-    page.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
   const unreached = shown(page, /We could not reach the server/);
-  await loseNextAnswer('**/tickets');
+  await loseNextAnswer(page, '/tickets');
   await button(page, 'Send to support').click();
   await expect(unreached).toBeVisible();
   await snap('support-new-ticket-small-dark');
@@ -112,7 +91,7 @@ test('words outlive their screen, and a lost answer doubles nothing', async ({
   await context.setOffline(true);
   await expect(button(page, 'Send message')).toBeDisabled();
   await context.setOffline(false);
-  await loseNextAnswer('**/messages');
+  await loseNextAnswer(page, '/messages');
   await button(page, 'Send message').click();
   await expect(unreached).toBeVisible();
   await button(page, 'Send message').click();
@@ -123,69 +102,4 @@ test('words outlive their screen, and a lost answer doubles nothing', async ({
   expect(items).toMatchObject([{ subject: 'Help with: Money received' }]);
   const { messages, transaction } = await user.api.get(`/tickets/${items[0].id}`);
   expect([messages.length, transaction.amountKobo]).toEqual([2, 500_000]);
-});
-
-test('every console page is accessible, in both themes and on a phone', async ({
-  context,
-  sandbox,
-  createUser,
-  snap,
-}) => {
-  const user = await createUser({
-    firstName: 'Olúwaṣeun',
-    lastName: 'Adéyẹmí',
-    balanceKobo: 900_000,
-  });
-  await sandbox.setSwitches({ payment: 'fail' });
-  const airtime = { type: 'airtime', amountKobo: 50_000, phone: user.phone, network: 'mtn' };
-  const { id: transactionId, reference } = await user.pay(airtime);
-  await sandbox.credit('0000000001', 250_000);
-  const words = { subject: 'My airtime never came', message: 'I paid ₦500 and got nothing.' };
-  await user.api.post('/tickets', { reference, transactionId, ...words });
-
-  const desk = await openConsole(context, sandbox);
-  async function check(name, title) {
-    await expect(desk.getByRole('heading', { level: 1 })).toHaveText(title);
-    for (const [colorScheme, width] of [
-      ['dark', 320],
-      ['light', 1280],
-    ]) {
-      await desk.emulateMedia({ colorScheme });
-      await desk.setViewportSize({ width, height: 800 });
-      await expectAccessible(desk);
-      expect(await desk.evaluate(() => document.documentElement.scrollWidth)).toBe(width);
-      await snap(`console-${name}-${colorScheme}`, desk);
-    }
-  }
-  async function lookUp(text) {
-    await link(desk, 'Lookup').click();
-    await field(desk, 'Phone number or reference').fill(text);
-    await button(desk, 'Look up').click();
-  }
-
-  await check('queue', 'Tickets');
-  await link(desk, words.subject).click();
-  await field(desk, 'Your reply').fill('The network refused it, so your ₦500 is back.');
-  await button(desk, 'Send reply').click();
-  await button(desk, 'Send reply').click();
-  await expect(field(desk, 'Your reply')).toHaveAccessibleDescription('Enter the message.');
-  await check('ticket', words.subject);
-  await lookUp(user.phone.replace('+234', '0'));
-  await check('customer', 'Olúwaṣeun Adéyẹmí');
-  await lookUp(reference);
-  await check('lookup', 'Lookup');
-  await link(desk, '−₦500.00').click();
-  await check('transaction', /^Airtime for/);
-  await link(desk, 'Flags').click();
-  await expect(desk.getByRole('listitem').filter({ hasText: '₦2,500.00' })).toBeVisible();
-  await check('flags', 'Flags');
-  await desk.goto('/console/nowhere');
-  await check('problem', 'That did not work');
-  await link(desk, 'Back to the tickets').click();
-  await button(desk, 'Sign out').click();
-  await field(desk, 'Email address').fill('nobody@example.com');
-  await field(desk, 'Password').fill('not the password');
-  await button(desk, 'Sign in').click();
-  await expect(desk.getByRole('alert')).toHaveText(/do not match/);
-  await check('sign-in', 'Sign in');
 });

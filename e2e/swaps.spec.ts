@@ -2,7 +2,7 @@ import { naira } from '@money-transfer/core/money';
 import { formatPhone } from '@money-transfer/core/phone';
 import type { Browser, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { backgroundAndReturn, button, field, heading, openApp, unlock } from './support/screens';
+import { backgroundAndReturn, button, field, heading, restart, unlock } from './support/screens';
 import { balance, shown, transactionRows } from './support/transfers';
 
 /** In a profile of its own: the page frames the app, which would lock the user's device. */
@@ -22,12 +22,11 @@ async function startSwap(page: Page, amount: string) {
 test('a swap survives the dialler and a restart, and pays when its parts add up', async ({
   page,
   browser,
-  createUser,
+  openWallet,
   sandbox,
   snap,
 }) => {
-  const user = await createUser();
-  await openApp(page, user);
+  const user = await openWallet();
   await button(page, 'Swap').click();
   await field(page, 'Airtime to swap').fill('20,001');
   await button(page, 'Continue').click();
@@ -45,8 +44,7 @@ test('a swap survives the dialler and a restart, and pays when its parts add up'
   await backgroundAndReturn(page);
   await unlock(page, user);
   await expect(dialStep).toBeVisible();
-  await page.reload();
-  await unlock(page, user);
+  await restart(page, user);
   await button(page, 'Swap').click();
   await button(page, 'Open your swap').click();
   await expect(shown(page, '0803 000 0000')).toBeVisible();
@@ -73,11 +71,10 @@ test('a swap survives the dialler and a restart, and pays when its parts add up'
 test('a rejected swap shows its reason and pays nothing', async ({
   page,
   browser,
-  createUser,
+  openWallet,
   sandbox,
 }) => {
-  const user = await createUser();
-  await openApp(page, user);
+  const user = await openWallet();
   await startSwap(page, '1000');
   await button(page, 'I have sent').click();
 
@@ -95,9 +92,9 @@ test('a rejected swap shows its reason and pays nothing', async ({
 test('a cancelled swap makes room for another, and none starts offline', async ({
   page,
   context,
-  createUser,
+  openWallet,
 }) => {
-  await openApp(page, await createUser());
+  await openWallet();
   await startSwap(page, '1000');
   await button(page, 'Cancel swap').click();
   await button(page, 'Yes, cancel it').click();

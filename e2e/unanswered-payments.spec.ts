@@ -1,14 +1,10 @@
-import type { Page as List } from '@money-transfer/core/api/common';
-import type { Transaction } from '@money-transfer/core/api/transactions';
 import { naira } from '@money-transfer/core/money';
 import type { Page } from '@playwright/test';
+import { cutOffServer, loseNextAnswer, loseNextRequest } from './support/connection';
 import { expect, test } from './support/fixtures';
 import { button, enterPin, heading, openApp, unlock } from './support/screens';
 import { balance, confirmTransfer, shown } from './support/transfers';
 import type { TestUser } from './support/users';
-
-const transfersOf = async (user: TestUser) =>
-  (await user.api.get<List<Transaction>>('/transactions?type=transfer')).items;
 
 /** Sends ₦2,000. The server takes the payment, but its answer never reaches the page. */
 async function payWithoutAnswer(page: Page, user: TestUser) {
@@ -16,8 +12,8 @@ async function payWithoutAnswer(page: Page, user: TestUser) {
   await page.route('**/payments', (route) => void route.fetch());
   await confirmTransfer(page, '2000');
   await enterPin(page, user.transactionPin);
-  await expect.poll(() => transfersOf(user)).toHaveLength(1);
-  return (await transfersOf(user))[0]!;
+  await expect.poll(user.debits).toHaveLength(1);
+  return (await user.debits())[0]!;
 }
 
 test('no answer for 30 seconds shows pending, and later resolves', async ({
@@ -55,7 +51,7 @@ test('a page closed mid-payment recovers by reference, with one debit', async ({
   await expect(heading(reopened, 'Payment successful')).toBeVisible();
   await button(reopened, 'Done').click();
   await expect(balance(reopened)).toHaveText('₦2,990.00');
-  expect(await transfersOf(user)).toHaveLength(1);
+  expect(await user.debits()).toHaveLength(1);
   expect(await reopened.evaluate(() => Object.keys(localStorage).join())).not.toContain(
     transfer.reference,
   );
@@ -63,11 +59,10 @@ test('a page closed mid-payment recovers by reference, with one debit', async ({
 
 test('a payment that never arrived is sent again under the same reference', async ({
   page,
-  createUser,
+  openWallet,
 }) => {
-  const user = await createUser({ balanceKobo: naira(5_000) });
-  await openApp(page, user);
-  await page.route('**/payments', (route) => route.abort(), { times: 1 });
+  const user = await openWallet({ balanceKobo: naira(5_000) });
+  await loseNextRequest(page, '/payments');
   await confirmTransfer(page, '2000');
   const lost = page.waitForRequest('**/payments');
   await enterPin(page, user.transactionPin);
@@ -76,9 +71,7 @@ test('a payment that never arrived is sent again under the same reference', asyn
   await button(page, 'Try again').click();
   await enterPin(page, user.transactionPin);
   await expect(heading(page, 'Payment successful')).toBeVisible();
-  expect(await transfersOf(user)).toMatchObject([
-    { reference: (await lost).postDataJSON().reference },
-  ]);
+  expect(await user.debits()).toMatchObject([{ reference: (await lost).postDataJSON().reference }]);
 });
 
 test('a payment that fails says that the money is back', async ({ page, createUser, sandbox }) => {
@@ -91,4 +84,54 @@ test('a payment that fails says that the money is back', async ({ page, createUs
   await expect(shown(page, /₦2,010.00 is back in your wallet/)).toBeVisible();
   await button(page, 'Done').click();
   await expect(balance(page)).toHaveText('₦5,000.00');
+});
+
+test('"no money has left" is withdrawn once a second try may have arrived', async ({
+  page,
+  openWallet,
+}) => {
+  const user = await openWallet({ balanceKobo: naira(5_000) });
+  await loseNextRequest(page, '/payments');
+  await confirmTransfer(page, '2000');
+  await enterPin(page, user.transactionPin);
+  await expect(shown(page, /no money has left your wallet/)).toBeVisible();
+
+  await page.route('**/payments', async (route) => {
+    await cutOffServer(page);
+    await route.fetch();
+    await route.abort();
+  });
+  await page.route('**/transactions?*', () => {});
+  await button(page, 'Try again').click();
+  await enterPin(page, user.transactionPin);
+  await expect(page.getByText(/You are offline/).last()).toBeVisible();
+  await expect(shown(page, /Please do not pay again/)).toBeVisible();
+  await button(page, 'Done').click();
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await expect(heading(page, 'Payment successful')).toBeVisible();
+  expect(await user.debits()).toHaveLength(1);
+});
+
+test('filling the form in again after no answer warns that the first may have been paid', async ({
+  page,
+  openWallet,
+  snap,
+}) => {
+  const user = await openWallet({ balanceKobo: naira(5_000) });
+  await loseNextAnswer(page, '/payments');
+  await page.route('**/transactions?*', (route) => route.abort());
+  await confirmTransfer(page, '2000');
+  await expect(page.getByText('You may have paid already')).toBeHidden();
+  await enterPin(page, user.transactionPin);
+  await expect(shown(page, /Please do not pay again/)).toBeVisible();
+  await button(page, 'Done').click();
+
+  const sheet = await confirmTransfer(page, '2000');
+  await expect(sheet).toContainText('Your earlier payment of ₦2,010.00 got no answer');
+  await snap('confirm-after-no-answer');
+  await page.unrouteAll();
+  await button(page, 'Check that payment').click();
+  await expect(heading(page, 'Payment successful')).toBeVisible();
+  expect(await user.debits()).toHaveLength(1);
 });

@@ -1,8 +1,10 @@
 import type { CardList, CardSecrets } from '@money-transfer/core/api/cards';
 import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/limits';
 import type { CardCommand, CardOutcome } from '@money-transfer/sandbox/cards/control';
-import type { Page } from '@playwright/test';
+import { after, DAY_MS } from '@money-transfer/core/time';
+import { expect, type Page } from '@playwright/test';
 import { waitFor, type SandboxControls } from './sandbox';
+import { button, enterPin } from './screens';
 import { tab } from './transfers';
 import type { TestUser } from './users';
 
@@ -39,3 +41,15 @@ export async function openCard(page: Page, last4 = '\\d{4}'): Promise<void> {
   await tab(page, 'Cards').click();
   await page.getByRole('button', { name: new RegExp(`ending ${last4},`) }).click();
 }
+
+export async function pressWithPin(page: Page, name: string, pin: string): Promise<void> {
+  await button(page, name).first().click();
+  await enterPin(page, pin);
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+export const renewal = (merchant: string, daysAgo: number): Partial<CardCommand> => ({
+  merchant,
+  recurring: true,
+  occurredAt: after(new Date(), -daysAgo * DAY_MS).toISOString(),
+});

@@ -3,6 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { launchDemo, type DemoProcess } from '../../scripts/demo-process';
 import { apiAt, type Api } from './api';
 import { sandboxAt, type SandboxControls } from './sandbox';
+import { openApp } from './screens';
 import { signUpOverApi, type TestUser, type UserOptions } from './users';
 
 interface TestFixtures {
@@ -11,6 +12,8 @@ interface TestFixtures {
   /** The server, signed out. */
   api: Api;
   createUser(options?: UserOptions): Promise<TestUser>;
+  /** Creates a user, and opens the app on their Home. */
+  openWallet(options?: UserOptions): Promise<TestUser>;
   /** Saves e2e/screenshots/<name>.png. */
   snap(name: string, page?: Page): Promise<void>;
 }
@@ -54,6 +57,13 @@ export const test = base.extend<TestFixtures, { demo: DemoProcess }>({
 
   createUser: ({ demo, sandbox }, provide) =>
     provide((options) => signUpOverApi(demo.serverUrl, sandbox, options)),
+
+  openWallet: ({ page, createUser }, provide) =>
+    provide(async (options) => {
+      const user = await createUser(options);
+      await openApp(page, user);
+      return user;
+    }),
 
   snap: ({ page: firstPage }, provide) =>
     provide(async (name, page = firstPage) => {

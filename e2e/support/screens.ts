@@ -7,6 +7,10 @@ import type { Person, TestUser } from './users';
 export const button = (page: Page, name: string): Locator =>
   page.getByRole('button', { name, exact: true });
 
+/** A button that is known by a part of its spoken label. */
+export const row = (page: Page, label: string | RegExp): Locator =>
+  page.getByRole('button', { name: label });
+
 export const heading = (page: Page, name: string): Locator =>
   page.getByRole('heading', { name, exact: true });
 
@@ -15,6 +19,15 @@ export const field = (page: Page, label: string): Locator =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 
 export const lockScreen = (page: Page): Locator => heading(page, 'Welcome back');
+
+/** Presses buttons, one after another. */
+export async function press(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    const buttons = page.getByRole('button', { name, exact: true });
+    // A sheet comes last in the document, so its button wins over one of the same name beneath it.
+    await (typeof name === 'string' ? buttons.last() : buttons.first()).click();
+  }
+}
 
 /** Types on whichever PIN pad is showing. */
 export async function enterPin(page: Page, pin: string): Promise<void> {
@@ -25,6 +38,17 @@ export async function unlock(page: Page, { signInPin }: Pick<Person, 'signInPin'
   await expect(lockScreen(page)).toBeVisible();
   await enterPin(page, signInPin);
   await expect(lockScreen(page)).toBeHidden();
+}
+
+/** Starts the app afresh, and unlocks it. */
+export async function restart(page: Page, user: Pick<Person, 'signInPin'>): Promise<void> {
+  await page.reload();
+  await unlock(page, user);
+}
+
+export async function openSetting(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name }).click();
 }
 
 /** Switching tabs does not change a headless page's visibility, so this does. */
@@ -77,7 +101,7 @@ export async function signInInApp(
 
 /**
  * The quick way to an unlocked Home. The browser is a second device of the user's, so locking it
- * leaves `user.api` open. After a reload, call `unlock`.
+ * leaves `user.api` open.
  */
 export async function openApp(page: Page, user: TestUser): Promise<void> {
   const { phone, password, signInPin, transactionPin } = user;

@@ -2,9 +2,11 @@ import type { Page as List } from '@money-transfer/core/api/common';
 import type { Product } from '@money-transfer/core/api/products';
 import { naira } from '@money-transfer/core/money';
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { SandboxControls } from './sandbox';
 import { enterPin, heading } from './screens';
 import type { TestUser } from './users';
 
+export const FUNDED = { balanceKobo: naira(20_000) };
 export const MUM = '+2348035550101';
 export const DAD = '+2348055550202';
 export const MONTHLY_2GB = 'mtn-2048mb-720h';
@@ -20,6 +22,15 @@ export const confirmSheet = (page: Page): Locator =>
 
 export const buyAgainCard = (page: Page, words: string): Locator =>
   page.getByRole('button', { name: `Buy again for ${words}` });
+
+/** For `afterEach`, in a file whose tests reprice bundles or break networks. */
+export const resetTopUps = ({ sandbox }: { sandbox: SandboxControls }): Promise<void> =>
+  sandbox.post('/control/top-ups/reset');
+
+export async function chooseMonthly2Gb(page: Page): Promise<void> {
+  await validityTab(page, 'Monthly').click();
+  await radio(page, /^2 GB, 30 days/).click();
+}
 
 export async function payAndSee(page: Page, user: TestUser, outcome = 'Payment successful') {
   await expect(confirmSheet(page)).toBeVisible();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Challenge, SignUpRequest, Tokens, Verified } from '@money-transfer/core/api/auth';
+import type { Page } from '@money-transfer/core/api/common';
 import type { Transaction } from '@money-transfer/core/api/transactions';
 import type { Wallet } from '@money-transfer/core/api/wallet';
 import { apiAt, type Api } from './api';
@@ -17,6 +18,8 @@ export interface TestUser extends Person, Tokens {
   /** Signed in on a device of its own, apart from any in the browser. */
   api: Api;
   balanceKobo(): Promise<number>;
+  /** Newest first. */
+  debits(): Promise<Transaction[]>;
   /** Adds the reference and PIN. The expected total is the amount, unless one is given. */
   pay(purchase: { type: string; [field: string]: unknown }): Promise<Transaction>;
 }
@@ -69,6 +72,10 @@ export async function signUpOverApi(
     accountNumber,
     api,
     balanceKobo: async () => (await wallet()).balanceKobo,
+    debits: async () =>
+      (await api.get<Page<Transaction>>('/transactions')).items.filter(
+        ({ direction }) => direction === 'out',
+      ),
     pay: (purchase) =>
       api.post('/payments', {
         reference: randomUUID(),

@@ -1,7 +1,14 @@
-import { backgroundAndReturn, enterPin, field, openApp, signInInApp } from '../support/screens';
+import {
+  backgroundAndReturn,
+  enterPin,
+  field,
+  openApp,
+  press,
+  signInInApp,
+} from '../support/screens';
 import { tab } from '../support/transfers';
 import { newPerson } from '../support/users';
-import { press, TOURIST, type Chapter } from './walk';
+import { TOURIST, type Chapter } from './walk';
 
 export const signingIn: Chapter = async ({ page, sandbox, createUser, stop }) => {
   const person = newPerson(TOURIST);

@@ -1,8 +1,8 @@
 import { naira } from '@money-transfer/core/money';
-import { field, openApp, unlock } from '../support/screens';
+import { field, openApp, press, restart } from '../support/screens';
 import { buyAirtime, MUM } from '../support/top-ups';
 import { tab } from '../support/transfers';
-import { LONG_NAME, press, TOURIST, type Chapter } from './walk';
+import { LONG_NAME, TOURIST, type Chapter } from './walk';
 
 export const alerts: Chapter = async ({ page, sandbox, createUser, stop }) => {
   const user = await createUser(TOURIST);
@@ -18,8 +18,7 @@ export const alerts: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('alert-check', 'Check');
   await press(page, 'Check');
   await stop('alert-verdict', /No such payment/);
-  await page.reload();
-  await unlock(page, user);
+  await restart(page, user);
   await tab(page, 'Settings').click();
   await press(page, /Notifications/);
   await stop('alert-settings', 'Low-balance warning');

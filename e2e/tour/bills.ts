@@ -1,6 +1,6 @@
-import { enterPin, field, openApp } from '../support/screens';
+import { enterPin, field, openApp, press } from '../support/screens';
 import { radio } from '../support/top-ups';
-import { press, TOURIST, type Chapter } from './walk';
+import { TOURIST, type Chapter } from './walk';
 
 export const bills: Chapter = async ({ page, createUser, stop }) => {
   const user = await createUser(TOURIST);

@@ -1,9 +1,8 @@
 import { naira } from '@money-transfer/core/money';
-import { after, DAY_MS } from '@money-transfer/core/time';
-import { issueCard, openCard } from '../support/cards';
-import { enterPin, openApp, unlock } from '../support/screens';
+import { issueCard, openCard, renewal } from '../support/cards';
+import { enterPin, openApp, press, restart } from '../support/screens';
 import { tab } from '../support/transfers';
-import { press, TOURIST, type Chapter } from './walk';
+import { TOURIST, type Chapter } from './walk';
 
 const SHOP = 'Ebeano Supermarket Lekki Phase One';
 
@@ -22,18 +21,12 @@ export const cards: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await press(page, 'Done');
 
   const card = await issueCard(user, sandbox, naira(990_000), { name: 'Household and school' });
-  const renewal = (daysAgo: number) => ({
-    merchant: 'Showmax Premier League',
-    recurring: true,
-    occurredAt: after(new Date(), -daysAgo * DAY_MS).toISOString(),
-  });
-  await card.run('capture', naira(3_200), renewal(30));
-  await card.run('capture', naira(3_600), renewal(0));
+  await card.run('capture', naira(3_200), renewal('Showmax Premier League', 30));
+  await card.run('capture', naira(3_600), renewal('Showmax Premier League', 0));
   await card.run('capture', 24_875_050, { merchant: SHOP });
   await card.run('authorise', naira(12_900), { merchant: 'Bolt' });
   await card.run('authorise', naira(900_000), { merchant: 'Air Peace' });
-  await page.reload();
-  await unlock(page, user);
+  await restart(page, user);
   await tab(page, 'Cards').click();
   await stop('cards', 'Household and school');
   await openCard(page, card.last4);

@@ -3,10 +3,10 @@ import { fileURLToPath } from 'node:url';
 import { naira } from '@money-transfer/core/money';
 import { issueCard, openCard } from '../support/cards';
 import { expect, test } from '../support/fixtures';
-import { field, openApp, unlock } from '../support/screens';
-import { buyAirtime, buyData, DAD, MUM, radio, saveName, validityTab } from '../support/top-ups';
+import { field, openApp, press, unlock } from '../support/screens';
+import { buyAirtime, buyData, chooseMonthly2Gb, DAD, MUM, saveName } from '../support/top-ups';
 import { shown } from '../support/transfers';
-import { atRest, press } from './walk';
+import { atRest } from './walk';
 
 test('the README', async ({ page, sandbox, createUser }) => {
   async function save(name: string, ready: string): Promise<void> {
@@ -39,8 +39,7 @@ test('the README', async ({ page, sandbox, createUser }) => {
 
   await press(page, 'Data');
   await field(page, 'Phone number').fill(MUM);
-  await validityTab(page, 'Monthly').click();
-  await radio(page, /^2 GB, 30 days/).click();
+  await chooseMonthly2Gb(page);
   await save('data', '2 GB, 30 days');
   await press(page, 'Back');
   await openCard(page);

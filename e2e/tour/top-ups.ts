@@ -1,6 +1,6 @@
-import { enterPin, field, openApp } from '../support/screens';
-import { buyAirtime, buyData, DAD, MUM, radio, saveName, validityTab } from '../support/top-ups';
-import { press, TOURIST, type Chapter } from './walk';
+import { enterPin, field, openApp, press } from '../support/screens';
+import { buyAirtime, buyData, chooseMonthly2Gb, DAD, MUM, saveName } from '../support/top-ups';
+import { TOURIST, type Chapter } from './walk';
 
 export const topUps: Chapter = async ({ page, sandbox, createUser, stop }) => {
   const user = await createUser(TOURIST);
@@ -11,8 +11,7 @@ export const topUps: Chapter = async ({ page, sandbox, createUser, stop }) => {
 
   await press(page, 'Data');
   await field(page, 'Phone number').fill(MUM);
-  await validityTab(page, 'Monthly').click();
-  await radio(page, /^2 GB, 30 days/).click();
+  await chooseMonthly2Gb(page);
   await stop('data', '2 GB, 30 days');
   await press(page, 'Sort bundles');
   await stop('data-sorting', 'Most data');

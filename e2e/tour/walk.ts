@@ -21,15 +21,6 @@ export const TOURIST = {
   balanceKobo: 99_999_999_999,
 };
 
-/** Presses buttons, one after another. */
-export async function press(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    const buttons = page.getByRole('button', { name, exact: true });
-    // A sheet comes last in the document, so its button wins over one of the same name beneath it.
-    await (typeof name === 'string' ? buttons.last() : buttons.first()).click();
-  }
-}
-
 /** Lets React draw, and every sheet and list come to rest. */
 export async function atRest(page: Page): Promise<void> {
   await page.evaluate(async () => {

@@ -1,8 +1,8 @@
 import { naira } from '@money-transfer/core/money';
-import { enterPin, field, openApp } from '../support/screens';
+import { enterPin, field, openApp, press } from '../support/screens';
 import { buyAirtime, buyData, DAD, MUM, saveName } from '../support/top-ups';
 import { enterAccount, tab } from '../support/transfers';
-import { LONG_NAME, press, TOURIST, type Chapter } from './walk';
+import { LONG_NAME, TOURIST, type Chapter } from './walk';
 
 export const wallet: Chapter = async ({ page, sandbox, createUser, stop }) => {
   const user = await createUser(TOURIST);

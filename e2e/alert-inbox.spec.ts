@@ -1,0 +1,126 @@
+import { banner, bell, channelsAbout, inboxRows } from './support/alerts';
+import { cutOffServer } from './support/connection';
+import { expect, test } from './support/fixtures';
+import { button, field, heading, openApp, restart } from './support/screens';
+import { radio } from './support/top-ups';
+import { shown } from './support/transfers';
+
+test('the inbox groups, filters, marks read, shows delivery and works offline', async ({
+  page,
+  createUser,
+  sandbox,
+  snap,
+}) => {
+  const user = await createUser({ balanceKobo: 299_000 });
+  await sandbox.setSwitches({ payment: 'fail' });
+  await user.pay({ type: 'airtime', amountKobo: 50_000, phone: '08031234567', network: 'mtn' });
+  await openApp(page, user);
+  await bell(page).click();
+
+  await expect(heading(page, 'Today')).toBeVisible();
+  await expect(inboxRows(page, /^Unread/)).toHaveCount(3);
+  await snap('alerts-inbox');
+  await inboxRows(
+    page,
+    /₦500 MTN airtime to 0803 123 4567 failed\. ₦500 is back in your wallet/,
+  ).click();
+  await expect(heading(page, 'Receipt')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, '2 unread')).toBeVisible();
+
+  await button(page, 'Delivery of Airtime failed').click();
+  await expect(page.getByRole('list', { name: 'Delivery' }).getByRole('listitem')).toHaveText([
+    /^.?Made/,
+    /Not pushed/,
+    /Sent by SMS/,
+  ]);
+  await snap('alerts-trail');
+  await button(page, 'Back').click();
+
+  await radio(page, 'Security').click();
+  await expect(inboxRows(page, /^Unread/)).toHaveText([/New device signed in/]);
+  await radio(page, 'Unread').click();
+  await expect(inboxRows(page, /^Unread/)).toHaveCount(2);
+  await button(page, 'Mark all read').click();
+  await expect(shown(page, 'You have read everything')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(bell(page)).toHaveAccessibleName('Alerts');
+
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('cache')))
+    .toContain('Airtime failed');
+  await cutOffServer(page);
+  await restart(page, user);
+  await bell(page).click();
+  await expect(shown(page, /^As of /)).toBeVisible();
+  await radio(page, 'Money in').click();
+  await expect(inboxRows(page, /₦/)).toHaveText([/₦2,990 from/]);
+});
+
+test('time away ends in one summary, and the inbox pages to the oldest alert', async ({
+  page,
+  openWallet,
+  sandbox,
+}) => {
+  const user = await openWallet();
+  await expect(bell(page)).toHaveAccessibleName('Alerts, 1 unread');
+  await page.route('**/alerts/feed*', (route) => route.abort());
+  await restart(page, user);
+  for (let count = 1; count <= 60; count += 1)
+    await sandbox.credit(user.accountNumber, count * 100);
+  await page.unroute('**/alerts/feed*');
+
+  await expect(banner(page, '60 new alerts')).toContainText('60 payments in.');
+  await banner(page, '60 new alerts').click();
+  await expect(shown(page, '61 unread')).toBeVisible();
+  await page.getByTestId('inbox-list').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4_000);
+    await expect(inboxRows(page, /^Unread. New device/)).toBeVisible({ timeout: 500 });
+  }).toPass();
+});
+
+test('the check tells a real alert from an altered one and a fake', async ({
+  page,
+  context,
+  createUser,
+  sandbox,
+  snap,
+}) => {
+  const user = await createUser();
+  await sandbox.credit(user.accountNumber, 500_000, { senderName: 'Bola Adé' });
+  await openApp(page, user);
+  await expect.poll(channelsAbout(sandbox, user, 'Bola')).toEqual(['sms']);
+  const sms =
+    (await sandbox.messages(user.phone)).find(({ text }) => text.includes('Bola'))?.text ?? '';
+  await bell(page).click();
+  await button(page, 'Check an alert').click();
+
+  async function check(text: string, answer: string, picture: string) {
+    await field(page, 'Message or reference').fill(text);
+    await button(page, 'Check').click();
+    await expect(page.getByRole('status')).toContainText(answer);
+    await snap(picture);
+    await button(page, 'Check again').click();
+    await expect(field(page, 'Message or reference')).toHaveValue(text);
+  }
+
+  await button(page, 'Check').click();
+  await expect(shown(page, 'Paste the message, or type its reference.')).toBeVisible();
+  await check(sms, 'You received ₦5,000', 'alerts-check-genuine');
+  await check(
+    sms.replace('5,000', '50,000'),
+    'the message says ₦50,000 and you received ₦5,000',
+    'alerts-check-altered',
+  );
+  await check(
+    'Credit NGN80,000 from MUSA. Ref 0a1b2c3d',
+    'No such payment reached your wallet',
+    'alerts-check-fake',
+  );
+
+  await snap('alerts-check');
+  await context.setOffline(true);
+  await expect(button(page, 'Check')).toBeDisabled();
+  await expect(shown(page, /never answered from a saved copy/)).toBeVisible();
+});

@@ -1,0 +1,105 @@
+import { naira } from '@money-transfer/core/money';
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { button, enterPin, field, heading, press, unlock } from './support/screens';
+import {
+  chooseMonthly2Gb,
+  confirmSheet,
+  FUNDED,
+  MONTHLY_2GB,
+  payAndSee,
+  radio,
+  resetTopUps,
+  validityTab,
+} from './support/top-ups';
+import { shown } from './support/transfers';
+
+test.afterEach(resetTopUps);
+
+const bundleTiles = (page: Page) =>
+  page.getByTestId('bundles').getByRole('radio', { name: /\/GB/ });
+
+/** The list recycles its tiles, so their order on screen is not their order in the document. */
+const tileNames = (page: Page) => () =>
+  bundleTiles(page).evaluateAll((tiles) =>
+    tiles
+      .map((tile) => ({ name: tile.ariaLabel!, box: tile.getBoundingClientRect() }))
+      .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
+      .map(({ name }) => name.split(', ₦')[0]),
+  );
+
+test.describe('bundles', () => {
+  test('are searched, sorted, marked and starred', async ({ page, openWallet }) => {
+    await openWallet(FUNDED);
+    await press(page, 'Data', 'Continue');
+    await expect(shown(page, 'Choose a bundle.')).toBeVisible();
+    await field(page, 'Search bundles').fill('2gb');
+    await expect.poll(tileNames(page)).toEqual(['2 GB, 2 days', '2 GB, 30 days']);
+    await field(page, 'Search bundles').fill('1500');
+    await expect.poll(tileNames(page)).toEqual(['3.5 GB, 7 days', '2 GB, 30 days']);
+    await button(page, 'Clear search').click();
+
+    await validityTab(page, 'Weekly').click();
+    await press(page, 'Sort bundles', 'Most data');
+    await expect.poll(async () => (await tileNames(page)())[0]).toBe('11 GB, 7 days');
+    await radio(page, /^11 GB.*best value/).click();
+    await page.getByRole('checkbox', { name: 'Favourite' }).click();
+    await validityTab(page, 'Favourites').click();
+    await expect.poll(tileNames(page)).toEqual(['11 GB, 7 days']);
+    await expect(shown(page, /sample bundles/)).toBeVisible();
+  });
+
+  test('can be browsed offline, though Data was never opened', async ({
+    page,
+    context,
+    openWallet,
+  }) => {
+    const user = await openWallet(FUNDED);
+    await page.waitForFunction(() => localStorage.getItem('cache')?.includes('mtn-2048mb-720h'));
+    await page.reload();
+    await expect(heading(page, 'Welcome back')).toBeVisible();
+    await context.setOffline(true);
+    await unlock(page, user);
+    await button(page, 'Data').click();
+    await radio(page, 'Glo').click();
+    await radio(page, /^1 GB, 1 day, ₦350/).click();
+    await expect(button(page, 'Continue')).toBeDisabled();
+  });
+
+  test('are confirmed again when repriced, and replaced when withdrawn', async ({
+    page,
+    openWallet,
+    sandbox,
+    snap,
+  }) => {
+    const user = await openWallet(FUNDED);
+    await button(page, 'Data').click();
+    await chooseMonthly2Gb(page);
+    await button(page, 'Continue').click();
+
+    await sandbox.post('/control/bundles', { code: MONTHLY_2GB, priceKobo: naira(1_650) });
+    await enterPin(page, user.transactionPin);
+    await expect(confirmSheet(page)).toContainText('It was ₦1,500.00 and is now ₦1,650.00');
+    await sandbox.post('/control/bundles', { code: MONTHLY_2GB, withdrawn: true });
+    await enterPin(page, user.transactionPin);
+    await expect(confirmSheet(page)).toContainText(
+      'no longer on sale. The nearest is 2.7 GB, 30 days',
+    );
+    await snap('data-replacement');
+    expect(await user.balanceKobo()).toBe(naira(20_000));
+    await payAndSee(page, user);
+    expect(await user.balanceKobo()).toBe(naira(18_000));
+  });
+});
+
+test("the sandbox's page reprices a bundle and breaks a network", async ({ page, sandbox }) => {
+  await page.goto(sandbox.url);
+  await page.getByLabel('Sample bundle').selectOption(MONTHLY_2GB);
+  await page.getByLabel('New price', { exact: true }).fill('1,650');
+  await button(page, 'Reprice').click();
+  await expect(page.getByText('MTN 2 GB, 30 days is now ₦1,650.00.')).toBeVisible();
+  await page.getByRole('combobox', { name: 'Glo', exact: true }).selectOption('failing');
+  await expect
+    .poll(() => sandbox.get('/control/top-ups'))
+    .toMatchObject({ glo: 'failing', mtn: 'ok' });
+});

@@ -1,0 +1,152 @@
+import { naira } from '@money-transfer/core/money';
+import { expect, test } from './support/fixtures';
+import { button, field, openApp, press, restart } from './support/screens';
+import {
+  buyAgainCard,
+  buyAirtime,
+  confirmSheet,
+  DAD,
+  FUNDED,
+  MUM,
+  payAndSee,
+  radio,
+  saveName,
+} from './support/top-ups';
+import { shown } from './support/transfers';
+
+test.describe('the number', () => {
+  test('is read in any form, and its network is guessed or asked for', async ({
+    page,
+    openWallet,
+  }) => {
+    await openWallet(FUNDED);
+    await button(page, 'Airtime').click();
+    const number = field(page, 'Phone number');
+    for (const typed of [
+      '805-555-0202',
+      '2348055550202',
+      '+234 0805 555 0202',
+      '\u202a0805 555 0202\u202c',
+    ]) {
+      await number.fill('');
+      await number.fill(typed);
+      await expect(number).toHaveValue('0805 555 0202');
+      await expect(radio(page, 'Glo')).toBeChecked();
+    }
+
+    await button(page, '₦100').click();
+    await number.fill('0805 555');
+    await button(page, 'Continue').click();
+    await expect(shown(page, /Enter an 11-digit mobile number/)).toBeVisible();
+    await number.fill('0999 555 0202');
+    await button(page, 'Continue').click();
+    await expect(shown(page, 'Choose the network of this number.')).toBeVisible();
+    await radio(page, 'Airtel').click();
+    await button(page, 'Continue').click();
+    await expect(confirmSheet(page)).toContainText('0999 555 0202ProductAirtel airtime');
+  });
+
+  test('keeps a corrected network, for that number alone', async ({ page, openWallet }) => {
+    const user = await openWallet(FUNDED);
+    await button(page, 'Airtime').click();
+    await field(page, 'Phone number').fill(MUM);
+    await radio(page, '9mobile').click();
+    await press(page, '₦100', 'Continue');
+    await expect
+      .poll(() => user.api.get('/top-ups/saved'))
+      .toMatchObject({ numbers: [{ phone: MUM }] });
+
+    await restart(page, user);
+    await button(page, 'Data').click();
+    await expect(radio(page, 'MTN')).toBeChecked();
+    await field(page, 'Phone number').fill(MUM);
+    await expect(radio(page, '9mobile')).toBeChecked();
+  });
+
+  test('comes from a contact, or is typed when there are none', async ({ page, openWallet }) => {
+    await openWallet();
+    await press(page, 'Airtime', 'Choose from contacts');
+    await expect(shown(page, /Type the number instead/)).toBeVisible();
+
+    const bola = { name: ['Bola'], tel: ['0803 555 0101', '+234 805 555 0202'] };
+    await page.evaluate(
+      (contact) => void Object.assign(navigator, { contacts: { select: async () => [contact] } }),
+      bola,
+    );
+    await press(page, 'Choose from contacts', '0805 555 0202');
+    await expect(field(page, 'Phone number')).toHaveValue('0805 555 0202');
+    await expect(shown(page, 'Bola')).toBeVisible();
+  });
+});
+
+test('people are added, renamed, chosen and removed', async ({ page, createUser, snap }) => {
+  const user = await createUser(FUNDED);
+  await buyAirtime(user, DAD, 200, 'glo');
+  await openApp(page, user);
+  await press(page, 'Airtime', 'People', 'Add a person');
+  await field(page, 'Their number').fill('0803');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Enter the name.')).toBeVisible();
+  await field(page, 'Name').fill('Mum');
+  await field(page, 'Their number').fill('803-555-0101');
+  await press(page, 'Save', 'Edit Mum');
+  await field(page, 'Name').fill('Ìyá Ṣadé');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit Ìyá Ṣadé')).toBeVisible();
+  await snap('people');
+
+  await press(page, 'Edit 0805 555 0202', 'Remove');
+  await page
+    .getByRole('dialog', { name: 'Remove 0805 555 0202?' })
+    .getByRole('button', { name: 'Remove' })
+    .click();
+  await field(page, 'Search people').fill('sade');
+  await page.getByRole('button', { name: /^Ìyá Ṣadé/ }).click();
+  await expect(field(page, 'Phone number')).toHaveValue('0803 555 0101');
+  await expect(buyAgainCard(page, '0805')).toBeHidden();
+  expect(await user.api.get('/top-ups/saved')).toMatchObject({
+    numbers: [{ phone: MUM, name: 'Ìyá Ṣadé' }],
+  });
+});
+
+test('a number is saved from its Result, and bought again from its receipt', async ({
+  page,
+  openWallet,
+}) => {
+  const user = await openWallet(FUNDED);
+  await button(page, 'Airtime').click();
+  await field(page, 'Phone number').fill(MUM);
+  await field(page, 'Amount').fill('N1,250');
+  await button(page, 'Continue').click();
+  await payAndSee(page, user);
+  await button(page, 'Save this number').click();
+  await field(page, 'Name').fill('Mum');
+  await press(page, 'Save', 'View receipt', 'Buy again');
+  await expect(confirmSheet(page)).toContainText('Mum · 0803 555 0101');
+  await payAndSee(page, user);
+  expect(await user.balanceKobo()).toBe(naira(17_500));
+});
+
+test('Confirm warns of a repeat and of a slipped digit, and lets the user go on', async ({
+  page,
+  createUser,
+  snap,
+}) => {
+  const user = await createUser(FUNDED);
+  await saveName(user, MUM, 'Mum');
+  await buyAirtime(user, MUM, 500);
+  await page.clock.setSystemTime(new Date('2031-05-05'));
+  await openApp(page, user);
+  await press(page, 'Airtime', '₦500');
+  await field(page, 'Phone number').fill(MUM);
+  await button(page, 'Continue').click();
+  await expect(confirmSheet(page)).toContainText('You bought ₦500 airtime for 0803 555 0101');
+  await button(page, 'Close').click();
+
+  await field(page, 'Phone number').fill('0803 555 0107');
+  await button(page, 'Continue').click();
+  await expect(confirmSheet(page)).toContainText('one digit away from Mum, 0803 555 0101');
+  await expect(confirmSheet(page)).not.toContainText('You bought');
+  await snap('mistake-guard');
+  await payAndSee(page, user);
+});

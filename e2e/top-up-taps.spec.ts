@@ -1,0 +1,77 @@
+import { naira } from '@money-transfer/core/money';
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { button, openApp, press } from './support/screens';
+import {
+  buyAgainCard,
+  buyAirtime,
+  buyData,
+  DAD,
+  FUNDED,
+  MUM,
+  payAndSee,
+  radio,
+  saveName,
+  validityTab,
+} from './support/top-ups';
+
+const PIN_TAPS = 4;
+
+async function countTaps(page: Page) {
+  const counter = await page.evaluateHandle(() => {
+    const taps = { count: 0 };
+    document.addEventListener('pointerdown', () => (taps.count += 1), true);
+    return taps;
+  });
+  return () => counter.evaluate(({ count }) => count);
+}
+
+test.describe('taps from Home', () => {
+  test('airtime for oneself takes three', async ({ page, openWallet, snap }) => {
+    const user = await openWallet(FUNDED);
+    const taps = await countTaps(page);
+    await press(page, 'Airtime', '₦500');
+    await snap('airtime');
+    await button(page, 'Continue').click();
+    await payAndSee(page, user);
+    expect((await taps()) - PIN_TAPS).toBe(3);
+    expect(await user.balanceKobo()).toBe(naira(19_500));
+  });
+
+  test('data under any tab takes four', async ({ page, openWallet, snap }) => {
+    const user = await openWallet(FUNDED);
+    const taps = await countTaps(page);
+    await button(page, 'Data').click();
+    await validityTab(page, 'Monthly').click();
+    await radio(page, /^2 GB, 30 days, ₦1,500, ₦750\/GB/).click();
+    await snap('data');
+    await button(page, 'Continue').click();
+    await payAndSee(page, user);
+    expect((await taps()) - PIN_TAPS).toBe(4);
+    expect(await user.balanceKobo()).toBe(naira(18_500));
+  });
+
+  test('a repeat takes one, or two from either screen', async ({ page, createUser, snap }) => {
+    const user = await createUser(FUNDED);
+    await saveName(user, MUM, 'Mum');
+    await buyAirtime(user, DAD, 200, 'glo');
+    await buyData(user, MUM);
+    await openApp(page, user);
+    await expect(buyAgainCard(page, 'Mum')).toBeVisible();
+    await snap('home-buy-again');
+
+    for (const [tile, card, expected] of [
+      [undefined, 'Mum: MTN 2 GB', 1],
+      ['Data', 'Mum: MTN 2 GB', 2],
+      ['Airtime', '0805 555 0202: Glo ₦200 airtime', 2],
+    ] as const) {
+      const taps = await countTaps(page);
+      if (tile) await button(page, tile).click();
+      await buyAgainCard(page, card).click();
+      await payAndSee(page, user);
+      expect((await taps()) - PIN_TAPS).toBe(expected);
+      await button(page, 'Done').click();
+    }
+    expect(await user.balanceKobo()).toBe(naira(20_000 - 3 * 1_500 - 2 * 200));
+  });
+});
