@@ -60,7 +60,12 @@ async function answerAgain(
   first: AuthorisationRow,
   { amountKobo }: AuthorisationRequest,
 ): Promise<AuthorisationAnswer> {
-  if (first.reason === TOO_LATE || first.amountKobo === amountKobo) return answerWith(first.reason);
+  if (first.reason === TOO_LATE) return answerWith(TOO_LATE);
+  if (first.amountKobo === amountKobo) {
+    // After a void or expiry, approving again would promise money that is no longer set aside.
+    const isCovered = first.heldKobo + first.capturedKobo >= amountKobo;
+    return answerWith(first.reason ?? (isCovered ? null : TOO_LATE));
+  }
   await raiseFlag(tx, now, {
     kind: 'amount_mismatch',
     subject: `authorisation:${first.id}`,

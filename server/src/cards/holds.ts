@@ -15,7 +15,7 @@ const HOLD_MS = HOLD_DAYS * DAY_MS;
 const MAX_LISTED_HOLDS = 100;
 const EXPIRED_AT_ONCE = 1000;
 
-/** Our answer to a request that its own void or capture overtook. It holds nothing. */
+/** Our answer to a request that comes after its own void or capture. It holds nothing. */
 export const TOO_LATE = 'too_late';
 
 export const selectAuthorisations = statement<AuthorisationRow>(`

@@ -73,6 +73,14 @@ describe('spending', () => {
     expect(await card.money()).toEqual([naira(5_000), 0]);
   });
 
+  it('does not approve a request again once its hold is void', async () => {
+    const { card } = await holder();
+    const { authorisationId } = await card.authorise(naira(900));
+    await card.void(naira(900), { authorisationId });
+    expect(await card.reasonFor(naira(900), { authorisationId })).toBe('too_late');
+    expect(await card.money()).toEqual([naira(5_000), 0]);
+  });
+
   it('frees a forgotten hold after 30 days, and still books its late capture on a frozen card', async () => {
     const { card } = await holder();
     const { authorisationId } = await card.authorise(naira(900));
