@@ -59,8 +59,10 @@ async function authenticate(services: Services, accessToken: string): Promise<Se
   if (token.unlockCount !== row.unlockCount || token.expiresAtMs <= now.getTime()) {
     throw new Refusal(401, 'token_expired', 'Your session needs refreshing.');
   }
-  await limitUser(services, row.userId);
-  if (row.lastSeen < after(now, -SEEN_STEP_MS)) await markSeen(services, row.deviceId);
+  await Promise.all([
+    limitUser(services, row.userId),
+    row.lastSeen < after(now, -SEEN_STEP_MS) && markSeen(services, row.deviceId),
+  ]);
   return row;
 }
 

@@ -79,10 +79,11 @@ async function debit(
   checkout: Checkout,
 ): Promise<TransactionRow[]> {
   const { userId } = payer;
-  const { lines, expectedTotalKobo } = checkout;
+  const { lines, pin, expectedTotalKobo } = checkout;
+  const pinCheck = requireTransactionPin(services, userId, pin);
 
   for (let conflicts = 0; conflicts < MAX_VERSION_CONFLICTS; conflicts += 1) {
-    const wallet = await readStanding(services, { userId, lines });
+    const [wallet] = await Promise.all([readStanding(services, { userId, lines }), pinCheck]);
     if (!wallet) throw new Error(`User ${userId} has no wallet.`);
     if (wallet.referenceUsed) return findOriginals(services, userId, lines);
     requireCanSpend(payer);
@@ -113,10 +114,9 @@ export async function pay(
   payer: Session,
   checkout: Checkout,
 ): Promise<TransactionRow[]> {
-  const { lines, pin } = checkout;
+  const { lines } = checkout;
   if (new Set(lines.map(({ reference }) => reference)).size < lines.length) {
     throw malformed('Each line needs a reference of its own.', 'lines');
   }
-  await requireTransactionPin(services, payer.userId, pin);
   return turns.acquire(payer.userId, () => debit(services, payer, checkout));
 }
