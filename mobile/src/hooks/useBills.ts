@@ -45,6 +45,7 @@ export function useCustomerCheck<Query extends object, Found>(
   const lookup = useQuery({
     queryKey: ['customer-lookup', isAsked && query],
     queryFn: isAsked ? () => lookUp(query) : skipToken,
+    staleTime: 'static',
     gcTime: 0,
     retry: false,
   });

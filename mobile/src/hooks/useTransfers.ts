@@ -25,6 +25,8 @@ export const useAccountLookup = (account?: BankLookupQuery): UseQueryResult<Bank
   useQuery({
     queryKey: ['bank-lookup', account],
     queryFn: account ? () => lookUpAccount(account) : skipToken,
+    // Asking again in the background could only lose a name that has been found.
+    staleTime: 'static',
     gcTime: 0,
     retry: false,
   });
@@ -32,13 +34,14 @@ export const useAccountLookup = (account?: BankLookupQuery): UseQueryResult<Bank
 export const useBeneficiaries = (): UseQueryResult<Beneficiary[]> =>
   useQuery({ queryKey: BENEFICIARIES_KEY, queryFn: listBeneficiaries, meta: { persist: true } });
 
-/** Saves or removes a beneficiary, and is done once the list shows it. */
+/** Saves or removes a beneficiary. */
 export function useBeneficiaryChange(
   change: (id: string) => Promise<unknown>,
 ): UseMutationResult<unknown, RequestFailure, string> {
   const client = useQueryClient();
   return useMutation({
     mutationFn: change,
-    onSuccess: () => client.invalidateQueries({ queryKey: BENEFICIARIES_KEY }),
+    // Not awaited, since offline it waits for the connection. A lost answer may hide a change too.
+    onSettled: () => void client.invalidateQueries({ queryKey: BENEFICIARIES_KEY }),
   });
 }

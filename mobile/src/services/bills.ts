@@ -5,9 +5,10 @@ import type {
   MeterLookupQuery,
 } from '@money-transfer/core/api/bills';
 import { api } from './client';
+import { REQUEST_TIMEOUT_MS } from './transport';
 
 export const lookUpSmartcard = (params: CableLookupQuery): Promise<CableLookup> =>
-  api.get('/lookups/cable', { params });
+  api.get('/lookups/cable', { params, timeout: REQUEST_TIMEOUT_MS });
 
 export const lookUpMeter = (params: MeterLookupQuery): Promise<MeterLookup> =>
-  api.get('/lookups/meter', { params });
+  api.get('/lookups/meter', { params, timeout: REQUEST_TIMEOUT_MS });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InvalidateOptions } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type InvalidateOptions } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -23,8 +23,17 @@ declare module '@tanstack/react-query' {
 }
 
 const MAX_RETRIES = 2;
+const STALE_RETRY_MS = 5_000;
 
-export const queryClient = new QueryClient({
+export const queryClient: QueryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // A screen with nothing to show offers Try again. One that shows an old copy keeps asking.
+    onError(error, { queryKey, state }) {
+      if (error.status !== null || state.data === undefined || state.fetchMeta?.fetchMore) return;
+      const onScreen = { queryKey, exact: true, type: 'active', fetchStatus: 'idle' } as const;
+      setTimeout(() => void queryClient.refetchQueries(onScreen), STALE_RETRY_MS);
+    },
+  }),
   defaultOptions: {
     queries: {
       // What is collected leaves the offline copy too. Queries that hold secrets set this to 0.

@@ -6,11 +6,12 @@ import type {
   Beneficiary,
 } from '@money-transfer/core/api/transfers';
 import { api } from './client';
+import { REQUEST_TIMEOUT_MS } from './transport';
 
 export const listBanks = async (): Promise<Bank[]> => (await api.get<Page<Bank>>('/banks')).items;
 
 export const lookUpAccount = (params: BankLookupQuery): Promise<BankLookup> =>
-  api.get('/lookups/bank', { params });
+  api.get('/lookups/bank', { params, timeout: REQUEST_TIMEOUT_MS });
 
 export const listBeneficiaries = async (): Promise<Beneficiary[]> =>
   (await api.get<Page<Beneficiary>>('/beneficiaries')).items;

@@ -2,6 +2,7 @@ import type { Alert, InboxFilter } from '@money-transfer/core/api/alerts';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { CachedNote } from '../../components/CachedNote';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -67,8 +68,10 @@ export function InboxList({ filter }: { filter: InboxFilter | undefined }): Reac
         </Text>
       );
     }
-    if (query.isFetchingNextPage || !query.isFetchNextPageError)
-      return <LoadingState label="Loading older alerts" />;
+    if (query.isFetchingNextPage) return <LoadingState label="Loading older alerts" />;
+    // The end may have been reached offline, or a refresh may have cut the fetch short.
+    if (!query.isFetchNextPageError)
+      return <Button kind="quiet" label="Show older alerts" onPress={loadMore} />;
     return <ErrorState message="We could not load older alerts." onRetry={loadMore} />;
   }
 
