@@ -22,11 +22,22 @@ function exportApp(): void {
   rmSync(join(DIST, 'app/cache'), { recursive: true, force: true });
 }
 
+/** The embedded database starts from this, so that no first start waits for initdb. */
+async function keepBlankDatabase(): Promise<void> {
+  const { PGlite } = await import('@electric-sql/pglite');
+  const engine = await PGlite.create();
+  await engine.exec('CHECKPOINT');
+  const archive = await engine.dumpDataDir('gzip');
+  await engine.close();
+  writeFileSync(join(DIST, 'blank-database.tar.gz'), Buffer.from(await archive.arrayBuffer()));
+}
+
 const PARTS: Record<string, Part> = {
   server: {
     sources: [...BUNDLED_WORKSPACES.map((name) => `${name}/src`), 'scripts/bundle.ts'],
     build: bundleCommand,
   },
+  database: { sources: [], build: keepBlankDatabase },
   // The app takes only types from core's subfolders, so they cannot change its bundle.
   app: { sources: ['mobile', 'core/src/*.ts'], build: exportApp },
 };
@@ -43,7 +54,7 @@ mkdirSync(DIST, { recursive: true });
 
 for (const name of wanted) {
   const part = PARTS[name];
-  if (!part) throw new Error(`The parts are ${Object.keys(PARTS).join(' and ')}, not ${name}.`);
+  if (!part) throw new Error(`The parts are ${Object.keys(PARTS).join(', ')}: not ${name}.`);
   const stamp = join(DIST, `.${name}.built`);
   const fingerprint = fingerprintOf(part.sources);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) continue;
