@@ -19,4 +19,15 @@ export const migrations = {
       created_at timestamptz NOT NULL
     );
     CREATE INDEX inbound_credits_by_day ON inbound_credits USING brin (created_at);`,
+
+  // Without it, History reads every failure to find one type's. Only a failure writes to it.
+  '090-failures-by-type': `
+    CREATE INDEX transactions_failed_by_type ON transactions (user_id, type, created_at, id)
+      WHERE status IN ('failed', 'reversed');`,
+
+  // Pages that are not summarised are read by every search, and a vacuum may be weeks away.
+  '091-summarise-days': `
+    ALTER INDEX transactions_by_day SET (autosummarize = on);
+    ALTER INDEX notices_by_day SET (autosummarize = on);
+    ALTER INDEX inbound_credits_by_day SET (autosummarize = on);`,
 };
