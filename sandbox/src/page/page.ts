@@ -1,9 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { extname } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import files from '@fastify/static';
+import { BRAND_ASSETS } from '@money-transfer/core/web/brand';
 import type { App } from '../http';
 
 export interface Panel {
-  /** Letters only. It is the id of the panel's section. */
+  /** Letters and hyphens. It is the id of the panel's section. */
   name: string;
   title: string;
   /** A folder with `panel.html` and `panel.js`, a module that may import `/assets/tools.js`. */
@@ -22,12 +24,6 @@ export interface ControlPage {
 }
 
 const ASSETS = new URL('./assets/', import.meta.url);
-const CONTENT_TYPES: Record<string, string> = {
-  '.css': 'text/css; charset=utf-8',
-  '.js': 'text/javascript; charset=utf-8',
-  '.png': 'image/png',
-  '.woff2': 'font/woff2',
-};
 
 const sectionOf = ({ name, title, assets }: Panel): string => `
   <section id="${name}" class="panel" aria-labelledby="${name}-title">
@@ -40,12 +36,8 @@ export function servePage(app: App): ControlPage {
   const demo: { serverUrl?: string; agent?: AgentSignIn } = {};
   const panels: Panel[] = [];
 
-  function serveFile(path: string, file: URL): void {
-    const type = CONTENT_TYPES[extname(path)];
-    if (type) app.get(path, (_request, reply) => reply.type(type).send(readFileSync(file)));
-  }
-
-  for (const name of readdirSync(ASSETS)) serveFile(`/assets/${name}`, new URL(name, ASSETS));
+  const root = [new URL('public', ASSETS), BRAND_ASSETS].map((folder) => fileURLToPath(folder));
+  app.register(files, { root, prefix: '/assets/' });
   app.get('/control/demo', () => demo);
 
   app.get('/', ({ hostname, port }, reply) => {
@@ -67,7 +59,9 @@ export function servePage(app: App): ControlPage {
   return {
     addPanel(panel) {
       panels.push(panel);
-      serveFile(`/panels/${panel.name}.js`, new URL('panel.js', panel.assets));
+      app.get(`/panels/${panel.name}.js`, (_request, reply) =>
+        reply.sendFile('panel.js', fileURLToPath(panel.assets)),
+      );
     },
     showServer: (serverUrl) => void (demo.serverUrl = serverUrl),
     showAgent: (agent) => void (demo.agent = agent),

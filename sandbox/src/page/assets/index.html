@@ -5,7 +5,8 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Money Transfer sandbox</title>
     <link rel="icon" href="/assets/icon.png" />
-    <link rel="stylesheet" href="/assets/theme.css" />
+    <link rel="stylesheet" href="/assets/brand.css" />
+    <link rel="stylesheet" href="/assets/controls.css" />
     <link rel="stylesheet" href="/assets/page.css" />
     <script type="module" src="/assets/page.js"></script>
   </head>

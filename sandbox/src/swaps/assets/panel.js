@@ -1,18 +1,12 @@
-import { actionButton, control, element, naira, showList } from '/assets/tools.js';
+import { actionButton, control, listRow, naira, showList } from '/assets/tools.js';
 
 const valueOf = (selector) => document.querySelector(selector).value.trim();
 
 showList(document.querySelector('#swap-list'), '/control/swaps', (swap) => {
   const { id, network, senderPhone, airtimeKobo, awaitedKobo } = swap;
-  return element(
-    'li',
-    { className: 'row' },
-    element(
-      'div',
-      { className: 'grow' },
-      element('strong', {}, `${naira(airtimeKobo)} ${network.toUpperCase()}`),
-      element('div', { className: 'meta' }, `${senderPhone} · ${naira(awaitedKobo)} to come`),
-    ),
+  return listRow(
+    `${naira(airtimeKobo)} ${network.toUpperCase()}`,
+    `${senderPhone} · ${naira(awaitedKobo)} to come`,
     actionButton('Confirm', async () => {
       const amount = valueOf('#swap-amount') || naira(awaitedKobo);
       const receipt = await control('/control/swaps/airtime/typed', {

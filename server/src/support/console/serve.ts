@@ -5,6 +5,7 @@ import forms from '@fastify/formbody';
 import files from '@fastify/static';
 import views from '@fastify/view';
 import type { Problem } from '@money-transfer/core/api/common';
+import { BRAND_ASSETS } from '@money-transfer/core/web/brand';
 import { Eta } from 'eta';
 import type { FastifyError } from 'fastify';
 import type { Api } from '../../http/api';
@@ -76,6 +77,7 @@ async function servePages(scope: Api, services: Services): Promise<void> {
 
 /** The agents' console: plain pages and forms under /console. */
 export async function serveConsole(api: Api, services: Services): Promise<void> {
-  await api.register(files, { root: folder('public'), prefix: '/console/static', wildcard: false });
+  const root = [folder('public'), fileURLToPath(BRAND_ASSETS)];
+  await api.register(files, { root, prefix: '/console/static', wildcard: false });
   await api.register((scope: Api) => servePages(scope, services), { prefix: '/console' });
 }

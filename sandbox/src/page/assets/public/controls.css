@@ -1,48 +1,17 @@
-@font-face {
-  font-family: Bricolage;
-  font-weight: 200 800;
-  src: url('bricolage.woff2');
-}
-@font-face {
-  font-family: Bricolage;
-  font-weight: 200 800;
-  src: url('bricolage-extended.woff2');
-  unicode-range: U+0100-02BA, U+1E00-1E9F, U+20A6;
-}
-
 :root {
-  color-scheme: light dark;
-  --page: light-dark(#f4f2ff, #1b2333);
-  --surface: light-dark(#ffffff, #22304a);
   --inset: light-dark(#f9fafb, #1e2d42);
-  --tint: light-dark(#eef2ff, #35297f);
-  --rule: light-dark(#e5e5e5, #2c3f5a);
-  --text: light-dark(#1a1a1a, #d0d9e8);
-  --supporting: light-dark(#6b6b6b, #8fa3bf);
-  --brand: light-dark(#35297f, #a99efa);
-  --on-brand: light-dark(#ffffff, #1b2333);
   --positive: light-dark(#047857, #34d399);
   --waiting: light-dark(#92400e, #f59e0b);
   --waiting-fill: light-dark(#fff8e6, #22304a);
-  --negative: light-dark(#b91c1c, #f87171);
   --bezel: light-dark(#1f1850, #0d121c);
 }
 
-* {
-  box-sizing: border-box;
-  margin: 0;
-}
 [hidden] {
   display: none !important;
 }
 body {
-  background: var(--page);
-  color: var(--text);
-  font:
-    0.875rem/1.43 Bricolage,
-    system-ui,
-    sans-serif;
-  overflow-wrap: anywhere;
+  font-size: 0.875rem;
+  line-height: 1.43;
 }
 h2 {
   font-size: 1.125rem;
@@ -53,12 +22,7 @@ h3 {
   font-weight: 600;
 }
 a {
-  color: var(--brand);
   font-weight: 500;
-}
-:focus-visible {
-  outline: 2px solid var(--brand);
-  outline-offset: 2px;
 }
 
 form {
@@ -127,10 +91,6 @@ output:empty {
   position: absolute;
 }
 
-ul {
-  padding: 0;
-  list-style: none;
-}
 ul:empty:not([data-empty]),
 .choices:empty {
   display: none;
@@ -141,7 +101,7 @@ ul[data-empty]:empty::before {
   padding: 16px;
   border-radius: 8px;
   background: var(--inset);
-  color: var(--supporting);
+  color: var(--muted);
   text-align: center;
 }
 dl {
@@ -150,7 +110,7 @@ dl {
   gap: 8px 16px;
 }
 dt {
-  color: var(--supporting);
+  color: var(--muted);
 }
 dd {
   font-family: ui-monospace, monospace;
@@ -196,7 +156,7 @@ dd {
 }
 .hint,
 .meta {
-  color: var(--supporting);
+  color: var(--muted);
 }
 h2 + .hint {
   margin-top: -8px;

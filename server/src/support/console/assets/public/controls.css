@@ -1,43 +1,7 @@
-/* The product's colours, type and controls, as in LOOK.md. */
-@font-face {
-  font-family: Bricolage;
-  font-weight: 200 800;
-  src: url('bricolage.woff2');
-}
-@font-face {
-  font-family: Bricolage;
-  font-weight: 200 800;
-  src: url('bricolage-extended.woff2');
-  unicode-range: U+0100-02BA, U+1E00-1E9F, U+20A6;
-}
-
-:root {
-  color-scheme: light dark;
-  --page: light-dark(#f4f2ff, #1b2333);
-  --surface: light-dark(#ffffff, #22304a);
-  --tint: light-dark(#e6e3fb, #35297f);
-  --rule: light-dark(#e5e5e5, #2c3f5a);
-  --outline: light-dark(#c9c6dc, #435878);
-  --text: light-dark(#1a1a1a, #d0d9e8);
-  --muted: light-dark(#6b6b6b, #8fa3bf);
-  --brand: light-dark(#35297f, #a99efa);
-  --on-brand: light-dark(#ffffff, #1b2333);
-  --on-tint: light-dark(#35297f, #c9c2fc);
-  --negative: light-dark(#b91c1c, #f87171);
-}
-* {
-  box-sizing: border-box;
-  margin: 0;
-}
 body {
-  background: var(--page);
-  color: var(--text);
-  font:
-    0.9375rem/1.45 Bricolage,
-    system-ui,
-    sans-serif;
+  font-size: 0.9375rem;
+  line-height: 1.45;
   font-variant-numeric: tabular-nums;
-  overflow-wrap: anywhere;
 }
 /* The system's font places Yoruba, Igbo and Hausa marks correctly. */
 .typed {
@@ -63,18 +27,6 @@ small {
 small,
 .muted {
   color: var(--muted);
-}
-a {
-  color: var(--brand);
-}
-ul,
-ol {
-  padding: 0;
-  list-style: none;
-}
-:focus-visible {
-  outline: 2px solid var(--brand);
-  outline-offset: 2px;
 }
 
 input,

@@ -1,4 +1,14 @@
-import { actionButton, control, element, naira, onSubmit, showList, tell, watch } from './tools.js';
+import {
+  actionButton,
+  control,
+  element,
+  listRow,
+  naira,
+  onSubmit,
+  showList,
+  tell,
+  watch,
+} from './tools.js';
 
 const find = (selector) => document.querySelector(selector);
 const span = (className, text) => element('span', { className }, text);
@@ -89,15 +99,9 @@ showList(find('#orders'), '/control/orders/undecided', (order) => {
       await control('/control/notice', { transactionId, outcome });
       return `The server was told that the order ${outcome === 'failed' ? 'failed' : 'succeeded'}.`;
     });
-  return element(
-    'li',
-    { className: 'row' },
-    element(
-      'div',
-      { className: 'grow' },
-      element('strong', {}, `${naira(amountKobo)} ${type.replace('_', ' ')}`),
-      element('div', { className: 'meta' }, [recipient, code].filter(Boolean).join(' · ')),
-    ),
+  return listRow(
+    `${naira(amountKobo)} ${type.replace('_', ' ')}`,
+    [recipient, code].filter(Boolean).join(' · '),
     decide('Succeed', 'successful'),
     decide('Fail', 'failed'),
   );

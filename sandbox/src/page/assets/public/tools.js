@@ -86,6 +86,20 @@ export function showList(list, path, drawItem) {
   watch(path, ({ items }) => list.replaceChildren(...items.map(drawItem)));
 }
 
+/** One item of a list: a title above its details, with buttons at the side. */
+export const listRow = (title, details, ...buttons) =>
+  element(
+    'li',
+    { className: 'row' },
+    element(
+      'div',
+      { className: 'grow' },
+      element('strong', {}, title),
+      element('div', { className: 'meta' }, details),
+    ),
+    ...buttons,
+  );
+
 /** A button for a list's row. The outcome of `action` goes to the nearest `<output>`. */
 export function actionButton(label, action) {
   const button = element('button', { type: 'button', className: 'quiet' }, label);
