@@ -9,7 +9,7 @@ import {
   type Reading,
 } from './reading';
 
-export const NAME_MAX_LENGTH = 60;
+const NAME_MAX_LENGTH = 60;
 export const NARRATION_MAX_LENGTH = 100;
 export const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;

@@ -5,7 +5,7 @@ import { MINUTE_MS } from './time';
 import { purchaseKey, purchaseOf, topUpLabel } from './top-ups';
 import { countOf } from './words';
 
-export const REPEAT_WINDOW_MS = 10 * MINUTE_MS;
+const REPEAT_WINDOW_MS = 10 * MINUTE_MS;
 
 export interface GuardContext {
   recent: RecentTopUp[];

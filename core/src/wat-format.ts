@@ -1,12 +1,9 @@
 // Dates as people read them, always in West Africa Time, wherever the phone or server may be.
-import { after, HOUR_MS } from './time';
+import { wallClock } from './time';
 
 type Moment = Date | string | number;
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-
-/** A date whose UTC fields read as a wall clock in Lagos. */
-const wallClock = (moment: Moment): Date => after(new Date(moment), HOUR_MS);
 
 const twoDigits = (count: number): string => String(count).padStart(2, '0');
 

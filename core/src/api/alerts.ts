@@ -18,7 +18,7 @@ export type SmsReason = z.infer<typeof SmsReason>;
 export const SmsOutcome = z.enum(['sent', 'retrying', 'abandoned']);
 export type SmsOutcome = z.infer<typeof SmsOutcome>;
 
-export const Delivery = z.object({
+const Delivery = z.object({
   push: z.object({ outcome: PushOutcome, at: Moment }).nullable(),
   acknowledgedAt: Moment.nullable(),
   sms: z.object({ outcome: SmsOutcome, reason: SmsReason, at: Moment }).nullable(),

@@ -2,6 +2,7 @@
 // `GET /orders/:id` answers with a Report, or 404. Later changes arrive as an OrderNotice.
 import { z } from 'zod';
 import { AmountKobo, Code, Id, NetworkId } from '../api/common';
+import { METER_TYPES } from '../bills';
 import { PartnerText } from './common';
 
 const base = z.object({ id: Id.describe("The transaction's id."), amountKobo: AmountKobo });
@@ -30,7 +31,7 @@ export const Order = z.discriminatedUnion('type', [
   base.extend({
     type: z.literal('electricity'),
     provider: z.string(),
-    meterType: z.enum(['prepaid', 'postpaid']),
+    meterType: z.enum(METER_TYPES),
     meterNumber: z.string(),
   }),
   base.extend({ type: z.literal('giftcard'), provider: z.string(), productCode: z.string() }),

@@ -4,7 +4,7 @@ import { readMerchant } from '@money-transfer/core/card-design';
 import { digitsReader } from '@money-transfer/core/fields';
 import { readAmount } from '@money-transfer/core/money';
 import { accept, reject, withoutSeparators, type Reader } from '@money-transfer/core/reading';
-import { after, DAY_MS } from '@money-transfer/core/time';
+import { after, DAY_MS, monthsAfter } from '@money-transfer/core/time';
 import { z } from 'zod';
 import { listOf, Refusal } from '../http';
 import type { SandboxContext } from '../module';
@@ -56,11 +56,6 @@ export function serveShop(
     return approved ? run({ ...sale, action: 'capture', authorisationId }) : outcome;
   }
 
-  function aMonthBefore(moment: Date): string {
-    moment.setUTCMonth(moment.getUTCMonth() - 1);
-    return moment.toISOString();
-  }
-
   app.post('/control/shop/pay', { schema: { body: Checkout } }, async ({ body }) => {
     const { plan, expiry, amount: amountKobo, ...details } = body;
     const card = issuer.byNumber(details.number);
@@ -70,7 +65,8 @@ export function serveShop(
     const sale = { ...details, amountKobo, recurring: plan.startsWith('subscribe') };
     if (plan === 'hold') return run({ ...sale, action: 'authorise' });
     if (plan !== 'subscribed') return charge(sale);
-    return charge({ ...sale, occurredAt: aMonthBefore(after(clock.now(), DUE_SOON_MS)) });
+    const lastCharge = monthsAfter(after(clock.now(), DUE_SOON_MS), -1);
+    return charge({ ...sale, occurredAt: lastCharge.toISOString() });
   });
 
   app.post('/control/shop/follow-up', { schema: { body: FollowUp } }, ({ body }) => {

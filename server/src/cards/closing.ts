@@ -1,5 +1,4 @@
 import { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issuer';
-import { formatNaira } from '@money-transfer/core/money';
 import { after, DAY_MS, SECOND_MS } from '@money-transfer/core/time';
 import { recordAlerts } from '../alerts/record';
 import type { Tx } from '../db/database';
@@ -8,7 +7,7 @@ import { storeFetched } from '../partners/notice-store';
 import type { NoticeHandler } from '../partners/notices';
 import type { Services } from '../services';
 import { sweepIfTerminated } from './book';
-import { changeCard, selectCardsOf, type Card } from './store';
+import { changeCard, type Card } from './store';
 import type { CardRow } from './tables';
 import { forgetDecline } from './usage';
 import { terminationAlert } from './wording';
@@ -88,14 +87,3 @@ export const closureNotices: NoticeHandler<ClosureNotice> = {
   onStatement: true,
   handle: (services, { cardId }) => confirmClosure(services, cardId),
 };
-
-export async function closingBlocker(tx: Tx, userId: string): Promise<string | undefined> {
-  const cards = await selectCardsOf(tx, userId);
-  const owing = cards.find(({ availableKobo }) => availableKobo < 0);
-  if (owing) return `A card owes ${formatNaira(-owing.availableKobo)}. Fund it first.`;
-  if (cards.some(({ status }) => status !== 'terminated')) return 'Terminate your cards first.';
-  if (cards.some(({ heldKobo }) => heldKobo > 0)) {
-    return 'A card still has money on hold. Wait until the merchant takes or releases it.';
-  }
-  return undefined;
-}

@@ -1,7 +1,8 @@
 import { isInUse } from '@money-transfer/core/cards';
-import { formatNairaShort } from '@money-transfer/core/money';
+import { formatNaira, formatNairaShort } from '@money-transfer/core/money';
+import type { Tx } from '../db/database';
 import { refused } from '../http/refusal';
-import type { Card, Debt } from './store';
+import { selectCardsOf, type Card, type Debt } from './store';
 
 /** `attempt` ends the sentence "…, so it cannot". */
 export function requireInUse(card: Card, attempt: string): void {
@@ -15,4 +16,16 @@ export function requireNoDebt(debt: Debt | null, attempt: string): void {
   if (!debt) return;
   const owed = formatNairaShort(debt.owedKobo);
   throw refused('card_owing', `One of your cards owes ${owed}. Fund it before you ${attempt}.`);
+}
+
+/** What the user's cards need before their account can close. */
+export async function closingBlocker(tx: Tx, userId: string): Promise<string | undefined> {
+  const cards = await selectCardsOf(tx, userId);
+  const owing = cards.find(({ availableKobo }) => availableKobo < 0);
+  if (owing) return `A card owes ${formatNaira(-owing.availableKobo)}. Fund it first.`;
+  if (cards.some(({ status }) => status !== 'terminated')) return 'Terminate your cards first.';
+  if (cards.some(({ heldKobo }) => heldKobo > 0)) {
+    return 'A card still has money on hold. Wait until the merchant takes or releases it.';
+  }
+  return undefined;
 }
