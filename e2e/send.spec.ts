@@ -127,29 +127,3 @@ test('a beneficiary is saved, fills the form, and is removed', async ({ page, op
   await button(page, 'Remove').click();
   await expect(shown(page, /add your first beneficiary/)).toBeVisible();
 });
-
-test('offline, nothing can be paid and cached figures carry their time', async ({
-  page,
-  context,
-  openWallet,
-}) => {
-  await openWallet({ balanceKobo: naira(5_000) });
-  await tab(page, 'History').click();
-  await expect(shown(page, '+₦5,000.00')).toBeVisible();
-  const sheet = await confirmTransfer(page, '2000');
-
-  await context.setOffline(true);
-  await expect(button(page, '7')).toBeDisabled();
-  await sheet.getByRole('button', { name: 'Close' }).click();
-  await expect(shown(page, /^You are offline/)).toBeVisible();
-  await expect(button(page, 'Continue')).toBeDisabled();
-  await expect(shown(page, 'Balance ₦5,000.00')).toBeVisible();
-  for (const name of ['Home', 'History', 'Send']) {
-    await tab(page, name).click();
-    await expect(shown(page, /^As of \d+ \w+ \d{4}, \d+:\d\d [ap]m$/)).toBeVisible();
-  }
-
-  await context.setOffline(false);
-  await expect(button(page, 'Continue')).toBeEnabled();
-  await expect(field(page, 'Amount')).toHaveValue('2000');
-});

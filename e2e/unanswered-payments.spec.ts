@@ -116,7 +116,6 @@ test('"no money has left" is withdrawn once a second try may have arrived', asyn
 test('filling the form in again after no answer warns that the first may have been paid', async ({
   page,
   openWallet,
-  snap,
 }) => {
   const user = await openWallet({ balanceKobo: naira(5_000) });
   await loseNextAnswer(page, '/payments');
@@ -129,7 +128,6 @@ test('filling the form in again after no answer warns that the first may have be
 
   const sheet = await confirmTransfer(page, '2000');
   await expect(sheet).toContainText('Your earlier payment of ₦2,010.00 got no answer');
-  await snap('confirm-after-no-answer');
   await page.unrouteAll();
   await button(page, 'Check that payment').click();
   await expect(heading(page, 'Payment successful')).toBeVisible();

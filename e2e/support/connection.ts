@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Locator, Page, Route } from '@playwright/test';
 
 /** Everything but the app's own files, which a phone carries with it. */
 export const isApiCall = ({ pathname }: URL): boolean => !pathname.startsWith('/app');
@@ -15,3 +16,33 @@ export async function loseNextRequest(page: Page, path: string): Promise<void> {
 export async function loseNextAnswer(page: Page, path: string): Promise<void> {
   await page.route(`**${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 }
+
+const LATENCY_MS = 150;
+const FATES = ['request lost', 'answer lost', 'delivered'] as const;
+
+async function carry(route: Route, fate?: (typeof FATES)[number]): Promise<void> {
+  await sleep(LATENCY_MS);
+  if (fate === 'request lost') return route.abort('connectionreset');
+  const response = await route.fetch();
+  await sleep(LATENCY_MS);
+  return fate === 'answer lost' ? route.abort('connectionreset') : route.fulfill({ response });
+}
+
+/**
+ * Slows every call. Of each three to one address, `/health` included, the first never arrives and
+ * the second loses its answer. The live feed cannot connect.
+ */
+export async function weakenSignal(page: Page): Promise<void> {
+  const turns = new Map<string, number>();
+  await page.route(isApiCall, async (route) => {
+    const url = route.request().url();
+    if (url.includes('/alerts/feed')) return route.abort('connectionreset');
+    const turn = turns.get(url) ?? 0;
+    turns.set(url, turn + 1);
+    // A call may still be on its way when the test ends.
+    await carry(route, FATES[turn % FATES.length]).catch(() => undefined);
+  });
+}
+
+export const spinners = (page: Page): Locator =>
+  page.getByRole('progressbar').filter({ visible: true });

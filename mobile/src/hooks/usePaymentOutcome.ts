@@ -2,7 +2,8 @@ import type { Transaction } from '@money-transfer/core/api/transactions';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryClient } from '../services/cache';
-import { checkPayment, type PaymentAttempt } from '../services/payments';
+import { checkLines, isFinal, type LineNews } from '../services/paymentOutcome';
+import type { PaymentAttempt } from '../services/payments';
 import { isPending } from '../services/transactions';
 import { forgetAttempt } from '../services/unansweredPayments';
 import { refreshMoney, TRANSACTIONS_KEY } from '../services/wallet';
@@ -16,9 +17,6 @@ export interface PaymentOutcome {
   /** The server was asked, and had no such payment. */
   notReceived: boolean;
 }
-
-const isSettled = (lines: Transaction[] = []): boolean =>
-  lines.length > 0 && !lines.some(isPending);
 
 const outcomeKey = ({ references }: PaymentAttempt): unknown[] => [
   TRANSACTIONS_KEY,
@@ -35,22 +33,22 @@ export function usePaymentOutcome(
   attempt: PaymentAttempt,
   accepted: Transaction[] = [],
 ): PaymentOutcome {
-  const { data, isSuccess } = useQuery({
+  const atFirst = attempt.references.map((reference, index): LineNews => ({
+    reference,
+    transaction: accepted[index],
+  }));
+  const { data: lines = atFirst } = useQuery({
     queryKey: outcomeKey(attempt),
-    queryFn: ({ client, queryKey }) => {
-      const known = client.getQueryData<Transaction[]>(queryKey);
-      return checkPayment(attempt, known?.length ? known : accepted);
-    },
+    queryFn: ({ client, queryKey }) => checkLines(client.getQueryData(queryKey) ?? atFirst),
     gcTime: 0,
-    retry: false,
     refetchInterval: ({ state }) =>
-      !isSettled(state.data) &&
-      Math.min(
-        FIRST_POLL_MS * 1.6 ** (state.dataUpdateCount + state.errorUpdateCount),
-        SLOWEST_POLL_MS,
-      ),
+      !state.data?.every(isFinal) &&
+      Math.min(FIRST_POLL_MS * 1.6 ** state.dataUpdateCount, SLOWEST_POLL_MS),
   });
-  const transactions = data?.length ? data : accepted;
+  // Lines are debited together, so one that is found, or not found, speaks for the others.
+  const found = lines.flatMap(({ transaction }) => transaction ?? []);
+  const notReceived = found.length === 0 && lines.some(({ transaction }) => transaction === null);
+  const transactions = found.length === lines.length ? found : [];
   const received = transactions.length > 0;
   const settledCount = transactions.filter((line) => !isPending(line)).length;
 
@@ -60,5 +58,5 @@ export function usePaymentOutcome(
     refreshMoney();
   }, [attempt, received, settledCount]);
 
-  return { transactions, notReceived: isSuccess && !received };
+  return { transactions, notReceived };
 }

@@ -12,6 +12,9 @@ export type RequestOptions = Pick<AxiosRequestConfig, 'params' | 'signal' | 'tim
 
 const NOT_UNLOCKED = { code: 'device_locked', message: 'Unlock the app and try again.' };
 
+/** A read is safe to ask again, which beats waiting on a line that has stalled. */
+const READ_TIMEOUT_MS = 15_000;
+
 let refreshing: Promise<void> | null = null;
 
 async function refreshTokens(): Promise<void> {
@@ -59,9 +62,9 @@ async function sendSigned<Reply>(request: AxiosRequestConfig, mayRefresh: boolea
 }
 
 const withoutBody =
-  (method: string) =>
+  (method: string, timeout?: number) =>
   <Reply>(url: string, options?: RequestOptions): Promise<Reply> =>
-    sendSigned<Reply>({ ...options, method, url }, true);
+    sendSigned<Reply>({ timeout, ...options, method, url }, true);
 
 const withBody =
   (method: string) =>
@@ -70,7 +73,7 @@ const withBody =
 
 /** The signed-in API. Each call gives the reply's body or throws a `RequestFailure`. */
 export const api = {
-  get: withoutBody('get'),
+  get: withoutBody('get', READ_TIMEOUT_MS),
   delete: withoutBody('delete'),
   post: withBody('post'),
   put: withBody('put'),

@@ -4,7 +4,6 @@ import type { Transaction } from '@money-transfer/core/api/transactions';
 import type { ReceiptRow } from '@money-transfer/core/receipt';
 import { v4 as newReference } from 'uuid';
 import { api } from './client';
-import { fetchTransaction, isPending, listTransactions } from './transactions';
 
 /** What a screen wants paid, and how Confirm should describe it. Plain data: it is stored. */
 export type PaymentDraft = {
@@ -44,26 +43,4 @@ export async function sendPayment(
   return 'lines' in draft
     ? (await api.post<Page<Transaction>>('/payments/batch', { ...consent, lines })).items
     : [await api.post<Transaction>('/payments', { ...consent, ...lines[0] })];
-}
-
-async function findByReference(references: string[]): Promise<Transaction[]> {
-  const pages = await Promise.all(references.map((reference) => listTransactions({ reference })));
-  const found = pages.flatMap(({ items }) => items);
-  // Lines are debited together, so a part of them means only that we asked during the commit.
-  return found.length === references.length ? found : [];
-}
-
-/** The attempt's transactions as they stand now; none if the server has not received it. */
-export async function checkPayment(
-  { references }: PaymentAttempt,
-  known: Transaction[],
-): Promise<Transaction[]> {
-  if (known.length === 0) {
-    const found = await findByReference(references);
-    return Promise.all(found.map(({ id }) => fetchTransaction(id)));
-  }
-  const waiting = known.some(isPending);
-  return Promise.all(
-    known.map((line) => (waiting && !isPending(line) ? line : fetchTransaction(line.id))),
-  );
 }

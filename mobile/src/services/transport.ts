@@ -1,6 +1,6 @@
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { SERVER_ADDRESS } from '../platform/serverAddress';
-import { recheckConnection } from './connection';
+import { noteAnswer, noteSilence } from './connection';
 import { RequestFailure } from './failure';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
@@ -16,11 +16,14 @@ export const http = create({
 /** One request, with no session attached. Features use `api` from `./client`. */
 export async function exchange<Reply>(request: AxiosRequestConfig): Promise<Reply> {
   try {
-    return (await http.request<Reply>(request)).data;
+    const { data } = await http.request<Reply>(request);
+    noteAnswer();
+    return data;
   } catch (error) {
     if (!isAxiosError(error)) throw error;
     const failure = new RequestFailure(error.response?.status ?? null, error.response?.data);
-    if (failure.unanswered && !request.signal?.aborted) recheckConnection();
+    if (!failure.unanswered) noteAnswer();
+    else if (!request.signal?.aborted) noteSilence();
     throw failure;
   }
 }
