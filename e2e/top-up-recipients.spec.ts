@@ -8,6 +8,7 @@ import {
   DAD,
   FUNDED,
   MUM,
+  offerContact,
   payAndSee,
   radio,
   saveName,
@@ -68,11 +69,7 @@ test.describe('the number', () => {
     await press(page, 'Airtime', 'Choose from contacts');
     await expect(shown(page, /Type the number instead/)).toBeVisible();
 
-    const bola = { name: ['Bola'], tel: ['0803 555 0101', '+234 805 555 0202'] };
-    await page.evaluate(
-      (contact) => void Object.assign(navigator, { contacts: { select: async () => [contact] } }),
-      bola,
-    );
+    await offerContact(page, 'Bola', ['0803 555 0101', '+234 805 555 0202']);
     await press(page, 'Choose from contacts', '0805 555 0202');
     await expect(field(page, 'Phone number')).toHaveValue('0805 555 0202');
     await expect(shown(page, 'Bola')).toBeVisible();

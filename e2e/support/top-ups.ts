@@ -32,6 +32,13 @@ export async function chooseMonthly2Gb(page: Page): Promise<void> {
   await radio(page, /^2 GB, 30 days/).click();
 }
 
+/** Stands in for the picker that only some phones' browsers have. */
+export const offerContact = (page: Page, name: string, numbers: string[]): Promise<void> =>
+  page.evaluate(
+    (contact) => void Object.assign(navigator, { contacts: { select: async () => [contact] } }),
+    { name: [name], tel: numbers },
+  );
+
 export async function payAndSee(page: Page, user: TestUser, outcome = 'Payment successful') {
   await expect(confirmSheet(page)).toBeVisible();
   await enterPin(page, user.transactionPin);

@@ -3,6 +3,7 @@ import {
   enterPin,
   field,
   openApp,
+  openSetting,
   press,
   signInInApp,
 } from '../support/screens';
@@ -27,6 +28,9 @@ export const signingIn: Chapter = async ({ page, sandbox, createUser, stop }) =>
   await stop('set-pins', 'Set your PINs');
   await enterPin(page, person.signInPin.repeat(2) + person.transactionPin.repeat(2));
   await stop('home-empty', 'Fund your wallet to get started');
+  await openSetting(page, 'Close account');
+  await press(page, 'Close my account');
+  await stop('close-account-pin', 'Close your account?');
   await backgroundAndReturn(page);
   await enterPin(page, '0000');
   await stop('lock', /4 attempts left/);

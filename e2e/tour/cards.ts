@@ -33,6 +33,8 @@ export const cards: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('card', 'Bolt');
   await press(page, /^Bolt, /);
   await stop('card-event', 'Bolt');
+  await press(page, 'Close', /^Air Peace, /);
+  await stop('card-decline', 'Declined purchase');
   await press(page, 'Close');
   await tab(page, 'Subscriptions').click();
   await stop('card-subscriptions', /^The price rose/);
@@ -57,6 +59,10 @@ export const cards: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('card-look', 'Card name');
   await press(page, 'Back', 'Withdraw to wallet');
   await stop('card-withdrawal', 'Continue');
-  await press(page, 'Back', 'Terminate card');
+  await press(page, 'Withdraw all', 'Continue');
+  await stop('card-withdrawal-pin', 'It goes to your wallet, with no fee.');
+  await press(page, 'Close', 'Back', 'Terminate card');
   await stop('card-termination', 'Returns now');
+  await press(page, 'Terminate card');
+  await stop('card-termination-pin', 'Terminate for good');
 };

@@ -7,11 +7,12 @@ import { bills } from './bills';
 import { cards } from './cards';
 import { topUps } from './top-ups';
 import { atRest, type Chapter } from './walk';
-import { wallet } from './wallet';
+import { paymentTrouble, wallet } from './wallet';
 
 const CHAPTERS: Record<string, Chapter> = {
   'signing in': signingIn,
   wallet,
+  'payment trouble': paymentTrouble,
   'top-ups': topUps,
   cards,
   alerts,

@@ -1,6 +1,14 @@
 import { enterPin, field, openApp, press } from '../support/screens';
-import { buyAirtime, buyData, chooseMonthly2Gb, DAD, MUM, saveName } from '../support/top-ups';
-import { TOURIST, type Chapter } from './walk';
+import {
+  buyAirtime,
+  buyData,
+  chooseMonthly2Gb,
+  DAD,
+  MUM,
+  offerContact,
+  saveName,
+} from '../support/top-ups';
+import { LONG_NAME, TOURIST, type Chapter } from './walk';
 
 export const topUps: Chapter = async ({ page, sandbox, createUser, stop }) => {
   const user = await createUser(TOURIST);
@@ -22,11 +30,16 @@ export const topUps: Chapter = async ({ page, sandbox, createUser, stop }) => {
 
   await press(page, 'Done', 'Airtime', '₦500');
   await stop('airtime', 'Buy again');
-  await press(page, 'People');
+  await offerContact(page, LONG_NAME, [MUM, DAD]);
+  await press(page, 'Choose from contacts');
+  await stop('contact-numbers', '0805 555 0202');
+  await press(page, 'Close', 'People');
   await stop('people', 'Add a person');
   await press(page, /^Edit Mama/);
   await stop('person', 'Save');
-  await press(page, 'Close', 'Close', 'More');
+  await press(page, 'Remove');
+  await stop('person-removal', /^It leaves your people/);
+  await press(page, 'Cancel', 'Close', 'Close', 'More');
   await stop('top-up-menu', 'Several people at once');
   await press(page, /Spending/);
   await stop('top-up-spending', /^Airtime ₦/);
@@ -44,7 +57,11 @@ export const topUps: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('several-saving', 'Save');
   await press(page, 'Save');
   await stop('several-people', /^Saved as/);
-  await press(page, /^Continue with/);
+  await press(page, 'Clear');
+  await stop('several-clearing', 'Clear these lines?');
+  await press(page, 'Clear', /^Remove Family/);
+  await stop('list-removal', 'Remove this list?');
+  await press(page, 'Cancel', /^Family/, /^Continue with/);
   await stop('confirm-several', 'Confirm payment');
   await sandbox.setSwitches({ payment: 'hang' });
   await enterPin(page, user.transactionPin);

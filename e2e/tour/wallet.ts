@@ -1,7 +1,8 @@
 import { naira } from '@money-transfer/core/money';
+import { loseNextRequest } from '../support/connection';
 import { enterPin, field, openApp, press } from '../support/screens';
 import { buyAirtime, buyData, DAD, MUM, saveName } from '../support/top-ups';
-import { enterAccount, tab } from '../support/transfers';
+import { confirmTransfer, enterAccount, tab } from '../support/transfers';
 import { LONG_NAME, TOURIST, type Chapter } from './walk';
 
 export const wallet: Chapter = async ({ page, sandbox, createUser, stop }) => {
@@ -48,4 +49,26 @@ export const wallet: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await tab(page, 'Home').click();
   await page.context().setOffline(true);
   await stop('home-offline', /^As of /);
+};
+
+export const paymentTrouble: Chapter = async ({ page, createUser, stop }) => {
+  const user = await createUser({ ...TOURIST, balanceKobo: naira(900_000) });
+  await openApp(page, user);
+  await confirmTransfer(page, '999,950');
+  await stop('confirm-short', /short of this payment/);
+  await press(page, 'Close');
+  await field(page, 'Amount').fill('899,950');
+  await press(page, 'Continue');
+  await enterPin(page, '0000');
+  await stop('confirm-wrong-pin', /4 attempts left/);
+
+  await loseNextRequest(page, '/payments');
+  await enterPin(page, user.transactionPin);
+  await stop('result-not-received', 'Try again');
+  await loseNextRequest(page, '/payments');
+  await page.route('**/transactions?*', (route) => route.abort());
+  await press(page, 'Try again');
+  await enterPin(page, user.transactionPin);
+  await press(page, 'Done', 'Airtime', '₦500', 'Continue');
+  await stop('confirm-after-no-answer', 'You may have paid already');
 };
