@@ -21,6 +21,8 @@ interface Key {
 export interface Keyring {
   currentId: string;
   ids: string[];
+  /** Keys that only check the passwords and PINs they hashed, and open no token or box. */
+  retiredIds: string[];
   pepper(keyId: string): Buffer;
   mac(purpose: string, text: string): string;
   macMatches(purpose: string, text: string, mac: string): boolean;
@@ -46,8 +48,9 @@ function deriveKey(secret: string): Key {
 const macWith = (key: Key, purpose: string, text: string): string =>
   createHmac('sha256', key.signing).update(`${purpose}\n${text}`).digest('base64url');
 
-export function createKeyring(secrets: string[]): Keyring {
+export function createKeyring(secrets: string[], retiredSecrets: string[] = []): Keyring {
   const keys = secrets.map(deriveKey);
+  const retired = retiredSecrets.map(deriveKey);
   const [current] = keys;
   if (!current) throw new Error('The server needs at least one secret key.');
   const keyWithId = (id: string | undefined): Key | undefined => keys.find((key) => key.id === id);
@@ -55,9 +58,10 @@ export function createKeyring(secrets: string[]): Keyring {
   const keyring: Keyring = {
     currentId: current.id,
     ids: keys.map(({ id }) => id),
+    retiredIds: retired.map(({ id }) => id),
 
     pepper(keyId) {
-      const key = keyWithId(keyId);
+      const key = keyWithId(keyId) ?? retired.find(({ id }) => id === keyId);
       if (!key) throw new Error(`Secret key ${keyId} is still in use but is not in the settings.`);
       return key.pepper;
     },

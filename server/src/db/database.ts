@@ -24,9 +24,19 @@ export interface Database extends Omit<Driver, 'pool'> {
   db: Db;
 }
 
+async function reachPostgres(url: string, log: Logger): Promise<Driver> {
+  const driver = connectToPostgres(url, log);
+  await driver.pool.query('SELECT').catch(async ({ message, code }: NodeJS.ErrnoException) => {
+    await driver.close();
+    // A name with several addresses fails with a code and no message.
+    throw new Error(`DATABASE_URL leads to no database that we can use: ${message || code}`);
+  });
+  return driver;
+}
+
 async function openDriver(location: DatabaseLocation, log: Logger): Promise<Driver> {
   if (location === 'memory') return openInMemory();
-  if ('url' in location) return connectToPostgres(location.url, log);
+  if ('url' in location) return reachPostgres(location.url, log);
   return openInDirectory(location.directory);
 }
 
