@@ -47,7 +47,7 @@ function withPreparedStatements(pool: pg.Pool): PostgresPool {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
         client.query({ name: preparedNameOf(text), text, values });
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+      return { query, release: client.release } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),
   };

@@ -5,10 +5,18 @@ const preparedNames = new Map<string, string>();
 
 export const preparedNameOf = (text: string): string | undefined => preparedNames.get(text);
 
+/**
+ * PostgreSQL plans a prepared statement afresh whenever it sees that an array is short, and the
+ * planning costs more than the work. Behind a subquery, it cannot see.
+ */
+const hideArrayLengths = (sql: string): string =>
+  sql.replaceAll(/\$\d+::(\w+\[\])/g, '(SELECT $&)::$1');
+
 /** SQL for a hot path, which each connection parses and plans only once. */
 export function statement<Row = never>(
-  text: string,
+  sql: string,
 ): (db: Db, ...parameters: unknown[]) => Promise<Row[]> {
+  const text = hideArrayLengths(sql);
   if (!preparedNames.has(text)) preparedNames.set(text, `statement_${preparedNames.size}`);
   return async (db, ...parameters) =>
     (await db.executeQuery<Row>(CompiledQuery.raw(text, parameters))).rows;
