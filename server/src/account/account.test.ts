@@ -13,6 +13,7 @@ import {
   unlock,
   world,
 } from '../../test/worlds/account';
+import { requireTransactionPin } from '../auth/transaction-pin';
 
 describe('changing a secret', () => {
   it('ends a sign-in that was begun with the old password', async () => {
@@ -42,6 +43,20 @@ describe('changing a secret', () => {
     await ok(changePin(user, 'transactionPin', TRANSACTION_PIN, FRESH.transactionPin));
     expect(await payWith(user, TRANSACTION_PIN)).toMatchObject(refusal(422, 'wrong_pin'));
     await ok(payWith(user, FRESH.transactionPin));
+  });
+
+  it('holds a request that began before the change to the new transaction PIN', async () => {
+    const user = await world.createUser();
+    const session = await world.db
+      .selectFrom('credentials')
+      .select(['userId', 'hash as pinHash'])
+      .where('userId', '=', user.id)
+      .where('kind', '=', 'transaction_pin')
+      .executeTakeFirstOrThrow();
+    await ok(changePin(user, 'transactionPin', TRANSACTION_PIN, FRESH.transactionPin));
+    const check = (pin) => requireTransactionPin(world.server.services, session, pin);
+    await expect(check(TRANSACTION_PIN)).rejects.toThrow('4 attempts left');
+    await expect(check(FRESH.transactionPin)).resolves.toBeUndefined();
   });
 
   it('replaces the password only for someone who knows it', async () => {

@@ -60,7 +60,7 @@ export function accountRoutes(api: Api, services: Services): void {
     '/account/close',
     { schema: described('Close the account for good', ClosingRequest, Done) },
     async ({ session, body }) => {
-      await requireTransactionPin(services, session.userId, body.pin);
+      await requireTransactionPin(services, session, body.pin);
       await closeAccount(services, session);
       return {};
     },

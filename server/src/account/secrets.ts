@@ -28,7 +28,7 @@ export async function requireSecret(
   field: string = name,
 ): Promise<void> {
   if (name === 'transactionPin') {
-    return requireTransactionPin(services, guess.userId, guess.secret, field);
+    return requireTransactionPin(services, guess, guess.secret, field);
   }
   const { kind, label } = SECRETS[name];
   const verdict = only(await judgeGuesses(services, services.db, kind, [guess]));

@@ -1,7 +1,7 @@
 import { PIN_ATTEMPTS } from '@money-transfer/core/limits';
 import { after, DAY_MS, MINUTE_MS } from '@money-transfer/core/time';
 import type { Db } from '../db/database';
-import { statement } from '../db/statement';
+import { only, statement } from '../db/statement';
 import type { Services } from '../services';
 import { hashSecret, secretMatches, usesOldKey } from './hashing';
 import type { SecretKind } from './tables';
@@ -16,6 +16,8 @@ export const LOCKOUTS: Record<SecretKind, { attempts: number; lockMs: number }> 
 export interface Guess {
   userId: string;
   secret: string;
+  /** The stored hash, if it has been read already. That saves a trip to the database. */
+  hash?: string;
 }
 
 export type Verdict =
@@ -39,32 +41,30 @@ export async function storeCredential(
     .execute();
 }
 
-const selectHashes = statement<{ userId: string; hash: string }>(
-  'SELECT user_id, hash FROM credentials WHERE user_id = ANY ($1::uuid[]) AND kind = $2',
-);
-
 interface Tally {
   userId: string;
+  hash: string;
   failuresBefore: number;
   lockedUntil: Date | null;
 }
 
 // Right and wrong guesses queue for the same row lock, so parallel ones are counted one by one.
+// A guess counts only if it was checked against the hash that is stored now.
 const countGuesses = statement<Tally>(`
   WITH held AS (
-    SELECT user_id, failures, locked_until, user_id = ANY ($3::uuid[]) AS is_right
+    SELECT user_id, hash, failures, locked_until, hash = ANY ($3::text[]) AS is_right
     FROM credentials WHERE user_id = ANY ($1::uuid[]) AND kind = $2
     ORDER BY user_id FOR NO KEY UPDATE
   ), counted AS (
     UPDATE credentials SET
-      failures = CASE WHEN is_right THEN 0 ELSE (held.failures + 1) % $4 END,
-      locked_until = CASE WHEN NOT is_right AND held.failures + 1 = $4 THEN $6::timestamptz END
+      failures = CASE WHEN is_right THEN 0 ELSE (held.failures + 1) % $5 END,
+      locked_until = CASE WHEN NOT is_right AND held.failures + 1 = $5 THEN $7::timestamptz END
     FROM held
-    WHERE credentials.user_id = held.user_id AND kind = $2
-      AND (held.locked_until > $5) IS NOT TRUE AND (NOT is_right OR held.failures > 0)
+    WHERE credentials.user_id = held.user_id AND kind = $2 AND (held.locked_until > $6) IS NOT TRUE
+      AND (held.hash = ANY ($4::text[]) OR is_right AND held.failures > 0)
   )
-  SELECT user_id, failures AS failures_before,
-    CASE WHEN locked_until > $5 THEN locked_until END AS locked_until
+  SELECT user_id, hash, failures AS failures_before,
+    CASE WHEN locked_until > $6 THEN locked_until END AS locked_until
   FROM held`);
 
 const replaceHash = statement(
@@ -91,29 +91,46 @@ function verdictOf(
 
 /** Checks and counts one guess for each user. In a transaction, commit before refusing. */
 export async function judgeGuesses(
-  { keys, clock }: Services,
+  services: Services,
   db: Db,
   kind: SecretKind,
   guesses: Guess[],
 ): Promise<Verdict[]> {
-  const userIds = guesses.map(({ userId }) => userId);
-  const hashes = new Map((await selectHashes(db, userIds, kind)).map((r) => [r.userId, r.hash]));
-
+  const { keys, clock } = services;
   const matches = await Promise.all(
-    guesses.map(async ({ userId, secret }) => {
-      const stored = hashes.get(userId);
-      if (!stored || !(await secretMatches(keys, stored, secret))) return false;
-      if (usesOldKey(keys, stored)) {
-        await replaceHash(db, userId, kind, stored, await hashSecret(keys, kind, secret));
-      }
-      return true;
-    }),
+    guesses.map(({ hash, secret }) => hash !== undefined && secretMatches(keys, hash, secret)),
   );
+  const hashesThat = (match: boolean): string[] =>
+    guesses.flatMap(({ hash }, index) => (hash && matches[index] === match ? hash : []));
 
   const now = clock.now();
   const { attempts, lockMs } = LOCKOUTS[kind];
-  const rightIds = userIds.filter((_id, index) => matches[index]);
-  const rows = await countGuesses(db, userIds, kind, rightIds, attempts, now, after(now, lockMs));
+  const userIds = guesses.map(({ userId }) => userId);
+  const [right, wrong] = [hashesThat(true), hashesThat(false)];
+  const rows = await countGuesses(
+    db,
+    userIds,
+    kind,
+    right,
+    wrong,
+    attempts,
+    now,
+    after(now, lockMs),
+  );
   const tallies = new Map(rows.map((row) => [row.userId, row]));
-  return userIds.map((id, index) => verdictOf(kind, matches[index] === true, tallies.get(id), now));
+
+  return Promise.all(
+    guesses.map(async (guess, index) => {
+      const { userId, secret } = guess;
+      const tally = tallies.get(userId);
+      if (tally && tally.hash !== guess.hash) {
+        return only(await judgeGuesses(services, db, kind, [{ ...guess, hash: tally.hash }]));
+      }
+      const verdict = verdictOf(kind, matches[index] === true, tally, now);
+      if (tally && verdict.outcome === 'right' && usesOldKey(keys, tally.hash)) {
+        await replaceHash(db, userId, kind, tally.hash, await hashSecret(keys, kind, secret));
+      }
+      return verdict;
+    }),
+  );
 }

@@ -1,4 +1,5 @@
-import { hash, verify, verifySync } from '@node-rs/argon2';
+import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 import type { Keyring } from '../keyring';
 import type { SecretKind } from './tables';
 
@@ -6,10 +7,17 @@ const PASSWORD_COST = { memoryCost: 19 * 1024, timeCost: 2 };
 // No cost protects 10,000 values. The pepper and the lockouts do, so PINs are kept cheap.
 const PIN_COST = { memoryCost: 64, timeCost: 1 };
 
+// Node has four threads for such work. One stays free, so a rush of sign-ins delays no PIN.
+const onPasswordThread = pLimit(3);
+
 /** Argon2id, salted, with a pepper from outside the database whose id leads the result. */
 export async function hashSecret(keys: Keyring, kind: SecretKind, secret: string): Promise<string> {
-  const cost = kind === 'password' ? PASSWORD_COST : PIN_COST;
-  return keys.currentId + (await hash(secret, { ...cost, secret: keys.pepper(keys.currentId) }));
+  const pepper = { secret: keys.pepper(keys.currentId) };
+  const hashing =
+    kind === 'password'
+      ? onPasswordThread(hash, secret, { ...PASSWORD_COST, ...pepper })
+      : hash(secret, { ...PIN_COST, ...pepper });
+  return keys.currentId + (await hashing);
 }
 
 export async function secretMatches(
@@ -18,9 +26,9 @@ export async function secretMatches(
   guess: string,
 ): Promise<boolean> {
   const start = stored.indexOf('$');
-  // A PIN takes less time to check than to hand to a thread, where it would wait behind passwords.
-  const check = stored.includes(`$m=${PIN_COST.memoryCost},`) ? verifySync : verify;
-  return check(stored.slice(start), guess, { secret: keys.pepper(stored.slice(0, start)) });
+  const check = (): Promise<boolean> =>
+    verify(stored.slice(start), guess, { secret: keys.pepper(stored.slice(0, start)) });
+  return stored.includes(`$m=${PIN_COST.memoryCost},`) ? check() : onPasswordThread(check);
 }
 
 export const usesOldKey = (keys: Keyring, stored: string): boolean =>

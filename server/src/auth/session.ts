@@ -2,6 +2,7 @@ import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/time';
 import { batched } from '../db/batched';
 import { statement } from '../db/statement';
 import type { Api } from '../http/api';
+import { nextLull } from '../http/lull';
 import { rateLimit } from '../http/rate-limits';
 import { Refusal, refused } from '../http/refusal';
 import type { Services } from '../services';
@@ -17,6 +18,8 @@ export interface Session {
   deviceId: string;
   phone: string;
   status: UserRow['status'];
+  /** Of the transaction PIN, read here so that a payment need not go back for it. */
+  pinHash: string;
 }
 
 declare module 'fastify' {
@@ -28,7 +31,8 @@ declare module 'fastify' {
 type SessionRow = Session & Pick<DeviceRow, 'sessionId' | 'unlocked' | 'unlockCount' | 'lastSeen'>;
 
 const selectSessions = statement<SessionRow>(`
-  SELECT session_id, devices.id AS device_id, user_id, unlocked, unlock_count, last_seen, phone, status
+  SELECT session_id, devices.id AS device_id, user_id, unlocked, unlock_count, last_seen, phone, status,
+    (SELECT hash FROM credentials WHERE user_id = users.id AND kind = 'transaction_pin') AS pin_hash
   FROM devices JOIN users ON users.id = user_id
   WHERE session_id = ANY ($1::uuid[]) AND status <> 'closed'`);
 
@@ -51,8 +55,10 @@ const limitUser = rateLimit({ name: 'user', max: 1_200, windowMs: MINUTE_MS, dra
 
 async function authenticate(services: Services, accessToken: string): Promise<Session> {
   const token = readAccessToken(services.keys, accessToken);
-  const row = token && (await findSession(services, token.sessionId));
-  if (!token || !row) throw signedOut();
+  if (!token) throw signedOut();
+  await nextLull();
+  const row = await findSession(services, token.sessionId);
+  if (!row) throw signedOut();
 
   const now = services.clock.now();
   if (!isOpen(row, now)) throw deviceLocked();

@@ -48,7 +48,7 @@ export async function setOrConfirmPins(services: Services, request: PinsRequest)
   );
   if ('accessToken' in first) return first;
 
-  await requireTransactionPin(services, first.userId, transactionPin, 'transactionPin');
+  await requireTransactionPin(services, first, transactionPin, 'transactionPin');
   return withDevice(services, refreshToken, async (tx, device, refreshCount) => {
     if (!device.known) {
       await recordAlerts(tx, services.clock.now(), [

@@ -13,11 +13,11 @@ const judge = batched(
 /** The one counter behind every route that takes the transaction PIN. Call outside a transaction. */
 export async function requireTransactionPin(
   services: Services,
-  userId: string,
+  { userId, pinHash }: { userId: string; pinHash?: string },
   pin: string,
   field = 'pin',
 ): Promise<void> {
-  const verdict = await judge(services, { userId, secret: pin });
+  const verdict = await judge(services, { userId, secret: pin, hash: pinHash });
   if (verdict.outcome === 'right') return;
   if (verdict.outcome === 'wrong') {
     const { attemptsLeft } = verdict;

@@ -43,7 +43,7 @@ export function actionRoutes(api: Api, services: Services): void {
   /** Ownership comes first, so that another user's card is 404 whatever the PIN. */
   async function unlockedCard(request: CardRequest & { body: { pin: string } }): Promise<Card> {
     const card = await ownCard(request);
-    await requireTransactionPin(services, card.userId, request.body.pin);
+    await requireTransactionPin(services, request.session, request.body.pin);
     return card;
   }
 

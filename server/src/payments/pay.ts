@@ -80,7 +80,7 @@ async function debit(
 ): Promise<TransactionRow[]> {
   const { userId } = payer;
   const { lines, pin, expectedTotalKobo } = checkout;
-  const pinCheck = requireTransactionPin(services, userId, pin);
+  const pinCheck = requireTransactionPin(services, payer, pin);
 
   for (let conflicts = 0; conflicts < MAX_VERSION_CONFLICTS; conflicts += 1) {
     const [wallet] = await Promise.all([readStanding(services, { userId, lines }), pinCheck]);
