@@ -8,6 +8,7 @@ import {
   readSmsCode,
 } from '../fields';
 import { Id, Phone, Pin, Token, typed } from './common';
+import { Overview } from './overview';
 
 export const SignUpRequest = z.object({
   phone: Phone,
@@ -43,8 +44,11 @@ export const SessionRequest = z.object({ refreshToken: Token });
 export const PinsRequest = SessionRequest.extend({ signInPin: Pin, transactionPin: Pin });
 export type PinsRequest = z.infer<typeof PinsRequest>;
 
-export const PinUnlockRequest = SessionRequest.extend({ pin: Pin });
-export const BiometricUnlockRequest = SessionRequest.extend({ biometricSecret: Token });
+const UnlockRequest = SessionRequest.extend({
+  withOverview: z.boolean().optional().describe('Saves the round trip to `/overview`.'),
+});
+export const PinUnlockRequest = UnlockRequest.extend({ pin: Pin });
+export const BiometricUnlockRequest = UnlockRequest.extend({ biometricSecret: Token });
 
 export const Tokens = z.object({
   accessToken: z.string(),
@@ -52,6 +56,9 @@ export const Tokens = z.object({
   feedToken: z.string().describe('Opens the alert feed and nothing else. It survives the lock.'),
 });
 export type Tokens = z.infer<typeof Tokens>;
+
+export const Unlocked = Tokens.extend({ overview: Overview.optional() });
+export type Unlocked = z.infer<typeof Unlocked>;
 
 export const BiometricEnrolment = z.object({ biometricSecret: z.string() });
 export type BiometricEnrolment = z.infer<typeof BiometricEnrolment>;

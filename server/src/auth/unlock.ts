@@ -1,11 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
-import type { Tokens } from '@money-transfer/core/api/auth';
+import type { Tokens, Unlocked } from '@money-transfer/core/api/auth';
 import { PIN_ATTEMPTS } from '@money-transfer/core/limits';
 import { countOf } from '@money-transfer/core/words';
 import type { Tx } from '../db/database';
 import { only } from '../db/statement';
 import { Refusal, refused } from '../http/refusal';
 import type { Services } from '../services';
+import { readOverview } from '../wallet/overview';
 import { judgeGuesses } from './credentials';
 import { deviceLocked, isOpen, SIGNED_OUT, signedOut, updateDevice, withDevice } from './devices';
 import type { DeviceRow } from './tables';
@@ -52,18 +53,36 @@ export async function signInPinRefusal(
   return refused('wrong_pin', message, { field, attemptsLeft });
 }
 
+/** `objection` judges the proof. Its refusal is thrown only after a wrong guess has been counted. */
+async function unlock(
+  services: Services,
+  refreshToken: string,
+  withOverview: boolean,
+  objection: (tx: Tx, device: DeviceRow) => Promise<Refusal | undefined>,
+): Promise<Unlocked> {
+  const { userId, tokens } = await withDevice(
+    services,
+    refreshToken,
+    async (tx, device, refreshCount) =>
+      (await objection(tx, device)) ?? {
+        userId: device.userId,
+        tokens: await openDevice(services, tx, device, refreshCount),
+      },
+  );
+  return withOverview ? { ...tokens, overview: await readOverview(services.db, userId) } : tokens;
+}
+
 export const unlockWithPin = (
   services: Services,
   refreshToken: string,
   pin: string,
-): Promise<Tokens> =>
-  withDevice(services, refreshToken, async (tx, device, refreshCount) => {
-    if (!device.known) {
-      throw new Refusal(403, 'pins_required', 'Enter both PINs on this device first.');
-    }
-    const refusal = await signInPinRefusal(services, tx, device, pin);
-    return refusal ?? openDevice(services, tx, device, refreshCount);
-  });
+  withOverview = false,
+): Promise<Unlocked> =>
+  unlock(services, refreshToken, withOverview, async (tx, device) =>
+    device.known
+      ? signInPinRefusal(services, tx, device, pin)
+      : new Refusal(403, 'pins_required', 'Enter both PINs on this device first.'),
+  );
 
 export const refresh = (services: Services, refreshToken: string): Promise<Tokens> =>
   withDevice(services, refreshToken, async (tx, device, refreshCount) => {
@@ -84,10 +103,10 @@ export const unlockWithBiometrics = (
   services: Services,
   refreshToken: string,
   secret: string,
-): Promise<Tokens> =>
-  withDevice(services, refreshToken, async (tx, device, refreshCount) => {
-    if (!device.known || device.biometricHash !== hash('sha256', secret)) {
-      throw refused('biometrics_revoked', 'Biometrics are off on this device. Use your PIN.');
-    }
-    return openDevice(services, tx, device, refreshCount);
-  });
+  withOverview = false,
+): Promise<Unlocked> =>
+  unlock(services, refreshToken, withOverview, async (_tx, device) =>
+    device.known && device.biometricHash === hash('sha256', secret)
+      ? undefined
+      : refused('biometrics_revoked', 'Biometrics are off on this device. Use your PIN.'),
+  );

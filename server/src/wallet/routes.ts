@@ -1,25 +1,11 @@
 import { IdParams, pageOf } from '@money-transfer/core/api/common';
 import { Overview } from '@money-transfer/core/api/overview';
 import { HistoryQuery, Transaction } from '@money-transfer/core/api/transactions';
-import { Wallet, type User } from '@money-transfer/core/api/wallet';
-import type { Db } from '../db/database';
+import { Wallet } from '@money-transfer/core/api/wallet';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { listTransactions, readTransaction } from './history';
-
-const RECENT_COUNT = 5;
-
-const readWallet = (db: Db, userId: string): Promise<Wallet> =>
-  db.selectFrom('wallets').selectAll().where('userId', '=', userId).executeTakeFirstOrThrow();
-
-async function readUser(db: Db, id: string): Promise<User> {
-  const user = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return { ...user, createdAt: user.createdAt.toISOString() };
-}
+import { readOverview, readWallet } from './overview';
 
 export function walletRoutes(api: Api, services: Services): void {
   const { db } = services;
@@ -38,14 +24,7 @@ export function walletRoutes(api: Api, services: Services): void {
         response: { 200: Overview },
       },
     },
-    async ({ session: { userId } }) => {
-      const [user, { items }] = await Promise.all([
-        readUser(db, userId),
-        listTransactions(db, userId, { limit: RECENT_COUNT }),
-      ]);
-      // Read last, so the balance is never older than the rows beside it.
-      return { user, recent: items, wallet: await readWallet(db, userId) };
-    },
+    ({ session }) => readOverview(db, session.userId),
   );
 
   api.get(
