@@ -5,22 +5,12 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { INBOX_KEY, listAlerts, type InboxPages } from '../services/alerts';
+import { INBOX_KEY, inboxQuery, type InboxPages } from '../services/alerts';
 
 const flatten = ({ pages }: InboxPages): Alert[] => pages.flatMap(({ items }) => items);
 
-/** The unfiltered inbox is kept for offline use. */
-export function useInbox(filter?: InboxFilter): UseInfiniteQueryResult<Alert[]> {
-  return useInfiniteQuery({
-    queryKey: [INBOX_KEY, filter ?? 'all'],
-    queryFn: ({ pageParam }) => listAlerts(filter, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flatten,
-    meta: { persist: !filter },
-    gcTime: filter ? 0 : Infinity,
-  });
-}
+export const useInbox = (filter?: InboxFilter): UseInfiniteQueryResult<Alert[]> =>
+  useInfiniteQuery({ ...inboxQuery(filter), select: flatten });
 
 /** Lets older pages go when the inbox closes, so that a later alert costs one request. */
 export function useInboxTrimming(): void {

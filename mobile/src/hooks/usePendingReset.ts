@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@money-transfer/core/time';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import type { RequestFailure } from '../services/failure';
 import { cancelPendingReset, fetchPendingReset, PENDING_RESET_KEY } from '../services/recovery';
@@ -13,6 +14,8 @@ export function usePendingReset(): PendingResetControl {
     queryKey: PENDING_RESET_KEY,
     queryFn: fetchPendingReset,
     retry: false,
+    // The Lock screen and Home both ask as the app starts.
+    staleTime: 5 * SECOND_MS,
   });
   const cancel = useMutation({ mutationFn: cancelPendingReset });
   return { effectiveAt: data?.effectiveAt ?? null, cancel };

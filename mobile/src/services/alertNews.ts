@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useAlertsStore } from '../stores/alerts';
 import { useSessionStore } from '../stores/session';
 import { followFeed } from './alertFeed';
+import { copyToInbox } from './alerts';
 
 const PLACE_KEY = 'alert-feed';
 
@@ -35,8 +36,10 @@ export function followNews(onNews: (news: News) => void): () => void {
       ({ alerts, hasMore, position, unreadCount, hideAmounts }) => {
         backlog.push(...alerts);
         if (hasMore || useSessionStore.getState().feedToken !== feedToken) return;
-        if (backlog.length > 0 || place.position === undefined)
+        if (backlog.length > 0 || place.position === undefined) {
+          copyToInbox(backlog);
           onNews({ alerts: backlog, hideAmounts });
+        }
         backlog = [];
         place = { position, unreadCount };
         useAlertsStore.setState({ unreadCount });

@@ -7,20 +7,54 @@ import type {
   Unread,
 } from '@money-transfer/core/api/alerts';
 import type { Page } from '@money-transfer/core/api/common';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryOptions } from '@tanstack/react-query';
 import { useAlertsStore } from '../stores/alerts';
 import { queryClient } from './cache';
 import { api } from './client';
+import type { RequestFailure } from './failure';
 
 export const INBOX_KEY = 'inbox';
+const MAX_COPIED_ALERTS = 50;
 const PUSH_TOKEN_PATH = '/devices/current/push-token';
 
 export type InboxPages = InfiniteData<Page<Alert>>;
 
-export const listAlerts = (
-  filter: InboxFilter | undefined,
-  cursor: string | undefined,
-): Promise<Page<Alert>> => api.get('/alerts', { params: { filter, cursor } });
+type InboxQuery = UseInfiniteQueryOptions<
+  Page<Alert>,
+  RequestFailure,
+  InboxPages,
+  string[],
+  string | undefined
+>;
+
+/** The unfiltered inbox is kept for offline use. */
+export const inboxQuery = (filter?: InboxFilter): InboxQuery => ({
+  queryKey: [INBOX_KEY, filter ?? 'all'],
+  queryFn: ({ pageParam: cursor }) => api.get('/alerts', { params: { filter, cursor } }),
+  initialPageParam: undefined,
+  getNextPageParam: (page) => page.nextCursor,
+  meta: { persist: !filter },
+  gcTime: filter ? 0 : Infinity,
+});
+
+/** The offline copy is fetched once. After that the feed adds to it, which costs the user nothing. */
+export function copyToInbox(oldestFirst: Alert[]): void {
+  const { queryKey } = inboxQuery();
+  const copy = queryClient.getQueryCache().find<InboxPages>({ queryKey });
+  const newest = copy?.state.data?.pages[0];
+  if (!copy || !newest) return void queryClient.prefetchInfiniteQuery(inboxQuery());
+  // An open inbox asks for itself.
+  if (copy.isActive()) return;
+
+  const heldUpTo = newest.items[0]?.position ?? -1;
+  const added = oldestFirst.filter(({ position }) => position > heldUpTo).reverse();
+  const items = [...added, ...newest.items];
+  const page =
+    items.length > MAX_COPIED_ALERTS
+      ? { items: items.slice(0, MAX_COPIED_ALERTS), nextCursor: null }
+      : { ...newest, items };
+  queryClient.setQueryData<InboxPages>(queryKey, { pages: [page], pageParams: [undefined] });
+}
 
 export const fetchAlert = (id: string): Promise<Alert> => api.get(`/alerts/${id}`);
 

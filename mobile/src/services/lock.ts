@@ -1,5 +1,5 @@
 // The lock on the screen, and its twin on the server.
-import { useSessionStore } from '../stores/session';
+import { useSessionStore, type SessionState } from '../stores/session';
 import { refreshUserData } from './cache';
 import { endSessionIfRevoked } from './session';
 import { postOpenly } from './transport';
@@ -17,6 +17,7 @@ export function showLock(notice: string | null = null): void {
 }
 
 export function lockApp(): void {
+  useSessionStore.setState({ opening: null });
   showLock();
   if (useSessionStore.getState().phase === 'locked') lockOnServer();
 }
@@ -58,13 +59,19 @@ export function liftLock(accessToken: string | null): void {
   refreshUserData({ cancelRefetch: false });
 }
 
-export function untilUnlocked(): Promise<void> {
-  if (useSessionStore.getState().phase !== 'locked') return Promise.resolve();
+function until(holds: (session: SessionState) => boolean): Promise<void> {
+  if (holds(useSessionStore.getState())) return Promise.resolve();
   return new Promise((resolve) => {
-    const unsubscribe = useSessionStore.subscribe(({ phase }) => {
-      if (phase === 'locked') return;
+    const unsubscribe = useSessionStore.subscribe((session) => {
+      if (!holds(session)) return;
       unsubscribe();
       resolve();
     });
   });
 }
+
+export const untilUnlocked = (): Promise<void> => until(({ phase }) => phase !== 'locked');
+
+/** Waits only for an unlock that is already on its way, whatever its answer. */
+export const untilUnlockAnswered = (): Promise<void> =>
+  until(({ phase, opening }) => phase !== 'locked' || opening === null);

@@ -1,4 +1,4 @@
-// Lets the sign-in PIN open the cached screens when the server cannot be reached.
+// Lets the sign-in PIN open the cached screens before the server has answered, or without it.
 import { PIN_ATTEMPTS } from '@money-transfer/core/limits';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { v4 as uuid } from 'uuid';
@@ -15,7 +15,7 @@ export async function rememberPin(pin: string): Promise<void> {
   try {
     await vault.write('pinCheck', { salt, digest: await digestOf(salt, pin) });
   } catch {
-    await vault.erase('pinCheck');
+    await forgetPin();
   }
 }
 
@@ -25,8 +25,17 @@ export const readAttemptsLeft = async (): Promise<number> =>
 export const writeAttemptsLeft = (attemptsLeft: number): Promise<void> =>
   vault.write('wrongPins', PIN_ATTEMPTS - attemptsLeft);
 
-/** Null when this phone has no PIN data yet. */
-export async function matchesRememberedPin(pin: string): Promise<boolean | null> {
+export const forgetPin = (): Promise<void> => vault.erase('pinCheck');
+
+/**
+ * Null when this phone has no PIN data yet. The guess is counted before it is judged, so that
+ * killing the app on a miss buys no other.
+ */
+export async function judgePin(pin: string, attemptsLeft: number): Promise<boolean | null> {
   const check = await vault.read('pinCheck');
-  return check && check.digest === (await digestOf(check.salt, pin));
+  if (!check) return null;
+  await writeAttemptsLeft(attemptsLeft - 1);
+  const matches = check.digest === (await digestOf(check.salt, pin));
+  if (matches) await writeAttemptsLeft(attemptsLeft);
+  return matches;
 }

@@ -14,6 +14,7 @@ const SIGNED_OUT = {
   feedToken: null,
   phone: null,
   isNewSignIn: false,
+  opening: null,
 } as const;
 
 async function keep({ resumeAt, ...session }: StoredSession): Promise<void> {

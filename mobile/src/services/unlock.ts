@@ -1,4 +1,4 @@
-import type { Tokens } from '@money-transfer/core/api/auth';
+import type { Unlocked } from '@money-transfer/core/api/auth';
 import { PIN_ATTEMPTS } from '@money-transfer/core/limits';
 import { AppState } from 'react-native';
 import { releaseWithBiometrics } from '../platform/biometrics';
@@ -9,7 +9,8 @@ import { isOnline } from './connection';
 import { failedWith, RequestFailure, wentUnanswered } from './failure';
 import { betweenLocks, liftLock, lockApp } from './lock';
 import {
-  matchesRememberedPin,
+  forgetPin,
+  judgePin,
   readAttemptsLeft,
   rememberPin,
   writeAttemptsLeft,
@@ -17,8 +18,9 @@ import {
 import { endSessionIfRevoked, keepTokens } from './session';
 import { signOut } from './signOut';
 import { postOpenly } from './transport';
+import { supplyOverview } from './wallet';
 
-// Shorter than other calls: after this, the cached screens are better than a longer wait.
+// Shorter than other calls: after this, it is more honest to say that the app is offline.
 const UNLOCK_TIMEOUT_MS = 10_000;
 const TOO_MANY_WRONG_PINS = 'Too many wrong PINs, so we signed this phone out.';
 const BIOMETRICS_CHANGED = {
@@ -27,11 +29,12 @@ const BIOMETRICS_CHANGED = {
 };
 
 /** Null when the server could not be reached. */
-async function askServer(path: string, proof: object): Promise<Tokens | null> {
+async function askServer(path: string, proof: object): Promise<Unlocked | null> {
   if (!isOnline()) return null;
   try {
     const { refreshToken } = useSessionStore.getState();
-    return await postOpenly<Tokens>(path, { refreshToken, ...proof }, UNLOCK_TIMEOUT_MS);
+    const request = { refreshToken, withOverview: true, ...proof };
+    return await postOpenly<Unlocked>(path, request, UNLOCK_TIMEOUT_MS);
   } catch (error) {
     if (wentUnanswered(error)) return null;
     await endSessionIfRevoked(error);
@@ -39,36 +42,56 @@ async function askServer(path: string, proof: object): Promise<Tokens | null> {
   }
 }
 
-export async function admit(tokens: Tokens | null): Promise<void> {
-  await Promise.all([tokens && keepTokens(tokens), writeAttemptsLeft(PIN_ATTEMPTS)]);
-  liftLock(tokens?.accessToken ?? null);
-  // The user left while the answer was on its way.
-  if (AppState.currentState === 'background' && !isBehindSystemPrompt()) lockApp();
+/** The user may leave while the answer is on its way, and the app must then stay locked. */
+export async function admit(
+  reply: Unlocked | null,
+  hasLeft: () => boolean = () => false,
+): Promise<void> {
+  await Promise.all([reply && keepTokens(reply), writeAttemptsLeft(PIN_ATTEMPTS)]);
+  const isAway = AppState.currentState === 'background' && !isBehindSystemPrompt();
+  if (isAway || hasLeft()) return lockApp();
+  supplyOverview(reply?.overview);
+  liftLock(reply?.accessToken ?? null);
 }
 
-/** Wrong PINs add up, online or not, and the stricter count wins. */
-async function refusePin(serverAttemptsLeft: number = PIN_ATTEMPTS): Promise<never> {
-  const attemptsLeft = Math.min((await readAttemptsLeft()) - 1, serverAttemptsLeft);
+/** For a proof that would open the cached screens offline: they show while the server is asked. */
+async function openAtOnce(ask: () => Promise<Unlocked | null>): Promise<void> {
+  const opening = Symbol();
+  const { getState, setState } = useSessionStore;
+  setState({ opening });
+  try {
+    await betweenLocks(async () => admit(await ask(), () => getState().opening === null));
+  } finally {
+    if (getState().opening === opening) setState({ opening: null });
+  }
+}
+
+async function refusePin(attemptsLeft: number): Promise<never> {
   await (attemptsLeft > 0 ? writeAttemptsLeft(attemptsLeft) : signOut(TOO_MANY_WRONG_PINS));
   throw new RequestFailure(422, { code: 'wrong_pin', message: 'Wrong PIN.', attemptsLeft });
 }
 
-export const unlockWithPin = (pin: string): Promise<void> =>
-  betweenLocks(async () => {
-    const tokens = await askServer('/auth/unlock', { pin }).catch((error: RequestFailure) => {
-      if (!failedWith(error, 'wrong_pin')) throw error;
-      return refusePin(error.problem.attemptsLeft);
-    });
+export async function unlockWithPin(pin: string): Promise<void> {
+  const attemptsLeft = await readAttemptsLeft();
+  if (attemptsLeft <= 0) return refusePin(0);
+  const matches = await judgePin(pin, attemptsLeft);
 
-    if (tokens) {
-      await rememberPin(pin);
-    } else {
-      const matches = await matchesRememberedPin(pin);
-      if (matches === null) throw new RequestFailure(null);
-      if (!matches) await refusePin();
-    }
-    await admit(tokens);
-  });
+  async function ask(): Promise<Unlocked | null> {
+    const reply = await askServer('/auth/unlock', { pin }).catch(async (error: RequestFailure) => {
+      if (!failedWith(error, 'wrong_pin')) throw error;
+      // It was changed on another phone.
+      if (matches) await forgetPin();
+      // Wrong PINs add up, online or not, and the stricter count wins.
+      return refusePin(Math.min(attemptsLeft - 1, error.problem.attemptsLeft ?? PIN_ATTEMPTS));
+    });
+    if (reply === null && matches === null) throw new RequestFailure(null);
+    if (reply === null && !matches) await refusePin(attemptsLeft - 1);
+    if (reply !== null && !matches) await rememberPin(pin);
+    return reply;
+  }
+
+  await (matches ? openAtOnce(ask) : betweenLocks(async () => admit(await ask())));
+}
 
 /** Does nothing if the user dismisses the prompt. */
 export async function unlockWithBiometrics(): Promise<void> {
@@ -76,9 +99,7 @@ export async function unlockWithBiometrics(): Promise<void> {
   if (biometricSecret === undefined) return;
   try {
     if (biometricSecret === null) throw new RequestFailure(422, BIOMETRICS_CHANGED);
-    await betweenLocks(async () =>
-      admit(await askServer('/auth/unlock/biometric', { biometricSecret })),
-    );
+    await openAtOnce(() => askServer('/auth/unlock/biometric', { biometricSecret }));
   } catch (error) {
     if (failedWith(error, BIOMETRICS_CHANGED.code)) await forgetBiometrics();
     throw error;

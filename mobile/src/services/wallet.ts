@@ -1,14 +1,25 @@
 import type { Overview } from '@money-transfer/core/api/overview';
 import { queryClient } from './cache';
 import { api } from './client';
+import { untilUnlocked } from './lock';
 
 export const OVERVIEW_KEY = ['overview'];
 /** Starts the key of every query that a transaction's change makes stale. */
 export const TRANSACTIONS_KEY = 'transactions';
 
+let unasked: Overview | undefined;
+
+/** An unlock's reply carries the overview, which then answers the next fetch. */
+export function supplyOverview(overview: Overview | undefined): void {
+  unasked = overview;
+}
+
 /** Replies can overtake each other, and an older balance must never replace a newer one. */
 export async function fetchOverview(): Promise<Overview> {
-  const fetched = await api.get<Overview>('/overview');
+  await untilUnlocked();
+  const supplied = unasked;
+  unasked = undefined;
+  const fetched = supplied ?? (await api.get<Overview>('/overview'));
   const held = queryClient.getQueryData<Overview>(OVERVIEW_KEY);
   return held && held.wallet.ledgerVersion > fetched.wallet.ledgerVersion ? held : fetched;
 }

@@ -18,6 +18,8 @@ export interface SessionState {
   notice: string | null;
   /** True from the first PIN entry on this phone until biometrics have been offered. */
   isNewSignIn: boolean;
+  /** An unlock that this phone has accepted and the server has yet to. The cached screens show. */
+  opening: symbol | null;
 }
 
 /** Read it anywhere. Only the session's own services write it. */
@@ -30,9 +32,11 @@ export const useSessionStore = create<SessionState>(() => ({
   phone: null,
   notice: null,
   isNewSignIn: false,
+  opening: null,
 }));
 
 export const isUnlockedOffline = ({ phase, accessToken }: SessionState): boolean =>
   phase === 'unlocked' && accessToken === null;
 
-export const useIsLocked = (): boolean => useSessionStore(({ phase }) => phase === 'locked');
+export const useIsLocked = (): boolean =>
+  useSessionStore(({ phase, opening }) => phase === 'locked' && opening === null);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { useInbox } from '../../hooks/useInbox';
 import { goTo } from '../../navigation/routes';
 import { useAlertsStore } from '../../stores/alerts';
 
@@ -9,8 +8,6 @@ export const DENIED_HINT = 'Notifications are off. SMS alerts still go out.';
 
 export function Bell(): ReactElement {
   const unreadCount = useAlertsStore((alerts) => alerts.unreadCount);
-  // Keeps the offline copy up to date, even if the inbox is never opened.
-  useInbox();
   const label = unreadCount > 0 ? `Alerts, ${unreadCount} unread` : 'Alerts';
   return <IconButton icon="bell" label={label} count={unreadCount} onPress={() => goTo('Inbox')} />;
 }

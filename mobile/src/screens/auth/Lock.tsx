@@ -10,7 +10,7 @@ import { BIOMETRIC_NAMES } from '../../hooks/useBiometricSetting';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useUnlock } from '../../hooks/useUnlock';
 import { failedWith } from '../../services/failure';
-import { useSessionStore } from '../../stores/session';
+import { useIsLocked, useSessionStore } from '../../stores/session';
 import { BIOMETRIC_ICONS } from './BiometricOffer';
 import { Intro } from './Intro';
 import { PendingResetWarning } from './PendingResetWarning';
@@ -44,7 +44,7 @@ function LockPad({
   const { attemptsLeft, failure, biometrics, withPin, withBiometrics } = useUnlock(isInFront);
   const [isLeaving, setIsLeaving] = useState(false);
   // Otherwise the button would reach the screens beneath the lock.
-  useHardwareBack(() => BackHandler.exitApp());
+  useHardwareBack(useIsLocked() ? () => BackHandler.exitApp() : null);
 
   const attempts = attemptsLeft === undefined ? undefined : describeAttempts(attemptsLeft);
   const intro = (

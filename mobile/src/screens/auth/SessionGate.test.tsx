@@ -6,8 +6,10 @@ import { fakeServer, refusal } from '../../../test/fakeServer';
 import { keychain, secureStore } from '../../../test/keychain';
 import { leaveForSystemPrompt } from '../../platform/systemPrompt';
 import { queryClient } from '../../services/cache';
-import { rememberPin } from '../../services/offlinePin';
+import { api } from '../../services/client';
+import { readAttemptsLeft, rememberPin } from '../../services/offlinePin';
 import { vault } from '../../services/vault';
+import { fetchOverview } from '../../services/wallet';
 import { useSessionStore } from '../../stores/session';
 import { SessionGate } from './SessionGate';
 
@@ -153,6 +155,64 @@ describe('the lock', () => {
   });
 });
 
+describe('while the server has yet to answer', () => {
+  let answer;
+  const answerWith = (reply) => act(async () => answer(reply));
+
+  beforeEach(async () => {
+    await rememberPin(PIN);
+    server.routes['POST /auth/unlock'] = () => new Promise((resolve) => (answer = resolve));
+  });
+
+  test('the remembered PIN opens the cached screens, and a write waits for the token', async () => {
+    server.routes['POST /tickets'] = () => ({});
+    await launchAndUnlock();
+    const write = api.post('/tickets');
+    await answerWith(TOKENS);
+    await write;
+    expect(server.callsTo('POST /tickets')).toMatchObject([{ token: 'access' }]);
+  });
+
+  test('the overview in the answer saves one request, and only one', async () => {
+    const overviewAt = (ledgerVersion) => ({ wallet: { ledgerVersion } });
+    server.routes['GET /overview'] = () => overviewAt(2);
+    await launchAndUnlock();
+    const first = fetchOverview();
+    await answerWith({ ...TOKENS, overview: overviewAt(1) });
+    expect([await first, await fetchOverview()]).toEqual([overviewAt(1), overviewAt(2)]);
+  });
+
+  test('a PIN that was changed elsewhere is shut out, and never opens them again', async () => {
+    await launchAndUnlock();
+    await answerWith(refusal(422, 'wrong_pin', { attemptsLeft: 4 }));
+    expect(await screen.findByText('Wrong PIN. 4 attempts left.')).toBeVisible();
+    await enterPin(PIN);
+    await waitFor(() => expect(server.callsTo('POST /auth/unlock')).toHaveLength(2));
+    expect(isOpen()).toBe(false);
+    await answerWith(undefined);
+  });
+
+  test('leaving and coming back locks, whatever the answer', async () => {
+    await launchAndUnlock();
+    await moveTo('background');
+    await moveTo('active');
+    await answerWith(TOKENS);
+    const lastLock = () => server.callsTo('POST /auth/lock').at(-1).body;
+    await waitFor(() => expect(lastLock()).toEqual({ refreshToken: 'refresh-2' }));
+    expect(isOpen()).toBe(false);
+    expect(useSessionStore.getState().accessToken).toBeNull();
+  });
+
+  test('a miss has already been counted, so killing the app buys no guess', async () => {
+    launch();
+    await enterPin('1111');
+    await waitFor(() => expect(server.callsTo('POST /auth/unlock')).toHaveLength(1));
+    expect(await readAttemptsLeft()).toBe(4);
+    expect(isOpen()).toBe(false);
+    await answerWith(undefined);
+  });
+});
+
 describe('offline', () => {
   beforeEach(async () => {
     await rememberPin(PIN);
@@ -251,7 +311,7 @@ describe('biometrics', () => {
     launch();
     await opened();
     expect(server.callsTo('POST /auth/unlock/biometric').map(({ body }) => body)).toEqual([
-      { refreshToken: 'refresh-1', biometricSecret: 'issued-secret' },
+      { refreshToken: 'refresh-1', biometricSecret: 'issued-secret', withOverview: true },
     ]);
   });
 

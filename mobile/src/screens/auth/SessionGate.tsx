@@ -1,12 +1,13 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Deferred } from '../../components/Deferred';
 import { OverlaysHiddenContext } from '../../components/Overlay';
 import { Wordmark } from '../../components/Wordmark';
 import { useAutoLock } from '../../hooks/useAutoLock';
 import { CONCEALED, hideInAppSwitcher } from '../../platform/screenPrivacy';
 import { lockApp } from '../../services/lock';
 import { restoreSession } from '../../services/session';
-import { useSessionStore } from '../../stores/session';
+import { useIsLocked, useSessionStore } from '../../stores/session';
 import { themedStyles } from '../../theme/useTheme';
 import { BiometricOffer } from './BiometricOffer';
 import { ConfirmPins } from './ConfirmPins';
@@ -20,7 +21,8 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
   const phase = useSessionStore((session) => session.phase);
   const isNewSignIn = useSessionStore((session) => session.isNewSignIn);
   const isInFront = useAutoLock();
-  const isCovered = phase === 'locked' || isNewSignIn;
+  const isLocked = useIsLocked();
+  const isCovered = isLocked || isNewSignIn;
 
   useEffect(() => {
     void hideInAppSwitcher();
@@ -45,16 +47,19 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
             aria-hidden={isCovered}
             style={[styles.fill, isCovered && CONCEALED]}
           >
-            <OverlaysHiddenContext value={isCovered}>{children}</OverlaysHiddenContext>
+            <OverlaysHiddenContext value={isCovered}>
+              <Deferred>{children}</Deferred>
+            </OverlaysHiddenContext>
           </View>
-          {isCovered && (
-            <View style={styles.cover}>
+          {/* The lock waits out of sight for the server's answer, in case it has a refusal to show. */}
+          {(phase === 'locked' || isNewSignIn) && (
+            <View style={isCovered ? styles.cover : styles.gone}>
               {phase === 'locked' ? <Lock isInFront={isInFront} /> : <BiometricOffer />}
             </View>
           )}
         </>
       )}
-      {!isInFront && phase !== 'locked' && (
+      {!isInFront && !isLocked && (
         <View testID="privacy-cover" style={[styles.cover, styles.centred]}>
           <Wordmark size={40} />
         </View>
@@ -66,5 +71,6 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
 const useStyles = themedStyles(({ colours }) => ({
   fill: { flex: 1, backgroundColor: colours.page },
   cover: { ...StyleSheet.absoluteFill, backgroundColor: colours.page },
+  gone: { display: 'none' },
   centred: { alignItems: 'center', justifyContent: 'center' },
 }));
