@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { GUTTER, SPACE, WIDE_GUTTER } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
+import { ArrivingContext } from './Arrival';
 import { FormScroll } from './FormScroll';
 import { OfflineBanner } from './OfflineBanner';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
@@ -15,8 +16,6 @@ interface PageProps extends PageHeaderProps {
   header?: ReactNode;
   /** Pinned beneath the content and above the keyboard. */
   footer?: ReactNode;
-  /** Floats over the content's bottom right corner. */
-  floating?: ReactNode;
   /** False for a page that holds its own list, which then gets the whole area with no padding. */
   scroll?: boolean;
   /** 24-point gutters in place of 16. */
@@ -29,7 +28,6 @@ interface PageProps extends PageHeaderProps {
 export function Page({
   header,
   footer,
-  floating,
   scroll = true,
   wide,
   onRefresh,
@@ -42,6 +40,18 @@ export function Page({
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const gutters = { paddingHorizontal: wide ? WIDE_GUTTER : GUTTER };
   const safeArea = { paddingTop: insets.top, paddingBottom: isAboveTabs ? 0 : insets.bottom };
+  const isArriving = use(ArrivingContext);
+  const body = scroll ? (
+    <FormScroll
+      testID="page-scroll"
+      contentContainerStyle={[styles.content, gutters]}
+      refreshControl={onRefresh && <RefreshControl {...pull} />}
+    >
+      {children}
+    </FormScroll>
+  ) : (
+    children
+  );
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[styles.fill, safeArea]}>
@@ -49,25 +59,12 @@ export function Page({
           {header === undefined ? <PageHeader {...headerProps} /> : header}
           <OfflineBanner />
         </Pinned>
-        <View style={styles.fill}>
-          {scroll ? (
-            <FormScroll
-              testID="page-scroll"
-              contentContainerStyle={[
-                styles.content,
-                gutters,
-                !!floating && styles.clearOfFloating,
-              ]}
-              refreshControl={onRefresh && <RefreshControl {...pull} />}
-            >
-              {children}
-            </FormScroll>
-          ) : (
-            children
-          )}
-          {floating && <View style={styles.floating}>{floating}</View>}
-        </View>
-        {footer && <Pinned style={[styles.footer, gutters]}>{footer}</Pinned>}
+        {!isArriving && (
+          <>
+            <View style={styles.fill}>{body}</View>
+            {footer && <Pinned style={[styles.footer, gutters]}>{footer}</Pinned>}
+          </>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -77,8 +74,6 @@ const useStyles = themedStyles(({ colours }) => ({
   page: { flex: 1, backgroundColor: colours.page },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.lg, paddingBottom: SPACE.xl },
-  clearOfFloating: { paddingBottom: 88 },
-  floating: { position: 'absolute', right: GUTTER, bottom: GUTTER },
   footer: {
     gap: SPACE.sm,
     paddingVertical: SPACE.md,

@@ -9,8 +9,6 @@ interface SlotProps {
   HomeAction: object;
   /** Between Home's tiles and its recent transactions. */
   HomeSection: object;
-  /** Floats at the bottom right of Home. */
-  HomeFloating: object;
   /** Above the rows of Confirm; usually a `Callout`, or null. */
   ConfirmWarning: { draft: PaymentDraft };
   /** Beneath a Result's timeline, once the server has the payment. One transaction a line. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NoTransactions } from '../../components/NoTransactions';
 import { Page } from '../../components/Page';
 import { QueryState } from '../../components/QueryState';
@@ -20,20 +20,18 @@ const SEE_ALL = { label: 'See all', onPress: () => goToTab('History') };
 export function Home(): ReactElement {
   const overview = useOverview();
   const header = (
-    <Stack row gap="md" style={styles.header}>
+    <Stack row gap="sm" style={styles.header}>
       <Wordmark markOnly />
       <Text role="heading" variant="title" systemFont numberOfLines={1} style={styles.greeting}>
         {overview.data ? `Hello, ${overview.data.user.firstName}` : 'Hello'}
       </Text>
-      <Slot name="HomeAction" props={{}} />
+      <View style={styles.actions}>
+        <Slot name="HomeAction" props={{}} />
+      </View>
     </Stack>
   );
   return (
-    <Page
-      header={header}
-      onRefresh={overview.refetch}
-      floating={<Slot name="HomeFloating" props={{}} />}
-    >
+    <Page header={header} onRefresh={overview.refetch}>
       <BalancePanel />
       <Tiles />
       <Slot name="HomeSection" props={{}} />
@@ -55,4 +53,5 @@ export function Home(): ReactElement {
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingLeft: GUTTER, paddingRight: SPACE.sm },
   greeting: { flex: 1 },
+  actions: { flexDirection: 'row' },
 });

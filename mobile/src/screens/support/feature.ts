@@ -1,6 +1,6 @@
 import type { Transaction } from '@money-transfer/core/api/transactions';
 import type { Feature } from '../../navigation/feature';
-import { GetHelpRow, SupportCircle, SupportRow } from './Entrances';
+import { GetHelpRow, SupportButton, SupportRow } from './Entrances';
 import { NewTicket } from './NewTicket';
 import { Support } from './Support';
 import { Ticket } from './Ticket';
@@ -15,7 +15,7 @@ declare module '../../navigation/routes' {
 
 export const supportFeature: Feature = {
   screens: { Support, NewTicket, Ticket },
-  HomeFloating: SupportCircle,
+  HomeAction: SupportButton,
   ReceiptSection: GetHelpRow,
   settingsRows: [SupportRow],
 };
