@@ -1,27 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
-const RADII = [36, 72, 108, 144];
+const OUTER_RADII = [45, 81, 117, 153];
 
 /** The rings behind the balance and on card faces. Its parent clips it with `overflow: 'hidden'`. */
 export function RipplePattern({ ink }: { ink: string }): ReactElement {
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
-      <Svg width="100%" height="100%">
-        {RADII.map((radius, ring) => (
-          <Circle
-            key={radius}
-            cx="100%"
-            cy="0"
-            r={radius}
-            fill="none"
-            stroke={ink}
-            strokeWidth={18}
-            strokeOpacity={1 - ring * 0.24}
-          />
-        ))}
-      </Svg>
+    <View aria-hidden style={styles.frame}>
+      {OUTER_RADII.map((radius, ring) => (
+        <View
+          key={radius}
+          style={[
+            styles.ring,
+            { top: -radius, right: -radius, width: 2 * radius, height: 2 * radius },
+            { borderRadius: radius, borderColor: ink, opacity: 1 - ring * 0.24 },
+          ]}
+        />
+      ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
+  ring: { position: 'absolute', borderWidth: 18 },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { SvgXml } from 'react-native-svg';
-import { APP_NAME, LOGO_SVG } from '../theme/logo';
+import { Image } from 'react-native';
+import MARK from '../../assets/mark.png';
+import { APP_NAME } from '../theme/logo';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
@@ -12,7 +13,7 @@ interface WordmarkProps {
 export function Wordmark({ size = 32, markOnly }: WordmarkProps): ReactElement {
   return (
     <Stack row gap="sm" accessible role="img" aria-label={APP_NAME}>
-      <SvgXml xml={LOGO_SVG} width={size} height={size} />
+      <Image source={MARK} aria-hidden fadeDuration={0} style={{ width: size, height: size }} />
       {!markOnly && (
         <Text
           variant={size > 32 ? 'heading' : 'title'}
