@@ -12,12 +12,20 @@ import { queryClient } from './services/cache';
 import { useIsLocked } from './stores/session';
 import { FONT_FILES } from './theme/lettering';
 import { MAX_CONTENT_WIDTH } from './theme/metrics';
+import { ThemeProvider } from './theme/ThemeProvider';
 import { themedStyles, useTheme } from './theme/useTheme';
 
 export function App(): ReactElement {
+  return (
+    <ThemeProvider>
+      <Window />
+    </ThemeProvider>
+  );
+}
+
+function Window(): ReactElement {
   const styles = useStyles();
   const { scheme } = useTheme();
-  const locked = useIsLocked();
   const [fontsLoaded, fontFailure] = useFonts({ ...FONT_FILES, ...ICON_FONT });
   return (
     <SafeAreaProvider style={styles.window}>
@@ -28,12 +36,17 @@ export function App(): ReactElement {
             <SessionGate>
               <SignedIn />
             </SessionGate>
-            {!locked && <NoticeHost />}
+            <UnlockedNotices />
           </View>
         </QueryClientProvider>
       )}
     </SafeAreaProvider>
   );
+}
+
+/** On its own, so that an unlock does not draw the whole app again. */
+function UnlockedNotices(): ReactElement | null {
+  return useIsLocked() ? null : <NoticeHost />;
 }
 
 const useStyles = themedStyles(({ colours }) => ({

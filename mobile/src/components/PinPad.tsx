@@ -1,12 +1,10 @@
 import { PIN_LENGTH } from '@money-transfer/core/limits';
-import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { haptics } from '../platform/haptics';
-import { RADIUS, SPACE } from '../theme/metrics';
-import { themedStyles, useTheme } from '../theme/useTheme';
-import { Icon, type IconName } from './Icon';
+import { useTheme } from '../theme/useTheme';
 import { PinDots } from './PinDots';
-import { Tap } from './Tap';
+import { PinKeys, useKeyGap, type IconKey } from './PinKeys';
 import { Text } from './Text';
 
 interface PinPadProps {
@@ -16,14 +14,9 @@ interface PinPadProps {
   /** Shown beneath the dots while there is no error. */
   hint?: string;
   disabled?: boolean;
-  /** Low, wide keys, for a sheet. */
   compact?: boolean;
-  /** The key left of zero. */
-  extraKey?: { icon: IconName; label: string; onPress: () => unknown };
+  extraKey?: IconKey;
 }
-
-const DIGIT_ROWS = ['123', '456', '789'];
-const SHORT_SCREEN_HEIGHT = 700;
 
 export function PinPad({
   onComplete,
@@ -33,47 +26,20 @@ export function PinPad({
   compact,
   extraKey,
 }: PinPadProps): ReactElement {
-  const styles = useStyles();
   const { colours } = useTheme();
+  const gap = useKeyGap(compact);
   const [pin, setPin] = useState('');
-  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const waiting = pin.length === PIN_LENGTH;
-  const idle = disabled || waiting;
-  const size = compact
-    ? { width: 84, height: isShort ? 44 : 52 }
-    : { width: 72, height: isShort ? 54 : 70 };
-  const gap = { gap: compact || isShort ? SPACE.sm : SPACE.lg };
 
-  async function type(digit: string): Promise<void> {
+  // The keys' handlers know nothing of the PIN, so a digit draws only the dots again.
+  function type(digit: string): void {
     haptics.tick();
-    const typed = pin + digit;
-    setPin(typed);
-    if (typed.length < PIN_LENGTH) return;
-    try {
-      await onComplete(typed);
-    } finally {
-      setPin('');
-    }
+    setPin((typed) => (typed + digit).slice(0, PIN_LENGTH));
   }
-
-  const digitKey = (digit: string): ReactElement => (
-    <Tap
-      key={digit}
-      aria-label={digit}
-      disabled={idle}
-      onPress={() => void type(digit)}
-      style={[styles.key, styles.digit, size]}
-    >
-      <Text variant="heading" weight={500} maxFontSizeMultiplier={1.3}>
-        {digit}
-      </Text>
-    </Tap>
-  );
-  const iconKey = ({ icon, label, onPress }: NonNullable<typeof extraKey>): ReactElement => (
-    <Tap aria-label={label} disabled={idle} onPress={() => onPress()} style={[styles.key, size]}>
-      <Icon name={icon} size={26} colour="brand" />
-    </Tap>
-  );
+  const submit = useEffectEvent(async () => onComplete(pin));
+  useEffect(() => {
+    if (waiting) void submit().finally(() => setPin(''));
+  }, [waiting]);
 
   return (
     <View style={[styles.column, gap]}>
@@ -92,27 +58,21 @@ export function PinPad({
           </Text>
         )}
       </View>
-      <View style={[gap, disabled && styles.disabled]}>
-        {DIGIT_ROWS.map((row) => (
-          <View key={row} style={[styles.row, gap]}>
-            {Array.from(row, digitKey)}
-          </View>
-        ))}
-        <View style={[styles.row, gap]}>
-          {extraKey ? iconKey(extraKey) : <View style={size} />}
-          {digitKey('0')}
-          {iconKey({ icon: 'delete', label: 'Delete', onPress: () => setPin(pin.slice(0, -1)) })}
-        </View>
+      <View style={disabled && styles.disabled}>
+        <PinKeys
+          onDigit={type}
+          onDelete={() => setPin((typed) => typed.slice(0, -1))}
+          disabled={disabled || waiting}
+          compact={compact}
+          extraKey={extraKey}
+        />
       </View>
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   column: { alignItems: 'center' },
   message: { minHeight: 24, justifyContent: 'center' },
-  row: { flexDirection: 'row' },
-  key: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.panel },
-  digit: { borderWidth: 1, borderColor: colours.outline, backgroundColor: colours.surface },
   disabled: { opacity: 0.4 },
-}));
+});

@@ -1,5 +1,10 @@
 import { use, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { lettering, maxScaleOf, type TextVariant, type Weight } from '../theme/lettering';
 import type { ColourName } from '../theme/palette';
 import { enlargeable } from '../theme/text-scale';
@@ -16,6 +21,12 @@ export interface TextProps extends NativeTextProps {
   maxFontSizeMultiplier?: number;
 }
 
+const looks: Record<string, TextStyle> = {};
+
+/** A style that keeps its identity is compiled once in a browser, and never compared on a phone. */
+const lookFor = (key: string, describe: () => TextStyle): TextStyle =>
+  (looks[key] ??= StyleSheet.create({ look: describe() }).look);
+
 export function Text({
   variant = 'body',
   colour = 'text',
@@ -28,7 +39,11 @@ export function Text({
 }: TextProps): ReactElement {
   const { colours } = useTheme();
   const maxScale = Math.min(maxFontSizeMultiplier, use(TextScaleLimitContext));
-  const font = enlargeable(lettering(variant, weight, systemFont), maxScale);
-  const look = { color: colours[colour], textAlign: align };
-  return <NativeText maxFontSizeMultiplier={maxScale} style={[font, look, style]} {...rest} />;
+  const color = colours[colour];
+  const look = lookFor(`${variant} ${weight} ${systemFont} ${maxScale} ${color} ${align}`, () => ({
+    ...enlargeable(lettering(variant, weight, systemFont), maxScale),
+    color,
+    textAlign: align,
+  }));
+  return <NativeText maxFontSizeMultiplier={maxScale} style={[look, style]} {...rest} />;
 }

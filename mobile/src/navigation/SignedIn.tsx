@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
+import { withArrival } from '../components/Arrival';
 import { Confirm } from '../screens/pay/Confirm';
 import { useSessionStore } from '../stores/session';
 import { useTheme } from '../theme/useTheme';
@@ -17,9 +18,13 @@ const SCREENS = FEATURES.flatMap(({ screens = {} }) => Object.entries(screens)) 
   ComponentType,
 ][];
 
+function WhileUnlocked(): ReactElement | null {
+  const unlocked = useSessionStore(({ phase }) => phase === 'unlocked');
+  return unlocked ? <Slot name="WhileUnlocked" props={{}} /> : null;
+}
+
 export function SignedIn(): ReactElement {
   const { scheme, colours } = useTheme();
-  const unlocked = useSessionStore(({ phase }) => phase === 'unlocked');
   const [ready, setReady] = useState(false);
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
@@ -30,7 +35,10 @@ export function SignedIn(): ReactElement {
         documentTitle={{ enabled: false }}
         onReady={() => setReady(true)}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+        <Stack.Navigator
+          screenLayout={withArrival}
+          screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+        >
           <Stack.Screen name="Tabs" component={Tabs} />
           {SCREENS.map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
@@ -38,7 +46,7 @@ export function SignedIn(): ReactElement {
         </Stack.Navigator>
         <Confirm />
         <Slot name="WhileSignedIn" props={{}} />
-        {ready && unlocked && <Slot name="WhileUnlocked" props={{}} />}
+        {ready && <WhileUnlocked />}
       </NavigationContainer>
     </FeaturesContext>
   );

@@ -16,41 +16,50 @@ const ICONS: Record<TabName, IconName> = {
   Settings: 'settings',
 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: TabName;
+  active: boolean;
+}
+
+function TabButton({ name, active, navigation }: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const colour = active ? 'brand' : 'muted';
+  const isMain = name === 'Send';
+  return (
+    <Tap
+      role="tab"
+      aria-label={name}
+      aria-selected={active}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.icon, isMain && styles.main]}>
+        <Icon name={ICONS[name]} size={isMain ? 18 : 22} colour={isMain ? 'onBrand' : colour} />
+      </View>
+      <Text
+        variant="caption"
+        weight={active ? 700 : 500}
+        colour={colour}
+        maxFontSizeMultiplier={1.2}
+      >
+        {name}
+      </Text>
+    </Tap>
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const active = index === state.index;
-        const colour = active ? 'brand' : 'muted';
-        const isMain = name === 'Send';
-        return (
-          <Tap
-            key={key}
-            role="tab"
-            aria-label={name}
-            aria-selected={active}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <View style={[styles.icon, isMain && styles.main]}>
-              <Icon
-                name={ICONS[name as TabName]}
-                size={isMain ? 18 : 22}
-                colour={isMain ? 'onBrand' : colour}
-              />
-            </View>
-            <Text
-              variant="caption"
-              weight={active ? 700 : 500}
-              colour={colour}
-              maxFontSizeMultiplier={1.2}
-            >
-              {name}
-            </Text>
-          </Tap>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          name={name as TabName}
+          active={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

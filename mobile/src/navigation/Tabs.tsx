@@ -1,5 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { withArrival } from '../components/Arrival';
+import { RESTING_TAB } from '../platform/restingTab';
 import { History } from '../screens/history/History';
 import { Home } from '../screens/home/Home';
 import { Send } from '../screens/send/Send';
@@ -9,12 +13,21 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+function Scene({ name, children }: { name: string; children: ReactElement }): ReactElement {
+  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.name === name);
+  return <View style={[{ flex: 1 }, !isChosen && RESTING_TAB]}>{children}</View>;
+}
+
 export function Tabs(): ReactElement {
   const supplied = useFeatures().map((feature) => feature.tabs);
   const cards = supplied.find((tabs) => tabs?.Cards)?.Cards;
   const settings = supplied.find((tabs) => tabs?.Settings)?.Settings;
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+    <Tab.Navigator
+      screenLayout={(scene) => <Scene name={scene.route.name}>{withArrival(scene)}</Scene>}
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <TabBar {...bar} />}
+    >
       <Tab.Screen name="Home" component={Home} />
       {cards && <Tab.Screen name="Cards" component={cards} />}
       <Tab.Screen name="Send" component={Send} />

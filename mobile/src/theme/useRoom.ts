@@ -1,5 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-import { useTextScale } from './text-scale';
+import { createContext, use } from 'react';
 
 /** Widths are in points of text at its usual size, so larger text makes a screen narrower. */
 const ROOMY_WIDTH = 350;
@@ -12,7 +11,11 @@ interface Room {
   cramped: boolean;
 }
 
-export function useRoom(): Room {
-  const width = useWindowDimensions().width / useTextScale();
-  return { roomy: width >= ROOMY_WIDTH, cramped: width < CRAMPED_WIDTH };
-}
+export const roomFor = (width: number): Room => ({
+  roomy: width >= ROOMY_WIDTH,
+  cramped: width < CRAMPED_WIDTH,
+});
+
+export const RoomContext = createContext(roomFor(ROOMY_WIDTH));
+
+export const useRoom = (): Room => use(RoomContext);

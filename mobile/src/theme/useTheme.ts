@@ -1,5 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { useAppearanceStore } from './appearance';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { DARK, DARK_TONES, LIGHT, LIGHT_TONES } from './palette';
 import type { Palette, Swatch, Tone } from './palette';
 
@@ -9,17 +9,14 @@ export interface Theme {
   tones: Record<Tone, Swatch>;
 }
 
-const THEMES: Record<Theme['scheme'], Theme> = {
+export const THEMES: Record<Theme['scheme'], Theme> = {
   light: { scheme: 'light', colours: LIGHT, tones: LIGHT_TONES },
   dark: { scheme: 'dark', colours: DARK, tones: DARK_TONES },
 };
 
-export function useTheme(): Theme {
-  const systemScheme = useColorScheme();
-  const preference = useAppearanceStore((state) => state.preference);
-  const scheme = preference === 'system' ? systemScheme : preference;
-  return scheme === 'dark' ? THEMES.dark : THEMES.light;
-}
+export const ThemeContext = createContext(THEMES.light);
+
+export const useTheme = (): Theme => use(ThemeContext);
 
 /** Makes a hook for a component's styles: `const useStyles = themedStyles(({ colours }) => …)`. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
