@@ -1,5 +1,6 @@
 import { formatNairaShort } from '@money-transfer/core/money';
 import type { ReactElement } from 'react';
+import { chosenLook, unchosenLook } from '../theme/choosable';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
 import { Grid } from './Grid';
@@ -46,10 +47,8 @@ const useStyles = themedStyles(({ colours }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACE.xs,
-    borderWidth: 1,
     borderRadius: RADIUS.tile,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
+    ...unchosenLook(colours),
   },
-  chosen: { borderColor: colours.brand, backgroundColor: colours.tint },
+  chosen: chosenLook(colours),
 }));

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { chosenLook, unchosenLook } from '../theme/choosable';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -32,11 +33,9 @@ const useStyles = themedStyles(({ colours }) => ({
     alignItems: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md + 2,
-    borderWidth: 1,
     borderRadius: RADIUS.round,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
+    ...unchosenLook(colours),
   },
-  chosen: { borderColor: colours.brand, backgroundColor: colours.tint },
+  chosen: chosenLook(colours),
   label: { flexShrink: 1 },
 }));

@@ -1,17 +1,14 @@
 import type { Alert, InboxFilter } from '@money-transfer/core/api/alerts';
-import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { CachedNote } from '../../components/CachedNote';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
+import { PagedList, type More } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { Text } from '../../components/Text';
 import { useInbox } from '../../hooks/useInbox';
 import { useOnline } from '../../hooks/useOnline';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { AlertPanel } from './AlertPanel';
 import { groupByDay, type InboxRow } from './inbox-rows';
@@ -27,9 +24,6 @@ const rowOf = ({ item }: { item: InboxRow }): ReactElement =>
   ) : (
     <AlertPanel alert={item} />
   );
-
-// At the very top, a new alert should push the list down and be seen.
-const KEEP_PLACE = { autoscrollToTopThreshold: 40 };
 
 const fits = (filter: InboxFilter) => (alert: Alert) =>
   filter === 'unread' ? !alert.read : alert.category === filter;
@@ -47,32 +41,22 @@ function Empty({ filter }: { filter: InboxFilter | undefined }): ReactElement {
   );
 }
 
+function moreOf(query: UseInfiniteQueryResult): More {
+  if (!query.hasNextPage) return 'none';
+  if (query.isFetchingNextPage) return 'coming';
+  // The end may have been reached offline, or a refresh may have cut the fetch short.
+  return query.isFetchNextPageError ? 'failed' : 'unasked';
+}
+
 export function InboxList({ filter }: { filter: InboxFilter | undefined }): ReactElement {
   const online = useOnline();
   const everything = useInbox();
   const filtered = useInbox(filter);
   // Offline, a filter works on the stored copy.
   const query = !online && !filtered.data ? everything : filtered;
-  const pull = usePullToRefresh(query.refetch);
 
   function loadMore(): void {
     if (online && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
-  function listEnd(): ReactElement | null {
-    if (!query.hasNextPage) return null;
-    if (!online) {
-      return (
-        <Text colour="muted" align="center" style={styles.day}>
-          Older alerts need a connection.
-        </Text>
-      );
-    }
-    if (query.isFetchingNextPage) return <LoadingState label="Loading older alerts" />;
-    // The end may have been reached offline, or a refresh may have cut the fetch short.
-    if (!query.isFetchNextPageError)
-      return <Button kind="quiet" label="Show older alerts" onPress={loadMore} />;
-    return <ErrorState message="We could not load older alerts." onRetry={loadMore} />;
   }
 
   return (
@@ -80,19 +64,17 @@ export function InboxList({ filter }: { filter: InboxFilter | undefined }): Reac
       <CachedNote query={query} style={styles.note} />
       <QueryState query={query}>
         {(alerts) => (
-          <FlashList
+          <PagedList
             testID="inbox-list"
             data={groupByDay(filter ? alerts.filter(fits(filter)) : alerts, new Date())}
             keyExtractor={keyOf}
             getItemType={typeOf}
             renderItem={rowOf}
             ListEmptyComponent={<Empty filter={filter} />}
-            ListFooterComponent={listEnd()}
-            onEndReached={loadMore}
-            onEndReachedThreshold={1}
-            maintainVisibleContentPosition={KEEP_PLACE}
-            contentContainerStyle={styles.content}
-            {...pull}
+            of="alerts"
+            more={moreOf(query)}
+            loadMore={loadMore}
+            refresh={query.refetch}
           />
         )}
       </QueryState>
@@ -102,6 +84,5 @@ export function InboxList({ filter }: { filter: InboxFilter | undefined }): Reac
 
 const styles = StyleSheet.create({
   note: { paddingHorizontal: GUTTER },
-  content: { paddingHorizontal: GUTTER, paddingBottom: SPACE.lg },
   day: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },
 });

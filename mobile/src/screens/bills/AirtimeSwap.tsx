@@ -1,7 +1,7 @@
 import type { SwapRequest } from '@money-transfer/core/api/swaps';
 import { AMOUNT_RULES } from '@money-transfer/core/limits';
 import { applyRate, formatNaira, formatNairaShort } from '@money-transfer/core/money';
-import { guessNetwork, NETWORK_NAMES, type Network } from '@money-transfer/core/networks';
+import { guessNetwork, type Network } from '@money-transfer/core/networks';
 import { formatPhone } from '@money-transfer/core/phone';
 import { isOpenSwap } from '@money-transfer/core/swaps';
 import { useState, type ReactElement } from 'react';
@@ -13,10 +13,9 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { DetailRows } from '../../components/DetailRows';
 import { FieldMessage } from '../../components/FieldMessage';
-import { Grid } from '../../components/Grid';
+import { NetworkChoice } from '../../components/NetworkChoice';
 import { notify } from '../../components/notices';
 import { Page } from '../../components/Page';
-import { ProviderTile } from '../../components/ProviderTile';
 import { QueryState } from '../../components/QueryState';
 import { Section } from '../../components/Section';
 import { useOnline } from '../../hooks/useOnline';
@@ -106,17 +105,11 @@ export function AirtimeSwap({ navigation }: ScreenProps<'AirtimeSwap'>): ReactEl
         {(offered) => (
           <>
             <Section title={`Network of your number, ${formatPhone(phone)}`}>
-              <Grid columns={4} crampedColumns={2} role="radiogroup" aria-label="Network">
-                {offered.map(({ network }) => (
-                  <ProviderTile
-                    key={network}
-                    provider={network}
-                    name={NETWORK_NAMES[network]}
-                    chosen={network === rate?.network}
-                    onPress={() => setChosenNetwork(network)}
-                  />
-                ))}
-              </Grid>
+              <NetworkChoice
+                networks={offered.map(({ network }) => network)}
+                value={rate?.network}
+                onChange={setChosenNetwork}
+              />
               {!rate && (
                 <FieldMessage
                   hint={

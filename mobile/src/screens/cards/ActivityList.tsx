@@ -2,6 +2,7 @@ import { cardTitle } from '@money-transfer/core/cards';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { DetailRows } from '../../components/DetailRows';
+import { OlderButton } from '../../components/OlderButton';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
 import { Sheet } from '../../components/Sheet';
@@ -30,15 +31,7 @@ export function ActivityList({ card, moves }: CardProps & { moves: CardMoves }):
               <EventRow key={event.key} event={event} onPress={() => open(event)} />
             ))}
           </Panel>
-          {activity.hasNextPage && (
-            <Button
-              kind="secondary"
-              compact
-              label={activity.isFetchNextPageError ? 'That did not load. Try again' : 'Show older'}
-              busy={activity.isFetchingNextPage}
-              onPress={activity.fetchNextPage}
-            />
-          )}
+          <OlderButton label="Show older" query={activity} />
           <Sheet
             visible={!!shown}
             title={shown?.decline ? 'Declined purchase' : (shown?.note ?? '')}

@@ -1,11 +1,9 @@
 import type { Beneficiary } from '@money-transfer/core/api/transfers';
 import { useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { IconButton } from '../../components/IconButton';
 import { Initials } from '../../components/Initials';
 import { ListRow } from '../../components/ListRow';
-import { notify } from '../../components/notices';
 import { Panel } from '../../components/Panel';
+import { RemovalDialog, RemoveButton } from '../../components/Removal';
 import { Sheet } from '../../components/Sheet';
 import { useBeneficiaryChange } from '../../hooks/useTransfers';
 import { removeBeneficiary } from '../../services/transfers';
@@ -26,26 +24,17 @@ export function BeneficiarySheet({
   const [leaving, setLeaving] = useState<Beneficiary>();
   const removal = useBeneficiaryChange(removeBeneficiary);
 
-  function remove({ id }: Beneficiary): void {
-    removal.mutate(id, {
-      onSuccess: () => {
-        setLeaving(undefined);
-        if (saved.every((other) => other.id === id)) onClose();
-      },
-      onError: (failure) => notify.error('Not removed', failure.message),
-    });
-  }
-
   if (leaving) {
     return (
-      <ConfirmDialog
-        visible
-        destructive
+      <RemovalDialog
         title="Remove this beneficiary?"
         message={`${leaving.accountName}, ${leaving.accountNumber} at ${leaving.bankName}.`}
-        confirmLabel="Remove"
-        busy={removal.isPending}
-        onConfirm={() => remove(leaving)}
+        id={leaving.id}
+        removal={removal}
+        onRemoved={() => {
+          setLeaving(undefined);
+          if (saved.every(({ id }) => id === leaving.id)) onClose();
+        }}
         onCancel={() => setLeaving(undefined)}
       />
     );
@@ -65,11 +54,8 @@ export function BeneficiarySheet({
               onChoose(beneficiary);
             }}
             action={
-              <IconButton
-                icon="trash-2"
-                size={18}
-                colour="muted"
-                label={`Remove ${beneficiary.accountName}`}
+              <RemoveButton
+                name={beneficiary.accountName}
                 onPress={() => setLeaving(beneficiary)}
               />
             }

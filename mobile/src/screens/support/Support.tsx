@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { CachedNote } from '../../components/CachedNote';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import { OlderButton } from '../../components/OlderButton';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { QueryState } from '../../components/QueryState';
@@ -45,15 +46,7 @@ export function Support(): ReactElement {
                   />
                 ))}
               </Panel>
-              {query.hasNextPage && (
-                <Button
-                  kind="quiet"
-                  compact
-                  label="Show older tickets"
-                  busy={query.isFetchingNextPage}
-                  onPress={query.fetchNextPage}
-                />
-              )}
+              <OlderButton label="Show older tickets" query={query} />
             </Stack>
           )
         }

@@ -11,6 +11,7 @@ import { memo, type ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import { chosenLook, unchosenLook } from '../../theme/choosable';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 
@@ -91,12 +92,10 @@ const useStyles = themedStyles(({ colours, tones }) => {
       paddingHorizontal: 2,
       paddingBottom: SPACE.xl,
       overflow: 'hidden',
-      borderWidth: 1,
       borderRadius: RADIUS.tile,
-      borderColor: colours.rule,
-      backgroundColor: colours.surface,
+      ...unchosenLook(colours),
     },
-    chosen: { borderColor: colours.brand, backgroundColor: colours.tint },
+    chosen: chosenLook(colours),
     price: { marginTop: SPACE.xs },
     best: { ...band, color: tones.positive.ink, backgroundColor: tones.positive.fill },
     restricted: { ...band, color: tones.waiting.ink, backgroundColor: tones.waiting.fill },

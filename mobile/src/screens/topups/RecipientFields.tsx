@@ -1,11 +1,10 @@
-import { NETWORK_NAMES, NETWORKS } from '@money-transfer/core/networks';
+import { NETWORKS } from '@money-transfer/core/networks';
 import { useState, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { FieldMessage } from '../../components/FieldMessage';
-import { Grid } from '../../components/Grid';
+import { NetworkChoice } from '../../components/NetworkChoice';
 import { IconButton } from '../../components/IconButton';
 import { PickerSheet } from '../../components/PickerSheet';
-import { ProviderTile } from '../../components/ProviderTile';
 import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -80,17 +79,7 @@ export function RecipientFields({ recipient, ref }: RecipientFieldsProps): React
       </Section>
 
       <Stack gap="md">
-        <Grid columns={4} crampedColumns={2} role="radiogroup" aria-label="Network">
-          {NETWORKS.map((choice) => (
-            <ProviderTile
-              key={choice}
-              provider={choice}
-              name={NETWORK_NAMES[choice]}
-              chosen={choice === network}
-              onPress={() => recipient.chooseNetwork(choice)}
-            />
-          ))}
-        </Grid>
+        <NetworkChoice networks={NETWORKS} value={network} onChange={recipient.chooseNetwork} />
         <FieldMessage error={recipient.networkError} hint={recipient.networkHint} />
         <NetworkTrouble networks={network ? [network] : []} />
       </Stack>
