@@ -11,6 +11,7 @@ import { creditWallet } from '../ledger/credit';
 import { postForOperator } from '../ledger/post';
 import { newId } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
+import { lockWallet } from '../ledger/wallets';
 import { findKind, type PaymentKind } from '../payments/kind';
 import { settleWithin } from '../payments/settle';
 import type { Services } from '../services';
@@ -64,10 +65,13 @@ const decidePayment: End = async (services, tx, flag, ending) => {
   return `Payment ${payment.id} is ${status}.`;
 };
 
-/** A payment is flagged as overdue only once, so a dismissal would strand its money. */
 const endOverdue: End = async (services, tx, flag, ending) => {
-  const { payment } = await paymentOf(services, tx, flag);
-  if (ending.action === 'dismiss' && payment.status === 'pending') {
+  // The partner may have decided since the operator read the flag, and its word stands.
+  if (flag.userId) await lockWallet(tx, flag.userId);
+  const { id, status } = (await paymentOf(services, tx, flag)).payment;
+  if (status !== 'pending') return `Payment ${id} was ${status} already. No money moved.`;
+  // A payment is flagged as overdue only once, so a dismissal would strand its money.
+  if (ending.action === 'dismiss') {
     throw new Error('This payment is still pending. Settle or refund it.');
   }
   return decidePayment(services, tx, flag, ending);

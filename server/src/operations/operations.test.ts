@@ -90,6 +90,17 @@ describe('a flagged item', () => {
     expect(await flagOn('pending_too_long', id)).toBeUndefined();
   });
 
+  it('refunds no overdue payment that the partner has just delivered', async () => {
+    const user = await world.createUser({ balanceKobo: naira(100) });
+    const { id } = await airtimeWith('code:099', user);
+    await world.advance(DAY_MS);
+    const flag = await flagOn('pending_too_long', id);
+    await world.control('notice', { transactionId: id, outcome: 'successful' });
+
+    expect(await end(flag, { action: 'refund' })).toContain('successful already');
+    expect(await user.balanceKobo()).toBe(0);
+  });
+
   it('gives suspense money to a wallet or back to the bank, and never just drops it', async () => {
     const user = await world.createUser();
     await user.credit(300, { accountNumber: '0000000001' });
