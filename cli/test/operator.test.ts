@@ -25,6 +25,11 @@ async function withDemo(work) {
   await work(visit(demo)).finally(() => demo.stop());
 }
 
+async function change(statement) {
+  const { db, close } = await openDatabase({ directory: join(data, 'server') }, pino());
+  await statement.execute(db).finally(close);
+}
+
 beforeAll(() =>
   withDemo(async ({ signUp, control }) => {
     user = await signUp(10_000);
@@ -53,6 +58,9 @@ it('starts nothing without its settings, its folder, or the folder to itself', a
     saying(1, 'holds no demo'),
   );
   expect(await run('user', 'lock', user.phone)).toEqual(saying(1, '--reason'));
+  expect(await run('user', 'lock', user.phone, '--reason', ' ')).toEqual(
+    saying(1, 'Enter the reason'),
+  );
   expect(await run('reconcile', '--day', '2999-01-01')).toEqual(saying(1, 'has not begun'));
   expect(whileRunning).toEqual(saying(1, 'Another process is using'));
 });
@@ -99,11 +107,12 @@ it(
   },
 );
 
-it('passes the audit, until a balance is tampered with', async () => {
+it('passes the audit, until a balance is tampered with or the database is newer', async () => {
   expect(await run('audit')).toEqual(saying(0, 'The books are right'));
-  const { db, close } = await openDatabase({ directory: join(data, 'server') }, pino());
-  await sql`UPDATE wallets SET balance_kobo = balance_kobo + 1`.execute(db).finally(close);
+  await change(sql`UPDATE wallets SET balance_kobo = balance_kobo + 1`);
   expect(await run('audit')).toEqual(
     saying(1, 'Not true, in 1 case: Each wallet equals its entries'),
   );
+  await change(sql`INSERT INTO kysely_migration VALUES ('999-later', '2030-01-01')`);
+  expect(await run('audit')).toEqual(saying(1, 'newer than this release'));
 });

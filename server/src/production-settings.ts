@@ -3,6 +3,7 @@ import {
   type PartnerAccess,
   type PartnerName,
 } from '@money-transfer/core/partners/common';
+import Fastify from 'fastify';
 import { z } from 'zod';
 import type { Settings } from './settings';
 
@@ -35,9 +36,27 @@ const Port = z.coerce
 const PartnerUrl = Required.refine((text) => {
   const url = URL.parse(text);
   return url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.test(url.hostname));
-}, 'must be an https address, or http on this machine').transform((url) => url.replace(/\/+$/, ''));
+}, 'must be an https address, or http on this machine')
+  .regex(/^[^?#]*$/, 'must have no ? or #, since paths are added to its end')
+  .transform((url) => url.replace(/\/+$/, ''));
+
+const ApiKey = Required.regex(/^[ -~]+$/, 'must be plain ASCII, on one line');
 
 const DatabaseUrl = Required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://');
+
+/** Fastify has the last word on what it can trust. */
+function areProxies(trustProxy: string[]): boolean {
+  try {
+    return Boolean(Fastify({ trustProxy }));
+  } catch {
+    return false;
+  }
+}
+
+const Proxies = z
+  .string()
+  .transform(list)
+  .refine(areProxies, 'must be addresses or ranges such as 10.0.0.0/8, with commas between');
 
 const LogLevel = z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error');
 
@@ -59,7 +78,7 @@ export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
       partner,
       {
         url: read(`${prefix}_URL`, PartnerUrl),
-        apiKey: read(`${prefix}_API_KEY`, Required),
+        apiKey: read(`${prefix}_API_KEY`, ApiKey),
         noticeSecrets: read(
           `${prefix}_NOTICE_SECRETS`,
           sendsNotices ? secrets(24) : secrets(24).default([]),
@@ -76,9 +95,10 @@ export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
     port: read('PORT', Port.default(4000)),
     database: { url: read('DATABASE_URL', DatabaseUrl) },
     secretKeys: read('SECRET_KEYS', secrets(32)),
+    retiredKeys: read('RETIRED_KEYS', secrets(32).optional()),
     partners: Object.fromEntries(PARTNERS.map(readPartner)) as Settings['partners'],
     logLevel: read('LOG_LEVEL', LogLevel.default('info')),
-    trustedProxies: read('TRUSTED_PROXIES', z.string().transform(list).optional()),
+    trustedProxies: read('TRUSTED_PROXIES', Proxies.optional()),
     metrics: metricsPort === undefined ? undefined : { host: metricsHost, port: metricsPort },
   };
   if (faults.length > 0) throw new Error(`These settings need fixing:\n${faults.join('\n')}`);

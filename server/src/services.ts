@@ -40,7 +40,7 @@ export async function openServices(
     { level: settings.logLevel ?? 'info', redact: ['err.detail', 'err.where', 'err.client'] },
     logTo,
   );
-  const keys = createKeyring(settings.secretKeys);
+  const keys = createKeyring(settings.secretKeys, settings.retiredKeys);
   const database = await openDatabase(settings.database, log);
   try {
     await migrate(database.db, settings.mode, features);

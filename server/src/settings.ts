@@ -12,6 +12,8 @@ export interface Settings {
   database: DatabaseLocation;
   /** Base64, 32 bytes each. The first makes new secrets; the rest still open old ones. */
   secretKeys: string[];
+  /** Old keys that only check the passwords and PINs which they hashed. */
+  retiredKeys?: string[];
   partners: Record<PartnerName, PartnerAccess>;
   /** The app's web build, served at /app in the demo. */
   appDirectory?: string;

@@ -1,34 +1,29 @@
 import { randomBytes } from 'node:crypto';
-import { userInfo } from 'node:os';
 import { readEmail, readFirstName } from '@money-transfer/core/fields';
 import { createAgent, disableAgent } from '@money-transfer/server/support/agents';
 import { Command } from 'commander';
-import { operatorCommand, typedArgument, withServices, type OperatorOptions } from '../operator';
-
-interface AgentOptions extends OperatorOptions {
-  by: string;
-}
+import { withServices } from '../installation';
+import { actorOf, signedCommand, type SignedOptions } from '../mandate';
+import { typedArgument } from '../typed-argument';
 
 const agentCommand = (name: string): Command =>
-  operatorCommand(name)
-    .argument('<email>', 'what the agent signs in with', typedArgument(readEmail))
-    .option('--by <name>', 'who, for the audit log', userInfo().username);
+  signedCommand(name).argument('<email>', 'what the agent signs in with', typedArgument(readEmail));
 
 const create = agentCommand('create')
   .description('add an agent, or bring back a disabled one, and print a new password')
   .requiredOption('--name <name>', 'shown to customers', typedArgument(readFirstName))
-  .action(async (email: string, { name, by, ...options }: AgentOptions & { name: string }) => {
+  .action(async (email: string, { name, ...options }: SignedOptions & { name: string }) => {
     const password = randomBytes(15).toString('base64url');
     await withServices(options, (services) =>
-      createAgent(services, `operator:${by}`, { email, name, password }),
+      createAgent(services, actorOf(options), { email, name, password }),
     );
     console.log(`${email} can sign in at /console. The password is shown only now:\n${password}`);
   });
 
 const disable = agentCommand('disable')
   .description('sign an agent out everywhere, and keep them out')
-  .action(async (email: string, { by, ...options }: AgentOptions) => {
-    await withServices(options, (services) => disableAgent(services, `operator:${by}`, email));
+  .action(async (email: string, options: SignedOptions) => {
+    await withServices(options, (services) => disableAgent(services, actorOf(options), email));
     console.log(`${email} is disabled and signed out.`);
   });
 

@@ -1,18 +1,26 @@
 import { countOf } from '@money-transfer/core/words';
 import { openDatabase } from '@money-transfer/server/db/database';
+import { refuseNewerDatabase, stampOf } from '@money-transfer/server/db/migrate';
+import { FEATURES } from '@money-transfer/server/features';
 import { audit as checkBooks, type AuditReport } from '@money-transfer/server/operations/audit';
 import type { DatabaseLocation } from '@money-transfer/server/settings';
 import { pino } from 'pino';
 import { openDemoData } from '../demo/data-folder';
-import { existingDemoFolder, operatorCommand, type OperatorOptions } from '../operator';
+import { existingDemoFolder, operatorCommand, type OperatorOptions } from '../installation';
 
 async function auditAt(location: DatabaseLocation): Promise<AuditReport> {
   const { db, close } = await openDatabase(location, pino(process.stderr));
-  const startedMs = performance.now();
-  return checkBooks(db, (step, steps, claim) => {
-    const seconds = ((performance.now() - startedMs) / 1000).toFixed(1);
-    console.error(`[${step}/${steps}, ${seconds} s] ${claim}`);
-  }).finally(close);
+  try {
+    if (!(await stampOf(db))) throw new Error('That database holds no books of ours.');
+    await refuseNewerDatabase(db, FEATURES);
+    const startedMs = performance.now();
+    return await checkBooks(db, (step, steps, claim) => {
+      const seconds = ((performance.now() - startedMs) / 1000).toFixed(1);
+      console.error(`[${step}/${steps}, ${seconds} s] ${claim}`);
+    });
+  } finally {
+    await close();
+  }
 }
 
 /** It only reads, so a live PostgreSQL needs nothing but its address. */

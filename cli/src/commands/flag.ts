@@ -5,15 +5,9 @@ import { readPhone } from '@money-transfer/core/phone';
 import { endFlag } from '@money-transfer/server/operations/end-flag';
 import type { Ending } from '@money-transfer/server/operations/endings';
 import { Command, InvalidArgumentError } from 'commander';
-import {
-  auditedCommand,
-  mandateOf,
-  operatorCommand,
-  typedArgument,
-  withServices,
-  type AuditedOptions,
-  type OperatorOptions,
-} from '../operator';
+import { operatorCommand, withServices, type OperatorOptions } from '../installation';
+import { auditedCommand, mandateOf, type AuditedOptions } from '../mandate';
+import { typedArgument } from '../typed-argument';
 
 const LISTED_AT_MOST = 500;
 

@@ -2,7 +2,7 @@ import { Day } from '@money-transfer/core/api/common';
 import { watDay } from '@money-transfer/core/time';
 import { reconcile as compare, yesterday } from '@money-transfer/server/operations/reconcile';
 import { InvalidArgumentError } from 'commander';
-import { operatorCommand, withServices, type OperatorOptions } from '../operator';
+import { operatorCommand, withServices, type OperatorOptions } from '../installation';
 
 function readDay(text: string): string {
   if (!Day.safeParse(text).success)

@@ -5,13 +5,9 @@ import {
   type Restoration,
 } from '@money-transfer/server/operations/users';
 import { Command } from 'commander';
-import {
-  auditedCommand,
-  mandateOf,
-  typedArgument,
-  withServices,
-  type AuditedOptions,
-} from '../operator';
+import { withServices } from '../installation';
+import { auditedCommand, mandateOf, type AuditedOptions } from '../mandate';
+import { typedArgument } from '../typed-argument';
 
 const onUser = (name: string, description: string): Command =>
   auditedCommand(name)

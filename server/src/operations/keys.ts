@@ -25,25 +25,36 @@ export async function countKeyUse(db: Db): Promise<KeyUse[]> {
   return rows;
 }
 
+export const describeUse = ({ credentials, sealed }: Omit<KeyUse, 'id'>): string =>
+  `${credentials} passwords and PINs and ${sealed} sealed records`;
+
+function requireKey(keys: Keyring, use: KeyUse): void {
+  const { id, sealed } = use;
+  if (keys.ids.includes(id) || (sealed === 0 && keys.retiredIds.includes(id))) return;
+  const cure =
+    sealed > 0
+      ? 'Put it back, after the new key, and run `money-transfer keys --reseal`.'
+      : 'Put it in RETIRED_KEYS.';
+  throw new Error(`SECRET_KEYS lacks key ${id}, which still guards ${describeUse(use)}. ${cure}`);
+}
+
 /** Refuses to start without a key that users still depend on, which would lock them out. */
 export async function requireKeysInUse(db: Db, keys: Keyring): Promise<void> {
-  const dropped = await db
-    .selectFrom('secretKeys')
-    .select('id')
-    .where('id', 'not in', keys.ids)
-    .execute();
-  if (dropped.length > 0) {
-    const missed = (await countKeyUse(db)).find(({ id }) => !keys.ids.includes(id));
-    if (missed) {
-      throw new Error(
-        `SECRET_KEYS lacks key ${missed.id}, which still guards ${missed.credentials} passwords and PINs and ${missed.sealed} sealed records. Put it back, after the new key.`,
-      );
-    }
-    await db.deleteFrom('secretKeys').where('id', 'not in', keys.ids).execute();
+  const recorded = await db.selectFrom('secretKeys').selectAll().execute();
+  const demoted = recorded.filter(
+    ({ id, retired }) => !keys.ids.includes(id) && !(retired && keys.retiredIds.includes(id)),
+  );
+  // Counting is slow, so it is done only at the first start after a key was retired or dropped.
+  if (demoted.length > 0) for (const use of await countKeyUse(db)) requireKey(keys, use);
+  for (const { id } of demoted) {
+    const change = keys.retiredIds.includes(id)
+      ? db.updateTable('secretKeys').set({ retired: true }).where('id', '=', id)
+      : db.deleteFrom('secretKeys').where('id', '=', id);
+    await change.execute();
   }
   await db
     .insertInto('secretKeys')
-    .values({ id: keys.currentId })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ id: keys.currentId, retired: false })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ retired: false }))
     .execute();
 }

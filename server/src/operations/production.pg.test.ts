@@ -22,6 +22,10 @@ it('names every setting that is wrong, and shows no value', () => {
     SECRET_KEYS: 'hunter2',
     BANK_URL: 'http://bank.example',
     PORT: 'eighty',
+    BILLER_URL: 'https://biller.example/?key=hunter2',
+    BILLER_API_KEY: 'hunter2\nhunter2',
+    TRUSTED_PROXIES: 'loopback, 10.0.0.0/33',
+    RETIRED_KEYS: 'hunter2',
   };
   for (const fault of [
     'DATABASE_URL must start',
@@ -29,10 +33,17 @@ it('names every setting that is wrong, and shows no value', () => {
     'BANK_URL must be an https',
     'PORT must be a port',
     'SMS_URL is not set',
+    'BILLER_URL must have no ?',
+    'BILLER_API_KEY must be plain',
+    'TRUSTED_PROXIES must be addresses',
+    'RETIRED_KEYS must be base64',
   ]) {
     expect(() => readProductionSettings(env)).toThrow(fault);
   }
   expect(() => readProductionSettings(env)).not.toThrow('hunter2');
+  expect(() => readProductionSettings({ TRUSTED_PROXIES: 'loopback, 10.0.0.0/8' })).not.toThrow(
+    'TRUSTED',
+  );
 });
 
 it('migrates once when nodes start together, and refuses the other mode and a newer database', async () => {
@@ -67,6 +78,28 @@ it('rotates its secret key with nobody locked out', async () => {
   expect(await countKeyUse(world.db)).toEqual([{ id: keys.currentId, credentials: 3, sealed: 1 }]);
 
   await world.restart({ secretKeys: [newKey] });
+  await ok(phone.raw.post('/payments', user.airtime(naira(100))));
+});
+
+it('retires a key that dormant users need: their secrets work, and its tokens do not', async () => {
+  const world = await production();
+  const [oldKey, newKey] = [world.settings.secretKeys[0], newSecret()];
+  const user = await world.createUser({ balanceKobo: naira(500) });
+  const retired = { secretKeys: [newKey], retiredKeys: [oldKey] };
+  const start = (keys) => startServer({ ...world.settings, logLevel: 'silent', ...keys });
+
+  await expect(start(retired)).rejects.toThrow('run `money-transfer keys --reseal`');
+  await world.restart({ secretKeys: [newKey, oldKey] });
+  await reseal(world.db, world.server.services.keys);
+  await ok(user.raw.get('/wallet'));
+  await world.restart(retired);
+  await expect(start({ secretKeys: [newKey], retiredKeys: [] })).rejects.toThrow(
+    'Put it in RETIRED_KEYS',
+  );
+  expect((await user.raw.get('/wallet')).status).toBe(401);
+
+  const phone = await user.addDevice();
+  await world.restart({ secretKeys: [newKey], retiredKeys: [] });
   await ok(phone.raw.post('/payments', user.airtime(naira(100))));
 });
 

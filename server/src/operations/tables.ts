@@ -3,7 +3,7 @@ import type { OrderPartner } from '@money-transfer/core/partners/common';
 declare module '../db/tables' {
   interface Tables {
     /** Each key that has ever made secrets here, until nothing depends on it. */
-    secretKeys: { id: string };
+    secretKeys: { id: string; retired: boolean };
     reconciledDays: { partner: OrderPartner; day: string };
     /** What recent statements listed, which shows up our records that none of them did. */
     statementLines: { partner: OrderPartner; key: string; day: string };
@@ -22,4 +22,6 @@ export const migrations = {
       day date NOT NULL,
       PRIMARY KEY (partner, key)
     );`,
+
+  '098-retired-keys': 'ALTER TABLE secret_keys ADD retired boolean NOT NULL DEFAULT false;',
 };
