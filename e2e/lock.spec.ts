@@ -95,9 +95,11 @@ test('after an unlock Home shows what it had, then one reply makes it fresh', as
 
   let release = () => {};
   const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route('**/overview', (route) => released.then(() => route.continue()));
+  await page.route('**/auth/unlock', (route) => released.then(() => route.continue()));
+  await page.route('**/overview', () => {});
   await page.goto('/app/');
-  await unlock(page, user);
+  await enterPin(page, user.signInPin);
+  await expect(balance(page)).toBeVisible();
   await expect(balance(page)).toHaveText('₦1,000.00');
   release();
   await expect(balance(page)).toHaveText('₦1,500.00');

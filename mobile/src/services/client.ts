@@ -2,7 +2,7 @@ import type { Tokens } from '@money-transfer/core/api/auth';
 import type { AxiosRequestConfig } from 'axios';
 import { useSessionStore } from '../stores/session';
 import { failedWith, RequestFailure } from './failure';
-import { showLock, untilUnlocked } from './lock';
+import { showLock, untilUnlockAnswered, untilUnlocked } from './lock';
 import { endSessionIfRevoked, keepTokens } from './session';
 import { exchange, postOpenly } from './transport';
 
@@ -30,7 +30,7 @@ async function refreshTokens(): Promise<void> {
 
 async function sendSigned<Reply>(request: AxiosRequestConfig, mayRefresh: boolean): Promise<Reply> {
   // A read waits behind the lock. A write is never held back to be sent later.
-  if (request.method === 'get') await untilUnlocked();
+  await (request.method === 'get' ? untilUnlocked() : untilUnlockAnswered());
   const { accessToken, phone } = useSessionStore.getState();
   if (accessToken === null) throw new RequestFailure(403, NOT_UNLOCKED);
   const isCurrent = (): boolean => useSessionStore.getState().accessToken === accessToken;
