@@ -28,10 +28,12 @@ const purchaseFrom = (bought: Bought): TopUpPurchase => stored(purchaseIn(bought
 
 export async function readHabits({ db, clock }: Services, userId: string): Promise<TopUpHabits> {
   const latest = await selectLatest(db, userId, PURCHASES_READ);
-  const keys = latest.map((row) => purchaseKey(purchaseFrom(row)));
-  const distinct = latest
-    .filter((_row, index) => keys.indexOf(stored(keys[index])) === index)
-    .slice(0, MAX_RECENT);
+  const newestOfEach = new Map<string, Latest>();
+  for (const row of latest) {
+    const key = purchaseKey(purchaseFrom(row));
+    if (!newestOfEach.has(key)) newestOfEach.set(key, row);
+  }
+  const distinct = [...newestOfEach.values()].slice(0, MAX_RECENT);
   const priced = await priceToday(db, distinct.map(purchaseFrom));
 
   return {

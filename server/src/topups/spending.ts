@@ -11,7 +11,8 @@ const PURCHASES_READ = 2_000;
 interface Total {
   /** A row totals either a type in a month, or a phone. */
   type: string | null;
-  month: string | null;
+  /** Counted from 1, oldest first. */
+  month: number | null;
   phone: string | null;
   totalKobo: number;
   purchases: number;
@@ -22,15 +23,12 @@ const selectTotals = statement<Total>(`
     coalesce(sum(amount_kobo) FILTER (WHERE status = 'successful'), 0) AS total_kobo
   FROM unnest('{airtime,data}'::text[]) AS kind, LATERAL (
     SELECT type, status, amount_kobo, counterparty->>'phone' AS phone,
-      to_char(created_at AT TIME ZONE INTERVAL '01:00', 'YYYY-MM') AS month
-    FROM transactions WHERE user_id = $1 AND type = kind AND created_at >= $2
+      width_bucket(created_at, $2::timestamptz[]) AS month
+    FROM transactions WHERE user_id = $1 AND type = kind AND created_at >= ($2::timestamptz[])[1]
     ORDER BY created_at DESC LIMIT $3
   ) AS latest
   GROUP BY GROUPING SETS ((type, month), (phone))
   ORDER BY total_kobo DESC, phone`);
-
-const monthBefore = (now: Date, monthsBack: number): string =>
-  watMonth(monthsAfter(now, -monthsBack));
 
 /** What was delivered in the last six months. Refunded and pending purchases are left out. */
 export async function readSpending(
@@ -38,22 +36,21 @@ export async function readSpending(
   userId: string,
 ): Promise<TopUpSpending> {
   const now = clock.now();
-  const since = startOfWatDay(`${monthBefore(now, MONTHS_SHOWN - 1)}-01`);
-  const totals = await selectTotals(db, userId, since, PURCHASES_READ);
-  const spentKobo = (type: string, month: string): number =>
-    totals.find((total) => total.type === type && total.month === month)?.totalKobo ?? 0;
+  const months = Array.from({ length: MONTHS_SHOWN }, (_, ago) => watMonth(monthsAfter(now, -ago)));
+  const starts = months.map((month) => startOfWatDay(`${month}-01`)).reverse();
+  const totals = await selectTotals(db, userId, starts, PURCHASES_READ);
+  const spentKobo = (type: string, ago: number): number =>
+    totals.find((total) => total.type === type && total.month === MONTHS_SHOWN - ago)?.totalKobo ??
+    0;
   const purchasesOf = (type: string): number =>
     totals.reduce((count, total) => count + (total.type === type ? total.purchases : 0), 0);
 
   return {
-    months: Array.from({ length: MONTHS_SHOWN }, (_, monthsBack) => {
-      const month = monthBefore(now, monthsBack);
-      return {
-        month,
-        airtimeKobo: spentKobo('airtime', month),
-        dataKobo: spentKobo('data', month),
-      };
-    }),
+    months: months.map((month, ago) => ({
+      month,
+      airtimeKobo: spentKobo('airtime', ago),
+      dataKobo: spentKobo('data', ago),
+    })),
     people: totals
       .flatMap(({ phone, totalKobo }) => (phone && totalKobo > 0 ? { phone, totalKobo } : []))
       .slice(0, PEOPLE_SHOWN),

@@ -43,11 +43,12 @@ export function lookupPages(scope: Api, services: Services): void {
     { schema: { params: IdParams, querystring: PageQuery } },
     async ({ agent, params: { id }, query }, reply) => {
       await recordLook(services, agent, 'customer.view', id);
-      return render(reply, 'customer', {
-        customer: await readCustomer(db, id),
-        tickets: (await listTickets(db, id)).items,
-        page: await listTransactions(db, id, { ...query, limit: HISTORY_PAGE_SIZE }),
-      });
+      const [customer, { items: tickets }, page] = await Promise.all([
+        readCustomer(db, id),
+        listTickets(db, id),
+        listTransactions(db, id, { ...query, limit: HISTORY_PAGE_SIZE }),
+      ]);
+      return render(reply, 'customer', { customer, tickets, page });
     },
   );
 
