@@ -4,6 +4,7 @@ import {
   type PartnerName,
 } from '@money-transfer/core/partners/common';
 import Fastify from 'fastify';
+import pg from 'pg';
 import { z } from 'zod';
 import type { Settings } from './settings';
 
@@ -42,21 +43,30 @@ const PartnerUrl = Required.refine((text) => {
 
 const ApiKey = Required.regex(/^[ -~]+$/, 'must be plain ASCII, on one line');
 
-const DatabaseUrl = Required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://');
+/** The library that will use a setting has the last word on it. */
+const takenBy =
+  <Value>(use: (value: Value) => unknown) =>
+  (value: Value): boolean => {
+    try {
+      use(value);
+      return true;
+    } catch {
+      return false;
+    }
+  };
 
-/** Fastify has the last word on what it can trust. */
-function areProxies(trustProxy: string[]): boolean {
-  try {
-    return Boolean(Fastify({ trustProxy }));
-  } catch {
-    return false;
-  }
-}
+const DatabaseUrl = Required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://').refine(
+  takenBy((connectionString) => new pg.Client({ connectionString })),
+  'cannot be read. Percent-encode any # or / in its password, and check any file that it names',
+);
 
 const Proxies = z
   .string()
   .transform(list)
-  .refine(areProxies, 'must be addresses or ranges such as 10.0.0.0/8, with commas between');
+  .refine(
+    takenBy((trustProxy) => Fastify({ trustProxy })),
+    'must be addresses or ranges such as 10.0.0.0/8, with commas between',
+  );
 
 const LogLevel = z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error');
 

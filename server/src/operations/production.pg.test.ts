@@ -41,6 +41,9 @@ it('names every setting that is wrong, and shows no value', () => {
     expect(() => readProductionSettings(env)).toThrow(fault);
   }
   expect(() => readProductionSettings(env)).not.toThrow('hunter2');
+  expect(() =>
+    readProductionSettings({ DATABASE_URL: 'postgres://me:hunter#2@db/wallet' }),
+  ).toThrow('DATABASE_URL cannot be read');
   expect(() => readProductionSettings({ TRUSTED_PROXIES: 'loopback, 10.0.0.0/8' })).not.toThrow(
     'TRUSTED',
   );
