@@ -191,6 +191,19 @@ describe('the lock', () => {
     expect((await user.raw.get('/wallet')).body.code).toBe('token_expired');
   });
 
+  it('sends the overview with the tokens, but only when asked and for the right PIN', async () => {
+    const user = await world.createUser();
+    const overview = await ok(user.api.get('/overview'));
+    const unlock = (more) =>
+      auth('unlock', { refreshToken: user.refreshToken, pin: SIGN_IN_PIN, ...more });
+
+    expect(await ok(unlock({}))).not.toHaveProperty('overview');
+    expect((await ok(unlock({ withOverview: true }))).overview).toEqual(overview);
+    const refusal = await unlock({ withOverview: true, pin: '0000' });
+    expect(refusal.status).toBe(422);
+    expect(refusal.body).not.toHaveProperty('overview');
+  });
+
   it('falls after 15 idle minutes, and not while the user is busy', async () => {
     const user = await world.createUser();
     await world.advance(9 * MINUTE_MS);

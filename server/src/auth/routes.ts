@@ -8,6 +8,7 @@ import {
   SignInRequest,
   SignUpRequest,
   Tokens,
+  Unlocked,
   Verified,
   VerifyRequest,
 } from '@money-transfer/core/api/auth';
@@ -47,14 +48,15 @@ export function signInRoutes(api: Api, services: Services): void {
   step('pins', 'Set both PINs, or confirm them on a new device', [PinsRequest, Tokens], (body) =>
     setOrConfirmPins(services, body),
   );
-  step('unlock', 'Unlock with the sign-in PIN', [PinUnlockRequest, Tokens], (body) =>
-    unlockWithPin(services, body.refreshToken, body.pin),
+  step('unlock', 'Unlock with the sign-in PIN', [PinUnlockRequest, Unlocked], (body) =>
+    unlockWithPin(services, body.refreshToken, body.pin, body.withOverview),
   );
   step(
     'unlock/biometric',
     "Unlock with the device's secret",
-    [BiometricUnlockRequest, Tokens],
-    (body) => unlockWithBiometrics(services, body.refreshToken, body.biometricSecret),
+    [BiometricUnlockRequest, Unlocked],
+    (body) =>
+      unlockWithBiometrics(services, body.refreshToken, body.biometricSecret, body.withOverview),
   );
   step('refresh', 'Renew the tokens of an unlocked device', [SessionRequest, Tokens], (body) =>
     refresh(services, body.refreshToken),
