@@ -118,4 +118,6 @@ export const migrations = {
       created_at timestamptz NOT NULL,
       UNIQUE (ticket_id, reference)
     );`,
+
+  '092-ticket-history': 'CREATE INDEX tickets_history ON tickets (user_id, created_at, id);',
 };

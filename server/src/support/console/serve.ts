@@ -3,22 +3,19 @@ import cookies from '@fastify/cookie';
 import csrf from '@fastify/csrf-protection';
 import forms from '@fastify/formbody';
 import files from '@fastify/static';
-import views from '@fastify/view';
 import type { Problem } from '@money-transfer/core/api/common';
 import { BRAND_ASSETS } from '@money-transfer/core/web/brand';
-import { Eta } from 'eta';
 import type { FastifyError } from 'fastify';
 import type { Api } from '../../http/api';
 import { notFound, Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
 import { flagPages } from './flag-pages';
 import { lookupPages } from './lookup-pages';
+import { fillTemplate, HTML } from './render';
 import { cookieOptions, requireAgent, signInPages } from './sign-in-pages';
 import { ticketPages } from './ticket-pages';
-import { WORDING } from './wording';
 
-const folder = (name: string): string =>
-  fileURLToPath(new URL(`./assets/${name}`, import.meta.url));
+const PUBLIC_FOLDER = fileURLToPath(new URL('./assets/public', import.meta.url));
 
 // The console has no script at all.
 const POLICY = [
@@ -45,8 +42,8 @@ function showProblemsAsPages(scope: Api): void {
   scope.addHook('onSend', async (_request, reply, payload) => {
     reply.header('content-security-policy', POLICY);
     if (!String(reply.getHeader('content-type')).includes('json')) return payload;
-    reply.type('text/html; charset=utf-8');
-    return reply.viewAsync('problem', JSON.parse(String(payload)) as Problem);
+    reply.type(HTML);
+    return fillTemplate('problem', JSON.parse(String(payload)) as Problem);
   });
 }
 
@@ -54,12 +51,6 @@ async function servePages(scope: Api, services: Services): Promise<void> {
   await scope.register(cookies);
   await scope.register(forms);
   await scope.register(csrf, { cookieOpts: cookieOptions(services), logLevel: 'debug' });
-  await scope.register(views, {
-    engine: { eta: new Eta() },
-    root: folder('views'),
-    production: true,
-    defaultContext: WORDING,
-  });
   showProblemsAsPages(scope);
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, hide: true };
@@ -77,7 +68,7 @@ async function servePages(scope: Api, services: Services): Promise<void> {
 
 /** The agents' console: plain pages and forms under /console. */
 export async function serveConsole(api: Api, services: Services): Promise<void> {
-  const root = [folder('public'), fileURLToPath(BRAND_ASSETS)];
+  const root = [PUBLIC_FOLDER, fileURLToPath(BRAND_ASSETS)];
   await api.register(files, { root, prefix: '/console/static', wildcard: false });
   await api.register((scope: Api) => servePages(scope, services), { prefix: '/console' });
 }
