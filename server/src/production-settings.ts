@@ -56,7 +56,7 @@ const takenBy =
   };
 
 const DatabaseUrl = Required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://').refine(
-  takenBy((connectionString) => new pg.Client({ connectionString })),
+  takenBy((connectionString: string) => new pg.Client({ connectionString })),
   'cannot be read. Percent-encode any # or / in its password, and check any file that it names',
 );
 
@@ -64,7 +64,7 @@ const Proxies = z
   .string()
   .transform(list)
   .refine(
-    takenBy((trustProxy) => Fastify({ trustProxy })),
+    takenBy((trustProxy: string[]) => Fastify({ trustProxy })),
     'must be addresses or ranges such as 10.0.0.0/8, with commas between',
   );
 
