@@ -1,4 +1,4 @@
-import { banner, bell, channelsAbout, inboxRows } from './support/alerts';
+import { bell, channelsAbout, inboxRows, tapBanner } from './support/alerts';
 import { cutOffServer } from './support/connection';
 import { expect, test } from './support/fixtures';
 import { button, field, heading, openApp, restart } from './support/screens';
@@ -70,8 +70,7 @@ test('time away ends in one summary, and the inbox pages to the oldest alert', a
     await sandbox.credit(user.accountNumber, count * 100);
   await page.unroute('**/alerts/feed*');
 
-  await expect(banner(page, '60 new alerts')).toContainText('60 payments in.');
-  await banner(page, '60 new alerts').click();
+  await tapBanner(page, '60 new alerts60 payments in.');
   await expect(shown(page, '61 unread')).toBeVisible();
   await page.getByTestId('inbox-list').hover();
   await expect(async () => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page as List } from '@money-transfer/core/api/common';
 import type { Swap } from '@money-transfer/core/api/swaps';
 import { naira } from '@money-transfer/core/money';
-import { allowNotifications, banner, bell, inboxRows } from './support/alerts';
+import { allowNotifications, bell, inboxRows, tapBanner } from './support/alerts';
 import { issueCard, openCard, pressWithPin } from './support/cards';
 import { link, openConsole } from './support/console';
 import { expect, test } from './support/fixtures';
@@ -64,16 +64,16 @@ test("an alert about one card opens it over another card's page", async ({
   await pressWithPin(page, 'Reveal', user.transactionPin);
 
   await rides.run('authorise', naira(900), { merchant: 'Bolt' });
-  await banner(page, 'Bolt').click();
+  await tapBanner(page, 'Bolt');
   await expect(row(page, /^Bolt, ₦900.00, On hold/)).toBeVisible();
   await expect(button(page, 'Reveal')).toBeVisible();
   await expect(shown(page, 'Security code')).toBeHidden();
 
   await rides.run('authorise', naira(1_500), { merchant: 'Jumia' });
-  await banner(page, 'Jumia').click();
+  await tapBanner(page, 'Jumia');
   await expect(field(page, 'Amount')).toHaveValue('400');
   await books.run('authorise', naira(3_250), { merchant: 'Konga' });
-  await banner(page, 'Konga').click();
+  await tapBanner(page, 'Konga');
   await expect(shown(page, `Books •••• ${books.last4}`)).toBeVisible();
   await expect(field(page, 'Amount')).toHaveValue('250');
 });
@@ -92,7 +92,7 @@ test("a rejected swap's alert opens the swap, with its reason", async ({
 
   const [swap] = (await user.api.get<List<Swap>>('/swaps')).items;
   await sandbox.post('/control/swaps/reject', { swapId: swap!.id, reason: 'The line is barred.' });
-  await banner(page, 'Airtime swap rejected').click();
+  await tapBanner(page, 'Airtime swap rejected');
   await expect(heading(page, 'Your swap')).toBeVisible();
   await expect(shown(page, 'Rejected')).toBeVisible();
   await expect(shown(page, 'The line is barred.')).toBeVisible();

@@ -1,4 +1,4 @@
-import { allowNotifications, banner, channelsAbout } from './support/alerts';
+import { allowNotifications, channelsAbout, tapBanner } from './support/alerts';
 import { expect, test } from './support/fixtures';
 import { answerPermissionPrompt } from './support/notifications';
 import { button, field, heading, openApp, openSetting, row } from './support/screens';
@@ -60,7 +60,7 @@ test('settings add an SMS for large amounts and a low-balance warning', async ({
   await snap('alerts-settings');
 
   await user.pay({ type: 'airtime', amountKobo: 150_000, phone: user.phone, network: 'mtn' });
-  await banner(page, 'You have ₦500 left').click();
+  await tapBanner(page, 'You have ₦500 left');
   await expect(heading(page, 'Fund wallet')).toBeVisible();
   await expect
     .poll(async () => (await channelsAbout(sandbox, user, 'airtime')()).sort())

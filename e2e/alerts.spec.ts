@@ -1,4 +1,4 @@
-import { allowNotifications, banner, bell, channelsAbout } from './support/alerts';
+import { allowNotifications, banner, bell, channelsAbout, tapBanner } from './support/alerts';
 import { expect, test } from './support/fixtures';
 import {
   answerPermissionPrompt,
@@ -39,7 +39,7 @@ test('a credit shows at once, by push, and by SMS when the push is refused', asy
 
   await sandbox.setSwitches({ push: 'fail' });
   await sandbox.credit(user.accountNumber, 100_000, { senderName: 'Chidi' });
-  await banner(page, 'Chidi').click();
+  await tapBanner(page, 'Chidi');
   await expect(heading(page, 'Receipt')).toBeVisible();
   await expect.poll(channelsAbout(sandbox, user, 'Chidi')).toEqual(['sms']);
 });

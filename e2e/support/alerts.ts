@@ -8,6 +8,16 @@ export const bell = (page: Page): Locator => row(page, /^Alerts/);
 export const banner = (page: Page, text: string): Locator =>
   page.getByRole('alert').filter({ hasText: text });
 
+/** A banner leaves after seconds, too soon for an ordinary click on a busy machine. */
+export async function tapBanner(page: Page, text: string): Promise<void> {
+  await page.waitForFunction((words) => {
+    const banners = [...document.querySelectorAll<HTMLElement>('[role=alert]')];
+    const found = banners.find(({ textContent }) => textContent.includes(words));
+    found?.click();
+    return !!found;
+  }, text);
+}
+
 export const inboxRows = (page: Page, name: RegExp): Locator =>
   page.getByTestId('inbox-list').getByRole('button', { name });
 
