@@ -3,7 +3,6 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { globSync } from 'tinyglobby';
-import { bundleCommand, BUNDLED_WORKSPACES } from './bundle';
 import { ROOT, run } from './shell';
 
 interface Part {
@@ -12,6 +11,7 @@ interface Part {
 }
 
 const DIST = join(ROOT, 'dist');
+const BUNDLED_WORKSPACES = ['core', 'server', 'sandbox', 'cli'];
 const NOT_SOURCES = ['**/node_modules', '**/*.test.*', 'mobile/{dist,test,android,ios}'];
 
 function exportApp(): void {
@@ -22,22 +22,16 @@ function exportApp(): void {
   rmSync(join(DIST, 'app/cache'), { recursive: true, force: true });
 }
 
-/** The embedded database starts from this, so that no first start waits for initdb. */
-async function keepBlankDatabase(): Promise<void> {
-  const { PGlite } = await import('@electric-sql/pglite');
-  const engine = await PGlite.create();
-  await engine.exec('CHECKPOINT');
-  const archive = await engine.dumpDataDir('gzip');
-  await engine.close();
-  writeFileSync(join(DIST, 'blank-database.tar.gz'), Buffer.from(await archive.arrayBuffer()));
-}
-
+// Each tool is loaded only when it is needed, since every `npm start` runs this.
 const PARTS: Record<string, Part> = {
   server: {
     sources: [...BUNDLED_WORKSPACES.map((name) => `${name}/src`), 'scripts/bundle.ts'],
-    build: bundleCommand,
+    build: async () => (await import('./bundle')).bundleCommand(BUNDLED_WORKSPACES),
   },
-  database: { sources: [], build: keepBlankDatabase },
+  database: {
+    sources: ['scripts/blank-database.ts'],
+    build: async () => (await import('./blank-database')).keepBlankDatabase(DIST),
+  },
   // The app takes only types from core's subfolders, so they cannot change its bundle.
   app: { sources: ['mobile', 'core/src/*.ts'], build: exportApp },
 };

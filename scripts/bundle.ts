@@ -5,8 +5,6 @@ import { globSync } from 'tinyglobby';
 import manifest from '../package.json' with { type: 'json' };
 import { ROOT } from './shell';
 
-export const BUNDLED_WORKSPACES = ['core', 'server', 'sandbox', 'cli'];
-
 /** Gives each of our modules the address it would have if its folder were copied into dist. */
 const keepModuleAddresses: Plugin = {
   name: 'keep-module-addresses',
@@ -23,7 +21,7 @@ const keepModuleAddresses: Plugin = {
 };
 
 /** Makes dist/money-transfer.js, with every `assets` folder beside it. */
-export async function bundleCommand(): Promise<void> {
+export async function bundleCommand(workspaces: string[]): Promise<void> {
   await build({
     absWorkingDir: ROOT,
     entryPoints: { 'money-transfer': 'cli/src/main.ts' },
@@ -41,7 +39,7 @@ export async function bundleCommand(): Promise<void> {
     plugins: [keepModuleAddresses],
     logLevel: 'warning',
   });
-  for (const workspace of BUNDLED_WORKSPACES) {
+  for (const workspace of workspaces) {
     rmSync(join(ROOT, 'dist', workspace), { recursive: true, force: true });
     for (const file of globSync(`${workspace}/src/**/assets/**`, { cwd: ROOT })) {
       cpSync(join(ROOT, file), join(ROOT, 'dist', file));
