@@ -5,6 +5,7 @@ import { queryClient } from '../services/cache';
 import { fetchCard, fetchCardActivity, fetchCardPart, fetchCards } from '../services/cards';
 import type { CardParts } from '../services/cards';
 import { refreshMoney, TRANSACTIONS_KEY } from '../services/wallet';
+import { useTabQuery } from './useTabQuery';
 
 const CARDS_KEY = [TRANSACTIONS_KEY, 'cards'];
 const LIST_KEY = [...CARDS_KEY, 'list'];
@@ -24,6 +25,7 @@ export const useCards = (): UseQueryResult<CardList> =>
     queryKey: LIST_KEY,
     queryFn: fetchCards,
     meta: { persist: true },
+    ...useTabQuery(),
     refetchInterval: ({ state: { data } }) =>
       !!data && (data.pending.length > 0 || data.items.some(isChanging)) && WAITING_POLL_MS,
   });

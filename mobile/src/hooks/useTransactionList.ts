@@ -1,15 +1,12 @@
 import type { Page } from '@money-transfer/core/api/common';
 import type { Transaction } from '@money-transfer/core/api/transactions';
-import { MINUTE_MS } from '@money-transfer/core/time';
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { listTransactions, type HistoryFilters } from '../services/transactions';
 import { TRANSACTIONS_KEY } from '../services/wallet';
+import { useTabQuery } from './useTabQuery';
 
 const OLDER_PAGE_SIZE = 100;
-/** An unlock, an alert or a payment makes it stale sooner. */
-const FRESH_FOR_MS = MINUTE_MS;
 
 interface TransactionList {
   newest: UseQueryResult<Page<Transaction>>;
@@ -31,9 +28,7 @@ export function useTransactionList(filters: HistoryFilters): TransactionList {
     queryFn: () => listTransactions(filters),
     meta: { persist: unfiltered },
     gcTime: unfiltered ? Infinity : 0,
-    // A page is the dearest thing that the app fetches, so a hidden tab waits until it is looked at.
-    enabled: useIsFocused(),
-    staleTime: FRESH_FOR_MS,
+    ...useTabQuery(),
   });
 
   const [pinned, setPinned] = useState<{ filters: HistoryFilters; page: Page<Transaction> }>();

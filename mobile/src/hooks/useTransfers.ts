@@ -9,6 +9,7 @@ import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/reac
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { RequestFailure } from '../services/failure';
 import { listBanks, listBeneficiaries, lookUpAccount } from '../services/transfers';
+import { useTabQuery } from './useTabQuery';
 
 const BENEFICIARIES_KEY = ['beneficiaries'];
 
@@ -32,7 +33,12 @@ export const useAccountLookup = (account?: BankLookupQuery): UseQueryResult<Bank
   });
 
 export const useBeneficiaries = (): UseQueryResult<Beneficiary[]> =>
-  useQuery({ queryKey: BENEFICIARIES_KEY, queryFn: listBeneficiaries, meta: { persist: true } });
+  useQuery({
+    queryKey: BENEFICIARIES_KEY,
+    queryFn: listBeneficiaries,
+    meta: { persist: true },
+    ...useTabQuery(),
+  });
 
 /** Saves or removes a beneficiary. */
 export function useBeneficiaryChange(

@@ -3,6 +3,7 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { withArrival } from '../components/Arrival';
+import { RestingContext } from '../hooks/useTabQuery';
 import { RESTING_TAB } from '../platform/restingTab';
 import { History } from '../screens/history/History';
 import { Home } from '../screens/home/Home';
@@ -15,7 +16,11 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 function Scene({ name, children }: { name: string; children: ReactElement }): ReactElement {
   const isChosen = useNavigationState(({ routes, index }) => routes[index]?.name === name);
-  return <View style={[{ flex: 1 }, !isChosen && RESTING_TAB]}>{children}</View>;
+  return (
+    <RestingContext value={!isChosen}>
+      <View style={[{ flex: 1 }, !isChosen && RESTING_TAB]}>{children}</View>
+    </RestingContext>
+  );
 }
 
 export function Tabs(): ReactElement {
