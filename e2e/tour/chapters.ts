@@ -24,7 +24,6 @@ const CHAPTERS: Record<string, Chapter> = {
 /** Declares a test for each chapter of a walk past every screen and sheet of the app. */
 export function tour(look: (page: Page, stopName: string) => Promise<void>): void {
   test.describe.configure({ mode: 'parallel' });
-  test.use({ contextOptions: { reducedMotion: 'reduce' } });
   for (const [title, chapter] of Object.entries(CHAPTERS)) {
     test(title, ({ page, sandbox, createUser }) =>
       chapter({
