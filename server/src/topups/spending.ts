@@ -8,27 +8,42 @@ const PEOPLE_SHOWN = 8;
 /** Of airtime and of data, each: more than ten a day for the whole six months. */
 const PURCHASES_READ = 2_000;
 
+/** A row totals either a month or a phone. */
 interface Total {
-  /** A row totals either a type in a month, or a phone. */
-  type: string | null;
-  /** Counted from 1, oldest first. */
-  month: number | null;
+  monthsAgo: number | null;
   phone: string | null;
   totalKobo: number;
   purchases: number;
 }
 
 const selectTotals = statement<Total>(`
-  SELECT type, month, phone, count(*) AS purchases,
+  SELECT months_ago, phone, count(*) AS purchases,
     coalesce(sum(amount_kobo) FILTER (WHERE status = 'successful'), 0) AS total_kobo
-  FROM unnest('{airtime,data}'::text[]) AS kind, LATERAL (
-    SELECT type, status, amount_kobo, counterparty->>'phone' AS phone,
-      width_bucket(created_at, $2::timestamptz[]) AS month
-    FROM transactions WHERE user_id = $1 AND type = kind AND created_at >= ($2::timestamptz[])[1]
-    ORDER BY created_at DESC LIMIT $3
+  FROM (
+    SELECT status, amount_kobo, counterparty->>'phone' AS phone,
+      ${MONTHS_SHOWN} - width_bucket(created_at, $3::timestamptz[]) AS months_ago
+    FROM transactions WHERE user_id = $1 AND type = $2 AND created_at >= ($3::timestamptz[])[1]
+    ORDER BY created_at DESC LIMIT $4
   ) AS latest
-  GROUP BY GROUPING SETS ((type, month), (phone))
-  ORDER BY total_kobo DESC, phone`);
+  GROUP BY GROUPING SETS (months_ago, phone)`);
+
+const spentKobo = (totals: Total[], ago: number): number =>
+  totals.find(({ monthsAgo }) => monthsAgo === ago)?.totalKobo ?? 0;
+
+const isComplete = (totals: Total[]): boolean =>
+  totals.reduce((count, total) => count + (total.monthsAgo === null ? 0 : total.purchases), 0) <
+  PURCHASES_READ;
+
+function topPeople(totals: Total[]): TopUpSpending['people'] {
+  const byPhone = new Map<string, number>();
+  for (const { phone, totalKobo } of totals) {
+    if (phone && totalKobo > 0) byPhone.set(phone, (byPhone.get(phone) ?? 0) + totalKobo);
+  }
+  return [...byPhone]
+    .map(([phone, totalKobo]) => ({ phone, totalKobo }))
+    .sort((a, b) => b.totalKobo - a.totalKobo || (a.phone < b.phone ? -1 : 1))
+    .slice(0, PEOPLE_SHOWN);
+}
 
 /** What was delivered in the last six months. Refunded and pending purchases are left out. */
 export async function readSpending(
@@ -38,22 +53,19 @@ export async function readSpending(
   const now = clock.now();
   const months = Array.from({ length: MONTHS_SHOWN }, (_, ago) => watMonth(monthsAfter(now, -ago)));
   const starts = months.map((month) => startOfWatDay(`${month}-01`)).reverse();
-  const totals = await selectTotals(db, userId, starts, PURCHASES_READ);
-  const spentKobo = (type: string, ago: number): number =>
-    totals.find((total) => total.type === type && total.month === MONTHS_SHOWN - ago)?.totalKobo ??
-    0;
-  const purchasesOf = (type: string): number =>
-    totals.reduce((count, total) => count + (total.type === type ? total.purchases : 0), 0);
+  // Side by side, since each may have to visit thousands of pages.
+  const [airtime, data] = await Promise.all([
+    selectTotals(db, userId, 'airtime', starts, PURCHASES_READ),
+    selectTotals(db, userId, 'data', starts, PURCHASES_READ),
+  ]);
 
   return {
     months: months.map((month, ago) => ({
       month,
-      airtimeKobo: spentKobo('airtime', ago),
-      dataKobo: spentKobo('data', ago),
+      airtimeKobo: spentKobo(airtime, ago),
+      dataKobo: spentKobo(data, ago),
     })),
-    people: totals
-      .flatMap(({ phone, totalKobo }) => (phone && totalKobo > 0 ? { phone, totalKobo } : []))
-      .slice(0, PEOPLE_SHOWN),
-    complete: Math.max(purchasesOf('airtime'), purchasesOf('data')) < PURCHASES_READ,
+    people: topPeople([...airtime, ...data]),
+    complete: isComplete(airtime) && isComplete(data),
   };
 }
