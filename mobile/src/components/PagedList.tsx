@@ -25,6 +25,8 @@ interface PagedListProps<Row> extends ListEndProps, FlashListProps<Row> {
 
 /** As on a phone. A browser's default is twice this, and every row held is measured on each move. */
 const DRAW_AHEAD_POINTS = 250;
+/** Each report of a scroll may redraw the list, and the rows drawn ahead cover the time between. */
+const RECYCLE_EVERY_MS = 60;
 // At the very top, a new row should push the list down and be seen.
 const KEEP_PLACE = { autoscrollToTopThreshold: 40 };
 
@@ -57,6 +59,7 @@ export function PagedList<Row>({
     <FlashList
       ListFooterComponent={<ListEnd of={of} more={more} loadMore={loadMore} />}
       drawDistance={DRAW_AHEAD_POINTS}
+      scrollEventThrottle={RECYCLE_EVERY_MS}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={KEEP_PLACE}

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { withArrival } from '../components/Arrival';
 import { RestingContext } from '../hooks/useTabQuery';
@@ -16,8 +16,10 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 function Scene({ name, children }: { name: string; children: ReactElement }): ReactElement {
   const isChosen = useNavigationState(({ routes, index }) => routes[index]?.name === name);
+  // The tab that is left is told after the chosen one has been drawn.
+  const isResting = useDeferredValue(!isChosen);
   return (
-    <RestingContext value={!isChosen}>
+    <RestingContext value={isResting}>
       <View style={[{ flex: 1 }, !isChosen && RESTING_TAB]}>{children}</View>
     </RestingContext>
   );
