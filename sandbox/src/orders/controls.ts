@@ -35,8 +35,9 @@ function success({ order, outcome }: TakenOrder, orders: OrderBook): Outcome {
   return { code: DELIVERED, delivery: deliveryOf(outcome) ?? deliveryOf(orders.fulfil(order)) };
 }
 
+/** What was once delivered is reversed, however often it is failed. */
 const failure = ({ outcome }: TakenOrder, code?: string): Outcome => ({
-  code: code ?? (outcome.code === DELIVERED ? 'reversed' : 'declined'),
+  code: code ?? ([DELIVERED, 'reversed'].includes(outcome.code) ? 'reversed' : 'declined'),
   delivery: outcome.delivery,
 });
 

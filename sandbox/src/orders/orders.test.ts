@@ -69,7 +69,8 @@ test('a control that comes before its order waits for it, and can reverse a succ
   await call('/biller/orders', order);
 
   expect((await decision).status).toBe(200);
-  expect(receiver.notices[0].body.report.code).toBe('reversed');
+  await call('/control/notice', { transactionId: order.id, outcome: 'failed' });
+  expect(receiver.notices.map(({ body }) => body.report.code)).toEqual(['reversed', 'reversed']);
 });
 
 test('a slow order is delivered by notice, unless it was decided first', async () => {
