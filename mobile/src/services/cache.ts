@@ -40,6 +40,8 @@ export const queryClient: QueryClient = new QueryClient({
       gcTime: Infinity,
       retry: (failures, error) => failures < MAX_RETRIES && wentUnanswered(error),
       refetchOnWindowFocus: false,
+      // By default only what has been read is watched, and a page's body first reads a frame late.
+      notifyOnChangeProps: 'all',
     },
     // A mutation may carry a PIN and move money: it is never queued, retried or kept.
     mutations: { networkMode: 'always', retry: false, gcTime: 0 },
