@@ -33,6 +33,13 @@ describe('two nodes share one count of', () => {
     expect(countWith(replies, 429)).toBe(1_400 - countWith(replies, 200));
   });
 
+  test('a user’s requests, on a node that has not met them', async () => {
+    const user = await world.createUser();
+    const replies = await Promise.all(times(1_250, () => user.via(nodes[0]).get('/wallet')));
+    expect(countWith(replies, 429)).toBeGreaterThan(0);
+    expect((await user.via(nodes[1]).get('/wallet')).status).toBe(429);
+  });
+
   test('name lookups', async () => {
     const user = await world.createUser();
     const path = '/lookups/bank?bankCode=000013&accountNumber=0123456789';
@@ -74,12 +81,12 @@ describe('two nodes share one count of', () => {
 });
 
 describe('a node with too many unanswered requests', () => {
-  /** Stalls whatever uses the table, until the function that it gives is called. */
-  async function stall(table) {
+  /** Stalls whatever uses the table (or, if EXCLUSIVE, writes to it) until its result is called. */
+  async function stall(table, mode = 'ACCESS EXCLUSIVE') {
     const client = new pg.Client(world.settings.database.url);
     await client.connect();
     onTestFinished(() => client.end());
-    await client.query(`BEGIN; LOCK TABLE ${table}`);
+    await client.query(`BEGIN; LOCK TABLE ${table} IN ${mode} MODE`);
     return () => client.query('ROLLBACK');
   }
 
@@ -114,7 +121,7 @@ describe('a node with too many unanswered requests', () => {
 
   test('still takes credits while sign-ins are being turned away', async () => {
     const user = await world.createUser();
-    const resume = await stall('rate_windows');
+    const resume = await stall('rate_windows', 'EXCLUSIVE');
     const { replies, done } = flood(MAX_IN_FLIGHT.passwords + 10, () => ({
       method: 'POST',
       path: '/auth/signin',

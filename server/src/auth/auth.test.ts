@@ -215,6 +215,16 @@ describe('the lock', () => {
     expect((await auth('refresh', { refreshToken })).status).toBe(403);
   });
 
+  it('counts the idle minutes from a request that came soon after the one before', async () => {
+    const user = await world.createUser();
+    await world.advance(2 * MINUTE_MS);
+    await ok(user.raw.get('/wallet'));
+    await world.advance(14 * MINUTE_MS);
+    expect((await user.raw.get('/wallet')).body.code).toBe('token_expired');
+    await world.advance(MINUTE_MS);
+    expect((await user.raw.get('/wallet')).body.code).toBe('device_locked');
+  });
+
   it('signs the device out on the fifth wrong PIN in a row', async () => {
     const user = await world.createUser();
     const unlock = (pin) => auth('unlock', { refreshToken: user.refreshToken, pin });

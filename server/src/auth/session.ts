@@ -1,17 +1,15 @@
-import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/time';
+import { MINUTE_MS } from '@money-transfer/core/time';
 import { batched } from '../db/batched';
 import { statement } from '../db/statement';
 import type { Api } from '../http/api';
-import { nextLull } from '../http/lull';
-import { rateLimit } from '../http/rate-limits';
+import { countedUntilSql, rateLimit, type RateLimit } from '../http/rate-limits';
 import { Refusal, refused } from '../http/refusal';
 import type { Services } from '../services';
+import { nextLull } from '../work/lull';
+import { noteActivity } from './activity';
 import { deviceLocked, isOpen, signedOut } from './devices';
 import type { DeviceRow, UserRow } from './tables';
 import { bearerOf, readAccessToken } from './tokens';
-
-/** Activity is written down this often at most, which spares most requests a write. */
-const SEEN_STEP_MS = 30 * SECOND_MS;
 
 export interface Session {
   userId: string;
@@ -28,11 +26,18 @@ declare module 'fastify' {
   }
 }
 
-type SessionRow = Session & Pick<DeviceRow, 'sessionId' | 'unlocked' | 'unlockCount' | 'lastSeen'>;
+type SessionRow = Session &
+  Pick<DeviceRow, 'sessionId' | 'unlocked' | 'unlockCount' | 'lastSeen'> & {
+    countedUntil: Date | null;
+  };
+
+const USER_RATE: RateLimit = { name: 'user', max: 1_200, windowMs: MINUTE_MS, drawSize: 40 };
+const limitUser = rateLimit(USER_RATE);
 
 const selectSessions = statement<SessionRow>(`
   SELECT session_id, devices.id AS device_id, user_id, unlocked, unlock_count, last_seen, phone, status,
-    (SELECT hash FROM credentials WHERE user_id = users.id AND kind = 'transaction_pin') AS pin_hash
+    (SELECT hash FROM credentials WHERE user_id = users.id AND kind = 'transaction_pin') AS pin_hash,
+    ${countedUntilSql(USER_RATE, 'user_id')} AS counted_until
   FROM devices JOIN users ON users.id = user_id
   WHERE session_id = ANY ($1::uuid[]) AND status <> 'closed'`);
 
@@ -40,18 +45,6 @@ const findSession = batched(async ({ db }, sessionIds: string[]) => {
   const rows = new Map((await selectSessions(db, sessionIds)).map((row) => [row.sessionId, row]));
   return sessionIds.map((id) => rows.get(id));
 });
-
-const updateLastSeen = statement(`
-  UPDATE devices SET last_seen = $2
-  WHERE id = ANY (ARRAY (
-    SELECT id FROM devices WHERE id = ANY ($1::uuid[]) FOR NO KEY UPDATE SKIP LOCKED
-  ))`);
-
-const markSeen = batched<string, void>(({ db, clock }, ids) =>
-  updateLastSeen(db, ids, clock.now()),
-);
-
-const limitUser = rateLimit({ name: 'user', max: 1_200, windowMs: MINUTE_MS, drawSize: 40 });
 
 async function authenticate(services: Services, accessToken: string): Promise<Session> {
   const token = readAccessToken(services.keys, accessToken);
@@ -65,10 +58,8 @@ async function authenticate(services: Services, accessToken: string): Promise<Se
   if (token.unlockCount !== row.unlockCount || token.expiresAtMs <= now.getTime()) {
     throw new Refusal(401, 'token_expired', 'Your session needs refreshing.');
   }
-  await Promise.all([
-    limitUser(services, row.userId),
-    row.lastSeen < after(now, -SEEN_STEP_MS) && markSeen(services, row.deviceId),
-  ]);
+  await limitUser(services, row.userId, row.countedUntil);
+  await noteActivity(services, row, now);
   return row;
 }
 

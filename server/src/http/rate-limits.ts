@@ -41,22 +41,27 @@ const draw = batched(
   ({ key }) => key,
 );
 
+/** What a node gives a subject that no node is counting yet. It is counted if they want more. */
+const TRUSTED_TURNS = 20;
+
+/** For a query that is made anyway: passing its answer to the check spares light users any write. */
+export const countedUntilSql = ({ name }: RateLimit, subjectSql: string): string =>
+  `(SELECT ends_at FROM rate_windows WHERE key = '${name}:' || ${subjectSql})`;
+
+type Check = (services: Services, subject: string, countedUntil?: Date | null) => Promise<void>;
+
 interface Allowance {
   turnsLeft: number;
+  uncounted: number;
   spent: boolean;
   drawing?: Promise<void>;
 }
 
 /** Gives a check that throws 429 once a subject has used its turns, counted across all nodes. */
-export function rateLimit({
-  name,
-  max,
-  windowMs,
-  drawSize = 1,
-}: RateLimit): (services: Services, subject: string) => Promise<void> {
+export function rateLimit({ name, max, windowMs, drawSize = 1 }: RateLimit): Check {
   const windows = new WeakMap<Services, { endsAtMs: number; bySubject: Map<string, Allowance> }>();
 
-  return async (services, subject) => {
+  return async (services, subject, countedUntil) => {
     const nowMs = services.clock.now().getTime();
     const endsAtMs = nowMs - (nowMs % windowMs) + windowMs;
     let window = windows.get(services);
@@ -64,7 +69,13 @@ export function rateLimit({
       window = { endsAtMs, bySubject: new Map() };
       windows.set(services, window);
     }
-    const allowance = window.bySubject.get(subject) ?? { turnsLeft: 0, spent: false };
+    const isUncounted = countedUntil !== undefined && (countedUntil?.getTime() ?? 0) <= nowMs;
+    const trusted = isUncounted ? TRUSTED_TURNS : 0;
+    const allowance = window.bySubject.get(subject) ?? {
+      turnsLeft: trusted,
+      uncounted: trusted,
+      spent: false,
+    };
     window.bySubject.set(subject, allowance);
 
     while (allowance.turnsLeft === 0) {
@@ -73,9 +84,10 @@ export function rateLimit({
       allowance.drawing ??= draw(services, {
         key,
         windowEndsAt: new Date(endsAtMs),
-        turns: drawSize,
+        turns: allowance.uncounted + drawSize,
       })
         .then((used) => {
+          allowance.uncounted = 0;
           allowance.spent = used > max;
           if (!allowance.spent) allowance.turnsLeft += drawSize;
         })

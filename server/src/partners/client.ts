@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { PARTNERS, type PartnerName } from '@money-transfer/core/partners/common';
 import { SECOND_MS } from '@money-transfer/core/time';
 import type { Logger } from 'pino';
@@ -37,7 +38,7 @@ export function createPartnerClient(settings: Settings, log: Logger): PartnerCli
 
   async function exchange<Body>(
     { partner, path, body, expect }: PartnerCall<Body>,
-    signal: AbortSignal,
+    signal: EventEmitter,
   ): Promise<PartnerReply<Body>> {
     const { url, apiKey } = settings.partners[partner];
     const response = await request(url + path, {
@@ -60,10 +61,11 @@ export function createPartnerClient(settings: Settings, log: Logger): PartnerCli
     timeoutMs,
     failures,
     async call(call) {
-      const deadline = new AbortController();
-      const timer = setTimeout(() => deadline.abort(), call.timeoutMs ?? timeoutMs);
+      // undici takes an emitter as its signal, and one costs far less than an AbortController.
+      const deadline = new EventEmitter();
+      const timer = setTimeout(() => deadline.emit('abort'), call.timeoutMs ?? timeoutMs);
       try {
-        return await exchange(call, deadline.signal);
+        return await exchange(call, deadline);
       } catch (error) {
         // Only the kind of error: its message may quote a reply that holds a token or card number.
         const { name, code } = error as NodeJS.ErrnoException;

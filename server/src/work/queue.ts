@@ -1,5 +1,5 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Services } from '../services';
+import { nextLull } from './lull';
 
 const POLL_MS = 500;
 
@@ -55,8 +55,8 @@ export function startWorker(services: Services, queue: Queue): Worker {
 
   async function claimWhileWanted(): Promise<void> {
     while (wanted && !stopped) {
-      // Waiting a turn lets one claim serve every wake-up of this one.
-      await nextTurn();
+      // One claim then serves every wake-up that came meanwhile.
+      await nextLull();
       wanted = false;
       const room = lanes.map(roomIn);
       const jobs = await queue.claim(services, lanes, room);
