@@ -14,6 +14,18 @@ import {
   world,
 } from '../../test/worlds/account';
 import { requireTransactionPin } from '../auth/transaction-pin';
+import { restoreAccess } from '../operations/users';
+
+/** Reads the session as a request does on arrival, and gives the PIN check that its body will meet. */
+async function beginRequest(user) {
+  const session = await world.db
+    .selectFrom('credentials')
+    .select(['userId', 'hash as pinHash'])
+    .where('userId', '=', user.id)
+    .where('kind', '=', 'transaction_pin')
+    .executeTakeFirstOrThrow();
+  return (pin) => requireTransactionPin(world.server.services, session, pin);
+}
 
 describe('changing a secret', () => {
   it('ends a sign-in that was begun with the old password', async () => {
@@ -47,16 +59,18 @@ describe('changing a secret', () => {
 
   it('holds a request that began before the change to the new transaction PIN', async () => {
     const user = await world.createUser();
-    const session = await world.db
-      .selectFrom('credentials')
-      .select(['userId', 'hash as pinHash'])
-      .where('userId', '=', user.id)
-      .where('kind', '=', 'transaction_pin')
-      .executeTakeFirstOrThrow();
+    const check = await beginRequest(user);
     await ok(changePin(user, 'transactionPin', TRANSACTION_PIN, FRESH.transactionPin));
-    const check = (pin) => requireTransactionPin(world.server.services, session, pin);
     await expect(check(TRANSACTION_PIN)).rejects.toThrow('4 attempts left');
     await expect(check(FRESH.transactionPin)).resolves.toBeUndefined();
+  });
+
+  it('refuses a request that began before the operator erased the transaction PIN', async () => {
+    const user = await world.createUser();
+    const check = await beginRequest(user);
+    const mandate = { actor: 'operator:ada', reason: 'The phone was stolen.' };
+    await restoreAccess(world.server.services, user.phone, { resetSecrets: true }, mandate);
+    await expect(check(TRANSACTION_PIN)).rejects.toThrow('Wrong transaction PIN');
   });
 
   it('replaces the password only for someone who knows it', async () => {

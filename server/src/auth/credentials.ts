@@ -82,7 +82,8 @@ function verdictOf(
     const minutesLeft = Math.ceil((tally.lockedUntil.getTime() - now.getTime()) / MINUTE_MS);
     return { outcome: 'locked', minutesLeft, byThisGuess: false };
   }
-  if (isRight) return { outcome: 'right' };
+  // With no tally, the secret was erased after its hash was read.
+  if (isRight && tally) return { outcome: 'right' };
   const attemptsLeft = attempts - (tally?.failuresBefore ?? 0) - 1;
   return attemptsLeft > 0
     ? { outcome: 'wrong', attemptsLeft }
