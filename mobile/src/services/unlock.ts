@@ -66,7 +66,9 @@ async function openAtOnce(ask: () => Promise<Unlocked | null>): Promise<void> {
   }
 }
 
-async function refusePin(attemptsLeft: number): Promise<never> {
+async function refusePin(attemptsAtMost: number): Promise<never> {
+  // Later misses may have been counted while this one waited for its answer.
+  const attemptsLeft = Math.min(attemptsAtMost, await readAttemptsLeft());
   await (attemptsLeft > 0 ? writeAttemptsLeft(attemptsLeft) : signOut(TOO_MANY_WRONG_PINS));
   throw new RequestFailure(422, { code: 'wrong_pin', message: 'Wrong PIN.', attemptsLeft });
 }

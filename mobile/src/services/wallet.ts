@@ -9,9 +9,11 @@ export const TRANSACTIONS_KEY = 'transactions';
 
 let unasked: Overview | undefined;
 
-/** An unlock's reply carries the overview, which then answers the next fetch. */
+/** An unlock's reply carries the overview, which answers the fetch that the unlock sets off. */
 export function supplyOverview(overview: Overview | undefined): void {
   unasked = overview;
+  // None is set off if one is under way already, and a later one is after a newer balance.
+  setTimeout(() => (unasked = undefined));
 }
 
 /** Replies can overtake each other, and an older balance must never replace a newer one. */

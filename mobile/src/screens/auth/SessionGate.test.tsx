@@ -158,6 +158,7 @@ describe('the lock', () => {
 describe('while the server has yet to answer', () => {
   let answer;
   const answerWith = (reply) => act(async () => answer(reply));
+  const overviewAt = (ledgerVersion) => ({ wallet: { ledgerVersion } });
 
   beforeEach(async () => {
     await rememberPin(PIN);
@@ -174,12 +175,19 @@ describe('while the server has yet to answer', () => {
   });
 
   test('the overview in the answer saves one request, and only one', async () => {
-    const overviewAt = (ledgerVersion) => ({ wallet: { ledgerVersion } });
     server.routes['GET /overview'] = () => overviewAt(2);
     await launchAndUnlock();
     const first = fetchOverview();
     await answerWith({ ...TOKENS, overview: overviewAt(1) });
     expect([await first, await fetchOverview()]).toEqual([overviewAt(1), overviewAt(2)]);
+  });
+
+  test('an overview that no fetch was waiting for is not kept for a later one', async () => {
+    server.routes['GET /overview'] = () => overviewAt(2);
+    await launchAndUnlock();
+    await answerWith({ ...TOKENS, overview: overviewAt(1) });
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+    expect(await fetchOverview()).toEqual(overviewAt(2));
   });
 
   test('a PIN that was changed elsewhere is shut out, and never opens them again', async () => {
@@ -210,6 +218,23 @@ describe('while the server has yet to answer', () => {
     expect(await readAttemptsLeft()).toBe(4);
     expect(isOpen()).toBe(false);
     await answerWith(undefined);
+  });
+
+  test('a late answer to one miss does not give back those made since', async () => {
+    launch();
+    for (const pin of ['1111', '2222', '3333']) {
+      await enterPin(pin);
+      // Coming back to the front clears the pad, though its answer is still awaited.
+      await moveTo('inactive');
+      await moveTo('active');
+    }
+    const counts = [await readAttemptsLeft()];
+    for (const asked of [1, 2, 3]) {
+      await waitFor(() => expect(server.callsTo('POST /auth/unlock')).toHaveLength(asked));
+      await answerWith(refusal(422, 'wrong_pin', { attemptsLeft: 5 - asked }));
+      counts.push(await readAttemptsLeft());
+    }
+    expect(counts).toEqual([2, 2, 2, 2]);
   });
 });
 
