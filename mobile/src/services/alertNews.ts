@@ -36,8 +36,9 @@ export function followNews(onNews: (news: News) => void): () => void {
       ({ alerts, hasMore, position, unreadCount, hideAmounts }) => {
         backlog.push(...alerts);
         if (hasMore || useSessionStore.getState().feedToken !== feedToken) return;
+        // With no news too, since an update of the app discards the offline copy.
+        copyToInbox(backlog);
         if (backlog.length > 0 || place.position === undefined) {
-          copyToInbox(backlog);
           onNews({ alerts: backlog, hideAmounts });
         }
         backlog = [];

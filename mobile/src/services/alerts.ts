@@ -44,7 +44,7 @@ export function copyToInbox(oldestFirst: Alert[]): void {
   const newest = copy?.state.data?.pages[0];
   if (!copy || !newest) return void queryClient.prefetchInfiniteQuery(inboxQuery());
   // An open inbox asks for itself.
-  if (copy.isActive()) return;
+  if (copy.isActive() || oldestFirst.length === 0) return;
 
   const heldUpTo = newest.items[0]?.position ?? -1;
   const added = oldestFirst.filter(({ position }) => position > heldUpTo).reverse();

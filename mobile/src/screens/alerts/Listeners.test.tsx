@@ -8,8 +8,10 @@ import { notifications as system } from '../../../test/notifications';
 import { goTo } from '../../navigation/routes';
 import { gatewayChannel, localChannel } from '../../services/alertChannel';
 import { askPermission } from '../../services/alertPermission';
+import { inboxQuery } from '../../services/alerts';
 import { queryClient } from '../../services/cache';
 import { endSession } from '../../services/session';
+import { OVERVIEW_KEY } from '../../services/wallet';
 import { useSessionStore } from '../../stores/session';
 import { AlertListener, UnlockedAlertWork } from './Listeners';
 
@@ -50,7 +52,7 @@ const pushArrives = async (id) =>
 
 async function send(alerts, more = {}, line = 0) {
   await waitFor(() => expect(lines[line]).toBeDefined());
-  const event = { alerts, position: alerts.at(-1).position, unreadCount: alerts.length, ...more };
+  const event = { alerts, position: alerts.at(-1)?.position, unreadCount: alerts.length, ...more };
   await act(async () =>
     lines[line].stream.enqueue(Buffer.from(`data: ${JSON.stringify(event)}\n\n`)),
   );
@@ -67,6 +69,7 @@ beforeEach(async () => {
     [PUT_TOKEN]: () => ({}),
     [DELETE_TOKEN]: () => ({}),
     [ACKNOWLEDGE]: () => ({}),
+    'GET /alerts': () => ({ items: [], nextCursor: null }),
   });
   handler = jest.fn();
   lines = [];
@@ -148,6 +151,25 @@ test('the gateway channel shows an alert once, whichever of push and feed is fir
 
   expect(await pushArrives('a3')).toBe(false);
   expect(shown().map(({ identifier }) => identifier)).toEqual(['a3']);
+});
+
+test('an alert that overtakes the answer to an unlock refreshes the balance after it', async () => {
+  useSessionStore.setState({ phase: 'locked', accessToken: null, opening: Symbol() });
+  queryClient.setQueryData(OVERVIEW_KEY, {});
+  render(<AlertListener />);
+  await send([credit(1)]);
+  await waitFor(() => expect(acknowledged()).toEqual(['a1']));
+
+  useSessionStore.setState({ phase: 'unlocked', accessToken: 'access', opening: null });
+  await waitFor(() => expect(queryClient.getQueryState(OVERVIEW_KEY).isInvalidated).toBe(true));
+});
+
+test('a missing offline inbox is fetched when the feed resumes, though it has no news', async () => {
+  queryClient.clear();
+  await AsyncStorage.setItem('alert-feed', JSON.stringify({ position: 7, unreadCount: 0 }));
+  stop = localChannel.onAlert(handler);
+  await send([], { position: 7 });
+  await waitFor(() => expect(queryClient.getQueryData(inboxQuery().queryKey)).toBeDefined());
 });
 
 test('Android has its channels before it asks, and a refusal is remembered', async () => {

@@ -9,6 +9,7 @@ import { refreshPermission } from '../../services/alertPermission';
 import { fetchAlert } from '../../services/alerts';
 import { refreshUserData } from '../../services/cache';
 import { isOnline } from '../../services/connection';
+import { untilUnlockAnswered } from '../../services/lock';
 import { onSignOut } from '../../services/session';
 import { useAlertsStore } from '../../stores/alerts';
 import { useSessionStore } from '../../stores/session';
@@ -31,6 +32,13 @@ function showBanner({ title, body, alert }: Banner): void {
   show(title, body, () => (alert ? openAlert(alert) : openInbox()));
 }
 
+async function refreshForNews(): Promise<void> {
+  // The balance in an unlock's reply may have been read before this news.
+  await untilUnlockAnswered();
+  // Behind the lock nothing can be fetched, and unlocking refreshes everything.
+  if (useSessionStore.getState().phase === 'unlocked') refreshUserData();
+}
+
 onSignOut(() => {
   useAlertsStore.setState({ unreadCount: 0, tapped: null });
   void Promise.allSettled([clearNotifications(), alertChannel.release()]);
@@ -45,8 +53,7 @@ export function AlertListener(): null {
     () =>
       alertChannel.onAlert((arrival) => {
         if (arrival.kind === 'banner') showBanner(arrival);
-        // Behind the lock nothing can be fetched, and unlocking refreshes everything.
-        else if (useSessionStore.getState().phase === 'unlocked') refreshUserData();
+        else void refreshForNews();
       }),
     [feedToken],
   );
