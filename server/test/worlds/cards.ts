@@ -2,7 +2,7 @@
 import { naira } from '@money-transfer/core/money';
 import { createCard } from '../cards';
 import { sharedWorld } from '../harness';
-import { closingBlocker } from '../../src/cards/closing';
+import { closingBlocker } from '../../src/cards/guards';
 
 export const world = sharedWorld();
 
