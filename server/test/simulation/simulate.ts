@@ -97,7 +97,14 @@ async function playRound(run, dice, size) {
   await pMap(steps, play, { concurrency: 250 });
 }
 
-/** The partners recover, and the operator refunds each reversal that only a statement told of. */
+/** What an operator does with a difference once the partner tells the truth again, if anything. */
+async function remedyFor(world, { subject, summary }) {
+  if (subject.endsWith(':reversed')) return 'refund';
+  const wasDenied = summary.endsWith('has no record of it.');
+  return wasDenied && (await world.orders(subject)).length > 0 ? 'dismiss' : undefined;
+}
+
+/** The partners recover, and the operator ends the differences that their misbehaviour left. */
 async function calmDown(run, dice) {
   const { world } = run;
   run.calm = true;
@@ -108,14 +115,10 @@ async function calmDown(run, dice) {
 
   const { services } = world.server;
   await reconcile(services, watDay(world.clock.now()));
-  for (const { id, subject } of await openFlags(world, 'statement_difference')) {
-    if (!subject.endsWith(':reversed')) continue;
-    await endFlag(
-      services,
-      id,
-      { action: 'refund' },
-      { actor: 'operator:simulation', reason: 'Reversed.' },
-    );
+  const mandate = { actor: 'operator:simulation', reason: 'Checked with the partner.' };
+  for (const flag of await openFlags(world, 'statement_difference')) {
+    const action = await remedyFor(world, flag);
+    if (action) await endFlag(services, flag.id, { action }, mandate);
   }
   await world.advance(MINUTE_MS);
 }
