@@ -48,9 +48,9 @@ test('a name that was found is not lost to a break in the connection', async ({
   await context.setOffline(true);
   await expect(button(page, 'Continue')).toBeDisabled();
 
-  const refreshed = page.waitForResponse('**/beneficiaries');
+  const reconnected = page.waitForResponse('**/alerts/feed*');
   await context.setOffline(false);
-  await refreshed;
+  await reconnected;
   await button(page, 'Continue').click();
   await expect(confirmSheet(page)).toContainText('₦2,010.00');
 });
