@@ -1,13 +1,13 @@
 // Which installation an operator's command opens: production, or the folder of a stopped demo.
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { startSandbox } from '@money-transfer/sandbox/sandbox';
 import { FEATURES } from '@money-transfer/server/features';
 import { readProductionSettings } from '@money-transfer/server/production-settings';
 import { openServices, type Services } from '@money-transfer/server/services';
 import type { Settings } from '@money-transfer/server/settings';
 import { Command } from 'commander';
-import { DEFAULT_DATA_FOLDER, openDemoData } from './demo/data-folder';
+import { DEFAULT_DATA_FOLDER } from './demo/data-folder';
+import { withDemo } from './demo/with-demo';
 
 export interface OperatorOptions {
   data?: string;
@@ -39,32 +39,8 @@ export async function withServices<Result>(
   { data }: OperatorOptions,
   work: (services: Services) => Promise<Result>,
 ): Promise<Result> {
-  const { SECRET_KEYS, DATABASE_URL } = process.env;
-  if (!data && SECRET_KEYS) return using(readProductionSettings(process.env), work);
-
-  const { secrets, database, sandboxDirectory, release } = await openDemoData(
-    existingDemoFolder(data),
+  if (!data && process.env.SECRET_KEYS) return using(readProductionSettings(process.env), work);
+  return withDemo(existingDemoFolder(data), 0, ({ settings }) =>
+    using({ ...settings, host: '127.0.0.1', port: 0 }, work),
   );
-  const sandbox = await startSandbox({
-    port: 0,
-    stateDirectory: sandboxDirectory,
-    apiKey: secrets.partnerApiKey,
-    noticeSecret: secrets.noticeSecret,
-  });
-  try {
-    return await using(
-      {
-        mode: 'demo',
-        host: '127.0.0.1',
-        port: 0,
-        database: DATABASE_URL ? { url: DATABASE_URL } : database,
-        secretKeys: [secrets.secretKey],
-        partners: sandbox.partners,
-      },
-      work,
-    );
-  } finally {
-    await sandbox.close();
-    await release();
-  }
 }
