@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { connect } from 'node:net';
-import { DAY_MS } from '@money-transfer/core/time';
+import { DAY_MS, MINUTE_MS } from '@money-transfer/core/time';
 import pg from 'pg';
 import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { MAX_IN_FLIGHT } from '../src/http/overload';
 import { consoleBrowser, newAgent } from './agents';
 import { jsonClient } from './client';
-import { sharedWorld } from './harness';
+import { ok, sharedWorld } from './harness';
 import { newPerson } from './users';
 import { bearing, deliver } from './walk/send';
 
@@ -38,6 +38,18 @@ describe('two nodes share one count of', () => {
     const replies = await Promise.all(times(1_250, () => user.via(nodes[0]).get('/wallet')));
     expect(countWith(replies, 429)).toBeGreaterThan(0);
     expect((await user.via(nodes[1]).get('/wallet')).status).toBe(429);
+  });
+
+  test('a user’s requests, of which the last draw gets what is left', async () => {
+    const user = await world.createUser();
+    await world.advance(MINUTE_MS);
+    await ok(user.via(nodes[1]).get('/wallet'));
+    const replies = await Promise.all(times(1_250, () => user.via(nodes[0]).get('/wallet')));
+    expect(countWith(replies, 200)).toBe(1_200);
+
+    // The other node still has the rest of the 20 that it gave on trust, and no more.
+    const further = await Promise.all(times(50, () => user.via(nodes[1]).get('/wallet')));
+    expect(countWith(further, 200)).toBe(19);
   });
 
   test('name lookups', async () => {

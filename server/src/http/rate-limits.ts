@@ -88,8 +88,9 @@ export function rateLimit({ name, max, windowMs, drawSize = 1 }: RateLimit): Che
       })
         .then((used) => {
           allowance.uncounted = 0;
-          allowance.spent = used > max;
-          if (!allowance.spent) allowance.turnsLeft += drawSize;
+          allowance.spent = used >= max;
+          const excess = Math.max(used - max, 0);
+          allowance.turnsLeft += Math.max(drawSize - excess, 0);
         })
         .finally(() => (allowance.drawing = undefined));
       await allowance.drawing;
