@@ -46,16 +46,24 @@ export async function noteActivity(
   }
 }
 
+function takeUnwritten(services: Services): Sighting[] {
+  const sightings = [...(unwritten.get(services) ?? [])];
+  unwritten.delete(services);
+  return sightings;
+}
+
 /** Each poll writes all that has gathered in one statement. */
 export const activityQueue: Queue<Job & { sightings: Sighting[] }> = {
   name: 'activity',
   lanes: () => [LANE],
   laneCapacity: 2,
   async claim(services, _lanes, [room]) {
-    const gathered = unwritten.get(services);
-    if (!gathered || !room) return [];
-    unwritten.delete(services);
-    return [{ lane: LANE, sightings: [...gathered] }];
+    return room && unwritten.has(services)
+      ? [{ lane: LANE, sightings: takeUnwritten(services) }]
+      : [];
   },
   run: (services, { sightings }) => write(services, sightings),
+  async flush(services) {
+    if (unwritten.has(services)) await write(services, takeUnwritten(services));
+  },
 };

@@ -19,6 +19,8 @@ export interface Queue<Claimed extends Job = Job> {
   /** Takes at most `room[i]` jobs from `lanes[i]`. */
   claim(services: Services, lanes: string[], room: number[]): Promise<Claimed[]>;
   run(services: Services, job: Claimed): Promise<void>;
+  /** Runs as the node stops, for work that is only in its memory, where no other node finds it. */
+  flush?(services: Services): Promise<void>;
 }
 
 export interface Worker {
@@ -100,6 +102,7 @@ export function startWorker(services: Services, queue: Queue): Worker {
       clearInterval(poll);
       await claiming;
       await Promise.all(allRunning());
+      await queue.flush?.(services).catch(logFailure);
     },
   };
 }
