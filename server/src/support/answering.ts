@@ -42,7 +42,7 @@ export const answerTicket = (
       await audit('ticket.resolve');
     }
     if (reply) {
-      // The words stay in the app: an alert may be read on a lock screen or go by SMS.
+      // The words stay in the app: an alert may be read on a lock screen.
       const words = { title: 'Support replied', body: 'Open your ticket to read the reply.' };
       const link = { to: 'ticket', ticketId } as const;
       await recordAlerts(tx, now, [{ userId, category: 'support', link, ...words }]);
