@@ -3,7 +3,7 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useAppearanceStore } from './appearance';
 import { useTextScale } from './text-scale';
 import { RoomContext, roomFor } from './useRoom';
-import { ThemeContext, THEMES } from './useTheme';
+import { ShownTheme, THEMES } from './useTheme';
 
 /** Listens to the phone once, for the hundreds of components that ask about colours and room. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
@@ -13,8 +13,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const width = useWindowDimensions().width / useTextScale();
   const room = useMemo(() => roomFor(width), [width]);
   return (
-    <ThemeContext value={scheme === 'dark' ? THEMES.dark : THEMES.light}>
+    <ShownTheme value={scheme === 'dark' ? THEMES.dark : THEMES.light}>
       <RoomContext value={room}>{children}</RoomContext>
-    </ThemeContext>
+    </ShownTheme>
   );
 }

@@ -14,9 +14,9 @@ export const THEMES: Record<Theme['scheme'], Theme> = {
   dark: { scheme: 'dark', colours: DARK, tones: DARK_TONES },
 };
 
-export const ThemeContext = createContext(THEMES.light);
+export const ShownTheme = createContext(THEMES.light);
 
-export const useTheme = (): Theme => use(ThemeContext);
+export const useTheme = (): Theme => use(ShownTheme);
 
 /** Makes a hook for a component's styles: `const useStyles = themedStyles(({ colours }) => …)`. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
