@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { naira } from '@money-transfer/core/money';
-import { DAY_MS, watDay } from '@money-transfer/core/time';
+import { DAY_MS, MINUTE_MS, watDay } from '@money-transfer/core/time';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { createCard } from '../../test/cards';
@@ -16,6 +16,14 @@ import {
   startSwap,
   world,
 } from '../../test/worlds/operations';
+
+const swapReceipt = ({ phone }, receiptId) => ({
+  type: 'swap_receipt',
+  receiptId,
+  network: 'mtn',
+  senderPhone: phone,
+  amountKobo: 1,
+});
 
 describe('reconciliation', () => {
   it('runs daily, and books once a credit whose notice never came', async () => {
@@ -65,14 +73,7 @@ describe('reconciliation', () => {
   it('flags a swap receipt that no statement lists, and a capture that failed to book', async () => {
     const user = await world.createUser({ balanceKobo: naira(1_100) });
     const card = await createCard(world, user, naira(100));
-    const receipt = {
-      type: 'swap_receipt',
-      receiptId: 'unlisted',
-      network: 'mtn',
-      senderPhone: user.phone,
-      amountKobo: 1,
-    };
-    await ok(postNotice(world, 'biller', receipt));
+    await ok(postNotice(world, 'biller', swapReceipt(user, 'unlisted')));
     const capture = {
       id: 'unbooked',
       occurredAt: world.clock.now().toISOString(),
@@ -95,6 +96,29 @@ describe('reconciliation', () => {
     await sql`ALTER TABLE card_clearings DROP CONSTRAINT fault`.execute(world.db);
     await ok(postNotice(world, 'issuer', notice));
     for (const flag of flags) await end(flag, { action: 'dismiss' });
+  });
+
+  it('reads the later days while a query goes unanswered, and returns to its day', async () => {
+    const user = await world.createUser({ balanceKobo: naira(100) });
+    const { id, amountKobo } = await airtimeWith('down', user);
+    const report = { id, code: 'delivered', amountKobo };
+    await ok(postNotice(world, 'biller', { type: 'order', report }));
+    await world.control('switches', { query: 'down' });
+    await world.advance(DAY_MS);
+
+    await ok(postNotice(world, 'biller', swapReceipt(user, 'a-day-later')));
+    await world.advance(5 * DAY_MS);
+    await expect(reconcileToday()).rejects.toThrow(`The biller did not answer about order ${id}.`);
+    expect(await openFlags(world, 'statement_difference')).toMatchObject([
+      { summary: expect.stringContaining("We booked the biller's swap_receipt") },
+    ]);
+
+    await world.control('switches/reset', {});
+    await world.advance(MINUTE_MS);
+    expect((await flagOn('statement_difference', id)).summary).toMatch(/has no record of it/);
+    for (const flag of await openFlags(world, 'statement_difference')) {
+      await end(flag, { action: 'dismiss' });
+    }
   });
 
   it('flags what only one side has, and what the two disagree on', async () => {

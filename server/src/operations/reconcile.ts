@@ -12,7 +12,7 @@ import {
   keyOf,
   type Difference,
 } from './statement-lines';
-import { findUnlisted } from './unlisted-records';
+import { findUnlisted, UnansweredQuery } from './unlisted-records';
 
 /** Days are read again while a lost reversal may still change them. */
 const DAYS_READ_AGAIN = 3;
@@ -91,15 +91,8 @@ async function reconcileDay(
 
   const endOfDay = after(startOfWatDay(day), DAY_MS - 1);
   const through = endOfDay < startedAt ? endOfDay : startedAt;
-  await flag(await findUnlisted(services, partner, { from: startOfWatDay(day), through }));
-
-  if (endOfDay < startedAt) {
-    await db
-      .insertInto('reconciledDays')
-      .values({ partner, day })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
+  const unlisted = findUnlisted(services, partner, { from: startOfWatDay(day), through });
+  for await (const difference of unlisted) await flag([difference]);
   return result;
 }
 
@@ -120,21 +113,43 @@ async function daysDue(
     .reverse();
 }
 
+const markReconciled = statement(
+  `INSERT INTO reconciled_days (partner, day) VALUES ($1, $2) ON CONFLICT DO NOTHING`,
+);
+
+/** A day with an unanswered query stays due, but holds up no missed credit of the days after it. */
+async function reconcilePartner(
+  services: Services,
+  partner: OrderPartner,
+  lastDay: string,
+): Promise<Reconciliation[]> {
+  const { db, clock } = services;
+  const today = watDay(clock.now());
+  const results: Reconciliation[] = [];
+  let unanswered: UnansweredQuery | undefined;
+  for (const day of await daysDue(services, partner, lastDay)) {
+    try {
+      results.push(await reconcileDay(services, partner, day));
+    } catch (error) {
+      if (!(error instanceof UnansweredQuery)) throw error;
+      unanswered ??= error;
+    }
+    if (day < today && !unanswered) await markReconciled(db, partner, day);
+  }
+  if (unanswered) throw unanswered;
+
+  await db
+    .deleteFrom('statementLines')
+    .where('partner', '=', partner)
+    .where('day', '<', daysAfter(lastDay, -DAYS_LINES_ARE_KEPT))
+    .execute();
+  return results;
+}
+
 /** Compares our records with each partner's statements, up to a West Africa Time day. */
 export async function reconcile(services: Services, lastDay: string): Promise<Reconciliation[]> {
   // Side by side, so that one partner's outage leaves the others reconciled.
-  const runs = ORDER_PARTNERS.map(async (partner) => {
-    const results: Reconciliation[] = [];
-    for (const day of await daysDue(services, partner, lastDay)) {
-      results.push(await reconcileDay(services, partner, day));
-    }
-    await services.db
-      .deleteFrom('statementLines')
-      .where('partner', '=', partner)
-      .where('day', '<', daysAfter(lastDay, -DAYS_LINES_ARE_KEPT))
-      .execute();
-    return results;
-  });
+  const runs = ORDER_PARTNERS.map((partner) => reconcilePartner(services, partner, lastDay));
   await Promise.allSettled(runs);
   return (await Promise.all(runs)).flat();
 }

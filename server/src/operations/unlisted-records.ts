@@ -17,14 +17,16 @@ export interface Period {
   through: Date;
 }
 
+export class UnansweredQuery extends Error {}
+
 const isUnlisted = (partner: OrderPartner, key: RawBuilder<unknown>): RawBuilder<boolean> =>
   sql`NOT EXISTS (SELECT FROM statement_lines WHERE partner = ${partner} AND key = ${key})`;
 
-async function unlistedPayments(
+async function* unlistedPayments(
   services: Services,
   partner: OrderPartner,
   period: Period,
-): Promise<Difference[]> {
+): AsyncGenerator<Difference> {
   const types = paymentKindsOf(services).flatMap((kind) =>
     kind.partner === partner ? kind.type : [],
   );
@@ -39,20 +41,20 @@ async function unlistedPayments(
     .limit(MAX_UNLISTED)
     .execute();
 
-  const differences: Difference[] = [];
   for (const payment of payments) {
     const { id, userId, amountKobo } = payment;
     // The partner may have taken it after midnight, so ask before doubting it.
     const reply = await services.partners.call({ partner, path: `/orders/${id}`, expect: Report });
-    if (reply.outcome === 'unknown') throw new Error(`The ${partner} did not answer a query.`);
+    if (reply.outcome === 'unknown') {
+      throw new UnansweredQuery(`The ${partner} did not answer about order ${id}.`);
+    }
     const summary = `We have payment ${id} as successful for ${formatNaira(amountKobo)}, and the ${partner} has no record of it.`;
     const difference =
       reply.outcome === 'answered'
         ? orderDifference(partner, payment, reply.body)
         : { subject: id, summary, userId, transactionId: id };
-    if (difference) differences.push(difference);
+    if (difference) yield difference;
   }
-  return differences;
 }
 
 async function unlistedCredits({ db }: Services, period: Period): Promise<Difference[]> {
@@ -94,12 +96,13 @@ async function unlistedNotices(
   }));
 }
 
-export const findUnlisted = async (
+export async function* findUnlisted(
   services: Services,
   partner: OrderPartner,
   period: Period,
-): Promise<Difference[]> => [
-  ...(await unlistedPayments(services, partner, period)),
-  ...(partner === 'bank' ? await unlistedCredits(services, period) : []),
-  ...(await unlistedNotices(services, partner, period)),
-];
+): AsyncGenerator<Difference> {
+  if (partner === 'bank') yield* await unlistedCredits(services, period);
+  yield* await unlistedNotices(services, partner, period);
+  // Last, because an unanswered query ends the search.
+  yield* unlistedPayments(services, partner, period);
+}
