@@ -2,6 +2,7 @@ import { DELIVERED } from '@money-transfer/core/partners/orders';
 import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
 import { sql } from 'kysely';
 import { audit } from '../../src/operations/audit';
+import { UnansweredQuery } from '../../src/operations/unlisted-records';
 import { statementOf } from '../controls';
 
 /** What each user should hold, worked out from the partners' books and never from ours. */
@@ -58,6 +59,9 @@ async function alertFaults({ world, users }) {
   return faults;
 }
 
+/** The daily reconciliation may meet one of the outages that the run causes, and rightly says so. */
+const isOurOwnError = (line) => JSON.parse(line).err?.type !== UnansweredQuery.name;
+
 /** Everything that is wrong at the end of a run. */
 export async function findFaults(run) {
   const { db, logs } = run.world;
@@ -79,6 +83,6 @@ export async function findFaults(run) {
     ...(await alertFaults(run)),
     ...pending.map(({ id }) => `Payment ${id} never settled.`),
     ...flags.map(({ summary }) => `Flagged: ${summary}`),
-    ...logs.map((line) => `Logged: ${line}`),
+    ...logs.filter(isOurOwnError).map((line) => `Logged: ${line}`),
   ];
 }
