@@ -25,6 +25,9 @@ const swapReceipt = ({ phone }, receiptId) => ({
   amountKobo: 1,
 });
 
+const tell = (id, code) =>
+  ok(postNotice(world, 'biller', { type: 'order', report: { id, code, amountKobo: naira(100) } }));
+
 describe('reconciliation', () => {
   it('runs daily, and books once a credit whose notice never came', async () => {
     const user = await world.createUser();
@@ -100,9 +103,8 @@ describe('reconciliation', () => {
 
   it('reads the later days while a query goes unanswered, and returns to its day', async () => {
     const user = await world.createUser({ balanceKobo: naira(100) });
-    const { id, amountKobo } = await airtimeWith('down', user);
-    const report = { id, code: 'delivered', amountKobo };
-    await ok(postNotice(world, 'biller', { type: 'order', report }));
+    const { id } = await airtimeWith('down', user);
+    await tell(id, 'delivered');
     await world.control('switches', { query: 'down' });
     await world.advance(DAY_MS);
 
@@ -123,14 +125,6 @@ describe('reconciliation', () => {
 
   it('flags what only one side has, and what the two disagree on', async () => {
     const user = await world.createUser({ balanceKobo: naira(500) });
-    const tell = (id, code) =>
-      ok(
-        postNotice(world, 'biller', {
-          type: 'order',
-          report: { id, code, amountKobo: naira(100) },
-        }),
-      );
-
     const declinedThere = await airtimeWith('code:099', user);
     await tell(declinedThere.id, 'delivered');
     const unknownThere = await airtimeWith('down', user);

@@ -66,8 +66,8 @@ async function reconcileDay(
   const handlers = noticeHandlersOf(services).filter(({ from }) => from.includes(partner));
   const result: Reconciliation = { partner, day, lines: 0, creditsBooked: 0, differences: [] };
 
-  async function flag(differences: Difference[]): Promise<void> {
-    for (const difference of differences) {
+  async function flag(differences: Difference[] | AsyncIterable<Difference>): Promise<void> {
+    for await (const difference of differences) {
       await raiseFlag(db, clock.now(), { kind: 'statement_difference', ...difference });
       result.differences.push(difference.summary);
     }
@@ -91,8 +91,7 @@ async function reconcileDay(
 
   const endOfDay = after(startOfWatDay(day), DAY_MS - 1);
   const through = endOfDay < startedAt ? endOfDay : startedAt;
-  const unlisted = findUnlisted(services, partner, { from: startOfWatDay(day), through });
-  for await (const difference of unlisted) await flag([difference]);
+  await flag(findUnlisted(services, partner, { from: startOfWatDay(day), through }));
   return result;
 }
 
@@ -113,10 +112,6 @@ async function daysDue(
     .reverse();
 }
 
-const markReconciled = statement(
-  `INSERT INTO reconciled_days (partner, day) VALUES ($1, $2) ON CONFLICT DO NOTHING`,
-);
-
 /** A day with an unanswered query stays due, but holds up no missed credit of the days after it. */
 async function reconcilePartner(
   services: Services,
@@ -134,7 +129,13 @@ async function reconcilePartner(
       if (!(error instanceof UnansweredQuery)) throw error;
       unanswered ??= error;
     }
-    if (day < today && !unanswered) await markReconciled(db, partner, day);
+    if (day < today && !unanswered) {
+      await db
+        .insertInto('reconciledDays')
+        .values({ partner, day })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
   }
   if (unanswered) throw unanswered;
 
