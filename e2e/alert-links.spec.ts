@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { Page as List } from '@money-transfer/core/api/common';
-import type { Swap } from '@money-transfer/core/api/swaps';
-import { naira } from '@money-transfer/core/money';
+import type { Page as List } from '@money-transfer/core/common/api';
+import type { Swap } from '@money-transfer/core/swaps/api';
+import { naira } from '@money-transfer/core/money/naira';
 import { allowNotifications, bell, inboxRows, tapBanner } from './support/alerts';
 import { issueCard, openCard, pressWithPin } from './support/cards';
 import { link, openConsole } from './support/console';

@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { isApiCall, spinners } from './support/connection';
 import { expect, test } from './support/fixtures';
 import { button, field } from './support/screens';

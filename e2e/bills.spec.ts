@@ -1,6 +1,6 @@
-import type { Page as Listing } from '@money-transfer/core/api/common';
-import type { Transaction } from '@money-transfer/core/api/transactions';
-import { naira } from '@money-transfer/core/money';
+import type { Page as Listing } from '@money-transfer/core/common/api';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { naira } from '@money-transfer/core/money/naira';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { button, enterPin, field } from './support/screens';

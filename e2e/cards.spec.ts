@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { issueCard, openCard, pressWithPin } from './support/cards';
 import { expect, test } from './support/fixtures';
 import {

@@ -1,8 +1,8 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { naira } from '@money-transfer/core/money';
-import { DAY_MS, HOUR_MS, startOfWatDay, watDay } from '@money-transfer/core/time';
+import { naira } from '@money-transfer/core/money/naira';
+import { DAY_MS, HOUR_MS, startOfWatDay, watDay } from '@money-transfer/core/common/time';
 import { expect, test as base } from '@playwright/test';
 import { launchDemo, type DemoProcess } from '../scripts/demo-process';
 import { sandboxAt } from './support/sandbox';

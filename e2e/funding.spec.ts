@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { expect, test } from './support/fixtures';
 import { button, openApp, restart } from './support/screens';
 import { balance, shown, tab, transactionRows } from './support/transfers';

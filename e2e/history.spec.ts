@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { naira } from '@money-transfer/core/money';
-import { DAY_MS } from '@money-transfer/core/time';
-import { formatDay } from '@money-transfer/core/wat-format';
+import { naira } from '@money-transfer/core/money/naira';
+import { DAY_MS } from '@money-transfer/core/common/time';
+import { formatDay } from '@money-transfer/core/common/wat-format';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { backgroundAndReturn, button, openApp, unlock } from './support/screens';

@@ -1,5 +1,5 @@
-import { naira } from '@money-transfer/core/money';
-import { formatPhone } from '@money-transfer/core/phone';
+import { naira } from '@money-transfer/core/money/naira';
+import { formatPhone } from '@money-transfer/core/people/phone';
 import type { Browser, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { backgroundAndReturn, button, field, heading, restart, unlock } from './support/screens';

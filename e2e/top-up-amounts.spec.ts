@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { expect, test } from './support/fixtures';
 import { button, field, heading, openApp, press } from './support/screens';
 import { buyAirtime, buyData, FUNDED, MUM, saveName } from './support/top-ups';

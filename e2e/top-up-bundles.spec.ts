@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { button, enterPin, field, heading, press, unlock } from './support/screens';

@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { expect, test } from './support/fixtures';
 import { button, heading, openApp, press } from './support/screens';
 import { buyAirtime, FUNDED, MUM, payAndSee, radio, resetTopUps } from './support/top-ups';

@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import type { Page } from '@playwright/test';
 import { cutOffServer, loseNextAnswer, loseNextRequest } from './support/connection';
 import { expect, test } from './support/fixtures';

@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import type { Page } from '@playwright/test';
 import { issueCard, openCard } from './support/cards';
 import { spinners, weakenSignal } from './support/connection';

@@ -32,8 +32,7 @@ const PARTS: Record<string, Part> = {
     sources: ['scripts/blank-database.ts'],
     build: async () => (await import('./blank-database')).keepBlankDatabase(DIST),
   },
-  // The app takes only types from core's subfolders, so they cannot change its bundle.
-  app: { sources: ['mobile', 'core/src/*.ts'], build: exportApp },
+  app: { sources: ['mobile', 'core/src'], build: exportApp },
 };
 
 function fingerprintOf(sources: string[]): string {

@@ -18,14 +18,14 @@ function onlyWorkspaces(own, ...allowed) {
 const APP = [
   onlyWorkspaces('mobile', 'core'),
   {
-    regex: '^(zod|@money-transfer/core/(api|partners))(/|$)',
+    regex: '^(zod|@money-transfer/core/([\\w-]+/(api|routes)|partners|routes))(/|$)',
     allowTypeImports: true,
     message: 'Import only types from the schemas, so that zod stays out of the app.',
   },
 ];
 
 const NO_CLIENT = {
-  regex: '^axios$|/services/(client|transport)$',
+  regex: '^axios$|/services/client/(client|transport)$',
   allowTypeImports: true,
   message: 'Only services talk to the server.',
 };

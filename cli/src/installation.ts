@@ -1,10 +1,10 @@
 // Which installation an operator's command opens: production, or the folder of a stopped demo.
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { FEATURES } from '@money-transfer/server/features';
-import { readProductionSettings } from '@money-transfer/server/production-settings';
-import { openServices, type Services } from '@money-transfer/server/services';
-import type { Settings } from '@money-transfer/server/settings';
+import { FEATURES } from '@money-transfer/server/app/features';
+import { readProductionSettings } from '@money-transfer/server/app/production-settings';
+import { openServices, type Services } from '@money-transfer/server/app/services';
+import type { Settings } from '@money-transfer/server/app/settings';
 import { Command } from 'commander';
 import { DEFAULT_DATA_FOLDER } from './demo/data-folder';
 import { withDemo } from './demo/with-demo';

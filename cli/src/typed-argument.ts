@@ -1,4 +1,4 @@
-import type { Reader } from '@money-transfer/core/reading';
+import type { Reader } from '@money-transfer/core/common/reading';
 import { InvalidArgumentError } from 'commander';
 
 /** Reads an argument as the app would read it from a form. */

@@ -1,7 +1,7 @@
 // People who keep paying through crashes, and the checks that nothing of theirs was lost.
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { DELIVERED } from '@money-transfer/core/partners/orders';
 import { expect } from 'vitest';
 import { cardOrder } from '../../server/test/cards';

@@ -1,7 +1,7 @@
-import type { CardList, CardSecrets } from '@money-transfer/core/api/cards';
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/limits';
+import type { CardList, CardSecrets } from '@money-transfer/core/cards/api';
+import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
 import type { CardCommand, CardOutcome } from '@money-transfer/sandbox/cards/control';
-import { after, DAY_MS } from '@money-transfer/core/time';
+import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { expect, type Page } from '@playwright/test';
 import { waitFor, type SandboxControls } from './sandbox';
 import { button, enterPin } from './screens';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Page } from '@money-transfer/core/api/common';
+import type { Page } from '@money-transfer/core/common/api';
 import type { Credit } from '@money-transfer/sandbox/bank/credits';
 import type { Message } from '@money-transfer/sandbox/messages/inbox';
 import type { Decision, ListedOrder } from '@money-transfer/sandbox/orders/controls';

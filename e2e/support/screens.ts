@@ -1,4 +1,4 @@
-import type { Challenge, Tokens, Verified } from '@money-transfer/core/api/auth';
+import type { Challenge, Tokens, Verified } from '@money-transfer/core/people/api/auth';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { apiAt } from './api';
 import { sandboxAt, type SandboxControls } from './sandbox';

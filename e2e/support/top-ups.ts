@@ -1,6 +1,6 @@
-import type { Page as List } from '@money-transfer/core/api/common';
-import type { Product } from '@money-transfer/core/api/products';
-import { naira } from '@money-transfer/core/money';
+import type { Page as List } from '@money-transfer/core/common/api';
+import type { Product } from '@money-transfer/core/money/api/products';
+import { naira } from '@money-transfer/core/money/naira';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { SandboxControls } from './sandbox';
 import { enterPin, heading } from './screens';

@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type { Challenge, SignUpRequest, Tokens, Verified } from '@money-transfer/core/api/auth';
-import type { Page } from '@money-transfer/core/api/common';
-import type { Transaction } from '@money-transfer/core/api/transactions';
-import type { Wallet } from '@money-transfer/core/api/wallet';
+import type {
+  Challenge,
+  SignUpRequest,
+  Tokens,
+  Verified,
+} from '@money-transfer/core/people/api/auth';
+import type { Page } from '@money-transfer/core/common/api';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import type { Wallet } from '@money-transfer/core/money/api/wallet';
 import { apiAt, type Api } from './api';
 import { waitFor, type SandboxControls } from './sandbox';
 

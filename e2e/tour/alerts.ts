@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { field, openApp, press, restart } from '../support/screens';
 import { buyAirtime, MUM } from '../support/top-ups';
 import { tab } from '../support/transfers';

@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { issueCard, openCard, renewal } from '../support/cards';
 import { enterPin, openApp, press, restart } from '../support/screens';
 import { tab } from '../support/transfers';

@@ -1,6 +1,6 @@
 // Saves the README's pictures, in docs/screenshots.
 import { fileURLToPath } from 'node:url';
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { issueCard, openCard } from '../support/cards';
 import { expect, test } from '../support/fixtures';
 import { field, openApp, press, unlock } from '../support/screens';

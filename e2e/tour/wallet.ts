@@ -1,4 +1,4 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { loseNextRequest } from '../support/connection';
 import { enterPin, field, openApp, press } from '../support/screens';
 import { buyAirtime, buyData, DAD, MUM, saveName } from '../support/top-ups';

@@ -7,10 +7,10 @@ import { Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { fakeServer, refusal } from '../test/fakeServer';
 import { App } from './App';
-import { usePayment } from './hooks/usePayment';
-import { queryClient } from './services/cache';
-import { signOut } from './services/signOut';
-import { vault } from './services/vault';
+import { usePayment } from './hooks/pay/usePayment';
+import { queryClient } from './services/client/cache';
+import { signOut } from './services/auth/signOut';
+import { vault } from './services/auth/vault';
 import { showCheckout } from './stores/checkout';
 import { useSessionStore } from './stores/session';
 

@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { http } from '../src/services/transport';
+import { http } from '../src/services/client/transport';
 
 export const refusal = (status, code, more = {}) => ({
   status,

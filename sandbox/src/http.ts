@@ -1,4 +1,4 @@
-import type { Page } from '@money-transfer/core/api/common';
+import type { Page } from '@money-transfer/core/common/api';
 import { PARTNERS } from '@money-transfer/core/partners/common';
 import Fastify, {
   type FastifyBaseLogger,

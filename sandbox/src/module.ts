@@ -1,4 +1,4 @@
-import type { Clock } from '@money-transfer/core/time';
+import type { Clock } from '@money-transfer/core/common/time';
 import type { Catalogue } from './catalogue';
 import type { App } from './http';
 import type { Notices } from './notices/notices';

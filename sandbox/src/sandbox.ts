@@ -3,7 +3,7 @@ import {
   type PartnerAccess,
   type PartnerName,
 } from '@money-transfer/core/partners/common';
-import { systemClock, type Clock } from '@money-transfer/core/time';
+import { systemClock, type Clock } from '@money-transfer/core/common/time';
 import { accounts } from './bank/accounts';
 import { credits } from './bank/credits';
 import { bankLookups } from './bank/lookups';

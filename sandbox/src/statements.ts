@@ -1,6 +1,6 @@
 import { ORDER_PARTNERS, type OrderPartner } from '@money-transfer/core/partners/common';
 import { StatementQuery } from '@money-transfer/core/partners/statements';
-import type { Clock } from '@money-transfer/core/time';
+import type { Clock } from '@money-transfer/core/common/time';
 import { z } from 'zod';
 import type { App } from './http';
 import type { Store } from './store/store';

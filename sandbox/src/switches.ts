@@ -1,4 +1,4 @@
-import { NetworkId, Phone } from '@money-transfer/core/api/common';
+import { NetworkId, Phone } from '@money-transfer/core/common/api';
 import { Order } from '@money-transfer/core/partners/orders';
 import { z } from 'zod';
 import type { App } from './http';

@@ -1,4 +1,4 @@
-import { createAgent } from '../src/support/agents';
+import { createAgent } from '../src/operator/support/agents';
 
 export const AGENT_PASSWORD = 'a long generated password';
 

@@ -1,8 +1,8 @@
 // BAD_INPUT_ODD sets how many odd inputs each call gets, and BAD_INPUT_SEED which ones.
-import { MINUTE_MS } from '@money-transfer/core/time';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { audit } from '../src/operations/audit';
+import { audit } from '../src/operator/audit/audit';
 import { signedInAgent } from './agents';
 import { newSecret, sharedWorld } from './harness';
 import { callsOf } from './walk/calls';

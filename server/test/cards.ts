@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/limits';
+import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
 import { ok } from './client';
 import { TRANSACTION_PIN } from './users';
 

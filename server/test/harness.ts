@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { startSandbox } from '@money-transfer/sandbox/sandbox';
 import pg from 'pg';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { startServer } from '../src/server';
+import { startServer } from '../src/app/server';
 import { jsonClient, ok } from './client';
 import { sandboxControls } from './controls';
 import { createUser } from './users';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { connect } from 'node:net';
-import { DAY_MS, MINUTE_MS } from '@money-transfer/core/time';
+import { DAY_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import pg from 'pg';
 import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { MAX_IN_FLIGHT } from '../src/http/overload';
+import { MAX_IN_FLIGHT } from '../src/app/http/overload';
 import { consoleBrowser, newAgent } from './agents';
 import { jsonClient } from './client';
 import { ok, sharedWorld } from './harness';

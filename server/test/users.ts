@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { transferFeeKobo } from '@money-transfer/core/limits';
+import { transferFeeKobo } from '@money-transfer/core/money/limits';
 import { jsonClient, ok } from './client';
 
 export const PASSWORD = 'correct horse battery';

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { readEmail, readFirstName } from '@money-transfer/core/fields';
-import { createAgent, disableAgent } from '@money-transfer/server/support/agents';
+import { readEmail, readFirstName } from '@money-transfer/core/common/fields';
+import { createAgent, disableAgent } from '@money-transfer/server/operator/support/agents';
 import { Command } from 'commander';
 import { withServices } from '../installation';
-import { actorOf, signedCommand, type SignedOptions } from '../mandate';
+import { actorOf, signedCommand, type SignedOptions } from '../audit-note';
 import { typedArgument } from '../typed-argument';
 
 const agentCommand = (name: string): Command =>

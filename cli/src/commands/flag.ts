@@ -1,12 +1,12 @@
-import { Id } from '@money-transfer/core/api/common';
-import { readAmount } from '@money-transfer/core/money';
+import { Id } from '@money-transfer/core/common/api';
+import { readAmount } from '@money-transfer/core/money/naira';
 import { Report } from '@money-transfer/core/partners/orders';
-import { readPhone } from '@money-transfer/core/phone';
-import { endFlag } from '@money-transfer/server/operations/end-flag';
-import type { Ending } from '@money-transfer/server/operations/endings';
+import { readPhone } from '@money-transfer/core/people/phone';
+import { endFlag } from '@money-transfer/server/operator/flags/resolve';
+import type { Ending } from '@money-transfer/server/operator/flags/resolutions';
 import { Command, InvalidArgumentError } from 'commander';
 import { operatorCommand, withServices, type OperatorOptions } from '../installation';
-import { auditedCommand, mandateOf, type AuditedOptions } from '../mandate';
+import { auditedCommand, auditNoteOf, type AuditedOptions } from '../audit-note';
 import { typedArgument } from '../typed-argument';
 
 const LISTED_AT_MOST = 500;
@@ -29,7 +29,7 @@ const ending = (name: Ending['action'], description: string): Command =>
 
 const end = async (id: string, how: Ending, options: AuditedOptions): Promise<void> =>
   console.log(
-    await withServices(options, (services) => endFlag(services, id, how, mandateOf(options))),
+    await withServices(options, (services) => endFlag(services, id, how, auditNoteOf(options))),
   );
 
 async function list(options: OperatorOptions): Promise<void> {

@@ -1,6 +1,6 @@
-import type { Keyring } from '@money-transfer/server/keyring';
-import { countKeyUse, describeUse, type KeyUse } from '@money-transfer/server/operations/keys';
-import { reseal } from '@money-transfer/server/operations/reseal';
+import type { Keyring } from '@money-transfer/server/platform/keyring';
+import { countKeyUse, describeUse, type KeyUse } from '@money-transfer/server/operator/keys/usage';
+import { reseal } from '@money-transfer/server/operator/keys/reseal';
 import { operatorCommand, withServices, type OperatorOptions } from '../installation';
 
 function adviceOn(keys: Keyring, { id, credentials, sealed }: KeyUse): string {

@@ -1,6 +1,9 @@
-import { Day } from '@money-transfer/core/api/common';
-import { watDay } from '@money-transfer/core/time';
-import { reconcile as compare, yesterday } from '@money-transfer/server/operations/reconcile';
+import { Day } from '@money-transfer/core/common/api';
+import { watDay } from '@money-transfer/core/common/time';
+import {
+  reconcile as compare,
+  yesterday,
+} from '@money-transfer/server/operator/reconciliation/reconcile';
 import { InvalidArgumentError } from 'commander';
 import { operatorCommand, withServices, type OperatorOptions } from '../installation';
 

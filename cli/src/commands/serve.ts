@@ -1,6 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
-import { readProductionSettings } from '@money-transfer/server/production-settings';
-import { startServer } from '@money-transfer/server/server';
+import { readProductionSettings } from '@money-transfer/server/app/production-settings';
+import { startServer } from '@money-transfer/server/app/server';
 import { Command } from 'commander';
 import { stopRequested } from '../shutdown';
 

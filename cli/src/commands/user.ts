@@ -1,12 +1,12 @@
-import { readPhone } from '@money-transfer/core/phone';
+import { readPhone } from '@money-transfer/core/people/phone';
 import {
   restoreAccess,
   setUserStatus,
   type Restoration,
-} from '@money-transfer/server/operations/users';
+} from '@money-transfer/server/operator/users';
 import { Command } from 'commander';
 import { withServices } from '../installation';
-import { auditedCommand, mandateOf, type AuditedOptions } from '../mandate';
+import { auditedCommand, auditNoteOf, type AuditedOptions } from '../audit-note';
 import { typedArgument } from '../typed-argument';
 
 const onUser = (name: string, description: string): Command =>
@@ -18,14 +18,14 @@ const setStatus =
   (status: 'active' | 'locked') =>
   async (phone: string, options: AuditedOptions): Promise<void> => {
     await withServices(options, (services) =>
-      setUserStatus(services, phone, status, mandateOf(options)),
+      setUserStatus(services, phone, status, auditNoteOf(options)),
     );
     console.log(`${phone} is ${status}.`);
   };
 
 async function restore(phone: string, options: AuditedOptions & Restoration): Promise<void> {
   const password = await withServices(options, (services) =>
-    restoreAccess(services, phone, options, mandateOf(options)),
+    restoreAccess(services, phone, options, auditNoteOf(options)),
   );
   console.log(`Every device is signed out. The user now signs in as ${options.newPhone ?? phone}.`);
   if (password) console.log(`Their new password, shown only now: ${password}`);

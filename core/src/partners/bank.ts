@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AmountKobo, Code, Id } from '../api/common';
+import { AmountKobo, Code, Id } from '../common/api';
 import { PartnerText } from './common';
 
 /** `GET /banks` */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { Code } from '../api/common';
-import { METER_TYPES } from '../bills';
+import { Code } from '../common/api';
+import { METER_TYPES } from '../bills/rules';
 import { PartnerText } from './common';
 
 /** The biller's `POST /customer-enquiries` */

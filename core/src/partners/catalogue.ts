@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { AmountKobo, Code } from '../api/common';
-import { ProductCategory, Restriction } from '../api/products';
+import { AmountKobo, Code } from '../common/api';
+import { ProductCategory, Restriction } from '../money/api/products';
 import { PartnerText } from './common';
 
 export const Offer = z.object({

@@ -2,7 +2,7 @@
 // `Authorization: Bearer <api key>`; it calls `POST /notices/<partner>`, signed as
 // https://www.standardwebhooks.com describes.
 import { z } from 'zod';
-import { withoutInvisibles } from '../reading';
+import { withoutInvisibles } from '../common/reading';
 
 export const PARTNERS = ['bank', 'biller', 'issuer', 'sms', 'push'] as const;
 export type PartnerName = (typeof PARTNERS)[number];

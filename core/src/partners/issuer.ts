@@ -1,7 +1,7 @@
 // Cards are made and funded by orders. Every message names a card by the `cardId` of its order.
 import { z } from 'zod';
-import { CardSecrets } from '../api/cards';
-import { AmountKobo, Code, Id, Moment } from '../api/common';
+import { CardSecrets } from '../cards/api';
+import { AmountKobo, Code, Id, Moment } from '../common/api';
 import { PartnerText } from './common';
 
 const Merchant = PartnerText.overwrite((name) => name || 'Unnamed merchant');

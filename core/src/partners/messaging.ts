@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Code } from '../api/common';
+import { Code } from '../common/api';
 
 /** The SMS gateway's `POST /messages`. It sends each id once, however often we ask. */
 export const SmsRequest = z.object({

@@ -1,8 +1,8 @@
 // `POST /orders` takes an Order and answers with a Report, or 409 if it has that id already.
 // `GET /orders/:id` answers with a Report, or 404. Later changes arrive as an OrderNotice.
 import { z } from 'zod';
-import { AmountKobo, Code, Id, NetworkId } from '../api/common';
-import { METER_TYPES } from '../bills';
+import { AmountKobo, Code, Id, NetworkId } from '../common/api';
+import { METER_TYPES } from '../bills/rules';
 import { PartnerText } from './common';
 
 const base = z.object({ id: Id.describe("The transaction's id."), amountKobo: AmountKobo });

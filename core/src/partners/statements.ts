@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Moment } from '../api/common';
+import { Moment } from '../common/api';
 
 /** `GET /statement` on the bank, biller and issuer: what they took from `from` up to `to`. */
 export const StatementQuery = z.object({ from: Moment, to: Moment, cursor: z.string().optional() });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AmountKobo, Code, Id, Moment, NetworkId, Phone } from '../api/common';
+import { AmountKobo, Code, Id, Moment, NetworkId, Phone } from '../common/api';
 import { PartnerText } from './common';
 
 export const SwapTerms = z.object({

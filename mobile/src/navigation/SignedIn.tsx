@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { withArrival } from '../components/Arrival';
+import { withArrival } from '../components/layout/Arrival';
 import { Confirm } from '../screens/pay/Confirm';
 import { useSessionStore } from '../stores/session';
 import { useTheme } from '../theme/useTheme';

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from '../components/Icon';
-import { Tap } from '../components/Tap';
-import { Text } from '../components/Text';
+import { Icon, type IconName } from '../components/basics/Icon';
+import { Tap } from '../components/basics/Tap';
+import { Text } from '../components/basics/Text';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
 import type { TabName } from './routes';

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler, Modal } from 'react-native';
 import { fakeServer } from '../../test/fakeServer';
-import { queryClient } from '../services/cache';
+import { queryClient } from '../services/client/cache';
 import { showCheckout } from '../stores/checkout';
 import { goTo, goToTab, navigationRef } from './routes';
 import { SignedIn } from './SignedIn';

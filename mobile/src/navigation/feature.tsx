@@ -1,6 +1,6 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { createContext, use, type ComponentType, type ReactElement } from 'react';
-import type { PaymentDraft } from '../services/payments';
+import type { PaymentDraft } from '../services/pay/payments';
 import type { Routes, ScreenProps } from './routes';
 
 /** The places where a feature may draw, each with what it is told there. */

@@ -1,4 +1,4 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import {
   CommonActions,
   createNavigationContainerRef,
@@ -6,7 +6,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { PaymentAttempt } from '../services/payments';
+import type { PaymentAttempt } from '../services/pay/payments';
 
 export type TabName = 'Home' | 'Cards' | 'Send' | 'History' | 'Settings';
 export type TabParams = Record<TabName, undefined>;

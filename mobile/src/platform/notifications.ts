@@ -1,5 +1,5 @@
-import type { AndroidChannel, NotificationContent } from '@money-transfer/core/alerts';
-import type { PushTokenRequest } from '@money-transfer/core/api/alerts';
+import type { AndroidChannel, NotificationContent } from '@money-transfer/core/alerts/rules';
+import type { PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { leaveForSystemPrompt } from './systemPrompt';

@@ -1,5 +1,5 @@
-import type { NotificationContent } from '@money-transfer/core/alerts';
-import type { PushTokenRequest } from '@money-transfer/core/api/alerts';
+import type { NotificationContent } from '@money-transfer/core/alerts/rules';
+import type { PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
 
 /** The preview poses as a phone with push, so that the sandbox's gateway shows each alert too. */
 export const LOCAL_TOKEN_KIND: PushTokenRequest['kind'] = 'fcm';

@@ -1,4 +1,4 @@
-import type { PushTokenRequest } from '@money-transfer/core/api/alerts';
+import type { PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
 import * as Notifications from 'expo-notifications';
 
 const asRequest = ({ type, data }: Notifications.DevicePushToken): PushTokenRequest => ({

@@ -1,4 +1,4 @@
-import type { PushTokenRequest } from '@money-transfer/core/api/alerts';
+import type { PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
 
 export const readPushToken = (): Promise<PushTokenRequest> =>
   Promise.reject(new Error('A browser has no push token.'));

@@ -1,7 +1,7 @@
-import type { Problem } from '@money-transfer/core/api/common';
+import type { Problem } from '@money-transfer/core/common/api';
 import { create } from 'zustand';
-import type { PaymentAttempt } from '../services/payments';
-import { onSignOut } from '../services/session';
+import type { PaymentAttempt } from '../services/pay/payments';
+import { onSignOut } from '../services/auth/session';
 
 export interface PaymentOptions {
   /** Confirm has closed over something to fix: a `field`, a `replacementId` or an expired lookup. */

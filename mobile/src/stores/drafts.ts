@@ -1,5 +1,5 @@
 import { v4 as newReference } from 'uuid';
-import { onSignOut } from '../services/session';
+import { onSignOut } from '../services/auth/session';
 
 /** Words that have not reached support yet. They outlive their screen, but not the sign-in. */
 export interface Draft {

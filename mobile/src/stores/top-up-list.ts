@@ -1,6 +1,6 @@
-import type { TopUp } from '@money-transfer/core/api/top-ups';
+import type { TopUp } from '@money-transfer/core/top-ups/api';
 import { create } from 'zustand';
-import { onSignOut } from '../services/session';
+import { onSignOut } from '../services/auth/session';
 
 /** The list being put together. It outlives its screen, which is left to add each line. */
 interface DraftList {

@@ -1,4 +1,4 @@
-import type { CardColour } from '@money-transfer/core/card-design';
+import type { CardColour } from '@money-transfer/core/cards/design';
 import { LIGHT } from './palette';
 
 /** White text keeps a contrast of 4.5 on both. */

@@ -1,4 +1,4 @@
-import type { CardColour } from '@money-transfer/core/card-design';
+import type { CardColour } from '@money-transfer/core/cards/design';
 import type { Swatch } from './palette';
 
 const withWhiteInk = (fill: string): Swatch => ({ fill, ink: '#FFFFFF' });

@@ -1,5 +1,5 @@
 import { AccountRequest } from '@money-transfer/core/partners/bank';
-import { SECOND_MS } from '@money-transfer/core/time';
+import { SECOND_MS } from '@money-transfer/core/common/time';
 import { listOf, outage } from '../http';
 import type { SandboxModule } from '../module';
 import { numberFrom } from '../people';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { AmountKobo, Code, typed } from '@money-transfer/core/api/common';
-import { readAccountNumber } from '@money-transfer/core/fields';
-import { readAmount } from '@money-transfer/core/money';
+import { AmountKobo, Code, typed } from '@money-transfer/core/common/api';
+import { readAccountNumber } from '@money-transfer/core/common/fields';
+import { readAmount } from '@money-transfer/core/money/naira';
 import { CreditNotice } from '@money-transfer/core/partners/bank';
 import { z } from 'zod';
 import type { SandboxModule } from '../module';

@@ -1,5 +1,5 @@
 // The companies and brands are real. Every price is made up.
-import { formatNairaShort, naira } from '@money-transfer/core/money';
+import { formatNairaShort, naira } from '@money-transfer/core/money/naira';
 import type { Offer } from '@money-transfer/core/partners/catalogue';
 
 const TV_PROVIDERS = {

@@ -1,6 +1,6 @@
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { DELIVERED } from '@money-transfer/core/partners/orders';
-import { SECOND_MS } from '@money-transfer/core/time';
+import { SECOND_MS } from '@money-transfer/core/common/time';
 import type { Fulfiller, Outcome } from '../orders/book';
 import { numberFrom } from '../people';
 

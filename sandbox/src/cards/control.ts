@@ -1,5 +1,5 @@
-import { AmountKobo, Code, Moment, typed } from '@money-transfer/core/api/common';
-import { digitsReader } from '@money-transfer/core/fields';
+import { AmountKobo, Code, Moment, typed } from '@money-transfer/core/common/api';
+import { digitsReader } from '@money-transfer/core/common/fields';
 import { z } from 'zod';
 import { Refusal } from '../http';
 import type { Notices } from '../notices/notices';

@@ -1,9 +1,9 @@
 // The issuer's side of a card's life: making it, showing it and closing it.
 import { randomUUID } from 'node:crypto';
-import { IdParams } from '@money-transfer/core/api/common';
+import { IdParams } from '@money-transfer/core/common/api';
 import type { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issuer';
 import { DELIVERED } from '@money-transfer/core/partners/orders';
-import { SECOND_MS, watDay } from '@money-transfer/core/time';
+import { SECOND_MS, watDay } from '@money-transfer/core/common/time';
 import { outage, Refusal } from '../http';
 import type { SandboxContext } from '../module';
 import { secretsOf } from './secrets';

@@ -1,10 +1,15 @@
 // The test shop on the sandbox's page. Its forms send what was typed.
-import { Code, typed } from '@money-transfer/core/api/common';
-import { readMerchant } from '@money-transfer/core/card-design';
-import { digitsReader } from '@money-transfer/core/fields';
-import { readAmount } from '@money-transfer/core/money';
-import { accept, reject, withoutSeparators, type Reader } from '@money-transfer/core/reading';
-import { after, DAY_MS, monthsAfter } from '@money-transfer/core/time';
+import { Code, typed } from '@money-transfer/core/common/api';
+import { readMerchant } from '@money-transfer/core/cards/design';
+import { digitsReader } from '@money-transfer/core/common/fields';
+import { readAmount } from '@money-transfer/core/money/naira';
+import {
+  accept,
+  reject,
+  withoutSeparators,
+  type Reader,
+} from '@money-transfer/core/common/reading';
+import { after, DAY_MS, monthsAfter } from '@money-transfer/core/common/time';
 import { z } from 'zod';
 import { listOf, Refusal } from '../http';
 import type { SandboxContext } from '../module';

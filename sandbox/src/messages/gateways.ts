@@ -1,4 +1,4 @@
-import { Phone } from '@money-transfer/core/api/common';
+import { Phone } from '@money-transfer/core/common/api';
 import { PushRequest, SmsRequest } from '@money-transfer/core/partners/messaging';
 import { z } from 'zod';
 import { listOf, outage } from '../http';

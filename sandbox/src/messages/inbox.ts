@@ -1,5 +1,5 @@
 import type { PushRequest } from '@money-transfer/core/partners/messaging';
-import type { Clock } from '@money-transfer/core/time';
+import type { Clock } from '@money-transfer/core/common/time';
 import type { z } from 'zod';
 import type { Store } from '../store/store';
 

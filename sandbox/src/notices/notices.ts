@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import type { PartnerName } from '@money-transfer/core/partners/common';
-import { SECOND_MS } from '@money-transfer/core/time';
+import { SECOND_MS } from '@money-transfer/core/common/time';
 import { Refusal } from '../http';
 import type { Store } from '../store/store';
 import type { Timers } from '../timers';

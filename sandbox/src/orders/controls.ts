@@ -1,6 +1,6 @@
-import { AmountKobo, Code, Id } from '@money-transfer/core/api/common';
+import { AmountKobo, Code, Id } from '@money-transfer/core/common/api';
 import { DELIVERED, type Order } from '@money-transfer/core/partners/orders';
-import { SECOND_MS } from '@money-transfer/core/time';
+import { SECOND_MS } from '@money-transfer/core/common/time';
 import { z } from 'zod';
 import { listOf, Refusal } from '../http';
 import type { SandboxModule } from '../module';

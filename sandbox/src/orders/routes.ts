@@ -1,7 +1,7 @@
-import { IdParams } from '@money-transfer/core/api/common';
+import { IdParams } from '@money-transfer/core/common/api';
 import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
 import { Order, PROCESSING } from '@money-transfer/core/partners/orders';
-import { SECOND_MS } from '@money-transfer/core/time';
+import { SECOND_MS } from '@money-transfer/core/common/time';
 import { outage, Refusal } from '../http';
 import type { SandboxContext } from '../module';
 import type { Behaviour } from '../switches';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { Code, Id, IdParams, typed } from '@money-transfer/core/api/common';
-import { readAmount, sumKobo } from '@money-transfer/core/money';
+import { Code, Id, IdParams, typed } from '@money-transfer/core/common/api';
+import { readAmount, sumKobo } from '@money-transfer/core/money/naira';
 import {
   ExpectedSwap,
   SwapReceiptNotice,

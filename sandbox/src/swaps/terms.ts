@@ -1,5 +1,5 @@
-import { naira } from '@money-transfer/core/money';
-import { NETWORKS, type Network } from '@money-transfer/core/networks';
+import { naira } from '@money-transfer/core/money/naira';
+import { NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
 import { SwapTerms } from '@money-transfer/core/partners/swaps';
 import { outage } from '../http';
 import type { SandboxModule } from '../module';

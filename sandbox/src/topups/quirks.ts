@@ -1,6 +1,6 @@
 // How real billers and networks misbehave. All of it is off until a control turns it on.
 import { DELIVERED, PROCESSING } from '@money-transfer/core/partners/orders';
-import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/time';
+import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { z } from 'zod';
 import { Refusal } from '../http';
 import type { SandboxContext } from '../module';

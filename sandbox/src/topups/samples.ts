@@ -4,9 +4,9 @@ import {
   formatValidity,
   HOURS_PER_DAY,
   MB_PER_GB,
-} from '@money-transfer/core/bundles';
-import { naira } from '@money-transfer/core/money';
-import { NETWORK_NAMES, NETWORKS, type Network } from '@money-transfer/core/networks';
+} from '@money-transfer/core/top-ups/bundles';
+import { naira } from '@money-transfer/core/money/naira';
+import { NETWORK_NAMES, NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
 import type { Offer } from '@money-transfer/core/partners/catalogue';
 
 type Restriction = NonNullable<Offer['restrictions']>[number];

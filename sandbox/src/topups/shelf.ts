@@ -1,5 +1,5 @@
-import { AmountKobo, Code, typed } from '@money-transfer/core/api/common';
-import { readAmount } from '@money-transfer/core/money';
+import { AmountKobo, Code, typed } from '@money-transfer/core/common/api';
+import { readAmount } from '@money-transfer/core/money/naira';
 import type { Offer } from '@money-transfer/core/partners/catalogue';
 import { z } from 'zod';
 import { listOf, Refusal } from '../http';

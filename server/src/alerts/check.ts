@@ -1,11 +1,11 @@
-import type { CheckResult } from '@money-transfer/core/api/alerts';
-import { after, DAY_MS } from '@money-transfer/core/time';
-import { statement } from '../db/statement';
-import { presentTransaction } from '../ledger/present';
-import type { TransactionRow } from '../ledger/tables';
-import type { Services } from '../services';
+import type { CheckResult } from '@money-transfer/core/alerts/api/alerts';
+import { after, DAY_MS } from '@money-transfer/core/common/time';
+import { statement } from '../platform/db/statement';
+import { presentTransaction } from '../money/ledger/present';
+import type { TransactionRow } from '../money/ledger/tables';
+import type { Services } from '../app/services';
 import { claimsIn } from './claims';
-import { movesCardOnly } from './words';
+import { movesCardOnly } from '../money/wording/words';
 
 const selectNamed = statement<TransactionRow>(`
   SELECT found.* FROM unnest($2::text[]) AS opening, LATERAL (

@@ -1,5 +1,5 @@
-import { readAmount } from '@money-transfer/core/money';
-import { withoutInvisibles } from '@money-transfer/core/reading';
+import { readAmount } from '@money-transfer/core/money/naira';
+import { withoutInvisibles } from '@money-transfer/core/common/reading';
 
 const MAX_REFERENCES = 8;
 

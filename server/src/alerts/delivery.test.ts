@@ -1,8 +1,8 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { describe, expect, test } from 'vitest';
 import { acknowledge, inboxOf, openFeed, received, registerToken } from '../../test/alerts';
 import { ok, sharedWorld } from '../../test/harness';
-import { recordAlerts } from './record';
+import { recordAlerts } from '../outbox/record';
 import { alertTrails } from './trail';
 
 const world = sharedWorld();

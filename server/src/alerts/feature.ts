@@ -1,9 +1,9 @@
-import type { Feature } from '../feature';
+import type { Feature } from '../platform/feature';
 import { feedRoutes } from './feed-routes';
 import { pushQueue } from './push';
 import { inboxRoutes, preferenceRoutes } from './routes';
 import { smsQueue } from './sms';
-import { migrations } from './tables';
+import { migrations } from '../outbox/tables';
 
 export const alerts: Feature = {
   migrations,

@@ -1,8 +1,8 @@
-import type { FeedEvent } from '@money-transfer/core/api/alerts';
-import type { Db } from '../db/database';
-import { statement } from '../db/statement';
+import type { FeedEvent } from '@money-transfer/core/alerts/api/alerts';
+import type { Db } from '../platform/db/database';
+import { statement } from '../platform/db/statement';
 import { presentAlert } from './present';
-import type { AlertRow } from './tables';
+import type { AlertRow } from '../outbox/tables';
 
 const ALERTS_PER_EVENT = 50;
 

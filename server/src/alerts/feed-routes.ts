@@ -3,22 +3,22 @@ import {
   FeedEvent,
   FeedHeaders,
   FeedQuery,
-} from '@money-transfer/core/api/alerts';
-import { Done } from '@money-transfer/core/api/common';
-import { MINUTE_MS } from '@money-transfer/core/time';
+} from '@money-transfer/core/alerts/api/alerts';
+import { Done } from '@money-transfer/core/common/api';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type { FastifyRequest } from 'fastify';
-import { signedOut } from '../auth/devices';
-import { bearerOf, readFeedToken } from '../auth/tokens';
-import { batched } from '../db/batched';
-import { statement } from '../db/statement';
-import type { Api } from '../http/api';
-import { rateLimit } from '../http/rate-limits';
-import type { Services } from '../services';
+import { signedOut } from '../identity/auth/devices';
+import { bearerOf, readFeedToken } from '../identity/auth/tokens';
+import { batched } from '../platform/db/batched';
+import { statement } from '../platform/db/statement';
+import type { Api } from '../platform/http/api';
+import { rateLimit } from '../platform/http/rate-limits';
+import type { Services } from '../app/services';
 import { createFeeds } from './feeds';
 import { pushQueue } from './push';
 import { LOCKED_ALERT_IDS } from './queue';
 import { smsQueue } from './sms';
-import { NEWS_CHANNEL } from './tables';
+import { NEWS_CHANNEL } from '../outbox/tables';
 
 interface Listener {
   sessionId: string;

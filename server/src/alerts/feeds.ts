@@ -1,9 +1,9 @@
 // The feeds open on this node. A notification only says whose turn it is: alerts are always read
 // from the table by position, so a missed or repeated one costs nothing.
 import type { ServerResponse } from 'node:http';
-import { SECOND_MS } from '@money-transfer/core/time';
-import { batched } from '../db/batched';
-import type { Services } from '../services';
+import { SECOND_MS } from '@money-transfer/core/common/time';
+import { batched } from '../platform/db/batched';
+import type { Services } from '../app/services';
 import { nextEvents, type FeedPlace } from './feed-events';
 
 const HEARTBEAT_MS = 25 * SECOND_MS;

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { inboxOf, openFeed, received, registerToken } from '../../test/alerts';
 import { ok, sharedWorld } from '../../test/harness';
 import { PASSWORD, SIGN_IN_PIN } from '../../test/users';
-import { recordAlerts } from './record';
+import { recordAlerts } from '../outbox/record';
 
 const world = sharedWorld();
 const patiently = { timeout: 20_000 };

@@ -1,12 +1,12 @@
-import type { Alert, InboxQuery, Unread } from '@money-transfer/core/api/alerts';
-import type { Page } from '@money-transfer/core/api/common';
+import type { Alert, InboxQuery, Unread } from '@money-transfer/core/alerts/api/alerts';
+import type { Page } from '@money-transfer/core/common/api';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Db } from '../db/database';
-import { statement } from '../db/statement';
-import type { Tables } from '../db/tables';
-import { notFound } from '../http/refusal';
+import type { Db } from '../platform/db/database';
+import { statement } from '../platform/db/statement';
+import type { Tables } from '../platform/db/tables';
+import { notFound } from '../platform/http/refusal';
 import { presentAlert } from './present';
-import { NEWS_CHANNEL, type AlertRow } from './tables';
+import { NEWS_CHANNEL, type AlertRow } from '../outbox/tables';
 
 export const selectAlerts = (
   db: Db,

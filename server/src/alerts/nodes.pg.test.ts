@@ -1,12 +1,12 @@
-import { MINUTE_MS } from '@money-transfer/core/time';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { acknowledge, inboxOf, openFeed, received, registerToken } from '../../test/alerts';
 import { ok, startWorld } from '../../test/harness';
-import { FEATURES } from '../features';
-import { sendSms } from '../partners/sms';
-import { openServices } from '../services';
-import { recordAlerts } from './record';
+import { FEATURES } from '../app/features';
+import { sendSms } from '../platform/partners/sms';
+import { openServices } from '../app/services';
+import { recordAlerts } from '../outbox/record';
 import { smsQueue } from './sms';
 
 const patiently = { timeout: 20_000 };

@@ -1,7 +1,7 @@
-import type { AlertSettings, PushTokenRequest } from '@money-transfer/core/api/alerts';
+import type { AlertSettings, PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
 import { sql } from 'kysely';
-import type { Session } from '../auth/session';
-import type { Db } from '../db/database';
+import type { Session } from '../identity/auth/session';
+import type { Db } from '../platform/db/database';
 
 const FIELDS = ['hideAmounts', 'smsFromKobo', 'lowBalanceKobo'] as const;
 const DEFAULTS: AlertSettings = { hideAmounts: false, smsFromKobo: null, lowBalanceKobo: null };

@@ -1,5 +1,5 @@
-import type { Alert } from '@money-transfer/core/api/alerts';
-import type { AlertRow } from './tables';
+import type { Alert } from '@money-transfer/core/alerts/api/alerts';
+import type { AlertRow } from '../outbox/tables';
 
 export const wasDelivered = (row: Pick<AlertRow, 'acknowledgedAt' | 'pushOutcome'>): boolean =>
   row.acknowledgedAt !== null || row.pushOutcome === 'delivered';

@@ -1,13 +1,13 @@
-import { notificationOf } from '@money-transfer/core/alerts';
-import { PushOutcome, type PushTokenRequest } from '@money-transfer/core/api/alerts';
+import { notificationOf } from '@money-transfer/core/alerts/rules';
+import { PushOutcome, type PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
 import { PushReply } from '@money-transfer/core/partners/messaging';
-import { batched } from '../db/batched';
-import { statement } from '../db/statement';
-import type { Services } from '../services';
+import { batched } from '../platform/db/batched';
+import { statement } from '../platform/db/statement';
+import type { Services } from '../app/services';
 import { NO_TOKEN } from './preferences';
 import { deliveryQueue, LOCKED_ALERT_IDS } from './queue';
 import { smsQueue } from './sms';
-import type { AlertRow } from './tables';
+import type { AlertRow } from '../outbox/tables';
 
 interface DuePush extends Pick<AlertRow, 'id' | 'category' | 'title' | 'body'> {
   phone: string;

@@ -1,7 +1,7 @@
-import { after, SECOND_MS } from '@money-transfer/core/time';
-import { statement } from '../db/statement';
-import type { Tables } from '../db/tables';
-import type { Queue } from '../work/queue';
+import { after, SECOND_MS } from '@money-transfer/core/common/time';
+import { statement } from '../platform/db/statement';
+import type { Tables } from '../platform/db/tables';
+import type { Queue } from '../platform/jobs/queue';
 
 type Lane = Tables['alertDeliveries']['lane'];
 

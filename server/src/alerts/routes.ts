@@ -7,17 +7,17 @@ import {
   PushTokenRequest,
   ReadAllRequest,
   Unread,
-} from '@money-transfer/core/api/alerts';
-import { Done, IdParams, pageOf } from '@money-transfer/core/api/common';
-import { HOUR_MS, MINUTE_MS } from '@money-transfer/core/time';
-import type { Api } from '../http/api';
-import { rateLimit } from '../http/rate-limits';
-import { newId } from '../ledger/posting';
-import type { Services } from '../services';
+} from '@money-transfer/core/alerts/api/alerts';
+import { Done, IdParams, pageOf } from '@money-transfer/core/common/api';
+import { HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
+import type { Api } from '../platform/http/api';
+import { rateLimit } from '../platform/http/rate-limits';
+import { newId } from '../money/ledger/posting';
+import type { Services } from '../app/services';
 import { checkMessage } from './check';
 import { findAlert, listAlerts, markAllRead, markRead } from './inbox';
 import { changeSettings, readSettings, registerPushToken, removePushToken } from './preferences';
-import { recordAlerts } from './record';
+import { recordAlerts } from '../outbox/record';
 
 const limitChecks = rateLimit({ name: 'alert-check', max: 60, windowMs: MINUTE_MS });
 // Each may cost an SMS.

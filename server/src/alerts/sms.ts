@@ -1,13 +1,13 @@
-import type { SmsOutcome, SmsReason } from '@money-transfer/core/api/alerts';
-import { after, DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/time';
-import type { UserRow } from '../auth/tables';
-import { batched } from '../db/batched';
-import { statement } from '../db/statement';
-import { sendSms, type Sms } from '../partners/sms';
-import type { Services } from '../services';
+import type { SmsOutcome, SmsReason } from '@money-transfer/core/alerts/api/alerts';
+import { after, DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import type { UserRow } from '../identity/auth/tables';
+import { batched } from '../platform/db/batched';
+import { statement } from '../platform/db/statement';
+import { sendSms, type Sms } from '../platform/partners/sms';
+import type { Services } from '../app/services';
 import { wasDelivered } from './present';
 import { deliveryQueue, LOCKED_ALERT_IDS } from './queue';
-import type { AlertRow } from './tables';
+import type { AlertRow } from '../outbox/tables';
 
 const FIRST_RETRY_MS = 2 * SECOND_MS;
 const LONGEST_RETRY_MS = MINUTE_MS;

@@ -1,6 +1,6 @@
-import { trailOf, type TrailStep } from '@money-transfer/core/alert-trail';
-import type { Alert } from '@money-transfer/core/api/alerts';
-import type { Db } from '../db/database';
+import { trailOf, type TrailStep } from '@money-transfer/core/alerts/trail';
+import type { Alert } from '@money-transfer/core/alerts/api/alerts';
+import type { Db } from '../platform/db/database';
 import { selectAlerts } from './inbox';
 import { presentAlert } from './present';
 

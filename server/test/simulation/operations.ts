@@ -1,8 +1,8 @@
 // What people, merchants and partners do. Each gives true when it took effect.
 import { randomUUID } from 'node:crypto';
-import { transferFeeKobo } from '@money-transfer/core/limits';
-import { applyRate, naira } from '@money-transfer/core/money';
-import { NETWORKS } from '@money-transfer/core/networks';
+import { transferFeeKobo } from '@money-transfer/core/money/limits';
+import { applyRate, naira } from '@money-transfer/core/money/naira';
+import { NETWORKS } from '@money-transfer/core/top-ups/networks';
 import { cardOrder } from '../cards';
 import { TRANSACTION_PIN as pin } from '../users';
 

@@ -1,9 +1,9 @@
 // The real server and sandbox on a controlled clock, with every partner misbehaving.
-import { naira } from '@money-transfer/core/money';
-import { DAY_MS, MINUTE_MS, watDay } from '@money-transfer/core/time';
+import { naira } from '@money-transfer/core/money/naira';
+import { DAY_MS, MINUTE_MS, watDay } from '@money-transfer/core/common/time';
 import pMap from 'p-map';
-import { endFlag } from '../../src/operations/end-flag';
-import { reconcile } from '../../src/operations/reconcile';
+import { endFlag } from '../../src/operator/flags/resolve';
+import { reconcile } from '../../src/operator/reconciliation/reconcile';
 import { ok, startWorld } from '../harness';
 import { openFlags } from '../notices';
 import { SIGN_IN_PIN } from '../users';
@@ -115,10 +115,10 @@ async function calmDown(run, dice) {
 
   const { services } = world.server;
   await reconcile(services, watDay(world.clock.now()));
-  const mandate = { actor: 'operator:simulation', reason: 'Checked with the partner.' };
+  const note = { actor: 'operator:simulation', reason: 'Checked with the partner.' };
   for (const flag of await openFlags(world, 'statement_difference')) {
     const action = await remedyFor(world, flag);
-    if (action) await endFlag(services, flag.id, { action }, mandate);
+    if (action) await endFlag(services, flag.id, { action }, note);
   }
   await world.advance(MINUTE_MS);
 }

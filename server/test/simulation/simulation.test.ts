@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
-import { findKind } from '../../src/payments/kind';
-import { refund } from '../../src/payments/refund';
+import { findKind } from '../../src/money/payments/kind';
+import { refund } from '../../src/money/payments/refund';
 import { jsonClient, ok } from '../client';
 import { OPERATIONS } from './operations';
 import { simulate } from './simulate';

@@ -1,8 +1,8 @@
 import { DELIVERED } from '@money-transfer/core/partners/orders';
 import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
 import { sql } from 'kysely';
-import { audit } from '../../src/operations/audit';
-import { UnansweredQuery } from '../../src/operations/unlisted-records';
+import { audit } from '../../src/operator/audit/audit';
+import { UnansweredQuery } from '../../src/operator/reconciliation/unlisted';
 import { statementOf } from '../controls';
 
 /** What each user should hold, worked out from the partners' books and never from ours. */

@@ -1,9 +1,9 @@
 // Makes every kind of record, through the API, the console and the sandbox.
 import { randomUUID } from 'node:crypto';
-import { naira } from '@money-transfer/core/money';
-import { DAY_MS, HOUR_MS } from '@money-transfer/core/time';
-import { endFlag } from '../../src/operations/end-flag';
-import { setUserStatus } from '../../src/operations/users';
+import { naira } from '@money-transfer/core/money/naira';
+import { DAY_MS, HOUR_MS } from '@money-transfer/core/common/time';
+import { endFlag } from '../../src/operator/flags/resolve';
+import { setUserStatus } from '../../src/operator/users';
 import { consoleBrowser, signedInAgent } from '../agents';
 import { createCard } from '../cards';
 import { ok } from '../client';
@@ -11,7 +11,7 @@ import { openFlags, postNotice } from '../notices';
 import { newPerson, PASSWORD, TRANSACTION_PIN } from '../users';
 import { AMOUNT_KOBO, newOwner } from '../walk/owner';
 
-const MANDATE = { actor: 'operator:test', reason: 'A sample.' };
+const NOTE = { actor: 'operator:test', reason: 'A sample.' };
 
 async function buyEverything(owner) {
   const buy = async (type, fields = {}) => {
@@ -71,7 +71,7 @@ async function useCards(world, owner) {
 
   const debtor = await world.createUser({ balanceKobo: naira(3_000) });
   await (await createCard(world, debtor, AMOUNT_KOBO)).capture(naira(1_500), { merchant: 'Taxi' });
-  await setUserStatus(world.server.services, debtor.phone, 'locked', MANDATE);
+  await setUserStatus(world.server.services, debtor.phone, 'locked', NOTE);
   await ok(postNotice(world, 'issuer', { type: 'card_closure', cardId: randomUUID() }));
   return card;
 }
@@ -134,7 +134,7 @@ export async function makeRecords(world) {
   await ok(owner.api.put('/top-ups/numbers/08051234567', { name: 'Mum', network: 'glo' }));
   await owner.credit(AMOUNT_KOBO, { accountNumber: '0000000001' });
   const [stray] = await openFlags(world, 'suspense');
-  await endFlag(world.server.services, stray.id, { action: 'assign', phone: owner.phone }, MANDATE);
+  await endFlag(world.server.services, stray.id, { action: 'assign', phone: owner.phone }, NOTE);
   await swap(world, owner);
 
   // A day without answers brings on the overdue flags, reconciliation and the bundle's reminder.

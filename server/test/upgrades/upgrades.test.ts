@@ -2,13 +2,13 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { MINUTE_MS } from '@money-transfer/core/time';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import manifest from '../../../package.json' with { type: 'json' };
-import { openDatabase } from '../../src/db/database';
-import { audit } from '../../src/operations/audit';
+import { openDatabase } from '../../src/platform/db/database';
+import { audit } from '../../src/operator/audit/audit';
 import { jsonClient } from '../client';
 import { newDatabase, ok, startWorld } from '../harness';
 import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN, verifyByPhone } from '../users';

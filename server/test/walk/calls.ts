@@ -1,7 +1,7 @@
 // Every way into the running server, found from the server itself so that none can be missed.
 import { subscribe } from 'node:diagnostics_channel';
 import { z } from 'zod';
-import { noticeHandlersOf } from '../../src/partners/notices';
+import { noticeHandlersOf } from '../../src/money/events/notices';
 
 const routesByServer = new WeakMap();
 

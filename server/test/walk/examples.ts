@@ -1,6 +1,6 @@
 // A good input for each call. Bad ones differ from it in one place, so they get as far as they can.
 import { randomUUID } from 'node:crypto';
-import { CARD_CREATION_FEE_KOBO, transferFeeKobo } from '@money-transfer/core/limits';
+import { CARD_CREATION_FEE_KOBO, transferFeeKobo } from '@money-transfer/core/money/limits';
 import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN } from '../users';
 import { optionsOf } from './calls';
 import { AMOUNT_KOBO } from './owner';

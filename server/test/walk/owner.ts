@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/limits';
-import { naira } from '@money-transfer/core/money';
+import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
+import { naira } from '@money-transfer/core/money/naira';
 import { ok } from '../client';
 
 const LOOKUPS = {

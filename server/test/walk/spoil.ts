@@ -1,6 +1,6 @@
 // Spoils a good input. A `bad` result must be refused; an odd one may be taken, but not mishandled.
 import fc from 'fast-check';
-import { BODY_LIMIT_BYTES } from '../../src/http/errors';
+import { BODY_LIMIT_BYTES } from '../../src/platform/http/errors';
 import { fieldsOf, optionsOf, withField } from './calls';
 import { isForm, Raw } from './send';
 

@@ -1,8 +1,8 @@
 // The world that each file of account tests starts from.
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { ok, sharedWorld } from '../harness';
 import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN } from '../users';
-import { restoreAccess } from '../../src/operations/users';
+import { restoreAccess } from '../../src/operator/users';
 
 export const world = sharedWorld();
 

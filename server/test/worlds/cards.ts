@@ -1,8 +1,8 @@
 // The world that each file of card tests starts from.
-import { naira } from '@money-transfer/core/money';
+import { naira } from '@money-transfer/core/money/naira';
 import { createCard } from '../cards';
 import { sharedWorld } from '../harness';
-import { closingBlocker } from '../../src/cards/guards';
+import { closingBlocker } from '../../src/products/cards/guards';
 
 export const world = sharedWorld();
 

@@ -1,20 +1,20 @@
 // The operator's world, whose books must pass the audit after every test.
 import { randomUUID } from 'node:crypto';
-import { naira } from '@money-transfer/core/money';
-import { watDay } from '@money-transfer/core/time';
+import { naira } from '@money-transfer/core/money/naira';
+import { watDay } from '@money-transfer/core/common/time';
 import { afterEach, expect } from 'vitest';
 import { ok, sharedWorld } from '../harness';
 import { openFlags } from '../notices';
-import { audit } from '../../src/operations/audit';
-import { endFlag } from '../../src/operations/end-flag';
-import { reconcile } from '../../src/operations/reconcile';
+import { audit } from '../../src/operator/audit/audit';
+import { endFlag } from '../../src/operator/flags/resolve';
+import { reconcile } from '../../src/operator/reconciliation/reconcile';
 
 export const faults = { losesNotices: false };
 export const world = sharedWorld({
   sandbox: { interceptNotice: () => (faults.losesNotices ? [] : [0]) },
 });
-export const mandate = { actor: 'operator:test', reason: 'Checked with the partner.' };
-export const end = (flag, ending) => endFlag(world.server.services, flag.id, ending, mandate);
+export const note = { actor: 'operator:test', reason: 'Checked with the partner.' };
+export const end = (flag, ending) => endFlag(world.server.services, flag.id, ending, note);
 export const flagOn = async (kind, subject) =>
   (await openFlags(world, kind)).find((flag) => flag.subject.includes(subject));
 

@@ -1,7 +1,7 @@
 // The world that each file of top-up tests starts from.
 import { randomUUID } from 'node:crypto';
-import { naira } from '@money-transfer/core/money';
-import { MINUTE_MS } from '@money-transfer/core/time';
+import { naira } from '@money-transfer/core/money/naira';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { beforeEach } from 'vitest';
 import { ok, sharedWorld } from '../harness';
 import { TRANSACTION_PIN } from '../users';

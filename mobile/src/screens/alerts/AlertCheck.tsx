@@ -1,18 +1,18 @@
-import { readCheckedText } from '@money-transfer/core/alerts';
-import type { CheckResult } from '@money-transfer/core/api/alerts';
+import { readCheckedText } from '@money-transfer/core/alerts/rules';
+import type { CheckResult } from '@money-transfer/core/alerts/api/alerts';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { FormField } from '../../components/FormField';
-import { notify } from '../../components/notices';
-import { Page } from '../../components/Page';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { useFormRequest } from '../../hooks/useFormRequest';
-import { useOnline } from '../../hooks/useOnline';
-import { useReaderForm } from '../../hooks/useReaderForm';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import { FormField } from '../../components/forms/FormField';
+import { notify } from '../../components/feedback/notices';
+import { Page } from '../../components/layout/Page';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
+import { useFormRequest } from '../../hooks/common/useFormRequest';
+import { useOnline } from '../../hooks/common/useOnline';
+import { useReaderForm } from '../../hooks/common/useReaderForm';
 import { pasteText } from '../../platform/clipboard';
-import { checkAlert } from '../../services/alerts';
+import { checkAlert } from '../../services/alerts/alerts';
 import { Verdict } from './Verdict';
 
 export function AlertCheck(): ReactElement {

@@ -1,16 +1,16 @@
-import { trailOf } from '@money-transfer/core/alert-trail';
-import type { Alert } from '@money-transfer/core/api/alerts';
-import { formatClock, formatDay } from '@money-transfer/core/wat-format';
+import { trailOf } from '@money-transfer/core/alerts/trail';
+import type { Alert } from '@money-transfer/core/alerts/api/alerts';
+import { formatClock, formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { useFollowedAlert } from '../../hooks/useFollowedAlert';
+import { Button } from '../../components/basics/Button';
+import { Icon } from '../../components/basics/Icon';
+import { ListRow } from '../../components/layout/ListRow';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { Section } from '../../components/layout/Section';
+import { Text } from '../../components/basics/Text';
+import { useFollowedAlert } from '../../hooks/alerts/useFollowedAlert';
 import { goTo, goToTab, type ScreenProps } from '../../navigation/routes';
 import { AlertWords } from './AlertPanel';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
+import { IconButton } from '../../components/basics/IconButton';
+import { ListRow } from '../../components/layout/ListRow';
 import { goTo } from '../../navigation/routes';
 import { useAlertsStore } from '../../stores/alerts';
 

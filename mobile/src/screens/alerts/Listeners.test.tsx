@@ -6,12 +6,12 @@ import { AppState, Platform } from 'react-native';
 import { fakeServer } from '../../../test/fakeServer';
 import { notifications as system } from '../../../test/notifications';
 import { goTo } from '../../navigation/routes';
-import { gatewayChannel, localChannel } from '../../services/alertChannel';
-import { askPermission } from '../../services/alertPermission';
-import { inboxQuery } from '../../services/alerts';
-import { queryClient } from '../../services/cache';
-import { endSession } from '../../services/session';
-import { OVERVIEW_KEY } from '../../services/wallet';
+import { gatewayChannel, localChannel } from '../../services/alerts/alertChannel';
+import { askPermission } from '../../services/alerts/alertPermission';
+import { inboxQuery } from '../../services/alerts/alerts';
+import { queryClient } from '../../services/client/cache';
+import { endSession } from '../../services/auth/session';
+import { OVERVIEW_KEY } from '../../services/home/wallet';
 import { useSessionStore } from '../../stores/session';
 import { AlertListener, UnlockedAlertWork } from './Listeners';
 

@@ -1,18 +1,18 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { IconBadge } from '../../components/IconBadge';
-import { notify } from '../../components/notices';
-import { Panel } from '../../components/Panel';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import { IconBadge } from '../../components/basics/IconBadge';
+import { notify } from '../../components/feedback/notices';
+import { Panel } from '../../components/layout/Panel';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
 import { openNotificationSettings } from '../../platform/notifications';
 import {
   askPermission,
   dismissExplainer,
   wasExplainerDismissed,
-} from '../../services/alertPermission';
+} from '../../services/alerts/alertPermission';
 import { useAlertsStore } from '../../stores/alerts';
 import { SPACE } from '../../theme/metrics';
 import { useRoom } from '../../theme/useRoom';

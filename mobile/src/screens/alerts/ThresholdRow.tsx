@@ -1,17 +1,17 @@
-import { formatNairaShort, readAmount } from '@money-transfer/core/money';
+import { formatNairaShort, readAmount } from '@money-transfer/core/money/naira';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { amountText } from '../../components/amount-text';
-import { AmountField } from '../../components/AmountField';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import type { IconName } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { useOnline } from '../../hooks/useOnline';
-import { useReaderForm } from '../../hooks/useReaderForm';
+import { amountText } from '../../components/money/amount-text';
+import { AmountField } from '../../components/money/AmountField';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import type { IconName } from '../../components/basics/Icon';
+import { ListRow } from '../../components/layout/ListRow';
+import { Sheet } from '../../components/layout/Sheet';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
+import { useOnline } from '../../hooks/common/useOnline';
+import { useReaderForm } from '../../hooks/common/useReaderForm';
 
 interface ThresholdRowProps {
   icon: IconName;

@@ -1,15 +1,15 @@
-import type { CheckResult } from '@money-transfer/core/api/alerts';
-import { formatNaira } from '@money-transfer/core/money';
-import { formatPhone } from '@money-transfer/core/phone';
-import { formatClock, formatMoment } from '@money-transfer/core/wat-format';
+import type { CheckResult } from '@money-transfer/core/alerts/api/alerts';
+import { formatNaira } from '@money-transfer/core/money/naira';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import { formatClock, formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { DetailRows } from '../../components/DetailRows';
-import { EmptyState } from '../../components/EmptyState';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { TransactionRows } from '../../components/TransactionRows';
+import { Button } from '../../components/basics/Button';
+import { DetailRows } from '../../components/layout/DetailRows';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
+import { TransactionRows } from '../../components/money/TransactionRows';
 import { goTo } from '../../navigation/routes';
 import { verdictWords } from './verdict-words';
 

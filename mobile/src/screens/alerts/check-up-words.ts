@@ -1,4 +1,4 @@
-import type { Alert, SmsReason } from '@money-transfer/core/api/alerts';
+import type { Alert, SmsReason } from '@money-transfer/core/alerts/api/alerts';
 import type { Tone } from '../../theme/palette';
 
 interface Finding {

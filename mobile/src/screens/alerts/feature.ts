@@ -1,4 +1,4 @@
-import type { Alert } from '@money-transfer/core/api/alerts';
+import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import type { Feature } from '../../navigation/feature';
 import { AlertCheck } from './AlertCheck';
 import { AlertCheckUp } from './AlertCheckUp';

@@ -1,6 +1,6 @@
-import type { Alert } from '@money-transfer/core/api/alerts';
-import { after, DAY_MS } from '@money-transfer/core/time';
-import { formatDay } from '@money-transfer/core/wat-format';
+import type { Alert } from '@money-transfer/core/alerts/api/alerts';
+import { after, DAY_MS } from '@money-transfer/core/common/time';
+import { formatDay } from '@money-transfer/core/common/wat-format';
 
 /** A string is the heading of the day that follows. */
 export type InboxRow = string | Alert;

@@ -1,9 +1,9 @@
-import type { CheckResult } from '@money-transfer/core/api/alerts';
-import type { Transaction } from '@money-transfer/core/api/transactions';
-import { formatNairaShort } from '@money-transfer/core/money';
-import { HOUR_MS } from '@money-transfer/core/time';
-import { formatMoment } from '@money-transfer/core/wat-format';
-import type { IconName } from '../../components/Icon';
+import type { CheckResult } from '@money-transfer/core/alerts/api/alerts';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
+import { HOUR_MS } from '@money-transfer/core/common/time';
+import { formatMoment } from '@money-transfer/core/common/wat-format';
+import type { IconName } from '../../components/basics/Icon';
 import type { Tone } from '../../theme/palette';
 
 export interface VerdictWords {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { IconName } from '../../components/Icon';
-import { IconBadge } from '../../components/IconBadge';
-import { Stack } from '../../components/Stack';
+import type { IconName } from '../../components/basics/Icon';
+import { IconBadge } from '../../components/basics/IconBadge';
+import { Stack } from '../../components/layout/Stack';
 import type { Tone } from '../../theme/palette';
 import { Intro } from './Intro';
 

@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import type { IconName } from '../../components/Icon';
-import { Page } from '../../components/Page';
-import { BIOMETRIC_NAMES, useBiometricSetting } from '../../hooks/useBiometricSetting';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import type { IconName } from '../../components/basics/Icon';
+import { Page } from '../../components/layout/Page';
+import { BIOMETRIC_NAMES, useBiometricSetting } from '../../hooks/settings/useBiometricSetting';
+import { useHardwareBack } from '../../hooks/common/useHardwareBack';
 import type { BiometricKind } from '../../platform/biometrics';
-import { finishSignIn } from '../../services/signIn';
+import { finishSignIn } from '../../services/auth/signIn';
 import { Announcement } from './Announcement';
 
 export const BIOMETRIC_ICONS: Record<BiometricKind, IconName> = {

@@ -1,12 +1,12 @@
-import type { VerifyRequest } from '@money-transfer/core/api/auth';
+import type { VerifyRequest } from '@money-transfer/core/people/api/auth';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { CodeEntry } from '../../components/CodeEntry';
-import { FieldMessage } from '../../components/FieldMessage';
-import { Page } from '../../components/Page';
-import { Stack } from '../../components/Stack';
-import { useCodeResend } from '../../hooks/useCodeResend';
+import { Button } from '../../components/basics/Button';
+import { CodeEntry } from '../../components/forms/CodeEntry';
+import { FieldMessage } from '../../components/forms/FieldMessage';
+import { Page } from '../../components/layout/Page';
+import { Stack } from '../../components/layout/Stack';
+import { useCodeResend } from '../../hooks/auth/useCodeResend';
 import { Intro } from './Intro';
 
 interface CodeStepProps {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { submitPins } from '../../services/signIn';
+import { Button } from '../../components/basics/Button';
+import { submitPins } from '../../services/auth/signIn';
 import { existingPin } from './pinPrompts';
 import { PinSteps } from './PinSteps';
 import { Recovery } from './Recovery';

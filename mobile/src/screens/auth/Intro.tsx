@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
 
 interface IntroProps {
   title: string;

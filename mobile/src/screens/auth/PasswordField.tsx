@@ -1,8 +1,8 @@
-import { PASSWORD_MIN_LENGTH } from '@money-transfer/core/fields';
+import { PASSWORD_MIN_LENGTH } from '@money-transfer/core/common/fields';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { FormField, type FormFieldProps } from '../../components/FormField';
-import { IconButton } from '../../components/IconButton';
+import { FormField, type FormFieldProps } from '../../components/forms/FormField';
+import { IconButton } from '../../components/basics/IconButton';
 
 export function PasswordField<Typed extends FieldValues, Read>({
   isNew,

@@ -1,7 +1,7 @@
-import { formatMoment } from '@money-transfer/core/wat-format';
+import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
-import { usePendingReset } from '../../hooks/usePendingReset';
+import { Callout } from '../../components/feedback/Callout';
+import { usePendingReset } from '../../hooks/auth/usePendingReset';
 
 export function PendingResetWarning(): ReactElement | null {
   const { effectiveAt, cancel } = usePendingReset();

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Stack } from '../../components/Stack';
+import { Stack } from '../../components/layout/Stack';
 
 /** Words at the top and the pad at the bottom, under the thumb. */
 export function PinLayout({

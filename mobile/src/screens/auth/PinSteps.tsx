@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Page } from '../../components/Page';
-import { PinPad } from '../../components/PinPad';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { usePinSequence, type PinPrompt } from '../../hooks/usePinSequence';
+import { Page } from '../../components/layout/Page';
+import { PinPad } from '../../components/forms/PinPad';
+import { useHardwareBack } from '../../hooks/common/useHardwareBack';
+import { usePinSequence, type PinPrompt } from '../../hooks/auth/usePinSequence';
 import { useIsLocked } from '../../stores/session';
 import { Intro } from './Intro';
 import { PinLayout } from './PinLayout';

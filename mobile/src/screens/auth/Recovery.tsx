@@ -1,9 +1,9 @@
-import type { Forgotten, PendingReset } from '@money-transfer/core/api/account';
-import { formatPhone } from '@money-transfer/core/phone';
+import type { Forgotten, PendingReset } from '@money-transfer/core/people/api/account';
+import { formatPhone } from '@money-transfer/core/people/phone';
 import { useState, type ReactElement } from 'react';
-import { useCodeRequest } from '../../hooks/useCodeRequest';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { requestRecoveryCode, submitRecoveryCode } from '../../services/recovery';
+import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
+import { useHardwareBack } from '../../hooks/common/useHardwareBack';
+import { requestRecoveryCode, submitRecoveryCode } from '../../services/auth/recovery';
 import { CodeStep } from './CodeStep';
 import { RecoveryChoice } from './RecoveryChoice';
 import { RecoveryOutcome } from './RecoveryOutcome';

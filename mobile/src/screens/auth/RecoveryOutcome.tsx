@@ -1,8 +1,8 @@
-import type { Forgotten, PendingReset } from '@money-transfer/core/api/account';
-import { formatMoment } from '@money-transfer/core/wat-format';
+import type { Forgotten, PendingReset } from '@money-transfer/core/people/api/account';
+import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Page } from '../../components/Page';
+import { Button } from '../../components/basics/Button';
+import { Page } from '../../components/layout/Page';
 import { Announcement } from './Announcement';
 import { PIN_TITLES } from './pinPrompts';
 

@@ -5,11 +5,11 @@ import { AppState, Platform, TextInput } from 'react-native';
 import { fakeServer, refusal } from '../../../test/fakeServer';
 import { keychain, secureStore } from '../../../test/keychain';
 import { leaveForSystemPrompt } from '../../platform/systemPrompt';
-import { queryClient } from '../../services/cache';
-import { api } from '../../services/client';
-import { readAttemptsLeft, rememberPin } from '../../services/offlinePin';
-import { vault } from '../../services/vault';
-import { fetchOverview } from '../../services/wallet';
+import { queryClient } from '../../services/client/cache';
+import { api } from '../../services/client/client';
+import { readAttemptsLeft, rememberPin } from '../../services/auth/offlinePin';
+import { vault } from '../../services/auth/vault';
+import { fetchOverview } from '../../services/home/wallet';
 import { useSessionStore } from '../../stores/session';
 import { SessionGate } from './SessionGate';
 

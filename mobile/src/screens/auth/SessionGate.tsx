@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Deferred } from '../../components/Deferred';
-import { OverlaysHiddenContext } from '../../components/Overlay';
-import { Wordmark } from '../../components/Wordmark';
-import { useAutoLock } from '../../hooks/useAutoLock';
+import { Deferred } from '../../components/layout/Deferred';
+import { OverlaysHiddenContext } from '../../components/layout/Overlay';
+import { Wordmark } from '../../components/basics/Wordmark';
+import { useAutoLock } from '../../hooks/auth/useAutoLock';
 import { CONCEALED, hideInAppSwitcher } from '../../platform/screenPrivacy';
-import { lockApp } from '../../services/lock';
-import { restoreSession } from '../../services/session';
+import { lockApp } from '../../services/auth/lock';
+import { restoreSession } from '../../services/auth/session';
 import { useIsLocked, useSessionStore } from '../../stores/session';
 import { themedStyles } from '../../theme/useTheme';
 import { BiometricOffer } from './BiometricOffer';

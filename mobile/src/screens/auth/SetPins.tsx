@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { submitPins } from '../../services/signIn';
+import { submitPins } from '../../services/auth/signIn';
 import { chosenPin } from './pinPrompts';
 import { PinSteps } from './PinSteps';
 import { SignOutDialog } from './SignOutDialog';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { signOut } from '../../services/signOut';
+import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { signOut } from '../../services/auth/signOut';
 
 export function SignOutDialog(props: { visible: boolean; onCancel: () => void }): ReactElement {
   return (

@@ -3,17 +3,17 @@ import {
   readFirstName,
   readLastName,
   readNewPassword,
-} from '@money-transfer/core/fields';
-import { readPhone } from '@money-transfer/core/phone';
+} from '@money-transfer/core/common/fields';
+import { readPhone } from '@money-transfer/core/people/phone';
 import type { ReactElement } from 'react';
-import { FormField } from '../../components/FormField';
-import { Page } from '../../components/Page';
-import { Stack } from '../../components/Stack';
-import type { TextFieldProps } from '../../components/TextField';
-import { useCodeRequest } from '../../hooks/useCodeRequest';
-import { useFormRequest } from '../../hooks/useFormRequest';
-import { useReaderForm } from '../../hooks/useReaderForm';
-import { requestSignUp } from '../../services/signIn';
+import { FormField } from '../../components/forms/FormField';
+import { Page } from '../../components/layout/Page';
+import { Stack } from '../../components/layout/Stack';
+import type { TextFieldProps } from '../../components/forms/TextField';
+import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
+import { useFormRequest } from '../../hooks/common/useFormRequest';
+import { useReaderForm } from '../../hooks/common/useReaderForm';
+import { requestSignUp } from '../../services/auth/signIn';
 import { OWN_PHONE_FIELD } from './fields';
 import { Intro } from './Intro';
 import { PasswordField } from './PasswordField';

@@ -1,6 +1,6 @@
-import { formatPhone } from '@money-transfer/core/phone';
+import { formatPhone } from '@money-transfer/core/people/phone';
 import type { ReactElement } from 'react';
-import { submitCode } from '../../services/signIn';
+import { submitCode } from '../../services/auth/signIn';
 import { CodeStep } from './CodeStep';
 import type { SignedOutProps } from './routes';
 

@@ -1,4 +1,4 @@
-import type { TextFieldProps } from '../../components/TextField';
+import type { TextFieldProps } from '../../components/forms/TextField';
 
 export const OWN_PHONE_FIELD = {
   label: 'Phone number',

@@ -1,5 +1,5 @@
-import type { PinName } from '@money-transfer/core/api/account';
-import type { PinPrompt } from '../../hooks/usePinSequence';
+import type { PinName } from '@money-transfer/core/people/api/account';
+import type { PinPrompt } from '../../hooks/auth/usePinSequence';
 
 export const PIN_TITLES: Record<PinName, string> = {
   signInPin: 'sign-in PIN',

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { FormField, type FormFieldProps } from '../../components/FormField';
-import { NameCheck } from '../../components/NameCheck';
-import { Stack } from '../../components/Stack';
-import type { CustomerCheck } from '../../hooks/useBills';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import { FormField, type FormFieldProps } from '../../components/forms/FormField';
+import { NameCheck } from '../../components/forms/NameCheck';
+import { Stack } from '../../components/layout/Stack';
+import type { CustomerCheck } from '../../hooks/bills/useBills';
 
 interface CustomerFieldProps<Typed extends FieldValues, Read, Found> extends FormFieldProps<
   Typed,

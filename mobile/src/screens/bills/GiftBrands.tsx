@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Grid } from '../../components/Grid';
-import { Page } from '../../components/Page';
-import { ProviderTile } from '../../components/ProviderTile';
-import { Section } from '../../components/Section';
-import { useProviders } from '../../hooks/useBills';
+import { Grid } from '../../components/layout/Grid';
+import { Page } from '../../components/layout/Page';
+import { ProviderTile } from '../../components/forms/ProviderTile';
+import { Section } from '../../components/layout/Section';
+import { useProviders } from '../../hooks/bills/useBills';
 import { goTo } from '../../navigation/routes';
 import { OnSale } from './OnSale';
 import { SampleNote } from './SampleNote';

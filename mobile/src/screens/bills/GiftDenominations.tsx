@@ -1,15 +1,15 @@
-import { formatNairaShort } from '@money-transfer/core/money';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
-import { BalanceLine } from '../../components/BalanceLine';
-import { Callout } from '../../components/Callout';
-import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
-import { notify } from '../../components/notices';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { Section } from '../../components/Section';
-import { useProviders } from '../../hooks/useBills';
-import { usePayment } from '../../hooks/usePayment';
+import { BalanceLine } from '../../components/money/BalanceLine';
+import { Callout } from '../../components/feedback/Callout';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListRow } from '../../components/layout/ListRow';
+import { notify } from '../../components/feedback/notices';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { Section } from '../../components/layout/Section';
+import { useProviders } from '../../hooks/bills/useBills';
+import { usePayment } from '../../hooks/pay/usePayment';
 import type { ScreenProps } from '../../navigation/routes';
 import { SampleNote } from './SampleNote';
 

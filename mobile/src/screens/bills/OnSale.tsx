@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryState } from '../../components/QueryState';
-import type { Provider } from '../../hooks/useBills';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryState } from '../../components/feedback/QueryState';
+import type { Provider } from '../../hooks/bills/useBills';
 
 interface OnSaleProps {
   providers: UseQueryResult<Provider[]>;

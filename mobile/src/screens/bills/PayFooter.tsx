@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { BalanceLine } from '../../components/BalanceLine';
-import { Button } from '../../components/Button';
-import { useOnline } from '../../hooks/useOnline';
+import { BalanceLine } from '../../components/money/BalanceLine';
+import { Button } from '../../components/basics/Button';
+import { useOnline } from '../../hooks/common/useOnline';
 
 interface PayFooterProps {
   ready: boolean;

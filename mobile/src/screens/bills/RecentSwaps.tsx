@@ -1,10 +1,10 @@
-import type { Swap } from '@money-transfer/core/api/swaps';
-import { formatMoment } from '@money-transfer/core/wat-format';
+import type { Swap } from '@money-transfer/core/swaps/api';
+import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { Panel } from '../../components/Panel';
-import { Pill } from '../../components/Pill';
-import { Section } from '../../components/Section';
+import { ListRow } from '../../components/layout/ListRow';
+import { Panel } from '../../components/layout/Panel';
+import { Pill } from '../../components/basics/Pill';
+import { Section } from '../../components/layout/Section';
 import { goTo } from '../../navigation/routes';
 import { SWAP_PILLS, swapTitle } from './swap-words';
 

@@ -1,6 +1,6 @@
-import type { Product } from '@money-transfer/core/api/products';
+import type { Product } from '@money-transfer/core/money/api/products';
 import type { ReactElement } from 'react';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/basics/Text';
 
 export function SampleNote({ products }: { products: Product[] }): ReactElement | null {
   if (!products.some(({ sample }) => sample)) return null;

@@ -1,12 +1,12 @@
-import type { Swap } from '@money-transfer/core/api/swaps';
+import type { Swap } from '@money-transfer/core/swaps/api';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { notify } from '../../components/notices';
-import { useOnline } from '../../hooks/useOnline';
-import { useSwapChange } from '../../hooks/useSwaps';
+import { Button } from '../../components/basics/Button';
+import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
+import { notify } from '../../components/feedback/notices';
+import { useOnline } from '../../hooks/common/useOnline';
+import { useSwapChange } from '../../hooks/bills/useSwaps';
 import { goTo, goToTab } from '../../navigation/routes';
-import { cancelSwap, markSwapSent } from '../../services/swaps';
+import { cancelSwap, markSwapSent } from '../../services/bills/swaps';
 
 const onError = ({ message }: Error): void => notify.error('That did not go through', message);
 

@@ -1,12 +1,12 @@
-import type { Swap } from '@money-transfer/core/api/swaps';
-import { formatPhone, nationalPhone } from '@money-transfer/core/phone';
+import type { Swap } from '@money-transfer/core/swaps/api';
+import { formatPhone, nationalPhone } from '@money-transfer/core/people/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Callout } from '../../components/Callout';
-import { Panel } from '../../components/Panel';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { Valuables } from '../../components/Valuables';
+import { Callout } from '../../components/feedback/Callout';
+import { Panel } from '../../components/layout/Panel';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
+import { CopyableCodes } from '../../components/money/CopyableCodes';
 import { swapSteps } from './swap-words';
 
 export function SwapInstructions({ swap }: { swap: Swap }): ReactElement {
@@ -25,7 +25,7 @@ export function SwapInstructions({ swap }: { swap: Swap }): ReactElement {
           message="This is a demo, and the number is made up. Confirm the swap on the sandbox's page."
         />
       )}
-      <Valuables rows={[number]} />
+      <CopyableCodes rows={[number]} />
       {swapSteps(swap).map((step, index) => (
         <Stack key={step} row gap="sm" style={styles.step}>
           <Text weight={700} colour="brand" style={styles.number}>

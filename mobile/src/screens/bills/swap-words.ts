@@ -1,9 +1,9 @@
-import type { Swap } from '@money-transfer/core/api/swaps';
-import { formatNairaShort } from '@money-transfer/core/money';
-import { NETWORK_NAMES } from '@money-transfer/core/networks';
-import { formatPhone } from '@money-transfer/core/phone';
-import type { SwapStatus } from '@money-transfer/core/swaps';
-import { formatClock } from '@money-transfer/core/wat-format';
+import type { Swap } from '@money-transfer/core/swaps/api';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
+import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import type { SwapStatus } from '@money-transfer/core/swaps/rules';
+import { formatClock } from '@money-transfer/core/common/wat-format';
 import type { Tone } from '../../theme/palette';
 
 export const SWAP_PILLS: Record<SwapStatus, { label: string; tone: Tone }> = {

@@ -1,13 +1,13 @@
-import type { VirtualCard } from '@money-transfer/core/api/cards';
-import type { CardColour } from '@money-transfer/core/card-design';
-import { formatNaira } from '@money-transfer/core/money';
+import type { VirtualCard } from '@money-transfer/core/cards/api';
+import type { CardColour } from '@money-transfer/core/cards/design';
+import { formatNaira } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { HIDDEN_BALANCE } from '../../components/BalanceLine';
-import { Icon, type IconName } from '../../components/Icon';
-import { RipplePattern } from '../../components/RipplePattern';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { HIDDEN_BALANCE } from '../../components/money/BalanceLine';
+import { Icon, type IconName } from '../../components/basics/Icon';
+import { RipplePattern } from '../../components/basics/RipplePattern';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
 import { CARD_FACES, FACE_PILL_FILL, FACE_RATIO, FROZEN_FACE } from '../../theme/card-faces';
 import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
 

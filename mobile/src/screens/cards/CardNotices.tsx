@@ -1,9 +1,9 @@
-import { adviseOn } from '@money-transfer/core/card-declines';
-import { isInUse } from '@money-transfer/core/cards';
-import { formatNaira, formatNairaShort } from '@money-transfer/core/money';
-import { formatClock, formatDay } from '@money-transfer/core/wat-format';
+import { adviseOn } from '@money-transfer/core/cards/declines';
+import { isInUse } from '@money-transfer/core/cards/rules';
+import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
+import { formatClock, formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
+import { Callout } from '../../components/feedback/Callout';
 import { goTo } from '../../navigation/routes';
 import { remedyFor, type CardMoves } from './remedies';
 import type { CardProps } from './WithCard';

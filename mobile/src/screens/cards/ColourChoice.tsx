@@ -1,9 +1,9 @@
-import { CARD_COLOURS, type CardColour } from '@money-transfer/core/card-design';
+import { CARD_COLOURS, type CardColour } from '@money-transfer/core/cards/design';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Stack } from '../../components/Stack';
-import { Tap } from '../../components/Tap';
+import { Icon } from '../../components/basics/Icon';
+import { Stack } from '../../components/layout/Stack';
+import { Tap } from '../../components/basics/Tap';
 import { CARD_FACES } from '../../theme/card-faces';
 import { RADIUS } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';

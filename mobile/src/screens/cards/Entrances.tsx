@@ -1,7 +1,7 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { Panel } from '../../components/Panel';
+import { ListRow } from '../../components/layout/ListRow';
+import { Panel } from '../../components/layout/Panel';
 import { goTo } from '../../navigation/routes';
 
 export function ViewCardRow({ transaction }: { transaction: Transaction }): ReactElement | null {

@@ -1,11 +1,11 @@
-import type { Decline } from '@money-transfer/core/api/cards';
-import type { ReceiptRow } from '@money-transfer/core/receipt';
-import { formatMoment } from '@money-transfer/core/wat-format';
+import type { Decline } from '@money-transfer/core/cards/api';
+import type { ReceiptRow } from '@money-transfer/core/money/receipt';
+import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { IconName } from '../../components/Icon';
-import { MoneyRow } from '../../components/MoneyRow';
-import { Text } from '../../components/Text';
+import type { IconName } from '../../components/basics/Icon';
+import { MoneyRow } from '../../components/money/MoneyRow';
+import { Text } from '../../components/basics/Text';
 import type { Tone } from '../../theme/palette';
 
 export interface CardEvent {

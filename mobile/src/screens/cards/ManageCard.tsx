@@ -1,14 +1,14 @@
-import type { CardChange, VirtualCard } from '@money-transfer/core/api/cards';
-import { formatNairaShort } from '@money-transfer/core/money';
+import type { CardChange, VirtualCard } from '@money-transfer/core/cards/api';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { Section } from '../../components/Section';
-import { SwitchRow } from '../../components/SwitchRow';
-import { useOnline } from '../../hooks/useOnline';
+import { ListRow } from '../../components/layout/ListRow';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { Section } from '../../components/layout/Section';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { useOnline } from '../../hooks/common/useOnline';
 import { goTo } from '../../navigation/routes';
-import { changeCard } from '../../services/cards';
+import { changeCard } from '../../services/cards/cards';
 import { useCardTap } from './useCardTap';
 import { CardLine, type CardProps } from './WithCard';
 

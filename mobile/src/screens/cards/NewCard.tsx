@@ -1,20 +1,24 @@
-import { DEFAULT_CARD_NAME, readCardName, type CardColour } from '@money-transfer/core/card-design';
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/limits';
-import { formatNaira, formatNairaShort } from '@money-transfer/core/money';
+import {
+  DEFAULT_CARD_NAME,
+  readCardName,
+  type CardColour,
+} from '@money-transfer/core/cards/design';
+import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
+import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { amountText } from '../../components/amount-text';
-import { AmountChips } from '../../components/AmountChips';
-import { AmountField } from '../../components/AmountField';
-import { BalanceLine } from '../../components/BalanceLine';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { FormField } from '../../components/FormField';
-import { Page } from '../../components/Page';
-import { Stack } from '../../components/Stack';
-import { useOnline } from '../../hooks/useOnline';
-import { usePayment } from '../../hooks/usePayment';
-import { useReaderForm } from '../../hooks/useReaderForm';
+import { amountText } from '../../components/money/amount-text';
+import { AmountChips } from '../../components/money/AmountChips';
+import { AmountField } from '../../components/money/AmountField';
+import { BalanceLine } from '../../components/money/BalanceLine';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import { FormField } from '../../components/forms/FormField';
+import { Page } from '../../components/layout/Page';
+import { Stack } from '../../components/layout/Stack';
+import { useOnline } from '../../hooks/common/useOnline';
+import { usePayment } from '../../hooks/pay/usePayment';
+import { useReaderForm } from '../../hooks/common/useReaderForm';
 import { goToTab } from '../../navigation/routes';
 import { CardFace } from './CardFace';
 import { ColourChoice } from './ColourChoice';

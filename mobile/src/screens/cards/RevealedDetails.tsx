@@ -1,8 +1,8 @@
-import type { CardSecrets } from '@money-transfer/core/api/cards';
+import type { CardSecrets } from '@money-transfer/core/cards/api';
 import type { ReactElement } from 'react';
-import { DetailRows } from '../../components/DetailRows';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { DetailRows } from '../../components/layout/DetailRows';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
 
 interface RevealedDetailsProps {
   secrets: CardSecrets;

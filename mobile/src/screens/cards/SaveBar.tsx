@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import type { FormRequest } from '../../hooks/useFormRequest';
-import { useOnline } from '../../hooks/useOnline';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import type { FormRequest } from '../../hooks/common/useFormRequest';
+import { useOnline } from '../../hooks/common/useOnline';
 
 export function SaveBar({ submit, busy, problem }: FormRequest): ReactElement {
   const online = useOnline();

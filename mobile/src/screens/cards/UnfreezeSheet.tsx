@@ -1,9 +1,9 @@
-import { OPEN_ONCE_MINUTES } from '@money-transfer/core/cards';
+import { OPEN_ONCE_MINUTES } from '@money-transfer/core/cards/rules';
 import { useState, type ReactElement } from 'react';
-import { SwitchRow } from '../../components/SwitchRow';
-import { TransactionPinSheet } from '../../components/TransactionPinSheet';
-import { showChanged } from '../../hooks/useCards';
-import { actOnCard } from '../../services/cards';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { TransactionPinSheet } from '../../components/money/TransactionPinSheet';
+import { showChanged } from '../../hooks/cards/useCards';
+import { actOnCard } from '../../services/cards/cards';
 import type { CardProps } from './WithCard';
 
 interface UnfreezeSheetProps extends CardProps {

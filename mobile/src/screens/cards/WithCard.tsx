@@ -1,13 +1,13 @@
-import type { VirtualCard } from '@money-transfer/core/api/cards';
-import { cardTitle } from '@money-transfer/core/cards';
-import { formatNaira } from '@money-transfer/core/money';
+import type { VirtualCard } from '@money-transfer/core/cards/api';
+import { cardTitle } from '@money-transfer/core/cards/rules';
+import { formatNaira } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { QueryState } from '../../components/QueryState';
-import { useCard } from '../../hooks/useCards';
+import { ListRow } from '../../components/layout/ListRow';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { QueryState } from '../../components/feedback/QueryState';
+import { useCard } from '../../hooks/cards/useCards';
 import { CARD_FACES, FACE_RATIO } from '../../theme/card-faces';
 import { SPACE } from '../../theme/metrics';
 

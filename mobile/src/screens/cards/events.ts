@@ -1,9 +1,9 @@
 // How holds and activity read, as rows and as receipts.
-import type { CardActivity, CardHold } from '@money-transfer/core/api/cards';
-import { adviseOn } from '@money-transfer/core/card-declines';
-import { formatNaira } from '@money-transfer/core/money';
-import type { ReceiptRow } from '@money-transfer/core/receipt';
-import { formatDay, formatMoment } from '@money-transfer/core/wat-format';
+import type { CardActivity, CardHold } from '@money-transfer/core/cards/api';
+import { adviseOn } from '@money-transfer/core/cards/declines';
+import { formatNaira } from '@money-transfer/core/money/naira';
+import type { ReceiptRow } from '@money-transfer/core/money/receipt';
+import { formatDay, formatMoment } from '@money-transfer/core/common/wat-format';
 import type { CardEvent } from './EventRow';
 
 type Look = Pick<CardEvent, 'icon' | 'tone' | 'note'> & { sign: string; title?: string };

@@ -1,6 +1,6 @@
-import { AMOUNT_RULES } from '@money-transfer/core/limits';
-import { naira } from '@money-transfer/core/money';
-import { amountReader } from '../../components/amount-text';
+import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
+import { naira } from '@money-transfer/core/money/naira';
+import { amountReader } from '../../components/money/amount-text';
 
 export const FUNDING_CHIPS_KOBO = [1_000, 2_000, 5_000, 10_000, 20_000, 50_000].map(naira);
 

@@ -1,6 +1,6 @@
-import type { CardChange, Decline, VirtualCard } from '@money-transfer/core/api/cards';
-import { adviseOn } from '@money-transfer/core/card-declines';
-import { includesMerchant, isInUse } from '@money-transfer/core/cards';
+import type { CardChange, Decline, VirtualCard } from '@money-transfer/core/cards/api';
+import { adviseOn } from '@money-transfer/core/cards/declines';
+import { includesMerchant, isInUse } from '@money-transfer/core/cards/rules';
 import { goTo } from '../../navigation/routes';
 
 export interface RemedyAction {

@@ -1,7 +1,7 @@
-import type { VirtualCard } from '@money-transfer/core/api/cards';
+import type { VirtualCard } from '@money-transfer/core/cards/api';
 import { useMutation } from '@tanstack/react-query';
-import { notify } from '../../components/notices';
-import { showChanged } from '../../hooks/useCards';
+import { notify } from '../../components/feedback/notices';
+import { showChanged } from '../../hooks/cards/useCards';
 
 export interface CardTap {
   send: (request: () => Promise<VirtualCard>) => void;

@@ -1,17 +1,17 @@
-import type { Wallet } from '@money-transfer/core/api/wallet';
+import type { Wallet } from '@money-transfer/core/money/api/wallet';
 import type { ReactElement } from 'react';
-import { BalanceLine } from '../../components/BalanceLine';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { DetailRows } from '../../components/DetailRows';
-import { EmptyState } from '../../components/EmptyState';
-import { notify } from '../../components/notices';
-import { Page } from '../../components/Page';
-import { QueryState } from '../../components/QueryState';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { Valuables } from '../../components/Valuables';
-import { useOverview } from '../../hooks/useOverview';
+import { BalanceLine } from '../../components/money/BalanceLine';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import { DetailRows } from '../../components/layout/DetailRows';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { notify } from '../../components/feedback/notices';
+import { Page } from '../../components/layout/Page';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
+import { CopyableCodes } from '../../components/money/CopyableCodes';
+import { useOverview } from '../../hooks/home/useOverview';
 import { shareText } from '../../platform/shareText';
 
 async function share({
@@ -40,7 +40,7 @@ function AccountDetails({ wallet }: { wallet: Wallet }): ReactElement {
         Transfer to this account from any Nigerian bank. It is yours alone.
       </Text>
       <Stack gap="md">
-        <Valuables rows={[{ label: 'Account number', value: number, copy: number }]} />
+        <CopyableCodes rows={[{ label: 'Account number', value: number, copy: number }]} />
         <DetailRows
           rows={[
             { label: 'Bank', value: bank },

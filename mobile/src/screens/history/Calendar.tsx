@@ -1,10 +1,10 @@
-import { formatDay } from '@money-transfer/core/wat-format';
+import { formatDay } from '@money-transfer/core/common/wat-format';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { Stack } from '../../components/Stack';
-import { Tap } from '../../components/Tap';
-import { Text } from '../../components/Text';
+import { IconButton } from '../../components/basics/IconButton';
+import { Stack } from '../../components/layout/Stack';
+import { Tap } from '../../components/basics/Tap';
+import { Text } from '../../components/basics/Text';
 import { RADIUS, SPACE, TOUCH_TARGET, WIDE_GUTTER } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 import { addMonths, daysOfMonth, firstOfMonth, type DayRange } from './day-range';

@@ -1,9 +1,9 @@
-import { watDay } from '@money-transfer/core/time';
+import { watDay } from '@money-transfer/core/common/time';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { Sheet } from '../../components/Sheet';
-import { Stack } from '../../components/Stack';
+import { Button } from '../../components/basics/Button';
+import { Chip } from '../../components/forms/Chip';
+import { Sheet } from '../../components/layout/Sheet';
+import { Stack } from '../../components/layout/Stack';
 import { Calendar } from './Calendar';
 import { addDays, describeRange, withDay, type DayRange } from './day-range';
 

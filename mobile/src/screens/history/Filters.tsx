@@ -3,14 +3,14 @@ import {
   TRANSACTION_TYPES,
   TYPE_LABELS,
   type TransactionStatus,
-} from '@money-transfer/core/transaction';
+} from '@money-transfer/core/money/transaction';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip';
-import type { Choice } from '../../components/choice';
-import { PickerSheet } from '../../components/PickerSheet';
-import { Stack } from '../../components/Stack';
-import type { HistoryFilters } from '../../services/transactions';
+import { Chip } from '../../components/forms/Chip';
+import type { Choice } from '../../components/forms/choice';
+import { PickerSheet } from '../../components/forms/PickerSheet';
+import { Stack } from '../../components/layout/Stack';
+import type { HistoryFilters } from '../../services/history/transactions';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { DateFilter } from './DateFilter';
 

@@ -1,5 +1,5 @@
 // Days are YYYY-MM-DD in West Africa Time, which is how the server reads them.
-import { formatDay } from '@money-transfer/core/wat-format';
+import { formatDay } from '@money-transfer/core/common/wat-format';
 import { add } from 'date-fns/add';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActionTile } from '../../components/ActionTile';
-import { Grid } from '../../components/Grid';
-import type { IconName } from '../../components/Icon';
-import { TYPE_ICONS } from '../../components/TransactionRow';
+import { ActionTile } from '../../components/basics/ActionTile';
+import { Grid } from '../../components/layout/Grid';
+import type { IconName } from '../../components/basics/Icon';
+import { TYPE_ICONS } from '../../components/money/TransactionRow';
 import { useFeatures, type TileName } from '../../navigation/feature';
 
 const TILES: [TileName, IconName][] = [

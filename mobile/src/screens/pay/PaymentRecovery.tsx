@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/common/useOnline';
 import { goTo, navigationRef } from '../../navigation/routes';
-import { findUnansweredAttempt } from '../../services/unansweredPayments';
+import { findUnansweredAttempt } from '../../services/pay/unansweredPayments';
 import { useCheckoutStore } from '../../stores/checkout';
 
 /** After an unlock or a reconnection, opens the Result of a payment that never got its answer. */

@@ -1,23 +1,23 @@
-import { formatNaira } from '@money-transfer/core/money';
-import { transactionTitle, valuableRows } from '@money-transfer/core/receipt';
+import { formatNaira } from '@money-transfer/core/money/naira';
+import { transactionTitle, voucherRows } from '@money-transfer/core/money/receipt';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { DetailRows } from '../../components/DetailRows';
-import type { IconName } from '../../components/Icon';
-import { IconBadge } from '../../components/IconBadge';
-import { Page } from '../../components/Page';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { TransactionRows } from '../../components/TransactionRows';
-import { Valuables } from '../../components/Valuables';
-import { useOnline } from '../../hooks/useOnline';
-import { usePaymentOutcome } from '../../hooks/usePaymentOutcome';
+import { Button } from '../../components/basics/Button';
+import { DetailRows } from '../../components/layout/DetailRows';
+import type { IconName } from '../../components/basics/Icon';
+import { IconBadge } from '../../components/basics/IconBadge';
+import { Page } from '../../components/layout/Page';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
+import { TransactionRows } from '../../components/money/TransactionRows';
+import { CopyableCodes } from '../../components/money/CopyableCodes';
+import { useOnline } from '../../hooks/common/useOnline';
+import { usePaymentOutcome } from '../../hooks/pay/usePaymentOutcome';
 import { Slot } from '../../navigation/feature';
 import { goTo, type ScreenProps } from '../../navigation/routes';
 import { haptics } from '../../platform/haptics';
-import { draftTotalKobo } from '../../services/payments';
-import { forgetAttempt } from '../../services/unansweredPayments';
+import { draftTotalKobo } from '../../services/pay/payments';
+import { forgetAttempt } from '../../services/pay/unansweredPayments';
 import { showCheckout } from '../../stores/checkout';
 import { SPACE } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
@@ -98,7 +98,7 @@ export function Result({ route, navigation }: ScreenProps<'Result'>): ReactEleme
       </Stack>
       {transactions.length === 0 && <DetailRows rows={attempt.draft.rows} />}
       {transactions.length > 1 && <TransactionRows transactions={transactions} />}
-      {single && <Valuables rows={valuableRows(single)} />}
+      {single && <CopyableCodes rows={voucherRows(single)} />}
       {single && <Timeline payment={single} />}
       {transactions.length > 0 && <Slot name="ResultSection" props={{ transactions }} />}
     </Page>

@@ -1,9 +1,9 @@
-import { formatNaira } from '@money-transfer/core/money';
+import { formatNaira } from '@money-transfer/core/money/naira';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
+import { Callout } from '../../components/feedback/Callout';
 import { goTo } from '../../navigation/routes';
-import { draftTotalKobo, type PaymentAttempt } from '../../services/payments';
-import { findUnansweredAttempt } from '../../services/unansweredPayments';
+import { draftTotalKobo, type PaymentAttempt } from '../../services/pay/payments';
+import { findUnansweredAttempt } from '../../services/pay/unansweredPayments';
 import { showCheckout } from '../../stores/checkout';
 
 /** Someone who got no answer often fills the form in again, and that would be a second payment. */

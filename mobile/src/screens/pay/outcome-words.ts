@@ -1,8 +1,8 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
-import { formatNaira, sumKobo } from '@money-transfer/core/money';
-import { totalKobo } from '@money-transfer/core/transaction';
-import type { PaymentOutcome } from '../../hooks/usePaymentOutcome';
-import { isPending } from '../../services/transactions';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { formatNaira, sumKobo } from '@money-transfer/core/money/naira';
+import { totalKobo } from '@money-transfer/core/money/transaction';
+import type { PaymentOutcome } from '../../hooks/pay/usePaymentOutcome';
+import { isPending } from '../../services/history/transactions';
 
 export interface Verdict {
   kind: 'successful' | 'pending' | 'failed' | 'mixed';

@@ -1,11 +1,11 @@
-import type { Problem } from '@money-transfer/core/api/common';
-import type { Transaction } from '@money-transfer/core/api/transactions';
-import { forgetOutcome } from '../../hooks/usePaymentOutcome';
+import type { Problem } from '@money-transfer/core/common/api';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { forgetOutcome } from '../../hooks/pay/usePaymentOutcome';
 import { goTo, goToTab } from '../../navigation/routes';
 import { haptics } from '../../platform/haptics';
-import { RequestFailure } from '../../services/failure';
-import { draftTotalKobo, sendPayment } from '../../services/payments';
-import { forgetAttempt, rememberAttempt } from '../../services/unansweredPayments';
+import { RequestFailure } from '../../services/client/failure';
+import { draftTotalKobo, sendPayment } from '../../services/pay/payments';
+import { forgetAttempt, rememberAttempt } from '../../services/pay/unansweredPayments';
 import { showCheckout, useCheckoutStore, type Checkout } from '../../stores/checkout';
 
 const NOT_STORED: Problem = {

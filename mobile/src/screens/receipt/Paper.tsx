@@ -1,14 +1,14 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
-import { formatNaira } from '@money-transfer/core/money';
-import { receiptRows, tokenRows, type ReceiptRow } from '@money-transfer/core/receipt';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { formatNaira } from '@money-transfer/core/money/naira';
+import { receiptRows, tokenRows, type ReceiptRow } from '@money-transfer/core/money/receipt';
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
-import { DetailRows } from '../../components/DetailRows';
-import { Stack } from '../../components/Stack';
-import { StatusPill } from '../../components/StatusPill';
-import { Text } from '../../components/Text';
-import { Valuables } from '../../components/Valuables';
-import { Wordmark } from '../../components/Wordmark';
+import { DetailRows } from '../../components/layout/DetailRows';
+import { Stack } from '../../components/layout/Stack';
+import { StatusPill } from '../../components/money/StatusPill';
+import { Text } from '../../components/basics/Text';
+import { CopyableCodes } from '../../components/money/CopyableCodes';
+import { Wordmark } from '../../components/basics/Wordmark';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 
@@ -34,7 +34,7 @@ export function Paper({ transaction, holderName, posing, ref }: PaperProps): Rea
         </Text>
         <StatusPill status={transaction.status} />
       </Stack>
-      <Valuables rows={shown(tokenRows(transaction))} />
+      <CopyableCodes rows={shown(tokenRows(transaction))} />
       <DetailRows bare rows={shown(receiptRows(transaction, holderName))} />
     </View>
   );

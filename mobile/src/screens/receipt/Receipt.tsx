@@ -1,20 +1,20 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
-import { formatNaira } from '@money-transfer/core/money';
-import { giftRows } from '@money-transfer/core/receipt';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { formatNaira } from '@money-transfer/core/money/naira';
+import { giftRows } from '@money-transfer/core/money/receipt';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { DetailRow } from '../../components/DetailRow';
-import { ListRow } from '../../components/ListRow';
-import { notify } from '../../components/notices';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { QueryState } from '../../components/QueryState';
-import { Stack } from '../../components/Stack';
-import { Valuables } from '../../components/Valuables';
-import { useOverview } from '../../hooks/useOverview';
-import { useTransaction } from '../../hooks/useTransaction';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { ListRow } from '../../components/layout/ListRow';
+import { notify } from '../../components/feedback/notices';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Stack } from '../../components/layout/Stack';
+import { CopyableCodes } from '../../components/money/CopyableCodes';
+import { useOverview } from '../../hooks/home/useOverview';
+import { useTransaction } from '../../hooks/history/useTransaction';
 import { Slot } from '../../navigation/feature';
 import type { ScreenProps } from '../../navigation/routes';
 import { saveAsPdf, shareAsImage } from '../../platform/receipt-export';
@@ -101,7 +101,7 @@ export function Receipt({ route, navigation }: ScreenProps<'Receipt'>): ReactEle
                 action={query.isError ? { label: 'Try again', onPress: query.refetch } : undefined}
               />
             )}
-            <Valuables rows={giftRows(shown)} />
+            <CopyableCodes rows={giftRows(shown)} />
             <Paper
               ref={paper}
               transaction={shown}

@@ -1,8 +1,8 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
-import { formatNaira } from '@money-transfer/core/money';
-import { receiptRows, tokenRows } from '@money-transfer/core/receipt';
-import { STATUS_LABELS } from '@money-transfer/core/transaction';
-import { STATUS_TONES } from '../../components/StatusPill';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { formatNaira } from '@money-transfer/core/money/naira';
+import { receiptRows, tokenRows } from '@money-transfer/core/money/receipt';
+import { STATUS_LABELS } from '@money-transfer/core/money/transaction';
+import { STATUS_TONES } from '../../components/money/StatusPill';
 import { APP_NAME, LOGO_SVG } from '../../theme/logo';
 import { LIGHT, LIGHT_TONES } from '../../theme/palette';
 

@@ -1,11 +1,11 @@
-import type { BankLookup, BankLookupQuery } from '@money-transfer/core/api/transfers';
+import type { BankLookup, BankLookupQuery } from '@money-transfer/core/transfers/api';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
-import { NameCheck } from '../../components/NameCheck';
-import { notify } from '../../components/notices';
-import { useBeneficiaries, useBeneficiaryChange } from '../../hooks/useTransfers';
-import { saveBeneficiary } from '../../services/transfers';
+import { Callout } from '../../components/feedback/Callout';
+import { NameCheck } from '../../components/forms/NameCheck';
+import { notify } from '../../components/feedback/notices';
+import { useBeneficiaries, useBeneficiaryChange } from '../../hooks/send/useTransfers';
+import { saveBeneficiary } from '../../services/send/transfers';
 
 interface AccountNameProps {
   account: BankLookupQuery;

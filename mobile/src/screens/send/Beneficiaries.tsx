@@ -1,11 +1,11 @@
-import type { Beneficiary } from '@money-transfer/core/api/transfers';
+import type { Beneficiary } from '@money-transfer/core/transfers/api';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Initials } from '../../components/Initials';
-import { Section } from '../../components/Section';
-import { Tap } from '../../components/Tap';
-import { Text } from '../../components/Text';
-import { useBeneficiaries } from '../../hooks/useTransfers';
+import { Initials } from '../../components/basics/Initials';
+import { Section } from '../../components/layout/Section';
+import { Tap } from '../../components/basics/Tap';
+import { Text } from '../../components/basics/Text';
+import { useBeneficiaries } from '../../hooks/send/useTransfers';
 import { SPACE } from '../../theme/metrics';
 import { BeneficiarySheet } from './BeneficiarySheet';
 

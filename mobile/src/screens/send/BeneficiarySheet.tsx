@@ -1,12 +1,12 @@
-import type { Beneficiary } from '@money-transfer/core/api/transfers';
+import type { Beneficiary } from '@money-transfer/core/transfers/api';
 import { useState, type ReactElement } from 'react';
-import { Initials } from '../../components/Initials';
-import { ListRow } from '../../components/ListRow';
-import { Panel } from '../../components/Panel';
-import { RemovalDialog, RemoveButton } from '../../components/Removal';
-import { Sheet } from '../../components/Sheet';
-import { useBeneficiaryChange } from '../../hooks/useTransfers';
-import { removeBeneficiary } from '../../services/transfers';
+import { Initials } from '../../components/basics/Initials';
+import { ListRow } from '../../components/layout/ListRow';
+import { Panel } from '../../components/layout/Panel';
+import { RemovalDialog, RemoveButton } from '../../components/forms/Removal';
+import { Sheet } from '../../components/layout/Sheet';
+import { useBeneficiaryChange } from '../../hooks/send/useTransfers';
+import { removeBeneficiary } from '../../services/send/transfers';
 
 interface BeneficiarySheetProps {
   visible: boolean;

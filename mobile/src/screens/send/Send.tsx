@@ -2,25 +2,25 @@ import {
   NARRATION_MAX_LENGTH,
   readAccountNumber,
   readNarration,
-} from '@money-transfer/core/fields';
-import { AMOUNT_RULES, transferFeeKobo } from '@money-transfer/core/limits';
-import { formatNairaShort } from '@money-transfer/core/money';
+} from '@money-transfer/core/common/fields';
+import { AMOUNT_RULES, transferFeeKobo } from '@money-transfer/core/money/limits';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { amountReader } from '../../components/amount-text';
-import { AmountField } from '../../components/AmountField';
-import { BalanceLine } from '../../components/BalanceLine';
-import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { notify } from '../../components/notices';
-import { Page } from '../../components/Page';
-import { PickerField } from '../../components/PickerField';
-import { QueryState } from '../../components/QueryState';
-import { Stack } from '../../components/Stack';
-import { useOnline } from '../../hooks/useOnline';
-import { usePayment } from '../../hooks/usePayment';
-import { useReaderForm } from '../../hooks/useReaderForm';
-import { useAccountLookup, useBanks } from '../../hooks/useTransfers';
+import { amountReader } from '../../components/money/amount-text';
+import { AmountField } from '../../components/money/AmountField';
+import { BalanceLine } from '../../components/money/BalanceLine';
+import { Button } from '../../components/basics/Button';
+import { FormField } from '../../components/forms/FormField';
+import { notify } from '../../components/feedback/notices';
+import { Page } from '../../components/layout/Page';
+import { PickerField } from '../../components/forms/PickerField';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Stack } from '../../components/layout/Stack';
+import { useOnline } from '../../hooks/common/useOnline';
+import { usePayment } from '../../hooks/pay/usePayment';
+import { useReaderForm } from '../../hooks/common/useReaderForm';
+import { useAccountLookup, useBanks } from '../../hooks/send/useTransfers';
 import { AccountName } from './AccountName';
 import { Beneficiaries } from './Beneficiaries';
 

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { QueryState } from '../../components/QueryState';
-import { Section } from '../../components/Section';
-import { TransactionPinSheet } from '../../components/TransactionPinSheet';
-import { useClosingCheck } from '../../hooks/useClosingCheck';
-import { useOnline } from '../../hooks/useOnline';
-import { closeAccount } from '../../services/account';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import { ListRow } from '../../components/layout/ListRow';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Section } from '../../components/layout/Section';
+import { TransactionPinSheet } from '../../components/money/TransactionPinSheet';
+import { useClosingCheck } from '../../hooks/settings/useClosingCheck';
+import { useOnline } from '../../hooks/common/useOnline';
+import { closeAccount } from '../../services/settings/account';
 
 export function AccountClosing(): ReactElement {
   const check = useClosingCheck();

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { fakeServer } from '../../../test/fakeServer';
 import { keychain, secureStore } from '../../../test/keychain';
-import { queryClient } from '../../services/cache';
+import { queryClient } from '../../services/client/cache';
 import { useSessionStore } from '../../stores/session';
 import { BiometricsRow } from './BiometricsRow';
 

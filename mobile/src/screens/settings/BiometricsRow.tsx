@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { notify } from '../../components/notices';
-import { SwitchRow } from '../../components/SwitchRow';
-import { BIOMETRIC_NAMES, useBiometricSetting } from '../../hooks/useBiometricSetting';
-import { useOnline } from '../../hooks/useOnline';
+import { notify } from '../../components/feedback/notices';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { BIOMETRIC_NAMES, useBiometricSetting } from '../../hooks/settings/useBiometricSetting';
+import { useOnline } from '../../hooks/common/useOnline';
 import type { BiometricKind } from '../../platform/biometrics';
 import { BIOMETRIC_ICONS } from '../auth/BiometricOffer';
 

@@ -1,9 +1,9 @@
-import { formatPhone } from '@money-transfer/core/phone';
+import { formatPhone } from '@money-transfer/core/people/phone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { useOverview } from '../../hooks/useOverview';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
+import { useOverview } from '../../hooks/home/useOverview';
 import { RADIUS } from '../../theme/metrics';
 import { useRoom } from '../../theme/useRoom';
 import { themedStyles } from '../../theme/useTheme';

@@ -1,11 +1,11 @@
-import { readNewPassword, readPassword } from '@money-transfer/core/fields';
+import { readNewPassword, readPassword } from '@money-transfer/core/common/fields';
 import type { ReactElement } from 'react';
-import { Page } from '../../components/Page';
-import { Stack } from '../../components/Stack';
-import { useFormRequest } from '../../hooks/useFormRequest';
-import { useReaderForm } from '../../hooks/useReaderForm';
+import { Page } from '../../components/layout/Page';
+import { Stack } from '../../components/layout/Stack';
+import { useFormRequest } from '../../hooks/common/useFormRequest';
+import { useReaderForm } from '../../hooks/common/useReaderForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { replacePassword } from '../../services/account';
+import { replacePassword } from '../../services/settings/account';
 import { PasswordField } from '../auth/PasswordField';
 import { SubmitBar } from '../auth/SubmitBar';
 import { announceChange } from './announceChange';

@@ -1,9 +1,9 @@
-import type { PinChange } from '@money-transfer/core/api/account';
+import type { PinChange } from '@money-transfer/core/people/api/account';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import type { PinPrompt } from '../../hooks/usePinSequence';
+import { Button } from '../../components/basics/Button';
+import type { PinPrompt } from '../../hooks/auth/usePinSequence';
 import type { ScreenProps } from '../../navigation/routes';
-import { replacePin } from '../../services/account';
+import { replacePin } from '../../services/settings/account';
 import { chosenPin, existingPin, PIN_TITLES } from '../auth/pinPrompts';
 import { PinSteps } from '../auth/PinSteps';
 import { announceChange } from './announceChange';

@@ -1,13 +1,13 @@
-import type { Overview } from '@money-transfer/core/api/overview';
-import { formatPhone } from '@money-transfer/core/phone';
-import { formatDay } from '@money-transfer/core/wat-format';
+import type { Overview } from '@money-transfer/core/money/api/overview';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import { formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { DetailRow } from '../../components/DetailRow';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { QueryState } from '../../components/QueryState';
-import { Text } from '../../components/Text';
-import { useOverview } from '../../hooks/useOverview';
+import { DetailRow } from '../../components/layout/DetailRow';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Text } from '../../components/basics/Text';
+import { useOverview } from '../../hooks/home/useOverview';
 
 export function Profile(): ReactElement {
   return (

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { Section } from '../../components/Section';
-import { useBiometricSetting } from '../../hooks/useBiometricSetting';
+import { ListRow } from '../../components/layout/ListRow';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { Section } from '../../components/layout/Section';
+import { useBiometricSetting } from '../../hooks/settings/useBiometricSetting';
 import { useFeatures } from '../../navigation/feature';
 import { goTo } from '../../navigation/routes';
 import { PendingResetWarning } from '../auth/PendingResetWarning';

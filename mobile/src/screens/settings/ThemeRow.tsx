@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { Choice } from '../../components/choice';
-import { ListRow } from '../../components/ListRow';
-import { PickerSheet } from '../../components/PickerSheet';
+import type { Choice } from '../../components/forms/choice';
+import { ListRow } from '../../components/layout/ListRow';
+import { PickerSheet } from '../../components/forms/PickerSheet';
 import { useAppearanceStore, type ThemePreference } from '../../theme/appearance';
 
 const THEMES: Choice<ThemePreference>[] = [

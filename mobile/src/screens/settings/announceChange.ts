@@ -1,4 +1,4 @@
-import { notify } from '../../components/notices';
+import { notify } from '../../components/feedback/notices';
 
 export const announceChange = (secret: string): void =>
   notify.success(`Your ${secret} is changed`, 'Any other phone has been signed out.');

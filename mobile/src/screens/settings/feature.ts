@@ -1,4 +1,4 @@
-import type { PinName } from '@money-transfer/core/api/account';
+import type { PinName } from '@money-transfer/core/people/api/account';
 import type { Feature } from '../../navigation/feature';
 import { PendingResetWarning } from '../auth/PendingResetWarning';
 import { AccountClosing } from './AccountClosing';

@@ -1,8 +1,8 @@
-import type { TicketMessage } from '@money-transfer/core/api/support';
-import { formatMoment } from '@money-transfer/core/wat-format';
+import type { TicketMessage } from '@money-transfer/core/support/api';
+import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/basics/Text';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 

@@ -1,8 +1,8 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { Panel } from '../../components/Panel';
+import { IconButton } from '../../components/basics/IconButton';
+import { ListRow } from '../../components/layout/ListRow';
+import { Panel } from '../../components/layout/Panel';
 import { goTo } from '../../navigation/routes';
 
 export function SupportButton(): ReactElement {

@@ -1,15 +1,15 @@
-import { formatMoment } from '@money-transfer/core/wat-format';
+import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { CachedNote } from '../../components/CachedNote';
-import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
-import { OlderButton } from '../../components/OlderButton';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { QueryState } from '../../components/QueryState';
-import { Stack } from '../../components/Stack';
-import { useTickets } from '../../hooks/useTickets';
+import { Button } from '../../components/basics/Button';
+import { CachedNote } from '../../components/feedback/CachedNote';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListRow } from '../../components/layout/ListRow';
+import { OlderButton } from '../../components/layout/OlderButton';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Stack } from '../../components/layout/Stack';
+import { useTickets } from '../../hooks/support/useTickets';
 import { goTo } from '../../navigation/routes';
 import { TicketPill } from './TicketPill';
 

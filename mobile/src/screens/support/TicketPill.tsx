@@ -1,6 +1,6 @@
-import { TICKET_STATUS_LABELS, type TicketStatus } from '@money-transfer/core/tickets';
+import { TICKET_STATUS_LABELS, type TicketStatus } from '@money-transfer/core/support/rules';
 import type { ReactElement } from 'react';
-import { Pill } from '../../components/Pill';
+import { Pill } from '../../components/basics/Pill';
 import type { Tone } from '../../theme/palette';
 
 const TONES: Record<TicketStatus, Tone> = {

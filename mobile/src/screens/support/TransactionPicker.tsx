@@ -1,11 +1,11 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
-import { signedAmount, transactionTitle } from '@money-transfer/core/receipt';
-import { STATUS_LABELS } from '@money-transfer/core/transaction';
-import { formatMoment } from '@money-transfer/core/wat-format';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { signedAmount, transactionTitle } from '@money-transfer/core/money/receipt';
+import { STATUS_LABELS } from '@money-transfer/core/money/transaction';
+import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import type { Choice } from '../../components/choice';
-import { PickerField } from '../../components/PickerField';
-import { useTransactionList } from '../../hooks/useTransactionList';
+import type { Choice } from '../../components/forms/choice';
+import { PickerField } from '../../components/forms/PickerField';
+import { useTransactionList } from '../../hooks/history/useTransactionList';
 
 const EVERYTHING = {};
 const NONE: Choice<string> = { value: '', label: 'None' };

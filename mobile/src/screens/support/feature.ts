@@ -1,4 +1,4 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { Feature } from '../../navigation/feature';
 import { GetHelpRow, SupportButton, SupportRow } from './Entrances';
 import { NewTicket } from './NewTicket';

@@ -1,4 +1,4 @@
-import { MESSAGE_MAX_LENGTH } from '@money-transfer/core/tickets';
+import { MESSAGE_MAX_LENGTH } from '@money-transfer/core/support/rules';
 
 const WARNING_LENGTH = MESSAGE_MAX_LENGTH * 0.9;
 

@@ -1,10 +1,10 @@
-import type { Transaction } from '@money-transfer/core/api/transactions';
-import { purchaseIn } from '@money-transfer/core/top-ups';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { purchaseIn } from '@money-transfer/core/top-ups/rules';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { useNumberBook } from '../../hooks/useNumberBook';
+import { Button } from '../../components/basics/Button';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
 import { goTo } from '../../navigation/routes';
-import { isPending } from '../../services/transactions';
+import { isPending } from '../../services/history/transactions';
 import { PersonSheet } from './PersonSheet';
 import { SaveListButton } from './SaveListButton';
 

@@ -5,12 +5,12 @@ import {
   pricePerGbKobo,
   RESTRICTION_LABELS,
   type Bundle,
-} from '@money-transfer/core/bundles';
-import { formatNairaShort } from '@money-transfer/core/money';
+} from '@money-transfer/core/top-ups/bundles';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { memo, type ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
-import { Tap } from '../../components/Tap';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/basics/Icon';
+import { Tap } from '../../components/basics/Tap';
+import { Text } from '../../components/basics/Text';
 import { chosenLook, unchosenLook } from '../../theme/choosable';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';

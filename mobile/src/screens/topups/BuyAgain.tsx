@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { BalanceLine } from '../../components/BalanceLine';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { QueryState } from '../../components/QueryState';
+import { BalanceLine } from '../../components/money/BalanceLine';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { QueryState } from '../../components/feedback/QueryState';
 import { useBuyTopUp } from './useBuyTopUp';
-import { useOnline } from '../../hooks/useOnline';
-import { useQuoteAgain } from '../../hooks/useTopUps';
+import { useOnline } from '../../hooks/common/useOnline';
+import { useQuoteAgain } from '../../hooks/topups/useTopUps';
 import type { ScreenProps } from '../../navigation/routes';
 import { LineRow } from './LineRow';
 

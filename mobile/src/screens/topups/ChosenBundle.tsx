@@ -1,13 +1,13 @@
-import { describeBundle, type Bundle } from '@money-transfer/core/bundles';
-import { formatNairaShort } from '@money-transfer/core/money';
+import { describeBundle, type Bundle } from '@money-transfer/core/top-ups/bundles';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
-import { notify } from '../../components/notices';
-import { Stack } from '../../components/Stack';
-import { Tap } from '../../components/Tap';
-import { Text } from '../../components/Text';
-import { useSavedChange } from '../../hooks/useTopUps';
-import { setFavourite } from '../../services/top-ups';
+import { Icon } from '../../components/basics/Icon';
+import { notify } from '../../components/feedback/notices';
+import { Stack } from '../../components/layout/Stack';
+import { Tap } from '../../components/basics/Tap';
+import { Text } from '../../components/basics/Text';
+import { useSavedChange } from '../../hooks/topups/useTopUps';
+import { setFavourite } from '../../services/topups/top-ups';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 

@@ -1,12 +1,12 @@
-import type { TopUp } from '@money-transfer/core/api/top-ups';
-import { describeBundle } from '@money-transfer/core/bundles';
-import { formatNairaShort } from '@money-transfer/core/money';
+import type { TopUp } from '@money-transfer/core/top-ups/api';
+import { describeBundle } from '@money-transfer/core/top-ups/bundles';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Callout } from '../../components/Callout';
-import { IconButton } from '../../components/IconButton';
+import { Callout } from '../../components/feedback/Callout';
+import { IconButton } from '../../components/basics/IconButton';
 import { withReplacement } from './useBuyTopUp';
-import { useNumberBook } from '../../hooks/useNumberBook';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
 import { changeLines } from '../../stores/top-up-list';
 import { SPACE } from '../../theme/metrics';
 import { LineRow } from './LineRow';

@@ -1,10 +1,10 @@
-import type { TopUp } from '@money-transfer/core/api/top-ups';
-import { formatNairaShort } from '@money-transfer/core/money';
+import type { TopUp } from '@money-transfer/core/top-ups/api';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement, ReactNode } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
+import { ListRow } from '../../components/layout/ListRow';
+import { Text } from '../../components/basics/Text';
 import { describeLine } from './useListCheckout';
-import { useNumberBook } from '../../hooks/useNumberBook';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
 import { NetworkDot } from './NetworkDot';
 
 export function LineRow({ line, action }: { line: TopUp; action?: ReactNode }): ReactElement {

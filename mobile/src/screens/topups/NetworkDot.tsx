@@ -1,7 +1,7 @@
-import { NETWORK_NAMES, type Network } from '@money-transfer/core/networks';
+import { NETWORK_NAMES, type Network } from '@money-transfer/core/top-ups/networks';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
+import { Text } from '../../components/basics/Text';
 import { RADIUS } from '../../theme/metrics';
 import { providerSwatch } from '../../theme/swatches';
 

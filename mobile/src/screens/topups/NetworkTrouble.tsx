@@ -1,7 +1,7 @@
-import { NETWORK_NAMES, type Network } from '@money-transfer/core/networks';
+import { NETWORK_NAMES, type Network } from '@money-transfer/core/top-ups/networks';
 import type { ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
-import { useNetworkHealth } from '../../hooks/useTopUps';
+import { Callout } from '../../components/feedback/Callout';
+import { useNetworkHealth } from '../../hooks/topups/useTopUps';
 
 const ADVICE = {
   slow: 'Top-ups are taking longer than usual to arrive.',

@@ -4,7 +4,7 @@ import { Contact, requestPermissionsAsync } from 'expo-contacts';
 import { Platform } from 'react-native';
 import { useRecipient } from './useRecipient';
 import { isBehindSystemPrompt } from '../../platform/systemPrompt';
-import { queryClient } from '../../services/cache';
+import { queryClient } from '../../services/client/cache';
 import { RecipientFields } from './RecipientFields';
 
 jest.mock('expo-contacts', () => ({

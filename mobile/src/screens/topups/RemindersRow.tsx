@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { notify } from '../../components/notices';
-import { SwitchRow } from '../../components/SwitchRow';
-import { useSavedChange, useSavedTopUps } from '../../hooks/useTopUps';
-import { setReminders } from '../../services/top-ups';
+import { notify } from '../../components/feedback/notices';
+import { SwitchRow } from '../../components/forms/SwitchRow';
+import { useSavedChange, useSavedTopUps } from '../../hooks/topups/useTopUps';
+import { setReminders } from '../../services/topups/top-ups';
 
 export function RemindersRow(): ReactElement {
   const saved = useSavedTopUps().data;

@@ -1,16 +1,16 @@
-import type { TopUpPurchase } from '@money-transfer/core/api/top-ups';
-import { NICKNAME_MAX_LENGTH, purchaseKey, readNickname } from '@money-transfer/core/top-ups';
+import type { TopUpPurchase } from '@money-transfer/core/top-ups/api';
+import { NICKNAME_MAX_LENGTH, purchaseKey, readNickname } from '@money-transfer/core/top-ups/rules';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
-import { FormField } from '../../components/FormField';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { useFormRequest } from '../../hooks/useFormRequest';
-import { useReaderForm } from '../../hooks/useReaderForm';
-import { useSavedChange, useSavedTopUps } from '../../hooks/useTopUps';
-import { saveList } from '../../services/top-ups';
+import { Button } from '../../components/basics/Button';
+import { Callout } from '../../components/feedback/Callout';
+import { FormField } from '../../components/forms/FormField';
+import { Sheet } from '../../components/layout/Sheet';
+import { Text } from '../../components/basics/Text';
+import { useFormRequest } from '../../hooks/common/useFormRequest';
+import { useReaderForm } from '../../hooks/common/useReaderForm';
+import { useSavedChange, useSavedTopUps } from '../../hooks/topups/useTopUps';
+import { saveList } from '../../services/topups/top-ups';
 
 const READERS = { name: readNickname };
 

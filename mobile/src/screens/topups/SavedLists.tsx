@@ -1,12 +1,12 @@
-import type { SavedList } from '@money-transfer/core/api/top-ups';
+import type { SavedList } from '@money-transfer/core/top-ups/api';
 import { useState, type ReactElement } from 'react';
-import { ListRow } from '../../components/ListRow';
-import { Panel } from '../../components/Panel';
-import { RemovalDialog, RemoveButton } from '../../components/Removal';
-import { Section } from '../../components/Section';
-import { useNumberBook } from '../../hooks/useNumberBook';
-import { useSavedChange } from '../../hooks/useTopUps';
-import { removeList } from '../../services/top-ups';
+import { ListRow } from '../../components/layout/ListRow';
+import { Panel } from '../../components/layout/Panel';
+import { RemovalDialog, RemoveButton } from '../../components/forms/Removal';
+import { Section } from '../../components/layout/Section';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedChange } from '../../hooks/topups/useTopUps';
+import { removeList } from '../../services/topups/top-ups';
 
 interface SavedListsProps {
   lists: SavedList[];

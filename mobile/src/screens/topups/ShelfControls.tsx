@@ -1,13 +1,13 @@
-import type { BundleOrder } from '@money-transfer/core/bundles';
+import type { BundleOrder } from '@money-transfer/core/top-ups/bundles';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Choice } from '../../components/choice';
-import { IconButton } from '../../components/IconButton';
-import { PickerSheet } from '../../components/PickerSheet';
-import { SearchField } from '../../components/SearchField';
-import { Stack } from '../../components/Stack';
-import { UnderlineTabs } from '../../components/UnderlineTabs';
-import type { BundleShelf, ShelfTab } from '../../hooks/useBundleShelf';
+import type { Choice } from '../../components/forms/choice';
+import { IconButton } from '../../components/basics/IconButton';
+import { PickerSheet } from '../../components/forms/PickerSheet';
+import { SearchField } from '../../components/forms/SearchField';
+import { Stack } from '../../components/layout/Stack';
+import { UnderlineTabs } from '../../components/layout/UnderlineTabs';
+import type { BundleShelf, ShelfTab } from '../../hooks/topups/useBundleShelf';
 import { SPACE } from '../../theme/metrics';
 
 const TAB_LABELS: Record<ShelfTab, string> = {

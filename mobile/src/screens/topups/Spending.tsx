@@ -1,19 +1,19 @@
-import type { TopUpSpending } from '@money-transfer/core/api/top-ups';
-import { formatNairaShort, sumKobo } from '@money-transfer/core/money';
-import { startOfWatDay } from '@money-transfer/core/time';
-import { formatDay } from '@money-transfer/core/wat-format';
+import type { TopUpSpending } from '@money-transfer/core/top-ups/api';
+import { formatNairaShort, sumKobo } from '@money-transfer/core/money/naira';
+import { startOfWatDay } from '@money-transfer/core/common/time';
+import { formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { BarChart } from '../../components/BarChart';
-import { CachedNote } from '../../components/CachedNote';
-import { EmptyState } from '../../components/EmptyState';
-import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
-import { QueryState } from '../../components/QueryState';
-import { Section } from '../../components/Section';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { useNumberBook } from '../../hooks/useNumberBook';
-import { useSpending } from '../../hooks/useTopUps';
+import { BarChart } from '../../components/money/BarChart';
+import { CachedNote } from '../../components/feedback/CachedNote';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Section } from '../../components/layout/Section';
+import { Stack } from '../../components/layout/Stack';
+import { Text } from '../../components/basics/Text';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSpending } from '../../hooks/topups/useTopUps';
 
 /** "2027-01" is "Jan 2027". */
 const monthLabel = (month: string): string =>

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { Panel } from '../../components/Panel';
-import { Sheet } from '../../components/Sheet';
+import { IconButton } from '../../components/basics/IconButton';
+import { ListRow } from '../../components/layout/ListRow';
+import { Panel } from '../../components/layout/Panel';
+import { Sheet } from '../../components/layout/Sheet';
 import { goTo } from '../../navigation/routes';
 import { RemindersRow } from './RemindersRow';
 

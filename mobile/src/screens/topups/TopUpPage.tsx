@@ -1,12 +1,12 @@
-import type { TopUp } from '@money-transfer/core/api/top-ups';
-import { MAX_BATCH_LINES } from '@money-transfer/core/limits';
+import type { TopUp } from '@money-transfer/core/top-ups/api';
+import { MAX_BATCH_LINES } from '@money-transfer/core/money/limits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { BalanceLine } from '../../components/BalanceLine';
-import { Button } from '../../components/Button';
-import { Page } from '../../components/Page';
+import { BalanceLine } from '../../components/money/BalanceLine';
+import { Button } from '../../components/basics/Button';
+import { Page } from '../../components/layout/Page';
 import { useBuyTopUp } from './useBuyTopUp';
-import { useOnline } from '../../hooks/useOnline';
+import { useOnline } from '../../hooks/common/useOnline';
 import { changeLines } from '../../stores/top-up-list';
 import { Shortfall } from './Shortfall';
 import { TopUpMenu } from './TopUpMenu';

@@ -1,12 +1,12 @@
-import type { TopUpPurchase } from '@money-transfer/core/api/top-ups';
-import { NETWORKS } from '@money-transfer/core/networks';
-import { after } from '@money-transfer/core/time';
-import { mistakeWarnings } from '@money-transfer/core/top-up-guard';
+import type { TopUpPurchase } from '@money-transfer/core/top-ups/api';
+import { NETWORKS } from '@money-transfer/core/top-ups/networks';
+import { after } from '@money-transfer/core/common/time';
+import { mistakeWarnings } from '@money-transfer/core/top-ups/guard';
 import { useState, type ReactElement } from 'react';
-import { Callout } from '../../components/Callout';
-import { useNumberBook } from '../../hooks/useNumberBook';
-import { useHabits, useKnownBundles } from '../../hooks/useTopUps';
-import { draftPurchases, type PaymentDraft } from '../../services/payments';
+import { Callout } from '../../components/feedback/Callout';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useHabits, useKnownBundles } from '../../hooks/topups/useTopUps';
+import { draftPurchases, type PaymentDraft } from '../../services/pay/payments';
 import { NetworkTrouble } from './NetworkTrouble';
 
 /** What Confirm says of a top-up that looks like a mistake, or is bound for a troubled network. */

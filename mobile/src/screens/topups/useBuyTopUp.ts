@@ -1,15 +1,15 @@
-import type { Problem } from '@money-transfer/core/api/common';
-import type { TopUp } from '@money-transfer/core/api/top-ups';
-import { describeBundle } from '@money-transfer/core/bundles';
-import { NETWORK_NAMES } from '@money-transfer/core/networks';
-import { formatPhone } from '@money-transfer/core/phone';
-import { purchaseOf } from '@money-transfer/core/top-ups';
+import type { Problem } from '@money-transfer/core/common/api';
+import type { TopUp } from '@money-transfer/core/top-ups/api';
+import { describeBundle } from '@money-transfer/core/top-ups/bundles';
+import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import { purchaseOf } from '@money-transfer/core/top-ups/rules';
 import { useRef } from 'react';
-import { notify } from '../../components/notices';
-import { quoteLines } from '../../services/top-ups';
-import { useNumberBook } from '../../hooks/useNumberBook';
-import { usePayment } from '../../hooks/usePayment';
-import { refreshPrices } from '../../hooks/useTopUps';
+import { notify } from '../../components/feedback/notices';
+import { quoteLines } from '../../services/topups/top-ups';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { usePayment } from '../../hooks/pay/usePayment';
+import { refreshPrices } from '../../hooks/topups/useTopUps';
 
 /** The same line, with the nearest bundle in place of its withdrawn one. */
 export const withReplacement = ({ replacement, ...topUp }: TopUp): TopUp | undefined =>

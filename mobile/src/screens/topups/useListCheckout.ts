@@ -1,18 +1,18 @@
-import type { Problem } from '@money-transfer/core/api/common';
-import type { SavedList, TopUp } from '@money-transfer/core/api/top-ups';
-import { describeBundle } from '@money-transfer/core/bundles';
-import { sumKobo } from '@money-transfer/core/money';
-import { NETWORK_NAMES } from '@money-transfer/core/networks';
-import { formatPhone } from '@money-transfer/core/phone';
-import { purchaseOf, topUpLabel } from '@money-transfer/core/top-ups';
+import type { Problem } from '@money-transfer/core/common/api';
+import type { SavedList, TopUp } from '@money-transfer/core/top-ups/api';
+import { describeBundle } from '@money-transfer/core/top-ups/bundles';
+import { sumKobo } from '@money-transfer/core/money/naira';
+import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import { purchaseOf, topUpLabel } from '@money-transfer/core/top-ups/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { notify } from '../../components/notices';
-import { quoteLines } from '../../services/top-ups';
+import { notify } from '../../components/feedback/notices';
+import { quoteLines } from '../../services/topups/top-ups';
 import { clearDraftList, useDraftList } from '../../stores/top-up-list';
-import { useNumberBook } from '../../hooks/useNumberBook';
-import { usePayment } from '../../hooks/usePayment';
-import { refreshPrices } from '../../hooks/useTopUps';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { usePayment } from '../../hooks/pay/usePayment';
+import { refreshPrices } from '../../hooks/topups/useTopUps';
 
 export const describeLine = (line: TopUp): string =>
   `${NETWORK_NAMES[line.network]} ${line.bundle ? describeBundle(line.bundle) : topUpLabel(line)}`;

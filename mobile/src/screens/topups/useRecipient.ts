@@ -1,11 +1,11 @@
-import { guessNetwork, NETWORK_NAMES, type Network } from '@money-transfer/core/networks';
-import { formatPhone, readPhone } from '@money-transfer/core/phone';
-import { withoutSeparators } from '@money-transfer/core/reading';
+import { guessNetwork, NETWORK_NAMES, type Network } from '@money-transfer/core/top-ups/networks';
+import { formatPhone, readPhone } from '@money-transfer/core/people/phone';
+import { withoutSeparators } from '@money-transfer/core/common/reading';
 import { useState } from 'react';
-import { notify } from '../../components/notices';
-import { saveNumber } from '../../services/top-ups';
-import { useNumberBook } from '../../hooks/useNumberBook';
-import { useHabits, useSavedChange } from '../../hooks/useTopUps';
+import { notify } from '../../components/feedback/notices';
+import { saveNumber } from '../../services/topups/top-ups';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useHabits, useSavedChange } from '../../hooks/topups/useTopUps';
 
 export interface Recipient {
   text: string;

@@ -1,0 +1,65 @@
+// What the server's push and the app's own notifications have in common.
+import type { Alert } from './api/alerts';
+import { accept, reject, type Reading } from '../common/reading';
+import { SECOND_MS } from '../common/time';
+
+export const ALERT_CATEGORIES = [
+  'money_in',
+  'money_out',
+  'card',
+  'security',
+  'reminder',
+  'support',
+  'test',
+] as const;
+export type AlertCategory = (typeof ALERT_CATEGORIES)[number];
+
+/** How long a phone has to confirm an alert before an SMS goes out. */
+export const SILENCE_MS = 30 * SECOND_MS;
+
+const CHECKED_TEXT_MAX_LENGTH = 1_000;
+
+export function readCheckedText(typed: string): Reading<string> {
+  const text = typed.trim();
+  if (text === '') return reject('Paste the message, or type its reference.');
+  if (text.length > CHECKED_TEXT_MAX_LENGTH)
+    return reject('That is too long. Paste one message only.');
+  // "No such payment" would be a false answer to half a reference.
+  if (/^[\da-f-]{1,7}$/i.test(text))
+    return reject('Type at least the first 8 characters of the reference.');
+  return accept(text);
+}
+
+export type AndroidChannel = 'money-in' | 'money-out' | 'security' | 'updates';
+
+const ANDROID_CHANNELS: Record<AlertCategory, AndroidChannel> = {
+  money_in: 'money-in',
+  money_out: 'money-out',
+  card: 'money-out',
+  security: 'security',
+  reminder: 'updates',
+  support: 'updates',
+  // A test is worth most on the channel that people wait on.
+  test: 'money-in',
+};
+
+export interface NotificationContent {
+  title: string;
+  body: string;
+  androidChannel: AndroidChannel;
+  /** Empty for a summary of several alerts. */
+  data: { alertId?: string };
+}
+
+const withoutAmounts = (text: string): string => text.replace(/-?₦\d+(?:[,.]\d+)*/g, '₦•••');
+
+/** An alert as the phone's lock screen may show it. */
+export const notificationOf = (
+  { id, title, body, category }: Pick<Alert, 'id' | 'title' | 'body' | 'category'>,
+  hideAmounts: boolean,
+): NotificationContent => ({
+  title: hideAmounts ? withoutAmounts(title) : title,
+  body: hideAmounts ? withoutAmounts(body) : body,
+  androidChannel: ANDROID_CHANNELS[category],
+  data: { alertId: id },
+});

@@ -1,0 +1,71 @@
+// Why a purchase was declined and what mends it, in the same words in alerts and in the app.
+import type { Decline } from './api';
+import { formatNairaShort } from '../money/naira';
+
+export const DECLINE_REASONS = [
+  'terminated',
+  'wrong_security_code',
+  'frozen',
+  'account_locked',
+  'card_owing',
+  'merchant_blocked',
+  'merchant_locked',
+  'single_use',
+  'purchase_limit',
+  'daily_limit',
+  'monthly_limit',
+  'insufficient_funds',
+] as const;
+
+export type Remedy =
+  'fund' | 'unfreeze' | 'unblock' | 'controls' | 'reveal' | 'support' | 'new_card';
+
+export interface DeclineAdvice {
+  /** "₦700 short". */
+  cause: string;
+  /** "Add it". */
+  cure: string;
+  remedy: Remedy;
+}
+
+export function adviseOn({ reason, gapKobo = 0, lockedTo }: Decline): DeclineAdvice {
+  const gap = formatNairaShort(gapKobo);
+  const overLimit = (limit: string): DeclineAdvice => ({
+    cause: `${gap} over ${limit}`,
+    cure: 'Raise it',
+    remedy: 'controls',
+  });
+
+  switch (reason) {
+    case 'insufficient_funds':
+      return { cause: `${gap} short`, cure: 'Add it', remedy: 'fund' };
+    case 'card_owing':
+      return { cause: `A card owes ${gap}`, cure: 'Pay it off', remedy: 'fund' };
+    case 'frozen':
+      return { cause: 'Frozen', cure: 'Unfreeze', remedy: 'unfreeze' };
+    case 'wrong_security_code':
+      return { cause: 'Wrong security code', cure: 'Check the details', remedy: 'reveal' };
+    case 'merchant_blocked':
+      return { cause: 'Blocked merchant', cure: 'Unblock', remedy: 'unblock' };
+    case 'merchant_locked':
+      return { cause: `Locked to ${lockedTo}`, cure: 'Change the lock', remedy: 'controls' };
+    case 'single_use':
+      return { cause: 'Already used once', cure: 'Allow another', remedy: 'controls' };
+    case 'purchase_limit':
+      return overLimit('the limit for one purchase');
+    case 'daily_limit':
+      return overLimit('the daily limit');
+    case 'monthly_limit':
+      return overLimit('the monthly limit');
+    case 'account_locked':
+      return { cause: 'Account locked', cure: 'Contact support', remedy: 'support' };
+    case 'terminated':
+      return { cause: 'Card terminated', cure: 'Create a new card', remedy: 'new_card' };
+  }
+}
+
+/** "₦700 short: add it". */
+export function declineLine(decline: Decline): string {
+  const { cause, cure } = adviseOn(decline);
+  return `${cause}: ${cure.toLowerCase()}`;
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { TRANSACTION_STATUSES, TRANSACTION_TYPES } from '../transaction';
+import { Code, Day, Id, Kobo, Moment, NetworkId } from '../../common/api';
+
+const text = z.string().optional();
+
+export const Counterparty = z.object({
+  name: z.string().describe('A person, phone number, biller, brand, merchant or card.'),
+  bankCode: text,
+  bankName: text,
+  accountNumber: text,
+  phone: text,
+  network: NetworkId.optional(),
+  provider: text,
+  providerName: text,
+  smartcardNumber: text,
+  meterNumber: text,
+  meterType: z.enum(['prepaid', 'postpaid']).optional(),
+});
+export type Counterparty = z.infer<typeof Counterparty>;
+
+/** What a purchase delivered that is as good as money. Encrypted at rest and never in lists. */
+export const Voucher = z.object({
+  token: text.describe('The electricity credit token.'),
+  keyChangeTokens: z.array(z.string()).optional().describe('Loaded before `token`, in order.'),
+  bonusToken: text,
+  giftCode: text,
+  giftPin: text,
+});
+export type Voucher = z.infer<typeof Voucher>;
+
+export const Detail = z.object({
+  narration: text,
+  sessionId: text.describe("The banking network's id for a transfer."),
+  lookupRef: text.describe("The partner's id for the name lookup behind a payment."),
+  productId: text,
+  productCode: text,
+  productName: text,
+  allowanceMb: z.int().optional(),
+  validityHours: z.int().optional(),
+  units: text,
+  airtimeKobo: Kobo.optional(),
+  rateBasisPoints: z.int().optional(),
+  swapId: text,
+  cardId: text,
+  cardName: text,
+  cardColour: text,
+  cardLast4: text,
+  failureCode: text,
+  failureReason: text,
+  reversalId: text.describe('The refund of this payment.'),
+  refundOf: z.enum(TRANSACTION_TYPES).optional(),
+});
+export type Detail = z.infer<typeof Detail>;
+
+export const Transaction = z.object({
+  id: Id,
+  userId: Id,
+  reference: z.string(),
+  type: z.enum(TRANSACTION_TYPES),
+  amountKobo: Kobo,
+  feeKobo: Kobo,
+  direction: z.enum(['in', 'out']),
+  status: z.enum(TRANSACTION_STATUSES),
+  counterparty: Counterparty,
+  detail: Detail.extend(Voucher.shape),
+  partnerRef: z.string().nullable(),
+  balanceAfterKobo: Kobo.nullable().describe('Null when the wallet did not move.'),
+  parentId: Id.nullable().describe('On a reversal: the payment it refunds.'),
+  sentAt: Moment.nullable().describe('When the order first went to the partner.'),
+  nextCheckAt: Moment.optional().describe('On a single pending payment: when we next ask.'),
+  createdAt: Moment,
+  updatedAt: Moment,
+});
+export type Transaction = z.infer<typeof Transaction>;
+
+const DayOrMoment = z.union([Day, Moment], 'Use a date like 2027-01-31, or an ISO 8601 time.');
+
+export const HistoryQuery = z.object({
+  type: z.enum(TRANSACTION_TYPES).optional(),
+  status: z.enum(TRANSACTION_STATUSES).optional().describe('`failed` includes `reversed`.'),
+  from: DayOrMoment.optional().describe('Inclusive. A date is a West Africa Time day.'),
+  to: DayOrMoment.optional().describe('Inclusive. A date is a West Africa Time day.'),
+  reference: Code.toLowerCase().optional(),
+  cursor: Code.optional(),
+  limit: z.coerce.number().int().min(1).max(100).default(30),
+});
+export type HistoryQuery = z.infer<typeof HistoryQuery>;

@@ -1,0 +1,80 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { amountProblem, AMOUNT_RULES, transferFeeKobo } from './limits';
+import { applyRate, formatNaira, formatNairaShort, MAX_AMOUNT_KOBO, readAmount } from './naira';
+
+describe('formatNaira', () => {
+  it.each([
+    [0, '₦0.00'],
+    [5, '₦0.05'],
+    [123_456, '₦1,234.56'],
+    [-70_000, '-₦700.00'],
+    [99_999_999_999, '₦999,999,999.99'],
+  ])('shows %i kobo as %s', (amountKobo, text) => expect(formatNaira(amountKobo)).toBe(text));
+
+  it('drops only empty kobo in its short form', () => {
+    expect([50_000, 50_050].map(formatNairaShort)).toEqual(['₦500', '₦500.50']);
+  });
+});
+
+describe('readAmount', () => {
+  it.each([
+    ['1500', 150_000],
+    ['1,500.50', 150_050],
+    ['₦1,500', 150_000],
+    ['N1500', 150_000],
+    [' ngn 1 500.5 ', 150_050],
+    ['1500 naira', 150_000],
+    ['\u202a１５００\u202c', 150_000],
+    ['1500.', 150_000],
+    ['.5', 50],
+    ['19.99', 1_999],
+  ])('reads %j', (typed, value) => expect(readAmount(typed)).toEqual({ ok: true, value }));
+
+  it.each([
+    ['100,50', 'comma'],
+    ['1.500,50', 'comma'],
+    ['0,500', 'comma'],
+    ['1.500', 'two digits'],
+    ['', 'Enter an amount'],
+    ['0.00', 'above zero'],
+    ['-5', 'digits'],
+    ['1e3', 'digits'],
+    ['9'.repeat(30), 'too large'],
+  ])('refuses %j and names the cause', (typed, cause) => {
+    expect(readAmount(typed)).toEqual({ ok: false, message: expect.stringContaining(cause) });
+  });
+
+  it('reads back whatever we show', () => {
+    const roundTrips = fc.property(fc.integer({ min: 1, max: MAX_AMOUNT_KOBO }), (value) => {
+      expect(readAmount(formatNaira(value))).toEqual({ ok: true, value });
+    });
+    fc.assert(roundTrips, { seed: 1 });
+  });
+});
+
+it('applies a rate in integers, rounding down', () => {
+  expect(applyRate(163_900, 7_000)).toBe(114_730);
+  expect(applyRate(100_001, 8_000)).toBe(80_000);
+});
+
+it.each([
+  [500_000, 1_000],
+  [500_001, 2_500],
+  [5_000_000, 2_500],
+  [5_000_001, 5_000],
+])('charges a transfer of %i kobo a fee of %i', (amountKobo, feeKobo) => {
+  expect(transferFeeKobo(amountKobo)).toBe(feeKobo);
+});
+
+it('includes both ends of a limit', () => {
+  const problems = [9_999, 10_000, 100_000_000, 100_000_001].map((kobo) =>
+    amountProblem(AMOUNT_RULES.transfer, kobo),
+  );
+  expect(problems).toEqual([
+    'A transfer must be at least ₦100.',
+    undefined,
+    undefined,
+    'A transfer can be at most ₦1,000,000.',
+  ]);
+});

@@ -1,0 +1,153 @@
+// How a transaction reads, wherever it is shown: lists, receipts, PDFs and the agents' console.
+import type { Transaction } from './api/transactions';
+import { formatNaira } from './naira';
+import { NETWORK_NAMES } from '../top-ups/networks';
+import { formatPhone } from '../people/phone';
+import { STATUS_LABELS, totalKobo, TYPE_LABELS, type TransactionType } from './transaction';
+import { formatMoment } from '../common/wat-format';
+
+export interface ReceiptRow {
+  label: string;
+  value: string;
+  /** What a copy button puts on the clipboard, for values that get typed elsewhere. */
+  copy?: string;
+  /** The value is a name, or words that a person typed. */
+  isUserText?: boolean;
+}
+
+type Described = Pick<Transaction, 'type' | 'counterparty' | 'detail'>;
+type Draft = Omit<ReceiptRow, 'value'> & { value: string | undefined | null | false };
+
+const present = (rows: Draft[]): ReceiptRow[] =>
+  rows.flatMap(({ value, ...row }) => (value ? [{ ...row, value }] : []));
+
+const copyable = (label: string, value?: string | null): Draft => ({
+  label,
+  value,
+  copy: value ?? undefined,
+});
+
+const TITLE_PREFIXES: Record<TransactionType, string> = {
+  credit: 'From',
+  transfer: 'To',
+  airtime: 'Airtime for',
+  data: 'Data for',
+  cable: 'TV for',
+  electricity: 'Electricity for',
+  swap: 'Airtime swap from',
+  giftcard: 'Gift card:',
+  card_fund: 'Card funding:',
+  card_create: 'New card:',
+  card_spend: 'Paid',
+  card_refund: 'Refund from',
+  reversal: 'Refund:',
+  fee: 'Fee:',
+};
+
+/** Our own words come first, so that a sender's name cannot pass for them. */
+export function transactionTitle({ type, counterparty, detail }: Described): string {
+  const title = `${TITLE_PREFIXES[detail.refundOf ?? type]} ${formatPhone(counterparty.name)}`;
+  return detail.refundOf && type === 'reversal' ? `Refund: ${title}` : title;
+}
+
+/** "+₦5,000.00" or "−₦2,000.00", before any fee. */
+export const signedAmount = ({ direction, amountKobo }: Transaction): string =>
+  `${direction === 'in' ? '+' : '−'}${formatNaira(amountKobo)}`;
+
+/** "Shopping •••• 4242", for a transaction that involves a card. */
+export const cardLabel = ({ detail: { cardName, cardLast4 } }: Described): string | undefined =>
+  cardLast4 ? `${cardName ?? 'Card'} •••• ${cardLast4}` : cardName;
+
+const PARTY_LABELS: Partial<Record<TransactionType, string>> = {
+  credit: 'Sender',
+  swap: 'Sender',
+  cable: 'Customer',
+  electricity: 'Customer',
+  giftcard: 'Brand',
+  card_spend: 'Merchant',
+  card_refund: 'Merchant',
+};
+
+function partyRows(transaction: Described): Draft[] {
+  const { type, counterparty: party, detail } = transaction;
+  const name = formatPhone(party.name);
+  const phone = party.phone && formatPhone(party.phone);
+  return [
+    {
+      label: PARTY_LABELS[detail.refundOf ?? type] ?? 'Recipient',
+      value: name !== detail.cardName && name,
+      isUserText: true,
+    },
+    { label: 'Bank', value: party.bankName },
+    { label: 'Account number', value: party.accountNumber },
+    { label: 'Phone number', value: phone !== name && phone },
+    { label: 'Network', value: party.network && NETWORK_NAMES[party.network] },
+    { label: 'Provider', value: party.providerName !== name && party.providerName },
+    { label: 'Smartcard', value: party.smartcardNumber },
+    { label: 'Meter number', value: party.meterNumber },
+    {
+      label: 'Meter type',
+      value: party.meterType && (party.meterType === 'prepaid' ? 'Prepaid' : 'Postpaid'),
+    },
+    { label: 'Card', value: cardLabel(transaction), isUserText: true },
+  ];
+}
+
+function purchaseRows({ detail }: Described): Draft[] {
+  const { airtimeKobo, rateBasisPoints } = detail;
+  return [
+    { label: 'Product', value: detail.productName },
+    { label: 'Units', value: detail.units },
+    { label: 'Airtime sent', value: airtimeKobo !== undefined && formatNaira(airtimeKobo) },
+    { label: 'Rate', value: rateBasisPoints !== undefined && `${rateBasisPoints / 100}%` },
+    { label: 'Narration', value: detail.narration, isUserText: true },
+  ];
+}
+
+/** Every field that is fit to share: no balance, token or gift code. `holderName` owns the wallet. */
+export function receiptRows(transaction: Transaction, holderName?: string): ReceiptRow[] {
+  const { detail, direction } = transaction;
+  return present([
+    { label: 'Type', value: TYPE_LABELS[transaction.type] },
+    { label: 'Refund of', value: detail.refundOf && TYPE_LABELS[detail.refundOf] },
+    { label: direction === 'out' ? 'Paid by' : 'Paid to', value: holderName, isUserText: true },
+    ...partyRows(transaction),
+    ...purchaseRows(transaction),
+    { label: 'Amount', value: formatNaira(transaction.amountKobo) },
+    { label: 'Fee', value: direction === 'out' && formatNaira(transaction.feeKobo) },
+    { label: 'Total', value: direction === 'out' && formatNaira(totalKobo(transaction)) },
+    { label: 'Status', value: STATUS_LABELS[transaction.status] },
+    { label: 'Reason', value: detail.failureReason },
+    { label: 'Date', value: `${formatMoment(transaction.createdAt)} WAT` },
+    copyable('Reference', transaction.reference),
+    copyable('Session ID', detail.sessionId),
+    copyable(
+      'Partner reference',
+      transaction.partnerRef === detail.sessionId ? null : transaction.partnerRef,
+    ),
+  ]);
+}
+
+function tokenRow(label: string, token?: string): Draft {
+  const digits = token?.replace(/[\s-]/g, '');
+  return { label, value: digits?.replace(/(.{4})(?=.)/g, '$1 '), copy: digits };
+}
+
+/** Electricity tokens in groups of four, in the order that the meter must be given them. */
+export const tokenRows = ({ detail }: Described): ReceiptRow[] =>
+  present([
+    ...(detail.keyChangeTokens ?? []).map((token, index) =>
+      tokenRow(`Key change token ${index + 1}`, token),
+    ),
+    tokenRow('Token', detail.token),
+    tokenRow('Bonus token', detail.bonusToken),
+  ]);
+
+/** Whoever sees these can spend them, while a token works in one meter only. */
+export const giftRows = ({ detail }: Described): ReceiptRow[] =>
+  present([copyable('Gift code', detail.giftCode), copyable('Gift PIN', detail.giftPin)]);
+
+export const voucherRows = (transaction: Described): ReceiptRow[] => [
+  ...tokenRows(transaction),
+  ...giftRows(transaction),
+];

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface ActionTileProps {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  disabled?: boolean;
+}
+
+/** Lay these out with `<Grid columns={4}>`. */
+export function ActionTile({ icon, label, onPress, disabled }: ActionTileProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tap
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.tile, disabled && styles.disabled]}
+    >
+      <View style={styles.square}>
+        <Icon name={icon} colour="brand" />
+      </View>
+      <Text variant="caption" weight={500} align="center" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  tile: { alignItems: 'center', gap: SPACE.sm, paddingBottom: SPACE.sm },
+  disabled: { opacity: 0.4 },
+  square: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+    backgroundColor: colours.tint,
+  },
+}));

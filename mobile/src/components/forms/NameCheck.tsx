@@ -1,0 +1,28 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Callout } from '../feedback/Callout';
+
+interface NameCheckProps<Found> {
+  lookup: UseQueryResult<Found>;
+  children: (found: Found) => ReactElement;
+}
+
+/** A name lookup's wait or failure, and `children` once it has found someone. */
+export function NameCheck<Found>({ lookup, children }: NameCheckProps<Found>): ReactElement {
+  if (lookup.isSuccess) return children(lookup.data);
+  if (lookup.isError && !lookup.isFetching) {
+    const { message, status } = lookup.error;
+    const isDefiniteNo = status === 422;
+    const retry = { label: 'Try again', onPress: lookup.refetch };
+    return <Callout tone="negative" message={message} action={isDefiniteNo ? undefined : retry} />;
+  }
+  return (
+    <Callout
+      tone="neutral"
+      icon="search"
+      message={
+        lookup.isPaused ? 'We will check the name when you are online.' : 'Checking the name…'
+      }
+    />
+  );
+}

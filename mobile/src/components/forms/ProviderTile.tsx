@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { providerSwatch } from '../../theme/swatches';
+import { useRoom } from '../../theme/useRoom';
+import { themedStyles } from '../../theme/useTheme';
+import { Icon } from '../basics/Icon';
+import { Tap } from '../basics/Tap';
+import { Text } from '../basics/Text';
+
+interface ProviderTileProps {
+  /** Such as `mtn` or `dstv`. It decides the colour. */
+  provider: string;
+  name: string;
+  /** Given, the tile is one choice of several; left out, it is a button. */
+  chosen?: boolean;
+  onPress: () => unknown;
+}
+
+/** A network, biller or brand. Lay these out with `<Grid role="radiogroup">`. */
+export function ProviderTile({ provider, name, chosen, onPress }: ProviderTileProps): ReactElement {
+  const styles = useStyles();
+  const { cramped } = useRoom();
+  const { fill, ink } = providerSwatch(provider);
+  return (
+    <Tap
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-label={name}
+      aria-checked={chosen}
+      onPress={() => onPress()}
+      style={[styles.ring, chosen && styles.chosen]}
+    >
+      <View style={[styles.face, { backgroundColor: fill }]}>
+        <Text
+          weight={700}
+          align="center"
+          maxFontSizeMultiplier={cramped ? 1.4 : 1}
+          style={{ color: ink }}
+        >
+          {name}
+        </Text>
+      </View>
+      {chosen && (
+        <View style={styles.tick}>
+          <Icon name="check" size={13} colour="onBrand" />
+        </View>
+      )}
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  ring: {
+    flexGrow: 1,
+    margin: -SPACE.xs,
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: RADIUS.tile + SPACE.xs,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: colours.brand },
+  face: {
+    flexGrow: 1,
+    minHeight: 55,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 2,
+    borderRadius: RADIUS.tile,
+  },
+  tick: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.brand,
+  },
+}));

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
+import { useRoom } from '../../theme/useRoom';
+import { CopyButton } from '../basics/CopyButton';
+import { Text } from '../basics/Text';
+
+export interface DetailRowProps {
+  label: string;
+  value: string;
+  /** Adds a button that copies this text. */
+  copy?: string;
+  strong?: boolean;
+  /** The value is a person's name or words. */
+  systemFont?: boolean;
+}
+
+export function DetailRow({
+  label,
+  value,
+  copy,
+  strong,
+  systemFont,
+}: DetailRowProps): ReactElement {
+  const { cramped } = useRoom();
+  return (
+    <View style={styles.row}>
+      <View style={[styles.words, !cramped && styles.sideBySide]}>
+        <Text colour="muted" style={!cramped && styles.label}>
+          {label}
+        </Text>
+        <Text weight={strong ? 700 : 500} systemFont={systemFont} style={!cramped && styles.value}>
+          {value}
+        </Text>
+      </View>
+      {copy !== undefined && (
+        <View style={styles.copy}>
+          <CopyButton label={label} text={copy} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, paddingVertical: SPACE.sm },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  label: { maxWidth: '45%' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  copy: { marginRight: -SPACE.md },
+});

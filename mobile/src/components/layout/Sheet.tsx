@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEntrance } from '../../hooks/common/useEntrance';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACE, WIDE_GUTTER } from '../../theme/metrics';
+import { themedStyles } from '../../theme/useTheme';
+import { FormScroll } from './FormScroll';
+import { IconButton } from '../basics/IconButton';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Pinned } from './Pinned';
+import { Text } from '../basics/Text';
+
+interface SheetProps extends OverlayProps {
+  /** Pinned beneath the content. */
+  footer?: ReactNode;
+  /** False for a sheet that holds its own list, which then gets a tall area with no padding. */
+  scroll?: boolean;
+}
+
+const RISE_POINTS = 80;
+
+/** Keep a sheet's form in the component that renders the sheet, so that it outlives the lock. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Overlay {...props} place="flex-end">
+      <SheetBody {...props} />
+    </Overlay>
+  );
+}
+
+function SheetBody({ title, onClose, footer, scroll = true, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const translateY = useEntrance().interpolate({
+    inputRange: [0, 1],
+    outputRange: [RISE_POINTS, 0],
+  });
+
+  const safeArea = { marginTop: insets.top + SPACE.md, paddingBottom: insets.bottom + SPACE.md };
+  return (
+    <Animated.View
+      style={[styles.sheet, !scroll && styles.tall, safeArea, { transform: [{ translateY }] }]}
+    >
+      <View style={styles.handle} />
+      <Pinned style={styles.header}>
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="x" label="Close" colour="muted" onPress={onClose} />
+      </Pinned>
+      {scroll ? (
+        <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
+      ) : (
+        children
+      )}
+      {footer && <Pinned style={styles.footer}>{footer}</Pinned>}
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colours.surface,
+  },
+  tall: { height: 600 },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: SPACE.sm,
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.rule,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: WIDE_GUTTER,
+    paddingRight: SPACE.md,
+  },
+  title: { flex: 1 },
+  content: {
+    gap: SPACE.lg,
+    paddingHorizontal: WIDE_GUTTER,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: WIDE_GUTTER,
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.rule,
+  },
+}));

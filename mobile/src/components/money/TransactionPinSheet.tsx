@@ -1,0 +1,57 @@
+import type { Problem } from '@money-transfer/core/common/api';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { haptics } from '../../platform/haptics';
+import { RequestFailure } from '../../services/client/failure';
+import { Sheet } from '../layout/Sheet';
+import { Text } from '../basics/Text';
+import { TransactionPinPad } from './TransactionPinPad';
+
+interface TransactionPinSheetProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  /** Makes the request. A refusal is shown on the sheet; success closes it. */
+  onSubmit: (pin: string) => Promise<unknown>;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Asks for the transaction PIN for something that is not a payment. */
+export function TransactionPinSheet({
+  visible,
+  title,
+  message,
+  onSubmit,
+  onClose,
+  children,
+}: TransactionPinSheetProps): ReactElement {
+  const [refusal, setRefusal] = useState<Problem>();
+
+  function close(): void {
+    setRefusal(undefined);
+    onClose();
+  }
+
+  async function submit(pin: string): Promise<void> {
+    try {
+      await onSubmit(pin);
+      close();
+    } catch (error) {
+      if (!(error instanceof RequestFailure)) throw error;
+      haptics.error();
+      setRefusal(error.problem);
+    }
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title={title}
+      onClose={close}
+      footer={<TransactionPinPad onComplete={submit} refusal={refusal} />}
+    >
+      {!!message && <Text colour="muted">{message}</Text>}
+      {children}
+    </Sheet>
+  );
+}

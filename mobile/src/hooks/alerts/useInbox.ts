@@ -1,0 +1,30 @@
+import type { Alert, InboxFilter } from '@money-transfer/core/alerts/api/alerts';
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { INBOX_KEY, inboxQuery, type InboxPages } from '../../services/alerts/alerts';
+
+const flatten = ({ pages }: InboxPages): Alert[] => pages.flatMap(({ items }) => items);
+
+export const useInbox = (filter?: InboxFilter): UseInfiniteQueryResult<Alert[]> =>
+  useInfiniteQuery({ ...inboxQuery(filter), select: flatten });
+
+/** Lets older pages go when the inbox closes, so that a later alert costs one request. */
+export function useInboxTrimming(): void {
+  const client = useQueryClient();
+  useEffect(
+    () => () => {
+      const queryKey = [INBOX_KEY, 'all'];
+      client.setQueryData<InboxPages>(
+        queryKey,
+        (inbox) =>
+          inbox && { pages: inbox.pages.slice(0, 1), pageParams: inbox.pageParams.slice(0, 1) },
+        { updatedAt: client.getQueryState(queryKey)?.dataUpdatedAt },
+      );
+    },
+    [client],
+  );
+}

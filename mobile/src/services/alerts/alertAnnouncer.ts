@@ -1,0 +1,68 @@
+import {
+  notificationOf,
+  type AlertCategory,
+  type NotificationContent,
+} from '@money-transfer/core/alerts/rules';
+import type { Alert } from '@money-transfer/core/alerts/api/alerts';
+import { showNotification } from '../../platform/notifications';
+import { useSessionStore } from '../../stores/session';
+import { acknowledge } from './alertFeed';
+import type { News } from './alertNews';
+
+const BURST_SIZE = 3;
+
+/** What the app shows by itself when the system will not. A summary has no `alert`. */
+export interface Banner {
+  title: string;
+  body: string;
+  alert?: Alert;
+}
+
+const COUNTED: [AlertCategory[], one: string, many: string][] = [
+  [['security'], 'security alert', 'security alerts'],
+  [['money_in'], 'payment in', 'payments in'],
+  [['money_out'], 'payment out', 'payments out'],
+  [['card'], 'card alert', 'card alerts'],
+  [['reminder', 'support', 'test'], 'other update', 'other updates'],
+];
+
+function summaryOf(alerts: Alert[]): NotificationContent {
+  const parts = COUNTED.flatMap(([categories, one, many]) => {
+    const { length } = alerts.filter(({ category }) => categories.includes(category));
+    return length === 0 ? [] : [`${length} ${length === 1 ? one : many}`];
+  });
+  const channels = alerts.map((alert) => notificationOf(alert, true).androidChannel);
+  return {
+    title: `${alerts.length} new alerts`,
+    body: `${parts.join(', ')}.`,
+    androidChannel:
+      (['security', 'money-in', 'money-out'] as const).find((id) => channels.includes(id)) ??
+      'updates',
+    data: {},
+  };
+}
+
+/** Shows a few alerts one by one and a burst as a summary. Only what was shown is acknowledged. */
+export async function announce(
+  { alerts, hideAmounts }: News,
+  showBanner: (banner: Banner) => void,
+): Promise<void> {
+  const unread = alerts.filter(({ read }) => !read);
+  const announcements =
+    unread.length >= BURST_SIZE
+      ? [{ covers: unread, content: summaryOf(unread), alert: undefined }]
+      : unread.map((alert) => ({
+          covers: [alert],
+          content: notificationOf(alert, hideAmounts),
+          alert,
+        }));
+
+  for (const { covers, content, alert } of announcements) {
+    if (!(await showNotification(content).catch(() => false))) {
+      if (useSessionStore.getState().phase !== 'unlocked') continue;
+      const { title, body } = alert ?? content;
+      showBanner({ title, body, alert });
+    }
+    void acknowledge(covers.map(({ id }) => id));
+  }
+}

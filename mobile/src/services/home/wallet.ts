@@ -1,0 +1,33 @@
+import type { Overview } from '@money-transfer/core/money/api/overview';
+import { queryClient } from '../client/cache';
+import { api } from '../client/client';
+import { untilUnlocked } from '../auth/lock';
+
+export const OVERVIEW_KEY = ['overview'];
+/** Starts the key of every query that a transaction's change makes stale. */
+export const TRANSACTIONS_KEY = 'transactions';
+
+let unasked: Overview | undefined;
+
+/** An unlock's reply carries the overview, which answers the fetch that the unlock sets off. */
+export function supplyOverview(overview: Overview | undefined): void {
+  unasked = overview;
+  // None is set off if one is under way already, and a later one is after a newer balance.
+  setTimeout(() => (unasked = undefined));
+}
+
+/** Replies can overtake each other, and an older balance must never replace a newer one. */
+export async function fetchOverview(): Promise<Overview> {
+  await untilUnlocked();
+  const supplied = unasked;
+  unasked = undefined;
+  const fetched = supplied ?? (await api.get<Overview>('/overview'));
+  const held = queryClient.getQueryData<Overview>(OVERVIEW_KEY);
+  return held && held.wallet.ledgerVersion > fetched.wallet.ledgerVersion ? held : fetched;
+}
+
+/** Call it when money has moved: the balance, History and any open Result or receipt follow. */
+export function refreshMoney(): void {
+  void queryClient.invalidateQueries({ queryKey: OVERVIEW_KEY });
+  void queryClient.invalidateQueries({ queryKey: [TRANSACTIONS_KEY] });
+}

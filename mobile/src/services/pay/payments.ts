@@ -1,0 +1,46 @@
+import type { Page } from '@money-transfer/core/common/api';
+import type { Purchase } from '@money-transfer/core/money/api/payments';
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import type { ReceiptRow } from '@money-transfer/core/money/receipt';
+import { v4 as newReference } from 'uuid';
+import { api } from '../client/client';
+
+/** What a screen wants paid, and how Confirm should describe it. Plain data: it is stored. */
+export type PaymentDraft = {
+  /** The recipient and what they get. Confirm adds the amount, fee and total. */
+  rows: ReceiptRow[];
+  amountKobo: number;
+  feeKobo?: number;
+  warnings?: string[];
+} & ({ purchase: Purchase } | { lines: Purchase<'airtime' | 'data'>[] });
+
+/** A draft with a reference for each of its lines. However often it is sent, it is paid once. */
+export interface PaymentAttempt {
+  draft: PaymentDraft;
+  references: [string, ...string[]];
+}
+
+export const draftTotalKobo = ({ amountKobo, feeKobo = 0 }: PaymentDraft): number =>
+  amountKobo + feeKobo;
+
+export const draftPurchases = (draft: PaymentDraft): Purchase[] =>
+  'lines' in draft ? draft.lines : [draft.purchase];
+
+export function newAttempt(draft: PaymentDraft): PaymentAttempt {
+  const furtherLines = draftPurchases(draft).slice(1);
+  return { draft, references: [newReference(), ...furtherLines.map(() => newReference())] };
+}
+
+export async function sendPayment(
+  { draft, references }: PaymentAttempt,
+  pin: string,
+): Promise<Transaction[]> {
+  const consent = { pin, expectedTotalKobo: draftTotalKobo(draft) };
+  const lines = draftPurchases(draft).map((line, index) => ({
+    ...line,
+    reference: references[index],
+  }));
+  return 'lines' in draft
+    ? (await api.post<Page<Transaction>>('/payments/batch', { ...consent, lines })).items
+    : [await api.post<Transaction>('/payments', { ...consent, ...lines[0] })];
+}

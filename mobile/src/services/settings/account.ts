@@ -1,0 +1,32 @@
+import type {
+  ClosingCheck,
+  PasswordChange,
+  PinChange,
+  PinName,
+} from '@money-transfer/core/people/api/account';
+import { queryClient } from '../client/cache';
+import { api } from '../client/client';
+import { rememberPin } from '../auth/offlinePin';
+import { PENDING_RESET_KEY } from '../auth/recovery';
+import { endSession } from '../auth/session';
+
+/** Changing any secret also cancels a reset that was waiting. */
+async function replace(path: string, change: object): Promise<void> {
+  await api.put(path, change);
+  void queryClient.invalidateQueries({ queryKey: PENDING_RESET_KEY });
+}
+
+export async function replacePin(name: PinName, change: PinChange): Promise<void> {
+  await replace(`/account/pins/${name}`, change);
+  if (name === 'signInPin') await rememberPin(change.newPin);
+}
+
+export const replacePassword = (change: PasswordChange): Promise<void> =>
+  replace('/account/password', change);
+
+export const fetchClosingCheck = (): Promise<ClosingCheck> => api.get('/account/closing');
+
+export async function closeAccount(pin: string): Promise<void> {
+  await api.post('/account/close', { pin });
+  await endSession('Your account is closed.');
+}

@@ -1,0 +1,124 @@
+// Resetting what the user has forgotten. An SMS code alone resets nothing.
+import { hash } from 'node:crypto';
+import type {
+  Forgotten,
+  PendingReset,
+  RecoveryPass,
+  RecoveryRequest,
+} from '@money-transfer/core/people/api/account';
+import type { Challenge, VerifyRequest } from '@money-transfer/core/people/api/auth';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { samePins } from '../auth/set-pins';
+import { findUserByPhone } from '../auth/sign-in';
+import { redeemCode, sendCode } from '../auth/sms-codes';
+import { readRefreshToken } from '../auth/tokens';
+import type { Db } from '../../platform/db/database';
+import { rateLimit } from '../../platform/http/rate-limits';
+import { refused } from '../../platform/http/refusal';
+import type { Services } from '../../app/services';
+import { schedulePinReset } from './pin-resets';
+import { replaceSecret, requireSecret, type SecretName } from './secrets';
+
+const PASS_LIFE_MS = 10 * MINUTE_MS;
+const NO_WALLET =
+  'Someone asked to reset a Money Transfer password or PIN, but this number has no wallet. You can ignore this.';
+
+/** In the order checked. The first wrong one ends the request, so it shields the next. */
+const PROOFS: Record<Forgotten, SecretName[]> = {
+  password: ['signInPin', 'transactionPin'],
+  signInPin: ['password', 'transactionPin'],
+  transactionPin: ['password', 'signInPin'],
+  bothPins: ['password'],
+};
+
+interface Pass {
+  userId: string;
+  expiresAtMs: number;
+  /** Ties the pass to the secrets and the number as they were, so that any change uses it up. */
+  secretsDigest: string;
+}
+
+const limitResets = rateLimit({ name: 'resets', max: 30, windowMs: 15 * MINUTE_MS });
+
+async function digestSecrets(db: Db, userId: string): Promise<string> {
+  const rows = await db
+    .selectFrom('credentials')
+    .innerJoin('users', 'id', 'userId')
+    .select(['hash', 'phone'])
+    .where('userId', '=', userId)
+    .orderBy('kind')
+    .execute();
+  return hash('sha256', JSON.stringify(rows));
+}
+
+export async function startRecovery(services: Services, phone: string): Promise<Challenge> {
+  const user = await findUserByPhone(services.db, phone);
+  return sendCode(services, {
+    phone,
+    purpose: 'recovery',
+    context: user?.id,
+    textInstead: user ? undefined : NO_WALLET,
+  });
+}
+
+export async function verifyRecoveryCode(
+  services: Services,
+  answer: VerifyRequest,
+): Promise<RecoveryPass> {
+  const { context: userId } = await redeemCode<string>(services, ['recovery'], answer);
+  const pass: Pass = {
+    userId,
+    expiresAtMs: services.clock.now().getTime() + PASS_LIFE_MS,
+    secretsDigest: await digestSecrets(services.db, userId),
+  };
+  return { recoveryToken: services.keys.seal('recovery', pass) };
+}
+
+async function holderOf({ db, keys, clock }: Services, recoveryToken: string): Promise<string> {
+  const pass = keys.open<Pass>('recovery', recoveryToken);
+  const isLive = pass !== undefined && pass.expiresAtMs > clock.now().getTime();
+  if (isLive && pass.secretsDigest === (await digestSecrets(db, pass.userId))) return pass.userId;
+  throw refused('recovery_expired', 'That code has been used or is too old. Ask for a new one.', {
+    field: 'recoveryToken',
+  });
+}
+
+async function ownDeviceId(
+  { db, keys }: Services,
+  userId: string,
+  refreshToken = '',
+): Promise<string | undefined> {
+  const token = readRefreshToken(keys, refreshToken);
+  if (!token) return undefined;
+  const device = await db
+    .selectFrom('devices')
+    .select('id')
+    .where('sessionId', '=', token.sessionId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return device?.id;
+}
+
+export async function resetForgotten(
+  services: Services,
+  request: RecoveryRequest,
+): Promise<PendingReset> {
+  const { forgotten } = request;
+  const userId = await holderOf(services, request.recoveryToken);
+  if (request.signInPin === request.transactionPin) {
+    throw samePins(forgotten === 'signInPin' ? 'signInPin' : 'transactionPin');
+  }
+  await limitResets(services, userId);
+  for (const name of PROOFS[forgotten]) {
+    await requireSecret(services, name, { userId, secret: request[name] });
+  }
+
+  const asker = { userId, deviceId: await ownDeviceId(services, userId, request.refreshToken) };
+  if (forgotten === 'bothPins') return schedulePinReset(services, asker, request);
+  await replaceSecret(services, asker, {
+    name: forgotten,
+    secret: request[forgotten],
+    verb: 'reset',
+  });
+  return { effectiveAt: null };
+}

@@ -1,0 +1,94 @@
+// Proving and replacing a user's password and PINs.
+import type { PinName } from '@money-transfer/core/people/api/account';
+import { countOf } from '@money-transfer/core/common/words';
+import { recordAlerts } from '../../outbox/record';
+import { judgeGuesses, storeCredential, type Guess } from '../auth/credentials';
+import { signOutDevices, updateDevice } from '../auth/devices';
+import { hashSecret } from '../auth/hashing';
+import type { SecretKind } from '../auth/tables';
+import { requireTransactionPin } from '../auth/transaction-pin';
+import type { Tx } from '../../platform/db/database';
+import { only } from '../../platform/db/statement';
+import { Refusal, refused } from '../../platform/http/refusal';
+import type { Services } from '../../app/services';
+
+export type SecretName = PinName | 'password';
+
+export const SECRETS: Record<SecretName, { kind: SecretKind; label: string }> = {
+  password: { kind: 'password', label: 'password' },
+  signInPin: { kind: 'sign_in_pin', label: 'sign-in PIN' },
+  transactionPin: { kind: 'transaction_pin', label: 'transaction PIN' },
+};
+
+/** Counts the guess toward the secret's usual lockout, and throws unless it is right. */
+export async function requireSecret(
+  services: Services,
+  name: SecretName,
+  guess: Guess,
+  field: string = name,
+): Promise<void> {
+  if (name === 'transactionPin') {
+    return requireTransactionPin(services, guess, guess.secret, field);
+  }
+  const { kind, label } = SECRETS[name];
+  const verdict = only(await judgeGuesses(services, services.db, kind, [guess]));
+  if (verdict.outcome === 'wrong') {
+    const { attemptsLeft } = verdict;
+    const message = `Wrong ${label}. ${countOf(attemptsLeft, 'attempt')} left.`;
+    const code = name === 'password' ? 'wrong_password' : 'wrong_pin';
+    throw refused(code, message, { field, attemptsLeft });
+  }
+  if (verdict.outcome === 'locked') {
+    const { minutesLeft } = verdict;
+    const wait =
+      minutesLeft > 60
+        ? countOf(Math.ceil(minutesLeft / 60), 'hour')
+        : countOf(minutesLeft, 'minute');
+    const code = name === 'password' ? 'password_locked' : 'sign_in_locked';
+    const message = `Too many wrong ${label}s. Try again in ${wait}.`;
+    throw new Refusal(423, code, message, { field, minutesLeft });
+  }
+}
+
+export interface Replacement {
+  userId: string;
+  /** The one device that stays signed in. */
+  deviceId: string | undefined;
+  hashes: { kind: SecretKind; hash: string }[];
+  /** Ends the sentence "Your …", such as "password was changed". */
+  news: string;
+}
+
+/** Whoever knew the old secret loses their sessions, and any sign-in or reset under way. */
+export async function replaceSecrets(tx: Tx, now: Date, replacement: Replacement): Promise<void> {
+  const { userId, deviceId, hashes, news } = replacement;
+  await tx.deleteFrom('pinResets').where('userId', '=', userId).execute();
+  await tx
+    .deleteFrom('smsChallenges')
+    .where('purpose', '=', 'sign_in')
+    .where('phone', '=', tx.selectFrom('users').select('phone').where('id', '=', userId))
+    .execute();
+  // Devices before credentials, the order in which an unlock locks them.
+  await signOutDevices(tx, userId, deviceId);
+  if (deviceId) await updateDevice(tx, deviceId, { pinFailures: 0 });
+  for (const hashed of hashes) await storeCredential(tx, { userId, ...hashed });
+  await recordAlerts(tx, now, [
+    {
+      userId,
+      category: 'security',
+      title: `Your ${news}`,
+      body: 'Other devices were signed out. If this was not you, contact support now.',
+    },
+  ]);
+}
+
+export async function replaceSecret(
+  { db, keys, clock }: Services,
+  { userId, deviceId }: Pick<Replacement, 'userId' | 'deviceId'>,
+  { name, secret, verb }: { name: SecretName; secret: string; verb: 'changed' | 'reset' },
+): Promise<void> {
+  const { kind, label } = SECRETS[name];
+  const hashes = [{ kind, hash: await hashSecret(keys, kind, secret) }];
+  const replacement = { userId, deviceId, hashes, news: `${label} was ${verb}` };
+  await db.transaction().execute((tx) => replaceSecrets(tx, clock.now(), replacement));
+}

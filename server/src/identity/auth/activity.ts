@@ -1,0 +1,69 @@
+// When each device was last used, which is what the idle lock goes by.
+import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import { batched } from '../../platform/db/batched';
+import { statement } from '../../platform/db/statement';
+import type { Services } from '../../app/services';
+import type { Job, Queue } from '../../platform/jobs/queue';
+
+/** Activity is written down this often at most, which spares most requests a write. */
+const STEP_MS = 30 * SECOND_MS;
+/** Up to here a request does not wait for the write. A crash can only make the lock that early. */
+const MAY_LAG_MS = 3 * MINUTE_MS;
+const LANE = 'activities';
+
+type Activity = [deviceId: string, at: Date];
+
+const updateLastSeen = statement(`
+  UPDATE devices SET last_seen = greatest(last_seen, at)
+  FROM unnest($1::uuid[], $2::timestamptz[]) AS seen (id, at)
+  WHERE devices.id = seen.id AND devices.id = ANY (ARRAY (
+    SELECT id FROM devices WHERE id = ANY ($1::uuid[]) FOR NO KEY UPDATE SKIP LOCKED
+  ))`);
+
+async function write({ db }: Services, activities: Activity[]): Promise<void> {
+  await updateLastSeen(
+    db,
+    activities.map(([deviceId]) => deviceId),
+    activities.map(([, at]) => at),
+  );
+}
+
+const writeNow = batched<Activity, void>(write);
+const unwritten = new WeakMap<Services, Map<string, Date>>();
+
+export async function noteActivity(
+  services: Services,
+  { deviceId, lastSeen }: { deviceId: string; lastSeen: Date },
+  now: Date,
+): Promise<void> {
+  const lagMs = now.getTime() - lastSeen.getTime();
+  if (lagMs > MAY_LAG_MS) return writeNow(services, [deviceId, now]);
+  if (lagMs > STEP_MS) {
+    unwritten.set(
+      services,
+      (unwritten.get(services) ?? new Map<string, Date>()).set(deviceId, now),
+    );
+  }
+}
+
+function takeUnwritten(services: Services): Activity[] {
+  const activities = [...(unwritten.get(services) ?? [])];
+  unwritten.delete(services);
+  return activities;
+}
+
+/** Each poll writes all that has gathered in one statement. */
+export const activityQueue: Queue<Job & { activities: Activity[] }> = {
+  name: 'activity',
+  lanes: () => [LANE],
+  laneCapacity: 2,
+  async claim(services, _lanes, [room]) {
+    return room && unwritten.has(services)
+      ? [{ lane: LANE, activities: takeUnwritten(services) }]
+      : [];
+  },
+  run: (services, { activities }) => write(services, activities),
+  async flush(services) {
+    if (unwritten.has(services)) await write(services, takeUnwritten(services));
+  },
+};

@@ -1,0 +1,82 @@
+import { MINUTE_MS } from '@money-transfer/core/common/time';
+import type { Db, Tx } from '../../platform/db/database';
+import { Refusal } from '../../platform/http/refusal';
+import type { Services } from '../../app/services';
+import type { DeviceRow } from './tables';
+import { readRefreshToken } from './tokens';
+
+const IDLE_LOCK_MS = 15 * MINUTE_MS;
+
+/** A device's columns once it is signed out. It stays known, so it returns to the Lock screen. */
+export const SIGNED_OUT = {
+  sessionId: null,
+  unlocked: false,
+  pinFailures: 0,
+  biometricHash: null,
+  pushToken: null,
+  pushKind: null,
+};
+
+export const signedOut = (message = 'You are signed out. Sign in again.'): Refusal =>
+  new Refusal(401, 'signed_out', message);
+
+export const deviceLocked = (): Refusal =>
+  new Refusal(403, 'device_locked', 'Unlock the app to continue.');
+
+export const isOpen = (device: Pick<DeviceRow, 'unlocked' | 'lastSeen'>, now: Date): boolean =>
+  device.unlocked && now.getTime() - device.lastSeen.getTime() < IDLE_LOCK_MS;
+
+export async function hasPins(db: Db, userId: string): Promise<boolean> {
+  const pin = await db
+    .selectFrom('credentials')
+    .select('kind')
+    .where('userId', '=', userId)
+    .where('kind', '=', 'sign_in_pin')
+    .executeTakeFirst();
+  return pin !== undefined;
+}
+
+export const updateDevice = (db: Db, id: string, change: Partial<DeviceRow>): Promise<DeviceRow> =>
+  db
+    .updateTable('devices')
+    .set(change)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+/** Signs out all of a user's devices but the one named, and has them confirm both PINs again. */
+export async function signOutDevices(db: Db, userId: string, exceptId?: string): Promise<void> {
+  await db
+    .updateTable('devices')
+    .set({ ...SIGNED_OUT, known: false })
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', exceptId ?? null)
+    .execute();
+}
+
+/**
+ * Runs `work` with the refresh token's device locked. `nextRefreshCount` makes the next token; the
+ * one before it stays good until that is used, so a lost reply signs nobody out. A refusal that
+ * `work` returns is thrown after the commit, which keeps a wrong PIN counted.
+ */
+export async function withDevice<Result>(
+  { db, keys }: Services,
+  refreshToken: string,
+  work: (tx: Tx, device: DeviceRow, nextRefreshCount: number) => Promise<Result | Refusal>,
+): Promise<Result> {
+  const token = readRefreshToken(keys, refreshToken);
+  if (!token) throw signedOut();
+
+  const result = await db.transaction().execute(async (tx) => {
+    const device = await tx
+      .selectFrom('devices')
+      .selectAll()
+      .where('sessionId', '=', token.sessionId)
+      .forUpdate()
+      .executeTakeFirst();
+    if (!device || token.refreshCount < device.refreshCount - 1) throw signedOut();
+    return work(tx, device, token.refreshCount + 1);
+  });
+  if (result instanceof Refusal) throw result;
+  return result;
+}

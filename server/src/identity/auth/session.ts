@@ -1,0 +1,82 @@
+import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { batched } from '../../platform/db/batched';
+import { statement } from '../../platform/db/statement';
+import type { Api } from '../../platform/http/api';
+import { countedUntilSql, rateLimit, type RateLimit } from '../../platform/http/rate-limits';
+import { Refusal, refused } from '../../platform/http/refusal';
+import type { Services } from '../../app/services';
+import { nextIdleTurn } from '../../platform/jobs/idle-turn';
+import { noteActivity } from './activity';
+import { deviceLocked, isOpen, signedOut } from './devices';
+import type { DeviceRow, UserRow } from './tables';
+import { bearerOf, readAccessToken } from './tokens';
+
+export interface Session {
+  userId: string;
+  deviceId: string;
+  phone: string;
+  status: UserRow['status'];
+  /** Of the transaction PIN, read here so that a payment need not go back for it. */
+  pinHash: string;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    session: Session;
+  }
+}
+
+type SessionRow = Session &
+  Pick<DeviceRow, 'sessionId' | 'unlocked' | 'unlockCount' | 'lastSeen'> & {
+    countedUntil: Date | null;
+  };
+
+const USER_RATE: RateLimit = { name: 'user', max: 1_200, windowMs: MINUTE_MS, drawSize: 40 };
+const limitUser = rateLimit(USER_RATE);
+
+const selectSessions = statement<SessionRow>(`
+  SELECT session_id, devices.id AS device_id, user_id, unlocked, unlock_count, last_seen, phone, status,
+    (SELECT hash FROM credentials WHERE user_id = users.id AND kind = 'transaction_pin') AS pin_hash,
+    ${countedUntilSql(USER_RATE, 'user_id')} AS counted_until
+  FROM devices JOIN users ON users.id = user_id
+  WHERE session_id = ANY ($1::uuid[]) AND status <> 'closed'`);
+
+const findSession = batched(async ({ db }, sessionIds: string[]) => {
+  const rows = new Map((await selectSessions(db, sessionIds)).map((row) => [row.sessionId, row]));
+  return sessionIds.map((id) => rows.get(id));
+});
+
+async function authenticate(services: Services, accessToken: string): Promise<Session> {
+  const token = readAccessToken(services.keys, accessToken);
+  if (!token) throw signedOut();
+  await nextIdleTurn();
+  const row = await findSession(services, token.sessionId);
+  if (!row) throw signedOut();
+
+  const now = services.clock.now();
+  if (!isOpen(row, now)) throw deviceLocked();
+  if (token.unlockCount !== row.unlockCount || token.expiresAtMs <= now.getTime()) {
+    throw new Refusal(401, 'token_expired', 'Your session needs refreshing.');
+  }
+  await limitUser(services, row.userId, row.countedUntil);
+  await noteActivity(services, row, now);
+  return row;
+}
+
+/** Opens every route in this scope to unlocked devices only. */
+export function requireSession(scope: Api, services: Services): void {
+  scope.decorateRequest('session');
+  scope.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ accessToken: [] }] };
+  });
+  scope.addHook('onRequest', async (request) => {
+    request.session = await authenticate(services, bearerOf(request.headers.authorization));
+  });
+}
+
+/** A locked user still signs in, reads and is credited, but cannot spend. */
+export function requireCanSpend({ status }: Pick<Session, 'status'>): void {
+  if (status !== 'active') {
+    throw refused('account_locked', 'Your account is locked, so it cannot pay. Contact support.');
+  }
+}

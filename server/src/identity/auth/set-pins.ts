@@ -1,0 +1,65 @@
+import type { PinsRequest, Tokens } from '@money-transfer/core/people/api/auth';
+import { recordAlerts } from '../../outbox/record';
+import { Refusal, refused } from '../../platform/http/refusal';
+import type { Services } from '../../app/services';
+import { hasPins, withDevice } from './devices';
+import { hashSecret } from './hashing';
+import type { DeviceRow } from './tables';
+import { requireTransactionPin } from './transaction-pin';
+import { openDevice, signInPinRefusal } from './unlock';
+
+export const samePins = (field: string): Refusal =>
+  refused('same_pins', 'The sign-in PIN and the transaction PIN must differ.', { field });
+
+/** Sets the PINs of a user who has none. For anyone else it only confirms them. */
+export async function setOrConfirmPins(services: Services, request: PinsRequest): Promise<Tokens> {
+  const { refreshToken, signInPin, transactionPin } = request;
+  if (signInPin === transactionPin) throw samePins('transactionPin');
+
+  const first = await withDevice<Tokens | DeviceRow>(
+    services,
+    refreshToken,
+    async (tx, device, count) => {
+      const { userId } = device;
+      if (await hasPins(tx, userId)) {
+        return (await signInPinRefusal(services, tx, device, signInPin, 'signInPin')) ?? device;
+      }
+      const pins = [
+        ['sign_in_pin', signInPin],
+        ['transaction_pin', transactionPin],
+      ] as const;
+      const rows = await Promise.all(
+        pins.map(async ([kind, pin]) => ({
+          userId,
+          kind,
+          hash: await hashSecret(services.keys, kind, pin),
+        })),
+      );
+      const { numInsertedOrUpdatedRows } = await tx
+        .insertInto('credentials')
+        .values(rows)
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst();
+      if (!numInsertedOrUpdatedRows) {
+        throw new Refusal(409, 'pins_already_set', 'Your PINs were just set on another device.');
+      }
+      return openDevice(services, tx, device, count);
+    },
+  );
+  if ('accessToken' in first) return first;
+
+  await requireTransactionPin(services, first, transactionPin, 'transactionPin');
+  return withDevice(services, refreshToken, async (tx, device, refreshCount) => {
+    if (!device.known) {
+      await recordAlerts(tx, services.clock.now(), [
+        {
+          userId: device.userId,
+          category: 'security',
+          title: 'New device signed in',
+          body: 'Your wallet was opened on a new device. If this was not you, change your password and PINs now.',
+        },
+      ]);
+    }
+    return openDevice(services, tx, device, refreshCount);
+  });
+}

@@ -1,0 +1,101 @@
+import type { User } from '@money-transfer/core/money/api/wallet';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../platform/db/tables';
+
+export type SecretKind = 'password' | 'sign_in_pin' | 'transaction_pin';
+
+declare module '../../platform/db/tables' {
+  interface Tables {
+    users: Omit<User, 'createdAt'> & { createdAt: Date };
+    credentials: {
+      userId: string;
+      kind: SecretKind;
+      hash: string;
+      failures: Generated<number>;
+      lockedUntil: Date | null;
+    };
+    devices: {
+      id: string;
+      userId: string;
+      /** True once both PINs have been set or confirmed on it. */
+      known: Generated<boolean>;
+      /** Null while signed out. Every token of a sign-in names it, so clearing it ends them all. */
+      sessionId: string | null;
+      unlocked: Generated<boolean>;
+      unlockCount: Generated<number>;
+      refreshCount: Generated<number>;
+      pinFailures: Generated<number>;
+      biometricHash: string | null;
+      pushToken: string | null;
+      pushKind: 'local' | 'fcm' | 'apns' | null;
+      lastSeen: Date;
+      createdAt: Date;
+    };
+    smsChallenges: {
+      id: string;
+      phone: string;
+      purpose: string;
+      codeMac: string;
+      sealedContext: string;
+      tries: number;
+      sentAt: Date;
+      createdAt: Date;
+    };
+  }
+}
+
+export type UserRow = Selectable<Tables['users']>;
+export type DeviceRow = Selectable<Tables['devices']>;
+
+export const migrations = {
+  '010-auth': `
+    CREATE TABLE users (
+      id uuid PRIMARY KEY,
+      phone text NOT NULL,
+      email text NOT NULL,
+      first_name text NOT NULL,
+      last_name text NOT NULL,
+      status text NOT NULL CHECK (status IN ('active', 'locked', 'closed')),
+      created_at timestamptz NOT NULL
+    );
+    CREATE UNIQUE INDEX users_open_phone ON users (phone) WHERE status <> 'closed';
+    CREATE INDEX users_closed_phone ON users (phone) WHERE status = 'closed';
+
+    CREATE TABLE credentials (
+      user_id uuid NOT NULL REFERENCES users,
+      kind text NOT NULL,
+      hash text NOT NULL,
+      failures int NOT NULL DEFAULT 0,
+      locked_until timestamptz,
+      PRIMARY KEY (user_id, kind)
+    );
+
+    CREATE TABLE devices (
+      id uuid PRIMARY KEY,
+      user_id uuid NOT NULL REFERENCES users,
+      known boolean NOT NULL DEFAULT false,
+      session_id uuid UNIQUE,
+      unlocked boolean NOT NULL DEFAULT false,
+      unlock_count int NOT NULL DEFAULT 0,
+      refresh_count int NOT NULL DEFAULT 0,
+      pin_failures int NOT NULL DEFAULT 0,
+      biometric_hash text,
+      push_token text UNIQUE,
+      push_kind text,
+      last_seen timestamptz NOT NULL,
+      created_at timestamptz NOT NULL
+    ) WITH (fillfactor = 80);
+    CREATE INDEX devices_user ON devices (user_id);
+
+    CREATE TABLE sms_challenges (
+      id uuid PRIMARY KEY,
+      phone text NOT NULL,
+      purpose text NOT NULL,
+      code_mac text NOT NULL,
+      sealed_context text NOT NULL,
+      tries int NOT NULL,
+      sent_at timestamptz NOT NULL,
+      created_at timestamptz NOT NULL,
+      UNIQUE (phone, purpose)
+    );`,
+};

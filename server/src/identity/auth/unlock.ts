@@ -1,0 +1,112 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { Tokens, Unlocked } from '@money-transfer/core/people/api/auth';
+import { PIN_ATTEMPTS } from '@money-transfer/core/money/limits';
+import { countOf } from '@money-transfer/core/common/words';
+import type { Tx } from '../../platform/db/database';
+import { only } from '../../platform/db/statement';
+import { Refusal, refused } from '../../platform/http/refusal';
+import type { Services } from '../../app/services';
+import { readOverview } from '../../money/wallet/overview';
+import { judgeGuesses } from './credentials';
+import { deviceLocked, isOpen, SIGNED_OUT, signedOut, updateDevice, withDevice } from './devices';
+import type { DeviceRow } from './tables';
+import { tokensFor } from './tokens';
+
+export async function openDevice(
+  { keys, clock }: Services,
+  tx: Tx,
+  device: DeviceRow,
+  refreshCount: number,
+): Promise<Tokens> {
+  const now = clock.now();
+  const change = { known: true, unlocked: true, pinFailures: 0, refreshCount, lastSeen: now };
+  // Access tokens from before a lock stay dead after it.
+  const unlockCount = device.unlockCount + (isOpen(device, now) ? 0 : 1);
+  return tokensFor(keys, await updateDevice(tx, device.id, { ...change, unlockCount }), now);
+}
+
+/** Counts a sign-in PIN against the user and the locked device. Gives the refusal, if any. */
+export async function signInPinRefusal(
+  services: Services,
+  tx: Tx,
+  device: DeviceRow,
+  pin: string,
+  field = 'pin',
+): Promise<Refusal | undefined> {
+  const guess = { userId: device.userId, secret: pin };
+  const verdict = only(await judgeGuesses(services, tx, 'sign_in_pin', [guess]));
+  if (verdict.outcome === 'right') return undefined;
+
+  if (verdict.outcome === 'locked' && !verdict.byThisGuess) {
+    const { minutesLeft } = verdict;
+    const wait = countOf(Math.ceil(minutesLeft / 60), 'hour');
+    const message = `Too many wrong sign-in PINs. Reset your PIN, or try again in ${wait}.`;
+    return new Refusal(423, 'sign_in_locked', message, { minutesLeft });
+  }
+
+  const pinFailures = device.pinFailures + 1;
+  const userAttemptsLeft = verdict.outcome === 'wrong' ? verdict.attemptsLeft : 0;
+  const attemptsLeft = Math.min(PIN_ATTEMPTS - pinFailures, userAttemptsLeft);
+  await updateDevice(tx, device.id, attemptsLeft > 0 ? { pinFailures } : SIGNED_OUT);
+  if (attemptsLeft <= 0) return signedOut('Too many wrong PINs, so this device was signed out.');
+  const message = `Wrong sign-in PIN. ${countOf(attemptsLeft, 'attempt')} left.`;
+  return refused('wrong_pin', message, { field, attemptsLeft });
+}
+
+/** `objection` judges the proof. Its refusal is thrown only after a wrong guess has been counted. */
+async function unlock(
+  services: Services,
+  refreshToken: string,
+  withOverview: boolean,
+  objection: (tx: Tx, device: DeviceRow) => Promise<Refusal | undefined>,
+): Promise<Unlocked> {
+  const { userId, tokens } = await withDevice(
+    services,
+    refreshToken,
+    async (tx, device, refreshCount) =>
+      (await objection(tx, device)) ?? {
+        userId: device.userId,
+        tokens: await openDevice(services, tx, device, refreshCount),
+      },
+  );
+  return withOverview ? { ...tokens, overview: await readOverview(services.db, userId) } : tokens;
+}
+
+export const unlockWithPin = (
+  services: Services,
+  refreshToken: string,
+  pin: string,
+  withOverview = false,
+): Promise<Unlocked> =>
+  unlock(services, refreshToken, withOverview, async (tx, device) =>
+    device.known
+      ? signInPinRefusal(services, tx, device, pin)
+      : new Refusal(403, 'pins_required', 'Enter both PINs on this device first.'),
+  );
+
+export const refresh = (services: Services, refreshToken: string): Promise<Tokens> =>
+  withDevice(services, refreshToken, async (tx, device, refreshCount) => {
+    const now = services.clock.now();
+    if (!isOpen(device, now)) throw deviceLocked();
+    const refreshed = await updateDevice(tx, device.id, { refreshCount, lastSeen: now });
+    return tokensFor(services.keys, refreshed, now);
+  });
+
+/** The phone keeps this secret behind its fingerprint or face check. */
+export async function enrolBiometrics({ db }: Services, deviceId: string): Promise<string> {
+  const secret = randomBytes(32).toString('base64url');
+  await updateDevice(db, deviceId, { biometricHash: hash('sha256', secret) });
+  return secret;
+}
+
+export const unlockWithBiometrics = (
+  services: Services,
+  refreshToken: string,
+  secret: string,
+  withOverview = false,
+): Promise<Unlocked> =>
+  unlock(services, refreshToken, withOverview, async (_tx, device) =>
+    device.known && device.biometricHash === hash('sha256', secret)
+      ? undefined
+      : refused('biometrics_revoked', 'Biometrics are off on this device. Use your PIN.'),
+  );

@@ -1,4 +1,0 @@
-import type { Feature } from '../feature';
-import { migrations } from './tables';
-
-export const ledger: Feature = { migrations };

@@ -1,0 +1,40 @@
+import { Catalogue } from '@money-transfer/core/partners/catalogue';
+import { sql } from 'kysely';
+import { statement } from '../../platform/db/statement';
+import { partnerUnavailable } from '../../platform/http/refusal';
+import type { Services } from '../../app/services';
+
+// A product keeps its id through a new price or a withdrawal, so favourites and receipts hold.
+const replaceProducts = statement(`
+  WITH offered AS (
+    SELECT DISTINCT ON (code) * FROM json_to_recordset($1) AS offer (
+      code text, category text, provider text, "providerName" text, name text, "priceKobo" bigint,
+      "allowanceMb" int, "validityHours" int, restrictions text[], sample boolean
+    )
+  ), withdrawn AS (
+    UPDATE products SET active = false WHERE active AND code NOT IN (SELECT code FROM offered)
+  )
+  INSERT INTO products (
+    code, category, provider, provider_name, name, price_kobo, allowance_mb, validity_hours,
+    restrictions, sample, active
+  )
+  SELECT code, category, lower(provider), "providerName", name, "priceKobo", "allowanceMb",
+    "validityHours", coalesce(restrictions, '{}'), coalesce(sample, false), true
+  FROM offered
+  ON CONFLICT (code) DO UPDATE SET provider_name = excluded.provider_name, name = excluded.name,
+    price_kobo = excluded.price_kobo, allowance_mb = excluded.allowance_mb,
+    validity_hours = excluded.validity_hours, restrictions = excluded.restrictions,
+    sample = excluded.sample, active = true`);
+
+export async function syncCatalogue({ db, partners }: Services): Promise<void> {
+  const reply = await partners.call({ partner: 'biller', path: '/catalogue', expect: Catalogue });
+  // An empty list is taken for a fault, and not for the withdrawal of everything.
+  if (reply.outcome !== 'answered' || reply.body.offers.length === 0) {
+    throw partnerUnavailable('The biller gave no catalogue.');
+  }
+  await db.transaction().execute(async (tx) => {
+    // Keeps two nodes' syncs apart, and lets readers through.
+    await sql`LOCK products IN SHARE ROW EXCLUSIVE MODE`.execute(tx);
+    await replaceProducts(tx, JSON.stringify(reply.body.offers));
+  });
+}

@@ -1,0 +1,148 @@
+import type { Detail, Transaction } from '@money-transfer/core/money/api/transactions';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../platform/db/tables';
+import type { AccountKind } from './accounts';
+
+export interface TransactionRow extends Omit<
+  Transaction,
+  'detail' | 'sentAt' | 'nextCheckAt' | 'createdAt' | 'updatedAt'
+> {
+  detail: Detail;
+  /** A digest of the request, which tells a resend from another use of its reference. */
+  fingerprint: string | null;
+  sealedVoucher: string | null;
+  sentAt: Date | null;
+  createdAt: Date;
+  updatedAt: Date;
+}
+
+declare module '../../platform/db/tables' {
+  interface Tables {
+    wallets: {
+      userId: string;
+      balanceKobo: Generated<number>;
+      ledgerVersion: Generated<number>;
+      /** The daily limit's running total. A SUM would miss debits committing beside it. */
+      spentDay: string | null;
+      spentKobo: Generated<number>;
+      closed: Generated<boolean>;
+      accountName: string;
+      virtualAccountNumber: string | null;
+      virtualBankName: string | null;
+    };
+    cardBalances: {
+      cardId: string;
+      userId: string;
+      /** Below zero when the card owes, since a capture cannot be refused. */
+      availableKobo: Generated<number>;
+      heldKobo: Generated<number>;
+    };
+    transactions: TransactionRow;
+    entries: {
+      postingId: string;
+      account: AccountKind;
+      ownerId: string | null;
+      amountKobo: number;
+      createdAt: Date;
+    };
+    /** One row for each pending payment: the work of getting its outcome from the partner. */
+    orders: {
+      transactionId: string;
+      lane: string;
+      attempts: Generated<number>;
+      sentAt: Date | null;
+      dueAt: Date;
+      createdAt: Date;
+    };
+  }
+}
+
+export type WalletRow = Selectable<Tables['wallets']>;
+
+export const migrations = {
+  '011-ledger': `
+    CREATE TABLE wallets (
+      user_id uuid PRIMARY KEY REFERENCES users,
+      balance_kobo bigint NOT NULL DEFAULT 0 CHECK (balance_kobo >= 0),
+      ledger_version bigint NOT NULL DEFAULT 0,
+      spent_day date,
+      spent_kobo bigint NOT NULL DEFAULT 0 CHECK (spent_kobo >= 0),
+      closed boolean NOT NULL DEFAULT false CHECK (NOT closed OR balance_kobo = 0),
+      account_name text NOT NULL,
+      virtual_account_number text UNIQUE,
+      virtual_bank_name text
+    ) WITH (fillfactor = 70);
+
+    CREATE TABLE card_balances (
+      card_id uuid PRIMARY KEY,
+      user_id uuid NOT NULL REFERENCES wallets,
+      available_kobo bigint NOT NULL DEFAULT 0,
+      held_kobo bigint NOT NULL DEFAULT 0 CHECK (held_kobo >= 0)
+    ) WITH (fillfactor = 70);
+    CREATE INDEX card_balances_user ON card_balances (user_id);
+
+    -- No foreign key to wallets: the statement that inserts a row updates its wallet too.
+    CREATE TABLE transactions (
+      id uuid PRIMARY KEY,
+      user_id uuid NOT NULL,
+      amount_kobo bigint NOT NULL CHECK (amount_kobo > 0),
+      fee_kobo bigint NOT NULL CHECK (fee_kobo >= 0),
+      balance_after_kobo bigint,
+      created_at timestamptz NOT NULL,
+      updated_at timestamptz NOT NULL,
+      sent_at timestamptz,
+      parent_id uuid,
+      reference text COLLATE "C" NOT NULL,
+      type text COLLATE "C" NOT NULL,
+      direction text NOT NULL,
+      status text COLLATE "C" NOT NULL,
+      counterparty jsonb NOT NULL,
+      detail jsonb NOT NULL,
+      partner_ref text,
+      fingerprint text,
+      sealed_valuables text,
+      UNIQUE (reference, user_id)
+    );
+    CREATE UNIQUE INDEX transactions_one_reversal ON transactions (parent_id)
+      WHERE parent_id IS NOT NULL;
+    CREATE INDEX transactions_history ON transactions (user_id, created_at, id);
+    CREATE INDEX transactions_by_type ON transactions (user_id, type, created_at, id);
+    CREATE INDEX transactions_pending ON transactions (user_id, created_at, id)
+      WHERE status = 'pending';
+    CREATE INDEX transactions_failed ON transactions (user_id, created_at, id)
+      WHERE status IN ('failed', 'reversed');
+    CREATE INDEX transactions_by_day ON transactions USING brin (created_at);
+
+    CREATE TABLE entries (
+      posting_id uuid NOT NULL,
+      amount_kobo bigint NOT NULL CHECK (amount_kobo <> 0),
+      created_at timestamptz NOT NULL,
+      owner_id uuid,
+      account text NOT NULL
+    );
+
+    CREATE FUNCTION refuse_rewriting() RETURNS trigger LANGUAGE plpgsql AS $$
+      BEGIN RAISE integrity_constraint_violation USING MESSAGE = 'Entries are append-only.'; END $$;
+    CREATE TRIGGER entries_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON entries
+      FOR EACH STATEMENT EXECUTE FUNCTION refuse_rewriting();
+
+    CREATE FUNCTION refuse_unbalanced() RETURNS trigger LANGUAGE plpgsql AS $$
+      BEGIN
+        IF EXISTS (SELECT FROM added GROUP BY posting_id HAVING sum(amount_kobo) <> 0) THEN
+          RAISE check_violation USING MESSAGE = 'A posting must sum to zero.';
+        END IF;
+        RETURN NULL;
+      END $$;
+    CREATE TRIGGER entries_balanced AFTER INSERT ON entries REFERENCING NEW TABLE AS added
+      FOR EACH STATEMENT EXECUTE FUNCTION refuse_unbalanced();
+
+    CREATE TABLE orders (
+      transaction_id uuid PRIMARY KEY,
+      due_at timestamptz NOT NULL,
+      created_at timestamptz NOT NULL,
+      sent_at timestamptz,
+      attempts int NOT NULL DEFAULT 0,
+      lane text COLLATE "C" NOT NULL
+    ) WITH (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 5000);
+    CREATE INDEX orders_due ON orders (lane, due_at);`,
+};

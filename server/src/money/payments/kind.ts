@@ -1,0 +1,63 @@
+import type { PaymentType, Purchase } from '@money-transfer/core/money/api/payments';
+import type { Counterparty, Detail, Voucher } from '@money-transfer/core/money/api/transactions';
+import { amountProblem, type AmountRule } from '@money-transfer/core/money/limits';
+import type { OrderPartner } from '@money-transfer/core/partners/common';
+import type { Order, Report } from '@money-transfer/core/partners/orders';
+import type { Session } from '../../identity/auth/session';
+import type { Tx } from '../../platform/db/database';
+import { refused } from '../../platform/http/refusal';
+import type { TransactionRow } from '../ledger/tables';
+import type { Services } from '../../app/services';
+
+export interface Quote {
+  amountKobo: number;
+  feeKobo?: number;
+  counterparty: Counterparty;
+  detail?: Detail;
+  /** One of the kind's lanes. */
+  lane: string;
+}
+
+export interface Delivery {
+  detail?: Detail;
+  voucher?: Voucher;
+}
+
+/** All that is particular to one kind of payment. The pipeline does the rest. */
+export interface PaymentKind<Type extends PaymentType = PaymentType> {
+  type: Type;
+  partner: OrderPartner;
+  /** Orders in one lane can wait on each other, and never on another lane's. */
+  lanes: readonly string[];
+  /** Prices a purchase or refuses it. Runs again if the wallet changes before the debit. */
+  price(services: Services, payer: Session, purchase: Purchase<Type>): Quote | Promise<Quote>;
+  order(payment: TransactionRow): Order;
+  /** What a delivered order brought. Undefined keeps it pending until the rest arrives. */
+  readDelivery?(payment: TransactionRow, report: Report): Delivery | undefined;
+  /** Runs in the commit that marks it successful, with the wallet locked. */
+  afterDelivery?(tx: Tx, now: Date, payment: TransactionRow, report: Report): Promise<void>;
+  /** Runs in the commit that refunds a payment which had been delivered, to take that back. */
+  undoDelivery?(tx: Tx, now: Date, payment: TransactionRow): Promise<void>;
+}
+
+export const paymentKindsOf = ({ features }: Services): PaymentKind[] =>
+  features.flatMap(({ paymentKinds = [] }) => paymentKinds);
+
+export function findKind({ features }: Services, type: string): PaymentKind | undefined {
+  for (const { paymentKinds } of features) {
+    const kind = paymentKinds?.find((candidate) => candidate.type === type);
+    if (kind) return kind;
+  }
+  return undefined;
+}
+
+export function requireAmount(rule: AmountRule, amountKobo: number): void {
+  const problem = amountProblem(rule, amountKobo);
+  if (problem) throw refused('amount_not_allowed', problem, { field: 'amountKobo' });
+}
+
+/** A field that `price` always sets, read back from the stored payment. */
+export function stored<Value>(value: Value | undefined): Value {
+  if (value === undefined) throw new Error('A stored payment lacks a field that its order needs.');
+  return value;
+}

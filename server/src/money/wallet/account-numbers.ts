@@ -1,0 +1,46 @@
+import { AccountReply } from '@money-transfer/core/partners/bank';
+import type { UserRow } from '../../identity/auth/tables';
+import type { Services } from '../../app/services';
+
+const RETRIED_AT_ONCE = 50;
+
+/** Asks the bank for the user's account. If it is not ready, the wallet shows "preparing". */
+export async function requestAccountNumber(
+  { db, partners }: Services,
+  user: UserRow,
+): Promise<void> {
+  const reply = await partners.call({
+    partner: 'bank',
+    path: '/accounts',
+    body: { customerId: user.id, name: `${user.firstName} ${user.lastName}`, phone: user.phone },
+    expect: AccountReply,
+    // Sign-up is waiting, and can go on without it.
+    timeoutMs: 3_000,
+  });
+  const account = reply.outcome === 'answered' && reply.body.account;
+  if (!account) return;
+  await db
+    .updateTable('wallets')
+    .set({
+      virtualAccountNumber: account.accountNumber,
+      virtualBankName: account.bankName,
+      accountName: account.accountName,
+    })
+    .where('userId', '=', user.id)
+    .where('virtualAccountNumber', 'is', null)
+    .execute();
+}
+
+export async function requestMissingAccountNumbers(services: Services): Promise<void> {
+  const waiting = await services.db
+    .selectFrom('wallets')
+    .innerJoin('users', 'users.id', 'wallets.userId')
+    .selectAll('users')
+    .where('virtualAccountNumber', 'is', null)
+    .where('closed', '=', false)
+    // At random, so that a few accounts which always fail cannot starve the rest.
+    .orderBy(({ fn }) => fn('random'))
+    .limit(RETRIED_AT_ONCE)
+    .execute();
+  await Promise.all(waiting.map((user) => requestAccountNumber(services, user)));
+}

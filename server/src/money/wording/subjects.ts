@@ -1,0 +1,102 @@
+import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import type { TransactionType } from '@money-transfer/core/money/transaction';
+import type { TransactionRow } from '../ledger/tables';
+
+const NAME_MAX_LENGTH = 40;
+
+/** Reads as "₦500 {what} {party} {success}." */
+export interface Subject {
+  /** Opens the title when things go wrong: "{noun} failed". */
+  noun: string;
+  successTitle: string;
+  what: string;
+  party: string;
+  /** Someone else chose these words, so they stand in quotes. */
+  isQuoted?: boolean;
+  success: string;
+  hint?: string;
+}
+
+/** Without long numbers, quotes or sentence marks, a name cannot pass for an amount or a link. */
+export function plainName(name: string): string {
+  const plain = name
+    .normalize('NFKC')
+    .replace(/[\p{Cf}ʺˮ]/gu, '')
+    .replace(/[^\p{L}\p{M}\p{N}'’&-]+/gu, ' ')
+    .replace(/\p{N}(?:[ '’&-]*\p{N}){2,}/gu, ' ')
+    .replace(/['’ʼ](?:\p{M}*['’ʼ])+/gu, "'")
+    .replace(/ +/g, ' ')
+    .trim();
+  return Array.from(plain).slice(0, NAME_MAX_LENGTH).join('').trimEnd() || 'Unnamed';
+}
+
+type Party = Pick<Subject, 'party' | 'isQuoted'>;
+
+const named = ({ counterparty }: TransactionRow): Party => ({
+  party: plainName(counterparty.name),
+  isQuoted: true,
+});
+
+const line = (row: TransactionRow): Party =>
+  row.counterparty.phone ? { party: formatPhone(row.counterparty.phone) } : named(row);
+
+const card = ({ detail: { cardLast4 } }: TransactionRow): Party => ({
+  party: cardLast4 ? `card ending ${cardLast4.slice(-4)}` : 'card',
+});
+
+const onNetwork = ({ counterparty: { network } }: TransactionRow, goods: string): string =>
+  network ? `${NETWORK_NAMES[network]} ${goods}` : goods;
+
+const PAID = 'was successful';
+const ARRIVED = 'is in your wallet';
+
+const subject = (
+  [noun, successTitle]: [string, string],
+  what: string,
+  party: Party,
+  success = PAID,
+  hint?: string,
+): Subject => ({ noun, successTitle, what, ...party, success, hint });
+
+const SUBJECTS: Record<TransactionType, (row: TransactionRow) => Subject> = {
+  credit: (row) =>
+    row.detail.cardId
+      ? subject(['Card withdrawal', 'Money back from your card'], 'from your', card(row), ARRIVED)
+      : subject(['Credit', 'Money in'], 'from', named(row), ARRIVED),
+  transfer: (row) => subject(['Transfer', 'Transfer sent'], 'transfer to', named(row)),
+  airtime: (row) =>
+    subject(['Airtime', 'Airtime sent'], onNetwork(row, 'airtime to'), line(row), 'was delivered'),
+  data: (row) =>
+    subject(['Data', 'Data sent'], onNetwork(row, 'data to'), line(row), 'was delivered'),
+  cable: (row) => subject(['TV payment', 'TV subscription paid'], 'TV payment for', named(row)),
+  electricity: (row) =>
+    subject(
+      ['Electricity payment', 'Electricity paid'],
+      'electricity for',
+      row.counterparty.meterNumber
+        ? { party: `meter ${row.counterparty.meterNumber}` }
+        : named(row),
+      PAID,
+      row.counterparty.meterType === 'prepaid' ? 'Your token is on the receipt.' : undefined,
+    ),
+  swap: (row) =>
+    subject(['Airtime swap', 'Airtime swapped'], 'for airtime swapped from', line(row), ARRIVED),
+  giftcard: (row) =>
+    subject(
+      ['Gift card', 'Gift card ready'],
+      'gift card for',
+      named(row),
+      'is ready',
+      'The code is on the receipt.',
+    ),
+  card_fund: (row) => subject(['Card funding', 'Card funded'], 'funding of your', card(row)),
+  card_create: (row) => subject(['New card', 'Card created'], 'funding of your new', card(row)),
+  card_spend: (row) => subject(['Card purchase', 'Card charged'], 'card purchase at', named(row)),
+  card_refund: (row) =>
+    subject(['Card refund', 'Card refunded'], 'card refund from', named(row), 'has arrived'),
+  reversal: (row) => subject(['Refund', 'Money refunded'], 'refund for', named(row), ARRIVED),
+  fee: (row) => subject(['Fee', 'Fee charged'], 'fee for', named(row), 'was charged'),
+};
+
+export const subjectOf = (row: TransactionRow): Subject => SUBJECTS[row.type](row);

@@ -1,0 +1,104 @@
+// The one source of what a transaction's alert says, in the inbox, in a push and by SMS.
+import type { AlertCategory } from '@money-transfer/core/alerts/rules';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
+import { totalKobo } from '@money-transfer/core/money/transaction';
+import type { TransactionRow } from '../ledger/tables';
+import { clip, SEGMENT_LENGTH, toGsm } from '../../outbox/gsm';
+import { subjectOf, type Subject } from './subjects';
+
+/** A name gives way to the whole reference, until it would be shorter than this. */
+const NAME_MIN_LENGTH = 20;
+const SHORT_REFERENCE_LENGTH = 13;
+
+export interface Words {
+  category: AlertCategory;
+  title: string;
+  body: string;
+  sms: string;
+}
+
+interface Ending {
+  title: string;
+  verb: string;
+  /** Where the money is now. */
+  money?: string;
+  /** Left out of the SMS, which has no room for it. */
+  aside?: string;
+}
+
+export const movesCardOnly = ({ type }: TransactionRow): boolean =>
+  type === 'card_spend' || type === 'card_refund';
+
+function endingOf(row: TransactionRow, subject: Subject): Ending {
+  const { status, feeKobo, detail } = row;
+  if (status === 'successful') {
+    const money = feeKobo > 0 ? `Fee ${formatNairaShort(feeKobo)}.` : undefined;
+    return { title: subject.successTitle, verb: subject.success, money, aside: subject.hint };
+  }
+
+  const aside = detail.failureReason;
+  const total = formatNairaShort(totalKobo(row));
+  const ending = (word: string, money?: string): Ending => ({
+    title: `${subject.noun} ${word}`,
+    verb: word === 'failed' ? word : `was ${word}`,
+    money,
+    aside,
+  });
+  if (row.direction === 'in') return { ...ending('failed'), verb: 'was not paid' };
+  if (movesCardOnly(row)) {
+    return status === 'failed' ? ending('declined') : ending('cancelled', `${total} is back.`);
+  }
+  const money = status === 'reversed' ? `${total} is back in your wallet.` : undefined;
+  return ending(detail.failureCode === 'reversed' ? 'reversed' : 'failed', money);
+}
+
+const sentences = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' ');
+
+function fitSegment(
+  write: (party: string, reference: string) => string,
+  party: string,
+  reference: string,
+): string {
+  const name = toGsm(party).trim() || 'Unnamed';
+  const room = SEGMENT_LENGTH - toGsm(write('?', reference)).length + 1;
+  const shown =
+    room >= Math.min(name.length, NAME_MIN_LENGTH)
+      ? reference
+      : reference.slice(0, SHORT_REFERENCE_LENGTH);
+  return toGsm(write(clip(name, room + reference.length - shown.length), shown));
+}
+
+/** `balanceKobo` is the wallet's or, for a card purchase or refund, the card's. */
+export function wordsFor(row: TransactionRow, balanceKobo: number): Words {
+  const subject = subjectOf(row);
+  const { title, verb, money, aside } = endingOf(row, subject);
+  const onCard = movesCardOnly(row);
+  const balance = formatNairaShort(balanceKobo);
+  const last4 = row.detail.cardLast4?.slice(-4);
+
+  const story = (party: string): string =>
+    sentences(
+      formatNairaShort(row.amountKobo),
+      subject.what,
+      subject.isQuoted ? `“${party}”` : party,
+      `${verb}.`,
+      money,
+    );
+  const balanceAs = (word: string): string =>
+    onCard ? sentences('Card', last4, word.toLowerCase(), `${balance}.`) : `${word} ${balance}.`;
+
+  return {
+    category: onCard ? 'card' : row.direction === 'in' ? 'money_in' : 'money_out',
+    title,
+    body: sentences(story(subject.party), aside, balanceAs('Balance')),
+    sms: fitSegment(
+      (party, reference) => sentences(story(party), balanceAs('Bal'), `Ref ${reference}`),
+      subject.party,
+      row.reference,
+    ),
+  };
+}
+
+/** The SMS of an alert that is not about a transaction's status. */
+export const plainSms = (title: string, body: string): string =>
+  clip(toGsm(`${title}: ${body}`), SEGMENT_LENGTH);

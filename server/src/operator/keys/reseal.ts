@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import type { Db } from '../../platform/db/database';
+import type { Keyring } from '../../platform/keyring';
+import { openVoucher, sealVoucher } from '../../money/ledger/present';
+import { NOTICE_SEAL } from '../../money/events/notice-store';
+
+const RESEALED_AT_ONCE = 1_000;
+
+async function inBatches<Row>(
+  selectAfter: (last: Row | undefined) => Promise<Row[]>,
+  rewrite: (row: Row) => Promise<unknown>,
+): Promise<number> {
+  let count = 0;
+  for (
+    let rows = await selectAfter(undefined);
+    rows.length > 0;
+    rows = await selectAfter(rows.at(-1))
+  ) {
+    await Promise.all(rows.map(rewrite));
+    count += rows.length;
+  }
+  return count;
+}
+
+/** Moves sealed records to the current key. A hash can only move when its user next types it. */
+export async function reseal(db: Db, keys: Keyring): Promise<number> {
+  const underCurrentKey = `${keys.currentId}.%`;
+
+  const voucher = await inBatches<{ id: string; sealedVoucher: string | null }>(
+    (last) =>
+      db
+        .selectFrom('transactions')
+        .select(['id', 'sealedVoucher'])
+        .where('sealedVoucher', 'not like', underCurrentKey)
+        .$if(last !== undefined, (query) => query.where('id', '>', last?.id ?? ''))
+        .orderBy('id')
+        .limit(RESEALED_AT_ONCE)
+        .execute(),
+    (row) =>
+      db
+        .updateTable('transactions')
+        .set({ sealedVoucher: sealVoucher(keys, row.id, openVoucher(keys, row)) })
+        .where('id', '=', row.id)
+        .execute(),
+  );
+
+  const notices = await inBatches<{ partner: string; id: string; sealedBody: string }>(
+    (last) =>
+      db
+        .selectFrom('notices')
+        .select(['partner', 'id', 'sealedBody'])
+        .where('sealedBody', 'not like', underCurrentKey)
+        .where(sql<boolean>`(partner, id) > (${last?.partner ?? ''}, ${last?.id ?? ''})`)
+        .orderBy('partner')
+        .orderBy('id')
+        .limit(RESEALED_AT_ONCE)
+        .execute(),
+    ({ partner, id, sealedBody }) => {
+      const notice = keys.open(NOTICE_SEAL, sealedBody);
+      if (!notice) throw new Error(`No secret key opens notice ${id}.`);
+      return sql`
+        UPDATE notices SET sealed_body = ${keys.seal(NOTICE_SEAL, notice)}
+        WHERE partner = ${partner} AND id = ${id}`.execute(db);
+    },
+  );
+  return voucher + notices;
+}

@@ -1,0 +1,70 @@
+import { PageQuery, IdParams } from '@money-transfer/core/common/api';
+import { z } from 'zod';
+import { alertTrails } from '../../../alerts/trail';
+import type { Api } from '../../../platform/http/api';
+import { notFound } from '../../../platform/http/refusal';
+import type { Services } from '../../../app/services';
+import { listTransactions } from '../../../money/wallet/history';
+import { findTransaction, listTickets } from '../threads';
+import { recordLook } from './audit';
+import { readField, showFormAgain } from './forms';
+import { readCustomer, transactionsWithReference, usersWithPhone } from './records';
+import { render } from './render';
+import { readSearch } from './search';
+
+const HISTORY_PAGE_SIZE = 25;
+
+const LookupQuery = z.object({ q: z.string().optional() });
+
+export function lookupPages(scope: Api, services: Services): void {
+  const { db } = services;
+
+  scope.get('/lookup', { schema: { querystring: LookupQuery } }, async (request, reply) => {
+    const { agent, query } = request;
+    if (query.q === undefined) return render(reply, 'lookup', { q: '' });
+    try {
+      const { phone, reference = '' } = readField('q', readSearch(query.q));
+      if (phone) {
+        await recordLook(services, agent, 'lookup.phone', phone);
+        const users = await usersWithPhone(db, phone);
+        if (users.length === 1) return reply.redirect(`/console/customers/${users[0]?.id}`, 303);
+        return render(reply, 'lookup', { ...query, users });
+      }
+      await recordLook(services, agent, 'lookup.reference', reference);
+      const transactions = await transactionsWithReference(db, reference);
+      return render(reply, 'lookup', { ...query, transactions });
+    } catch (error) {
+      return showFormAgain(reply, error, 'lookup', query);
+    }
+  });
+
+  scope.get(
+    '/customers/:id',
+    { schema: { params: IdParams, querystring: PageQuery } },
+    async ({ agent, params: { id }, query }, reply) => {
+      await recordLook(services, agent, 'customer.view', id);
+      const [customer, { items: tickets }, page] = await Promise.all([
+        readCustomer(db, id),
+        listTickets(db, id),
+        listTransactions(db, id, { ...query, limit: HISTORY_PAGE_SIZE }),
+      ]);
+      return render(reply, 'customer', { customer, tickets, page });
+    },
+  );
+
+  scope.get(
+    '/transactions/:id',
+    { schema: { params: IdParams } },
+    async ({ agent, params: { id } }, reply) => {
+      await recordLook(services, agent, 'transaction.view', id);
+      const transaction = await findTransaction(db, id);
+      if (!transaction) throw notFound('transaction');
+      return render(reply, 'transaction', {
+        transaction,
+        customer: await readCustomer(db, transaction.userId),
+        // A refund shares its payment's alert.
+        alerts: await alertTrails(db, transaction.parentId ?? id),
+      });
+    },
+  );
+}

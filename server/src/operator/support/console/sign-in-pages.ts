@@ -1,0 +1,64 @@
+import type { CookieSerializeOptions } from '@fastify/cookie';
+import { readEmail, readPassword } from '@money-transfer/core/common/fields';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { z } from 'zod';
+import type { Api } from '../../../platform/http/api';
+import { rateLimit } from '../../../platform/http/rate-limits';
+import type { Services } from '../../../app/services';
+import { signedInAgent, signIn, signOut } from '../agent-sessions';
+import type { Agent } from '../agents';
+import { readField, showFormAgain } from './forms';
+import { render } from './render';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    agent: Agent;
+  }
+}
+
+const COOKIE = 'agent';
+const SIGN_IN_PAGE = '/console/sign-in';
+
+const SignInForm = z.object({ email: z.string(), password: z.string() });
+
+const limitAddress = rateLimit({ name: 'console-sign-in', max: 30, windowMs: MINUTE_MS });
+const limitAgent = rateLimit({ name: 'console', max: 300, windowMs: MINUTE_MS, drawSize: 10 });
+
+export const cookieOptions = ({ settings }: Services): CookieSerializeOptions => ({
+  path: '/console',
+  httpOnly: true,
+  sameSite: 'lax',
+  secure: settings.mode === 'production',
+});
+
+export function signInPages(scope: Api, services: Services): void {
+  scope.get('/sign-in', (_request, reply) => render(reply, 'sign-in', { email: '' }));
+
+  scope.post('/sign-in', { schema: { body: SignInForm } }, async ({ ip, body }, reply) => {
+    try {
+      await limitAddress(services, ip);
+      const email = readField('email', readEmail(body.email));
+      const password = readField('password', readPassword(body.password.trim()));
+      reply.setCookie(COOKIE, await signIn(services, email, password), cookieOptions(services));
+      return reply.redirect('/console', 303);
+    } catch (error) {
+      return showFormAgain(reply, error, 'sign-in', { email: body.email });
+    }
+  });
+
+  scope.post('/sign-out', async ({ cookies }, reply) => {
+    await signOut(services, cookies[COOKIE]);
+    return reply.clearCookie(COOKIE, cookieOptions(services)).redirect(SIGN_IN_PAGE, 303);
+  });
+}
+
+/** Opens every page in this scope to signed-in agents only. */
+export function requireAgent(scope: Api, services: Services): void {
+  scope.decorateRequest('agent');
+  scope.addHook('onRequest', async (request, reply) => {
+    const agent = await signedInAgent(services, request.cookies[COOKIE]);
+    if (!agent) return reply.redirect(SIGN_IN_PAGE, 303);
+    await limitAgent(services, agent.id);
+    request.agent = agent;
+  });
+}

@@ -1,0 +1,27 @@
+import { formatNaira } from '@money-transfer/core/money/naira';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import { receiptRows, signedAmount, transactionTitle } from '@money-transfer/core/money/receipt';
+import { MESSAGE_MAX_LENGTH, TICKET_STATUS_LABELS } from '@money-transfer/core/support/rules';
+import { STATUS_LABELS } from '@money-transfer/core/money/transaction';
+import { formatClock, formatDay, formatMoment } from '@money-transfer/core/common/wat-format';
+
+/** "pending_too_long" is "Pending too long". */
+const inWords = (code: string): string =>
+  code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ');
+
+const LABELS: Record<string, string> = { ...STATUS_LABELS, ...TICKET_STATUS_LABELS };
+
+/** What every template may call, so that agents read the same words as the customer. */
+export const WORDING = {
+  formatNaira,
+  formatPhone,
+  formatMoment,
+  formatInstant: (moment: Date | string): string =>
+    `${formatDay(moment)}, ${formatClock(moment, { seconds: true })}`,
+  labelOf: (code: string): string => LABELS[code] ?? inWords(code),
+  inWords,
+  receiptRows,
+  signedAmount,
+  transactionTitle,
+  MESSAGE_MAX_LENGTH,
+};

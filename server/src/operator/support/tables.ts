@@ -1,0 +1,123 @@
+import type { Ticket, TicketMessage } from '@money-transfer/core/support/api';
+import type { Generated, Selectable } from 'kysely';
+import type { Tables } from '../../platform/db/tables';
+
+declare module '../../platform/db/tables' {
+  interface Tables {
+    /** What agents and operators have done and seen. The database refuses to change a row. */
+    auditLog: {
+      id: string;
+      /** Such as `agent:ada@example.com` or `operator:root`. */
+      actor: string;
+      /** Such as `lookup.phone` or `user.lock`. */
+      action: string;
+      subject: string;
+      detail: Record<string, unknown>;
+      createdAt: Date;
+    };
+    agents: {
+      id: string;
+      email: string;
+      name: string;
+      passwordHash: string;
+      disabledAt: Date | null;
+      createdAt: Date;
+    };
+    agentSessions: { id: string; agentId: string; lastSeen: Date; createdAt: Date };
+    /** Kept for every address that is tried, so a lockout says nothing about who is an agent. */
+    agentSignInTries: { email: string; tries: number; forgottenAt: Date };
+    tickets: {
+      id: string;
+      userId: string;
+      reference: string;
+      subject: string;
+      status: Ticket['status'];
+      transactionId: string | null;
+      createdAt: Date;
+      updatedAt: Date;
+    };
+    ticketMessages: {
+      id: string;
+      ticketId: string;
+      position: Generated<number>;
+      reference: string;
+      author: TicketMessage['author'];
+      agentId: string | null;
+      body: string;
+      createdAt: Date;
+    };
+  }
+}
+
+export type AuditRow = Selectable<Tables['auditLog']>;
+export type AgentRow = Selectable<Tables['agents']>;
+export type TicketRow = Selectable<Tables['tickets']>;
+
+export const migrations = {
+  '060-audit-log': `
+    CREATE TABLE audit_log (
+      id uuid PRIMARY KEY,
+      created_at timestamptz NOT NULL,
+      actor text NOT NULL,
+      action text NOT NULL,
+      subject text NOT NULL,
+      detail jsonb NOT NULL
+    );
+    CREATE INDEX audit_log_by_subject ON audit_log (subject, created_at);
+
+    CREATE FUNCTION refuse_rewriting_audit_log() RETURNS trigger LANGUAGE plpgsql AS $$
+      BEGIN RAISE integrity_constraint_violation USING MESSAGE = 'The audit log is append-only.'; END $$;
+    CREATE TRIGGER audit_log_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_log
+      FOR EACH STATEMENT EXECUTE FUNCTION refuse_rewriting_audit_log();`,
+
+  '061-agents': `
+    CREATE TABLE agents (
+      id uuid PRIMARY KEY,
+      email text NOT NULL UNIQUE,
+      name text NOT NULL,
+      password_hash text NOT NULL,
+      disabled_at timestamptz,
+      created_at timestamptz NOT NULL
+    );
+
+    CREATE TABLE agent_sessions (
+      id uuid PRIMARY KEY,
+      agent_id uuid NOT NULL REFERENCES agents,
+      last_seen timestamptz NOT NULL,
+      created_at timestamptz NOT NULL
+    );
+
+    CREATE TABLE agent_sign_in_tries (
+      email text PRIMARY KEY,
+      tries int NOT NULL,
+      forgotten_at timestamptz NOT NULL
+    );`,
+
+  '062-tickets': `
+    CREATE TABLE tickets (
+      id uuid PRIMARY KEY,
+      user_id uuid NOT NULL REFERENCES users,
+      reference uuid NOT NULL,
+      subject text NOT NULL,
+      status text NOT NULL CHECK (status IN ('open', 'answered', 'closed')),
+      transaction_id uuid,
+      created_at timestamptz NOT NULL,
+      updated_at timestamptz NOT NULL,
+      UNIQUE (user_id, reference)
+    );
+    CREATE INDEX tickets_queue ON tickets (status, id);
+
+    CREATE TABLE ticket_messages (
+      id uuid PRIMARY KEY,
+      ticket_id uuid NOT NULL REFERENCES tickets,
+      position bigint GENERATED ALWAYS AS IDENTITY,
+      reference uuid NOT NULL,
+      author text NOT NULL CHECK (author IN ('user', 'agent')),
+      agent_id uuid REFERENCES agents,
+      body text NOT NULL CHECK (char_length(body) <= 2000),
+      created_at timestamptz NOT NULL,
+      UNIQUE (ticket_id, reference)
+    );`,
+
+  '092-ticket-history': 'CREATE INDEX tickets_history ON tickets (user_id, created_at, id);',
+};

@@ -1,0 +1,95 @@
+import { randomBytes } from 'node:crypto';
+import { recordAlerts } from '../outbox/record';
+import { storeCredential } from '../identity/auth/credentials';
+import { signOutDevices } from '../identity/auth/devices';
+import { hashSecret } from '../identity/auth/hashing';
+import { findUserByPhone } from '../identity/auth/sign-in';
+import type { UserRow } from '../identity/auth/tables';
+import type { Db, Tx } from '../platform/db/database';
+import type { Services } from '../app/services';
+import { recordAudit } from './audit/log';
+import type { AuditNote } from './audit/note';
+
+export async function requireUser(db: Db, phone: string): Promise<UserRow> {
+  const user = await findUserByPhone(db, phone);
+  if (!user) throw new Error(`No open account has the number ${phone}.`);
+  return user;
+}
+
+const updateOpenUser = (tx: Tx, id: string, change: Partial<UserRow>): Promise<unknown> =>
+  tx
+    .updateTable('users')
+    .set(change)
+    .where('id', '=', id)
+    .where('status', '<>', 'closed')
+    .execute();
+
+const LOCK_ALERTS = {
+  locked: {
+    title: 'Account locked',
+    body: 'Your wallet can receive money but cannot spend it. Contact support.',
+  },
+  active: { title: 'Account unlocked', body: 'Your wallet can make payments again.' },
+};
+
+export const setUserStatus = (
+  { db, clock }: Services,
+  phone: string,
+  status: 'active' | 'locked',
+  { actor, reason }: AuditNote,
+): Promise<void> =>
+  db.transaction().execute(async (tx) => {
+    const user = await requireUser(tx, phone);
+    if (user.status === status) throw new Error(`That account is ${status} already.`);
+    await updateOpenUser(tx, user.id, { status });
+    const action = status === 'locked' ? 'user.lock' : 'user.unlock';
+    await recordAudit(tx, clock.now(), { actor, action, subject: user.id, detail: { reason } });
+    await recordAlerts(tx, clock.now(), [
+      { userId: user.id, category: 'security', ...LOCK_ALERTS[status] },
+    ]);
+  });
+
+export interface Restoration {
+  newPhone?: string;
+  /** Replaces the password with a generated one, and has both PINs set again at sign-in. */
+  resetSecrets?: boolean;
+}
+
+/** For a lost SIM or forgotten secrets. Signs every device out, and gives any new password. */
+export async function restoreAccess(
+  { db, keys, clock }: Services,
+  phone: string,
+  { newPhone, resetSecrets }: Restoration,
+  { actor, reason }: AuditNote,
+): Promise<string | undefined> {
+  if (!newPhone && !resetSecrets) throw new Error('Give --new-phone, --reset-secrets or both.');
+  const password = resetSecrets ? randomBytes(9).toString('base64url') : undefined;
+  const hash = password && (await hashSecret(keys, 'password', password));
+
+  await db.transaction().execute(async (tx) => {
+    const { id: userId } = await requireUser(tx, phone);
+    // A reset that a thief left waiting would otherwise replace the owner's new PINs.
+    await tx.deleteFrom('pinResets').where('userId', '=', userId).execute();
+    await signOutDevices(tx, userId);
+    // Whoever holds the lost SIM may have a code that is still good.
+    await tx.deleteFrom('smsChallenges').where('phone', '=', phone).execute();
+    if (newPhone) {
+      if (await findUserByPhone(tx, newPhone))
+        throw new Error(`${newPhone} has an account already.`);
+      await updateOpenUser(tx, userId, { phone: newPhone });
+    }
+    if (hash) {
+      await tx.deleteFrom('credentials').where('userId', '=', userId).execute();
+      await storeCredential(tx, { userId, kind: 'password', hash });
+    }
+
+    const detail = { reason, oldPhone: phone, newPhone, resetSecrets };
+    await recordAudit(tx, clock.now(), { actor, action: 'user.restore', subject: userId, detail });
+    const body =
+      'Support restored your access and signed out every device. If you did not ask for this, contact us now.';
+    await recordAlerts(tx, clock.now(), [
+      { userId, category: 'security', title: 'Access restored', body },
+    ]);
+  });
+  return password;
+}

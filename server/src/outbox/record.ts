@@ -1,0 +1,128 @@
+import { SILENCE_MS, type AlertCategory } from '@money-transfer/core/alerts/rules';
+import type { AlertLink } from '@money-transfer/core/alerts/api/links';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
+import { after } from '@money-transfer/core/common/time';
+import type { TransactionStatus } from '@money-transfer/core/money/transaction';
+import type { Db } from '../platform/db/database';
+import { statement } from '../platform/db/statement';
+import { newId } from '../money/ledger/posting';
+import type { TransactionRow } from '../money/ledger/tables';
+import { NEWS_CHANNEL } from './tables';
+import { movesCardOnly, plainSms, wordsFor } from '../money/wording/words';
+
+/** These can wait in the inbox, so they never cost an SMS. */
+const WITHOUT_SMS: AlertCategory[] = ['reminder', 'support'];
+
+export interface NewAlert {
+  id?: string;
+  userId: string;
+  category: AlertCategory;
+  title: string;
+  body: string;
+  /** Without it, the SMS is the title and body. */
+  sms?: string;
+  transactionId?: string;
+  status?: TransactionStatus;
+  link?: AlertLink;
+  /** Held against the amount from which the user always wants an SMS. */
+  amountKobo?: number;
+  /** Held against the user's low-balance warning. */
+  walletBalanceKobo?: number;
+}
+
+interface LowBalance {
+  userId: string;
+  toldBalanceKobo: number;
+  lowBalanceKobo: number;
+}
+
+// The inbox's row lock lasts until the commit, which is what puts positions in commit order.
+// Security alerts always go by SMS, since an intruder's phone could acknowledge the push.
+const insertAlerts = statement<LowBalance>(`
+  WITH new AS (
+    SELECT *, row_number() OVER (PARTITION BY "userId" ORDER BY id DESC) - 1 AS followed_by
+    FROM json_to_recordset($1) AS alert (
+      id uuid, "userId" uuid, category text, title text, body text, sms text, "transactionId" uuid,
+      status text, link jsonb, "amountKobo" bigint, "walletBalanceKobo" bigint
+    )
+  ), inbox AS (
+    INSERT INTO inboxes AS kept (user_id, last_position, told_balance_kobo)
+    SELECT "userId", count(*),
+      (array_agg("walletBalanceKobo" ORDER BY followed_by) FILTER (WHERE "walletBalanceKobo" IS NOT NULL))[1]
+    FROM new GROUP BY 1 ORDER BY 1
+    ON CONFLICT (user_id) DO UPDATE SET
+      last_position = kept.last_position + excluded.last_position,
+      told_balance_kobo = coalesce(excluded.told_balance_kobo, kept.told_balance_kobo),
+      just_fell_low = (excluded.told_balance_kobo < kept.low_balance_kobo
+        AND kept.told_balance_kobo >= kept.low_balance_kobo) IS TRUE
+    RETURNING kept.*, pg_notify('${NEWS_CHANNEL}', user_id::text),
+      (SELECT count(push_token) > 0 FROM devices WHERE devices.user_id = kept.user_id) AS has_token
+  ), placed AS (
+    SELECT new.*, last_position - followed_by AS position, has_token, CASE
+        WHEN NOT has_token THEN 'no_token'
+        WHEN category = 'security' THEN 'security'
+        WHEN "amountKobo" >= sms_from_kobo THEN 'amount'
+        ELSE 'silence'
+      END AS reason
+    FROM new JOIN inbox ON user_id = "userId"
+  ), written AS (
+    INSERT INTO alerts (
+      id, user_id, position, category, title, body, transaction_id, status, link, created_at, push_outcome
+    )
+    SELECT id, "userId", position, category, title, body, "transactionId", status, link, $2,
+      CASE WHEN NOT has_token THEN 'no_token' END
+    FROM placed
+  ), queued AS (
+    INSERT INTO alert_deliveries (alert_id, lane, due_at, reason, text)
+    SELECT id, 'push', $2, NULL, NULL FROM placed WHERE has_token
+    UNION ALL
+    SELECT id, 'sms', CASE reason WHEN 'silence' THEN $3::timestamptz ELSE $2 END, reason, sms
+    FROM placed WHERE sms IS NOT NULL
+  )
+  SELECT user_id, told_balance_kobo, low_balance_kobo FROM inbox WHERE just_fell_low`);
+
+const lowBalanceWarning = ({ userId, toldBalanceKobo, lowBalanceKobo }: LowBalance): NewAlert => ({
+  userId,
+  category: 'reminder',
+  title: 'Low balance',
+  body: `You have ${formatNairaShort(toldBalanceKobo)} left, which is below the ${formatNairaShort(lowBalanceKobo)} you set.`,
+  link: { to: 'fund_wallet' },
+});
+
+/** Writes alerts in the commit of what they tell. It locks the users' inboxes, so call it last. */
+export async function recordAlerts(db: Db, now: Date, alerts: NewAlert[]): Promise<void> {
+  if (alerts.length === 0) return;
+  const rows = alerts.map((alert) => ({
+    ...alert,
+    id: alert.id ?? newId(),
+    sms: WITHOUT_SMS.includes(alert.category)
+      ? null
+      : (alert.sms ?? plainSms(alert.title, alert.body)),
+  }));
+  const fellLow = await insertAlerts(db, JSON.stringify(rows), now, after(now, SILENCE_MS));
+  await recordAlerts(db, now, fellLow.map(lowBalanceWarning));
+}
+
+export interface StatusChange {
+  /** With its new, final status. A reversal has no alert of its own: it shares its parent's. */
+  transaction: TransactionRow;
+  /** The wallet's balance afterwards or, for a card purchase or refund, the card's. */
+  balanceKobo: number;
+  /** Where a tap leads, if not to the receipt. */
+  link?: AlertLink;
+}
+
+export const alertStatusChanges = (db: Db, now: Date, changes: StatusChange[]): Promise<void> =>
+  recordAlerts(
+    db,
+    now,
+    changes.map(({ transaction, balanceKobo, link }) => ({
+      ...wordsFor(transaction, balanceKobo),
+      userId: transaction.userId,
+      transactionId: transaction.id,
+      status: transaction.status,
+      amountKobo: transaction.amountKobo,
+      walletBalanceKobo: movesCardOnly(transaction) ? undefined : balanceKobo,
+      link,
+    })),
+  );

@@ -1,0 +1,115 @@
+import type { AlertCategory } from '@money-transfer/core/alerts/rules';
+import type { AlertLink } from '@money-transfer/core/alerts/api/links';
+import type { PushOutcome, SmsOutcome, SmsReason } from '@money-transfer/core/alerts/api/alerts';
+import type { TransactionStatus } from '@money-transfer/core/money/transaction';
+import type { Generated } from 'kysely';
+
+/** Carries a user's id whenever their feeds have something to learn. */
+export const NEWS_CHANNEL = 'alert_news';
+
+export interface AlertRow {
+  id: string;
+  userId: string;
+  /** Counts up for each user in commit order, so a feed that resumes from one skips nothing. */
+  position: number;
+  category: AlertCategory;
+  title: string;
+  body: string;
+  transactionId: string | null;
+  /** The status that this alert announced. */
+  status: TransactionStatus | null;
+  link: AlertLink | null;
+  createdAt: Date;
+  /** Read on its own. Those up to the inbox's `readUpTo` count as read too. */
+  opened: boolean;
+  pushOutcome: PushOutcome | null;
+  pushedAt: Date | null;
+  acknowledgedAt: Date | null;
+  smsOutcome: SmsOutcome | null;
+  smsReason: SmsReason | null;
+  smsAt: Date | null;
+}
+
+declare module '../platform/db/tables' {
+  interface Tables {
+    inboxes: {
+      userId: string;
+      lastPosition: Generated<number>;
+      readUpTo: Generated<number>;
+      readCount: Generated<number>;
+      /** The wallet's balance as the latest alert told it. */
+      toldBalanceKobo: number | null;
+      justFellLow: Generated<boolean>;
+      hideAmounts: Generated<boolean>;
+      smsFromKobo: number | null;
+      lowBalanceKobo: number | null;
+    };
+    alerts: AlertRow;
+    /** What is still to be sent: at most one push and one SMS for each alert. */
+    alertDeliveries: {
+      alertId: string;
+      lane: 'push' | 'sms';
+      dueAt: Date;
+      attempts: Generated<number>;
+      reason: SmsReason | null;
+      text: string | null;
+    };
+  }
+}
+
+export const migrations = {
+  '013-alerts': `
+    CREATE TABLE inboxes (
+      user_id uuid PRIMARY KEY,
+      last_position bigint NOT NULL DEFAULT 0,
+      read_up_to bigint NOT NULL DEFAULT 0,
+      read_count bigint NOT NULL DEFAULT 0,
+      told_balance_kobo bigint,
+      sms_from_kobo bigint,
+      low_balance_kobo bigint,
+      just_fell_low boolean NOT NULL DEFAULT false,
+      hide_amounts boolean NOT NULL DEFAULT false
+    ) WITH (fillfactor = 70);
+
+    CREATE TABLE alerts (
+      id uuid PRIMARY KEY,
+      user_id uuid NOT NULL,
+      position bigint NOT NULL,
+      created_at timestamptz NOT NULL,
+      pushed_at timestamptz,
+      acknowledged_at timestamptz,
+      sms_at timestamptz,
+      transaction_id uuid,
+      opened boolean NOT NULL DEFAULT false,
+      status text COLLATE "C",
+      category text COLLATE "C" NOT NULL,
+      title text NOT NULL,
+      body text NOT NULL,
+      link jsonb,
+      push_outcome text,
+      sms_outcome text,
+      sms_reason text,
+      UNIQUE (user_id, position)
+    ) WITH (fillfactor = 70);
+    CREATE UNIQUE INDEX alerts_one_per_status ON alerts (transaction_id, status)
+      WHERE transaction_id IS NOT NULL;
+    CREATE INDEX alerts_by_category ON alerts (user_id, category, position);
+
+    CREATE TABLE alert_deliveries (
+      alert_id uuid NOT NULL,
+      due_at timestamptz NOT NULL,
+      attempts int NOT NULL DEFAULT 0,
+      lane text COLLATE "C" NOT NULL,
+      reason text,
+      text text,
+      PRIMARY KEY (alert_id, lane)
+    ) WITH (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 5000);
+    CREATE INDEX alert_deliveries_due ON alert_deliveries (lane, due_at);
+
+    -- However a session ends, the node that holds its feed hears of it and hangs up.
+    CREATE FUNCTION announce_session_end() RETURNS trigger LANGUAGE plpgsql AS $$
+      BEGIN PERFORM pg_notify('${NEWS_CHANNEL}', OLD.user_id::text); RETURN NULL; END $$;
+    CREATE TRIGGER devices_session_ended AFTER UPDATE OF session_id ON devices FOR EACH ROW
+      WHEN (OLD.session_id IS NOT NULL AND OLD.session_id IS DISTINCT FROM NEW.session_id)
+      EXECUTE FUNCTION announce_session_end();`,
+};

@@ -1,0 +1,19 @@
+import { SmsReply } from '@money-transfer/core/partners/messaging';
+import type { Services } from '../../app/services';
+
+export interface Sms {
+  id: string;
+  phone: string;
+  text: string;
+}
+
+/** True once the gateway has taken it. Sending the same id again never makes a second message. */
+export async function sendSms({ partners }: Services, sms: Sms): Promise<boolean> {
+  const { outcome } = await partners.call({
+    partner: 'sms',
+    path: '/messages',
+    body: { ...sms, route: 'transactional' },
+    expect: SmsReply,
+  });
+  return outcome === 'answered' || outcome === 'duplicate';
+}

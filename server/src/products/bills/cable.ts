@@ -1,0 +1,54 @@
+import type { CableLookup, CableLookupQuery } from '@money-transfer/core/bills/api';
+import type { Counterparty } from '@money-transfer/core/money/api/transactions';
+import { productOnSale } from '../../money/catalogue/products';
+import { refused } from '../../platform/http/refusal';
+import { stored, type PaymentKind } from '../../money/payments/kind';
+import { lookupSeal } from '../../money/payments/lookups';
+import type { Services } from '../../app/services';
+import { findCustomer } from './customers';
+
+const smartcardLookups = lookupSeal<Counterparty>('cable');
+
+export async function lookUpSmartcard(
+  services: Services,
+  userId: string,
+  smartcard: CableLookupQuery,
+): Promise<CableLookup> {
+  const { customerName, providerName, bouquet } = await findCustomer(services, userId, {
+    type: 'cable',
+    ...smartcard,
+  });
+  const customer = { name: customerName, providerName, ...smartcard };
+  return { customerName, bouquet, lookupId: smartcardLookups.seal(services, userId, customer) };
+}
+
+export const cableKind: PaymentKind<'cable'> = {
+  type: 'cable',
+  partner: 'biller',
+  lanes: ['cable'],
+
+  async price(services, { userId }, { productId, lookupId }) {
+    const counterparty = smartcardLookups.open(services, userId, lookupId);
+    const bouquet = await productOnSale(services.db, 'cable', productId);
+    if (bouquet.provider !== counterparty.provider) {
+      throw refused('wrong_provider', `Choose a ${counterparty.providerName} bouquet.`, {
+        field: 'productId',
+      });
+    }
+    return {
+      amountKobo: bouquet.priceKobo,
+      counterparty,
+      detail: { productId, productCode: bouquet.code, productName: bouquet.name },
+      lane: 'cable',
+    };
+  },
+
+  order: ({ id, amountKobo, counterparty, detail }) => ({
+    type: 'cable',
+    id,
+    amountKobo,
+    provider: stored(counterparty.provider),
+    smartcardNumber: stored(counterparty.smartcardNumber),
+    productCode: stored(detail.productCode),
+  }),
+};

@@ -1,0 +1,143 @@
+// Captures, voids, expiries and refunds. Each is booked once, and any order gives the same money.
+import { formatNaira } from '@money-transfer/core/money/naira';
+import { ClearingNotice } from '@money-transfer/core/partners/issuer';
+import type { Tx } from '../../../platform/db/database';
+import { raiseFlag } from '../../../money/flags/raise';
+import { postForOperator } from '../../../money/ledger/post';
+import { newId, type NewTransaction } from '../../../money/ledger/posting';
+import type { NoticeHandler } from '../../../money/events/notices';
+import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
+import { release, saveAuthorisations, selectAuthorisations, TOO_LATE } from './holds';
+import { addToSpending } from './spending';
+import { changeCard, type Card } from '../store';
+import { noteCharge } from '../subscriptions/subscriptions';
+import type { AuthorisationRow } from '../tables';
+import { countSpending } from '../usage';
+
+async function isFirstSight(tx: Tx, now: Date, notice: ClearingNotice): Promise<boolean> {
+  const { id, cardId, kind, amountKobo } = notice;
+  const inserted = await tx
+    .insertInto('cardClearings')
+    .values({ id, cardId, kind, amountKobo, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (inserted) return true;
+
+  const first = await tx
+    .selectFrom('cardClearings')
+    .select('amountKobo')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (first.amountKobo !== amountKobo) {
+    await raiseFlag(tx, now, {
+      kind: 'amount_mismatch',
+      subject: `clearing:${id}`,
+      summary: `The issuer repeated ${kind} ${id} as ${formatNaira(amountKobo)}. We booked ${formatNaira(first.amountKobo)}.`,
+    });
+  }
+  return false;
+}
+
+const inHistory = (
+  card: Card,
+  { id, amountKobo, merchant }: ClearingNotice,
+  kind: Pick<NewTransaction, 'type' | 'direction'>,
+): NewTransaction => ({
+  ...kind,
+  status: 'successful',
+  amountKobo,
+  partnerRef: id,
+  counterparty: { name: merchant },
+  detail: cardDetail(card),
+});
+
+async function capture(
+  tx: Tx,
+  now: Date,
+  card: Card,
+  hold: AuthorisationRow,
+  notice: ClearingNotice,
+): Promise<void> {
+  const { amountKobo, merchant } = notice;
+  const isFirstPart = hold.capturedKobo === 0;
+  const coveredKobo = Math.min(hold.heldKobo, amountKobo);
+  const beyondKobo = amountKobo - coveredKobo;
+  hold.heldKobo -= coveredKobo;
+  hold.capturedKobo += amountKobo;
+  countSpending(card.usage, now, beyondKobo);
+
+  await addToSpending(tx, now, card.id, merchant, { spentKobo: amountKobo, refundedKobo: 0 });
+  await book(
+    tx,
+    now,
+    card,
+    { kind: 'purchase', amountKobo, merchant },
+    {
+      moves: [
+        { from: { cardHold: card.id }, to: 'issuer', amountKobo: coveredKobo },
+        { from: { card: card.id }, to: 'issuer', amountKobo: beyondKobo },
+      ],
+      transaction: inHistory(card, notice, { type: 'card_spend', direction: 'out' }),
+    },
+  );
+  if (notice.final) await release(tx, now, card, hold);
+  if (isFirstPart) await noteCharge(tx, now, card, notice);
+  if (beyondKobo > 0) await reportIfOwing(tx, now, card, notice.id);
+}
+
+/** By card, never by purchase: a refund may name the wrong one, or none. */
+async function refund(tx: Tx, now: Date, card: Card, notice: ClearingNotice): Promise<void> {
+  const { amountKobo, merchant } = notice;
+  await addToSpending(tx, now, card.id, merchant, { spentKobo: 0, refundedKobo: amountKobo });
+  await book(
+    tx,
+    now,
+    card,
+    { kind: 'refund', amountKobo, merchant },
+    {
+      moves: [{ from: 'issuer', to: { card: card.id }, amountKobo }],
+      transaction: inHistory(card, notice, { type: 'card_refund', direction: 'in' }),
+    },
+  );
+}
+
+async function clearHold(tx: Tx, now: Date, card: Card, notice: ClearingNotice): Promise<void> {
+  const { cardId, merchant, amountKobo } = notice;
+  const id = notice.authorisationId ?? `unauthorised/${notice.id}`;
+  const [known] = await selectAuthorisations(tx, [id], [cardId]);
+  const nothingHeld = { amountKobo: 0, heldKobo: 0, capturedKobo: 0 };
+  const hold = known ?? { id, cardId, merchant, reason: TOO_LATE, createdAt: now, ...nothingHeld };
+
+  if (notice.kind === 'capture') await capture(tx, now, card, hold, notice);
+  else await release(tx, now, card, hold, amountKobo);
+  await saveAuthorisations(tx, [hold]);
+}
+
+async function flagStranger(tx: Tx, now: Date, notice: ClearingNotice): Promise<void> {
+  const { id, kind, cardId, amountKobo } = notice;
+  const summary = `The issuer reported ${kind} ${id} of ${formatNaira(amountKobo)} on card ${cardId}, which we do not have.`;
+  if (kind !== 'refund') return raiseFlag(tx, now, { kind: 'unknown_card', subject: id, summary });
+
+  const postingId = newId();
+  await postForOperator(tx, now, postingId, [{ from: 'issuer', to: 'suspense', amountKobo }]);
+  await raiseFlag(tx, now, { kind: 'suspense', subject: postingId, summary, amountKobo });
+}
+
+async function clear(tx: Tx, now: Date, notice: ClearingNotice): Promise<void> {
+  if (!(await isFirstSight(tx, now, notice))) return;
+  const cleared = await changeCard(tx, notice.cardId, async (card) => {
+    await (notice.kind === 'refund' ? refund : clearHold)(tx, now, card, notice);
+    await sweepIfTerminated(tx, now, card);
+  });
+  if (!cleared) await flagStranger(tx, now, notice);
+}
+
+export const clearingNotices: NoticeHandler<ClearingNotice> = {
+  type: 'card_clearing',
+  from: ['issuer'],
+  schema: ClearingNotice,
+  onStatement: true,
+  handle: ({ db, clock }, notice) =>
+    db.transaction().execute((tx) => clear(tx, clock.now(), notice)),
+};

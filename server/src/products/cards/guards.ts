@@ -1,0 +1,31 @@
+import { isInUse } from '@money-transfer/core/cards/rules';
+import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
+import type { Tx } from '../../platform/db/database';
+import { refused } from '../../platform/http/refusal';
+import { selectCardsOf, type Card, type Debt } from './store';
+
+/** `attempt` ends the sentence "…, so it cannot". */
+export function requireInUse(card: Card, attempt: string): void {
+  if (isInUse(card)) return;
+  const state = card.closing ? 'is being terminated' : 'is terminated';
+  throw refused('card_terminated', `This card ${state}, so it cannot ${attempt}.`);
+}
+
+/** `attempt` ends the sentence "Fund it before you…". */
+export function requireNoDebt(debt: Debt | null, attempt: string): void {
+  if (!debt) return;
+  const owed = formatNairaShort(debt.owedKobo);
+  throw refused('card_owing', `One of your cards owes ${owed}. Fund it before you ${attempt}.`);
+}
+
+/** What the user's cards need before their account can close. */
+export async function closingBlocker(tx: Tx, userId: string): Promise<string | undefined> {
+  const cards = await selectCardsOf(tx, userId);
+  const owing = cards.find(({ availableKobo }) => availableKobo < 0);
+  if (owing) return `A card owes ${formatNaira(-owing.availableKobo)}. Fund it first.`;
+  if (cards.some(({ status }) => status !== 'terminated')) return 'Terminate your cards first.';
+  if (cards.some(({ heldKobo }) => heldKobo > 0)) {
+    return 'A card still has money on hold. Wait until the merchant takes or releases it.';
+  }
+  return undefined;
+}

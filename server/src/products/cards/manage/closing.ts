@@ -1,0 +1,89 @@
+import { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issuer';
+import { after, DAY_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import { recordAlerts } from '../../../outbox/record';
+import type { Tx } from '../../../platform/db/database';
+import { raiseFlag } from '../../../money/flags/raise';
+import { storeFetched } from '../../../money/events/notice-store';
+import type { NoticeHandler } from '../../../money/events/notices';
+import type { Services } from '../../../app/services';
+import { sweepIfTerminated } from '../book';
+import { changeCard, type Card } from '../store';
+import type { CardRow } from '../tables';
+import { forgetDecline } from '../usage';
+import { terminationAlert } from '../wording';
+
+const CLOSE_TIMEOUT_MS = 5 * SECOND_MS;
+const RETRIED_AT_ONCE = 50;
+
+/** Only on the issuer's word: until then it could still be charged. */
+export async function markTerminated(tx: Tx, now: Date, card: Card): Promise<void> {
+  if (card.status === 'terminated') return;
+  card.terminatedBy = card.closing ? 'user' : 'issuer';
+  card.terminatedAt = now;
+  card.status = 'terminated';
+  card.closing = false;
+  card.openUntil = null;
+  forgetDecline(card.usage);
+  await sweepIfTerminated(tx, now, card);
+  await recordAlerts(tx, now, [terminationAlert(card)]);
+}
+
+async function confirmClosure({ db, clock }: Services, cardId: string): Promise<void> {
+  const now = clock.now();
+  await db.transaction().execute(async (tx) => {
+    if (await changeCard(tx, cardId, (card) => markTerminated(tx, now, card))) return;
+    const summary = `The issuer closed card ${cardId}, which we do not have.`;
+    await raiseFlag(tx, now, { kind: 'unknown_card', subject: cardId, summary });
+  });
+}
+
+/** Says whether the issuer confirmed it. */
+export async function askIssuerToClose(services: Services, cardId: string): Promise<boolean> {
+  const reply = await services.partners.call({
+    partner: 'issuer',
+    path: `/cards/${cardId}/close`,
+    body: {},
+    expect: ClosureReply,
+    timeoutMs: CLOSE_TIMEOUT_MS,
+  });
+  if (reply.outcome !== 'answered' || reply.body.status !== 'closed') return false;
+  await confirmClosure(services, cardId);
+  const closure: ClosureNotice = { type: 'card_closure', cardId };
+  await storeFetched(services, 'issuer', closure);
+  return true;
+}
+
+/** The card's money is out of its holder's reach until the issuer answers, or a person steps in. */
+async function flagIfOverdue(
+  { db, clock }: Services,
+  { id, userId, last4, usage }: CardRow,
+): Promise<void> {
+  const now = clock.now();
+  if (!usage.closingSince || now < after(new Date(usage.closingSince), DAY_MS)) return;
+  const summary = `A day on, the issuer has not confirmed that it closed card ${id}, ending ${last4}.`;
+  await raiseFlag(db, now, { kind: 'closure_overdue', subject: id, summary, userId });
+}
+
+export async function retryClosures(services: Services): Promise<void> {
+  const waiting = await services.db
+    .selectFrom('cards')
+    .selectAll()
+    .where('closing', '=', true)
+    // At random, so that a few cards which never close cannot starve the rest.
+    .orderBy(({ fn }) => fn('random'))
+    .limit(RETRIED_AT_ONCE)
+    .execute();
+  await Promise.all(
+    waiting.map(async (card) => {
+      if (!(await askIssuerToClose(services, card.id))) await flagIfOverdue(services, card);
+    }),
+  );
+}
+
+export const closureNotices: NoticeHandler<ClosureNotice> = {
+  type: 'card_closure',
+  from: ['issuer'],
+  schema: ClosureNotice,
+  onStatement: true,
+  handle: (services, { cardId }) => confirmClosure(services, cardId),
+};

@@ -1,0 +1,151 @@
+import type { CardControls, PendingCard } from '@money-transfer/core/cards/api';
+import { CARD_COLOURS, DEFAULT_CARD_NAME } from '@money-transfer/core/cards/design';
+import { MAX_OPEN_CARDS } from '@money-transfer/core/cards/rules';
+import { AMOUNT_RULES, CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
+import type { Tx } from '../../../platform/db/database';
+import { only } from '../../../platform/db/statement';
+import { refused } from '../../../platform/http/refusal';
+import { newId } from '../../../money/ledger/posting';
+import type { TransactionRow } from '../../../money/ledger/tables';
+import { openCardAccount } from '../../../money/ledger/wallets';
+import { requireAmount, stored, type PaymentKind } from '../../../money/payments/kind';
+import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
+import { markTerminated } from './closing';
+import { requireInUse, requireNoDebt } from '../guards';
+import { changeCard, findOwnCard, selectStanding } from '../store';
+import { forgetDecline, newUsage } from '../usage';
+
+const LANE = 'issuer';
+
+const NO_CONTROLS: CardControls = {
+  purchaseLimitKobo: null,
+  dailyLimitKobo: null,
+  monthlyLimitKobo: null,
+  merchantLock: false,
+  lockedTo: null,
+  singleUse: false,
+  usedOnce: false,
+  blockedMerchants: [],
+};
+
+export const designOf = ({ detail }: TransactionRow): Pick<PendingCard, 'name' | 'colour'> => ({
+  name: stored(detail.cardName),
+  colour: stored(CARD_COLOURS.find((colour) => colour === detail.cardColour)),
+});
+
+async function putOnCard(tx: Tx, now: Date, payment: TransactionRow): Promise<void> {
+  const { id: transactionId, amountKobo, detail } = payment;
+  await changeCard(tx, stored(detail.cardId), async (card) => {
+    forgetDecline(card.usage);
+    await book(
+      tx,
+      now,
+      card,
+      { kind: 'funding', amountKobo, transactionId },
+      {
+        moves: [{ from: 'issuer', to: { card: card.id }, amountKobo }],
+      },
+    );
+    await sweepIfTerminated(tx, now, card);
+  });
+}
+
+async function takeOffCard(tx: Tx, now: Date, payment: TransactionRow): Promise<void> {
+  const { id: transactionId, amountKobo, detail } = payment;
+  await changeCard(tx, stored(detail.cardId), async (card) => {
+    await book(
+      tx,
+      now,
+      card,
+      { kind: 'reversal', amountKobo, transactionId },
+      {
+        moves: [{ from: { card: card.id }, to: 'issuer', amountKobo }],
+      },
+    );
+    if (payment.type === 'card_create') await markTerminated(tx, now, card);
+    await reportIfOwing(tx, now, card, transactionId);
+  });
+}
+
+export const cardCreation: PaymentKind<'card_create'> = {
+  type: 'card_create',
+  partner: 'issuer',
+  lanes: [LANE],
+
+  async price({ db }, { userId }, { amountKobo, name = DEFAULT_CARD_NAME, colour = 'indigo' }) {
+    requireAmount(AMOUNT_RULES.cardFunding, amountKobo);
+    const { openCount, debt } = only(await selectStanding(db, userId));
+    requireNoDebt(debt, 'create another');
+    if (openCount >= MAX_OPEN_CARDS) {
+      const message = `You can have ${MAX_OPEN_CARDS} cards at a time. Terminate one to create another.`;
+      throw refused('too_many_cards', message);
+    }
+    return {
+      amountKobo,
+      feeKobo: CARD_CREATION_FEE_KOBO,
+      counterparty: { name },
+      detail: { cardId: newId(), cardName: name, cardColour: colour },
+      lane: LANE,
+    };
+  },
+
+  order: ({ id, amountKobo, detail }) => ({
+    type: 'card_create',
+    id,
+    amountKobo,
+    cardId: stored(detail.cardId),
+  }),
+
+  readDelivery: (_payment, { delivery }) =>
+    delivery?.card ? { detail: { cardLast4: delivery.card.last4.slice(-4) } } : undefined,
+
+  async afterDelivery(tx, now, payment, { delivery }) {
+    const { userId, detail } = payment;
+    const { partnerCardId, brand } = stored(delivery?.card ?? undefined);
+    const id = stored(detail.cardId);
+    await openCardAccount(tx, userId, id);
+    await tx
+      .insertInto('cards')
+      .values({
+        ...designOf(payment),
+        id,
+        userId,
+        partnerCardId,
+        brand,
+        last4: stored(detail.cardLast4),
+        status: 'active',
+        closing: false,
+        controls: NO_CONTROLS,
+        usage: newUsage(now),
+        createdAt: now,
+      })
+      .execute();
+    await putOnCard(tx, now, payment);
+  },
+
+  undoDelivery: takeOffCard,
+};
+
+export const cardFunding: PaymentKind<'card_fund'> = {
+  type: 'card_fund',
+  partner: 'issuer',
+  lanes: [LANE],
+
+  async price({ db }, { userId }, { amountKobo, cardId }) {
+    const card = await findOwnCard(db, userId, cardId);
+    requireAmount(AMOUNT_RULES.cardFunding, amountKobo);
+    // A debt outlives its card, and this is the only way to pay it.
+    if (card.availableKobo >= 0) requireInUse(card, 'be funded');
+    return { amountKobo, counterparty: { name: card.name }, detail: cardDetail(card), lane: LANE };
+  },
+
+  order: ({ id, amountKobo, detail }) => ({
+    type: 'card_fund',
+    id,
+    amountKobo,
+    cardId: stored(detail.cardId),
+  }),
+
+  afterDelivery: putOnCard,
+  undoDelivery: takeOffCard,
+};

@@ -1,0 +1,64 @@
+import type { CardActivity, CardList, VirtualCard } from '@money-transfer/core/cards/api';
+import type { Page } from '@money-transfer/core/common/api';
+import type { Db } from '../../../platform/db/database';
+import { readPage, wholeList } from '../../../platform/http/paging';
+import { isOpenOnce } from '../authorise/decide';
+import { designOf } from './kinds';
+import { selectCardsOf, type Card } from '../store';
+import { spentInMonth, spentOnDay } from '../usage';
+
+const ACTIVITY_PAGE_SIZE = 30;
+
+export function presentCard(card: Card, now: Date): VirtualCard {
+  const { usage, availableKobo, heldKobo, ...shown } = card;
+  const openUntil = isOpenOnce(card, now) ? card.openUntil : null;
+  return {
+    ...shown,
+    currency: 'NGN',
+    balance: availableKobo,
+    held: heldKobo,
+    status: openUntil ? 'active' : card.status,
+    openUntil: openUntil?.toISOString() ?? null,
+    spentTodayKobo: spentOnDay(usage, now),
+    spentThisMonthKobo: spentInMonth(usage, now),
+    lastDecline: usage.lastDecline,
+    declinesInARow: usage.declinesInARow,
+    createdAt: card.createdAt.toISOString(),
+    terminatedAt: card.terminatedAt?.toISOString() ?? null,
+  };
+}
+
+export async function listCards(db: Db, now: Date, userId: string): Promise<CardList> {
+  // Orders first: one that settles between the two reads is then seen twice, and never missed.
+  const orders = await db
+    .selectFrom('transactions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('status', '=', 'pending')
+    .where('type', '=', 'card_create')
+    .orderBy('createdAt', 'desc')
+    .execute();
+  const cards = await selectCardsOf(db, userId);
+  return {
+    ...wholeList(cards.map((card) => presentCard(card, now))),
+    pending: orders
+      .filter(({ detail }) => !cards.some(({ id }) => id === detail.cardId))
+      .map((order) => ({
+        ...designOf(order),
+        transactionId: order.id,
+        amountKobo: order.amountKobo,
+      })),
+  };
+}
+
+export function listActivity(
+  db: Db,
+  cardId: string,
+  cursor: string | undefined,
+): Promise<Page<CardActivity>> {
+  const query = db.selectFrom('cardActivity').selectAll().where('cardId', '=', cardId);
+  return readPage(query, { cursor, size: ACTIVITY_PAGE_SIZE }, (row) => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+  }));
+}

@@ -1,0 +1,106 @@
+import type { UserRow } from '../../identity/auth/tables';
+import type { Db, Tx } from '../../platform/db/database';
+import { statement } from '../../platform/db/statement';
+import { notFound } from '../../platform/http/refusal';
+import { WALLET_STATE, type WalletState } from '../../money/ledger/wallets';
+import type { CardRow } from './tables';
+
+const MAX_LISTED_CARDS = 100;
+
+export interface Debt {
+  cardId: string;
+  owedKobo: number;
+}
+
+export interface Card extends CardRow {
+  availableKobo: number;
+  heldKobo: number;
+}
+
+export interface LockedCard extends Card {
+  holderStatus: UserRow['status'];
+  /** Of any of the holder's cards, when the lock was taken. */
+  debt: Debt | null;
+}
+
+const CARDS = 'cards JOIN card_balances ON card_id = cards.id';
+const CARD = 'cards.*, available_kobo, held_kobo';
+
+const debtOf = (userId: string): string => `(
+  SELECT json_build_object('cardId', card_id, 'owedKobo', -available_kobo) FROM card_balances AS owing
+  WHERE owing.user_id = ${userId} AND available_kobo < 0 ORDER BY available_kobo LIMIT 1
+)`;
+
+const selectOwn = statement<Card>(
+  `SELECT ${CARD} FROM ${CARDS} WHERE id = $1 AND cards.user_id = $2`,
+);
+
+export async function findOwnCard(db: Db, userId: string, cardId: string): Promise<Card> {
+  const [card] = await selectOwn(db, cardId, userId);
+  if (!card) throw notFound('card');
+  return card;
+}
+
+/** Open cards first, then terminated ones whose money is not yet settled. */
+export const selectCardsOf: (db: Db, userId: string) => Promise<Card[]> = statement(`
+  SELECT ${CARD} FROM ${CARDS} WHERE cards.user_id = $1
+  ORDER BY status = 'terminated', status = 'terminated' AND available_kobo = 0 AND held_kobo = 0,
+    created_at DESC, id DESC
+  LIMIT ${MAX_LISTED_CARDS}`);
+
+/** One statement, so that a card whose order is settling counts exactly once. */
+export const selectStanding = statement<{ openCount: number; debt: Debt | null }>(`
+  SELECT (SELECT count(*) FROM cards WHERE user_id = $1 AND status <> 'terminated') + (
+    SELECT count(*) FROM transactions WHERE user_id = $1 AND status = 'pending' AND type = 'card_create'
+  ) AS open_count, ${debtOf('$1')} AS debt`);
+
+const lockHolders = statement<WalletState>(`
+  SELECT ${WALLET_STATE} FROM wallets
+  WHERE user_id = ANY (ARRAY (SELECT user_id FROM cards WHERE id = ANY ($1::uuid[])))
+  ORDER BY user_id FOR NO KEY UPDATE`);
+
+const selectLocked = statement<LockedCard>(`
+  SELECT ${CARD}, ${debtOf('cards.user_id')} AS debt,
+    (SELECT status FROM users WHERE users.id = cards.user_id) AS holder_status
+  FROM cards, LATERAL (SELECT * FROM card_balances WHERE card_id = cards.id LIMIT 1) AS balance
+  WHERE cards.id = ANY ($1::uuid[])`);
+
+/** Locks the holders' wallets, which guard their cards, and only then reads the cards. */
+export async function lockCards(
+  tx: Tx,
+  cardIds: string[],
+): Promise<{ wallets: WalletState[]; cards: LockedCard[] }> {
+  const wallets = await lockHolders(tx, cardIds);
+  const cards = await selectLocked(tx, cardIds);
+  // A card made between the two reads is not locked, so it counts as not there yet.
+  const locked = new Set(wallets.map(({ userId }) => userId));
+  return { wallets, cards: cards.filter(({ userId }) => locked.has(userId)) };
+}
+
+const updateCards = statement(`
+  UPDATE cards SET name = new.name, colour = new.colour, status = new.status, closing = new.closing,
+    open_until = "openUntil", controls = new.controls, usage = new.usage,
+    terminated_at = "terminatedAt", terminated_by = "terminatedBy"
+  FROM json_to_recordset($2) AS new (
+    id uuid, name text, colour text, status text, closing boolean, "openUntil" timestamptz,
+    controls jsonb, usage jsonb, "terminatedAt" timestamptz, "terminatedBy" text
+  ) WHERE cards.id = new.id AND cards.id = ANY ($1::uuid[])`);
+
+export async function saveCards(tx: Tx, cards: Card[]): Promise<void> {
+  const cardIds = cards.map(({ id }) => id);
+  await updateCards(tx, cardIds, JSON.stringify(cards));
+}
+
+/** Runs `change` on a locked card and saves what it leaves. Undefined when there is no such card. */
+export async function changeCard(
+  tx: Tx,
+  cardId: string,
+  change: (card: LockedCard) => Promise<void> | void,
+): Promise<Card | undefined> {
+  const { cards } = await lockCards(tx, [cardId]);
+  const [card] = cards;
+  if (!card) return undefined;
+  await change(card);
+  await saveCards(tx, cards);
+  return card;
+}

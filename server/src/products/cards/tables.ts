@@ -1,0 +1,172 @@
+import type {
+  CardActivity,
+  CardControls,
+  Decline,
+  VirtualCard,
+} from '@money-transfer/core/cards/api';
+import type { Cadence } from '@money-transfer/core/cards/rules';
+import type { ClearingNotice } from '@money-transfer/core/partners/issuer';
+import type { Generated } from 'kysely';
+
+/** Running counts, so that deciding a purchase never reads a card's history. */
+export interface Usage {
+  day: string;
+  dayKobo: number;
+  month: string;
+  monthKobo: number;
+  wrongCodes: number;
+  declinesInARow: number;
+  lastDecline: Decline | null;
+  /** Rises whenever the next decline would be news, and not a repeat of the last. */
+  round: number;
+  /** When the holder first asked for it to be terminated. */
+  closingSince?: string;
+}
+
+type Shown = 'id' | 'userId' | 'partnerCardId' | 'name' | 'colour' | 'last4' | 'brand';
+
+export interface CardRow extends Pick<VirtualCard, Shown | 'status' | 'closing' | 'terminatedBy'> {
+  /** A frozen card takes one purchase until then. */
+  openUntil: Date | null;
+  controls: CardControls;
+  usage: Usage;
+  createdAt: Date;
+  terminatedAt: Date | null;
+}
+
+export interface AuthorisationRow {
+  cardId: string;
+  id: string;
+  merchant: string;
+  amountKobo: number;
+  heldKobo: number;
+  capturedKobo: number;
+  /** Null when it was approved. */
+  reason: string | null;
+  createdAt: Date;
+}
+
+/** The latest charge of one merchant. It is a subscription once it has a cadence. */
+export interface Billing {
+  merchant: string;
+  amountKobo: number;
+  chargedAt: Date;
+  cadence: Cadence | null;
+  roseFromKobo: number | null;
+  nextDueAt: Date | null;
+}
+
+declare module '../../platform/db/tables' {
+  interface Tables {
+    cards: CardRow;
+    cardAuthorisations: AuthorisationRow;
+    /** Every capture, void, expiry and refund that has been booked, by the issuer's id. */
+    cardClearings: Pick<ClearingNotice, 'id' | 'cardId' | 'kind' | 'amountKobo'> & {
+      createdAt: Date;
+    };
+    cardActivity: Omit<CardActivity, 'attempts' | 'createdAt'> & {
+      cardId: string;
+      attempts: Generated<number>;
+      /** Declines with the same key are one row and one alert. */
+      repeatKey: string | null;
+      createdAt: Date;
+    };
+    cardBillings: Billing & {
+      cardId: string;
+      merchantKey: string;
+      /** When to look whether the card can pay the next charge. */
+      checkAt: Date | null;
+    };
+    cardSpending: {
+      cardId: string;
+      month: string;
+      merchantKey: string;
+      merchant: string;
+      spentKobo: number;
+      refundedKobo: number;
+    };
+  }
+}
+
+export const migrations = {
+  '040-cards': `
+    CREATE TABLE cards (
+      id uuid PRIMARY KEY REFERENCES card_balances,
+      user_id uuid NOT NULL,
+      partner_card_id text NOT NULL,
+      name text NOT NULL,
+      colour text NOT NULL,
+      last4 text NOT NULL CHECK (length(last4) <= 4),
+      brand text NOT NULL,
+      status text NOT NULL,
+      closing boolean NOT NULL CHECK (NOT closing OR status = 'frozen'),
+      open_until timestamptz,
+      controls jsonb NOT NULL,
+      usage jsonb NOT NULL,
+      created_at timestamptz NOT NULL,
+      terminated_at timestamptz,
+      terminated_by text
+    ) WITH (fillfactor = 70);
+    CREATE INDEX cards_user ON cards (user_id);
+    CREATE INDEX cards_closing ON cards (id) WHERE closing;
+
+    CREATE TABLE card_authorisations (
+      card_id uuid NOT NULL,
+      id text COLLATE "C" NOT NULL,
+      merchant text NOT NULL,
+      amount_kobo bigint NOT NULL,
+      held_kobo bigint NOT NULL CHECK (held_kobo BETWEEN 0 AND amount_kobo),
+      captured_kobo bigint NOT NULL,
+      reason text,
+      created_at timestamptz NOT NULL,
+      PRIMARY KEY (id, card_id)
+    );
+    CREATE INDEX card_holds ON card_authorisations (card_id, created_at) WHERE held_kobo > 0;
+    CREATE INDEX card_holds_by_age ON card_authorisations (created_at) WHERE held_kobo > 0;
+
+    CREATE TABLE card_clearings (
+      id text COLLATE "C" PRIMARY KEY,
+      card_id uuid NOT NULL,
+      kind text NOT NULL,
+      amount_kobo bigint NOT NULL,
+      created_at timestamptz NOT NULL
+    );
+
+    CREATE TABLE card_activity (
+      id uuid PRIMARY KEY,
+      card_id uuid NOT NULL,
+      kind text NOT NULL,
+      amount_kobo bigint NOT NULL,
+      merchant text,
+      transaction_id uuid,
+      decline jsonb,
+      attempts int NOT NULL DEFAULT 1,
+      repeat_key text COLLATE "C" UNIQUE,
+      created_at timestamptz NOT NULL
+    );
+    CREATE INDEX card_activity_feed ON card_activity (card_id, created_at, id);
+
+    CREATE TABLE card_billings (
+      card_id uuid NOT NULL,
+      merchant_key text NOT NULL,
+      merchant text NOT NULL,
+      amount_kobo bigint NOT NULL,
+      charged_at timestamptz NOT NULL,
+      cadence text,
+      rose_from_kobo bigint,
+      next_due_at timestamptz,
+      check_at timestamptz,
+      PRIMARY KEY (card_id, merchant_key)
+    );
+    CREATE INDEX card_billings_to_check ON card_billings (check_at) WHERE check_at IS NOT NULL;
+
+    CREATE TABLE card_spending (
+      card_id uuid NOT NULL,
+      month text COLLATE "C" NOT NULL,
+      merchant_key text NOT NULL,
+      merchant text NOT NULL,
+      spent_kobo bigint NOT NULL,
+      refunded_kobo bigint NOT NULL,
+      PRIMARY KEY (card_id, month, merchant_key)
+    );`,
+};

@@ -1,0 +1,74 @@
+// The alerts of card events that are not transactions.
+import type { Decline } from '@money-transfer/core/cards/api';
+import { adviseOn, declineLine } from '@money-transfer/core/cards/declines';
+import { cardTitle, WRONG_CODES_TO_FREEZE } from '@money-transfer/core/cards/rules';
+import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
+import type { NewAlert } from '../../outbox/record';
+import { plainName } from '../../money/wording/subjects';
+import type { Card } from './store';
+
+/** A merchant chooses its own name, which must not pass for our words, an amount or a link. */
+export const quoted = (merchant: string): string => `“${plainName(merchant)}”`;
+
+export const cardAlert = (card: Card, title: string, body: string): NewAlert => ({
+  userId: card.userId,
+  category: 'card',
+  title,
+  body,
+  link: { to: 'card', cardId: card.id },
+});
+
+export const withTopUp = (alert: NewAlert, cardId: string, amountKobo: number): NewAlert => ({
+  ...alert,
+  link: { to: 'fund_card', cardId, amountKobo },
+});
+
+export const holdAlert = (card: Card, merchant: string, amountKobo: number): NewAlert =>
+  cardAlert(
+    card,
+    'Card purchase approved',
+    `${formatNaira(amountKobo)} is on hold for ${quoted(merchant)}. ${cardTitle(card)} has ${formatNaira(card.availableKobo)} left.`,
+  );
+
+export const releaseAlert = (card: Card, merchant: string, amountKobo: number): NewAlert =>
+  cardAlert(
+    card,
+    'Hold released',
+    `${formatNaira(amountKobo)} held for ${quoted(merchant)} is back on ${cardTitle(card)}.`,
+  );
+
+export function declineAlert(card: Card, decline: Decline): NewAlert {
+  const { amountKobo, merchant, gapKobo = 0, owingCardId = card.id, lockedTo } = decline;
+  const line = declineLine({ ...decline, lockedTo: lockedTo && quoted(lockedTo) });
+  const alert = cardAlert(
+    card,
+    'Card declined',
+    `${line}. ${formatNaira(amountKobo)} at ${quoted(merchant)} on ${cardTitle(card)}. Declines are free.`,
+  );
+  return adviseOn(decline).remedy === 'fund' ? withTopUp(alert, owingCardId, gapKobo) : alert;
+}
+
+export const guessingAlert = (card: Card): NewAlert =>
+  cardAlert(
+    card,
+    'Card frozen for your safety',
+    `${cardTitle(card)} was tried with a wrong security code ${WRONG_CODES_TO_FREEZE} times. If that was not you, terminate it.`,
+  );
+
+export function owingAlert(card: Card): NewAlert {
+  const owedKobo = -card.availableKobo;
+  const body = `${cardTitle(card)} was charged more than it had. Add ${formatNairaShort(owedKobo)} to use your cards again. Your wallet was not touched.`;
+  return withTopUp(cardAlert(card, 'Card owes money', body), card.id, owedKobo);
+}
+
+export function terminationAlert(card: Card): NewAlert {
+  const what =
+    card.terminatedBy === 'issuer'
+      ? `The issuer closed ${cardTitle(card)}.`
+      : `${cardTitle(card)} can no longer be used.`;
+  const holds =
+    card.heldKobo > 0
+      ? ` ${formatNaira(card.heldKobo)} is still on hold. What merchants do not take goes to your wallet.`
+      : ' Any later refund goes to your wallet.';
+  return cardAlert(card, 'Card terminated', what + holds);
+}

@@ -1,0 +1,75 @@
+import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
+import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
+import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import { alertStatusChanges, recordAlerts } from '../../outbox/record';
+import type { Tx } from '../../platform/db/database';
+import { creditWallet } from '../../money/ledger/credit';
+import type { Services } from '../../app/services';
+import { lockOpenSwap } from './queries';
+import type { SwapRow } from './tables';
+
+/** Airtime beyond the quote is paid at the same rate, up to the limit of one swap. */
+export const payableKobo = ({ receivedKobo }: SwapRow): number =>
+  Math.min(receivedKobo, AMOUNT_RULES.swap.maxKobo);
+
+const payoutOf = (swap: SwapRow): number => applyRate(payableKobo(swap), swap.rateBasisPoints);
+
+/** The swap's one payout, for the airtime that arrived. Its wallet must be locked. */
+export async function payOut(tx: Tx, now: Date, swap: SwapRow, reason?: string): Promise<void> {
+  const { id, userId, network, senderPhone, rateBasisPoints } = swap;
+  const payoutKobo = payoutOf(swap);
+  const credited = await creditWallet(tx, now, {
+    userId,
+    sources: [{ from: 'biller', amountKobo: payoutKobo }],
+    transaction: {
+      type: 'swap',
+      counterparty: { name: formatPhone(senderPhone), phone: senderPhone, network },
+      detail: { swapId: id, airtimeKobo: payableKobo(swap), rateBasisPoints },
+    },
+  });
+  const transactionId = credited.transaction.id;
+  await tx
+    .updateTable('swaps')
+    .set({ status: 'paid', payoutKobo, transactionId, reason, dueAt: null })
+    .where('id', '=', id)
+    .execute();
+  await alertStatusChanges(tx, now, [credited]);
+}
+
+interface Ending {
+  reason: string;
+  /** The user ended it, so a rejection is no news to them. */
+  byUser?: boolean;
+}
+
+/** Ends a swap short of its amount. It pays for what arrived, and is rejected if nothing did. */
+export async function endWithin(
+  tx: Tx,
+  now: Date,
+  id: string,
+  { reason, byUser }: Ending,
+): Promise<void> {
+  const swap = await lockOpenSwap(tx, { id });
+  if (!swap) return;
+  if (payoutOf(swap) > 0) return payOut(tx, now, swap, reason);
+
+  await tx
+    .updateTable('swaps')
+    .set({ status: 'rejected', reason, dueAt: null })
+    .where('id', '=', id)
+    .execute();
+  if (byUser) return;
+  await recordAlerts(tx, now, [
+    {
+      userId: swap.userId,
+      category: 'money_in',
+      title: 'Airtime swap rejected',
+      body: `Your swap of ${formatNaira(swap.airtimeKobo)} ${NETWORK_NAMES[swap.network]} airtime was not paid. ${reason}`,
+      link: { to: 'swap', swapId: id },
+    },
+  ]);
+}
+
+export const endEarly = ({ db, clock }: Services, id: string, ending: Ending): Promise<void> =>
+  db.transaction().execute((tx) => endWithin(tx, clock.now(), id, ending));

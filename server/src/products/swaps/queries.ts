@@ -1,0 +1,57 @@
+import type { Page } from '@money-transfer/core/common/api';
+import type { Swap } from '@money-transfer/core/swaps/api';
+import type { Db, Tx } from '../../platform/db/database';
+import { readPage } from '../../platform/http/paging';
+import { notFound } from '../../platform/http/refusal';
+import { lockWallet } from '../../money/ledger/wallets';
+import type { Services } from '../../app/services';
+import type { SwapRow } from './tables';
+
+const PAGE_SIZE = 10;
+
+type Match = Partial<Pick<SwapRow, 'id' | 'userId' | 'reference' | 'senderPhone' | 'network'>>;
+
+export const presentSwap = ({ settings }: Services, row: SwapRow): Swap => ({
+  ...row,
+  sample: settings.mode === 'demo',
+  expiresAt: row.expiresAt.toISOString(),
+  createdAt: row.createdAt.toISOString(),
+});
+
+export const findSwap = (db: Db, match: Match): Promise<SwapRow | undefined> =>
+  db
+    .selectFrom('swaps')
+    .selectAll()
+    .where(({ and }) => and(match))
+    .executeTakeFirst();
+
+export const findOpenSwap = (db: Db, match: Match): Promise<SwapRow | undefined> =>
+  db
+    .selectFrom('swaps')
+    .selectAll()
+    .where(({ and }) => and(match))
+    .where('dueAt', 'is not', null)
+    .executeTakeFirst();
+
+/** An open swap as it stands once its wallet is locked, which is what guards its money. */
+export async function lockOpenSwap(tx: Tx, match: Match): Promise<SwapRow | undefined> {
+  const seen = await findOpenSwap(tx, match);
+  if (!seen) return undefined;
+  await lockWallet(tx, seen.userId);
+  return findOpenSwap(tx, { ...match, userId: seen.userId });
+}
+
+export async function readSwap(db: Db, userId: string, id: string): Promise<SwapRow> {
+  const swap = await findSwap(db, { id, userId });
+  if (!swap) throw notFound('swap');
+  return swap;
+}
+
+export function listSwaps(
+  services: Services,
+  userId: string,
+  cursor?: string,
+): Promise<Page<Swap>> {
+  const query = services.db.selectFrom('swaps').selectAll().where('userId', '=', userId);
+  return readPage(query, { cursor, size: PAGE_SIZE }, (row) => presentSwap(services, row));
+}

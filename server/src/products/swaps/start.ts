@@ -1,0 +1,123 @@
+import type { SwapRequest } from '@money-transfer/core/swaps/api';
+import { Done } from '@money-transfer/core/common/api';
+import { AMOUNT_RULES, amountProblem } from '@money-transfer/core/money/limits';
+import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
+import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
+import {
+  SwapTermsList,
+  type ExpectedSwap,
+  type SwapTerms,
+} from '@money-transfer/core/partners/swaps';
+import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
+import { signedOut } from '../../identity/auth/devices';
+import type { Session } from '../../identity/auth/session';
+import type { Db } from '../../platform/db/database';
+import { rateLimit } from '../../platform/http/rate-limits';
+import { partnerUnavailable, referenceReused, Refusal, refused } from '../../platform/http/refusal';
+import { newId } from '../../money/ledger/posting';
+import { lockWallet } from '../../money/ledger/wallets';
+import type { Services } from '../../app/services';
+import { findOpenSwap, findSwap } from './queries';
+import type { SwapRow } from './tables';
+
+const SWAP_LIFE_MS = HOUR_MS;
+
+/** For the routes that make us call the biller. */
+export const limitSwapCalls = rateLimit({ name: 'swaps', max: 60, windowMs: MINUTE_MS });
+
+export const swapsUnavailable = (): Refusal =>
+  partnerUnavailable('We cannot reach our airtime partner right now. Try again in a moment.');
+
+export async function fetchTerms(services: Services, userId: string): Promise<SwapTerms[]> {
+  await limitSwapCalls(services, userId);
+  const reply = await services.partners.call({
+    partner: 'biller',
+    path: '/swap-terms',
+    expect: SwapTermsList,
+  });
+  if (reply.outcome !== 'answered') throw swapsUnavailable();
+  return reply.body.terms;
+}
+
+/** The swap that this same request made before. Undefined when a new one may start. */
+async function findOriginal(
+  db: Db,
+  userId: string,
+  { reference, network, airtimeKobo }: SwapRequest,
+): Promise<SwapRow | undefined> {
+  // Read first, so that a twin request committing between the two reads counts as the original.
+  const open = await findOpenSwap(db, { userId });
+  const original = await findSwap(db, { userId, reference });
+  if (original?.network === network && original.airtimeKobo === airtimeKobo) return original;
+  if (original) throw referenceReused('swap');
+  // Airtime carries no reference, so two open swaps from one number could not be told apart.
+  if (open) throw new Refusal(409, 'swap_open', 'Finish your open swap before you start another.');
+  return undefined;
+}
+
+async function quote(services: Services, sender: Session, request: SwapRequest): Promise<SwapRow> {
+  const { reference, network, airtimeKobo, expectedPayoutKobo } = request;
+  const problem = amountProblem(AMOUNT_RULES.swap, airtimeKobo);
+  if (problem) throw refused('amount_not_allowed', problem, { field: 'airtimeKobo' });
+
+  const offered = await fetchTerms(services, sender.userId);
+  const terms = offered.find((candidate) => candidate.network === network);
+  if (!terms) {
+    const message = `We cannot take ${NETWORK_NAMES[network]} airtime at the moment.`;
+    throw refused('network_not_offered', message, { field: 'network' });
+  }
+  const payoutKobo = applyRate(airtimeKobo, terms.rateBasisPoints);
+  if (payoutKobo !== expectedPayoutKobo) {
+    const message = `The rate has changed. You would now get ${formatNaira(payoutKobo)}.`;
+    throw new Refusal(409, 'price_changed', message, { totalKobo: payoutKobo });
+  }
+
+  const createdAt = services.clock.now();
+  const expiresAt = after(createdAt, SWAP_LIFE_MS);
+  return {
+    ...terms,
+    id: newId(),
+    userId: sender.userId,
+    senderPhone: sender.phone,
+    reference,
+    airtimeKobo,
+    payoutKobo,
+    receivedKobo: 0,
+    status: 'submitted',
+    reason: null,
+    transactionId: null,
+    dueAt: expiresAt,
+    expiresAt,
+    createdAt,
+  };
+}
+
+/** Fixes today's rate for the user's verified number, and has the biller expect the airtime. */
+export async function startSwap(
+  services: Services,
+  sender: Session,
+  request: SwapRequest,
+): Promise<SwapRow> {
+  const { db, partners } = services;
+  const original = await findOriginal(db, sender.userId, request);
+  if (original) return original;
+
+  const swap = await quote(services, sender, request);
+  const { id, network, senderPhone, airtimeKobo, expiresAt } = swap;
+  const body: ExpectedSwap = {
+    id,
+    network,
+    senderPhone,
+    airtimeKobo,
+    expiresAt: expiresAt.toISOString(),
+  };
+  const reply = await partners.call({ partner: 'biller', path: '/swaps', body, expect: Done });
+  if (reply.outcome !== 'answered') throw swapsUnavailable();
+
+  return db.transaction().execute(async (tx) => {
+    if ((await lockWallet(tx, sender.userId)).closed) throw signedOut();
+    const twin = await findOriginal(tx, sender.userId, request);
+    if (!twin) await tx.insertInto('swaps').values(swap).execute();
+    return twin ?? swap;
+  });
+}

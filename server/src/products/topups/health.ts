@@ -1,0 +1,77 @@
+import type { NetworkCondition, NetworkHealth } from '@money-transfer/core/top-ups/api';
+import { NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
+import type { FailureCode } from '@money-transfer/core/partners/orders';
+import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import { statement } from '../../platform/db/statement';
+import type { Services } from '../../app/services';
+
+const WINDOW_MS = 15 * MINUTE_MS;
+const SLOW_AFTER_MS = 10 * SECOND_MS;
+const CACHE_MS = 2 * SECOND_MS;
+const TRANSACTIONS_READ = 2_000;
+const OUTCOMES_JUDGED = 10;
+const MIN_OUTCOMES = 3;
+
+/** A wrong number, a repeat or our own empty float says nothing about the network. */
+const NETWORK_FAULTS: FailureCode[] = ['declined', 'provider_down', 'cancelled'];
+
+// Ids rise with time, so the primary key finds the newest payments without an index of our own.
+// On a busy server those span only seconds, and the ones still waiting come from their orders.
+const selectOutcomes = statement<{ network: Network; outcome: NetworkCondition }>(`
+  SELECT network, outcome FROM (
+    SELECT id, counterparty->>'network' AS network, CASE
+      WHEN status <> 'successful' THEN 'failing'
+      WHEN updated_at - created_at >= $3::int * interval '1 millisecond' THEN 'slow'
+      ELSE 'ok'
+    END AS outcome
+    FROM (SELECT * FROM transactions ORDER BY id DESC LIMIT $4) AS newest
+    WHERE type IN ('airtime', 'data') AND created_at > $1
+      AND (status = 'successful' OR detail->>'failureCode' = ANY ($5::text[]))
+    UNION ALL
+    SELECT transaction_id, network, 'slow' FROM unnest($6::text[]) AS network, LATERAL (
+      SELECT * FROM orders WHERE lane = network ORDER BY due_at LIMIT $4
+    ) AS waiting
+    WHERE created_at > $1 AND created_at <= $2
+  ) AS outcomes
+  ORDER BY id DESC`);
+
+/** Three bad outcomes in a row, or half of the last ten, mark a network. Three good ones clear it. */
+function conditionOf(newestFirst: NetworkCondition[]): NetworkCondition {
+  const judged = newestFirst.slice(0, OUTCOMES_JUDGED);
+  const latest = judged.slice(0, MIN_OUTCOMES);
+  if (latest.length < MIN_OUTCOMES || latest.every((outcome) => outcome === 'ok')) return 'ok';
+
+  const troubled = judged.filter((outcome) => outcome !== 'ok');
+  if (latest.includes('ok') && troubled.length * 2 < judged.length) return 'ok';
+  const failures = troubled.filter((outcome) => outcome === 'failing');
+  return failures.length * 2 >= troubled.length ? 'failing' : 'slow';
+}
+
+async function measure({ db }: Services, now: Date): Promise<NetworkHealth> {
+  const rows = await selectOutcomes(
+    db,
+    after(now, -WINDOW_MS),
+    after(now, -SLOW_AFTER_MS),
+    SLOW_AFTER_MS,
+    TRANSACTIONS_READ,
+    NETWORK_FAULTS,
+    NETWORKS,
+  );
+  const conditions = NETWORKS.map((network) => [
+    network,
+    conditionOf(rows.filter((row) => row.network === network).map(({ outcome }) => outcome)),
+  ]);
+  return Object.fromEntries(conditions) as NetworkHealth;
+}
+
+/** The answer is the same for everyone, so a node works it out at most once in two seconds. */
+export function healthReader(services: Services): () => Promise<NetworkHealth> {
+  let latest: { until: Date; health: Promise<NetworkHealth> } | undefined;
+  return () => {
+    const now = services.clock.now();
+    if (!latest || latest.until <= now) {
+      latest = { until: after(now, CACHE_MS), health: measure(services, now) };
+    }
+    return latest.health;
+  };
+}

@@ -1,0 +1,70 @@
+import type { Counterparty } from '@money-transfer/core/money/api/transactions';
+import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
+import { NETWORK_NAMES, NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import { productOnSale } from '../../money/catalogue/products';
+import { requireAmount, stored, type PaymentKind } from '../../money/payments/kind';
+import { findReplacement, networkOf } from './bundles';
+
+const recipient = (phone: string, network: Network): Counterparty => ({
+  name: formatPhone(phone),
+  phone,
+  network,
+  providerName: NETWORK_NAMES[network],
+});
+
+export const airtimeKind: PaymentKind<'airtime'> = {
+  type: 'airtime',
+  partner: 'biller',
+  lanes: NETWORKS,
+
+  price(_services, _payer, { amountKobo, phone, network }) {
+    requireAmount(AMOUNT_RULES.airtime, amountKobo);
+    return { amountKobo, counterparty: recipient(phone, network), lane: network };
+  },
+
+  order: ({ id, amountKobo, counterparty }) => ({
+    type: 'airtime',
+    id,
+    amountKobo,
+    phone: stored(counterparty.phone),
+    network: stored(counterparty.network),
+  }),
+};
+
+export const dataKind: PaymentKind<'data'> = {
+  type: 'data',
+  partner: 'biller',
+  lanes: NETWORKS,
+
+  async price({ db }, _payer, { productId, phone }) {
+    const bundle = await productOnSale(
+      db,
+      'data',
+      productId,
+      async (withdrawn) => (await findReplacement(db, withdrawn))?.id,
+    );
+    const network = networkOf(bundle);
+    return {
+      amountKobo: bundle.priceKobo,
+      counterparty: recipient(phone, network),
+      detail: {
+        productId,
+        productCode: bundle.code,
+        productName: bundle.name,
+        allowanceMb: bundle.allowanceMb ?? undefined,
+        validityHours: bundle.validityHours ?? undefined,
+      },
+      lane: network,
+    };
+  },
+
+  order: ({ id, amountKobo, counterparty, detail }) => ({
+    type: 'data',
+    id,
+    amountKobo,
+    phone: stored(counterparty.phone),
+    network: stored(counterparty.network),
+    productCode: stored(detail.productCode),
+  }),
+};

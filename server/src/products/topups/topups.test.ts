@@ -1,0 +1,267 @@
+import { randomUUID } from 'node:crypto';
+import { naira } from '@money-transfer/core/money/naira';
+import { NETWORKS } from '@money-transfer/core/top-ups/networks';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, watDay } from '@money-transfer/core/common/time';
+import { describe, expect, it } from 'vitest';
+import { ok } from '../../../test/harness';
+import {
+  bundle,
+  DAD,
+  data,
+  get,
+  MONTHLY_2GB,
+  MUM,
+  paid,
+  products,
+  richUser,
+  world,
+} from '../../../test/worlds/top-ups';
+
+describe('the catalogue', () => {
+  it('has open-amount airtime and at least 25 sample bundles for each network', async () => {
+    const user = await world.createUser();
+    for (const network of NETWORKS) {
+      expect(await products(user, `category=airtime&provider=${network}`)).toMatchObject([
+        { priceKobo: null, minKobo: naira(50), maxKobo: naira(50_000) },
+      ]);
+      const bundles = await products(user, `category=data&provider=${network}`);
+      expect(bundles.length).toBeGreaterThanOrEqual(25);
+      expect(bundles.every((it) => it.sample && it.allowanceMb && it.validityHours)).toBe(true);
+      expect(bundles.flatMap((it) => it.restrictions)).toEqual(
+        expect.arrayContaining(['night', 'social']),
+      );
+    }
+  });
+
+  it('sells a bundle on its own network, whatever the prefix', async () => {
+    const user = await richUser();
+    const bought = await paid(user, data(user, await bundle(user), '0805 555 0202'));
+    expect(bought).toMatchObject({
+      status: 'successful',
+      amountKobo: naira(1_500),
+      detail: { productName: 'MTN 2 GB, 30 days', allowanceMb: 2048, validityHours: 720 },
+    });
+    expect(await world.orders(bought.id)).toMatchObject([
+      { type: 'data', phone: DAD, network: 'mtn', productCode: MONTHLY_2GB },
+    ]);
+  });
+
+  it('refuses a product that is unknown or is not a bundle', async () => {
+    const user = await richUser();
+    const [airtime] = await products(user, 'category=airtime');
+    for (const id of [randomUUID(), airtime.id]) {
+      expect(await user.pay(data(user, { id, priceKobo: naira(100) }))).toMatchObject({
+        status: 422,
+        body: { code: 'unknown_product', field: 'productId' },
+      });
+    }
+    expect(await user.balanceKobo()).toBe(naira(50_000));
+  });
+
+  it('asks again when a price has moved, and still answers a resend from before', async () => {
+    const user = await richUser();
+    const shown = await bundle(user);
+    const earlier = data(user, shown);
+    const { id } = await paid(user, earlier);
+    await world.control('bundles', { code: MONTHLY_2GB, price: '₦1,650' });
+
+    expect(await user.pay(data(user, shown))).toMatchObject({
+      status: 409,
+      body: { code: 'price_changed', totalKobo: naira(1_650) },
+    });
+    expect(await ok(user.pay(earlier))).toMatchObject({ id });
+    expect(await get(user, `again/${id}`)).toMatchObject({ phone: MUM, amountKobo: naira(1_650) });
+    expect(await user.balanceKobo()).toBe(naira(48_500));
+  });
+
+  it('offers the nearest bundle in place of a withdrawn one', async () => {
+    const user = await richUser();
+    const shown = await bundle(user);
+    const { id } = await paid(user, data(user, shown));
+    await world.control('bundles', { code: MONTHLY_2GB, withdrawn: true });
+    const nearest = await bundle(user, 'mtn-2765mb-720h');
+
+    expect(await bundle(user)).toBeUndefined();
+    expect(await user.pay(data(user, shown))).toMatchObject({
+      status: 422,
+      body: { code: 'product_withdrawn', replacementId: nearest.id },
+    });
+    expect(await get(user, `again/${id}`)).toMatchObject({
+      bundle: { active: false },
+      replacement: nearest,
+    });
+  });
+
+  it('follows, unannounced, an update that changes 38 bundles and removes 23', async () => {
+    const user = await richUser();
+    const before = await products(user, 'category=data');
+    for (const [index, { code, priceKobo }] of before.slice(0, 61).entries()) {
+      const change = index < 38 ? { priceKobo: priceKobo + 100 } : { withdrawn: true };
+      await world.control('bundles', { code, ...change, notify: false });
+    }
+    expect(await paid(user, data(user, before[0]))).toMatchObject({
+      status: 'reversed',
+      detail: { failureCode: 'product_unavailable' },
+    });
+
+    await world.advance(15 * MINUTE_MS);
+    const after = await products(user, 'category=data');
+    const formerKobo = new Map(before.map(({ id, priceKobo }) => [id, priceKobo]));
+    expect(after).toHaveLength(before.length - 23);
+    expect(after.filter((it) => it.priceKobo === formerKobo.get(it.id) + 100)).toHaveLength(38);
+  });
+});
+
+describe('people', () => {
+  it('are added, renamed and removed, under any form of their number', async () => {
+    const [user, other] = [await world.createUser(), await world.createUser()];
+    await ok(user.api.put('/top-ups/numbers/0803-555-0101', { network: 'glo' }));
+    await ok(user.api.put('/top-ups/numbers/2348035550101', { name: 'Mum' }));
+    const renamed = await ok(user.api.put(`/top-ups/numbers/${MUM}`, { name: ' Ìyá  Ṣadé ' }));
+    expect(renamed.numbers).toEqual([{ phone: MUM, name: 'Ìyá Ṣadé', network: 'glo' }]);
+    expect((await get(other, 'saved')).numbers).toEqual([]);
+    expect((await ok(user.api.delete('/top-ups/numbers/08035550101'))).numbers).toEqual([]);
+  });
+
+  it.each([
+    ['0803', { name: 'Mum' }, 'phone'],
+    [MUM, { name: '  ' }, 'name'],
+    [MUM, { name: 'a'.repeat(41) }, 'name'],
+    [MUM, { network: 'safaricom' }, 'network'],
+    [MUM, {}, undefined],
+  ])('refuses %s with %j', async (phone, change, field) => {
+    const user = await world.createUser();
+    const { status, body } = await user.api.put(`/top-ups/numbers/${phone}`, change);
+    expect([status, body.field]).toEqual([400, field]);
+  });
+
+  it('lists each recent purchase once, without failures or removed numbers', async () => {
+    const user = await richUser();
+    for (const amount of [350, 700, 350])
+      await paid(user, user.airtime(naira(amount), { phone: MUM }));
+    await paid(user, data(user, await bundle(user), DAD));
+    await world.control('switches', { payment: 'fail' });
+    for (const amount of [900, 900]) await paid(user, user.airtime(naira(amount)));
+    await ok(user.api.delete(`/top-ups/numbers/${DAD}`));
+
+    expect(await get(user, 'habits')).toMatchObject({
+      recent: [
+        { phone: DAD, bundle: { code: MONTHLY_2GB }, removed: true },
+        { phone: MUM, amountKobo: naira(350), removed: false, pending: false },
+        { phone: MUM, amountKobo: naira(700) },
+      ],
+      usualAmountsKobo: [100, 200, 350, 500, 1_000, 2_000].map(naira),
+    });
+
+    await world.control('switches', { payment: 'succeed' });
+    await world.advance(SECOND_MS);
+    await paid(user, user.airtime(naira(100), { phone: DAD }));
+    expect((await get(user, 'habits')).recent[0]).toMatchObject({ phone: DAD, removed: false });
+  });
+
+  it("never shows one user's purchase to another", async () => {
+    const [user, other] = [await richUser(), await world.createUser()];
+    const { id } = await paid(user, user.airtime(naira(100)));
+    expect((await other.api.get(`/top-ups/again/${id}`)).status).toBe(404);
+    expect((await get(other, 'habits')).recent).toEqual([]);
+  });
+
+  it('keeps favourite bundles', async () => {
+    const user = await world.createUser();
+    const path = `/top-ups/favourites/${(await bundle(user)).id}`;
+    await ok(user.api.put(path, {}));
+    expect((await ok(user.api.put(path, {}))).favouriteIds).toHaveLength(1);
+    expect((await ok(user.api.delete(path))).favouriteIds).toEqual([]);
+    expect((await user.api.put(`/top-ups/favourites/${randomUUID()}`, {})).status).toBe(422);
+  });
+});
+
+describe('expiry reminders', () => {
+  const remindersOf = (user) =>
+    world.db
+      .selectFrom('alerts')
+      .select(['title', 'link'])
+      .where('userId', '=', user.id)
+      .where('category', '=', 'reminder')
+      .orderBy('title')
+      .execute();
+  const advanceTo = (days, time) => {
+    const day = watDay(new Date(world.clock.now().getTime() + days * DAY_MS));
+    return world.advance(Date.parse(`${day}T${time}+01:00`) - world.clock.now().getTime());
+  };
+
+  it('come once, on the morning before the bundle ends, and pay nothing', async () => {
+    const user = await richUser();
+    await ok(user.api.put(`/top-ups/numbers/${MUM}`, { name: 'Mum' }));
+    const monthly = await bundle(user);
+    const { id } = await paid(user, data(user, monthly));
+    for (const phone of [DAD, user.phone]) await paid(user, data(user, monthly, phone));
+
+    await advanceTo(29, '08:50');
+    expect(await remindersOf(user)).toEqual([]);
+    await advanceTo(0, '09:00');
+    const sent = await remindersOf(user);
+    expect(sent).toMatchObject([
+      { title: "Mum's 2 GB should end tomorrow", link: { to: 'buy_again', transactionId: id } },
+      { title: 'The 2 GB on 0805 555 0202 should end tomorrow' },
+      { title: 'Your 2 GB should end tomorrow' },
+    ]);
+    await world.advance(HOUR_MS);
+    expect(await remindersOf(user)).toEqual(sent);
+    expect(await user.balanceKobo()).toBe(naira(45_500));
+  });
+
+  it('skip what was refunded, renewed, bought for a day or switched off', async () => {
+    const [user, quiet] = [await richUser(), await richUser()];
+    const weekly = await bundle(user, 'mtn-1024mb-168h');
+    const refunded = await paid(user, data(user, weekly, DAD));
+    await paid(user, data(user, weekly, MUM));
+    await paid(user, data(user, await bundle(user, 'mtn-1024mb-24h'), user.phone));
+    await paid(quiet, data(quiet, weekly));
+
+    await world.advance(2 * HOUR_MS);
+    await world.control('notice', { transactionId: refunded.id, outcome: 'failed' });
+    await paid(user, data(user, await bundle(user), MUM));
+    expect((await ok(quiet.api.put('/top-ups/reminders', { on: false }))).remindersOn).toBe(false);
+    await advanceTo(6, '10:00');
+    expect([await remindersOf(user), await remindersOf(quiet)]).toEqual([[], []]);
+  });
+
+  it('count from the delivery when that came days after the payment', async () => {
+    const user = await richUser();
+    await world.control('top-ups', { mtn: 'stuck' });
+    const { id } = await paid(user, data(user, await bundle(user, 'mtn-1024mb-168h')));
+    await advanceTo(2, '12:00');
+    await world.control('notice', { transactionId: id, outcome: 'successful' });
+    await advanceTo(5, '12:00');
+    expect(await remindersOf(user)).toEqual([]);
+    await advanceTo(1, '12:00');
+    expect(await remindersOf(user)).toHaveLength(1);
+  });
+});
+
+describe('spending', () => {
+  it('adds up deliveries by West Africa Time month and by person', async () => {
+    const user = await richUser();
+    await world.advance(Date.parse('2027-12-31T23:30:00+01:00') - world.clock.now().getTime());
+    await paid(user, user.airtime(naira(200), { phone: DAD }));
+    await world.advance(HOUR_MS);
+    await paid(user, user.airtime(naira(300), { phone: MUM }));
+    await paid(user, data(user, await bundle(user)));
+    await world.control('switches', { payment: 'fail' });
+    await paid(user, user.airtime(naira(900)));
+
+    const { months, people, complete } = await get(user, 'spending');
+    expect(months.slice(0, 2)).toEqual([
+      { month: '2028-01', airtimeKobo: naira(300), dataKobo: naira(1_500) },
+      { month: '2027-12', airtimeKobo: naira(200), dataKobo: 0 },
+    ]);
+    expect([months.at(-1).month, complete]).toEqual(['2027-08', true]);
+    expect(people).toEqual([
+      { phone: MUM, totalKobo: naira(1_800) },
+      { phone: DAD, totalKobo: naira(200) },
+    ]);
+  });
+});
+
+// Last, because it leaves calls hanging until the sandbox closes.
