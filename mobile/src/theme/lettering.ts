@@ -32,7 +32,14 @@ export type TextVariant = keyof typeof TYPE_SCALE;
 
 export const maxScaleOf = (variant: TextVariant): number => TYPE_SCALE[variant][3];
 
-/** Bricolage lacks ṣ, ɓ and ƙ and misplaces some tone marks, so names take the system font. */
+// The letters that the font files hold. They hold tone marks too, but misplace them.
+const DRAWN = 'A-Za-zªºÀ-ćĊ-ēĖ-ěĞ-ģĦ-īĮ-ĳĶķĹ-ľŁ-ňŊ-ōŐ-śŞ-šŤťŨ-žƠơƯưǍǎȘ-țẀ-ẅẞẠ-ỹ';
+const UNDRAWN = new RegExp(`(?![${DRAWN}])[\\p{L}\\p{M}]`, 'u');
+
+/** Bricolage lacks ṣ, ɓ and ƙ, among others. A text with one is set whole in the system font. */
+export const needsSystemFont = (text: unknown): boolean =>
+  typeof text === 'string' && UNDRAWN.test(text);
+
 export function lettering(variant: TextVariant, weight?: Weight, systemFont = false): TextStyle {
   const [fontSize, lineHeight, usualWeight] = TYPE_SCALE[variant];
   const fontWeight = weight ?? usualWeight;

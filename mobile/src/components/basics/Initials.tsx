@@ -12,7 +12,6 @@ export function Initials({ name, size = 44 }: { name: string; size?: number }): 
       <Text
         variant={size > 56 ? 'heading' : 'label'}
         weight={600}
-        systemFont
         maxFontSizeMultiplier={1}
         style={{ color: ink }}
       >

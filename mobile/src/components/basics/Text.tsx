@@ -5,7 +5,13 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { lettering, maxScaleOf, type TextVariant, type Weight } from '../../theme/lettering';
+import {
+  lettering,
+  maxScaleOf,
+  needsSystemFont,
+  type TextVariant,
+  type Weight,
+} from '../../theme/lettering';
 import type { ColourName } from '../../theme/palette';
 import { enlargeable } from '../../theme/text-scale';
 import { useTheme } from '../../theme/useTheme';
@@ -16,8 +22,6 @@ export interface TextProps extends NativeTextProps {
   colour?: ColourName;
   weight?: Weight;
   align?: 'left' | 'center' | 'right';
-  /** For people's names and anything else that people typed. */
-  systemFont?: boolean;
   maxFontSizeMultiplier?: number;
 }
 
@@ -32,7 +36,6 @@ export function Text({
   colour = 'text',
   weight,
   align,
-  systemFont,
   maxFontSizeMultiplier = maxScaleOf(variant),
   style,
   ...rest
@@ -40,6 +43,7 @@ export function Text({
   const { colours } = useTheme();
   const maxScale = Math.min(maxFontSizeMultiplier, use(TextScaleLimitContext));
   const color = colours[colour];
+  const systemFont = [rest.children].flat().some(needsSystemFont);
   const look = lookFor(`${variant} ${weight} ${systemFont} ${maxScale} ${color} ${align}`, () => ({
     ...enlargeable(lettering(variant, weight, systemFont), maxScale),
     color,

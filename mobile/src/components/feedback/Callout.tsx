@@ -22,7 +22,6 @@ interface CalloutProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => unknown };
-  systemFont?: boolean;
 }
 
 /** A message that stays on the page, with its remedy where there is one. */
@@ -32,7 +31,6 @@ export function Callout({
   tone = 'brand',
   icon = TONE_ICONS[tone],
   action,
-  systemFont,
 }: CalloutProps): ReactElement {
   const { fill, ink } = useTheme().tones[tone];
   const { cramped } = useRoom();
@@ -44,13 +42,11 @@ export function Callout({
       {!cramped && <Icon name={icon} size={20} ink={ink} />}
       <View style={styles.words}>
         {!!title && (
-          <Text weight={600} systemFont={systemFont} style={{ color: ink }}>
+          <Text weight={600} style={{ color: ink }}>
             {title}
           </Text>
         )}
-        <Text systemFont={systemFont} style={{ color: ink }}>
-          {message}
-        </Text>
+        <Text style={{ color: ink }}>{message}</Text>
         {action && (
           <Tap onPress={() => action.onPress()} style={styles.action}>
             <Text weight={700} style={{ color: ink, textDecorationLine: 'underline' }}>

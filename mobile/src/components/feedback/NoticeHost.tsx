@@ -25,7 +25,7 @@ function Notice({ text1, text2, props, onPress }: ToastConfigParams<{ tone: Tone
           {text1}
         </Text>
         {!!text2 && (
-          <Text variant="caption" systemFont style={{ color: ink }}>
+          <Text variant="caption" style={{ color: ink }}>
             {text2}
           </Text>
         )}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { lettering } from '../../theme/lettering';
+import { lettering, needsSystemFont } from '../../theme/lettering';
 import { SPACE } from '../../theme/metrics';
 import { enlargeable } from '../../theme/text-scale';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -14,8 +14,6 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** For people's names and free text. */
-  systemFont?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -29,7 +27,6 @@ export function TextField({
   hint,
   leading,
   trailing,
-  systemFont,
   onFocus,
   onBlur,
   style,
@@ -39,7 +36,7 @@ export function TextField({
   const { colours, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   const { lineHeight, ...font } = enlargeable(
-    lettering('input', undefined, systemFont),
+    lettering('input', undefined, needsSystemFont(input.value)),
     MAX_FIELD_SCALE,
   );
   return (

@@ -11,17 +11,9 @@ export interface DetailRowProps {
   /** Adds a button that copies this text. */
   copy?: string;
   strong?: boolean;
-  /** The value is a person's name or words. */
-  systemFont?: boolean;
 }
 
-export function DetailRow({
-  label,
-  value,
-  copy,
-  strong,
-  systemFont,
-}: DetailRowProps): ReactElement {
+export function DetailRow({ label, value, copy, strong }: DetailRowProps): ReactElement {
   const { cramped } = useRoom();
   return (
     <View style={styles.row}>
@@ -29,7 +21,7 @@ export function DetailRow({
         <Text colour="muted" style={!cramped && styles.label}>
           {label}
         </Text>
-        <Text weight={strong ? 700 : 500} systemFont={systemFont} style={!cramped && styles.value}>
+        <Text weight={strong ? 700 : 500} style={!cramped && styles.value}>
           {value}
         </Text>
       </View>

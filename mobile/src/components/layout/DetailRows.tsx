@@ -12,8 +12,8 @@ interface DetailRowsProps {
 export function DetailRows({ rows, bare }: DetailRowsProps): ReactElement {
   return (
     <Panel ruled bare={bare}>
-      {rows.map(({ isUserText, ...row }, index) => (
-        <DetailRow key={index} systemFont={isUserText} {...row} />
+      {rows.map((row, index) => (
+        <DetailRow key={index} {...row} />
       ))}
     </Panel>
   );

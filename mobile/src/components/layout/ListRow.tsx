@@ -20,8 +20,6 @@ export interface ListRowProps {
   action?: ReactNode;
   onPress?: () => unknown;
   destructive?: boolean;
-  /** The title is a person's name. */
-  systemFont?: boolean;
 }
 
 export function ListRow({
@@ -34,7 +32,6 @@ export function ListRow({
   action,
   onPress,
   destructive,
-  systemFont,
 }: ListRowProps): ReactElement {
   const chevron = onPress && !action && !value && (
     <Icon name="chevron-right" size={20} colour="muted" />
@@ -49,7 +46,7 @@ export function ListRow({
     <>
       {!cramped && mark}
       <View style={styles.words}>
-        <Text variant="label" colour={destructive ? 'negative' : 'text'} systemFont={systemFont}>
+        <Text variant="label" colour={destructive ? 'negative' : 'text'}>
           {title}
         </Text>
         {!!subtitle && (

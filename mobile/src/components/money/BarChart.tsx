@@ -24,7 +24,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
       {bars.map(({ label, amountKobo }, index) => (
         <Stack key={index} gap="xs" role="listitem" accessible>
           <Stack row={!cramped} gap={cramped ? 'xs' : 'sm'}>
-            <Text systemFont numberOfLines={1} style={!cramped && styles.label}>
+            <Text numberOfLines={1} style={!cramped && styles.label}>
               {label}
             </Text>
             <Text weight={600}>{formatNairaShort(amountKobo)}</Text>

@@ -28,7 +28,7 @@ export function MoneyRow(props: MoneyRowProps): ReactElement {
     <Tap aria-label={spoken} onPress={onPress} style={cramped ? styles.stacked : styles.row}>
       {roomy && <IconBadge icon={icon} tone={tone} />}
       <View style={[styles.words, !cramped && styles.fill]}>
-        <Text variant="label" systemFont numberOfLines={cramped ? 3 : 2}>
+        <Text variant="label" numberOfLines={cramped ? 3 : 2}>
           {title}
         </Text>
         {note}

@@ -45,7 +45,7 @@ export const TransactionRow = memo(function TransactionRow({
       title={title}
       note={
         !!card && (
-          <Text variant="caption" colour="brand" systemFont numberOfLines={1}>
+          <Text variant="caption" colour="brand" numberOfLines={1}>
             {card}
           </Text>
         )

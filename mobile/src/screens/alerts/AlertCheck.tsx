@@ -57,7 +57,6 @@ export function AlertCheck(): ReactElement {
           label="Message or reference"
           hint="The first 8 characters of a reference are enough. A bank’s session ID works too."
           multiline
-          systemFont
           autoCapitalize="none"
           autoCorrect={false}
         />

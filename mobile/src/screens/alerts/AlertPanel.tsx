@@ -40,9 +40,7 @@ export function AlertWords({ alert, unread }: { alert: Alert; unread?: boolean }
           </Text>
           {unread && <View style={styles.dot} />}
         </Stack>
-        <Text systemFont colour={unread ? 'text' : 'muted'}>
-          {alert.body}
-        </Text>
+        <Text colour={unread ? 'text' : 'muted'}>{alert.body}</Text>
       </Stack>
     </Stack>
   );

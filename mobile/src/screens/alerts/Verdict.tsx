@@ -28,7 +28,6 @@ export function Verdict({ result }: { result: CheckResult }): ReactElement {
               {
                 label: transaction.direction === 'in' ? 'Sender' : 'Paid to',
                 value: formatPhone(transaction.counterparty.name),
-                isUserText: true,
               },
               { label: 'Time', value: formatMoment(transaction.createdAt) },
             ]}

@@ -16,7 +16,6 @@ export function PasswordField<Typed extends FieldValues, Read>({
       autoCorrect={false}
       autoComplete={isNew ? 'new-password' : 'current-password'}
       hint={isNew ? `At least ${PASSWORD_MIN_LENGTH} characters.` : undefined}
-      systemFont
       trailing={
         <IconButton
           icon={isShown ? 'eye-off' : 'eye'}

@@ -28,7 +28,7 @@ const READERS = {
   password: readNewPassword,
 };
 
-const NAME_FIELD = { autoCapitalize: 'words', autoCorrect: false, systemFont: true } as const;
+const NAME_FIELD = { autoCapitalize: 'words', autoCorrect: false } as const;
 
 export function SignUp({ navigation }: SignedOutProps<'SignUp'>): ReactElement {
   const form = useReaderForm(READERS);

@@ -41,12 +41,7 @@ export function CustomerField<
       {check.isAsked && (
         <NameCheck lookup={check.lookup}>
           {(found) => (
-            <Callout
-              tone="positive"
-              systemFont
-              title={found.customerName}
-              message={describe(found)}
-            />
+            <Callout tone="positive" title={found.customerName} message={describe(found)} />
           )}
         </NameCheck>
       )}

@@ -76,7 +76,7 @@ export function MeterPayment(): ReactElement {
       purchase: { type: 'electricity', amountKobo, lookupId: customer.lookupId },
       amountKobo,
       rows: [
-        { label: 'Customer', value: customer.customerName, isUserText: true },
+        { label: 'Customer', value: customer.customerName },
         { label: 'Meter', value: `${meterNumber} · ${meterType}` },
         { label: 'Company', value: company.name },
       ],

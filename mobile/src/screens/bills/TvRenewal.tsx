@@ -57,7 +57,7 @@ export function TvRenewal(): ReactElement {
       purchase: { type: 'cable', productId: bouquet.id, lookupId: customer.lookupId },
       amountKobo: bouquet.priceKobo,
       rows: [
-        { label: 'Customer', value: customer.customerName, isUserText: true },
+        { label: 'Customer', value: customer.customerName },
         { label: 'Smartcard', value: smartcard.smartcardNumber },
         { label: 'Bouquet', value: bouquet.name },
       ],

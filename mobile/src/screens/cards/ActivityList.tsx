@@ -50,10 +50,7 @@ export function ActivityList({ card, moves }: CardProps & { moves: CardMoves }):
           >
             <DetailRows
               bare
-              rows={[
-                { label: 'Card', value: cardTitle(card), isUserText: true },
-                ...(shown?.rows ?? []),
-              ]}
+              rows={[{ label: 'Card', value: cardTitle(card) }, ...(shown?.rows ?? [])]}
             />
           </Sheet>
         </>

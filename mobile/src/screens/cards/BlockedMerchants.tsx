@@ -40,7 +40,6 @@ export function BlockedMerchants({ card }: CardProps): ReactElement {
           {merchants.map((name) => (
             <ListRow
               key={name}
-              systemFont
               title={name}
               action={
                 <Button
@@ -72,7 +71,6 @@ export function BlockedMerchants({ card }: CardProps): ReactElement {
           hint="Its whole name, as your card's activity shows it."
           error={adding.problem}
           maxLength={400}
-          systemFont
           onSubmitEditing={adding.submit}
         />
         <Button

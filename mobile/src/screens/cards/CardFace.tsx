@@ -59,7 +59,6 @@ export function CardFace(props: CardFaceProps): ReactElement {
         <Text
           variant="label"
           colour="onHero"
-          systemFont
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
           style={styles.name}

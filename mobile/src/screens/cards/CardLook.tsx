@@ -38,7 +38,7 @@ export function CardLook({ card }: CardProps): ReactElement {
         />
         <ColourChoice value={colour} onChange={setColour} />
       </Stack>
-      <FormField control={form.control} name="name" label="Card name" maxLength={48} systemFont />
+      <FormField control={form.control} name="name" label="Card name" maxLength={48} />
     </Page>
   );
 }

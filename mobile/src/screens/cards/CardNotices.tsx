@@ -49,7 +49,6 @@ export function CardNotices({ card, moves }: CardProps & { moves: CardMoves }): 
       )}
       {lastDecline && isInUse(card) && balance >= 0 && (
         <Callout
-          systemFont
           tone="waiting"
           title={`Declined: ${adviseOn(lastDecline).cause}`}
           message={

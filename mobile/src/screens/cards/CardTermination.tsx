@@ -40,7 +40,7 @@ export function CardTermination({ card }: CardProps): ReactElement {
       <Stack gap="md">
         <DetailRows
           rows={[
-            { label: 'Card', value: cardTitle(card), isUserText: true },
+            { label: 'Card', value: cardTitle(card) },
             { label: 'Returns now', value: returning, strong: true },
             { label: 'On hold', value: formatNaira(card.held) },
             ...(card.balance < 0
@@ -61,7 +61,6 @@ export function CardTermination({ card }: CardProps): ReactElement {
               {items.map((item) => (
                 <ListRow
                   key={item.merchant}
-                  systemFont
                   icon="repeat"
                   title={item.merchant}
                   subtitle={priceOf(item)}

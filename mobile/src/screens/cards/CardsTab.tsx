@@ -107,7 +107,6 @@ function TerminatedCards({ cards }: { cards: VirtualCard[] }): ReactElement | nu
         {cards.map((card) => (
           <ListRow
             key={card.id}
-            systemFont
             leading={
               <IconBadge icon="credit-card" tone={card.balance < 0 ? 'negative' : 'neutral'} />
             }

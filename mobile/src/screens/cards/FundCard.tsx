@@ -56,7 +56,7 @@ function FundingForm({ card, suggestedKobo, onSent }: FundingFormProps): ReactEl
     pay({
       purchase: { type: 'card_fund', amountKobo, cardId: card.id },
       amountKobo,
-      rows: [{ label: 'Card', value: cardTitle(card), isUserText: true }],
+      rows: [{ label: 'Card', value: cardTitle(card) }],
     }),
   );
 

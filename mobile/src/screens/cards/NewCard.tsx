@@ -51,7 +51,7 @@ export function NewCard(): ReactElement {
       purchase: { type: 'card_create', amountKobo, name, colour },
       amountKobo,
       feeKobo: CARD_CREATION_FEE_KOBO,
-      rows: [{ label: 'New card', value: name, isUserText: true }],
+      rows: [{ label: 'New card', value: name }],
       warnings: [FOREIGN_WARNING],
     }),
   );
@@ -84,7 +84,6 @@ export function NewCard(): ReactElement {
           label="Card name (optional)"
           placeholder="Shopping, Streaming, School"
           maxLength={48}
-          systemFont
         />
         <AmountField
           control={control}

@@ -23,7 +23,7 @@ export function RevealedDetails({ secrets, secondsLeft }: RevealedDetailsProps):
           },
           { label: 'Expiry', value: expiry, copy: expiry },
           { label: 'Security code', value: securityCode, copy: securityCode },
-          { label: 'Name', value: nameOnCard, copy: nameOnCard, isUserText: true },
+          { label: 'Name', value: nameOnCard, copy: nameOnCard },
           { label: 'Billing address', value: billingAddress, copy: billingAddress },
         ]}
       />

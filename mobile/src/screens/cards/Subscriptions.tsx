@@ -78,7 +78,6 @@ function SubscriptionRow({
   return (
     <View>
       <ListRow
-        systemFont
         title={merchant}
         subtitle={`${priceOf(subscription)} · ${blocked ? 'Blocked' : `Next on ${formatDay(nextDueAt)}`}`}
         action={

@@ -53,7 +53,6 @@ export function CardLine({ card }: CardProps): ReactElement {
   return (
     <Panel ruled>
       <ListRow
-        systemFont
         leading={
           <View style={[styles.miniature, { backgroundColor: CARD_FACES[card.colour].pattern }]} />
         }

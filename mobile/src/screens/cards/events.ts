@@ -42,7 +42,7 @@ const receipt = (
   createdAt: string,
   more: ReceiptRow[],
 ): ReceiptRow[] => [
-  { label: 'Merchant', value: merchant, isUserText: true },
+  { label: 'Merchant', value: merchant },
   { label: 'Amount', value: formatNaira(amountKobo) },
   ...more,
   { label: 'Date', value: `${formatMoment(createdAt)} WAT` },

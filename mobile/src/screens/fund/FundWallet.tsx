@@ -44,7 +44,7 @@ function AccountDetails({ wallet }: { wallet: Wallet }): ReactElement {
         <DetailRows
           rows={[
             { label: 'Bank', value: bank },
-            { label: 'Account name', value: accountName, isUserText: true },
+            { label: 'Account name', value: accountName },
           ]}
         />
       </Stack>

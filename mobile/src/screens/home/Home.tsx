@@ -22,7 +22,7 @@ export function Home(): ReactElement {
   const header = (
     <Stack row gap="sm" style={styles.header}>
       <Wordmark markOnly />
-      <Text role="heading" variant="title" systemFont numberOfLines={1} style={styles.greeting}>
+      <Text role="heading" variant="title" numberOfLines={1} style={styles.greeting}>
         {overview.data ? `Hello, ${overview.data.user.firstName}` : 'Hello'}
       </Text>
       <View style={styles.actions}>

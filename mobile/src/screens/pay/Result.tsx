@@ -86,7 +86,7 @@ export function Result({ route, navigation }: ScreenProps<'Result'>): ReactEleme
         </Text>
         <Text variant="balance">{formatNaira(draftTotalKobo(attempt.draft))}</Text>
         {single && (
-          <Text variant="label" align="center" systemFont>
+          <Text variant="label" align="center">
             {transactionTitle(single)}
           </Text>
         )}

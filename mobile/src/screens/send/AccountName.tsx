@@ -34,7 +34,6 @@ export function AccountName({ account, lookup }: AccountNameProps): ReactElement
       {({ lookupId, accountName }) => (
         <Callout
           tone="positive"
-          systemFont
           message={accountName}
           action={
             isSaved

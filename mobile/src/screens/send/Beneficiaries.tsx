@@ -51,13 +51,7 @@ export function Beneficiaries({
               style={styles.person}
             >
               <Initials name={beneficiary.accountName} size={48} />
-              <Text
-                variant="caption"
-                systemFont
-                align="center"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-              >
+              <Text variant="caption" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {beneficiary.accountName}
               </Text>
               <Text variant="caption" colour="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>

@@ -45,7 +45,6 @@ export function BeneficiarySheet({
         {saved.map((beneficiary) => (
           <ListRow
             key={beneficiary.id}
-            systemFont
             leading={<Initials name={beneficiary.accountName} />}
             title={beneficiary.accountName}
             subtitle={`${beneficiary.accountNumber} · ${beneficiary.bankName}`}

@@ -66,9 +66,9 @@ export function Send(): ReactElement {
       amountKobo,
       feeKobo: transferFeeKobo(amountKobo),
       rows: [
-        { label: 'Recipient', value: lookup.data.accountName, isUserText: true },
+        { label: 'Recipient', value: lookup.data.accountName },
         { label: 'Account', value: [accountNumber, bank?.name].filter(Boolean).join(' · ') },
-        ...(narration ? [{ label: 'Narration', value: narration, isUserText: true }] : []),
+        ...(narration ? [{ label: 'Narration', value: narration }] : []),
       ],
     });
   });
@@ -127,7 +127,6 @@ export function Send(): ReactElement {
               label="Narration (optional)"
               placeholder="What is it for?"
               maxLength={2 * NARRATION_MAX_LENGTH}
-              systemFont
             />
           </Stack>
         )}

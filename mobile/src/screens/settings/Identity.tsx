@@ -18,12 +18,12 @@ export function Identity(): ReactElement | null {
   return (
     <Stack row={!cramped}>
       <View aria-hidden style={styles.avatar}>
-        <Text variant="heading" weight={600} colour="onHero" systemFont maxFontSizeMultiplier={1}>
+        <Text variant="heading" weight={600} colour="onHero" maxFontSizeMultiplier={1}>
           {initialOf(user.firstName) + initialOf(user.lastName)}
         </Text>
       </View>
       <View style={!cramped && styles.words}>
-        <Text variant="title" systemFont>
+        <Text variant="title">
           {user.firstName} {user.lastName}
         </Text>
         <Text colour="muted">{formatPhone(user.phone)}</Text>

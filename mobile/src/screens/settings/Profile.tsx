@@ -22,10 +22,10 @@ function Details({ user, wallet }: Overview): ReactElement {
   return (
     <>
       <Panel ruled>
-        <DetailRow label="First name" value={user.firstName} systemFont />
-        <DetailRow label="Last name" value={user.lastName} systemFont />
+        <DetailRow label="First name" value={user.firstName} />
+        <DetailRow label="Last name" value={user.lastName} />
         <DetailRow label="Phone" value={formatPhone(user.phone)} />
-        <DetailRow label="Email" value={user.email} systemFont />
+        <DetailRow label="Email" value={user.email} />
         {accountNumber && (
           <DetailRow label="Account number" value={accountNumber} copy={accountNumber} />
         )}

@@ -12,11 +12,9 @@ export function Bubble({ author, agentName, body, createdAt }: TicketMessage): R
   return (
     <View style={[styles.message, { alignItems: isMine ? 'flex-end' : 'flex-start' }]}>
       <View style={[styles.bubble, isMine ? styles.mine : styles.theirs]}>
-        <Text systemFont selectable>
-          {body}
-        </Text>
+        <Text selectable>{body}</Text>
       </View>
-      <Text variant="caption" colour="muted" systemFont>
+      <Text variant="caption" colour="muted">
         {isMine ? 'You' : `${agentName}, Support`} · {formatMoment(createdAt)}
       </Text>
     </View>

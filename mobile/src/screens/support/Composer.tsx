@@ -45,7 +45,6 @@ export function Composer({ ticketId }: { ticketId: string }): ReactElement {
         label="Your message"
         labelHidden
         placeholder="Write a message"
-        systemFont
         multiline
         hint={lengthHint(message)}
         trailing={send}

@@ -44,7 +44,6 @@ export function NewTicket({ route, navigation }: ScreenProps<'NewTicket'>): Reac
           control={control}
           name="subject"
           label="Subject"
-          systemFont
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('message')}
         />
@@ -53,7 +52,6 @@ export function NewTicket({ route, navigation }: ScreenProps<'NewTicket'>): Reac
           name="message"
           label="Message"
           placeholder="Tell us what happened"
-          systemFont
           multiline
           hint={lengthHint(message) ?? 'We never ask for your PIN, password or SMS code.'}
         />

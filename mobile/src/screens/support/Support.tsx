@@ -39,7 +39,6 @@ export function Support(): ReactElement {
                   <ListRow
                     key={id}
                     title={subject}
-                    systemFont
                     subtitle={formatMoment(updatedAt)}
                     value={<TicketPill status={status} />}
                     onPress={() => goTo('Ticket', { ticketId: id })}

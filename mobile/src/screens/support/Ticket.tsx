@@ -25,7 +25,7 @@ function Thread({ subject, status, transaction, messages }: TicketThread): React
   return (
     <>
       <Stack row gap="md" style={styles.head}>
-        <Text role="heading" aria-level={2} variant="title" systemFont style={styles.subject}>
+        <Text role="heading" aria-level={2} variant="title" style={styles.subject}>
           {subject}
         </Text>
         <TicketPill status={status} />

@@ -49,7 +49,7 @@ export function BuyAgainStrip({ only }: { only?: 'airtime' | 'data' }): ReactEle
           >
             <NetworkDot network={topUp.network} />
             <View style={styles.words}>
-              <Text variant="label" systemFont numberOfLines={1} maxFontSizeMultiplier={1.6}>
+              <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.6}>
                 {labelOf(topUp.phone)}
               </Text>
               <Text variant="caption" colour="muted" numberOfLines={1} maxFontSizeMultiplier={1.6}>

@@ -11,7 +11,6 @@ export function LineRow({ line, action }: { line: TopUp; action?: ReactNode }): 
   const { labelOf } = useNumberBook();
   return (
     <ListRow
-      systemFont
       leading={<NetworkDot network={line.network} />}
       title={labelOf(line.phone)}
       subtitle={describeLine(line)}

@@ -47,7 +47,6 @@ export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactEleme
           </Text>
         )}
         <ListRow
-          systemFont
           leading={
             name && phone !== ownPhone ? (
               <Initials name={name} size={40} />

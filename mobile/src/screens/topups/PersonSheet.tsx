@@ -77,7 +77,6 @@ export function PersonSheet({ person, removable, onClose }: PersonSheetProps): R
         placeholder="Mum"
         autoCapitalize="words"
         maxLength={2 * NICKNAME_MAX_LENGTH}
-        systemFont
         onSubmitEditing={request.submit}
       />
       {!phone && (

@@ -54,7 +54,6 @@ export function RecipientFields({ recipient, ref }: RecipientFieldsProps): React
                 <Text
                   variant="caption"
                   colour="muted"
-                  systemFont
                   numberOfLines={1}
                   style={{ maxWidth: '30%' }}
                 >
@@ -71,7 +70,7 @@ export function RecipientFields({ recipient, ref }: RecipientFieldsProps): React
           }
         />
         {!!name && cramped && (
-          <Text variant="caption" colour="muted" systemFont>
+          <Text variant="caption" colour="muted">
             {name}
           </Text>
         )}

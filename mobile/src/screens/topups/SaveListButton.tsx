@@ -35,7 +35,7 @@ export function SaveListButton({ lines, name = '' }: SaveListButtonProps): React
   const savedAs = lists.find((list) => contentsOf(list.lines) === contentsOf(lines));
   if (savedAs) {
     return (
-      <Text colour="muted" align="center" systemFont>
+      <Text colour="muted" align="center">
         Saved as {savedAs.name}
       </Text>
     );
@@ -70,7 +70,6 @@ export function SaveListButton({ lines, name = '' }: SaveListButtonProps): React
           hint={replaces ? 'This replaces your list of the same name.' : undefined}
           maxLength={2 * NICKNAME_MAX_LENGTH}
           autoFocus
-          systemFont
           onSubmitEditing={request.submit}
         />
         {!!request.problem && <Callout tone="negative" message={request.problem} />}

@@ -25,7 +25,6 @@ export function SavedLists({ lists, onChoose }: SavedListsProps): ReactElement |
         {lists.map((list) => (
           <ListRow
             key={list.id}
-            systemFont
             icon="bookmark"
             title={list.name}
             subtitle={[...new Set(list.lines.map(({ phone }) => labelOf(phone)))].join(', ')}

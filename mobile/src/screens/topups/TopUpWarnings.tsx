@@ -37,7 +37,7 @@ function Warnings({ purchases }: { purchases: TopUpPurchase[] }): ReactElement {
   return (
     <>
       {warnings.map((warning) => (
-        <Callout key={warning} tone="waiting" message={warning} systemFont />
+        <Callout key={warning} tone="waiting" message={warning} />
       ))}
       <NetworkTrouble networks={NETWORKS.filter((network) => providers.includes(network))} />
     </>

@@ -34,7 +34,7 @@ export function useBuyTopUp(): (topUp: TopUp) => void {
       amountKobo,
       warnings,
       rows: [
-        { label: 'Recipient', value: recipient, isUserText: true },
+        { label: 'Recipient', value: recipient },
         { label: 'Product', value: product },
       ],
     });

@@ -68,7 +68,6 @@ export function useListCheckout(): ListCheckout {
         rows: lines.map((line) => ({
           label: formatPhone(line.phone),
           value: [nameOf(line.phone), describeLine(line)].filter(Boolean).join(' · '),
-          isUserText: true,
         })),
       }),
   };
