@@ -32,6 +32,5 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
-jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-contacts/legacy', () => ({}));
 jest.mock('expo-notifications', () => ({}));

@@ -99,8 +99,21 @@ export function onNotificationTap(handler: (alertId: string | undefined) => void
   return () => subscription.remove();
 }
 
+/** Android's launchers badge the icon from the tray, and setting a count of 0 there empties it. */
 export async function setBadge(count: number): Promise<void> {
-  await Notifications.setBadgeCountAsync(count);
+  if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
+}
+
+/** Takes these alerts out of the tray, and the summary of a burst once nothing is left unread. */
+export async function dismissRead(alertIds: string[], unreadCount: number): Promise<void> {
+  const readIds = unreadCount === 0 ? [...alertIds, 'summary'] : alertIds;
+  for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+    // A push has the identifier that Apple or Google gave it.
+    const { identifier } = notification.request;
+    if (readIds.includes(alertIdOf(notification) ?? identifier)) {
+      await Notifications.dismissNotificationAsync(identifier);
+    }
+  }
 }
 
 export async function clearNotifications(): Promise<void> {

@@ -63,6 +63,12 @@ export async function setBadge(count: number): Promise<void> {
   document.title = (count > 0 ? `(${count}) ` : '') + document.title.replace(/^\(\d+\) /, '');
 }
 
+export async function dismissRead(alertIds: string[], unreadCount: number): Promise<void> {
+  for (const notification of shown) {
+    if (unreadCount === 0 || alertIds.includes(notification.tag)) notification.close();
+  }
+}
+
 export async function clearNotifications(): Promise<void> {
   for (const notification of shown) notification.close();
   await setBadge(0);

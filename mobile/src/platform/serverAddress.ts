@@ -1,9 +1,10 @@
 import Constants from 'expo-constants';
+import { BUILD_SETTINGS } from './buildSettings';
 
 const DEVELOPMENT_PORT = 4000;
 
 function findServer(): string {
-  const configured = process.env.EXPO_PUBLIC_API_URL;
+  const configured = BUILD_SETTINGS.apiUrl;
   if (configured) return configured.replace(/\/+$/, '');
 
   // Set only while Expo's development server is serving the app.

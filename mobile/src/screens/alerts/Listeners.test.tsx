@@ -4,11 +4,11 @@ import { act, render, waitFor } from '@testing-library/react-native';
 import { fetch } from 'expo/fetch';
 import { AppState, Platform } from 'react-native';
 import { fakeServer } from '../../../test/fakeServer';
-import { notifications as system } from '../../../test/notifications';
+import { notifications as system, tray } from '../../../test/notifications';
 import { goTo } from '../../navigation/routes';
 import { gatewayChannel, localChannel } from '../../services/alerts/alertChannel';
 import { askPermission } from '../../services/alerts/alertPermission';
-import { inboxQuery } from '../../services/alerts/alerts';
+import { inboxQuery, markAllRead, markRead } from '../../services/alerts/alerts';
 import { queryClient } from '../../services/client/cache';
 import { endSession } from '../../services/auth/session';
 import { OVERVIEW_KEY } from '../../services/home/wallet';
@@ -37,7 +37,11 @@ const credit = (position, push = null) => ({
   delivery: { push },
 });
 const notification = (alertId, type = 'push') => ({
-  request: { content: { data: { alertId } }, trigger: { type } },
+  request: {
+    identifier: alertId.replace('a', 'push-'),
+    content: { data: { alertId } },
+    trigger: { type },
+  },
 });
 
 let server, lines, stop, handler;
@@ -45,6 +49,7 @@ let server, lines, stop, handler;
 const allow = (granted) =>
   system.getPermissionsAsync.mockResolvedValue({ granted, canAskAgain: true });
 const shown = () => system.scheduleNotificationAsync.mock.calls.map(([request]) => request);
+const badges = () => system.setBadgeCountAsync.mock.calls.flat();
 const acknowledged = () => server.callsTo(ACKNOWLEDGE).flatMap(({ body }) => body.alertIds);
 const pushArrives = async (id) =>
   (await system.setNotificationHandler.mock.lastCall[0].handleNotification(notification(id)))
@@ -60,6 +65,7 @@ async function send(alerts, more = {}, line = 0) {
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  tray.clear();
   await AsyncStorage.clear();
   allow(true);
   AppState.currentState = 'active';
@@ -196,12 +202,41 @@ test('a tap that starts the app opens the receipt after the lock, and sign-out c
   system.getLastNotificationResponse.mockReturnValueOnce({ notification: notification('a1') });
   const { rerender } = render(app(false));
   await send([credit(1)]);
-  await waitFor(() => expect(system.setBadgeCountAsync).toHaveBeenLastCalledWith(1));
+  await waitFor(() => expect([...tray.keys()]).toEqual(['a1']));
   expect(goTo).not.toHaveBeenCalled();
 
   rerender(app(true));
   await waitFor(() => expect(goTo.mock.calls).toEqual([['Receipt', { id: 't1' }]]));
   await act(() => endSession());
-  expect(system.dismissAllNotificationsAsync).toHaveBeenCalled();
-  expect(system.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
+  expect(tray.size).toBe(0);
+  expect(badges().at(-1)).toBe(isAndroid ? undefined : 0);
+});
+
+test('an alert that the user has not seen stays in the tray, whatever the unread count', async () => {
+  tray.set('push-9', notification('a9'));
+  render(<AlertListener />);
+  await waitFor(() => expect(lines).toHaveLength(1));
+  expect(badges()).toEqual([]);
+
+  await send([], { position: 8, unreadCount: 2 });
+  await send([], { position: 8, unreadCount: 0 });
+  expect([...tray.keys()]).toEqual(['push-9']);
+  expect(badges()).toEqual(isAndroid ? [] : [2, 0]);
+});
+
+test('reading an alert takes it out of the tray, and leaves those that came later', async () => {
+  for (const line of [1, 2, 3]) tray.set(`push-${line}`, notification(`a${line}`));
+  tray.set('summary', { request: { identifier: 'summary', content: { data: {} } } });
+  server.routes['GET /alerts'] = () => ({ items: [3, 2, 1].map(credit), nextCursor: null });
+  server.routes['POST /alerts/a1/read'] = () => ({ unreadCount: 2 });
+  server.routes['POST /alerts/read'] = () => ({ unreadCount: 1 });
+  server.routes['POST /alerts/a3/read'] = () => ({ unreadCount: 0 });
+  await queryClient.prefetchInfiniteQuery(inboxQuery());
+
+  await markRead('a1');
+  await waitFor(() => expect([...tray.keys()]).toEqual(['push-2', 'push-3', 'summary']));
+  await markAllRead(2);
+  await waitFor(() => expect([...tray.keys()]).toEqual(['push-3', 'summary']));
+  await markRead('a3');
+  await waitFor(() => expect(tray.size).toBe(0));
 });

@@ -47,7 +47,6 @@ onSignOut(() => {
 /** Runs from sign-in to sign-out, also behind the lock. */
 export function AlertListener(): null {
   const feedToken = useSessionStore((session) => session.feedToken);
-  const unreadCount = useAlertsStore((alerts) => alerts.unreadCount);
 
   useEffect(
     () =>
@@ -61,7 +60,14 @@ export function AlertListener(): null {
     () => onNotificationTap((alertId) => useAlertsStore.setState({ tapped: { alertId } })),
     [],
   );
-  useEffect(() => void setBadge(unreadCount), [unreadCount]);
+  // Only on a change: the count starts at 0 before it has loaded.
+  useEffect(
+    () =>
+      useAlertsStore.subscribe(({ unreadCount }, before) => {
+        if (unreadCount !== before.unreadCount) void setBadge(unreadCount);
+      }),
+    [],
+  );
   return null;
 }
 

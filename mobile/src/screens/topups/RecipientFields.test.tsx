@@ -1,30 +1,34 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Contact, requestPermissionsAsync } from 'expo-contacts';
+import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
 import { Platform } from 'react-native';
 import { useRecipient } from './useRecipient';
 import { isBehindSystemPrompt } from '../../platform/systemPrompt';
 import { queryClient } from '../../services/client/cache';
 import { RecipientFields } from './RecipientFields';
 
-jest.mock('expo-contacts', () => ({
+jest.mock('expo-contacts/legacy', () => ({
   requestPermissionsAsync: jest.fn(),
-  Contact: { presentPicker: jest.fn() },
+  presentContactPickerAsync: jest.fn(),
 }));
 
 function Form() {
   return <RecipientFields recipient={useRecipient()} />;
 }
 
-const contactWith = (...phones) => ({
-  getFullName: async () => 'Bọ́lá',
-  getPhones: async () => phones,
+const isAndroid = Platform.OS === 'android';
+
+// Only Android's half of the library gives a contact's `name`.
+const contactWith = (...phoneNumbers) => ({
+  ...(isAndroid && { name: 'Bọ́lá' }),
+  firstName: 'Bọ́lá',
+  phoneNumbers,
 });
 const number = () => screen.getByLabelText('Phone number');
 
 async function openPicker({ granted = true, pick = async () => null }) {
-  requestPermissionsAsync.mockResolvedValue({ granted });
-  Contact.presentPicker.mockReset().mockImplementation(pick);
+  requestPermissionsAsync.mockReset().mockResolvedValue({ granted });
+  presentContactPickerAsync.mockReset().mockImplementation(pick);
   render(
     <QueryClientProvider client={queryClient}>
       <Form />
@@ -59,10 +63,13 @@ test('several numbers are offered with their labels, without the foreign one', a
   expect(number()).toHaveDisplayValue('0805 555 0202');
 });
 
-test('a denied permission opens no picker, and the number can be typed', async () => {
+test('only Android asks for the address book, and a refusal leaves the number to be typed', async () => {
   await openPicker({ granted: false });
-  expect(Contact.presentPicker).not.toHaveBeenCalled();
-  expect(screen.getByText(/Contacts are off for this app/)).toBeOnTheScreen();
+  expect({
+    asked: requestPermissionsAsync.mock.calls.length > 0,
+    opened: presentContactPickerAsync.mock.calls.length > 0,
+    explained: screen.queryByText(/Contacts are off for this app/) !== null,
+  }).toEqual({ asked: isAndroid, opened: !isAndroid, explained: isAndroid });
   fireEvent.changeText(number(), '803-555-0101');
   expect(number()).toHaveDisplayValue('0803 555 0101');
 });
@@ -84,6 +91,6 @@ test("only Android's picker is exempt from the lock, and only while it is open",
       return null;
     },
   });
-  expect([exempt, isBehindSystemPrompt()]).toEqual([Platform.OS === 'android', false]);
+  expect([exempt, isBehindSystemPrompt()]).toEqual([isAndroid, false]);
   expect(number()).toHaveDisplayValue('0802 000 0000');
 });

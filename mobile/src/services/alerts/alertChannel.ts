@@ -2,6 +2,7 @@ import type { PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
+import { BUILD_SETTINGS } from '../../platform/buildSettings';
 import { LOCAL_TOKEN_KIND, showInFront } from '../../platform/notifications';
 import { onPushTokenChange, readPushToken, revokePushToken } from '../../platform/pushToken';
 import { announce, type Banner } from './alertAnnouncer';
@@ -93,6 +94,6 @@ export const gatewayChannel: AlertChannel = {
 };
 
 export const alertChannel: AlertChannel =
-  process.env.EXPO_PUBLIC_ALERT_CHANNEL === 'gateway' && Platform.OS !== 'web'
+  BUILD_SETTINGS.alertChannel === 'gateway' && Platform.OS !== 'web'
     ? gatewayChannel
     : localChannel;

@@ -8,6 +8,7 @@ import type {
 } from '@money-transfer/core/alerts/api/alerts';
 import type { Page } from '@money-transfer/core/common/api';
 import type { InfiniteData, UseInfiniteQueryOptions } from '@tanstack/react-query';
+import { dismissRead } from '../../platform/notifications';
 import { useAlertsStore } from '../../stores/alerts';
 import { queryClient } from '../client/cache';
 import { api } from '../client/client';
@@ -75,8 +76,9 @@ export const savePushToken = (token: PushTokenRequest): Promise<void> =>
 export const removePushToken = (): Promise<void> => api.delete(PUSH_TOKEN_PATH);
 
 /** The feed brings the new unread count too, but may be between connections. */
-function showAsRead({ unreadCount }: Unread, isRead: (alert: Alert) => boolean): void {
+function showAsRead({ unreadCount }: Unread, readIds: string[]): void {
   useAlertsStore.setState({ unreadCount });
+  void dismissRead(readIds, unreadCount).catch(() => undefined);
   queryClient.setQueriesData<InboxPages>(
     { queryKey: [INBOX_KEY] },
     (inbox) =>
@@ -84,17 +86,22 @@ function showAsRead({ unreadCount }: Unread, isRead: (alert: Alert) => boolean):
         ...inbox,
         pages: inbox.pages.map((page) => ({
           ...page,
-          items: page.items.map((alert) => (isRead(alert) ? { ...alert, read: true } : alert)),
+          items: page.items.map((alert) =>
+            readIds.includes(alert.id) ? { ...alert, read: true } : alert,
+          ),
         })),
       },
   );
 }
 
+const heldIdsUpTo = (lastPosition: number): string[] =>
+  queryClient
+    .getQueriesData<InboxPages>({ queryKey: [INBOX_KEY] })
+    .flatMap(([, inbox]) => inbox?.pages.flatMap(({ items }) => items) ?? [])
+    .flatMap(({ id, position }) => (position <= lastPosition ? id : []));
+
 export const markRead = async (id: string): Promise<void> =>
-  showAsRead(await api.post(`/alerts/${id}/read`), (alert) => alert.id === id);
+  showAsRead(await api.post(`/alerts/${id}/read`), [id]);
 
 export const markAllRead = async (upToPosition: number): Promise<void> =>
-  showAsRead(
-    await api.post('/alerts/read', { upToPosition }),
-    ({ position }) => position <= upToPosition,
-  );
+  showAsRead(await api.post('/alerts/read', { upToPosition }), heldIdsUpTo(upToPosition));
