@@ -18,27 +18,41 @@ export function formatNaira(amountKobo: number): string {
 export const formatNairaShort = (amountKobo: number): string =>
   formatNaira(amountKobo).replace(/\.00$/, '');
 
-const AMOUNT = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
+const CURRENCY = /^(?:₦|=n=|ngn|n|#)\s*|\s*(?:₦|naira|ngn)(?:\s+only)?$/g;
+const AMOUNT = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?\s*(k|thousand|m|million)?$/;
 
-/** Reads "1500", "1,500.50", "₦1,500" or "N1500" into kobo. */
+/** How many digits after the dot still count whole kobo. */
+const PLACES: Record<string, number> = { k: 5, thousand: 5, m: 8, million: 8 };
+const KOBO_PLACES = 2;
+
+/** Reads "1500", "1,500.50", "₦1,500", "N1500", "1.5k" or "2k5" into kobo. */
 export function readAmount(typed: string): Reading<number> {
   const bare = withoutInvisibles(typed.normalize('NFKC'))
     .trim()
-    .replace(/^(₦|NGN|N|#)\s*|\s*(naira|NGN)$/gi, '')
-    .replace(/(\d)\s(?=\d{3}\b)/g, '$1,');
+    .toLowerCase()
+    .replace(CURRENCY, '')
+    .replace(/(\d)\s(?=\d{3}\b)/g, '$1,')
+    .replace(/^(\d+)k(\d|\d{3})$/, '$1.$2k');
   if (bare === '') return reject('Enter an amount.');
 
-  const [matched, whole = '', fraction = ''] = AMOUNT.exec(bare) ?? [];
+  const [matched, grouped = '', fraction = '', multiple = ''] = AMOUNT.exec(bare) ?? [];
+  const whole = grouped.replace(/,/g, '');
   if (!matched || whole + fraction === '') {
     return reject(
-      /^[\d,.]*\d,[\d,.]*$/.test(bare)
+      /^[\d,.]*\d,[\d,.]*[km]?$/.test(bare)
         ? `The comma in ${bare} is unclear. Use a dot before kobo, like 1,500.50.`
         : 'Enter the amount in digits, like 1,500.',
     );
   }
-  if (fraction.length > 2) return reject('Use at most two digits after the dot, like 1,500.50.');
+  // On a bill or a cheque, the k of "₦1,500.50k" stands for kobo.
+  if (multiple === 'k' && whole.length >= 3 && fraction.length === KOBO_PLACES) {
+    return reject(`The k in ${bare} could mean kobo or thousand. Type the amount without it.`);
+  }
+  const places = PLACES[multiple] ?? KOBO_PLACES;
+  if (fraction.length > places)
+    return reject('Use at most two digits after the dot, like 1,500.50.');
 
-  const amountKobo = Number(whole.replace(/,/g, '') + fraction.padEnd(2, '0'));
+  const amountKobo = Number(whole + fraction.padEnd(places, '0'));
   if (amountKobo === 0) return reject('Enter an amount above zero.');
   return amountKobo > MAX_AMOUNT_KOBO ? reject('That amount is too large.') : accept(amountKobo);
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { SPACE } from '../../theme/metrics';
-import type { ChoiceProps } from './choice';
+import type { ChoiceProps, ChoiceSearch } from './choice';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from '../basics/Icon';
 import { PickerSheet } from './PickerSheet';
@@ -10,8 +10,7 @@ import { Text } from '../basics/Text';
 
 interface PickerFieldProps<Value extends string> extends ChoiceProps<Value> {
   placeholder: string;
-  /** Makes the list searchable, with this label on the search box. */
-  searchLabel?: string;
+  search?: ChoiceSearch<Value>;
   error?: string;
   hint?: string;
 }

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, WIDE_GUTTER } from '../../theme/metrics';
-import type { Choice, ChoiceProps } from './choice';
+import type { Choice, ChoiceProps, ChoiceSearch } from './choice';
 import { EmptyState } from '../feedback/EmptyState';
 import { Icon } from '../basics/Icon';
 import { ListRow } from '../layout/ListRow';
@@ -13,18 +13,7 @@ import { Sheet } from '../layout/Sheet';
 interface PickerSheetProps<Value extends string> extends ChoiceProps<Value> {
   visible: boolean;
   onClose: () => void;
-  /** Adds a search box with this label. */
-  searchLabel?: string;
-}
-
-/** Matches every typed word, in the name or in its initials: "uba" finds United Bank for Africa. */
-function matches({ label, detail = '' }: Choice<string>, search: string): boolean {
-  const initials = label.match(/\b[A-Z]/g)?.join('') ?? '';
-  const text = `${label} ${detail} ${initials}`.toLowerCase();
-  return search
-    .toLowerCase()
-    .split(/\s+/)
-    .every((word) => text.includes(word));
+  search?: ChoiceSearch<Value>;
 }
 
 export function PickerSheet<Value extends string>({
@@ -34,12 +23,12 @@ export function PickerSheet<Value extends string>({
   onChange,
   visible,
   onClose,
-  searchLabel,
+  search,
 }: PickerSheetProps<Value>): ReactElement {
-  const [search, setSearch] = useState('');
+  const [typed, setTyped] = useState('');
 
   function close(): void {
-    setSearch('');
+    setTyped('');
     onClose();
   }
 
@@ -57,14 +46,14 @@ export function PickerSheet<Value extends string>({
   );
 
   return (
-    <Sheet visible={visible} title={label} onClose={close} scroll={!searchLabel}>
-      {searchLabel ? (
+    <Sheet visible={visible} title={label} onClose={close} scroll={!search}>
+      {search ? (
         <>
           <View style={styles.padded}>
-            <SearchField label={searchLabel} value={search} onChange={setSearch} />
+            <SearchField label={search.label} value={typed} onChange={setTyped} />
           </View>
           <FlashList
-            data={choices.filter((choice) => matches(choice, search))}
+            data={search.find(choices, typed)}
             keyExtractor={(choice) => choice.value}
             renderItem={({ item }) => row(item)}
             keyboardShouldPersistTaps="handled"

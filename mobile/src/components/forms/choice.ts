@@ -12,3 +12,10 @@ export interface ChoiceProps<Value extends string> {
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
+
+/** Makes a list of choices searchable. */
+export interface ChoiceSearch<Value extends string> {
+  /** Names the search box. */
+  label: string;
+  find: (choices: readonly Choice<Value>[], typed: string) => Choice<Value>[];
+}

@@ -5,6 +5,7 @@ import {
 } from '@money-transfer/core/common/fields';
 import { AMOUNT_RULES, transferFeeKobo } from '@money-transfer/core/money/limits';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
+import { searchBanks } from '@money-transfer/core/transfers/bank-search';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { amountReader } from '../../components/money/amount-text';
@@ -94,7 +95,7 @@ export function Send(): ReactElement {
             <PickerField
               label="Bank"
               placeholder="Choose a bank"
-              searchLabel="Search banks"
+              search={{ label: 'Search banks', find: searchBanks }}
               choices={list.map(({ code, name }) => ({ value: code, label: name }))}
               value={bankCode}
               onChange={setBankCode}
