@@ -136,7 +136,7 @@ test('activity has receipts and a chart, reaches History, and the card stays rea
   await openApp(page, user);
   await tab(page, 'History').click();
   await expect(
-    row(page, new RegExp(`^Paid Jumia, −₦3,000.00, Successful, Shopping •••• ${card.last4}`)),
+    row(page, new RegExp(`^Paid Jumia, ₦3,000.00, Successful, Shopping •••• ${card.last4}`)),
   ).toBeVisible();
   await openCard(page);
 

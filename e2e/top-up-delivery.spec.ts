@@ -68,6 +68,6 @@ test('failed airtime is reversed, and the balance comes back', async ({
     page.getByRole('button', { name: /^Airtime.*₦500\.00.*Reversed/ }).last(),
   ).toBeVisible();
   await expect(
-    page.getByRole('button', { name: /^Refund.*₦500\.00.*Successful/ }).last(),
+    page.getByRole('button', { name: /^Refund.*₦500\.00.*Refunded/ }).last(),
   ).toBeVisible();
 });

@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import type { Transaction } from './api/transactions';
-import { receiptRows, transactionTitle, voucherRows } from './receipt';
+import {
+  receiptCaution,
+  receiptRows,
+  signedAmount,
+  transactionTitle,
+  voucherRows,
+} from './receipt';
 import { formatMoment } from '../common/wat-format';
 
 const transaction = (fields: Partial<Transaction>): Transaction => ({
@@ -63,6 +69,47 @@ describe('a receipt', () => {
     });
     expect(transactionTitle(refund)).toBe('Refund: Airtime for 0803 123 4567');
   });
+});
+
+describe('a failed transfer and its refund', () => {
+  const payment = transaction({ amountKobo: 600_000, feeKobo: 2_500, status: 'reversed' });
+  const refund = transaction({
+    type: 'reversal',
+    direction: 'in',
+    amountKobo: 602_500,
+    feeKobo: 0,
+    detail: { refundOf: 'transfer', refundedFeeKobo: 2_500 },
+  });
+
+  it('cancel out in a list', () => {
+    expect([payment, refund].map(signedAmount)).toEqual(['−₦6,025.00', '+₦6,025.00']);
+  });
+
+  it('use none of the words of a proof of payment', () => {
+    for (const record of [payment, refund]) {
+      expect(fieldsOf(receiptRows(record, 'Ada')).join()).not.toMatch(/Successful|Recipient|Paid/);
+      expect(receiptCaution(record)).toContain('did not go through');
+    }
+    expect(receiptCaution(transaction({}))).toBeUndefined();
+  });
+
+  it('show the fee that came back', () => {
+    expect(fieldsOf(receiptRows(refund))).toEqual(
+      expect.arrayContaining([
+        ['Amount refunded', '₦6,000.00'],
+        ['Fee refunded', '₦25.00'],
+        ['Total refunded', '₦6,025.00'],
+        ['Status', 'Refunded'],
+      ]),
+    );
+  });
+});
+
+it('gives no sign to what left the wallet alone', () => {
+  const unmoved = { feeKobo: 0, balanceAfterKobo: null };
+  const purchase = transaction({ ...unmoved, type: 'card_spend' });
+  const swap = transaction({ ...unmoved, type: 'swap', direction: 'in', status: 'pending' });
+  expect([purchase, swap].map(signedAmount)).toEqual(['₦2,000.00', '₦2,000.00']);
 });
 
 it.each([

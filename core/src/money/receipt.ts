@@ -3,7 +3,13 @@ import type { Transaction } from './api/transactions';
 import { formatNaira } from './naira';
 import { NETWORK_NAMES } from '../top-ups/networks';
 import { formatPhone } from '../people/phone';
-import { STATUS_LABELS, totalKobo, TYPE_LABELS, type TransactionType } from './transaction';
+import {
+  shownStatus,
+  STATUS_LABELS,
+  totalKobo,
+  TYPE_LABELS,
+  type TransactionType,
+} from './transaction';
 import { formatMoment } from '../common/wat-format';
 
 export interface ReceiptRow {
@@ -50,9 +56,28 @@ export function transactionTitle({ type, counterparty, detail }: Described): str
   return detail.refundOf && type === 'reversal' ? `Refund: ${title}` : title;
 }
 
-/** "+₦5,000.00" or "−₦2,000.00", before any fee. */
-export const signedAmount = ({ direction, amountKobo }: Transaction): string =>
-  `${direction === 'in' ? '+' : '−'}${formatNaira(amountKobo)}`;
+/**
+ * What it did to the wallet, fee included, so that the signed rows add up to the balance. One that
+ * left the wallet alone, such as a card purchase or an unpaid swap, has no sign.
+ */
+export function signedAmount(transaction: Transaction): string {
+  const { direction, amountKobo, balanceAfterKobo } = transaction;
+  if (balanceAfterKobo === null) return formatNaira(amountKobo);
+  return direction === 'in'
+    ? `+${formatNaira(amountKobo)}`
+    : `−${formatNaira(totalKobo(transaction))}`;
+}
+
+/** Stands beneath the amount of any receipt that must not be taken for proof of payment. */
+export function receiptCaution({ type, status, direction }: Transaction): string | undefined {
+  if (type === 'reversal')
+    return 'This is a refund, not a payment. The payment did not go through.';
+  if (status === 'successful') return undefined;
+  if (direction === 'in')
+    return status === 'pending' ? 'Nothing has been paid yet.' : 'Nothing was paid.';
+  if (status === 'pending') return 'This payment has not been confirmed yet.';
+  return `This payment did not go through${status === 'reversed' ? ', and was refunded' : ''}.`;
+}
 
 /** "Shopping •••• 4242", for a transaction that involves a card. */
 export const cardLabel = ({ detail: { cardName, cardLast4 } }: Described): string | undefined =>
@@ -68,13 +93,25 @@ const PARTY_LABELS: Partial<Record<TransactionType, string>> = {
   card_refund: 'Merchant',
 };
 
-function partyRows(transaction: Described): Draft[] {
+const isUndone = ({ type, status }: Transaction): boolean =>
+  type === 'reversal' || status === 'reversed';
+
+function holderLabel(transaction: Transaction): string {
+  if (isUndone(transaction) || transaction.type === 'card_refund') return 'Refunded to';
+  if (transaction.status === 'successful')
+    return transaction.direction === 'out' ? 'Paid by' : 'Paid to';
+  return transaction.direction === 'out' ? 'From' : 'For';
+}
+
+function partyRows(transaction: Transaction): Draft[] {
   const { type, counterparty: party, detail } = transaction;
   const name = formatPhone(party.name);
   const phone = party.phone && formatPhone(party.phone);
   return [
     {
-      label: PARTY_LABELS[detail.refundOf ?? type] ?? 'Recipient',
+      label:
+        PARTY_LABELS[detail.refundOf ?? type] ??
+        (isUndone(transaction) ? 'Was meant for' : 'Recipient'),
       value: name !== detail.cardName && name,
       isUserText: true,
     },
@@ -104,19 +141,34 @@ function purchaseRows({ detail }: Described): Draft[] {
   ];
 }
 
+function moneyRows(transaction: Transaction): Draft[] {
+  const { type, direction, amountKobo, feeKobo, detail } = transaction;
+  const rows = (figures: Record<string, number>): Draft[] =>
+    Object.entries(figures).map(([label, kobo]) => ({ label, value: formatNaira(kobo) }));
+  if (type === 'reversal') {
+    const { refundedFeeKobo = 0 } = detail;
+    return rows({
+      'Amount refunded': amountKobo - refundedFeeKobo,
+      'Fee refunded': refundedFeeKobo,
+      'Total refunded': amountKobo,
+    });
+  }
+  return direction === 'in'
+    ? rows({ Amount: amountKobo })
+    : rows({ Amount: amountKobo, Fee: feeKobo, Total: totalKobo(transaction) });
+}
+
 /** Every field that is fit to share: no balance, token or gift code. `holderName` owns the wallet. */
 export function receiptRows(transaction: Transaction, holderName?: string): ReceiptRow[] {
-  const { detail, direction } = transaction;
+  const { detail } = transaction;
   return present([
     { label: 'Type', value: TYPE_LABELS[transaction.type] },
     { label: 'Refund of', value: detail.refundOf && TYPE_LABELS[detail.refundOf] },
-    { label: direction === 'out' ? 'Paid by' : 'Paid to', value: holderName, isUserText: true },
+    { label: holderLabel(transaction), value: holderName, isUserText: true },
     ...partyRows(transaction),
     ...purchaseRows(transaction),
-    { label: 'Amount', value: formatNaira(transaction.amountKobo) },
-    { label: 'Fee', value: direction === 'out' && formatNaira(transaction.feeKobo) },
-    { label: 'Total', value: direction === 'out' && formatNaira(totalKobo(transaction)) },
-    { label: 'Status', value: STATUS_LABELS[transaction.status] },
+    ...moneyRows(transaction),
+    { label: 'Status', value: STATUS_LABELS[shownStatus(transaction)] },
     { label: 'Reason', value: detail.failureReason },
     { label: 'Date', value: `${formatMoment(transaction.createdAt)} WAT` },
     copyable('Reference', transaction.reference),

@@ -38,11 +38,18 @@ export const TYPE_LABELS: Record<TransactionType, string> = {
   fee: 'Fee',
 };
 
-export const STATUS_LABELS: Record<TransactionStatus, string> = {
+/** A refund is stored as successful, and that word would let it pass for proof of payment. */
+export type ShownStatus = TransactionStatus | 'refunded';
+
+export const shownStatus = ({ type, status }: Pick<Transaction, 'type' | 'status'>): ShownStatus =>
+  status === 'successful' && (type === 'reversal' || type === 'card_refund') ? 'refunded' : status;
+
+export const STATUS_LABELS: Record<ShownStatus, string> = {
   pending: 'Pending',
   successful: 'Successful',
   failed: 'Failed',
   reversed: 'Reversed',
+  refunded: 'Refunded',
 };
 
 export const totalKobo = (payment: Pick<Transaction, 'amountKobo' | 'feeKobo'>): number =>

@@ -50,6 +50,7 @@ export const Detail = z.object({
   failureReason: text,
   reversalId: text.describe('The refund of this payment.'),
   refundOf: z.enum(TRANSACTION_TYPES).optional(),
+  refundedFeeKobo: Kobo.optional().describe('On a reversal: how much of its amount was the fee.'),
 });
 export type Detail = z.infer<typeof Detail>;
 

@@ -1,6 +1,10 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { cardLabel, signedAmount, transactionTitle } from '@money-transfer/core/money/receipt';
-import { STATUS_LABELS, type TransactionType } from '@money-transfer/core/money/transaction';
+import {
+  shownStatus,
+  STATUS_LABELS,
+  type TransactionType,
+} from '@money-transfer/core/money/transaction';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import { memo, type ReactElement } from 'react';
 import { goTo } from '../../navigation/routes';
@@ -31,7 +35,8 @@ export const TransactionRow = memo(function TransactionRow({
 }: {
   transaction: Transaction;
 }): ReactElement {
-  const { id, type, status, direction, createdAt } = transaction;
+  const { id, type, direction, createdAt } = transaction;
+  const status = shownStatus(transaction);
   const title = transactionTitle(transaction);
   const amount = signedAmount(transaction);
   const moment = formatMoment(createdAt);

@@ -1,6 +1,12 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { formatNaira } from '@money-transfer/core/money/naira';
-import { receiptRows, tokenRows, type ReceiptRow } from '@money-transfer/core/money/receipt';
+import {
+  receiptCaution,
+  receiptRows,
+  tokenRows,
+  type ReceiptRow,
+} from '@money-transfer/core/money/receipt';
+import { shownStatus } from '@money-transfer/core/money/transaction';
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { DetailRows } from '../../components/layout/DetailRows';
@@ -23,6 +29,7 @@ interface PaperProps {
 /** The part of a receipt that is shared. */
 export function Paper({ transaction, holderName, posing, ref }: PaperProps): ReactElement {
   const styles = useStyles();
+  const caution = receiptCaution(transaction);
   const shown = (rows: ReceiptRow[]): ReceiptRow[] =>
     posing ? rows.map((row) => ({ ...row, copy: undefined })) : rows;
   return (
@@ -32,7 +39,12 @@ export function Paper({ transaction, holderName, posing, ref }: PaperProps): Rea
         <Text variant="amount" style={styles.amount}>
           {formatNaira(transaction.amountKobo)}
         </Text>
-        <StatusPill status={transaction.status} />
+        <StatusPill status={shownStatus(transaction)} />
+        {caution && (
+          <Text weight={600} align="center">
+            {caution}
+          </Text>
+        )}
       </Stack>
       <CopyableCodes rows={shown(tokenRows(transaction))} />
       <DetailRows bare rows={shown(receiptRows(transaction, holderName))} />

@@ -1,7 +1,7 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { formatNaira } from '@money-transfer/core/money/naira';
-import { receiptRows, tokenRows } from '@money-transfer/core/money/receipt';
-import { STATUS_LABELS } from '@money-transfer/core/money/transaction';
+import { receiptCaution, receiptRows, tokenRows } from '@money-transfer/core/money/receipt';
+import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { STATUS_TONES } from '../../components/money/StatusPill';
 import { APP_NAME, LOGO_SVG } from '../../theme/logo';
 import { LIGHT, LIGHT_TONES } from '../../theme/palette';
@@ -21,6 +21,7 @@ const STYLE = `
   header span { margin-left: auto; color: ${LIGHT.muted}; font-size: 14px; font-weight: 400 }
   h1 { margin: 36px 0 8px; font-size: 32px; text-align: center }
   .status { width: fit-content; margin: 0 auto 28px; padding: 3px 12px; border-radius: 20px; font-weight: 600 }
+  .caution { margin: -12px 0 28px; font-weight: 600; text-align: center }
   table { width: 100%; border-collapse: collapse }
   th, td { padding: 11px 0; border-top: 1px solid ${LIGHT.rule}; vertical-align: top }
   th { width: 150px; color: ${LIGHT.muted}; font-weight: 400; text-align: left }
@@ -29,7 +30,9 @@ const STYLE = `
 
 /** The receipt as a page to print. Like the shared image, it holds no balance and no gift code. */
 export function receiptHtml(transaction: Transaction, holderName?: string): string {
-  const { fill, ink } = LIGHT_TONES[STATUS_TONES[transaction.status]];
+  const status = shownStatus(transaction);
+  const caution = receiptCaution(transaction);
+  const { fill, ink } = LIGHT_TONES[STATUS_TONES[status]];
   const rowsOf = (kind: string, rows: { label: string; value: string }[]): string =>
     rows
       .map(
@@ -42,7 +45,8 @@ export function receiptHtml(transaction: Transaction, holderName?: string): stri
 <title>${asText(receiptName(transaction))}</title><style>${STYLE}</style></head>
 <body><header>${LOGO_SVG}${APP_NAME}<span>Transaction receipt</span></header>
 <h1>${formatNaira(transaction.amountKobo)}</h1>
-<p class="status" style="background: ${fill}; color: ${ink}">${STATUS_LABELS[transaction.status]}</p>
+<p class="status" style="background: ${fill}; color: ${ink}">${STATUS_LABELS[status]}</p>
+${caution ? `<p class="caution">${caution}</p>` : ''}
 <table>${rowsOf('token', tokenRows(transaction))}${rowsOf('field', receiptRows(transaction, holderName))}</table>
 </body></html>`;
 }

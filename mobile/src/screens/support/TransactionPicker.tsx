@@ -1,6 +1,6 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { signedAmount, transactionTitle } from '@money-transfer/core/money/receipt';
-import { STATUS_LABELS } from '@money-transfer/core/money/transaction';
+import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
 import type { Choice } from '../../components/forms/choice';
@@ -13,7 +13,7 @@ const NONE: Choice<string> = { value: '', label: 'None' };
 const figuresOf = (transaction: Transaction): string =>
   [
     signedAmount(transaction),
-    STATUS_LABELS[transaction.status],
+    STATUS_LABELS[shownStatus(transaction)],
     formatMoment(transaction.createdAt),
   ].join(' · ');
 

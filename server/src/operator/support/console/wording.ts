@@ -2,7 +2,7 @@ import { formatNaira } from '@money-transfer/core/money/naira';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { receiptRows, signedAmount, transactionTitle } from '@money-transfer/core/money/receipt';
 import { MESSAGE_MAX_LENGTH, TICKET_STATUS_LABELS } from '@money-transfer/core/support/rules';
-import { STATUS_LABELS } from '@money-transfer/core/money/transaction';
+import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { formatClock, formatDay, formatMoment } from '@money-transfer/core/common/wat-format';
 
 /** "pending_too_long" is "Pending too long". */
@@ -21,6 +21,7 @@ export const WORDING = {
   labelOf: (code: string): string => LABELS[code] ?? inWords(code),
   inWords,
   receiptRows,
+  shownStatus,
   signedAmount,
   transactionTitle,
   MESSAGE_MAX_LENGTH,
