@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { importRules } from './scripts/import-rules.js';
+import { importsPointDown } from './scripts/lint/server-layers.js';
 
 const TESTS = ['**/*.test.*', '**/test/**', 'e2e/**'];
 
@@ -50,6 +51,12 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-floating-promises': 'error',
     },
+  },
+  {
+    files: ['server/src/**/*.ts'],
+    ignores: TESTS,
+    plugins: { server: { rules: { 'imports-point-down': importsPointDown } } },
+    rules: { 'server/imports-point-down': 'error' },
   },
   { files: ['**/*.js'], ignores: ['**/assets/**'], languageOptions: { globals: globals.node } },
   { files: ['**/assets/**/*.js'], languageOptions: { globals: globals.browser } },

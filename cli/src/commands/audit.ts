@@ -1,9 +1,8 @@
 import { countOf } from '@money-transfer/core/common/words';
-import { openDatabase } from '@money-transfer/server/platform/db/database';
-import { refuseNewerDatabase, stampOf } from '@money-transfer/server/platform/db/migrate';
 import { FEATURES } from '@money-transfer/server/app/features';
 import { audit as checkBooks, type AuditReport } from '@money-transfer/server/operator/audit/audit';
-import type { DatabaseLocation } from '@money-transfer/server/app/settings';
+import { openDatabase, type DatabaseLocation } from '@money-transfer/server/platform/db/database';
+import { refuseNewerDatabase, stampOf } from '@money-transfer/server/platform/db/migrate';
 import { pino } from 'pino';
 import { openDemoData } from '../demo/data-folder';
 import { existingDemoFolder, operatorCommand, type OperatorOptions } from '../installation';

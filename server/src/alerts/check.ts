@@ -1,11 +1,11 @@
 import type { CheckResult } from '@money-transfer/core/alerts/api/alerts';
 import { after, DAY_MS } from '@money-transfer/core/common/time';
-import { statement } from '../platform/db/statement';
 import { presentTransaction } from '../money/ledger/present';
 import type { TransactionRow } from '../money/ledger/tables';
-import type { Services } from '../app/services';
-import { claimsIn } from './claims';
 import { movesCardOnly } from '../money/wording/words';
+import { statement } from '../platform/db/statement';
+import type { Deps } from '../platform/platform';
+import { claimsIn } from './claims';
 
 const selectNamed = statement<TransactionRow>(`
   SELECT found.* FROM unnest($2::text[]) AS opening, LATERAL (
@@ -32,7 +32,7 @@ const reachedWallet = (row: TransactionRow): boolean =>
 
 /** Holds a message against this user's own ledger. Anyone else's payment is simply not found. */
 export async function checkMessage(
-  { db, clock }: Services,
+  { db, clock }: Deps<'db' | 'clock'>,
   userId: string,
   text: string,
 ): Promise<CheckResult> {

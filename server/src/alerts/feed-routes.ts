@@ -9,16 +9,16 @@ import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type { FastifyRequest } from 'fastify';
 import { signedOut } from '../identity/auth/devices';
 import { bearerOf, readFeedToken } from '../identity/auth/tokens';
-import { batched } from '../platform/db/batched';
+import { NEWS_CHANNEL } from '../outbox/tables';
+import { batched } from '../platform/batched';
 import { statement } from '../platform/db/statement';
 import type { Api } from '../platform/http/api';
-import { rateLimit } from '../platform/http/rate-limits';
-import type { Services } from '../app/services';
+import type { Platform } from '../platform/platform';
+import { rateLimit } from '../platform/rate-limits';
 import { createFeeds } from './feeds';
 import { pushQueue } from './push';
 import { LOCKED_ALERT_IDS } from './queue';
 import { smsQueue } from './sms';
-import { NEWS_CHANNEL } from '../outbox/tables';
 
 interface Listener {
   sessionId: string;
@@ -36,11 +36,11 @@ const findListener = batched(async ({ db }, sessionIds: string[]) => {
 
 const limitListener = rateLimit({ name: 'feed', max: 600, windowMs: MINUTE_MS, drawSize: 20 });
 
-async function requireListener(services: Services, { headers }: FastifyRequest): Promise<Listener> {
-  const sessionId = readFeedToken(services.keys, bearerOf(headers.authorization));
-  const listener = sessionId && (await findListener(services, sessionId));
+async function requireListener(deps: Platform, { headers }: FastifyRequest): Promise<Listener> {
+  const sessionId = readFeedToken(deps.keys, bearerOf(headers.authorization));
+  const listener = sessionId && (await findListener(deps, sessionId));
   if (!listener) throw signedOut();
-  await limitListener(services, sessionId);
+  await limitListener(deps, sessionId);
   return listener;
 }
 
@@ -58,13 +58,13 @@ const acknowledge = batched<{ userId: string; alertIds: string[] }, void>(({ db,
   ),
 );
 
-export async function feedRoutes(api: Api, services: Services): Promise<void> {
-  const feeds = createFeeds(services);
+export async function feedRoutes(api: Api, deps: Platform): Promise<void> {
+  const feeds = createFeeds(deps);
   api.addHook('preClose', async () => feeds.close());
-  await services.listen(NEWS_CHANNEL, (userId) => {
+  await deps.listen(NEWS_CHANNEL, (userId) => {
     feeds.refresh(userId);
-    services.wakeUps.emit(pushQueue.name);
-    services.wakeUps.emit(smsQueue.name);
+    deps.wakeUps.emit(pushQueue.name);
+    deps.wakeUps.emit(smsQueue.name);
   });
 
   const description =
@@ -82,7 +82,7 @@ export async function feedRoutes(api: Api, services: Services): Promise<void> {
       },
     },
     async (request, reply) => {
-      const listener = await requireListener(services, request);
+      const listener = await requireListener(deps, request);
       const position = request.headers['last-event-id'] ?? request.query.after;
       feeds.open({ ...listener, position, response: reply.hijack().raw });
     },
@@ -99,8 +99,8 @@ export async function feedRoutes(api: Api, services: Services): Promise<void> {
       },
     },
     async (request) => {
-      const { userId } = await requireListener(services, request);
-      await acknowledge(services, { userId, ...request.body });
+      const { userId } = await requireListener(deps, request);
+      await acknowledge(deps, { userId, ...request.body });
       return {};
     },
   );

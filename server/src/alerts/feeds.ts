@@ -2,8 +2,8 @@
 // from the table by position, so a missed or repeated one costs nothing.
 import type { ServerResponse } from 'node:http';
 import { SECOND_MS } from '@money-transfer/core/common/time';
-import { batched } from '../platform/db/batched';
-import type { Services } from '../app/services';
+import { batched } from '../platform/batched';
+import type { Platform } from '../platform/platform';
 import { nextEvents, type FeedPlace } from './feed-events';
 
 const HEARTBEAT_MS = 25 * SECOND_MS;
@@ -29,27 +29,27 @@ function write({ response }: Feed, text: string, onSent?: () => void): void {
 }
 
 // Batches run one at a time, so no two ever read from the same position of a feed.
-const sendNews = batched<Feed, void>(async (services, asked) => {
+const sendNews = batched<Feed, void>(async (deps, asked) => {
   const feeds = [...new Set(asked)];
-  const events = await nextEvents(services.db, feeds);
+  const events = await nextEvents(deps.db, feeds);
   feeds.forEach((feed, index) => {
     const event = events[index];
     if (!event) return void feed.response.destroy();
     feed.position = event.position;
-    const onSent = event.hasMore ? (): void => catchUp(services, feed) : undefined;
+    const onSent = event.hasMore ? (): void => catchUp(deps, feed) : undefined;
     write(feed, `id: ${event.position}\ndata: ${JSON.stringify(event)}\n\n`, onSent);
   });
 });
 
-function catchUp(services: Services, feed: Feed): void {
+function catchUp(deps: Platform, feed: Feed): void {
   if (feed.response.destroyed) return;
-  sendNews(services, feed).catch((err: unknown) => {
-    services.log.warn({ err }, 'alert feed dropped');
+  sendNews(deps, feed).catch((err: unknown) => {
+    deps.log.warn({ err }, 'alert feed dropped');
     feed.response.destroy();
   });
 }
 
-export function createFeeds(services: Services): Feeds {
+export function createFeeds(deps: Platform): Feeds {
   const byUser = new Map<string, Feed[]>();
   const all = (): Feed[] => [...byUser.values()].flat();
   let stalled = new Set<Feed>();
@@ -84,11 +84,10 @@ export function createFeeds(services: Services): Feeds {
         'cache-control': 'no-store, no-transform',
         'x-accel-buffering': 'no',
       });
-      catchUp(services, feed);
+      catchUp(deps, feed);
     },
     refresh(userId) {
-      for (const feed of userId === null ? all() : (byUser.get(userId) ?? []))
-        catchUp(services, feed);
+      for (const feed of userId === null ? all() : (byUser.get(userId) ?? [])) catchUp(deps, feed);
     },
     close() {
       closed = true;

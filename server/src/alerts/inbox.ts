@@ -1,12 +1,13 @@
 import type { Alert, InboxQuery, Unread } from '@money-transfer/core/alerts/api/alerts';
 import type { Page } from '@money-transfer/core/common/api';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { NEWS_CHANNEL, type AlertRow } from '../outbox/tables';
+import { transact } from '../platform/db/contention';
 import type { Db } from '../platform/db/database';
 import { statement } from '../platform/db/statement';
 import type { Tables } from '../platform/db/tables';
 import { notFound } from '../platform/http/refusal';
 import { presentAlert } from './present';
-import { NEWS_CHANNEL, type AlertRow } from '../outbox/tables';
 
 export const selectAlerts = (
   db: Db,
@@ -75,7 +76,7 @@ const changeInbox = (
   change: typeof openOne,
   target: unknown,
 ): Promise<Unread> =>
-  db.transaction().execute(async (tx) => {
+  transact(db, async (tx) => {
     await lockInbox(tx, userId);
     const [inbox] = await change(tx, userId, target);
     return { unreadCount: inbox?.unreadCount ?? 0 };

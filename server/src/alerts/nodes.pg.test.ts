@@ -1,12 +1,12 @@
-import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { after, MINUTE_MS } from '@money-transfer/core/common/time';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { acknowledge, inboxOf, openFeed, received, registerToken } from '../../test/alerts';
 import { ok, startWorld } from '../../test/harness';
 import { FEATURES } from '../app/features';
-import { sendSms } from '../platform/partners/sms';
 import { openServices } from '../app/services';
 import { recordAlerts } from '../outbox/record';
+import { sendSms } from '../platform/partners/sms';
 import { smsQueue } from './sms';
 
 const patiently = { timeout: 20_000 };
@@ -73,9 +73,11 @@ test.each(['committing', 'claiming', 'sending'])(
       clock: world.clock,
     });
     await recordAlerts(dying.db, world.clock.now(), alertFor(user, 'Money in'));
-    const [due] = lastStep === 'committing' ? [] : await smsQueue.claim(dying, ['sms'], [1]);
+    const now = world.clock.now();
+    const lease = { lane: 'sms', room: 1, until: after(now, smsQueue.leaseMs(dying, 'sms')) };
+    const [due] = lastStep === 'committing' ? [] : await smsQueue.claim(dying.db, now, [lease]);
     if (lastStep === 'sending')
-      await sendSms(dying, { id: due.id, phone: due.phone, text: due.text });
+      await sendSms(dying.partners, { id: due.id, phone: due.phone, text: due.text });
     world.server.close = dying.close;
 
     await world.restart();

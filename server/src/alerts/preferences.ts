@@ -1,6 +1,7 @@
 import type { AlertSettings, PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
 import { sql } from 'kysely';
 import type { Session } from '../identity/auth/session';
+import { transact } from '../platform/db/contention';
 import type { Db } from '../platform/db/database';
 
 const FIELDS = ['hideAmounts', 'smsFromKobo', 'lowBalanceKobo'] as const;
@@ -29,7 +30,7 @@ export const registerPushToken = (
   { deviceId }: Session,
   { token, kind }: PushTokenRequest,
 ): Promise<void> =>
-  db.transaction().execute(async (tx) => {
+  transact(db, async (tx) => {
     await sql`SELECT pg_advisory_xact_lock(hashtextextended(${token}, 0))`.execute(tx);
     await tx.updateTable('devices').set(NO_TOKEN).where('pushToken', '=', token).execute();
     await tx

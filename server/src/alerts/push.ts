@@ -1,13 +1,13 @@
-import { notificationOf } from '@money-transfer/core/alerts/rules';
 import { PushOutcome, type PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
+import { notificationOf } from '@money-transfer/core/alerts/rules';
 import { PushReply } from '@money-transfer/core/partners/messaging';
-import { batched } from '../platform/db/batched';
+import type { AlertRow } from '../outbox/tables';
+import { batched } from '../platform/batched';
 import { statement } from '../platform/db/statement';
-import type { Services } from '../app/services';
+import type { Platform } from '../platform/platform';
 import { NO_TOKEN } from './preferences';
 import { deliveryQueue, LOCKED_ALERT_IDS } from './queue';
 import { smsQueue } from './sms';
-import type { AlertRow } from '../outbox/tables';
 
 interface DuePush extends Pick<AlertRow, 'id' | 'category' | 'title' | 'body'> {
   phone: string;
@@ -44,13 +44,13 @@ const notePush = batched<Pushed, void>(async ({ db, wakeUps }, pushes) => {
 });
 
 async function pushTo(
-  services: Services,
+  deps: Platform,
   due: DuePush,
   { token, kind }: PushTokenRequest,
 ): Promise<PushOutcome> {
   if (kind === 'local') return 'feed';
   const { id, phone, hideAmounts } = due;
-  const reply = await services.partners.call({
+  const reply = await deps.partners.call({
     partner: 'push',
     path: '/messages',
     body: {
@@ -67,7 +67,7 @@ async function pushTo(
     return reply.outcome === 'duplicate' ? 'accepted' : 'unanswered';
   if (reply.body.outcome !== 'dead_token') return reply.body.outcome;
 
-  await services.db.updateTable('devices').set(NO_TOKEN).where('pushToken', '=', token).execute();
+  await deps.db.updateTable('devices').set(NO_TOKEN).where('pushToken', '=', token).execute();
   return 'refused';
 }
 
@@ -78,13 +78,13 @@ export const pushQueue = deliveryQueue<DuePush>({
     FROM devices WHERE user_id = alert.user_id AND push_token IS NOT NULL
   ) AS devices`,
 
-  async run(services, due) {
-    const at = services.clock.now();
+  async run(deps, due) {
+    const at = deps.clock.now();
     const outcomes = await Promise.all(
-      (due.devices ?? []).map((device) => pushTo(services, due, device)),
+      (due.devices ?? []).map((device) => pushTo(deps, due, device)),
     );
     // The options are listed best first, so the SMS is hurried only when no device may have it.
     const outcome = PushOutcome.options.find((best) => outcomes.includes(best)) ?? 'no_token';
-    await notePush(services, { id: due.id, outcome, at });
+    await notePush(deps, { id: due.id, outcome, at });
   },
 });

@@ -10,31 +10,31 @@ import {
 } from '@money-transfer/core/alerts/api/alerts';
 import { Done, IdParams, pageOf } from '@money-transfer/core/common/api';
 import { HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
+import { recordAlerts } from '../outbox/record';
 import type { Api } from '../platform/http/api';
-import { rateLimit } from '../platform/http/rate-limits';
-import { newId } from '../money/ledger/posting';
-import type { Services } from '../app/services';
+import { newId } from '../platform/ids';
+import type { Deps, Platform } from '../platform/platform';
+import { rateLimit } from '../platform/rate-limits';
 import { checkMessage } from './check';
 import { findAlert, listAlerts, markAllRead, markRead } from './inbox';
 import { changeSettings, readSettings, registerPushToken, removePushToken } from './preferences';
-import { recordAlerts } from '../outbox/record';
 
 const limitChecks = rateLimit({ name: 'alert-check', max: 60, windowMs: MINUTE_MS });
 // Each may cost an SMS.
 const limitTests = rateLimit({ name: 'alert-test', max: 5, windowMs: HOUR_MS });
 
-async function sendTestAlert(services: Services, userId: string): Promise<Alert> {
-  await limitTests(services, userId);
+async function sendTestAlert(deps: Platform, userId: string): Promise<Alert> {
+  await limitTests(deps, userId);
   const id = newId();
   const body = 'You asked for this test. No money has moved.';
-  await recordAlerts(services.db, services.clock.now(), [
+  await recordAlerts(deps.db, deps.clock.now(), [
     { id, userId, category: 'test', title: 'Test alert', body },
   ]);
-  return findAlert(services.db, userId, id);
+  return findAlert(deps.db, userId, id);
 }
 
-export function inboxRoutes(api: Api, services: Services): void {
-  const { db } = services;
+export function inboxRoutes(api: Api, deps: Platform): void {
+  const { db } = deps;
 
   api.get(
     '/alerts',
@@ -78,19 +78,19 @@ export function inboxRoutes(api: Api, services: Services): void {
       },
     },
     async ({ session: { userId }, body }) => {
-      await limitChecks(services, userId);
-      return checkMessage(services, userId, body.text);
+      await limitChecks(deps, userId);
+      return checkMessage(deps, userId, body.text);
     },
   );
 
   api.post(
     '/alerts/test',
     { schema: { summary: 'Send a test alert the way a real one goes', response: { 200: Alert } } },
-    ({ session }) => sendTestAlert(services, session.userId),
+    ({ session }) => sendTestAlert(deps, session.userId),
   );
 }
 
-export function preferenceRoutes(api: Api, { db }: Services): void {
+export function preferenceRoutes(api: Api, { db }: Deps<'db'>): void {
   api.get(
     '/alerts/settings',
     { schema: { summary: 'Alert settings', response: { 200: AlertSettings } } },

@@ -1,13 +1,13 @@
 import type { SmsOutcome, SmsReason } from '@money-transfer/core/alerts/api/alerts';
 import { after, DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
-import type { UserRow } from '../identity/auth/tables';
-import { batched } from '../platform/db/batched';
+import type { UserRow } from '../identity/tables';
+import type { AlertRow } from '../outbox/tables';
+import { batched } from '../platform/batched';
 import { statement } from '../platform/db/statement';
 import { sendSms, type Sms } from '../platform/partners/sms';
-import type { Services } from '../app/services';
+import type { Platform } from '../platform/platform';
 import { wasDelivered } from './present';
 import { deliveryQueue, LOCKED_ALERT_IDS } from './queue';
-import type { AlertRow } from '../outbox/tables';
 
 const FIRST_RETRY_MS = 2 * SECOND_MS;
 const LONGEST_RETRY_MS = MINUTE_MS;
@@ -59,15 +59,15 @@ function isNeeded(due: DueSms): boolean {
 }
 
 async function attemptSms(
-  services: Services,
+  deps: Platform,
   due: DueSms,
 ): Promise<Pick<Attempt, 'outcome' | 'retryAt'>> {
   const { id, phone, text, createdAt, attempts } = due;
   if (!isNeeded(due)) return { outcome: null };
   // The alert's own id: however many nodes or retries send it, the gateway makes one message.
-  if (await sendSms(services, { id, phone, text })) return { outcome: 'sent' };
+  if (await sendSms(deps.partners, { id, phone, text })) return { outcome: 'sent' };
 
-  const now = services.clock.now();
+  const now = deps.clock.now();
   if (now >= after(createdAt, GIVE_UP_MS)) return { outcome: 'abandoned' };
   const waitMs = Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
   return { outcome: 'retrying', retryAt: after(now, waitMs) };
@@ -77,6 +77,6 @@ export const smsQueue = deliveryQueue<DueSms>({
   lane: 'sms',
   select:
     'text, reason, attempts, created_at, acknowledged_at, push_outcome, owner.status AS user_status',
-  run: async (services, due) =>
-    noteAttempt(services, { id: due.id, reason: due.reason, ...(await attemptSms(services, due)) }),
+  run: async (deps, due) =>
+    noteAttempt(deps, { id: due.id, reason: due.reason, ...(await attemptSms(deps, due)) }),
 });

@@ -1,25 +1,26 @@
-import { account } from '../identity/account/feature';
 import { alerts } from '../alerts/feature';
+import { account } from '../identity/account/feature';
 import { auth } from '../identity/auth/feature';
+import { catalogue } from '../money/catalogue/feature';
+import { notices } from '../money/events/notices';
+import { flags } from '../money/flags/feature';
+import { ledger } from '../money/ledger/feature';
+import { payments } from '../money/payments/feature';
+import { wallet } from '../money/wallet/feature';
+import { operations } from '../operator/feature';
+import { support } from '../operator/support/feature';
+import { migrations as scheduleMigrations } from '../platform/jobs/scheduled';
+import { rateLimits } from '../platform/rate-limits';
 import { bills } from '../products/bills/feature';
 import { cards } from '../products/cards/feature';
-import { catalogue } from '../money/catalogue/feature';
-import type { Feature } from '../platform/feature';
-import { flags } from '../money/flags/feature';
-import { rateLimits } from '../platform/http/rate-limits';
-import { ledger } from '../money/ledger/feature';
-import { operations } from '../operator/feature';
-import { notices } from '../money/events/notices';
-import { payments } from '../money/payments/feature';
-import { support } from '../operator/support/feature';
 import { swaps } from '../products/swaps/feature';
 import { topups } from '../products/topups/feature';
 import { transfers } from '../products/transfers/feature';
-import { wallet } from '../money/wallet/feature';
-import { work } from '../platform/jobs/feature';
+import type { AppFeature } from './services';
+import { vacuumEmbedded } from './vacuum';
 
-export const FEATURES: Feature[] = [
-  work,
+export const FEATURES: AppFeature[] = [
+  { migrations: scheduleMigrations, jobs: [vacuumEmbedded] },
   rateLimits,
   notices,
   auth,

@@ -1,11 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { FEATURES } from './features';
 import type { Api } from '../platform/http/api';
-import { buildApi } from './http/build';
-import { openServices, type Services, type Overrides } from './services';
-import type { Settings } from './settings';
-import { runStartUpJobs } from '../platform/jobs/scheduled';
 import { startWorker } from '../platform/jobs/queue';
+import { startSchedule } from '../platform/jobs/scheduled';
+import { FEATURES } from './features';
+import { buildApi } from './http/build';
+import { openServices, type Overrides, type Services } from './services';
+import type { Settings } from './settings';
 
 const DRAIN_MS = 3_000;
 
@@ -24,12 +24,14 @@ export async function startServer(
 ): Promise<RunningServer> {
   const services = await openServices(settings, FEATURES, overrides);
   try {
-    await runStartUpJobs(services);
+    const schedule = await startSchedule(
+      services,
+      FEATURES.flatMap(({ jobs = [] }) => jobs),
+    );
     const api = await buildApi(services);
     const url = await api.listen({ host: settings.host, port: settings.port, backlog: 4096 });
-    const workers = FEATURES.flatMap(({ queues = [] }) =>
-      queues.map((queue) => startWorker(services, queue)),
-    );
+    const queues = [schedule, ...FEATURES.flatMap(({ queues = [] }) => queues)];
+    const workers = queues.map((queue) => startWorker(services, queue));
 
     return {
       url,

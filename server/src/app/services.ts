@@ -1,27 +1,23 @@
 import { EventEmitter } from 'node:events';
 import { systemClock, type Clock } from '@money-transfer/core/common/time';
-import { destination, pino, type DestinationStream, type Logger } from 'pino';
-import { openDatabase, type Db } from '../platform/db/database';
-import type { Listen } from '../platform/db/driver';
+import { destination, pino, type DestinationStream } from 'pino';
+import type { IdentityDeps } from '../identity/deps';
+import type { MoneyDeps, MoneyFeature } from '../money/deps';
+import { walletHooks } from '../money/wallet/hooks';
+import { requireKeysInUse } from '../operator/keys/usage';
+import { openDatabase } from '../platform/db/database';
 import { migrate } from '../platform/db/migrate';
 import type { Feature } from '../platform/feature';
-import { createKeyring, type Keyring } from '../platform/keyring';
-import { requireKeysInUse } from '../operator/keys/usage';
-import { createPartnerClient, type PartnerClient } from '../platform/partners/client';
+import { createKeyring } from '../platform/keyring';
+import { createPartnerClient } from '../platform/partners/client';
 import type { Settings } from './settings';
 
-/** Everything that a capability may use, passed in so that tests can steer time. */
-export interface Services {
+export type AppFeature = Feature<Services> & Omit<MoneyFeature, keyof Feature>;
+
+/** A whole node. Each layer below sees only its own part of it. */
+export interface Services extends IdentityDeps, MoneyDeps {
   settings: Settings;
-  features: Feature[];
-  db: Db;
-  listen: Listen;
-  clock: Clock;
-  keys: Keyring;
-  partners: PartnerClient;
-  log: Logger;
-  /** Emit a queue's name, and the lane if it is known, to have this node look for its due rows now. */
-  wakeUps: EventEmitter;
+  features: AppFeature[];
   close(): Promise<void>;
 }
 
@@ -32,7 +28,7 @@ export interface Overrides {
 
 export async function openServices(
   settings: Settings,
-  features: Feature[],
+  features: AppFeature[],
   { clock = systemClock, logTo = destination({ sync: false }) }: Overrides = {},
 ): Promise<Services> {
   const log = pino(
@@ -54,6 +50,11 @@ export async function openServices(
   return {
     settings,
     features,
+    wallets: walletHooks({ db: database.db, partners }),
+    paymentKinds: features.flatMap(({ paymentKinds = [] }) => paymentKinds),
+    eventHandlers: features.flatMap(({ events = [] }) => events),
+    closingBlockers: features.flatMap(({ closingBlocker }) => closingBlocker ?? []),
+    mode: settings.mode,
     db: database.db,
     listen: database.listen,
     clock,

@@ -1,11 +1,9 @@
-import type { PartnerAccess, PartnerName } from '@money-transfer/core/partners/common';
 import type { LevelWithSilent } from 'pino';
+import type { DatabaseLocation } from '../platform/db/database';
+import type { Mode } from '../platform/db/migrate';
+import type { PartnerSettings } from '../platform/partners/client';
 
-export type Mode = 'demo' | 'production';
-
-export type DatabaseLocation = { url: string } | { directory: string } | 'memory';
-
-export interface Settings {
+export interface Settings extends PartnerSettings {
   mode: Mode;
   host: string;
   port: number;
@@ -14,11 +12,9 @@ export interface Settings {
   secretKeys: string[];
   /** Old keys that only check the passwords and PINs which they hashed. */
   retiredKeys?: string[];
-  partners: Record<PartnerName, PartnerAccess>;
   /** The app's web build, served at /app in the demo. */
   appDirectory?: string;
   logLevel?: LevelWithSilent;
-  partnerTimeoutMs?: number;
   /** Addresses or ranges of the load balancers whose X-Forwarded-For is believed. */
   trustedProxies?: string[];
   /** Prometheus metrics have a port of their own, so the public one never shows them. */

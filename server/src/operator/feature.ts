@@ -1,17 +1,16 @@
 import { DAY_MS } from '@money-transfer/core/common/time';
-import type { Feature } from '../platform/feature';
-import { serveMetrics } from './metrics';
+import type { MoneyFeature } from '../money/deps';
+import { migrations as auditMigrations } from './audit/tables';
 import { reconcile, yesterday } from './reconciliation/reconcile';
 import { migrations } from './tables';
 
-export const operations: Feature = {
-  migrations,
-  openRoutes: serveMetrics,
+export const operations: MoneyFeature = {
+  migrations: { ...migrations, ...auditMigrations },
   jobs: [
     {
       name: 'reconciliation',
       everyMs: DAY_MS,
-      run: (services) => reconcile(services, yesterday(services)),
+      run: (deps) => reconcile(deps, yesterday(deps)),
     },
   ],
 };

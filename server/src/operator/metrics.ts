@@ -2,9 +2,9 @@ import Fastify from 'fastify';
 import { sql, type RawBuilder } from 'kysely';
 import { collectDefaultMetrics, Counter, Gauge, Registry } from 'prom-client';
 import type { Api } from '../platform/http/api';
-import type { Services } from '../app/services';
+import type { Deps, Platform } from '../platform/platform';
 
-function buildRegistry({ db, clock, partners }: Services): Registry {
+function buildRegistry({ db, clock, partners }: Deps<'db' | 'clock' | 'partners'>): Registry {
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({ register: registry });
@@ -71,10 +71,12 @@ function buildRegistry({ db, clock, partners }: Services): Registry {
 }
 
 /** Serves /metrics on a port of its own, for as long as the API runs. */
-export async function serveMetrics(api: Api, services: Services): Promise<void> {
-  const address = services.settings.metrics;
-  if (!address) return;
-  const registry = buildRegistry(services);
+export async function serveMetrics(
+  api: Api,
+  deps: Platform,
+  address: { host: string; port: number },
+): Promise<void> {
+  const registry = buildRegistry(deps);
   const exporter = Fastify().get('/metrics', async (_request, reply) =>
     reply.type(registry.contentType).send(await registry.metrics()),
   );

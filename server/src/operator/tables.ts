@@ -24,8 +24,4 @@ export const migrations = {
     );`,
 
   '098-retired-keys': 'ALTER TABLE secret_keys ADD retired boolean NOT NULL DEFAULT false;',
-
-  '190-plain-names': `
-    ALTER TABLE chores RENAME TO scheduled_jobs;
-    ALTER TABLE transactions RENAME sealed_valuables TO sealed_voucher;`,
 };

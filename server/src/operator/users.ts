@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
-import { recordAlerts } from '../outbox/record';
 import { storeCredential } from '../identity/auth/credentials';
 import { signOutDevices } from '../identity/auth/devices';
 import { hashSecret } from '../identity/auth/hashing';
 import { findUserByPhone } from '../identity/auth/sign-in';
-import type { UserRow } from '../identity/auth/tables';
+import type { UserRow } from '../identity/tables';
+import { recordAlerts } from '../outbox/record';
+import { transact } from '../platform/db/contention';
 import type { Db, Tx } from '../platform/db/database';
-import type { Services } from '../app/services';
+import type { Deps } from '../platform/platform';
 import { recordAudit } from './audit/log';
 import type { AuditNote } from './audit/note';
 
@@ -33,12 +34,12 @@ const LOCK_ALERTS = {
 };
 
 export const setUserStatus = (
-  { db, clock }: Services,
+  { db, clock }: Deps<'db' | 'clock'>,
   phone: string,
   status: 'active' | 'locked',
   { actor, reason }: AuditNote,
 ): Promise<void> =>
-  db.transaction().execute(async (tx) => {
+  transact(db, async (tx) => {
     const user = await requireUser(tx, phone);
     if (user.status === status) throw new Error(`That account is ${status} already.`);
     await updateOpenUser(tx, user.id, { status });
@@ -57,7 +58,7 @@ export interface Restoration {
 
 /** For a lost SIM or forgotten secrets. Signs every device out, and gives any new password. */
 export async function restoreAccess(
-  { db, keys, clock }: Services,
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
   phone: string,
   { newPhone, resetSecrets }: Restoration,
   { actor, reason }: AuditNote,
@@ -66,7 +67,7 @@ export async function restoreAccess(
   const password = resetSecrets ? randomBytes(9).toString('base64url') : undefined;
   const hash = password && (await hashSecret(keys, 'password', password));
 
-  await db.transaction().execute(async (tx) => {
+  await transact(db, async (tx) => {
     const { id: userId } = await requireUser(tx, phone);
     // A reset that a thief left waiting would otherwise replace the owner's new PINs.
     await tx.deleteFrom('pinResets').where('userId', '=', userId).execute();

@@ -18,3 +18,7 @@ export const toGsm = (text: string): string =>
 
 export const clip = (text: string, maxLength: number): string =>
   text.length <= maxLength ? text : `${text.slice(0, Math.max(0, maxLength - 2)).trimEnd()}..`;
+
+/** The SMS of an alert that is not about a transaction's status. */
+export const plainSms = (title: string, body: string): string =>
+  clip(toGsm(`${title}: ${body}`), SEGMENT_LENGTH);

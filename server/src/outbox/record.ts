@@ -1,14 +1,13 @@
-import { SILENCE_MS, type AlertCategory } from '@money-transfer/core/alerts/rules';
 import type { AlertLink } from '@money-transfer/core/alerts/api/links';
-import { formatNairaShort } from '@money-transfer/core/money/naira';
+import { SILENCE_MS, type AlertCategory } from '@money-transfer/core/alerts/rules';
 import { after } from '@money-transfer/core/common/time';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { TransactionStatus } from '@money-transfer/core/money/transaction';
 import type { Db } from '../platform/db/database';
 import { statement } from '../platform/db/statement';
-import { newId } from '../money/ledger/posting';
-import type { TransactionRow } from '../money/ledger/tables';
+import { newId } from '../platform/ids';
+import { plainSms } from './gsm';
 import { NEWS_CHANNEL } from './tables';
-import { movesCardOnly, plainSms, wordsFor } from '../money/wording/words';
 
 /** These can wait in the inbox, so they never cost an SMS. */
 const WITHOUT_SMS: AlertCategory[] = ['reminder', 'support'];
@@ -102,27 +101,3 @@ export async function recordAlerts(db: Db, now: Date, alerts: NewAlert[]): Promi
   const fellLow = await insertAlerts(db, JSON.stringify(rows), now, after(now, SILENCE_MS));
   await recordAlerts(db, now, fellLow.map(lowBalanceWarning));
 }
-
-export interface StatusChange {
-  /** With its new, final status. A reversal has no alert of its own: it shares its parent's. */
-  transaction: TransactionRow;
-  /** The wallet's balance afterwards or, for a card purchase or refund, the card's. */
-  balanceKobo: number;
-  /** Where a tap leads, if not to the receipt. */
-  link?: AlertLink;
-}
-
-export const alertStatusChanges = (db: Db, now: Date, changes: StatusChange[]): Promise<void> =>
-  recordAlerts(
-    db,
-    now,
-    changes.map(({ transaction, balanceKobo, link }) => ({
-      ...wordsFor(transaction, balanceKobo),
-      userId: transaction.userId,
-      transactionId: transaction.id,
-      status: transaction.status,
-      amountKobo: transaction.amountKobo,
-      walletBalanceKobo: movesCardOnly(transaction) ? undefined : balanceKobo,
-      link,
-    })),
-  );

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
-import { findKind } from '../../src/money/payments/kind';
+import { findKind } from '../../src/money/payment-kind';
 import { refund } from '../../src/money/payments/refund';
 import { jsonClient, ok } from '../client';
 import { OPERATIONS } from './operations';

@@ -1,7 +1,6 @@
 // Every way into the running server, found from the server itself so that none can be missed.
 import { subscribe } from 'node:diagnostics_channel';
 import { z } from 'zod';
-import { noticeHandlersOf } from '../../src/money/events/notices';
 
 const routesByServer = new WeakMap();
 
@@ -54,7 +53,7 @@ export function callsOf({ api, services }) {
     .flatMap(({ method, url, schema = {} }) =>
       [method].flat().flatMap((verb) => (verb === 'HEAD' ? [] : callsTo(verb, url, schema))),
     );
-  const notices = noticeHandlersOf(services).flatMap(({ from, schema }) =>
+  const notices = services.eventHandlers.flatMap(({ from, schema }) =>
     from.flatMap((partner) => callsTo('POST', `/notices/${partner}`, { body: schema })),
   );
   const calls = [...notices, ...routes.filter(({ credential }) => credential !== 'signature')];

@@ -6,13 +6,14 @@ import helmet from 'helmet';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { requireSession } from '../../identity/auth/session';
-import type { Services } from '../services';
+import { serveMetrics } from '../../operator/metrics';
 import type { Api } from '../../platform/http/api';
 import { answerError, BODY_LIMIT_BYTES } from '../../platform/http/errors';
 import { nestingProblem } from '../../platform/http/nesting';
+import { notFound, tooFast } from '../../platform/http/refusal';
+import type { Services } from '../services';
 import { createGates } from './overload';
 import { serveReference } from './reference';
-import { notFound, tooFast } from '../../platform/http/refusal';
 import { serveWebApp } from './web-app';
 
 // Loose, because a carrier puts thousands of people behind one address.
@@ -102,6 +103,8 @@ export async function buildApi(services: Services): Promise<Api> {
     requireSession(scope, services);
     for (const feature of features) await feature.routes?.(scope, services);
   });
+
+  if (settings.metrics) await serveMetrics(api, services, settings.metrics);
 
   const { appDirectory } = settings;
   if (appDirectory && !isProduction) {

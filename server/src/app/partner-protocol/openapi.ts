@@ -2,8 +2,8 @@ import { Done, IdParams, Problem } from '@money-transfer/core/common/api';
 import { PARTNERS, type PartnerName } from '@money-transfer/core/partners/common';
 import { AuthorisationAnswer, AuthorisationRequest } from '@money-transfer/core/partners/issuer';
 import { z } from 'zod';
+import type { NoticeHandler } from '../../money/deps';
 import { FEATURES } from '../features';
-import type { NoticeHandler } from '../../money/events/notices';
 import { partnerOperations, type PartnerOperation } from './operations';
 
 const DESCRIPTION = `What a partner's bridge answers, and under Webhooks the notices that it sends.
@@ -82,7 +82,7 @@ export const describePartnerProtocols = (): object => ({
   components: { securitySchemes: { apiKey: { type: 'http', scheme: 'bearer' } } },
   paths: Object.fromEntries(partnerOperations().map(describeCall)),
   webhooks: Object.fromEntries(
-    FEATURES.flatMap(({ notices = [] }) => notices).flatMap((handler) =>
+    FEATURES.flatMap(({ events = [] }) => events).flatMap((handler) =>
       handler.from.map((partner) => describeNotice(partner, handler)),
     ),
   ),

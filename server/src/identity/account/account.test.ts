@@ -13,8 +13,8 @@ import {
   unlock,
   world,
 } from '../../../test/worlds/account';
-import { requireTransactionPin } from '../auth/transaction-pin';
 import { restoreAccess } from '../../operator/users';
+import { requireTransactionPin } from '../auth/transaction-pin';
 
 /** Reads the session as a request does on arrival, and gives the PIN check that its body will meet. */
 async function beginRequest(user) {
@@ -148,9 +148,9 @@ describe('closing the account', () => {
 
   it("honours another feature's reason", async () => {
     const user = await world.createUser();
-    const { features } = world.server.services;
-    features.push({ closingBlocker: async () => 'Return the library book.' });
-    const reply = await close(user).finally(() => features.pop());
+    const { closingBlockers } = world.server.services;
+    closingBlockers.push(async () => 'Return the library book.');
+    const reply = await close(user).finally(() => closingBlockers.pop());
     expect(reply).toMatchObject(
       refusal(422, 'cannot_close', { message: 'Return the library book.' }),
     );

@@ -1,11 +1,12 @@
 // Resetting both PINs takes a day, so that the owner can stop a thief who has the SIM and password.
-import type { PendingReset, PinName } from '@money-transfer/core/people/api/account';
 import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
+import type { PendingReset, PinName } from '@money-transfer/core/people/api/account';
 import { recordAlerts } from '../../outbox/record';
-import { hashSecret } from '../auth/hashing';
+import { transact } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
-import type { Services } from '../../app/services';
+import type { Deps } from '../../platform/platform';
+import { hashSecret } from '../auth/hashing';
 import { replaceSecrets, type Replacement } from './secrets';
 
 const WAIT_MS = DAY_MS;
@@ -13,7 +14,7 @@ const RESETS_PER_RUN = 500;
 
 /** Asking again replaces the waiting PINs, and starts the wait afresh. */
 export async function schedulePinReset(
-  { db, keys, clock }: Services,
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
   { userId, deviceId }: Pick<Replacement, 'userId' | 'deviceId'>,
   pins: Record<PinName, string>,
 ): Promise<PendingReset> {
@@ -24,7 +25,7 @@ export async function schedulePinReset(
     deviceId: deviceId ?? null,
     effectiveAt: after(now, WAIT_MS),
   };
-  await db.transaction().execute(async (tx) => {
+  await transact(db, async (tx) => {
     await tx
       .insertInto('pinResets')
       .values({ userId, ...reset })
@@ -52,8 +53,11 @@ export async function findPinReset(db: Db, userId: string): Promise<PendingReset
   return { effectiveAt: reset?.effectiveAt.toISOString() ?? null };
 }
 
-export async function cancelPinReset({ db, clock }: Services, userId: string): Promise<void> {
-  await db.transaction().execute(async (tx) => {
+export async function cancelPinReset(
+  { db, clock }: Deps<'db' | 'clock'>,
+  userId: string,
+): Promise<void> {
+  await transact(db, async (tx) => {
     const { numDeletedRows } = await tx
       .deleteFrom('pinResets')
       .where('userId', '=', userId)
@@ -93,8 +97,8 @@ async function finishNextReset(tx: Tx, now: Date): Promise<boolean> {
   return true;
 }
 
-export async function finishDueResets({ db, clock }: Services): Promise<void> {
+export async function finishDueResets({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
   for (let count = 0; count < RESETS_PER_RUN; count += 1) {
-    if (!(await db.transaction().execute((tx) => finishNextReset(tx, clock.now())))) return;
+    if (!(await transact(db, (tx) => finishNextReset(tx, clock.now())))) return;
   }
 }

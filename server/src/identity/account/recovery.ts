@@ -1,5 +1,6 @@
 // Resetting what the user has forgotten. An SMS code alone resets nothing.
 import { hash } from 'node:crypto';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type {
   Forgotten,
   PendingReset,
@@ -7,15 +8,14 @@ import type {
   RecoveryRequest,
 } from '@money-transfer/core/people/api/account';
 import type { Challenge, VerifyRequest } from '@money-transfer/core/people/api/auth';
-import { MINUTE_MS } from '@money-transfer/core/common/time';
+import type { Db } from '../../platform/db/database';
+import { refused } from '../../platform/http/refusal';
+import type { Deps, Platform } from '../../platform/platform';
+import { rateLimit } from '../../platform/rate-limits';
 import { samePins } from '../auth/set-pins';
 import { findUserByPhone } from '../auth/sign-in';
 import { redeemCode, sendCode } from '../auth/sms-codes';
 import { readRefreshToken } from '../auth/tokens';
-import type { Db } from '../../platform/db/database';
-import { rateLimit } from '../../platform/http/rate-limits';
-import { refused } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
 import { schedulePinReset } from './pin-resets';
 import { replaceSecret, requireSecret, type SecretName } from './secrets';
 
@@ -51,9 +51,9 @@ async function digestSecrets(db: Db, userId: string): Promise<string> {
   return hash('sha256', JSON.stringify(rows));
 }
 
-export async function startRecovery(services: Services, phone: string): Promise<Challenge> {
-  const user = await findUserByPhone(services.db, phone);
-  return sendCode(services, {
+export async function startRecovery(deps: Platform, phone: string): Promise<Challenge> {
+  const user = await findUserByPhone(deps.db, phone);
+  return sendCode(deps, {
     phone,
     purpose: 'recovery',
     context: user?.id,
@@ -62,19 +62,22 @@ export async function startRecovery(services: Services, phone: string): Promise<
 }
 
 export async function verifyRecoveryCode(
-  services: Services,
+  deps: Platform,
   answer: VerifyRequest,
 ): Promise<RecoveryPass> {
-  const { context: userId } = await redeemCode<string>(services, ['recovery'], answer);
+  const { context: userId } = await redeemCode<string>(deps, ['recovery'], answer);
   const pass: Pass = {
     userId,
-    expiresAtMs: services.clock.now().getTime() + PASS_LIFE_MS,
-    secretsDigest: await digestSecrets(services.db, userId),
+    expiresAtMs: deps.clock.now().getTime() + PASS_LIFE_MS,
+    secretsDigest: await digestSecrets(deps.db, userId),
   };
-  return { recoveryToken: services.keys.seal('recovery', pass) };
+  return { recoveryToken: deps.keys.seal('recovery', pass) };
 }
 
-async function holderOf({ db, keys, clock }: Services, recoveryToken: string): Promise<string> {
+async function holderOf(
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
+  recoveryToken: string,
+): Promise<string> {
   const pass = keys.open<Pass>('recovery', recoveryToken);
   const isLive = pass !== undefined && pass.expiresAtMs > clock.now().getTime();
   if (isLive && pass.secretsDigest === (await digestSecrets(db, pass.userId))) return pass.userId;
@@ -84,7 +87,7 @@ async function holderOf({ db, keys, clock }: Services, recoveryToken: string): P
 }
 
 async function ownDeviceId(
-  { db, keys }: Services,
+  { db, keys }: Deps<'db' | 'keys'>,
   userId: string,
   refreshToken = '',
 ): Promise<string | undefined> {
@@ -100,22 +103,22 @@ async function ownDeviceId(
 }
 
 export async function resetForgotten(
-  services: Services,
+  deps: Platform,
   request: RecoveryRequest,
 ): Promise<PendingReset> {
   const { forgotten } = request;
-  const userId = await holderOf(services, request.recoveryToken);
+  const userId = await holderOf(deps, request.recoveryToken);
   if (request.signInPin === request.transactionPin) {
     throw samePins(forgotten === 'signInPin' ? 'signInPin' : 'transactionPin');
   }
-  await limitResets(services, userId);
+  await limitResets(deps, userId);
   for (const name of PROOFS[forgotten]) {
-    await requireSecret(services, name, { userId, secret: request[name] });
+    await requireSecret(deps, name, { userId, secret: request[name] });
   }
 
-  const asker = { userId, deviceId: await ownDeviceId(services, userId, request.refreshToken) };
-  if (forgotten === 'bothPins') return schedulePinReset(services, asker, request);
-  await replaceSecret(services, asker, {
+  const asker = { userId, deviceId: await ownDeviceId(deps, userId, request.refreshToken) };
+  if (forgotten === 'bothPins') return schedulePinReset(deps, asker, request);
+  await replaceSecret(deps, asker, {
     name: forgotten,
     secret: request[forgotten],
     verb: 'reset',

@@ -1,6 +1,5 @@
+import { Done } from '@money-transfer/core/common/api';
 import {
-  ClosingCheck,
-  ClosingRequest,
   PasswordChange,
   PendingReset,
   PinChange,
@@ -10,14 +9,11 @@ import {
   RecoveryStart,
 } from '@money-transfer/core/people/api/account';
 import { Challenge, SessionRequest, VerifyRequest } from '@money-transfer/core/people/api/auth';
-import { Done } from '@money-transfer/core/common/api';
 import { z } from 'zod';
-import { withDevice } from '../auth/devices';
-import { requireTransactionPin } from '../auth/transaction-pin';
 import type { Api } from '../../platform/http/api';
-import type { Services } from '../../app/services';
+import type { Platform } from '../../platform/platform';
+import { withDevice } from '../auth/devices';
 import { changePassword, changePin } from './changes';
-import { closeAccount, closingBlockers } from '../../money/wallet/closing';
 import { cancelPinReset, findPinReset } from './pin-resets';
 import { resetForgotten, startRecovery, verifyRecoveryCode } from './recovery';
 
@@ -31,7 +27,7 @@ const described = <Body extends z.ZodType, Reply extends z.ZodType>(
   response: { 200: reply },
 });
 
-export function accountRoutes(api: Api, services: Services): void {
+export function accountRoutes(api: Api, deps: Platform): void {
   api.put(
     '/account/pins/:name',
     {
@@ -40,61 +36,43 @@ export function accountRoutes(api: Api, services: Services): void {
         params: z.object({ name: PinName }),
       },
     },
-    ({ session, params, body }) => changePin(services, session, params.name, body).then(() => ({})),
+    ({ session, params, body }) => changePin(deps, session, params.name, body).then(() => ({})),
   );
   api.put(
     '/account/password',
     { schema: described('Change the password', PasswordChange, Done) },
-    ({ session, body }) => changePassword(services, session, body).then(() => ({})),
-  );
-  api.get(
-    '/account/closing',
-    { schema: { summary: 'What stands in the way of closing', response: { 200: ClosingCheck } } },
-    async ({ session }) => ({
-      blockers: await services.db
-        .transaction()
-        .execute((tx) => closingBlockers(services, tx, session)),
-    }),
-  );
-  api.post(
-    '/account/close',
-    { schema: described('Close the account for good', ClosingRequest, Done) },
-    async ({ session, body }) => {
-      await requireTransactionPin(services, session, body.pin);
-      await closeAccount(services, session);
-      return {};
-    },
+    ({ session, body }) => changePassword(deps, session, body).then(() => ({})),
   );
 }
 
-export function recoveryRoutes(api: Api, services: Services): void {
+export function recoveryRoutes(api: Api, deps: Platform): void {
   // A locked device will do. A thief could otherwise lock the owner's PIN and wait out the day.
   const ownerOf = (refreshToken: string): Promise<string> =>
-    withDevice(services, refreshToken, async (_tx, device) => device.userId);
+    withDevice(deps, refreshToken, async (_tx, device) => device.userId);
 
   api.post(
     '/auth/recovery',
     { schema: described('Send an SMS code for a reset', RecoveryStart, Challenge) },
-    ({ body }) => startRecovery(services, body.phone),
+    ({ body }) => startRecovery(deps, body.phone),
   );
   api.post(
     '/auth/recovery/verify',
     { schema: described('Trade the code for a recovery token', VerifyRequest, RecoveryPass) },
-    ({ body }) => verifyRecoveryCode(services, body),
+    ({ body }) => verifyRecoveryCode(deps, body),
   );
   api.post(
     '/auth/recovery/reset',
     { schema: described('Reset what was forgotten', RecoveryRequest, PendingReset) },
-    ({ body }) => resetForgotten(services, body),
+    ({ body }) => resetForgotten(deps, body),
   );
   api.post(
     '/auth/recovery/pending',
     { schema: described('The reset of both PINs that is waiting', SessionRequest, PendingReset) },
-    async ({ body }) => findPinReset(services.db, await ownerOf(body.refreshToken)),
+    async ({ body }) => findPinReset(deps.db, await ownerOf(body.refreshToken)),
   );
   api.post(
     '/auth/recovery/cancel',
     { schema: described('Cancel the waiting reset', SessionRequest, Done) },
-    async ({ body }) => cancelPinReset(services, await ownerOf(body.refreshToken)).then(() => ({})),
+    async ({ body }) => cancelPinReset(deps, await ownerOf(body.refreshToken)).then(() => ({})),
   );
 }

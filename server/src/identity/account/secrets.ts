@@ -1,16 +1,17 @@
 // Proving and replacing a user's password and PINs.
-import type { PinName } from '@money-transfer/core/people/api/account';
 import { countOf } from '@money-transfer/core/common/words';
+import type { PinName } from '@money-transfer/core/people/api/account';
 import { recordAlerts } from '../../outbox/record';
-import { judgeGuesses, storeCredential, type Guess } from '../auth/credentials';
-import { signOutDevices, updateDevice } from '../auth/devices';
-import { hashSecret } from '../auth/hashing';
-import type { SecretKind } from '../auth/tables';
-import { requireTransactionPin } from '../auth/transaction-pin';
+import { transact } from '../../platform/db/contention';
 import type { Tx } from '../../platform/db/database';
 import { only } from '../../platform/db/statement';
 import { Refusal, refused } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
+import type { Deps, Platform } from '../../platform/platform';
+import { judgeGuesses, storeCredential, type Guess } from '../auth/credentials';
+import { signOutDevices, updateDevice } from '../auth/devices';
+import { hashSecret } from '../auth/hashing';
+import { requireTransactionPin } from '../auth/transaction-pin';
+import type { SecretKind } from '../tables';
 
 export type SecretName = PinName | 'password';
 
@@ -22,16 +23,16 @@ export const SECRETS: Record<SecretName, { kind: SecretKind; label: string }> = 
 
 /** Counts the guess toward the secret's usual lockout, and throws unless it is right. */
 export async function requireSecret(
-  services: Services,
+  deps: Platform,
   name: SecretName,
   guess: Guess,
   field: string = name,
 ): Promise<void> {
   if (name === 'transactionPin') {
-    return requireTransactionPin(services, guess, guess.secret, field);
+    return requireTransactionPin(deps, guess, guess.secret, field);
   }
   const { kind, label } = SECRETS[name];
-  const verdict = only(await judgeGuesses(services, services.db, kind, [guess]));
+  const verdict = only(await judgeGuesses(deps, deps.db, kind, [guess]));
   if (verdict.outcome === 'wrong') {
     const { attemptsLeft } = verdict;
     const message = `Wrong ${label}. ${countOf(attemptsLeft, 'attempt')} left.`;
@@ -83,12 +84,12 @@ export async function replaceSecrets(tx: Tx, now: Date, replacement: Replacement
 }
 
 export async function replaceSecret(
-  { db, keys, clock }: Services,
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
   { userId, deviceId }: Pick<Replacement, 'userId' | 'deviceId'>,
   { name, secret, verb }: { name: SecretName; secret: string; verb: 'changed' | 'reset' },
 ): Promise<void> {
   const { kind, label } = SECRETS[name];
   const hashes = [{ kind, hash: await hashSecret(keys, kind, secret) }];
   const replacement = { userId, deviceId, hashes, news: `${label} was ${verb}` };
-  await db.transaction().execute((tx) => replaceSecrets(tx, clock.now(), replacement));
+  await transact(db, (tx) => replaceSecrets(tx, clock.now(), replacement));
 }

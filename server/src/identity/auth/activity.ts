@@ -1,9 +1,10 @@
 // When each device was last used, which is what the idle lock goes by.
 import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
-import { batched } from '../../platform/db/batched';
+import { batched } from '../../platform/batched';
+import type { Db } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
-import type { Services } from '../../app/services';
 import type { Job, Queue } from '../../platform/jobs/queue';
+import type { Platform } from '../../platform/platform';
 
 /** Activity is written down this often at most, which spares most requests a write. */
 const STEP_MS = 30 * SECOND_MS;
@@ -20,7 +21,7 @@ const updateLastSeen = statement(`
     SELECT id FROM devices WHERE id = ANY ($1::uuid[]) FOR NO KEY UPDATE SKIP LOCKED
   ))`);
 
-async function write({ db }: Services, activities: Activity[]): Promise<void> {
+async function write(db: Db, activities: Activity[]): Promise<void> {
   await updateLastSeen(
     db,
     activities.map(([deviceId]) => deviceId),
@@ -28,27 +29,25 @@ async function write({ db }: Services, activities: Activity[]): Promise<void> {
   );
 }
 
-const writeNow = batched<Activity, void>(write);
-const unwritten = new WeakMap<Services, Map<string, Date>>();
+const writeNow = batched<Activity, void>(({ db }, activities) => write(db, activities));
+const unwritten = new WeakMap<Db, Map<string, Date>>();
 
 export async function noteActivity(
-  services: Services,
+  deps: Platform,
   { deviceId, lastSeen }: { deviceId: string; lastSeen: Date },
   now: Date,
 ): Promise<void> {
   const lagMs = now.getTime() - lastSeen.getTime();
-  if (lagMs > MAY_LAG_MS) return writeNow(services, [deviceId, now]);
+  if (lagMs > MAY_LAG_MS) return writeNow(deps, [deviceId, now]);
   if (lagMs > STEP_MS) {
-    unwritten.set(
-      services,
-      (unwritten.get(services) ?? new Map<string, Date>()).set(deviceId, now),
-    );
+    const { db } = deps;
+    unwritten.set(db, (unwritten.get(db) ?? new Map<string, Date>()).set(deviceId, now));
   }
 }
 
-function takeUnwritten(services: Services): Activity[] {
-  const activities = [...(unwritten.get(services) ?? [])];
-  unwritten.delete(services);
+function takeUnwritten(db: Db): Activity[] {
+  const activities = [...(unwritten.get(db) ?? [])];
+  unwritten.delete(db);
   return activities;
 }
 
@@ -57,13 +56,11 @@ export const activityQueue: Queue<Job & { activities: Activity[] }> = {
   name: 'activity',
   lanes: () => [LANE],
   laneCapacity: 2,
-  async claim(services, _lanes, [room]) {
-    return room && unwritten.has(services)
-      ? [{ lane: LANE, activities: takeUnwritten(services) }]
-      : [];
-  },
-  run: (services, { activities }) => write(services, activities),
-  async flush(services) {
-    if (unwritten.has(services)) await write(services, takeUnwritten(services));
+  leaseMs: () => 0,
+  claim: async (db, _now, [lease]) =>
+    lease?.room && unwritten.has(db) ? [{ lane: LANE, activities: takeUnwritten(db) }] : [],
+  run: ({ db }, { activities }) => write(db, activities),
+  async flush({ db }) {
+    if (unwritten.has(db)) await write(db, takeUnwritten(db));
   },
 };

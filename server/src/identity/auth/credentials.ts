@@ -1,10 +1,10 @@
-import { PIN_ATTEMPTS } from '@money-transfer/core/money/limits';
 import { after, DAY_MS, MINUTE_MS } from '@money-transfer/core/common/time';
+import { PIN_ATTEMPTS } from '@money-transfer/core/money/limits';
 import type { Db } from '../../platform/db/database';
 import { only, statement } from '../../platform/db/statement';
-import type { Services } from '../../app/services';
+import type { Platform } from '../../platform/platform';
+import type { SecretKind } from '../tables';
 import { hashSecret, secretMatches, usesOldKey } from './hashing';
-import type { SecretKind } from './tables';
 
 export const LOCKOUTS: Record<SecretKind, { attempts: number; lockMs: number }> = {
   password: { attempts: 10, lockMs: 30 * MINUTE_MS },
@@ -92,12 +92,12 @@ function verdictOf(
 
 /** Checks and counts one guess for each user. In a transaction, commit before refusing. */
 export async function judgeGuesses(
-  services: Services,
+  deps: Platform,
   db: Db,
   kind: SecretKind,
   guesses: Guess[],
 ): Promise<Verdict[]> {
-  const { keys, clock } = services;
+  const { keys, clock } = deps;
   const matches = await Promise.all(
     guesses.map(({ hash, secret }) => hash !== undefined && secretMatches(keys, hash, secret)),
   );
@@ -125,7 +125,7 @@ export async function judgeGuesses(
       const { userId, secret } = guess;
       const tally = tallies.get(userId);
       if (tally && tally.hash !== guess.hash) {
-        return only(await judgeGuesses(services, db, kind, [{ ...guess, hash: tally.hash }]));
+        return only(await judgeGuesses(deps, db, kind, [{ ...guess, hash: tally.hash }]));
       }
       const verdict = verdictOf(kind, matches[index] === true, tally, now);
       if (tally && verdict.outcome === 'right' && usesOldKey(keys, tally.hash)) {

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { transact } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
 import { Refusal } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
-import type { DeviceRow } from './tables';
+import type { Deps } from '../../platform/platform';
+import type { DeviceRow } from '../tables';
 import { readRefreshToken } from './tokens';
 
 const IDLE_LOCK_MS = 15 * MINUTE_MS;
@@ -60,14 +61,14 @@ export async function signOutDevices(db: Db, userId: string, exceptId?: string):
  * `work` returns is thrown after the commit, which keeps a wrong PIN counted.
  */
 export async function withDevice<Result>(
-  { db, keys }: Services,
+  { db, keys }: Deps<'db' | 'keys'>,
   refreshToken: string,
   work: (tx: Tx, device: DeviceRow, nextRefreshCount: number) => Promise<Result | Refusal>,
 ): Promise<Result> {
   const token = readRefreshToken(keys, refreshToken);
   if (!token) throw signedOut();
 
-  const result = await db.transaction().execute(async (tx) => {
+  const result = await transact(db, async (tx) => {
     const device = await tx
       .selectFrom('devices')
       .selectAll()

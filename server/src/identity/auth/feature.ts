@@ -1,11 +1,12 @@
 import { HOUR_MS } from '@money-transfer/core/common/time';
 import type { Feature } from '../../platform/feature';
+import type { IdentityDeps } from '../deps';
+import { migrations } from '../tables';
 import { activityQueue } from './activity';
 import { deviceRoutes, signInRoutes } from './routes';
 import { dropOldChallenges } from './sms-codes';
-import { migrations } from './tables';
 
-export const auth: Feature = {
+export const auth: Feature<IdentityDeps> = {
   migrations,
   queues: [activityQueue],
   openRoutes: signInRoutes,

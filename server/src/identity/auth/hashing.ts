@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import type { Keyring } from '../../platform/keyring';
-import type { SecretKind } from './tables';
+import type { SecretKind } from '../tables';
 
 const PASSWORD_COST = { memoryCost: 19 * 1024, timeCost: 2 };
 // No cost protects 10,000 values. The pepper and the lockouts do, so PINs are kept cheap.

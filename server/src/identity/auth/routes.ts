@@ -1,3 +1,4 @@
+import { Done } from '@money-transfer/core/common/api';
 import {
   BiometricEnrolment,
   BiometricUnlockRequest,
@@ -12,17 +13,16 @@ import {
   Verified,
   VerifyRequest,
 } from '@money-transfer/core/people/api/auth';
-import { Done } from '@money-transfer/core/common/api';
 import type { z } from 'zod';
 import type { Api } from '../../platform/http/api';
-import type { Services } from '../../app/services';
+import type { IdentityDeps } from '../deps';
 import { SIGNED_OUT, updateDevice, withDevice } from './devices';
 import { setOrConfirmPins } from './set-pins';
 import { signIn, signUp, verifyCode } from './sign-in';
 import { resendCode } from './sms-codes';
 import { enrolBiometrics, refresh, unlockWithBiometrics, unlockWithPin } from './unlock';
 
-export function signInRoutes(api: Api, services: Services): void {
+export function signInRoutes(api: Api, deps: IdentityDeps): void {
   function step<Body, Reply>(
     path: string,
     summary: string,
@@ -34,56 +34,56 @@ export function signInRoutes(api: Api, services: Services): void {
   }
 
   step('signup', 'Start a sign-up, and send its SMS code', [SignUpRequest, Challenge], (body) =>
-    signUp(services, body),
+    signUp(deps, body),
   );
   step('signin', 'Check the password, and send an SMS code', [SignInRequest, Challenge], (body) =>
-    signIn(services, body),
+    signIn(deps, body),
   );
   step('resend', 'Send a new code, after 60 seconds', [Challenge, Challenge], (body) =>
-    resendCode(services, body.challengeId),
+    resendCode(deps, body.challengeId),
   );
   step('verify', 'Trade the code for a locked session', [VerifyRequest, Verified], (body) =>
-    verifyCode(services, body),
+    verifyCode(deps, body),
   );
   step('pins', 'Set both PINs, or confirm them on a new device', [PinsRequest, Tokens], (body) =>
-    setOrConfirmPins(services, body),
+    setOrConfirmPins(deps, body),
   );
   step('unlock', 'Unlock with the sign-in PIN', [PinUnlockRequest, Unlocked], (body) =>
-    unlockWithPin(services, body.refreshToken, body.pin, body.withOverview),
+    unlockWithPin(deps, body.refreshToken, body.pin, body.withOverview),
   );
   step(
     'unlock/biometric',
     "Unlock with the device's secret",
     [BiometricUnlockRequest, Unlocked],
     (body) =>
-      unlockWithBiometrics(services, body.refreshToken, body.biometricSecret, body.withOverview),
+      unlockWithBiometrics(deps, body.refreshToken, body.biometricSecret, body.withOverview),
   );
   step('refresh', 'Renew the tokens of an unlocked device', [SessionRequest, Tokens], (body) =>
-    refresh(services, body.refreshToken),
+    refresh(deps, body.refreshToken),
   );
   step('lock', 'Lock the device', [SessionRequest, Done], (body) =>
-    withDevice(services, body.refreshToken, (tx, { id }) =>
+    withDevice(deps, body.refreshToken, (tx, { id }) =>
       updateDevice(tx, id, { unlocked: false }).then(() => ({})),
     ),
   );
   step('signout', 'Sign the device out', [SessionRequest, Done], (body) =>
-    withDevice(services, body.refreshToken, (tx, { id }) =>
+    withDevice(deps, body.refreshToken, (tx, { id }) =>
       updateDevice(tx, id, SIGNED_OUT).then(() => ({})),
     ),
   );
 }
 
-export function deviceRoutes(api: Api, services: Services): void {
+export function deviceRoutes(api: Api, deps: IdentityDeps): void {
   api.put(
     '/devices/current/biometrics',
     { schema: { summary: 'Turn biometrics on', response: { 200: BiometricEnrolment } } },
-    async ({ session }) => ({ biometricSecret: await enrolBiometrics(services, session.deviceId) }),
+    async ({ session }) => ({ biometricSecret: await enrolBiometrics(deps, session.deviceId) }),
   );
   api.delete(
     '/devices/current/biometrics',
     { schema: { summary: 'Turn biometrics off', response: { 200: Done } } },
     async ({ session }) => {
-      await updateDevice(services.db, session.deviceId, { biometricHash: null });
+      await updateDevice(deps.db, session.deviceId, { biometricHash: null });
       return {};
     },
   );

@@ -1,14 +1,14 @@
 import { MINUTE_MS } from '@money-transfer/core/common/time';
-import { batched } from '../../platform/db/batched';
+import { batched } from '../../platform/batched';
 import { statement } from '../../platform/db/statement';
 import type { Api } from '../../platform/http/api';
-import { countedUntilSql, rateLimit, type RateLimit } from '../../platform/http/rate-limits';
 import { Refusal, refused } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
 import { nextIdleTurn } from '../../platform/jobs/idle-turn';
+import type { Platform } from '../../platform/platform';
+import { countedUntilSql, rateLimit, type RateLimit } from '../../platform/rate-limits';
+import type { DeviceRow, UserRow } from '../tables';
 import { noteActivity } from './activity';
 import { deviceLocked, isOpen, signedOut } from './devices';
-import type { DeviceRow, UserRow } from './tables';
 import { bearerOf, readAccessToken } from './tokens';
 
 export interface Session {
@@ -46,31 +46,31 @@ const findSession = batched(async ({ db }, sessionIds: string[]) => {
   return sessionIds.map((id) => rows.get(id));
 });
 
-async function authenticate(services: Services, accessToken: string): Promise<Session> {
-  const token = readAccessToken(services.keys, accessToken);
+async function authenticate(deps: Platform, accessToken: string): Promise<Session> {
+  const token = readAccessToken(deps.keys, accessToken);
   if (!token) throw signedOut();
   await nextIdleTurn();
-  const row = await findSession(services, token.sessionId);
+  const row = await findSession(deps, token.sessionId);
   if (!row) throw signedOut();
 
-  const now = services.clock.now();
+  const now = deps.clock.now();
   if (!isOpen(row, now)) throw deviceLocked();
   if (token.unlockCount !== row.unlockCount || token.expiresAtMs <= now.getTime()) {
     throw new Refusal(401, 'token_expired', 'Your session needs refreshing.');
   }
-  await limitUser(services, row.userId, row.countedUntil);
-  await noteActivity(services, row, now);
+  await limitUser(deps, row.userId, row.countedUntil);
+  await noteActivity(deps, row, now);
   return row;
 }
 
 /** Opens every route in this scope to unlocked devices only. */
-export function requireSession(scope: Api, services: Services): void {
+export function requireSession(scope: Api, deps: Platform): void {
   scope.decorateRequest('session');
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ accessToken: [] }] };
   });
   scope.addHook('onRequest', async (request) => {
-    request.session = await authenticate(services, bearerOf(request.headers.authorization));
+    request.session = await authenticate(deps, bearerOf(request.headers.authorization));
   });
 }
 

@@ -1,10 +1,10 @@
 import type { PinsRequest, Tokens } from '@money-transfer/core/people/api/auth';
 import { recordAlerts } from '../../outbox/record';
 import { Refusal, refused } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
+import type { IdentityDeps } from '../deps';
+import type { DeviceRow } from '../tables';
 import { hasPins, withDevice } from './devices';
 import { hashSecret } from './hashing';
-import type { DeviceRow } from './tables';
 import { requireTransactionPin } from './transaction-pin';
 import { openDevice, signInPinRefusal } from './unlock';
 
@@ -12,17 +12,17 @@ export const samePins = (field: string): Refusal =>
   refused('same_pins', 'The sign-in PIN and the transaction PIN must differ.', { field });
 
 /** Sets the PINs of a user who has none. For anyone else it only confirms them. */
-export async function setOrConfirmPins(services: Services, request: PinsRequest): Promise<Tokens> {
+export async function setOrConfirmPins(deps: IdentityDeps, request: PinsRequest): Promise<Tokens> {
   const { refreshToken, signInPin, transactionPin } = request;
   if (signInPin === transactionPin) throw samePins('transactionPin');
 
   const first = await withDevice<Tokens | DeviceRow>(
-    services,
+    deps,
     refreshToken,
     async (tx, device, count) => {
       const { userId } = device;
       if (await hasPins(tx, userId)) {
-        return (await signInPinRefusal(services, tx, device, signInPin, 'signInPin')) ?? device;
+        return (await signInPinRefusal(deps, tx, device, signInPin, 'signInPin')) ?? device;
       }
       const pins = [
         ['sign_in_pin', signInPin],
@@ -32,7 +32,7 @@ export async function setOrConfirmPins(services: Services, request: PinsRequest)
         pins.map(async ([kind, pin]) => ({
           userId,
           kind,
-          hash: await hashSecret(services.keys, kind, pin),
+          hash: await hashSecret(deps.keys, kind, pin),
         })),
       );
       const { numInsertedOrUpdatedRows } = await tx
@@ -43,15 +43,15 @@ export async function setOrConfirmPins(services: Services, request: PinsRequest)
       if (!numInsertedOrUpdatedRows) {
         throw new Refusal(409, 'pins_already_set', 'Your PINs were just set on another device.');
       }
-      return openDevice(services, tx, device, count);
+      return openDevice(deps, tx, device, count);
     },
   );
   if ('accessToken' in first) return first;
 
-  await requireTransactionPin(services, first, transactionPin, 'transactionPin');
-  return withDevice(services, refreshToken, async (tx, device, refreshCount) => {
+  await requireTransactionPin(deps, first, transactionPin, 'transactionPin');
+  return withDevice(deps, refreshToken, async (tx, device, refreshCount) => {
     if (!device.known) {
-      await recordAlerts(tx, services.clock.now(), [
+      await recordAlerts(tx, deps.clock.now(), [
         {
           userId: device.userId,
           category: 'security',
@@ -60,6 +60,6 @@ export async function setOrConfirmPins(services: Services, request: PinsRequest)
         },
       ]);
     }
-    return openDevice(services, tx, device, refreshCount);
+    return openDevice(deps, tx, device, refreshCount);
   });
 }

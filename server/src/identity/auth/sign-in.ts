@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type {
   Challenge,
   SignInRequest,
@@ -6,19 +7,18 @@ import type {
   Verified,
   VerifyRequest,
 } from '@money-transfer/core/people/api/auth';
-import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
 import { only } from '../../platform/db/statement';
-import { rateLimit } from '../../platform/http/rate-limits';
 import { refused } from '../../platform/http/refusal';
-import { openWallet } from '../../money/ledger/wallets';
-import type { Services } from '../../app/services';
-import { requestAccountNumber } from '../../money/wallet/account-numbers';
+import type { Deps } from '../../platform/platform';
+import { rateLimit } from '../../platform/rate-limits';
+import type { IdentityDeps } from '../deps';
+import type { UserRow } from '../tables';
 import { judgeGuesses, LOCKOUTS, storeCredential } from './credentials';
 import { hasPins, SIGNED_OUT } from './devices';
 import { hashSecret } from './hashing';
 import { redeemCode, sendCode } from './sms-codes';
-import type { UserRow } from './tables';
 import { refreshTokenFor } from './tokens';
 
 type Applicant = Omit<SignUpRequest, 'password'> & { passwordHash: string };
@@ -40,35 +40,35 @@ export const findUserByPhone = (db: Db, phone: string): Promise<UserRow | undefi
     .executeTakeFirst();
 
 export async function signUp(
-  services: Services,
+  deps: IdentityDeps,
   { password, ...profile }: SignUpRequest,
 ): Promise<Challenge> {
   const { phone } = profile;
-  await limitTries(services, `sign_up:${phone}`);
-  const passwordHash = await hashSecret(services.keys, 'password', password);
-  const textInstead = (await findUserByPhone(services.db, phone))
+  await limitTries(deps, `sign_up:${phone}`);
+  const passwordHash = await hashSecret(deps.keys, 'password', password);
+  const textInstead = (await findUserByPhone(deps.db, phone))
     ? 'This number already has a Money Transfer wallet. Sign in to use it. If you did not just try to sign up, ignore this.'
     : undefined;
   const context: Applicant = { ...profile, passwordHash };
-  return sendCode(services, { phone, purpose: 'sign_up', context, textInstead });
+  return sendCode(deps, { phone, purpose: 'sign_up', context, textInstead });
 }
 
 export async function signIn(
-  services: Services,
+  deps: IdentityDeps,
   { phone, password, deviceToken = '' }: SignInRequest,
 ): Promise<Challenge> {
-  const { db, keys } = services;
-  await limitTries(services, `sign_in:${phone}`);
+  const { db, keys } = deps;
+  await limitTries(deps, `sign_in:${phone}`);
   const user = await findUserByPhone(db, phone);
 
   if (user) {
     const guess = { userId: user.id, secret: password };
-    if (only(await judgeGuesses(services, db, 'password', [guess])).outcome === 'right') {
+    if (only(await judgeGuesses(deps, db, 'password', [guess])).outcome === 'right') {
       const context: SignIn = {
         userId: user.id,
         deviceId: keys.verify('device', deviceToken)?.[0],
       };
-      return sendCode(services, { phone, purpose: 'sign_in', context });
+      return sendCode(deps, { phone, purpose: 'sign_in', context });
     }
   } else {
     // Takes as long as a real check, so timing does not show who is registered either.
@@ -83,27 +83,30 @@ export async function signIn(
 }
 
 async function register(
-  services: Services,
+  deps: IdentityDeps,
   { passwordHash, ...profile }: Applicant,
 ): Promise<SignIn> {
-  const user = await services.db.transaction().execute(async (tx) => {
+  const user = await transact(deps.db, async (tx) => {
     const created = await tx
       .insertInto('users')
-      .values({ ...profile, id: randomUUID(), status: 'active', createdAt: services.clock.now() })
+      .values({ ...profile, id: randomUUID(), status: 'active', createdAt: deps.clock.now() })
       .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst();
     if (!created) throw refused('already_registered', 'This number has a wallet. Sign in instead.');
     await storeCredential(tx, { userId: created.id, kind: 'password', hash: passwordHash });
-    await openWallet(tx, created.id, `${created.firstName} ${created.lastName}`);
+    await deps.wallets.open(tx, created);
     return created;
   });
-  await requestAccountNumber(services, user);
+  await deps.wallets.requestAccountNumber(user);
   return { userId: user.id };
 }
 
 /** Starts a locked session: the password and the code alone open nothing. */
-async function startSession({ db, keys, clock }: Services, signedIn: SignIn): Promise<Verified> {
+async function startSession(
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
+  signedIn: SignIn,
+): Promise<Verified> {
   const { userId, deviceId } = signedIn;
   const session = { ...SIGNED_OUT, sessionId: randomUUID(), lastSeen: clock.now() };
   const seenBefore =
@@ -131,11 +134,7 @@ async function startSession({ db, keys, clock }: Services, signedIn: SignIn): Pr
   };
 }
 
-export async function verifyCode(services: Services, request: VerifyRequest): Promise<Verified> {
-  const { context } = await redeemCode<Applicant | SignIn>(
-    services,
-    ['sign_up', 'sign_in'],
-    request,
-  );
-  return startSession(services, 'userId' in context ? context : await register(services, context));
+export async function verifyCode(deps: IdentityDeps, request: VerifyRequest): Promise<Verified> {
+  const { context } = await redeemCode<Applicant | SignIn>(deps, ['sign_up', 'sign_in'], request);
+  return startSession(deps, 'userId' in context ? context : await register(deps, context));
 }

@@ -1,13 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { Challenge } from '@money-transfer/core/people/api/auth';
-import { SMS_CODE_LENGTH, SMS_RESEND_SECONDS } from '@money-transfer/core/money/limits';
 import { after, HOUR_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { countOf } from '@money-transfer/core/common/words';
+import { SMS_CODE_LENGTH, SMS_RESEND_SECONDS } from '@money-transfer/core/money/limits';
+import type { Challenge } from '@money-transfer/core/people/api/auth';
 import { sql } from 'kysely';
-import { rateLimit } from '../../platform/http/rate-limits';
 import { partnerUnavailable, refused, tooFast, type Refusal } from '../../platform/http/refusal';
 import { sendSms } from '../../platform/partners/sms';
-import type { Services } from '../../app/services';
+import type { Deps, Platform } from '../../platform/platform';
+import { rateLimit } from '../../platform/rate-limits';
 
 const CODE_LIFE_MS = 5 * MINUTE_MS;
 const CODE_TRIES = 5;
@@ -34,11 +34,11 @@ const expired = (): Refusal =>
 
 /** Resending keeps the challenge's id, so a reply lost on the way strands nobody. */
 async function issue(
-  services: Services,
+  deps: Platform,
   request: CodeRequest,
   { id, createdAt }: { id: string; createdAt: Date },
 ): Promise<Challenge> {
-  const { db, keys, clock } = services;
+  const { db, keys, clock } = deps;
   const { phone, purpose, textInstead } = request;
   const now = clock.now();
   const code = String(randomInt(10 ** SMS_CODE_LENGTH)).padStart(SMS_CODE_LENGTH, '0');
@@ -50,7 +50,7 @@ async function issue(
   const last = await same.select('sentAt').executeTakeFirst();
   const waitMs = last ? last.sentAt.getTime() + RESEND_MS - now.getTime() : 0;
   if (waitMs > 0) throw tooFast(waitMs, 'We have just sent a code.');
-  await limitCodes(services, `${purpose}:${phone}`);
+  await limitCodes(deps, `${purpose}:${phone}`);
 
   const row = {
     id,
@@ -74,7 +74,7 @@ async function issue(
   if (!stored) throw tooFast(RESEND_MS, 'We have just sent a code.');
 
   const text = `${code} is your Money Transfer ${PURPOSE_WORDS[purpose]} code. It lasts 5 minutes. We will never ask you for it.`;
-  if (await sendSms(services, { id: randomUUID(), phone, text: textInstead ?? text })) {
+  if (await sendSms(deps.partners, { id: randomUUID(), phone, text: textInstead ?? text })) {
     return { challengeId: id };
   }
   // Our outage should not make the user wait out the minute.
@@ -83,25 +83,25 @@ async function issue(
   throw partnerUnavailable('We could not send the code. Try again in a moment.');
 }
 
-export const sendCode = (services: Services, request: CodeRequest): Promise<Challenge> =>
-  issue(services, request, { id: randomUUID(), createdAt: services.clock.now() });
+export const sendCode = (deps: Platform, request: CodeRequest): Promise<Challenge> =>
+  issue(deps, request, { id: randomUUID(), createdAt: deps.clock.now() });
 
-export async function resendCode(services: Services, challengeId: string): Promise<Challenge> {
-  const row = await services.db
+export async function resendCode(deps: Platform, challengeId: string): Promise<Challenge> {
+  const row = await deps.db
     .selectFrom('smsChallenges')
     .select(['id', 'sealedContext', 'createdAt'])
     .where('id', '=', challengeId)
-    .where('createdAt', '>', after(services.clock.now(), -CHALLENGE_LIFE_MS))
+    .where('createdAt', '>', after(deps.clock.now(), -CHALLENGE_LIFE_MS))
     .executeTakeFirst();
-  const request = row && services.keys.open<CodeRequest>(`challenge:${row.id}`, row.sealedContext);
+  const request = row && deps.keys.open<CodeRequest>(`challenge:${row.id}`, row.sealedContext);
   if (!row || !request)
     throw refused('challenge_expired', 'That took too long. Please start again.');
-  return issue(services, request, row);
+  return issue(deps, request, row);
 }
 
 /** Uses up the code, and gives back the request that it was sent for. */
 export async function redeemCode<Context>(
-  { db, keys, clock }: Services,
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
   purposes: CodePurpose[],
   { challengeId, code }: Challenge & { code: string },
 ): Promise<CodeRequest<Context>> {
@@ -132,7 +132,7 @@ export async function redeemCode<Context>(
   return request;
 }
 
-export async function dropOldChallenges({ db, clock }: Services): Promise<void> {
+export async function dropOldChallenges({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
   const cutOff = after(clock.now(), -CHALLENGE_LIFE_MS);
   await db.deleteFrom('smsChallenges').where('sentAt', '<', cutOff).execute();
 }

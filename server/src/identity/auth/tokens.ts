@@ -1,7 +1,7 @@
-import type { Tokens } from '@money-transfer/core/people/api/auth';
 import { MINUTE_MS } from '@money-transfer/core/common/time';
+import type { Tokens } from '@money-transfer/core/people/api/auth';
 import type { Keyring } from '../../platform/keyring';
-import type { DeviceRow } from './tables';
+import type { DeviceRow } from '../tables';
 
 // Tokens are signed, never stored. Each names a session, so the device's row can still end it.
 

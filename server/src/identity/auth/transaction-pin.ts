@@ -1,23 +1,23 @@
 import { countOf } from '@money-transfer/core/common/words';
 import { recordAlerts } from '../../outbox/record';
-import { batched } from '../../platform/db/batched';
+import { batched } from '../../platform/batched';
 import { Refusal, refused } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
+import type { Platform } from '../../platform/platform';
 import { judgeGuesses, type Guess } from './credentials';
 
 const judge = batched(
-  (services, guesses: Guess[]) => judgeGuesses(services, services.db, 'transaction_pin', guesses),
+  (deps, guesses: Guess[]) => judgeGuesses(deps, deps.db, 'transaction_pin', guesses),
   ({ userId }) => userId,
 );
 
 /** The one counter behind every route that takes the transaction PIN. Call outside a transaction. */
 export async function requireTransactionPin(
-  services: Services,
+  deps: Platform,
   { userId, pinHash }: { userId: string; pinHash?: string },
   pin: string,
   field = 'pin',
 ): Promise<void> {
-  const verdict = await judge(services, { userId, secret: pin, hash: pinHash });
+  const verdict = await judge(deps, { userId, secret: pin, hash: pinHash });
   if (verdict.outcome === 'right') return;
   if (verdict.outcome === 'wrong') {
     const { attemptsLeft } = verdict;
@@ -29,7 +29,7 @@ export async function requireTransactionPin(
   const message = `Too many wrong PINs. Payments are locked for ${countOf(minutesLeft, 'minute')}.`;
   if (byThisGuess) {
     const body = `${message} If this was not you, change your password and PINs.`;
-    await recordAlerts(services.db, services.clock.now(), [
+    await recordAlerts(deps.db, deps.clock.now(), [
       { userId, category: 'security', title: 'Payments locked', body },
     ]);
   }

@@ -1,19 +1,19 @@
 import { hash, randomBytes } from 'node:crypto';
-import type { Tokens, Unlocked } from '@money-transfer/core/people/api/auth';
-import { PIN_ATTEMPTS } from '@money-transfer/core/money/limits';
 import { countOf } from '@money-transfer/core/common/words';
+import { PIN_ATTEMPTS } from '@money-transfer/core/money/limits';
+import type { Tokens, Unlocked } from '@money-transfer/core/people/api/auth';
 import type { Tx } from '../../platform/db/database';
 import { only } from '../../platform/db/statement';
 import { Refusal, refused } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
-import { readOverview } from '../../money/wallet/overview';
+import type { Deps, Platform } from '../../platform/platform';
+import type { IdentityDeps } from '../deps';
+import type { DeviceRow } from '../tables';
 import { judgeGuesses } from './credentials';
 import { deviceLocked, isOpen, SIGNED_OUT, signedOut, updateDevice, withDevice } from './devices';
-import type { DeviceRow } from './tables';
 import { tokensFor } from './tokens';
 
 export async function openDevice(
-  { keys, clock }: Services,
+  { keys, clock }: Deps<'keys' | 'clock'>,
   tx: Tx,
   device: DeviceRow,
   refreshCount: number,
@@ -27,14 +27,14 @@ export async function openDevice(
 
 /** Counts a sign-in PIN against the user and the locked device. Gives the refusal, if any. */
 export async function signInPinRefusal(
-  services: Services,
+  deps: Platform,
   tx: Tx,
   device: DeviceRow,
   pin: string,
   field = 'pin',
 ): Promise<Refusal | undefined> {
   const guess = { userId: device.userId, secret: pin };
-  const verdict = only(await judgeGuesses(services, tx, 'sign_in_pin', [guess]));
+  const verdict = only(await judgeGuesses(deps, tx, 'sign_in_pin', [guess]));
   if (verdict.outcome === 'right') return undefined;
 
   if (verdict.outcome === 'locked' && !verdict.byThisGuess) {
@@ -55,57 +55,57 @@ export async function signInPinRefusal(
 
 /** `objection` judges the proof. Its refusal is thrown only after a wrong guess has been counted. */
 async function unlock(
-  services: Services,
+  deps: IdentityDeps,
   refreshToken: string,
   withOverview: boolean,
   objection: (tx: Tx, device: DeviceRow) => Promise<Refusal | undefined>,
 ): Promise<Unlocked> {
   const { userId, tokens } = await withDevice(
-    services,
+    deps,
     refreshToken,
     async (tx, device, refreshCount) =>
       (await objection(tx, device)) ?? {
         userId: device.userId,
-        tokens: await openDevice(services, tx, device, refreshCount),
+        tokens: await openDevice(deps, tx, device, refreshCount),
       },
   );
-  return withOverview ? { ...tokens, overview: await readOverview(services.db, userId) } : tokens;
+  return withOverview ? { ...tokens, overview: await deps.wallets.readOverview(userId) } : tokens;
 }
 
 export const unlockWithPin = (
-  services: Services,
+  deps: IdentityDeps,
   refreshToken: string,
   pin: string,
   withOverview = false,
 ): Promise<Unlocked> =>
-  unlock(services, refreshToken, withOverview, async (tx, device) =>
+  unlock(deps, refreshToken, withOverview, async (tx, device) =>
     device.known
-      ? signInPinRefusal(services, tx, device, pin)
+      ? signInPinRefusal(deps, tx, device, pin)
       : new Refusal(403, 'pins_required', 'Enter both PINs on this device first.'),
   );
 
-export const refresh = (services: Services, refreshToken: string): Promise<Tokens> =>
-  withDevice(services, refreshToken, async (tx, device, refreshCount) => {
-    const now = services.clock.now();
+export const refresh = (deps: IdentityDeps, refreshToken: string): Promise<Tokens> =>
+  withDevice(deps, refreshToken, async (tx, device, refreshCount) => {
+    const now = deps.clock.now();
     if (!isOpen(device, now)) throw deviceLocked();
     const refreshed = await updateDevice(tx, device.id, { refreshCount, lastSeen: now });
-    return tokensFor(services.keys, refreshed, now);
+    return tokensFor(deps.keys, refreshed, now);
   });
 
 /** The phone keeps this secret behind its fingerprint or face check. */
-export async function enrolBiometrics({ db }: Services, deviceId: string): Promise<string> {
+export async function enrolBiometrics({ db }: Deps<'db'>, deviceId: string): Promise<string> {
   const secret = randomBytes(32).toString('base64url');
   await updateDevice(db, deviceId, { biometricHash: hash('sha256', secret) });
   return secret;
 }
 
 export const unlockWithBiometrics = (
-  services: Services,
+  deps: IdentityDeps,
   refreshToken: string,
   secret: string,
   withOverview = false,
 ): Promise<Unlocked> =>
-  unlock(services, refreshToken, withOverview, async (_tx, device) =>
+  unlock(deps, refreshToken, withOverview, async (_tx, device) =>
     device.known && device.biometricHash === hash('sha256', secret)
       ? undefined
       : refused('biometrics_revoked', 'Biometrics are off on this device. Use your PIN.'),

@@ -1,14 +1,14 @@
 import { pageOf } from '@money-transfer/core/common/api';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { Product, ProductQuery } from '@money-transfer/core/money/api/products';
 import { CatalogueNotice } from '@money-transfer/core/partners/catalogue';
-import { MINUTE_MS } from '@money-transfer/core/common/time';
-import type { Feature } from '../../platform/feature';
 import { wholeList } from '../../platform/http/paging';
+import type { MoneyFeature } from '../deps';
 import { listProducts } from './products';
 import { syncCatalogue } from './sync';
 import { migrations } from './tables';
 
-export const catalogue: Feature = {
+export const catalogue: MoneyFeature = {
   migrations,
   routes(api, { db }) {
     api.get(
@@ -23,7 +23,7 @@ export const catalogue: Feature = {
       ({ query }) => listProducts(db, query).then(wholeList),
     );
   },
-  notices: [
+  events: [
     { type: 'catalogue_changed', from: ['biller'], schema: CatalogueNotice, handle: syncCatalogue },
   ],
   jobs: [{ name: 'catalogue', everyMs: 15 * MINUTE_MS, atStartUp: true, run: syncCatalogue }],

@@ -1,8 +1,9 @@
 import { Catalogue } from '@money-transfer/core/partners/catalogue';
 import { sql } from 'kysely';
+import { transact } from '../../platform/db/contention';
 import { statement } from '../../platform/db/statement';
 import { partnerUnavailable } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
+import type { Deps } from '../../platform/platform';
 
 // A product keeps its id through a new price or a withdrawal, so favourites and receipts hold.
 const replaceProducts = statement(`
@@ -26,13 +27,13 @@ const replaceProducts = statement(`
     validity_hours = excluded.validity_hours, restrictions = excluded.restrictions,
     sample = excluded.sample, active = true`);
 
-export async function syncCatalogue({ db, partners }: Services): Promise<void> {
+export async function syncCatalogue({ db, partners }: Deps<'db' | 'partners'>): Promise<void> {
   const reply = await partners.call({ partner: 'biller', path: '/catalogue', expect: Catalogue });
   // An empty list is taken for a fault, and not for the withdrawal of everything.
   if (reply.outcome !== 'answered' || reply.body.offers.length === 0) {
     throw partnerUnavailable('The biller gave no catalogue.');
   }
-  await db.transaction().execute(async (tx) => {
+  await transact(db, async (tx) => {
     // Keeps two nodes' syncs apart, and lets readers through.
     await sql`LOCK products IN SHARE ROW EXCLUSIVE MODE`.execute(tx);
     await replaceProducts(tx, JSON.stringify(reply.body.offers));

@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import type { PartnerName } from '@money-transfer/core/partners/common';
-import { batched } from '../../platform/db/batched';
+import { batched } from '../../platform/batched';
 import { statement } from '../../platform/db/statement';
-import type { Services } from '../../app/services';
-import type { Notice } from './notices';
+import type { Platform } from '../../platform/platform';
+import type { Notice } from '../deps';
 
 declare module '../../platform/db/tables' {
   interface Tables {
@@ -62,8 +62,5 @@ export const storeNotice = batched<{ partner: PartnerName; id: string; notice: N
 );
 
 /** Keeps what we booked from a reply as if its notice had come, which that notice may never do. */
-export const storeFetched = (
-  services: Services,
-  partner: PartnerName,
-  notice: Notice,
-): Promise<void> => storeNotice(services, { partner, id: `fetched/${digestOf(notice)}`, notice });
+export const storeFetched = (deps: Platform, partner: PartnerName, notice: Notice): Promise<void> =>
+  storeNotice(deps, { partner, id: `fetched/${digestOf(notice)}`, notice });

@@ -1,31 +1,12 @@
-import { PARTNERS, type PartnerName } from '@money-transfer/core/partners/common';
+import { Code } from '@money-transfer/core/common/api';
+import { PARTNERS } from '@money-transfer/core/partners/common';
 import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import { z } from 'zod';
-import { Code } from '@money-transfer/core/common/api';
-import type { Feature } from '../../platform/feature';
 import type { Api } from '../../platform/http/api';
 import { nestingProblem } from '../../platform/http/nesting';
 import { malformed, Refusal } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
+import type { MoneyDeps, MoneyFeature } from '../deps';
 import { migrations, storeNotice } from './notice-store';
-
-export interface Notice {
-  type: string;
-}
-
-export interface NoticeHandler<Body extends Notice = Notice> {
-  type: Body['type'];
-  from: readonly PartnerName[];
-  /** Only the fields that it names are stored, which keeps card secrets out. */
-  schema: z.ZodType<Body>;
-  /** The partner's statement repeats this notice, field for field, so reconciliation expects it. */
-  onStatement?: boolean;
-  /** Must be safe repeated, concurrent and out of order. What it returns is the reply. */
-  handle(services: Services, notice: Body, partner: PartnerName): Promise<object | void>;
-}
-
-export const noticeHandlersOf = ({ features }: Services): NoticeHandler[] =>
-  features.flatMap(({ notices = [] }) => notices);
 
 function readSigned(verifiers: Webhook[], bytes: Buffer, headers: object): unknown {
   for (const verifier of verifiers) {
@@ -49,16 +30,16 @@ const NOTICES_PER_ADDRESS_A_MINUTE = 1_000_000;
 
 const AnyNotice = z.object({ type: Code });
 
-function receiveNotices(api: Api, services: Services): void {
+function receiveNotices(api: Api, deps: MoneyDeps): void {
   api.removeAllContentTypeParsers();
   api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
     done(null, bytes),
   );
 
   for (const partner of PARTNERS) {
-    const handlers = noticeHandlersOf(services).filter(({ from }) => from.includes(partner));
+    const handlers = deps.eventHandlers.filter(({ from }) => from.includes(partner));
     if (handlers.length === 0) continue;
-    const verifiers = services.settings.partners[partner].noticeSecrets.map((s) => new Webhook(s));
+    const verifiers = deps.partners.noticeSecretsOf(partner).map((s) => new Webhook(s));
 
     api.post<{ Body: Buffer | undefined }>(
       `/notices/${partner}`,
@@ -73,13 +54,13 @@ function receiveNotices(api: Api, services: Services): void {
 
         const notice = readAs(handler.schema, signed);
         const id = readAs(Code, headers['webhook-id']);
-        const answer = await handler.handle(services, notice, partner);
+        const answer = await handler.handle(deps, notice, partner);
         // Only now, because reconciliation takes a stored notice for a booked one.
-        await storeNotice(services, { partner, id, notice });
+        await storeNotice(deps, { partner, id, notice });
         return answer ?? {};
       },
     );
   }
 }
 
-export const notices: Feature = { migrations, openRoutes: receiveNotices };
+export const notices: MoneyFeature = { migrations, openRoutes: receiveNotices };

@@ -1,5 +1,5 @@
 import type { Db } from '../../platform/db/database';
-import { newId } from '../ledger/posting';
+import { newId } from '../../platform/ids';
 import type { FlagRow } from './tables';
 
 export type NewFlag = Pick<FlagRow, 'kind' | 'subject' | 'summary'> &

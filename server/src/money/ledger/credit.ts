@@ -2,10 +2,11 @@ import { formatNaira, sumKobo } from '@money-transfer/core/money/naira';
 import { TYPE_LABELS } from '@money-transfer/core/money/transaction';
 import type { Tx } from '../../platform/db/database';
 import { only } from '../../platform/db/statement';
+import { newId } from '../../platform/ids';
 import { raiseFlag } from '../flags/raise';
 import type { Move } from './accounts';
 import { postDrafts } from './post';
-import { draftPostings, newId, type NewTransaction, type Posting } from './posting';
+import { draftPostings, type NewTransaction, type Posting } from './posting';
 import type { TransactionRow } from './tables';
 import { lockWallets } from './wallets';
 

@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { watDay } from '@money-transfer/core/common/time';
-import { v7 as timeOrderedId } from 'uuid';
 import { entriesOf, netKobo, type Entry, type Move } from './accounts';
 import type { TransactionRow } from './tables';
 import { spentOn, type WalletState } from './wallets';
-
-/** Ids rise with time, which keeps the indexes on them compact. */
-export const newId = (): string => timeOrderedId();
 
 type Needed = 'type' | 'direction' | 'status' | 'amountKobo' | 'counterparty';
 type Optional = 'reference' | 'feeKobo' | 'detail' | 'partnerRef' | 'parentId' | 'fingerprint';

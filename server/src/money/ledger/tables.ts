@@ -145,4 +145,6 @@ export const migrations = {
       lane text COLLATE "C" NOT NULL
     ) WITH (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 5000);
     CREATE INDEX orders_due ON orders (lane, due_at);`,
+
+  '190-vouchers': 'ALTER TABLE transactions RENAME sealed_valuables TO sealed_voucher;',
 };

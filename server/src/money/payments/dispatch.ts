@@ -1,31 +1,28 @@
+import { SECOND_MS } from '@money-transfer/core/common/time';
 import { Report } from '@money-transfer/core/partners/orders';
-import { after, SECOND_MS } from '@money-transfer/core/common/time';
-import { batched } from '../../platform/db/batched';
+import { batched } from '../../platform/batched';
 import { statement } from '../../platform/db/statement';
-import type { TransactionRow } from '../ledger/tables';
-import type { PartnerReply } from '../../platform/partners/client';
-import type { Services } from '../../app/services';
+import { leaseFrom } from '../../platform/jobs/lease';
 import type { Queue } from '../../platform/jobs/queue';
-import { findKind, paymentKindsOf, type PaymentKind } from './kind';
+import type { PartnerReply } from '../../platform/partners/client';
+import type { Deps } from '../../platform/platform';
+import type { MoneyDeps } from '../deps';
+import type { TransactionRow } from '../ledger/tables';
+import { findKind, type PaymentKind } from '../payment-kind';
 import { nextCheckAt } from './schedule';
 import { settle } from './settle';
 
 type DueOrder = TransactionRow & { lane: string; attempts: number };
 
-const claimDue = statement<DueOrder>(`
-  WITH claimed AS (
-    UPDATE orders SET due_at = $4, attempts = attempts + 1, sent_at = coalesce(sent_at, $3)
-    WHERE transaction_id = ANY (ARRAY (
-      SELECT transaction_id FROM unnest($1::text[], $2::int[]) AS lanes (name, room), LATERAL (
-        SELECT transaction_id FROM orders WHERE lane = lanes.name AND due_at <= $3
-        ORDER BY due_at LIMIT lanes.room FOR UPDATE SKIP LOCKED
-      ) AS due
-    ))
-    RETURNING transaction_id, lane, attempts
-  )
-  SELECT payment.*, lane, attempts FROM claimed, LATERAL (
-    SELECT * FROM transactions WHERE id = transaction_id LIMIT 1
-  ) AS payment`);
+const leaseOrders = leaseFrom<DueOrder>({
+  table: 'orders',
+  lane: 'lane',
+  alsoSet: 'attempts = attempts + 1, sent_at = coalesce(sent_at, $4)',
+  select: `
+    SELECT payment.*, lane, attempts FROM leased, LATERAL (
+      SELECT * FROM transactions WHERE id = transaction_id LIMIT 1
+    ) AS payment`,
+});
 
 const updateDueTimes = statement(`
   UPDATE orders SET due_at = ($2::timestamptz[])[array_position($1::uuid[], transaction_id)]
@@ -42,7 +39,7 @@ const askAgainLater = batched<DueOrder, void>(({ db, clock }, orders) =>
 );
 
 async function askPartner(
-  { partners }: Services,
+  { partners }: Deps<'partners'>,
   kind: PaymentKind,
   order: DueOrder,
 ): Promise<PartnerReply<Report>> {
@@ -55,25 +52,21 @@ async function askPartner(
   return partners.call({ ...call, path: '/orders', body: kind.order(order) });
 }
 
-export const orderQueue: Queue<DueOrder> = {
+export const orderQueue: Queue<DueOrder, MoneyDeps> = {
   name: 'orders',
-  lanes: (services) => [...new Set(paymentKindsOf(services).flatMap(({ lanes }) => lanes))],
+  lanes: (deps) => [...new Set(deps.paymentKinds.flatMap(({ lanes }) => lanes))],
   laneCapacity: 256,
+  leaseMs: ({ partners }) => partners.timeoutMs + 5 * SECOND_MS,
+  claim: leaseOrders,
 
-  claim({ db, clock, partners }, lanes, room) {
-    const now = clock.now();
-    // A lease that ends early costs one needless query, and a long one delays crash recovery.
-    return claimDue(db, lanes, room, now, after(now, partners.timeoutMs + 5 * SECOND_MS));
-  },
-
-  async run(services, order) {
-    const kind = findKind(services, order.type);
+  async run(deps, order) {
+    const kind = findKind(deps, order.type);
     if (!kind) throw new Error(`No payment kind handles ${order.type}.`);
-    const reply = await askPartner(services, kind, order);
+    const reply = await askPartner(deps, kind, order);
     const decided =
       reply.outcome === 'answered' &&
       reply.body.id === order.id &&
-      (await settle(services, { partner: kind.partner, report: reply.body }));
-    if (!decided) await askAgainLater(services, order);
+      (await settle(deps, { partner: kind.partner, report: reply.body }));
+    if (!decided) await askAgainLater(deps, order);
   },
 };

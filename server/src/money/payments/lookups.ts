@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
-import { rateLimit } from '../../platform/http/rate-limits';
 import { refused } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
+import type { Platform } from '../../platform/platform';
+import { rateLimit } from '../../platform/rate-limits';
 
 const LOOKUP_LIFE_MS = HOUR_MS;
 
@@ -10,8 +10,8 @@ export const limitLookups = rateLimit({ name: 'lookups', max: 60, windowMs: MINU
 
 export interface LookupSeal<Found> {
   /** The `lookupId`: what we found, encrypted for this user and this kind of payment alone. */
-  seal(services: Services, userId: string, found: Found): string;
-  open(services: Services, userId: string, lookupId: string): Found;
+  seal(deps: Platform, userId: string, found: Found): string;
+  open(deps: Platform, userId: string, lookupId: string): Found;
 }
 
 export const lookupSeal = <Found>(kind: string): LookupSeal<Found> => ({

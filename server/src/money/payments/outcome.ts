@@ -7,7 +7,7 @@ import {
 } from '@money-transfer/core/partners/orders';
 import type { FlagKind } from '../flags/tables';
 import type { TransactionRow } from '../ledger/tables';
-import type { Delivery, PaymentKind } from './kind';
+import type { Delivery, PaymentKind } from '../payment-kind';
 
 export type Step =
   | { action: 'none' }

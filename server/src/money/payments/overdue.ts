@@ -1,10 +1,10 @@
-import { formatNaira } from '@money-transfer/core/money/naira';
 import { after, DAY_MS } from '@money-transfer/core/common/time';
+import { formatNaira } from '@money-transfer/core/money/naira';
 import { TYPE_LABELS } from '@money-transfer/core/money/transaction';
 import { statement } from '../../platform/db/statement';
+import type { Deps } from '../../platform/platform';
 import { raiseFlag } from '../flags/raise';
 import type { TransactionRow } from '../ledger/tables';
-import type { Services } from '../../app/services';
 
 const selectOverdue = statement<TransactionRow>(`
   SELECT transactions.* FROM orders JOIN transactions ON id = transaction_id
@@ -18,7 +18,7 @@ const closeSettledFlags = statement(`
     AND NOT EXISTS (SELECT FROM orders WHERE transaction_id = flags.transaction_id)`);
 
 /** The payment stays pending and is still queried. The flag only brings a person to it. */
-export async function flagOverduePayments({ db, clock }: Services): Promise<void> {
+export async function flagOverduePayments({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
   const now = clock.now();
   await closeSettledFlags(db, now);
   for (const { id, userId, type, amountKobo } of await selectOverdue(db, after(now, -DAY_MS))) {

@@ -1,14 +1,15 @@
 import AsyncLock from 'async-lock';
 import { requireCanSpend, type Session } from '../../identity/auth/session';
 import { requireTransactionPin } from '../../identity/auth/transaction-pin';
-import { batched } from '../../platform/db/batched';
+import { batched } from '../../platform/batched';
 import { statement } from '../../platform/db/statement';
 import { malformed, referenceReused, Refusal } from '../../platform/http/refusal';
+import type { Deps } from '../../platform/platform';
+import type { MoneyDeps } from '../deps';
 import { commitDrafts } from '../ledger/post';
 import { draftPostings, type Draft } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
 import { WALLET_STATE, type WalletState } from '../ledger/wallets';
-import type { Services } from '../../app/services';
 import { orderQueue } from './dispatch';
 import { fingerprintOf, priceLine, requireAffordable, type Line } from './pricing';
 
@@ -52,7 +53,7 @@ const commitDebit = batched(
 
 /** Answers a resend with the payments that it made the first time. */
 async function findOriginals(
-  { db }: Services,
+  { db }: Deps<'db'>,
   userId: string,
   lines: Line[],
 ): Promise<TransactionRow[]> {
@@ -74,22 +75,22 @@ async function findOriginals(
 }
 
 async function debit(
-  services: Services,
+  deps: MoneyDeps,
   payer: Session,
   checkout: Checkout,
 ): Promise<TransactionRow[]> {
   const { userId } = payer;
   const { lines, pin, expectedTotalKobo } = checkout;
-  const pinCheck = requireTransactionPin(services, payer, pin);
+  const pinCheck = requireTransactionPin(deps, payer, pin);
 
   for (let conflicts = 0; conflicts < MAX_VERSION_CONFLICTS; conflicts += 1) {
-    const [wallet] = await Promise.all([readStanding(services, { userId, lines }), pinCheck]);
+    const [wallet] = await Promise.all([readStanding(deps, { userId, lines }), pinCheck]);
     if (!wallet) throw new Error(`User ${userId} has no wallet.`);
-    if (wallet.referenceUsed) return findOriginals(services, userId, lines);
+    if (wallet.referenceUsed) return findOriginals(deps, userId, lines);
     requireCanSpend(payer);
 
-    const now = services.clock.now();
-    const debits = await Promise.all(lines.map((line) => priceLine(services, payer, line, now)));
+    const now = deps.clock.now();
+    const debits = await Promise.all(lines.map((line) => priceLine(deps, payer, line, now)));
     requireAffordable(wallet, debits, expectedTotalKobo, now);
 
     const draft = draftPostings(
@@ -97,8 +98,8 @@ async function debit(
       debits.map(({ posting }) => posting),
       now,
     );
-    if (await commitDebit(services, draft)) {
-      for (const { lane } of draft.orders) services.wakeUps.emit(orderQueue.name, lane);
+    if (await commitDebit(deps, draft)) {
+      for (const { lane } of draft.orders) deps.wakeUps.emit(orderQueue.name, lane);
       return draft.transactions;
     }
   }
@@ -110,7 +111,7 @@ const turns = new AsyncLock({ maxPending: Infinity });
 
 /** Debits every line or none, and leaves each pending for the dispatcher. */
 export async function pay(
-  services: Services,
+  deps: MoneyDeps,
   payer: Session,
   checkout: Checkout,
 ): Promise<TransactionRow[]> {
@@ -118,5 +119,5 @@ export async function pay(
   if (new Set(lines.map(({ reference }) => reference)).size < lines.length) {
     throw malformed('Each line needs a reference of its own.', 'lines');
   }
-  return turns.acquire(payer.userId, () => debit(services, payer, checkout));
+  return turns.acquire(payer.userId, () => debit(deps, payer, checkout));
 }

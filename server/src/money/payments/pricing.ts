@@ -1,14 +1,15 @@
 import { hash } from 'node:crypto';
+import { watDay } from '@money-transfer/core/common/time';
 import type { Purchase } from '@money-transfer/core/money/api/payments';
 import { AMOUNT_RULES, DAILY_MAX_KOBO } from '@money-transfer/core/money/limits';
 import { formatNaira, sumKobo } from '@money-transfer/core/money/naira';
-import { watDay } from '@money-transfer/core/common/time';
 import type { Session } from '../../identity/auth/session';
 import { Refusal, refused } from '../../platform/http/refusal';
-import { newId, type Posting } from '../ledger/posting';
+import { newId } from '../../platform/ids';
+import type { MoneyDeps } from '../deps';
+import type { Posting } from '../ledger/posting';
 import { spentOn, type WalletState } from '../ledger/wallets';
-import type { Services } from '../../app/services';
-import { findKind, requireAmount } from './kind';
+import { findKind, requireAmount } from '../payment-kind';
 
 export interface Line {
   reference: string;
@@ -32,16 +33,16 @@ export interface Debit {
 }
 
 export async function priceLine(
-  services: Services,
+  deps: MoneyDeps,
   payer: Session,
   line: Line,
   now: Date,
 ): Promise<Debit> {
   const { purchase, reference, path } = line;
   try {
-    const kind = findKind(services, purchase.type);
+    const kind = findKind(deps, purchase.type);
     if (!kind) throw refused('not_offered', 'We do not offer that payment.', { field: 'type' });
-    const quote = await kind.price(services, payer, purchase);
+    const quote = await kind.price(deps, payer, purchase);
     const { amountKobo, feeKobo = 0, counterparty, detail, lane } = quote;
     requireAmount(AMOUNT_RULES.anyPayment, amountKobo);
 

@@ -1,11 +1,11 @@
-import { FAILURE_REASONS, type FailureCode } from '@money-transfer/core/partners/orders';
 import { watDay } from '@money-transfer/core/common/time';
-import type { StatusChange } from '../../outbox/record';
+import { FAILURE_REASONS, type FailureCode } from '@money-transfer/core/partners/orders';
 import type { Tx } from '../../platform/db/database';
 import { raiseFlag } from '../flags/raise';
 import { creditWallet } from '../ledger/credit';
 import type { TransactionRow } from '../ledger/tables';
-import type { PaymentKind } from './kind';
+import type { PaymentKind } from '../payment-kind';
+import type { StatusChange } from '../wording/status-alerts';
 
 /** Gives back the amount and the fee in one reversal, and returns the payment as reversed. */
 export async function refund(

@@ -1,16 +1,16 @@
 import { formatNaira } from '@money-transfer/core/money/naira';
 import type { PartnerName } from '@money-transfer/core/partners/common';
 import type { Report } from '@money-transfer/core/partners/orders';
-import { alertStatusChanges, type StatusChange } from '../../outbox/record';
-import { batched } from '../../platform/db/batched';
+import { batched } from '../../platform/batched';
 import type { Tx } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
+import type { MoneyDeps } from '../deps';
 import { raiseFlag } from '../flags/raise';
 import { sealVoucher } from '../ledger/present';
 import type { TransactionRow } from '../ledger/tables';
 import { lockWallet } from '../ledger/wallets';
-import type { Services } from '../../app/services';
-import { findKind } from './kind';
+import { findKind } from '../payment-kind';
+import { alertStatusChanges, type StatusChange } from '../wording/status-alerts';
 import { isDefinite, nextStep } from './outcome';
 import { refund } from './refund';
 
@@ -41,13 +41,13 @@ const writeOutcomes = statement(`
   WHERE transactions.id = new.id AND transactions.id = ANY ($1::uuid[])`);
 
 async function apply(
-  services: Services,
+  deps: MoneyDeps,
   tx: Tx,
   { partner, report }: Reported,
   current: StatusChange | undefined,
 ): Promise<StatusChange | undefined> {
-  const now = services.clock.now();
-  const kind = current && findKind(services, current.transaction.type);
+  const now = deps.clock.now();
+  const kind = current && findKind(deps, current.transaction.type);
   if (!current || kind?.partner !== partner) {
     const summary = `The ${partner} reported "${report.code}" for ${formatNaira(report.amountKobo)} on order ${report.id}, which we never gave it.`;
     await raiseFlag(tx, now, { kind: 'unknown_order', subject: report.id, summary });
@@ -80,7 +80,7 @@ async function apply(
         ...payment,
         status: 'successful',
         detail: { ...payment.detail, ...detail },
-        sealedVoucher: voucher ? sealVoucher(services.keys, payment.id, voucher) : null,
+        sealedVoucher: voucher ? sealVoucher(deps.keys, payment.id, voucher) : null,
       };
       if (!kind.afterDelivery) return { transaction: delivered, balanceKobo };
       await kind.afterDelivery(tx, now, delivered, report);
@@ -96,7 +96,7 @@ async function apply(
  * commit. Says for each whether the payment is now decided.
  */
 export async function settleWithin(
-  services: Services,
+  deps: MoneyDeps,
   tx: Tx,
   reports: Reported[],
 ): Promise<boolean[]> {
@@ -111,7 +111,7 @@ export async function settleWithin(
     // A payment that committed between the two reads is not locked, so it counts as not there yet.
     const current =
       transaction && balanceKobo !== undefined ? { transaction, balanceKobo } : undefined;
-    const change = await apply(services, tx, reported, current);
+    const change = await apply(deps, tx, reported, current);
     if (!change) continue;
     changes.push(change);
     payments.set(change.transaction.id, change.transaction);
@@ -119,7 +119,7 @@ export async function settleWithin(
   }
 
   if (changes.length > 0) {
-    const now = services.clock.now();
+    const now = deps.clock.now();
     const outcomes = changes.map(
       ({ transaction: { id, status, detail, partnerRef, sealedVoucher } }) => ({
         id,
@@ -141,11 +141,11 @@ export async function settleWithin(
 }
 
 const settleTogether = batched(
-  (services, reports: Reported[]) =>
-    services.db.transaction().execute((tx) => settleWithin(services, tx, reports)),
+  (deps: MoneyDeps, reports: Reported[]) =>
+    deps.db.transaction().execute((tx) => settleWithin(deps, tx, reports)),
   ({ report }) => report.id,
 );
 
 /** Where a reply, a notice and a status query all end. True when the payment is now decided. */
-export const settle = async (services: Services, reported: Reported): Promise<boolean> =>
-  isDefinite(reported.report) && settleTogether(services, reported);
+export const settle = async (deps: MoneyDeps, reported: Reported): Promise<boolean> =>
+  isDefinite(reported.report) && settleTogether(deps, reported);

@@ -1,12 +1,12 @@
 import { AccountReply } from '@money-transfer/core/partners/bank';
-import type { UserRow } from '../../identity/auth/tables';
-import type { Services } from '../../app/services';
+import type { UserRow } from '../../identity/tables';
+import type { Deps, Platform } from '../../platform/platform';
 
 const RETRIED_AT_ONCE = 50;
 
 /** Asks the bank for the user's account. If it is not ready, the wallet shows "preparing". */
 export async function requestAccountNumber(
-  { db, partners }: Services,
+  { db, partners }: Deps<'db' | 'partners'>,
   user: UserRow,
 ): Promise<void> {
   const reply = await partners.call({
@@ -31,8 +31,8 @@ export async function requestAccountNumber(
     .execute();
 }
 
-export async function requestMissingAccountNumbers(services: Services): Promise<void> {
-  const waiting = await services.db
+export async function requestMissingAccountNumbers(deps: Platform): Promise<void> {
+  const waiting = await deps.db
     .selectFrom('wallets')
     .innerJoin('users', 'users.id', 'wallets.userId')
     .selectAll('users')
@@ -42,5 +42,5 @@ export async function requestMissingAccountNumbers(services: Services): Promise<
     .orderBy(({ fn }) => fn('random'))
     .limit(RETRIED_AT_ONCE)
     .execute();
-  await Promise.all(waiting.map((user) => requestAccountNumber(services, user)));
+  await Promise.all(waiting.map((user) => requestAccountNumber(deps, user)));
 }

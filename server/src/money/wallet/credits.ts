@@ -1,14 +1,14 @@
 import { formatNaira } from '@money-transfer/core/money/naira';
 import { CreditNotice } from '@money-transfer/core/partners/bank';
-import { alertStatusChanges } from '../../outbox/record';
-import { batched } from '../../platform/db/batched';
+import { batched } from '../../platform/batched';
 import type { Tx } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
+import { newId } from '../../platform/ids';
+import type { NoticeHandler } from '../deps';
 import { raiseFlag } from '../flags/raise';
 import { creditWallets, type Credit } from '../ledger/credit';
 import { postForOperator } from '../ledger/post';
-import { newId } from '../ledger/posting';
-import type { NoticeHandler } from '../events/notices';
+import { alertStatusChanges } from '../wording/status-alerts';
 
 const insertNew = statement<{ partnerRef: string; userId: string | null }>(`
   WITH told AS (

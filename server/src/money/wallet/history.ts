@@ -1,11 +1,11 @@
 import type { Page } from '@money-transfer/core/common/api';
-import type { HistoryQuery, Transaction } from '@money-transfer/core/money/api/transactions';
 import { after, DAY_MS, startOfWatDay } from '@money-transfer/core/common/time';
+import type { HistoryQuery, Transaction } from '@money-transfer/core/money/api/transactions';
 import type { Db } from '../../platform/db/database';
 import { olderThan, pageFrom } from '../../platform/http/paging';
 import { malformed, notFound } from '../../platform/http/refusal';
+import type { Deps } from '../../platform/platform';
 import { openVoucher, presentTransaction } from '../ledger/present';
-import type { Services } from '../../app/services';
 
 const isDay = (bound: string): boolean => !bound.includes('T');
 const startOf = (bound: string): Date => (isDay(bound) ? startOfWatDay(bound) : new Date(bound));
@@ -38,7 +38,7 @@ export async function listTransactions(
 
 /** One of the user's own transactions in full: its token or gift code, and its next check. */
 export async function readTransaction(
-  { db, keys }: Services,
+  { db, keys }: Deps<'db' | 'keys'>,
   userId: string,
   id: string,
 ): Promise<Transaction> {

@@ -1,10 +1,11 @@
 import { MAX_AMOUNT_KOBO } from '@money-transfer/core/money/naira';
-import { NETWORKS } from '@money-transfer/core/top-ups/networks';
 import { TRANSACTION_TYPES } from '@money-transfer/core/money/transaction';
+import { NETWORKS } from '@money-transfer/core/top-ups/networks';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { claimsIn } from '../../alerts/claims';
-import { plainSms, wordsFor } from './words';
+import { plainSms } from '../../outbox/gsm';
+import { wordsFor } from './words';
 
 // The basic alphabet of 3GPP TS 23.038, each character of which takes one of a segment's 160 places.
 const ONE_SEGMENT =

@@ -2,8 +2,8 @@
 import type { AlertCategory } from '@money-transfer/core/alerts/rules';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { totalKobo } from '@money-transfer/core/money/transaction';
-import type { TransactionRow } from '../ledger/tables';
 import { clip, SEGMENT_LENGTH, toGsm } from '../../outbox/gsm';
+import type { TransactionRow } from '../ledger/tables';
 import { subjectOf, type Subject } from './subjects';
 
 /** A name gives way to the whole reference, until it would be shorter than this. */
@@ -98,7 +98,3 @@ export function wordsFor(row: TransactionRow, balanceKobo: number): Words {
     ),
   };
 }
-
-/** The SMS of an alert that is not about a transaction's status. */
-export const plainSms = (title: string, body: string): string =>
-  clip(toGsm(`${title}: ${body}`), SEGMENT_LENGTH);

@@ -1,6 +1,6 @@
 import type { Db } from '../../platform/db/database';
-import { newId } from '../../money/ledger/posting';
-import type { AuditRow } from '../support/tables';
+import { newId } from '../../platform/ids';
+import type { AuditRow } from './tables';
 
 export type AuditEntry = Pick<AuditRow, 'actor' | 'action' | 'subject'> &
   Partial<Pick<AuditRow, 'detail'>>;

@@ -1,20 +1,20 @@
 // What the operator can do with each kind of flagged item. Each gives its resolution in words.
 import { formatNaira } from '@money-transfer/core/money/naira';
 import { DELIVERED, type Report } from '@money-transfer/core/partners/orders';
-import { alertStatusChanges } from '../../outbox/record';
-import { markTerminated } from '../../products/cards/manage/closing';
-import { changeCard } from '../../products/cards/store';
-import type { Tx } from '../../platform/db/database';
+import type { MoneyDeps } from '../../money/deps';
 import type { FlagKind, FlagRow } from '../../money/flags/tables';
 import type { Move } from '../../money/ledger/accounts';
 import { creditWallet } from '../../money/ledger/credit';
 import { postForOperator } from '../../money/ledger/post';
-import { newId } from '../../money/ledger/posting';
 import type { TransactionRow } from '../../money/ledger/tables';
 import { lockWallet } from '../../money/ledger/wallets';
-import { findKind, type PaymentKind } from '../../money/payments/kind';
+import { findKind, type PaymentKind } from '../../money/payment-kind';
 import { settleWithin } from '../../money/payments/settle';
-import type { Services } from '../../app/services';
+import { alertStatusChanges } from '../../money/wording/status-alerts';
+import type { Tx } from '../../platform/db/database';
+import { newId } from '../../platform/ids';
+import { markTerminated } from '../../products/cards/manage/closing';
+import { changeCard } from '../../products/cards/store';
 import { endWithin } from '../../products/swaps/end';
 import { findOpenSwap } from '../../products/swaps/queries';
 import { requireUser } from '../users';
@@ -25,13 +25,13 @@ export type Ending =
   | { action: 'assign'; phone: string; amountKobo?: number }
   | { action: 'dismiss' };
 
-type End = (services: Services, tx: Tx, flag: FlagRow, ending: Ending) => Promise<string>;
+type End = (deps: MoneyDeps, tx: Tx, flag: FlagRow, ending: Ending) => Promise<string>;
 
 const DISMISSED = 'Dismissed. No money moved.';
 const REFUND_STANDS = 'This payment was refunded, and that stands. Dismiss the item.';
 
 async function paymentOf(
-  services: Services,
+  deps: MoneyDeps,
   tx: Tx,
   { transactionId }: FlagRow,
 ): Promise<{ payment: TransactionRow; kind: PaymentKind }> {
@@ -40,49 +40,49 @@ async function paymentOf(
     .selectAll()
     .where('id', '=', transactionId)
     .executeTakeFirst();
-  const kind = payment && findKind(services, payment.type);
+  const kind = payment && findKind(deps, payment.type);
   if (!payment || !kind) throw new Error('This item is about no payment of ours. Dismiss it.');
   return { payment, kind };
 }
 
 /** The operator's word goes through the same state machine as a partner's. */
-const decidePayment: End = async (services, tx, flag, ending) => {
+const decidePayment: End = async (deps, tx, flag, ending) => {
   if (ending.action === 'dismiss') return DISMISSED;
   if (ending.action === 'assign') {
     throw new Error('Only money in suspense and unmatched airtime can be assigned.');
   }
-  const { payment, kind } = await paymentOf(services, tx, flag);
+  const { payment, kind } = await paymentOf(deps, tx, flag);
   const outcome =
     ending.action === 'settle'
       ? { code: DELIVERED, delivery: ending.delivery }
       : { code: 'cancelled' };
   const report = { ...outcome, id: payment.id, amountKobo: payment.amountKobo };
-  await settleWithin(services, tx, [{ partner: kind.partner, report }]);
+  await settleWithin(deps, tx, [{ partner: kind.partner, report }]);
 
-  const { status } = (await paymentOf(services, tx, flag)).payment;
+  const { status } = (await paymentOf(deps, tx, flag)).payment;
   if (status === 'pending') throw new Error('Give what this payment delivered, with --delivery.');
   if (status === 'reversed' && ending.action === 'settle') throw new Error(REFUND_STANDS);
   return `Payment ${payment.id} is ${status}.`;
 };
 
-const endOverdue: End = async (services, tx, flag, ending) => {
+const endOverdue: End = async (deps, tx, flag, ending) => {
   // The partner may have decided since the operator read the flag, and its word stands.
   if (flag.userId) await lockWallet(tx, flag.userId);
-  const { id, status } = (await paymentOf(services, tx, flag)).payment;
+  const { id, status } = (await paymentOf(deps, tx, flag)).payment;
   if (status !== 'pending') return `Payment ${id} was ${status} already. No money moved.`;
   // A payment is flagged as overdue only once, so a dismissal would strand its money.
   if (ending.action === 'dismiss') {
     throw new Error('This payment is still pending. Settle or refund it.');
   }
-  return decidePayment(services, tx, flag, ending);
+  return decidePayment(deps, tx, flag, ending);
 };
 
 /** The partner charged us for what we refunded. The user keeps both, and the loss is ours. */
-const writeOff: End = async (services, tx, flag, { action }) => {
+const writeOff: End = async (deps, tx, flag, { action }) => {
   if (action !== 'dismiss') throw new Error(REFUND_STANDS);
-  const { payment, kind } = await paymentOf(services, tx, flag);
+  const { payment, kind } = await paymentOf(deps, tx, flag);
   const { amountKobo } = payment;
-  await postForOperator(tx, services.clock.now(), newId(), [
+  await postForOperator(tx, deps.clock.now(), newId(), [
     { from: 'fees', to: kind.partner, amountKobo },
   ]);
   return `${formatNaira(amountKobo)} is written off.`;

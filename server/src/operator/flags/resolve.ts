@@ -1,16 +1,17 @@
-import type { Services } from '../../app/services';
+import type { MoneyDeps } from '../../money/deps';
+import { transact } from '../../platform/db/contention';
 import { recordAudit } from '../audit/log';
-import { ENDINGS, type Ending } from './resolutions';
 import type { AuditNote } from '../audit/note';
+import { ENDINGS, type Ending } from './resolutions';
 
 /** Ends a flagged item once, in one commit with its money and its line in the audit log. */
 export const endFlag = (
-  services: Services,
+  deps: MoneyDeps,
   id: string,
   ending: Ending,
   { actor, reason }: AuditNote,
 ): Promise<string> =>
-  services.db.transaction().execute(async (tx) => {
+  transact(deps.db, async (tx) => {
     const flag = await tx
       .selectFrom('flags')
       .selectAll()
@@ -20,8 +21,8 @@ export const endFlag = (
     if (!flag) throw new Error(`There is no flagged item ${id}.`);
     if (flag.resolvedAt) throw new Error(`That item has been ended already: ${flag.resolution}`);
 
-    const now = services.clock.now();
-    const resolution = await ENDINGS[flag.kind](services, tx, flag, ending);
+    const now = deps.clock.now();
+    const resolution = await ENDINGS[flag.kind](deps, tx, flag, ending);
     await tx
       .updateTable('flags')
       .set({ resolvedAt: now, resolution })

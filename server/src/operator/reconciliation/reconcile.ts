@@ -1,10 +1,10 @@
+import { after, DAY_MS, startOfWatDay, watDay } from '@money-transfer/core/common/time';
 import { ORDER_PARTNERS, type OrderPartner } from '@money-transfer/core/partners/common';
 import { Statement } from '@money-transfer/core/partners/statements';
-import { after, DAY_MS, startOfWatDay, watDay } from '@money-transfer/core/common/time';
-import { statement } from '../../platform/db/statement';
+import type { MoneyDeps, Notice } from '../../money/deps';
 import { raiseFlag } from '../../money/flags/raise';
-import { noticeHandlersOf, type Notice } from '../../money/events/notices';
-import type { Services } from '../../app/services';
+import { statement } from '../../platform/db/statement';
+import type { Deps } from '../../platform/platform';
 import {
   bookMissedCredits,
   compareOrders,
@@ -32,7 +32,7 @@ const daysAfter = (day: string, count: number): string =>
   watDay(after(startOfWatDay(day), count * DAY_MS));
 
 async function* statementPages(
-  { partners }: Services,
+  { partners }: Deps<'partners'>,
   partner: OrderPartner,
   day: string,
 ): AsyncGenerator<Notice[]> {
@@ -57,13 +57,13 @@ const rememberLines = statement(`
   SELECT $1, $2, * FROM unnest($3::text[]) ON CONFLICT DO NOTHING`);
 
 async function reconcileDay(
-  services: Services,
+  deps: MoneyDeps,
   partner: OrderPartner,
   day: string,
 ): Promise<Reconciliation> {
-  const { db, clock } = services;
+  const { db, clock } = deps;
   const startedAt = clock.now();
-  const handlers = noticeHandlersOf(services).filter(({ from }) => from.includes(partner));
+  const handlers = deps.eventHandlers.filter(({ from }) => from.includes(partner));
   const result: Reconciliation = { partner, day, lines: 0, creditsBooked: 0, differences: [] };
 
   async function flag(differences: Difference[] | AsyncIterable<Difference>): Promise<void> {
@@ -73,7 +73,7 @@ async function reconcileDay(
     }
   }
 
-  for await (const page of statementPages(services, partner, day)) {
+  for await (const page of statementPages(deps, partner, day)) {
     const lines = page.flatMap(
       (line) => handlers.find(({ type }) => type === line.type)?.schema.safeParse(line).data ?? [],
     );
@@ -84,20 +84,20 @@ async function reconcileDay(
     // Kept from today, since a credit that an old statement makes us book is dated today.
     await rememberLines(db, partner, watDay(startedAt), lines.map(keyOf));
     result.lines += page.length;
-    result.creditsBooked += await bookMissedCredits(services, lines);
-    await flag(await compareOrders(services, partner, lines));
-    await flag(await compareOtherLines(services, partner, lines));
+    result.creditsBooked += await bookMissedCredits(deps, lines);
+    await flag(await compareOrders(deps, partner, lines));
+    await flag(await compareOtherLines(deps, partner, lines));
   }
 
   const endOfDay = after(startOfWatDay(day), DAY_MS - 1);
   const through = endOfDay < startedAt ? endOfDay : startedAt;
-  await flag(findUnlisted(services, partner, { from: startOfWatDay(day), through }));
+  await flag(findUnlisted(deps, partner, { from: startOfWatDay(day), through }));
   return result;
 }
 
 /** The days up to `lastDay` that need reading, oldest first: those missed, and the latest few. */
 async function daysDue(
-  { db }: Services,
+  { db }: Deps<'db'>,
   partner: OrderPartner,
   lastDay: string,
 ): Promise<string[]> {
@@ -114,17 +114,17 @@ async function daysDue(
 
 /** A day with an unanswered query stays due, but holds up no missed credit of the days after it. */
 async function reconcilePartner(
-  services: Services,
+  deps: MoneyDeps,
   partner: OrderPartner,
   lastDay: string,
 ): Promise<Reconciliation[]> {
-  const { db, clock } = services;
+  const { db, clock } = deps;
   const today = watDay(clock.now());
   const results: Reconciliation[] = [];
   let unanswered: UnansweredQuery | undefined;
-  for (const day of await daysDue(services, partner, lastDay)) {
+  for (const day of await daysDue(deps, partner, lastDay)) {
     try {
-      results.push(await reconcileDay(services, partner, day));
+      results.push(await reconcileDay(deps, partner, day));
     } catch (error) {
       if (!(error instanceof UnansweredQuery)) throw error;
       unanswered ??= error;
@@ -148,11 +148,11 @@ async function reconcilePartner(
 }
 
 /** Compares our records with each partner's statements, up to a West Africa Time day. */
-export async function reconcile(services: Services, lastDay: string): Promise<Reconciliation[]> {
+export async function reconcile(deps: MoneyDeps, lastDay: string): Promise<Reconciliation[]> {
   // Side by side, so that one partner's outage leaves the others reconciled.
-  const runs = ORDER_PARTNERS.map((partner) => reconcilePartner(services, partner, lastDay));
+  const runs = ORDER_PARTNERS.map((partner) => reconcilePartner(deps, partner, lastDay));
   await Promise.allSettled(runs);
   return (await Promise.all(runs)).flat();
 }
 
-export const yesterday = ({ clock }: Services): string => daysAfter(watDay(clock.now()), -1);
+export const yesterday = ({ clock }: Deps<'clock'>): string => daysAfter(watDay(clock.now()), -1);

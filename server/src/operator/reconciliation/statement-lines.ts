@@ -8,13 +8,13 @@ import {
   type OrderNotice,
   type Report,
 } from '@money-transfer/core/partners/orders';
+import type { MoneyDeps, Notice } from '../../money/deps';
+import { digestOf } from '../../money/events/notice-store';
 import type { NewFlag } from '../../money/flags/raise';
 import type { TransactionRow } from '../../money/ledger/tables';
-import { digestOf } from '../../money/events/notice-store';
-import type { Notice } from '../../money/events/notices';
 import { settle } from '../../money/payments/settle';
-import type { Services } from '../../app/services';
 import { creditNotices } from '../../money/wallet/credits';
+import type { Deps } from '../../platform/platform';
 
 export type Difference = Omit<NewFlag, 'kind'> & Partial<Pick<NewFlag, 'kind'>>;
 
@@ -57,13 +57,13 @@ export function orderDifference(
 }
 
 export async function compareOrders(
-  services: Services,
+  deps: MoneyDeps,
   partner: OrderPartner,
   lines: Notice[],
 ): Promise<Difference[]> {
   const reports = lines.filter(isOrder).map(({ report }) => report);
   if (reports.length === 0) return [];
-  const rows = await services.db
+  const rows = await deps.db
     .selectFrom('transactions')
     .select(['id', 'userId', 'status', 'amountKobo'])
     .where(
@@ -76,18 +76,18 @@ export async function compareOrders(
 
   // For a payment that is still pending, a statement is just one more status query.
   const undecided = reports.filter(({ id }) => payments.get(id)?.status === 'pending');
-  await Promise.all(undecided.map((report) => settle(services, { partner, report })));
+  await Promise.all(undecided.map((report) => settle(deps, { partner, report })));
   return reports.flatMap(
     (report) => orderDifference(partner, payments.get(report.id), report) ?? [],
   );
 }
 
 /** Books each credit whose notice never came, and says how many there were. */
-export async function bookMissedCredits(services: Services, lines: Notice[]): Promise<number> {
+export async function bookMissedCredits(deps: MoneyDeps, lines: Notice[]): Promise<number> {
   const credits = lines.filter(isCredit);
   if (credits.length === 0) return 0;
   const countBooked = async (): Promise<Map<string, number>> => {
-    const rows = await services.db
+    const rows = await deps.db
       .selectFrom('inboundCredits')
       .select(['partnerRef', 'amountKobo'])
       .where('partnerRef', 'in', credits.map(keyOf))
@@ -99,14 +99,14 @@ export async function bookMissedCredits(services: Services, lines: Notice[]): Pr
   for (const credit of credits) {
     // The handler also flags one that we booked at another amount.
     if (booked.get(credit.partnerRef) !== credit.amountKobo)
-      await creditNotices.handle(services, credit, 'bank');
+      await creditNotices.handle(deps, credit, 'bank');
   }
   return (await countBooked()).size - booked.size;
 }
 
 /** Card and swap lines agree when we booked that very notice. */
 export async function compareOtherLines(
-  { db }: Services,
+  { db }: Deps<'db'>,
   partner: OrderPartner,
   lines: Notice[],
 ): Promise<Difference[]> {

@@ -3,9 +3,8 @@ import { formatNaira } from '@money-transfer/core/money/naira';
 import type { OrderPartner } from '@money-transfer/core/partners/common';
 import { Report } from '@money-transfer/core/partners/orders';
 import { sql, type RawBuilder } from 'kysely';
-import { noticeHandlersOf } from '../../money/events/notices';
-import { paymentKindsOf } from '../../money/payments/kind';
-import type { Services } from '../../app/services';
+import type { MoneyDeps } from '../../money/deps';
+import type { Deps } from '../../platform/platform';
 import { orderDifference, type Difference } from './statement-lines';
 
 /** Past this, the statement itself is broken, and more flags would help nobody. */
@@ -23,14 +22,12 @@ const isUnlisted = (partner: OrderPartner, key: RawBuilder<unknown>): RawBuilder
   sql`NOT EXISTS (SELECT FROM statement_lines WHERE partner = ${partner} AND key = ${key})`;
 
 async function* unlistedPayments(
-  services: Services,
+  deps: MoneyDeps,
   partner: OrderPartner,
   period: Period,
 ): AsyncGenerator<Difference> {
-  const types = paymentKindsOf(services).flatMap((kind) =>
-    kind.partner === partner ? kind.type : [],
-  );
-  const payments = await services.db
+  const types = deps.paymentKinds.flatMap((kind) => (kind.partner === partner ? kind.type : []));
+  const payments = await deps.db
     .selectFrom('transactions')
     .select(['id', 'userId', 'status', 'amountKobo'])
     .where('createdAt', '>=', period.from)
@@ -44,7 +41,7 @@ async function* unlistedPayments(
   for (const payment of payments) {
     const { id, userId, amountKobo } = payment;
     // The partner may have taken it after midnight, so ask before doubting it.
-    const reply = await services.partners.call({ partner, path: `/orders/${id}`, expect: Report });
+    const reply = await deps.partners.call({ partner, path: `/orders/${id}`, expect: Report });
     if (reply.outcome === 'unknown') {
       throw new UnansweredQuery(`The ${partner} did not answer about order ${id}.`);
     }
@@ -57,7 +54,7 @@ async function* unlistedPayments(
   }
 }
 
-async function unlistedCredits({ db }: Services, period: Period): Promise<Difference[]> {
+async function unlistedCredits({ db }: Deps<'db'>, period: Period): Promise<Difference[]> {
   const credits = await db
     .selectFrom('inboundCredits')
     .select(['partnerRef', 'amountKobo'])
@@ -73,14 +70,12 @@ async function unlistedCredits({ db }: Services, period: Period): Promise<Differ
 }
 
 async function unlistedNotices(
-  services: Services,
+  deps: MoneyDeps,
   partner: OrderPartner,
   period: Period,
 ): Promise<Difference[]> {
-  const types = noticeHandlersOf(services).flatMap(({ type, onStatement }) =>
-    onStatement ? type : [],
-  );
-  const notices = await services.db
+  const types = deps.eventHandlers.flatMap(({ type, onStatement }) => (onStatement ? type : []));
+  const notices = await deps.db
     .selectFrom('notices')
     .select(['id', 'type', 'digest'])
     .where('partner', '=', partner)
@@ -97,12 +92,12 @@ async function unlistedNotices(
 }
 
 export async function* findUnlisted(
-  services: Services,
+  deps: MoneyDeps,
   partner: OrderPartner,
   period: Period,
 ): AsyncGenerator<Difference> {
-  if (partner === 'bank') yield* await unlistedCredits(services, period);
-  yield* await unlistedNotices(services, partner, period);
+  if (partner === 'bank') yield* await unlistedCredits(deps, period);
+  yield* await unlistedNotices(deps, partner, period);
   // Last, because an unanswered query ends the search.
-  yield* unlistedPayments(services, partner, period);
+  yield* unlistedPayments(deps, partner, period);
 }

@@ -1,12 +1,13 @@
 import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { countOf } from '@money-transfer/core/common/words';
 import { hashSecret, secretMatches, usesOldKey } from '../../identity/auth/hashing';
+import { transact } from '../../platform/db/contention';
 import { only, statement } from '../../platform/db/statement';
 import { Refusal, refused } from '../../platform/http/refusal';
-import { newId } from '../../money/ledger/posting';
-import type { Services } from '../../app/services';
-import { actorOf, type Agent } from './agents';
+import { newId } from '../../platform/ids';
+import type { Deps, Platform } from '../../platform/platform';
 import { recordAudit } from '../audit/log';
+import { actorOf, type Agent } from './agents';
 
 const MAX_TRIES = 5;
 const LOCK_MS = 15 * MINUTE_MS;
@@ -29,7 +30,7 @@ function lockedOut(waitMs: number): Refusal {
 }
 
 async function findByPassword(
-  { db, keys }: Services,
+  { db, keys }: Deps<'db' | 'keys'>,
   email: string,
   password: string,
 ): Promise<Agent | undefined> {
@@ -54,20 +55,20 @@ async function findByPassword(
 }
 
 /** Gives the token that the agent's cookie holds. */
-export async function signIn(services: Services, email: string, password: string): Promise<string> {
-  const { db, keys, clock } = services;
+export async function signIn(deps: Platform, email: string, password: string): Promise<string> {
+  const { db, keys, clock } = deps;
   const now = clock.now();
   const { tries, forgottenAt } = only(
     await countTry(db, email, now, after(now, LOCK_MS), MAX_TRIES),
   );
-  const agent = tries <= MAX_TRIES && (await findByPassword(services, email, password));
+  const agent = tries <= MAX_TRIES && (await findByPassword(deps, email, password));
   if (!agent) {
     if (tries >= MAX_TRIES) throw lockedOut(forgottenAt.getTime() - now.getTime());
     throw refused('wrong_password', 'That email address and password do not match.');
   }
 
   const id = newId();
-  await db.transaction().execute(async (tx) => {
+  await transact(db, async (tx) => {
     await tx
       .insertInto('agentSessions')
       .values({ id, agentId: agent.id, lastSeen: now, createdAt: now })
@@ -85,7 +86,7 @@ const touchSession = statement<Agent>(`
   RETURNING agents.id, email, name`);
 
 export async function signedInAgent(
-  { db, keys, clock }: Services,
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
   token = '',
 ): Promise<Agent | undefined> {
   const [id] = keys.verify(PURPOSE, token) ?? [];
@@ -94,12 +95,12 @@ export async function signedInAgent(
   return (await touchSession(db, id, now, after(now, -IDLE_MS), after(now, -SESSION_LIFE_MS)))[0];
 }
 
-export async function signOut({ db, keys }: Services, token = ''): Promise<void> {
+export async function signOut({ db, keys }: Deps<'db' | 'keys'>, token = ''): Promise<void> {
   const [id] = keys.verify(PURPOSE, token) ?? [];
   if (id) await db.deleteFrom('agentSessions').where('id', '=', id).execute();
 }
 
-export async function dropEndedSignIns({ db, clock }: Services): Promise<void> {
+export async function dropEndedSignIns({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
   const now = clock.now();
   const oldest = after(now, -SESSION_LIFE_MS);
   await db.deleteFrom('agentSessions').where('createdAt', '<', oldest).execute();

@@ -1,7 +1,8 @@
 import { hashSecret } from '../../identity/auth/hashing';
+import { transact } from '../../platform/db/contention';
 import type { Tx } from '../../platform/db/database';
-import { newId } from '../../money/ledger/posting';
-import type { Services } from '../../app/services';
+import { newId } from '../../platform/ids';
+import type { Deps } from '../../platform/platform';
 import { recordAudit } from '../audit/log';
 import type { AgentRow } from './tables';
 
@@ -22,12 +23,12 @@ async function endSignIns(tx: Tx, agentId: string): Promise<void> {
 
 /** Also brings back a disabled agent, with the new password. */
 export async function createAgent(
-  { db, keys, clock }: Services,
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
   actor: string,
   { email, name, password }: NewAgent,
 ): Promise<void> {
   const fields = { name, passwordHash: await hashSecret(keys, 'password', password) };
-  await db.transaction().execute(async (tx) => {
+  await transact(db, async (tx) => {
     const agent = await tx
       .insertInto('agents')
       .values({ id: newId(), email, createdAt: clock.now(), ...fields })
@@ -49,11 +50,11 @@ export async function createAgent(
 }
 
 export const disableAgent = (
-  { db, clock }: Services,
+  { db, clock }: Deps<'db' | 'clock'>,
   actor: string,
   email: string,
 ): Promise<void> =>
-  db.transaction().execute(async (tx) => {
+  transact(db, async (tx) => {
     const agent = await tx
       .updateTable('agents')
       .set({ disabledAt: clock.now() })
@@ -67,7 +68,7 @@ export const disableAgent = (
 
 /** Makes the demo's one agent, or gives it this run's password. */
 export async function keepDemoAgent(
-  { db, keys, clock }: Services,
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
   password: string,
 ): Promise<Omit<NewAgent, 'name'>> {
   const email = 'agent@example.com';

@@ -1,10 +1,11 @@
 // What an agent does with tickets.
 import type { NewMessage } from '@money-transfer/core/support/api';
 import { recordAlerts } from '../../outbox/record';
+import { transact } from '../../platform/db/contention';
 import { Refusal } from '../../platform/http/refusal';
-import type { Services } from '../../app/services';
-import { actorOf, type Agent } from './agents';
+import type { Deps } from '../../platform/platform';
 import { recordAudit } from '../audit/log';
+import { actorOf, type Agent } from './agents';
 import { appendMessage, countUserMessages, isResend, setStatus } from './messages';
 import { findTicket } from './threads';
 
@@ -17,11 +18,11 @@ export interface Answer {
 }
 
 export const answerTicket = (
-  { db, clock }: Services,
+  { db, clock }: Deps<'db' | 'clock'>,
   agent: Agent,
   { ticketId, reply, resolve, seenCount }: Answer,
 ): Promise<void> =>
-  db.transaction().execute(async (tx) => {
+  transact(db, async (tx) => {
     const { userId } = await findTicket(tx, { id: ticketId }, { lock: true });
     if (reply && (await isResend(tx, ticketId, reply))) return;
     // Answering takes the ticket off the queue, and an unread message would leave with it.

@@ -1,11 +1,12 @@
 // What a user does with tickets.
-import type { NewMessage, NewTicket, TicketThread } from '@money-transfer/core/support/api';
 import { DAY_MS, MINUTE_MS } from '@money-transfer/core/common/time';
+import type { NewMessage, NewTicket, TicketThread } from '@money-transfer/core/support/api';
+import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
-import { rateLimit } from '../../platform/http/rate-limits';
 import { notFound, referenceReused, refused } from '../../platform/http/refusal';
-import { newId } from '../../money/ledger/posting';
-import type { Services } from '../../app/services';
+import { newId } from '../../platform/ids';
+import type { Platform } from '../../platform/platform';
+import { rateLimit } from '../../platform/rate-limits';
 import { appendMessage, countUserMessages, isResend } from './messages';
 import { findTicket, findTransaction, readThread } from './threads';
 
@@ -31,15 +32,15 @@ async function openedBy(db: Db, userId: string, sent: NewTicket): Promise<string
   return ticket.id;
 }
 
-async function insertTicket(services: Services, userId: string, sent: NewTicket): Promise<string> {
-  const { db, clock } = services;
+async function insertTicket(deps: Platform, userId: string, sent: NewTicket): Promise<string> {
+  const { db, clock } = deps;
   const { reference, subject, transactionId } = sent;
   if (transactionId && (await findTransaction(db, transactionId))?.userId !== userId) {
     throw notFound('transaction');
   }
-  await limitTickets(services, userId);
+  await limitTickets(deps, userId);
 
-  return db.transaction().execute(async (tx) => {
+  return transact(db, async (tx) => {
     const id = newId();
     const now = clock.now();
     const times = { createdAt: now, updatedAt: now };
@@ -56,23 +57,23 @@ async function insertTicket(services: Services, userId: string, sent: NewTicket)
 }
 
 export async function openTicket(
-  services: Services,
+  deps: Platform,
   userId: string,
   sent: NewTicket,
 ): Promise<TicketThread> {
-  const { db } = services;
-  const id = (await openedBy(db, userId, sent)) ?? (await insertTicket(services, userId, sent));
+  const { db } = deps;
+  const id = (await openedBy(db, userId, sent)) ?? (await insertTicket(deps, userId, sent));
   return readThread(db, { id, userId });
 }
 
 export async function writeToSupport(
-  services: Services,
+  deps: Platform,
   key: { id: string; userId: string },
   sent: NewMessage,
 ): Promise<TicketThread> {
-  const { db, clock } = services;
-  await limitMessages(services, key.userId);
-  await db.transaction().execute(async (tx) => {
+  const { db, clock } = deps;
+  await limitMessages(deps, key.userId);
+  await transact(db, async (tx) => {
     const { id } = await findTicket(tx, key, { lock: true });
     if (await isResend(tx, id, sent)) return;
     if ((await countUserMessages(tx, id)) >= MAX_USER_MESSAGES) {

@@ -2,7 +2,7 @@ import type { NewMessage } from '@money-transfer/core/support/api';
 import type { TicketStatus } from '@money-transfer/core/support/rules';
 import type { Db, Tx } from '../../platform/db/database';
 import { referenceReused } from '../../platform/http/refusal';
-import { newId } from '../../money/ledger/posting';
+import { newId } from '../../platform/ids';
 
 /** Whether the thread already has this very message. */
 export async function isResend(db: Db, ticketId: string, sent: NewMessage): Promise<boolean> {

@@ -1,12 +1,12 @@
 import { IdParams, pageOf, PageQuery } from '@money-transfer/core/common/api';
 import { NewMessage, NewTicket, Ticket, TicketThread } from '@money-transfer/core/support/api';
 import type { Api } from '../../platform/http/api';
-import type { Services } from '../../app/services';
+import type { Platform } from '../../platform/platform';
 import { openTicket, writeToSupport } from './asking';
 import { listTickets, readThread } from './threads';
 
-export function ticketRoutes(api: Api, services: Services): void {
-  const { db } = services;
+export function ticketRoutes(api: Api, deps: Platform): void {
+  const { db } = deps;
   const response = { 200: TicketThread };
 
   api.get(
@@ -24,7 +24,7 @@ export function ticketRoutes(api: Api, services: Services): void {
   api.post(
     '/tickets',
     { schema: { summary: 'Open a ticket', body: NewTicket, response } },
-    ({ session, body }) => openTicket(services, session.userId, body),
+    ({ session, body }) => openTicket(deps, session.userId, body),
   );
 
   api.get(
@@ -43,7 +43,6 @@ export function ticketRoutes(api: Api, services: Services): void {
         response,
       },
     },
-    ({ session: { userId }, params: { id }, body }) =>
-      writeToSupport(services, { id, userId }, body),
+    ({ session: { userId }, params: { id }, body }) => writeToSupport(deps, { id, userId }, body),
   );
 }

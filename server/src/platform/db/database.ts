@@ -8,12 +8,13 @@ import {
 } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import type { DatabaseLocation } from '../../app/settings';
 import type { Driver } from './driver';
 import { openInDirectory, openInMemory } from './embedded';
 import { connectToPostgres } from './postgres';
 import { preparedNameOf } from './statement';
 import type { Tables } from './tables';
+
+export type DatabaseLocation = { url: string } | { directory: string } | 'memory';
 
 export type Db = Kysely<Tables>;
 

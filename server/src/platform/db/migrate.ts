@@ -1,7 +1,11 @@
 import { Migrator, sql, type Migration } from 'kysely';
-import type { Feature } from '../feature';
-import type { Mode } from '../../app/settings';
 import type { Db } from './database';
+
+export type Mode = 'demo' | 'production';
+
+interface Feature {
+  migrations?: Record<string, string>;
+}
 
 const stampWith = (mode: Mode): string => `
   CREATE TABLE installation (mode text NOT NULL CHECK (mode IN ('demo', 'production')));

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import pg from 'pg';
+import { isContention } from '../db/contention';
 import { busy, malformed, Refusal } from './refusal';
 
 export const BODY_LIMIT_BYTES = 32 * 1024;
@@ -25,7 +26,7 @@ function asRefusal(error: FastifyError): Refusal | undefined {
   if (error.statusCode === 415) return malformed('Send the request as JSON.');
   if (error.statusCode && error.statusCode < 500)
     return malformed('We could not read that request.');
-  if (error.statusCode === 503 || isOutage(error)) return busy();
+  if (error.statusCode === 503 || isOutage(error) || isContention(error)) return busy();
   return undefined;
 }
 

@@ -1,5 +1,8 @@
-import type { Services } from '../../app/services';
+import { after } from '@money-transfer/core/common/time';
+import type { Db } from '../db/database';
+import type { Platform } from '../platform';
 import { nextIdleTurn } from './idle-turn';
+import type { LaneLease } from './lease';
 
 const POLL_MS = 500;
 
@@ -7,20 +10,19 @@ export interface Job {
   lane: string;
 }
 
-/**
- * Work is rows with a due time. `claim` takes due rows with SKIP LOCKED and moves their due time
- * ahead as a lease, so a crash loses nothing and any number of nodes can run.
- */
-export interface Queue<Claimed extends Job = Job> {
+/** Rows with a due time, and what to do with each. */
+export interface Queue<Claimed extends Job = Job, Needs = Platform> {
   name: string;
   /** Each lane has its own capacity, so a stuck one never holds up another. */
-  lanes(services: Services): string[];
+  lanes(deps: Needs): string[];
   laneCapacity: number;
-  /** Takes at most `room[i]` jobs from `lanes[i]`. */
-  claim(services: Services, lanes: string[], room: number[]): Promise<Claimed[]>;
-  run(services: Services, job: Claimed): Promise<void>;
+  /** A lease that ends early costs a needless repeat, and a long one delays crash recovery. */
+  leaseMs(deps: Needs, lane: string): number;
+  /** Made by `leaseFrom`. */
+  claim(db: Db, now: Date, leases: LaneLease[]): Promise<Claimed[]>;
+  run(deps: Needs, job: Claimed): Promise<void>;
   /** Runs as the node stops, for work that is only in its memory, where no other node finds it. */
-  flush?(services: Services): Promise<void>;
+  flush?(deps: Needs): Promise<void>;
 }
 
 export interface Worker {
@@ -29,13 +31,13 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
-export function startWorker(services: Services, queue: Queue): Worker {
-  const lanes = queue.lanes(services);
+export function startWorker<Needs extends Platform>(deps: Needs, queue: Queue<Job, Needs>): Worker {
+  const lanes = queue.lanes(deps);
   const running = new Map(lanes.map((lane) => [lane, new Set<Promise<void>>()]));
   const allRunning = (): Promise<void>[] => [...running.values()].flatMap((jobs) => [...jobs]);
   const roomIn = (lane: string): number => queue.laneCapacity - (running.get(lane)?.size ?? 0);
   const logFailure = (err: unknown): void =>
-    services.log.error({ err, queue: queue.name }, 'queued work failed');
+    deps.log.error({ err, queue: queue.name }, 'queued work failed');
 
   let backloggedLanes = new Set<string>();
   let claiming: Promise<void> | undefined;
@@ -45,7 +47,7 @@ export function startWorker(services: Services, queue: Queue): Worker {
 
   function start(job: Job): void {
     const done: Promise<void> = queue
-      .run(services, job)
+      .run(deps, job)
       .catch(logFailure)
       .finally(() => {
         running.get(job.lane)?.delete(done);
@@ -60,11 +62,17 @@ export function startWorker(services: Services, queue: Queue): Worker {
       // One claim then serves every wake-up that came meanwhile.
       await nextIdleTurn();
       wanted = false;
-      const room = lanes.map(roomIn);
-      const jobs = await queue.claim(services, lanes, room);
-      backloggedLanes = new Set(
-        lanes.filter((lane, i) => jobs.filter((job) => job.lane === lane).length === room[i]),
+      const now = deps.clock.now();
+      const leases = lanes.map((lane) => ({
+        lane,
+        room: roomIn(lane),
+        until: after(now, queue.leaseMs(deps, lane)),
+      }));
+      const jobs = await queue.claim(deps.db, now, leases);
+      const filled = leases.filter(
+        ({ lane, room }) => jobs.filter((job) => job.lane === lane).length === room,
       );
+      backloggedLanes = new Set(filled.map(({ lane }) => lane));
       jobs.forEach(start);
     }
   }
@@ -80,7 +88,7 @@ export function startWorker(services: Services, queue: Queue): Worker {
   }
 
   const poll = setInterval(wake, POLL_MS);
-  services.wakeUps.on(queue.name, (lane?: string) => {
+  deps.wakeUps.on(queue.name, (lane?: string) => {
     // A full lane is claimed from again as soon as one of its jobs ends.
     if (lane && roomIn(lane) === 0) backloggedLanes.add(lane);
     else wake();
@@ -102,7 +110,7 @@ export function startWorker(services: Services, queue: Queue): Worker {
       clearInterval(poll);
       await claiming;
       await Promise.all(allRunning());
-      await queue.flush?.(services).catch(logFailure);
+      await queue.flush?.(deps).catch(logFailure);
     },
   };
 }

@@ -1,70 +1,71 @@
 import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
-import { statement } from '../db/statement';
-import type { Services } from '../../app/services';
+import { only, statement } from '../db/statement';
+import type { Platform } from '../platform';
+import { leaseFrom } from './lease';
 import type { Job, Queue } from './queue';
 
 const RETRY_MS = 30 * SECOND_MS;
 const LEASE_MS = 10 * MINUTE_MS;
 
 /** Work that one node does at intervals. It must be safe to run twice. */
-export interface ScheduledJob {
+export interface ScheduledJob<Needs = Platform> {
   name: string;
   everyMs: number;
   /** Also runs before the node takes its first request. */
   atStartUp?: boolean;
-  run(services: Services): Promise<unknown>;
+  run: (deps: Needs) => Promise<unknown>;
 }
 
-const jobsOf = (services: Services): ScheduledJob[] =>
-  services.features.flatMap(({ jobs = [] }) => jobs);
+export const migrations = {
+  '001-chores': 'CREATE TABLE chores (name text PRIMARY KEY, due_at timestamptz NOT NULL);',
+  '191-scheduled-jobs': 'ALTER TABLE chores RENAME TO scheduled_jobs;',
+};
 
-const claimDue = statement<Job>(`
-  INSERT INTO scheduled_jobs (name, due_at)
-  SELECT name, leased_until FROM unnest($1::text[], $2::timestamptz[]) AS wanted (name, leased_until)
-  WHERE NOT EXISTS (SELECT FROM scheduled_jobs WHERE name = wanted.name AND due_at > $3)
-  ON CONFLICT (name) DO UPDATE SET due_at = excluded.due_at WHERE scheduled_jobs.due_at <= $3
-  RETURNING name AS lane`);
+const register = statement(`
+  INSERT INTO scheduled_jobs (name, due_at) SELECT *, $2::timestamptz FROM unnest($1::text[])
+  ON CONFLICT DO NOTHING`);
 
-const schedule = statement(`
-  INSERT INTO scheduled_jobs (name, due_at) VALUES ($1, $2)
-  ON CONFLICT (name) DO UPDATE SET due_at = excluded.due_at`);
+const reschedule = statement('UPDATE scheduled_jobs SET due_at = $2 WHERE name = $1');
 
-async function runJob(services: Services, job: ScheduledJob): Promise<void> {
-  const startedAt = services.clock.now();
-  const waitMs = await job.run(services).then(
+const leaseJobs = leaseFrom<Job>({
+  table: 'scheduled_jobs',
+  lane: 'name',
+  select: 'SELECT name AS lane FROM leased',
+});
+
+async function runJob<Needs extends Platform>(
+  deps: Needs,
+  job: ScheduledJob<Needs>,
+): Promise<void> {
+  const startedAt = deps.clock.now();
+  const waitMs = await job.run(deps).then(
     () => job.everyMs,
     (err: unknown) => {
-      services.log.error({ err, job: job.name }, 'chore failed');
+      // Operators' log alerts match these words.
+      deps.log.error({ err, job: job.name }, 'chore failed');
       return Math.min(job.everyMs, RETRY_MS);
     },
   );
-  await schedule(services.db, job.name, after(startedAt, waitMs));
+  await reschedule(deps.db, job.name, after(startedAt, waitMs));
 }
 
-export async function runStartUpJobs(services: Services): Promise<void> {
-  const first = jobsOf(services).filter((job) => job.atStartUp);
-  await Promise.all(first.map((job) => runJob(services, job)));
+/** Runs the jobs that start a node, and gives the queue that runs each job when it is due. */
+export async function startSchedule<Needs extends Platform>(
+  deps: Needs,
+  jobs: ScheduledJob<Needs>[],
+): Promise<Queue<Job, Needs>> {
+  const names = jobs.map(({ name }) => name);
+  await register(deps.db, names, deps.clock.now());
+  await Promise.all(jobs.filter((job) => job.atStartUp).map((job) => runJob(deps, job)));
+  const named = (lane: string): ScheduledJob<Needs> =>
+    only(jobs.filter(({ name }) => name === lane));
+
+  return {
+    name: 'schedule',
+    lanes: () => names,
+    laneCapacity: 1,
+    leaseMs: (_deps, lane) => Math.min(named(lane).everyMs, LEASE_MS),
+    claim: leaseJobs,
+    run: (_deps, { lane }) => runJob(deps, named(lane)),
+  };
 }
-
-export const scheduleQueue: Queue = {
-  name: 'jobs',
-  lanes: (services) => jobsOf(services).map(({ name }) => name),
-  laneCapacity: 1,
-
-  claim(services, _lanes, room) {
-    const now = services.clock.now();
-    const free = jobsOf(services).filter((_job, index) => room[index]);
-    const leases = free.map(({ everyMs }) => after(now, Math.min(everyMs, LEASE_MS)));
-    return claimDue(
-      services.db,
-      free.map(({ name }) => name),
-      leases,
-      now,
-    );
-  },
-
-  async run(services, { lane }) {
-    const job = jobsOf(services).find(({ name }) => name === lane);
-    if (job) await runJob(services, job);
-  },
-};

@@ -1,10 +1,13 @@
 import { EventEmitter } from 'node:events';
-import { PARTNERS, type PartnerName } from '@money-transfer/core/partners/common';
 import { SECOND_MS } from '@money-transfer/core/common/time';
+import {
+  PARTNERS,
+  type PartnerAccess,
+  type PartnerName,
+} from '@money-transfer/core/partners/common';
 import type { Logger } from 'pino';
 import { Agent, request } from 'undici';
 import type { z } from 'zod';
-import type { Settings } from '../../app/settings';
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;
@@ -24,6 +27,8 @@ export interface PartnerCall<Body> {
 
 export interface PartnerClient {
   timeoutMs: number;
+  /** The secrets with which a partner may sign its notices. */
+  noticeSecretsOf(partner: PartnerName): string[];
   /** Calls that got no usable reply since this node started. */
   failures: ReadonlyMap<PartnerName, number>;
   /** Never throws, and is never called inside a database transaction. */
@@ -31,7 +36,12 @@ export interface PartnerClient {
   hangUp(): Promise<void>;
 }
 
-export function createPartnerClient(settings: Settings, log: Logger): PartnerClient {
+export interface PartnerSettings {
+  partners: Record<PartnerName, PartnerAccess>;
+  partnerTimeoutMs?: number;
+}
+
+export function createPartnerClient(settings: PartnerSettings, log: Logger): PartnerClient {
   const timeoutMs = settings.partnerTimeoutMs ?? DEFAULT_TIMEOUT_MS;
   const dispatcher = new Agent({ maxResponseSize: MAX_REPLY_BYTES });
   const failures = new Map(PARTNERS.map((partner) => [partner, 0]));
@@ -59,6 +69,7 @@ export function createPartnerClient(settings: Settings, log: Logger): PartnerCli
 
   return {
     timeoutMs,
+    noticeSecretsOf: (partner) => settings.partners[partner].noticeSecrets,
     failures,
     async call(call) {
       // undici takes an emitter as its signal, and one costs far less than an AbortController.

@@ -1,5 +1,5 @@
 import { SmsReply } from '@money-transfer/core/partners/messaging';
-import type { Services } from '../../app/services';
+import type { PartnerClient } from './client';
 
 export interface Sms {
   id: string;
@@ -8,7 +8,7 @@ export interface Sms {
 }
 
 /** True once the gateway has taken it. Sending the same id again never makes a second message. */
-export async function sendSms({ partners }: Services, sms: Sms): Promise<boolean> {
+export async function sendSms(partners: PartnerClient, sms: Sms): Promise<boolean> {
   const { outcome } = await partners.call({
     partner: 'sms',
     path: '/messages',

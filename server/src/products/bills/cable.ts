@@ -1,25 +1,25 @@
 import type { CableLookup, CableLookupQuery } from '@money-transfer/core/bills/api';
 import type { Counterparty } from '@money-transfer/core/money/api/transactions';
 import { productOnSale } from '../../money/catalogue/products';
-import { refused } from '../../platform/http/refusal';
-import { stored, type PaymentKind } from '../../money/payments/kind';
+import { stored, type PaymentKind } from '../../money/payment-kind';
 import { lookupSeal } from '../../money/payments/lookups';
-import type { Services } from '../../app/services';
+import { refused } from '../../platform/http/refusal';
+import type { Platform } from '../../platform/platform';
 import { findCustomer } from './customers';
 
 const smartcardLookups = lookupSeal<Counterparty>('cable');
 
 export async function lookUpSmartcard(
-  services: Services,
+  deps: Platform,
   userId: string,
   smartcard: CableLookupQuery,
 ): Promise<CableLookup> {
-  const { customerName, providerName, bouquet } = await findCustomer(services, userId, {
+  const { customerName, providerName, bouquet } = await findCustomer(deps, userId, {
     type: 'cable',
     ...smartcard,
   });
   const customer = { name: customerName, providerName, ...smartcard };
-  return { customerName, bouquet, lookupId: smartcardLookups.seal(services, userId, customer) };
+  return { customerName, bouquet, lookupId: smartcardLookups.seal(deps, userId, customer) };
 }
 
 export const cableKind: PaymentKind<'cable'> = {
@@ -27,9 +27,9 @@ export const cableKind: PaymentKind<'cable'> = {
   partner: 'biller',
   lanes: ['cable'],
 
-  async price(services, { userId }, { productId, lookupId }) {
-    const counterparty = smartcardLookups.open(services, userId, lookupId);
-    const bouquet = await productOnSale(services.db, 'cable', productId);
+  async price(deps, { userId }, { productId, lookupId }) {
+    const counterparty = smartcardLookups.open(deps, userId, lookupId);
+    const bouquet = await productOnSale(deps.db, 'cable', productId);
     if (bouquet.provider !== counterparty.provider) {
       throw refused('wrong_provider', `Choose a ${counterparty.providerName} bouquet.`, {
         field: 'productId',

@@ -1,8 +1,8 @@
 import { CustomerEnquiryReply, type CustomerEnquiry } from '@money-transfer/core/partners/bills';
 import { listProducts } from '../../money/catalogue/products';
-import { partnerUnavailable, refused } from '../../platform/http/refusal';
 import { limitLookups } from '../../money/payments/lookups';
-import type { Services } from '../../app/services';
+import { partnerUnavailable, refused } from '../../platform/http/refusal';
+import type { Platform } from '../../platform/platform';
 
 const NOT_VERIFIED = {
   cable: { field: 'smartcardNumber', message: 'Smartcard could not be verified' },
@@ -17,19 +17,19 @@ export interface Customer {
 
 /** Asks the biller who holds a smartcard or a meter. An outage reads differently from a no. */
 export async function findCustomer(
-  services: Services,
+  deps: Platform,
   userId: string,
   enquiry: CustomerEnquiry,
 ): Promise<Customer> {
-  await limitLookups(services, userId);
+  await limitLookups(deps, userId);
   const { type: category, provider } = enquiry;
-  const [product] = await listProducts(services.db, { category, provider });
+  const [product] = await listProducts(deps.db, { category, provider });
   if (!product) {
     throw refused('unknown_provider', 'Choose a provider from the list.', { field: 'provider' });
   }
   const { providerName } = product;
 
-  const reply = await services.partners.call({
+  const reply = await deps.partners.call({
     partner: 'biller',
     path: '/customer-enquiries',
     body: enquiry,

@@ -1,25 +1,25 @@
 import type { MeterLookup, MeterLookupQuery } from '@money-transfer/core/bills/api';
 import type { Counterparty } from '@money-transfer/core/money/api/transactions';
 import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
-import { requireAmount, stored, type PaymentKind } from '../../money/payments/kind';
+import { requireAmount, stored, type PaymentKind } from '../../money/payment-kind';
 import { lookupSeal } from '../../money/payments/lookups';
-import type { Services } from '../../app/services';
+import type { Platform } from '../../platform/platform';
 import { findCustomer } from './customers';
 import { readVending } from './tokens';
 
 const meterLookups = lookupSeal<Counterparty>('meter');
 
 export async function lookUpMeter(
-  services: Services,
+  deps: Platform,
   userId: string,
   meter: MeterLookupQuery,
 ): Promise<MeterLookup> {
-  const { customerName, providerName } = await findCustomer(services, userId, {
+  const { customerName, providerName } = await findCustomer(deps, userId, {
     type: 'electricity',
     ...meter,
   });
   const customer = { name: customerName, providerName, ...meter };
-  return { customerName, lookupId: meterLookups.seal(services, userId, customer) };
+  return { customerName, lookupId: meterLookups.seal(deps, userId, customer) };
 }
 
 export const electricityKind: PaymentKind<'electricity'> = {
@@ -27,9 +27,9 @@ export const electricityKind: PaymentKind<'electricity'> = {
   partner: 'biller',
   lanes: ['electricity'],
 
-  price(services, { userId }, { amountKobo, lookupId }) {
+  price(deps, { userId }, { amountKobo, lookupId }) {
     requireAmount(AMOUNT_RULES.electricity, amountKobo);
-    const counterparty = meterLookups.open(services, userId, lookupId);
+    const counterparty = meterLookups.open(deps, userId, lookupId);
     return { amountKobo, counterparty, lane: 'electricity' };
   },
 

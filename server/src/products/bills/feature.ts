@@ -4,14 +4,14 @@ import {
   MeterLookup,
   MeterLookupQuery,
 } from '@money-transfer/core/bills/api';
-import type { Feature } from '../../platform/feature';
+import type { MoneyFeature } from '../../money/deps';
 import type { Api } from '../../platform/http/api';
-import type { Services } from '../../app/services';
+import type { Platform } from '../../platform/platform';
 import { cableKind, lookUpSmartcard } from './cable';
 import { electricityKind, lookUpMeter } from './electricity';
 import { giftCardKind } from './gift-cards';
 
-function routes(api: Api, services: Services): void {
+function routes(api: Api, deps: Platform): void {
   api.get(
     '/lookups/cable',
     {
@@ -21,7 +21,7 @@ function routes(api: Api, services: Services): void {
         response: { 200: CableLookup },
       },
     },
-    ({ session, query }) => lookUpSmartcard(services, session.userId, query),
+    ({ session, query }) => lookUpSmartcard(deps, session.userId, query),
   );
 
   api.get(
@@ -33,8 +33,11 @@ function routes(api: Api, services: Services): void {
         response: { 200: MeterLookup },
       },
     },
-    ({ session, query }) => lookUpMeter(services, session.userId, query),
+    ({ session, query }) => lookUpMeter(deps, session.userId, query),
   );
 }
 
-export const bills: Feature = { routes, paymentKinds: [cableKind, electricityKind, giftCardKind] };
+export const bills: MoneyFeature = {
+  routes,
+  paymentKinds: [cableKind, electricityKind, giftCardKind],
+};

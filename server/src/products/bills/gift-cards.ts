@@ -1,5 +1,5 @@
 import { productOnSale } from '../../money/catalogue/products';
-import { stored, type PaymentKind } from '../../money/payments/kind';
+import { stored, type PaymentKind } from '../../money/payment-kind';
 
 export const giftCardKind: PaymentKind<'giftcard'> = {
   type: 'giftcard',

@@ -1,5 +1,5 @@
 import type { Report } from '@money-transfer/core/partners/orders';
-import type { Delivery } from '../../money/payments/kind';
+import type { Delivery } from '../../money/payment-kind';
 
 type Vended = NonNullable<Report['delivery']>;
 

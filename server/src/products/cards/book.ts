@@ -2,14 +2,16 @@
 import type { CardActivity } from '@money-transfer/core/cards/api';
 import type { Detail } from '@money-transfer/core/money/api/transactions';
 import { formatNaira } from '@money-transfer/core/money/naira';
-import { alertStatusChanges, recordAlerts } from '../../outbox/record';
-import type { Tx } from '../../platform/db/database';
 import { raiseFlag } from '../../money/flags/raise';
 import { netKobo } from '../../money/ledger/accounts';
 import { creditWallet, type Credit } from '../../money/ledger/credit';
 import { post } from '../../money/ledger/post';
-import { newId, type Posting } from '../../money/ledger/posting';
+import type { Posting } from '../../money/ledger/posting';
 import type { TransactionRow } from '../../money/ledger/tables';
+import { alertStatusChanges } from '../../money/wording/status-alerts';
+import { recordAlerts } from '../../outbox/record';
+import type { Tx } from '../../platform/db/database';
+import { newId } from '../../platform/ids';
 import type { Card } from './store';
 import { owingAlert } from './wording';
 

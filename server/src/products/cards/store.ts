@@ -1,8 +1,8 @@
-import type { UserRow } from '../../identity/auth/tables';
+import type { UserRow } from '../../identity/tables';
+import { WALLET_STATE, type WalletState } from '../../money/ledger/wallets';
 import type { Db, Tx } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
 import { notFound } from '../../platform/http/refusal';
-import { WALLET_STATE, type WalletState } from '../../money/ledger/wallets';
 import type { CardRow } from './tables';
 
 const MAX_LISTED_CARDS = 100;

@@ -1,11 +1,13 @@
 import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
 import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
-import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import { formatPhone } from '@money-transfer/core/people/phone';
-import { alertStatusChanges, recordAlerts } from '../../outbox/record';
-import type { Tx } from '../../platform/db/database';
+import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import { creditWallet } from '../../money/ledger/credit';
-import type { Services } from '../../app/services';
+import { alertStatusChanges } from '../../money/wording/status-alerts';
+import { recordAlerts } from '../../outbox/record';
+import { transact } from '../../platform/db/contention';
+import type { Tx } from '../../platform/db/database';
+import type { Deps } from '../../platform/platform';
 import { lockOpenSwap } from './queries';
 import type { SwapRow } from './tables';
 
@@ -71,5 +73,8 @@ export async function endWithin(
   ]);
 }
 
-export const endEarly = ({ db, clock }: Services, id: string, ending: Ending): Promise<void> =>
-  db.transaction().execute((tx) => endWithin(tx, clock.now(), id, ending));
+export const endEarly = (
+  { db, clock }: Deps<'db' | 'clock'>,
+  id: string,
+  ending: Ending,
+): Promise<void> => transact(db, (tx) => endWithin(tx, clock.now(), id, ending));

@@ -1,18 +1,18 @@
 import { IdParams, pageOf, PageQuery } from '@money-transfer/core/common/api';
 import { Swap, SwapRate, SwapRequest } from '@money-transfer/core/swaps/api';
-import type { Feature } from '../../platform/feature';
+import type { MoneyFeature } from '../../money/deps';
 import type { Api } from '../../platform/http/api';
 import { wholeList } from '../../platform/http/paging';
-import type { Services } from '../../app/services';
+import type { Platform } from '../../platform/platform';
 import { cancelSwap, markSent, swapQueue } from './follow';
 import { receiptNotices, rejectionNotices } from './notices';
 import { findOpenSwap, listSwaps, presentSwap, readSwap } from './queries';
 import { fetchTerms, startSwap } from './start';
 import { migrations, type SwapRow } from './tables';
 
-function routes(api: Api, services: Services): void {
-  const { db } = services;
-  const present = (row: SwapRow): Swap => presentSwap(services, row);
+function routes(api: Api, deps: Platform): void {
+  const { db } = deps;
+  const present = (row: SwapRow): Swap => presentSwap(deps, row);
   const oneSwap = { params: IdParams, response: { 200: Swap } };
 
   api.get(
@@ -20,7 +20,7 @@ function routes(api: Api, services: Services): void {
     {
       schema: { summary: "What each network's airtime pays", response: { 200: pageOf(SwapRate) } },
     },
-    ({ session }) => fetchTerms(services, session.userId).then(wholeList),
+    ({ session }) => fetchTerms(deps, session.userId).then(wholeList),
   );
 
   api.post(
@@ -32,7 +32,7 @@ function routes(api: Api, services: Services): void {
         response: { 200: Swap },
       },
     },
-    ({ session, body }) => startSwap(services, session, body).then(present),
+    ({ session, body }) => startSwap(deps, session, body).then(present),
   );
 
   api.get(
@@ -44,7 +44,7 @@ function routes(api: Api, services: Services): void {
         response: { 200: pageOf(Swap) },
       },
     },
-    ({ session, query }) => listSwaps(services, session.userId, query.cursor),
+    ({ session, query }) => listSwaps(deps, session.userId, query.cursor),
   );
 
   api.get(
@@ -56,20 +56,20 @@ function routes(api: Api, services: Services): void {
   api.post(
     '/swaps/:id/sent',
     { schema: { summary: 'Say that the airtime has been sent', ...oneSwap } },
-    ({ session, params }) => markSent(services, session.userId, params.id).then(present),
+    ({ session, params }) => markSent(deps, session.userId, params.id).then(present),
   );
 
   api.post(
     '/swaps/:id/cancel',
     { schema: { summary: 'Give up a swap, and be paid for what arrived', ...oneSwap } },
-    ({ session, params }) => cancelSwap(services, session.userId, params.id).then(present),
+    ({ session, params }) => cancelSwap(deps, session.userId, params.id).then(present),
   );
 }
 
-export const swaps: Feature = {
+export const swaps: MoneyFeature = {
   migrations,
   routes,
-  notices: [receiptNotices, rejectionNotices],
+  events: [receiptNotices, rejectionNotices],
   queues: [swapQueue],
   closingBlocker: async (tx, userId) =>
     (await findOpenSwap(tx, { userId })) && 'An airtime swap is still open. Wait until it ends.',

@@ -1,19 +1,19 @@
 import type { Page } from '@money-transfer/core/common/api';
 import type { Swap } from '@money-transfer/core/swaps/api';
+import { lockWallet } from '../../money/ledger/wallets';
 import type { Db, Tx } from '../../platform/db/database';
 import { readPage } from '../../platform/http/paging';
 import { notFound } from '../../platform/http/refusal';
-import { lockWallet } from '../../money/ledger/wallets';
-import type { Services } from '../../app/services';
+import type { Deps, Platform } from '../../platform/platform';
 import type { SwapRow } from './tables';
 
 const PAGE_SIZE = 10;
 
 type Match = Partial<Pick<SwapRow, 'id' | 'userId' | 'reference' | 'senderPhone' | 'network'>>;
 
-export const presentSwap = ({ settings }: Services, row: SwapRow): Swap => ({
+export const presentSwap = ({ mode }: Deps<'mode'>, row: SwapRow): Swap => ({
   ...row,
-  sample: settings.mode === 'demo',
+  sample: mode === 'demo',
   expiresAt: row.expiresAt.toISOString(),
   createdAt: row.createdAt.toISOString(),
 });
@@ -47,11 +47,7 @@ export async function readSwap(db: Db, userId: string, id: string): Promise<Swap
   return swap;
 }
 
-export function listSwaps(
-  services: Services,
-  userId: string,
-  cursor?: string,
-): Promise<Page<Swap>> {
-  const query = services.db.selectFrom('swaps').selectAll().where('userId', '=', userId);
-  return readPage(query, { cursor, size: PAGE_SIZE }, (row) => presentSwap(services, row));
+export function listSwaps(deps: Platform, userId: string, cursor?: string): Promise<Page<Swap>> {
+  const query = deps.db.selectFrom('swaps').selectAll().where('userId', '=', userId);
+  return readPage(query, { cursor, size: PAGE_SIZE }, (row) => presentSwap(deps, row));
 }

@@ -1,22 +1,23 @@
-import type { SwapRequest } from '@money-transfer/core/swaps/api';
 import { Done } from '@money-transfer/core/common/api';
+import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { AMOUNT_RULES, amountProblem } from '@money-transfer/core/money/limits';
 import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
-import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import {
   SwapTermsList,
   type ExpectedSwap,
   type SwapTerms,
 } from '@money-transfer/core/partners/swaps';
-import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
+import type { SwapRequest } from '@money-transfer/core/swaps/api';
+import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import { signedOut } from '../../identity/auth/devices';
 import type { Session } from '../../identity/auth/session';
-import type { Db } from '../../platform/db/database';
-import { rateLimit } from '../../platform/http/rate-limits';
-import { partnerUnavailable, referenceReused, Refusal, refused } from '../../platform/http/refusal';
-import { newId } from '../../money/ledger/posting';
 import { lockWallet } from '../../money/ledger/wallets';
-import type { Services } from '../../app/services';
+import { transact } from '../../platform/db/contention';
+import type { Db } from '../../platform/db/database';
+import { partnerUnavailable, referenceReused, Refusal, refused } from '../../platform/http/refusal';
+import { newId } from '../../platform/ids';
+import type { Platform } from '../../platform/platform';
+import { rateLimit } from '../../platform/rate-limits';
 import { findOpenSwap, findSwap } from './queries';
 import type { SwapRow } from './tables';
 
@@ -28,9 +29,9 @@ export const limitSwapCalls = rateLimit({ name: 'swaps', max: 60, windowMs: MINU
 export const swapsUnavailable = (): Refusal =>
   partnerUnavailable('We cannot reach our airtime partner right now. Try again in a moment.');
 
-export async function fetchTerms(services: Services, userId: string): Promise<SwapTerms[]> {
-  await limitSwapCalls(services, userId);
-  const reply = await services.partners.call({
+export async function fetchTerms(deps: Platform, userId: string): Promise<SwapTerms[]> {
+  await limitSwapCalls(deps, userId);
+  const reply = await deps.partners.call({
     partner: 'biller',
     path: '/swap-terms',
     expect: SwapTermsList,
@@ -55,12 +56,12 @@ async function findOriginal(
   return undefined;
 }
 
-async function quote(services: Services, sender: Session, request: SwapRequest): Promise<SwapRow> {
+async function quote(deps: Platform, sender: Session, request: SwapRequest): Promise<SwapRow> {
   const { reference, network, airtimeKobo, expectedPayoutKobo } = request;
   const problem = amountProblem(AMOUNT_RULES.swap, airtimeKobo);
   if (problem) throw refused('amount_not_allowed', problem, { field: 'airtimeKobo' });
 
-  const offered = await fetchTerms(services, sender.userId);
+  const offered = await fetchTerms(deps, sender.userId);
   const terms = offered.find((candidate) => candidate.network === network);
   if (!terms) {
     const message = `We cannot take ${NETWORK_NAMES[network]} airtime at the moment.`;
@@ -72,7 +73,7 @@ async function quote(services: Services, sender: Session, request: SwapRequest):
     throw new Refusal(409, 'price_changed', message, { totalKobo: payoutKobo });
   }
 
-  const createdAt = services.clock.now();
+  const createdAt = deps.clock.now();
   const expiresAt = after(createdAt, SWAP_LIFE_MS);
   return {
     ...terms,
@@ -94,15 +95,15 @@ async function quote(services: Services, sender: Session, request: SwapRequest):
 
 /** Fixes today's rate for the user's verified number, and has the biller expect the airtime. */
 export async function startSwap(
-  services: Services,
+  deps: Platform,
   sender: Session,
   request: SwapRequest,
 ): Promise<SwapRow> {
-  const { db, partners } = services;
+  const { db, partners } = deps;
   const original = await findOriginal(db, sender.userId, request);
   if (original) return original;
 
-  const swap = await quote(services, sender, request);
+  const swap = await quote(deps, sender, request);
   const { id, network, senderPhone, airtimeKobo, expiresAt } = swap;
   const body: ExpectedSwap = {
     id,
@@ -114,7 +115,7 @@ export async function startSwap(
   const reply = await partners.call({ partner: 'biller', path: '/swaps', body, expect: Done });
   if (reply.outcome !== 'answered') throw swapsUnavailable();
 
-  return db.transaction().execute(async (tx) => {
+  return transact(db, async (tx) => {
     if ((await lockWallet(tx, sender.userId)).closed) throw signedOut();
     const twin = await findOriginal(tx, sender.userId, request);
     if (!twin) await tx.insertInto('swaps').values(swap).execute();

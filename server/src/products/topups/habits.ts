@@ -5,11 +5,11 @@ import {
   usualAmounts,
   type Bought,
 } from '@money-transfer/core/top-ups/rules';
+import { stored } from '../../money/payment-kind';
 import type { Db } from '../../platform/db/database';
 import { only, statement } from '../../platform/db/statement';
 import { notFound } from '../../platform/http/refusal';
-import { stored } from '../../money/payments/kind';
-import type { Services } from '../../app/services';
+import type { Deps } from '../../platform/platform';
 import { priceToday, quoteLines } from './bundles';
 
 /** Of airtime and of data, each. Nothing is counted when a payment is made. */
@@ -31,7 +31,10 @@ const selectLatest = statement<Latest>(`
 
 const purchaseFrom = (bought: Bought): TopUpPurchase => stored(purchaseIn(bought));
 
-export async function readHabits({ db, clock }: Services, userId: string): Promise<TopUpHabits> {
+export async function readHabits(
+  { db, clock }: Deps<'db' | 'clock'>,
+  userId: string,
+): Promise<TopUpHabits> {
   const latest = await selectLatest(db, userId, PURCHASES_READ);
   const newestOfEach = new Map<string, Latest>();
   for (const row of latest) {

@@ -1,9 +1,9 @@
+import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import type { FailureCode } from '@money-transfer/core/partners/orders';
 import type { NetworkCondition, NetworkHealth } from '@money-transfer/core/top-ups/api';
 import { NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
-import type { FailureCode } from '@money-transfer/core/partners/orders';
-import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { statement } from '../../platform/db/statement';
-import type { Services } from '../../app/services';
+import type { Deps, Platform } from '../../platform/platform';
 
 const WINDOW_MS = 15 * MINUTE_MS;
 const SLOW_AFTER_MS = 10 * SECOND_MS;
@@ -47,7 +47,7 @@ function conditionOf(newestFirst: NetworkCondition[]): NetworkCondition {
   return failures.length * 2 >= troubled.length ? 'failing' : 'slow';
 }
 
-async function measure({ db }: Services, now: Date): Promise<NetworkHealth> {
+async function measure({ db }: Deps<'db'>, now: Date): Promise<NetworkHealth> {
   const rows = await selectOutcomes(
     db,
     after(now, -WINDOW_MS),
@@ -65,12 +65,12 @@ async function measure({ db }: Services, now: Date): Promise<NetworkHealth> {
 }
 
 /** The answer is the same for everyone, so a node works it out at most once in two seconds. */
-export function healthReader(services: Services): () => Promise<NetworkHealth> {
+export function healthReader(deps: Platform): () => Promise<NetworkHealth> {
   let latest: { until: Date; health: Promise<NetworkHealth> } | undefined;
   return () => {
-    const now = services.clock.now();
+    const now = deps.clock.now();
     if (!latest || latest.until <= now) {
-      latest = { until: after(now, CACHE_MS), health: measure(services, now) };
+      latest = { until: after(now, CACHE_MS), health: measure(deps, now) };
     }
     return latest.health;
   };

@@ -1,9 +1,9 @@
 import type { Counterparty } from '@money-transfer/core/money/api/transactions';
 import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
-import { NETWORK_NAMES, NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
 import { formatPhone } from '@money-transfer/core/people/phone';
+import { NETWORK_NAMES, NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
 import { productOnSale } from '../../money/catalogue/products';
-import { requireAmount, stored, type PaymentKind } from '../../money/payments/kind';
+import { requireAmount, stored, type PaymentKind } from '../../money/payment-kind';
 import { findReplacement, networkOf } from './bundles';
 
 const recipient = (phone: string, network: Network): Counterparty => ({
@@ -18,7 +18,7 @@ export const airtimeKind: PaymentKind<'airtime'> = {
   partner: 'biller',
   lanes: NETWORKS,
 
-  price(_services, _payer, { amountKobo, phone, network }) {
+  price(_deps, _payer, { amountKobo, phone, network }) {
     requireAmount(AMOUNT_RULES.airtime, amountKobo);
     return { amountKobo, counterparty: recipient(phone, network), lane: network };
   },

@@ -1,6 +1,4 @@
 // Reminders are worked out from purchases after the fact, so that paying and settling do no more work.
-import { formatAllowance } from '@money-transfer/core/top-ups/bundles';
-import { formatPhone } from '@money-transfer/core/people/phone';
 import {
   after,
   DAY_MS,
@@ -9,12 +7,15 @@ import {
   startOfWatDay,
   watDay,
 } from '@money-transfer/core/common/time';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import { formatAllowance } from '@money-transfer/core/top-ups/bundles';
+import type { TransactionRow } from '../../money/ledger/tables';
+import { stored } from '../../money/payment-kind';
 import { recordAlerts, type NewAlert } from '../../outbox/record';
+import { transact } from '../../platform/db/contention';
 import type { Tx } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
-import type { TransactionRow } from '../../money/ledger/tables';
-import { stored } from '../../money/payments/kind';
-import type { Services } from '../../app/services';
+import type { Deps } from '../../platform/platform';
 
 /** A shorter bundle would be "ending tomorrow" on the day it was bought. */
 const MIN_VALIDITY_HOURS = 48;
@@ -103,11 +104,11 @@ async function sendBatch(tx: Tx, now: Date): Promise<number> {
   return taken.length;
 }
 
-export async function remindOfEndingBundles({ db, clock }: Services): Promise<void> {
+export async function remindOfEndingBundles({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
   const now = clock.now();
   await collectPurchases(db, after(now, -OVERLAP_MS), MIN_VALIDITY_HOURS, now);
   for (let batch = 0; batch < MAX_BATCHES; batch += 1) {
-    const taken = await db.transaction().execute((tx) => sendBatch(tx, clock.now()));
+    const taken = await transact(db, (tx) => sendBatch(tx, clock.now()));
     if (taken < BATCH_SIZE) return;
   }
 }

@@ -13,20 +13,20 @@ import {
 } from '@money-transfer/core/top-ups/api';
 import type { Api } from '../../platform/http/api';
 import { wholeList } from '../../platform/http/paging';
-import type { Services } from '../../app/services';
+import type { Deps, Platform } from '../../platform/platform';
 import { quoteLines } from './bundles';
 import { quoteAgain, readHabits } from './habits';
 import { healthReader } from './health';
 import * as saved from './saved';
 import { readSpending } from './spending';
 
-export function derivedRoutes(api: Api, services: Services): void {
-  const { db } = services;
+export function derivedRoutes(api: Api, deps: Platform): void {
+  const { db } = deps;
 
   api.get(
     '/top-ups/habits',
     { schema: { summary: 'Recent top-ups and usual amounts', response: { 200: TopUpHabits } } },
-    ({ session }) => readHabits(services, session.userId),
+    ({ session }) => readHabits(deps, session.userId),
   );
 
   api.get(
@@ -56,7 +56,7 @@ export function derivedRoutes(api: Api, services: Services): void {
   api.get(
     '/top-ups/health',
     { schema: { summary: 'Which networks are slow or failing', response: { 200: NetworkHealth } } },
-    healthReader(services),
+    healthReader(deps),
   );
 
   api.get(
@@ -67,11 +67,11 @@ export function derivedRoutes(api: Api, services: Services): void {
         response: { 200: TopUpSpending },
       },
     },
-    ({ session }) => readSpending(services, session.userId),
+    ({ session }) => readSpending(deps, session.userId),
   );
 }
 
-export function savedRoutes(api: Api, { db, clock }: Services): void {
+export function savedRoutes(api: Api, { db, clock }: Deps<'db' | 'clock'>): void {
   const response = { 200: SavedTopUps };
 
   api.get(

@@ -5,11 +5,12 @@ import {
   MAX_SAVED_NUMBERS,
 } from '@money-transfer/core/top-ups/rules';
 import { unknownProduct } from '../../money/catalogue/products';
+import { lockWallet } from '../../money/ledger/wallets';
+import { transact } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
 import { only, statement } from '../../platform/db/statement';
 import { notFound, refused } from '../../platform/http/refusal';
-import { newId } from '../../money/ledger/posting';
-import { lockWallet } from '../../money/ledger/wallets';
+import { newId } from '../../platform/ids';
 import { findBundles, quoteLines } from './bundles';
 import { PURCHASES_READ } from './habits';
 
@@ -38,7 +39,7 @@ function requireRoom(count: number, max: number, things: string): void {
 
 /** The wallet's lock makes a user's edits take turns, so the limits hold. */
 export const editSaved = (db: Db, userId: string, edit: Edit): Promise<SavedTopUps> =>
-  db.transaction().execute(async (tx) => {
+  transact(db, async (tx) => {
     await lockWallet(tx, userId);
     await edit(tx, userId);
     const saved = await readSaved(tx, userId);

@@ -1,7 +1,7 @@
-import type { TopUpSpending } from '@money-transfer/core/top-ups/api';
 import { monthsAfter, startOfWatDay, watMonth } from '@money-transfer/core/common/time';
+import type { TopUpSpending } from '@money-transfer/core/top-ups/api';
 import { statement } from '../../platform/db/statement';
-import type { Services } from '../../app/services';
+import type { Deps } from '../../platform/platform';
 
 const MONTHS_SHOWN = 6;
 const PEOPLE_SHOWN = 8;
@@ -47,7 +47,7 @@ function topPeople(totals: Total[]): TopUpSpending['people'] {
 
 /** What was delivered in the last six months. Refunded and pending purchases are left out. */
 export async function readSpending(
-  { db, clock }: Services,
+  { db, clock }: Deps<'db' | 'clock'>,
   userId: string,
 ): Promise<TopUpSpending> {
   const now = clock.now();

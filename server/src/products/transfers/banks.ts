@@ -1,9 +1,10 @@
-import type { Bank, BankLookup, BankLookupQuery } from '@money-transfer/core/transfers/api';
 import { BankList, NameEnquiryReply } from '@money-transfer/core/partners/bank';
+import type { Bank, BankLookup, BankLookupQuery } from '@money-transfer/core/transfers/api';
+import { limitLookups, lookupSeal } from '../../money/payments/lookups';
+import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
 import { partnerUnavailable, refused } from '../../platform/http/refusal';
-import { limitLookups, lookupSeal } from '../../money/payments/lookups';
-import type { Services } from '../../app/services';
+import type { Deps, Platform } from '../../platform/platform';
 
 export interface BankAccount {
   bankCode: string;
@@ -14,12 +15,12 @@ export interface BankAccount {
 
 export const bankLookups = lookupSeal<{ account: BankAccount; lookupRef: string }>('bank');
 
-export async function syncBanks({ db, partners }: Services): Promise<void> {
+export async function syncBanks({ db, partners }: Deps<'db' | 'partners'>): Promise<void> {
   const reply = await partners.call({ partner: 'bank', path: '/banks', expect: BankList });
   if (reply.outcome !== 'answered' || reply.body.banks.length === 0) {
     throw new Error('The bank gave no list of banks.');
   }
-  await db.transaction().execute(async (tx) => {
+  await transact(db, async (tx) => {
     await tx.deleteFrom('banks').execute();
     await tx
       .insertInto('banks')
@@ -37,12 +38,12 @@ export const listBanks = (db: Db): Promise<Bank[]> =>
     .execute();
 
 export async function lookUpAccount(
-  services: Services,
+  deps: Platform,
   userId: string,
   { bankCode, accountNumber }: BankLookupQuery,
 ): Promise<BankLookup> {
-  const { db, partners } = services;
-  await limitLookups(services, userId);
+  const { db, partners } = deps;
+  await limitLookups(deps, userId);
   const bank = await db
     .selectFrom('banks')
     .selectAll()
@@ -67,5 +68,5 @@ export async function lookUpAccount(
   }
 
   const account = { bankCode, bankName: bank.name, accountNumber, accountName };
-  return { accountName, lookupId: bankLookups.seal(services, userId, { account, lookupRef }) };
+  return { accountName, lookupId: bankLookups.seal(deps, userId, { account, lookupRef }) };
 }

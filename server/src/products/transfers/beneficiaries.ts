@@ -1,10 +1,11 @@
 import type { Beneficiary } from '@money-transfer/core/transfers/api';
+import { lockWallet } from '../../money/ledger/wallets';
+import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
 import type { Tables } from '../../platform/db/tables';
 import { notFound, refused } from '../../platform/http/refusal';
-import { newId } from '../../money/ledger/posting';
-import { lockWallet } from '../../money/ledger/wallets';
-import type { Services } from '../../app/services';
+import { newId } from '../../platform/ids';
+import type { Deps } from '../../platform/platform';
 import type { BankAccount } from './banks';
 
 const MAX_BENEFICIARIES = 200;
@@ -25,11 +26,11 @@ export async function listBeneficiaries(db: Db, userId: string): Promise<Benefic
 }
 
 export const saveBeneficiary = (
-  { db, clock }: Services,
+  { db, clock }: Deps<'db' | 'clock'>,
   userId: string,
   account: BankAccount,
 ): Promise<Beneficiary> =>
-  db.transaction().execute(async (tx) => {
+  transact(db, async (tx) => {
     await lockWallet(tx, userId);
     const row = await tx
       .insertInto('beneficiaries')

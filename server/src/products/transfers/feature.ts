@@ -1,4 +1,5 @@
 import { Done, IdParams, pageOf } from '@money-transfer/core/common/api';
+import { HOUR_MS } from '@money-transfer/core/common/time';
 import {
   Bank,
   BankLookup,
@@ -6,18 +7,17 @@ import {
   Beneficiary,
   SaveBeneficiaryRequest,
 } from '@money-transfer/core/transfers/api';
-import { HOUR_MS } from '@money-transfer/core/common/time';
-import type { Feature } from '../../platform/feature';
+import type { MoneyFeature } from '../../money/deps';
 import type { Api } from '../../platform/http/api';
 import { wholeList } from '../../platform/http/paging';
-import type { Services } from '../../app/services';
+import type { Platform } from '../../platform/platform';
 import { bankLookups, listBanks, lookUpAccount, syncBanks } from './banks';
 import { listBeneficiaries, removeBeneficiary, saveBeneficiary } from './beneficiaries';
 import { transferKind } from './kind';
 import { migrations } from './tables';
 
-function routes(api: Api, services: Services): void {
-  const { db } = services;
+function routes(api: Api, deps: Platform): void {
+  const { db } = deps;
 
   api.get(
     '/banks',
@@ -34,7 +34,7 @@ function routes(api: Api, services: Services): void {
         response: { 200: BankLookup },
       },
     },
-    ({ session, query }) => lookUpAccount(services, session.userId, query),
+    ({ session, query }) => lookUpAccount(deps, session.userId, query),
   );
 
   api.get(
@@ -53,7 +53,7 @@ function routes(api: Api, services: Services): void {
       },
     },
     async ({ session: { userId }, body }) =>
-      saveBeneficiary(services, userId, bankLookups.open(services, userId, body.lookupId).account),
+      saveBeneficiary(deps, userId, bankLookups.open(deps, userId, body.lookupId).account),
   );
 
   api.delete(
@@ -63,7 +63,7 @@ function routes(api: Api, services: Services): void {
   );
 }
 
-export const transfers: Feature = {
+export const transfers: MoneyFeature = {
   migrations,
   routes,
   paymentKinds: [transferKind],

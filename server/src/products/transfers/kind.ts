@@ -1,5 +1,5 @@
 import { AMOUNT_RULES, transferFeeKobo } from '@money-transfer/core/money/limits';
-import { requireAmount, stored, type PaymentKind } from '../../money/payments/kind';
+import { requireAmount, stored, type PaymentKind } from '../../money/payment-kind';
 import { bankLookups } from './banks';
 
 export const transferKind: PaymentKind<'transfer'> = {
@@ -7,9 +7,9 @@ export const transferKind: PaymentKind<'transfer'> = {
   partner: 'bank',
   lanes: ['bank'],
 
-  price(services, { userId }, { amountKobo, lookupId, narration }) {
+  price(deps, { userId }, { amountKobo, lookupId, narration }) {
     requireAmount(AMOUNT_RULES.transfer, amountKobo);
-    const { account, lookupRef } = bankLookups.open(services, userId, lookupId);
+    const { account, lookupRef } = bankLookups.open(deps, userId, lookupId);
     const { accountName, ...where } = account;
     return {
       amountKobo,

@@ -1,10 +1,10 @@
-import type { Services } from '../../../app/services';
-import { actorOf, type Agent } from '../agents';
+import type { Deps } from '../../../platform/platform';
 import { recordAudit } from '../../audit/log';
+import { actorOf, type Agent } from '../agents';
 
 /** Await it before reading: what could not be recorded is not shown. */
 export const recordLook = (
-  { db, clock }: Services,
+  { db, clock }: Deps<'db' | 'clock'>,
   agent: Agent,
   action: string,
   subject: string,

@@ -3,13 +3,13 @@ import type { Page } from '@money-transfer/core/common/api';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { TicketStatus } from '@money-transfer/core/support/rules';
 import { sql } from 'kysely';
-import type { UserRow } from '../../../identity/auth/tables';
-import type { Db } from '../../../platform/db/database';
+import type { UserRow } from '../../../identity/tables';
 import type { FlagRow } from '../../../money/flags/tables';
-import { readPage } from '../../../platform/http/paging';
-import { notFound } from '../../../platform/http/refusal';
 import { presentTransaction } from '../../../money/ledger/present';
 import type { WalletRow } from '../../../money/ledger/tables';
+import type { Db } from '../../../platform/db/database';
+import { readPage } from '../../../platform/http/paging';
+import { notFound } from '../../../platform/http/refusal';
 import type { TicketRow } from '../tables';
 
 const PAGE_SIZE = 25;

@@ -8,7 +8,7 @@ import { BRAND_ASSETS } from '@money-transfer/core/web/brand';
 import type { FastifyError } from 'fastify';
 import type { Api } from '../../../platform/http/api';
 import { notFound, Refusal } from '../../../platform/http/refusal';
-import type { Services } from '../../../app/services';
+import type { Platform } from '../../../platform/platform';
 import { flagPages } from './flag-pages';
 import { lookupPages } from './lookup-pages';
 import { fillTemplate, HTML } from './render';
@@ -47,28 +47,28 @@ function showProblemsAsPages(scope: Api): void {
   });
 }
 
-async function servePages(scope: Api, services: Services): Promise<void> {
+async function servePages(scope: Api, deps: Platform): Promise<void> {
   await scope.register(cookies);
   await scope.register(forms);
-  await scope.register(csrf, { cookieOpts: cookieOptions(services), logLevel: 'debug' });
+  await scope.register(csrf, { cookieOpts: cookieOptions(deps), logLevel: 'debug' });
   showProblemsAsPages(scope);
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, hide: true };
     if (route.method === 'POST') route.preValidation = scope.csrfProtection;
   });
 
-  signInPages(scope, services);
+  signInPages(scope, deps);
   await scope.register(async (inside: Api) => {
-    requireAgent(inside, services);
-    ticketPages(inside, services);
-    lookupPages(inside, services);
-    flagPages(inside, services);
+    requireAgent(inside, deps);
+    ticketPages(inside, deps);
+    lookupPages(inside, deps);
+    flagPages(inside, deps);
   });
 }
 
 /** The agents' console: plain pages and forms under /console. */
-export async function serveConsole(api: Api, services: Services): Promise<void> {
+export async function serveConsole(api: Api, deps: Platform): Promise<void> {
   const root = [PUBLIC_FOLDER, fileURLToPath(BRAND_ASSETS)];
   await api.register(files, { root, prefix: '/console/static', wildcard: false });
-  await api.register((scope: Api) => servePages(scope, services), { prefix: '/console' });
+  await api.register((scope: Api) => servePages(scope, deps), { prefix: '/console' });
 }

@@ -3,8 +3,8 @@ import { readEmail, readPassword } from '@money-transfer/core/common/fields';
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { z } from 'zod';
 import type { Api } from '../../../platform/http/api';
-import { rateLimit } from '../../../platform/http/rate-limits';
-import type { Services } from '../../../app/services';
+import type { Deps, Platform } from '../../../platform/platform';
+import { rateLimit } from '../../../platform/rate-limits';
 import { signedInAgent, signIn, signOut } from '../agent-sessions';
 import type { Agent } from '../agents';
 import { readField, showFormAgain } from './forms';
@@ -24,22 +24,22 @@ const SignInForm = z.object({ email: z.string(), password: z.string() });
 const limitAddress = rateLimit({ name: 'console-sign-in', max: 30, windowMs: MINUTE_MS });
 const limitAgent = rateLimit({ name: 'console', max: 300, windowMs: MINUTE_MS, drawSize: 10 });
 
-export const cookieOptions = ({ settings }: Services): CookieSerializeOptions => ({
+export const cookieOptions = ({ mode }: Deps<'mode'>): CookieSerializeOptions => ({
   path: '/console',
   httpOnly: true,
   sameSite: 'lax',
-  secure: settings.mode === 'production',
+  secure: mode === 'production',
 });
 
-export function signInPages(scope: Api, services: Services): void {
+export function signInPages(scope: Api, deps: Platform): void {
   scope.get('/sign-in', (_request, reply) => render(reply, 'sign-in', { email: '' }));
 
   scope.post('/sign-in', { schema: { body: SignInForm } }, async ({ ip, body }, reply) => {
     try {
-      await limitAddress(services, ip);
+      await limitAddress(deps, ip);
       const email = readField('email', readEmail(body.email));
       const password = readField('password', readPassword(body.password.trim()));
-      reply.setCookie(COOKIE, await signIn(services, email, password), cookieOptions(services));
+      reply.setCookie(COOKIE, await signIn(deps, email, password), cookieOptions(deps));
       return reply.redirect('/console', 303);
     } catch (error) {
       return showFormAgain(reply, error, 'sign-in', { email: body.email });
@@ -47,18 +47,18 @@ export function signInPages(scope: Api, services: Services): void {
   });
 
   scope.post('/sign-out', async ({ cookies }, reply) => {
-    await signOut(services, cookies[COOKIE]);
-    return reply.clearCookie(COOKIE, cookieOptions(services)).redirect(SIGN_IN_PAGE, 303);
+    await signOut(deps, cookies[COOKIE]);
+    return reply.clearCookie(COOKIE, cookieOptions(deps)).redirect(SIGN_IN_PAGE, 303);
   });
 }
 
 /** Opens every page in this scope to signed-in agents only. */
-export function requireAgent(scope: Api, services: Services): void {
+export function requireAgent(scope: Api, deps: Platform): void {
   scope.decorateRequest('agent');
   scope.addHook('onRequest', async (request, reply) => {
-    const agent = await signedInAgent(services, request.cookies[COOKIE]);
+    const agent = await signedInAgent(deps, request.cookies[COOKIE]);
     if (!agent) return reply.redirect(SIGN_IN_PAGE, 303);
-    await limitAgent(services, agent.id);
+    await limitAgent(deps, agent.id);
     request.agent = agent;
   });
 }

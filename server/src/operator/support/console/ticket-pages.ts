@@ -2,8 +2,8 @@ import { Id, IdParams } from '@money-transfer/core/common/api';
 import { readMessage, TICKET_STATUSES } from '@money-transfer/core/support/rules';
 import { z } from 'zod';
 import type { Api } from '../../../platform/http/api';
-import { newId } from '../../../money/ledger/posting';
-import type { Services } from '../../../app/services';
+import { newId } from '../../../platform/ids';
+import type { Platform } from '../../../platform/platform';
 import type { Agent } from '../agents';
 import { answerTicket } from '../answering';
 import { readThread } from '../threads';
@@ -27,11 +27,11 @@ const AnswerForm = z.object({
     .transform(Number),
 });
 
-export function ticketPages(scope: Api, services: Services): void {
-  const { db } = services;
+export function ticketPages(scope: Api, deps: Platform): void {
+  const { db } = deps;
 
   async function threadPage(agent: Agent, id: string, draft = ''): Promise<object> {
-    await recordLook(services, agent, 'ticket.view', id);
+    await recordLook(deps, agent, 'ticket.view', id);
     const ticket = await readThread(db, { id });
     return {
       ticket,
@@ -66,7 +66,7 @@ export function ticketPages(scope: Api, services: Services): void {
           resolve && message.trim() === ''
             ? undefined
             : { reference, message: readField('message', readMessage(message)) };
-        await answerTicket(services, agent, { ticketId: id, reply: words, resolve, seenCount });
+        await answerTicket(deps, agent, { ticketId: id, reply: words, resolve, seenCount });
         return reply.redirect(`/console/tickets/${id}#latest`, 303);
       } catch (error) {
         return showFormAgain(reply, error, 'ticket', await threadPage(agent, id, message));

@@ -4,20 +4,21 @@ import {
   AuthorisationRequest,
   type AuthorisationAnswer,
 } from '@money-transfer/core/partners/issuer';
-import { recordAlerts, type NewAlert } from '../../../outbox/record';
-import { batched } from '../../../platform/db/batched';
-import type { Tx } from '../../../platform/db/database';
+import type { NoticeHandler } from '../../../money/deps';
 import { raiseFlag } from '../../../money/flags/raise';
 import { postDrafts } from '../../../money/ledger/post';
-import { draftPostings, newId, type Posting } from '../../../money/ledger/posting';
+import { draftPostings, type Posting } from '../../../money/ledger/posting';
 import type { WalletState } from '../../../money/ledger/wallets';
-import type { NoticeHandler } from '../../../money/events/notices';
-import { decide } from './decide';
-import { declined, recordDeclines, type Declined } from './declines';
+import { recordAlerts, type NewAlert } from '../../../outbox/record';
+import { batched } from '../../../platform/batched';
+import type { Tx } from '../../../platform/db/database';
+import { newId } from '../../../platform/ids';
 import { saveAuthorisations, selectAuthorisations, TOO_LATE } from '../clear/holds';
 import { lockCards, saveCards, type LockedCard } from '../store';
 import type { AuthorisationRow } from '../tables';
 import { guessingAlert, holdAlert } from '../wording';
+import { decide } from './decide';
+import { declined, recordDeclines, type Declined } from './declines';
 
 interface Unwritten {
   authorisations: AuthorisationRow[];

@@ -4,7 +4,7 @@ import { watDay } from '@money-transfer/core/common/time';
 import type { NewAlert } from '../../../outbox/record';
 import type { Tx } from '../../../platform/db/database';
 import { statement } from '../../../platform/db/statement';
-import { newId } from '../../../money/ledger/posting';
+import { newId } from '../../../platform/ids';
 import type { Card } from '../store';
 import { declineAlert } from '../wording';
 

@@ -1,18 +1,20 @@
 // Captures, voids, expiries and refunds. Each is booked once, and any order gives the same money.
 import { formatNaira } from '@money-transfer/core/money/naira';
 import { ClearingNotice } from '@money-transfer/core/partners/issuer';
-import type { Tx } from '../../../platform/db/database';
+import type { NoticeHandler } from '../../../money/deps';
 import { raiseFlag } from '../../../money/flags/raise';
 import { postForOperator } from '../../../money/ledger/post';
-import { newId, type NewTransaction } from '../../../money/ledger/posting';
-import type { NoticeHandler } from '../../../money/events/notices';
+import type { NewTransaction } from '../../../money/ledger/posting';
+import { transact } from '../../../platform/db/contention';
+import type { Tx } from '../../../platform/db/database';
+import { newId } from '../../../platform/ids';
 import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
-import { release, saveAuthorisations, selectAuthorisations, TOO_LATE } from './holds';
-import { addToSpending } from './spending';
 import { changeCard, type Card } from '../store';
 import { noteCharge } from '../subscriptions/subscriptions';
 import type { AuthorisationRow } from '../tables';
 import { countSpending } from '../usage';
+import { release, saveAuthorisations, selectAuthorisations, TOO_LATE } from './holds';
+import { addToSpending } from './spending';
 
 async function isFirstSight(tx: Tx, now: Date, notice: ClearingNotice): Promise<boolean> {
   const { id, cardId, kind, amountKobo } = notice;
@@ -138,6 +140,5 @@ export const clearingNotices: NoticeHandler<ClearingNotice> = {
   from: ['issuer'],
   schema: ClearingNotice,
   onStatement: true,
-  handle: ({ db, clock }, notice) =>
-    db.transaction().execute((tx) => clear(tx, clock.now(), notice)),
+  handle: ({ db, clock }, notice) => transact(db, (tx) => clear(tx, clock.now(), notice)),
 };

@@ -2,9 +2,10 @@ import type { CardHold } from '@money-transfer/core/cards/api';
 import { HOLD_DAYS } from '@money-transfer/core/cards/rules';
 import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { recordAlerts } from '../../../outbox/record';
+import { transact } from '../../../platform/db/contention';
 import type { Db, Tx } from '../../../platform/db/database';
 import { statement } from '../../../platform/db/statement';
-import type { Services } from '../../../app/services';
+import type { Deps } from '../../../platform/platform';
 import { book, sweepIfTerminated } from '../book';
 import { changeCard, type Card } from '../store';
 import type { AuthorisationRow } from '../tables';
@@ -58,7 +59,7 @@ export async function release(
 }
 
 /** Frees the holds that the issuer never told us the end of. */
-export async function expireHolds({ db, clock }: Services): Promise<void> {
+export async function expireHolds({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
   const now = clock.now();
   const stale = await db
     .selectFrom('cardAuthorisations')
@@ -70,7 +71,7 @@ export async function expireHolds({ db, clock }: Services): Promise<void> {
     .execute();
 
   for (const { id, cardId } of stale) {
-    await db.transaction().execute((tx) =>
+    await transact(db, (tx) =>
       changeCard(tx, cardId, async (card) => {
         const holds = await selectAuthorisations(tx, [id], [cardId]);
         for (const hold of holds) await release(tx, now, card, hold);

@@ -9,9 +9,12 @@ import { IdParams } from '@money-transfer/core/common/api';
 import { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { Session } from '../../../identity/auth/session';
 import { requireTransactionPin } from '../../../identity/auth/transaction-pin';
-import type { Api } from '../../../platform/http/api';
 import { presentTransaction } from '../../../money/ledger/present';
-import type { Services } from '../../../app/services';
+import { transact } from '../../../platform/db/contention';
+import type { Api } from '../../../platform/http/api';
+import type { Platform } from '../../../platform/platform';
+import { changeCard, findOwnCard, type Card } from '../store';
+import { forgetDecline } from '../usage';
 import {
   applyChange,
   freezeCard,
@@ -23,8 +26,6 @@ import {
 import { askIssuerToClose } from './closing';
 import { presentCard } from './lists';
 import { reveal } from './reveal';
-import { changeCard, findOwnCard, type Card } from '../store';
-import { forgetDecline } from '../usage';
 import { withdraw } from './withdraw';
 
 interface CardRequest {
@@ -32,8 +33,8 @@ interface CardRequest {
   params: { id: string };
 }
 
-export function actionRoutes(api: Api, services: Services): void {
-  const { db, clock } = services;
+export function actionRoutes(api: Api, deps: Platform): void {
+  const { db, clock } = deps;
   const onCard = { params: IdParams, response: { 200: VirtualCard } };
   const withPin = { ...onCard, body: PinRequest };
 
@@ -43,12 +44,12 @@ export function actionRoutes(api: Api, services: Services): void {
   /** Ownership comes first, so that another user's card is 404 whatever the PIN. */
   async function unlockedCard(request: CardRequest & { body: { pin: string } }): Promise<Card> {
     const card = await ownCard(request);
-    await requireTransactionPin(services, request.session, request.body.pin);
+    await requireTransactionPin(deps, request.session, request.body.pin);
     return card;
   }
 
   async function act(card: Card, action: Action): Promise<VirtualCard> {
-    const changed = await db.transaction().execute((tx) =>
+    const changed = await transact(db, (tx) =>
       changeCard(tx, card.id, (locked) => {
         action(locked, clock.now());
         forgetDecline(locked.usage);
@@ -88,7 +89,7 @@ export function actionRoutes(api: Api, services: Services): void {
     { schema: { ...withPin, summary: 'Close a card. Its money returns when the issuer confirms' } },
     async (request) => {
       const { id } = await act(await unlockedCard(request), startClosing);
-      await askIssuerToClose(services, id);
+      await askIssuerToClose(deps, id);
       return presentCard(await ownCard(request), clock.now());
     },
   );
@@ -102,7 +103,7 @@ export function actionRoutes(api: Api, services: Services): void {
         response: { 200: CardSecrets },
       },
     },
-    async (request) => reveal(services, await unlockedCard(request)),
+    async (request) => reveal(deps, await unlockedCard(request)),
   );
 
   api.post(
@@ -118,7 +119,7 @@ export function actionRoutes(api: Api, services: Services): void {
     async (request) => {
       const { id } = await unlockedCard(request);
       return presentTransaction(
-        await db.transaction().execute((tx) => withdraw(tx, clock.now(), id, request.body)),
+        await transact(db, (tx) => withdraw(tx, clock.now(), id, request.body)),
       );
     },
   );

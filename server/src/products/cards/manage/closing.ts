@@ -1,11 +1,12 @@
-import { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issuer';
 import { after, DAY_MS, SECOND_MS } from '@money-transfer/core/common/time';
-import { recordAlerts } from '../../../outbox/record';
-import type { Tx } from '../../../platform/db/database';
-import { raiseFlag } from '../../../money/flags/raise';
+import { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issuer';
+import type { NoticeHandler } from '../../../money/deps';
 import { storeFetched } from '../../../money/events/notice-store';
-import type { NoticeHandler } from '../../../money/events/notices';
-import type { Services } from '../../../app/services';
+import { raiseFlag } from '../../../money/flags/raise';
+import { recordAlerts } from '../../../outbox/record';
+import { transact } from '../../../platform/db/contention';
+import type { Tx } from '../../../platform/db/database';
+import type { Deps, Platform } from '../../../platform/platform';
 import { sweepIfTerminated } from '../book';
 import { changeCard, type Card } from '../store';
 import type { CardRow } from '../tables';
@@ -28,9 +29,9 @@ export async function markTerminated(tx: Tx, now: Date, card: Card): Promise<voi
   await recordAlerts(tx, now, [terminationAlert(card)]);
 }
 
-async function confirmClosure({ db, clock }: Services, cardId: string): Promise<void> {
+async function confirmClosure({ db, clock }: Deps<'db' | 'clock'>, cardId: string): Promise<void> {
   const now = clock.now();
-  await db.transaction().execute(async (tx) => {
+  await transact(db, async (tx) => {
     if (await changeCard(tx, cardId, (card) => markTerminated(tx, now, card))) return;
     const summary = `The issuer closed card ${cardId}, which we do not have.`;
     await raiseFlag(tx, now, { kind: 'unknown_card', subject: cardId, summary });
@@ -38,8 +39,8 @@ async function confirmClosure({ db, clock }: Services, cardId: string): Promise<
 }
 
 /** Says whether the issuer confirmed it. */
-export async function askIssuerToClose(services: Services, cardId: string): Promise<boolean> {
-  const reply = await services.partners.call({
+export async function askIssuerToClose(deps: Platform, cardId: string): Promise<boolean> {
+  const reply = await deps.partners.call({
     partner: 'issuer',
     path: `/cards/${cardId}/close`,
     body: {},
@@ -47,15 +48,15 @@ export async function askIssuerToClose(services: Services, cardId: string): Prom
     timeoutMs: CLOSE_TIMEOUT_MS,
   });
   if (reply.outcome !== 'answered' || reply.body.status !== 'closed') return false;
-  await confirmClosure(services, cardId);
+  await confirmClosure(deps, cardId);
   const closure: ClosureNotice = { type: 'card_closure', cardId };
-  await storeFetched(services, 'issuer', closure);
+  await storeFetched(deps, 'issuer', closure);
   return true;
 }
 
 /** The card's money is out of its holder's reach until the issuer answers, or a person steps in. */
 async function flagIfOverdue(
-  { db, clock }: Services,
+  { db, clock }: Deps<'db' | 'clock'>,
   { id, userId, last4, usage }: CardRow,
 ): Promise<void> {
   const now = clock.now();
@@ -64,8 +65,8 @@ async function flagIfOverdue(
   await raiseFlag(db, now, { kind: 'closure_overdue', subject: id, summary, userId });
 }
 
-export async function retryClosures(services: Services): Promise<void> {
-  const waiting = await services.db
+export async function retryClosures(deps: Platform): Promise<void> {
+  const waiting = await deps.db
     .selectFrom('cards')
     .selectAll()
     .where('closing', '=', true)
@@ -75,7 +76,7 @@ export async function retryClosures(services: Services): Promise<void> {
     .execute();
   await Promise.all(
     waiting.map(async (card) => {
-      if (!(await askIssuerToClose(services, card.id))) await flagIfOverdue(services, card);
+      if (!(await askIssuerToClose(deps, card.id))) await flagIfOverdue(deps, card);
     }),
   );
 }
@@ -85,5 +86,5 @@ export const closureNotices: NoticeHandler<ClosureNotice> = {
   from: ['issuer'],
   schema: ClosureNotice,
   onStatement: true,
-  handle: (services, { cardId }) => confirmClosure(services, cardId),
+  handle: (deps, { cardId }) => confirmClosure(deps, cardId),
 };

@@ -2,18 +2,18 @@ import type { CardControls, PendingCard } from '@money-transfer/core/cards/api';
 import { CARD_COLOURS, DEFAULT_CARD_NAME } from '@money-transfer/core/cards/design';
 import { MAX_OPEN_CARDS } from '@money-transfer/core/cards/rules';
 import { AMOUNT_RULES, CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
+import type { TransactionRow } from '../../../money/ledger/tables';
+import { openCardAccount } from '../../../money/ledger/wallets';
+import { requireAmount, stored, type PaymentKind } from '../../../money/payment-kind';
 import type { Tx } from '../../../platform/db/database';
 import { only } from '../../../platform/db/statement';
 import { refused } from '../../../platform/http/refusal';
-import { newId } from '../../../money/ledger/posting';
-import type { TransactionRow } from '../../../money/ledger/tables';
-import { openCardAccount } from '../../../money/ledger/wallets';
-import { requireAmount, stored, type PaymentKind } from '../../../money/payments/kind';
+import { newId } from '../../../platform/ids';
 import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
-import { markTerminated } from './closing';
 import { requireInUse, requireNoDebt } from '../guards';
 import { changeCard, findOwnCard, selectStanding } from '../store';
 import { forgetDecline, newUsage } from '../usage';
+import { markTerminated } from './closing';
 
 const LANE = 'issuer';
 

@@ -10,14 +10,14 @@ import { IdParams, pageOf, PageQuery } from '@money-transfer/core/common/api';
 import type { z } from 'zod';
 import type { Api } from '../../../platform/http/api';
 import { wholeList } from '../../../platform/http/paging';
-import type { Services } from '../../../app/services';
+import type { Deps } from '../../../platform/platform';
 import { listHolds } from '../clear/holds';
-import { listActivity, listCards, presentCard } from './lists';
 import { listSpending } from '../clear/spending';
 import { findOwnCard, type Card } from '../store';
 import { listSubscriptions } from '../subscriptions/subscriptions';
+import { listActivity, listCards, presentCard } from './lists';
 
-export function readRoutes(api: Api, { db, clock }: Services): void {
+export function readRoutes(api: Api, { db, clock }: Deps<'db' | 'clock'>): void {
   api.get(
     '/cards',
     { schema: { summary: 'Virtual cards, open ones first', response: { 200: CardList } } },

@@ -1,19 +1,19 @@
 import type { CardSecrets } from '@money-transfer/core/cards/api';
-import { SecretsReply } from '@money-transfer/core/partners/issuer';
 import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
-import { rateLimit } from '../../../platform/http/rate-limits';
+import { SecretsReply } from '@money-transfer/core/partners/issuer';
 import { partnerUnavailable } from '../../../platform/http/refusal';
-import type { Services } from '../../../app/services';
+import type { Platform } from '../../../platform/platform';
+import { rateLimit } from '../../../platform/rate-limits';
 import { requireInUse } from '../guards';
 import type { Card } from '../store';
 
 const limitReveals = rateLimit({ name: 'card-reveal', max: 60, windowMs: 10 * MINUTE_MS });
 
 /** The secrets go from the issuer's reply straight into ours. */
-export async function reveal(services: Services, card: Card): Promise<CardSecrets> {
+export async function reveal(deps: Platform, card: Card): Promise<CardSecrets> {
   requireInUse(card, 'be shown');
-  await limitReveals(services, card.userId);
-  const reply = await services.partners.call({
+  await limitReveals(deps, card.userId);
+  const reply = await deps.partners.call({
     partner: 'issuer',
     path: `/cards/${card.id}/secrets`,
     expect: SecretsReply,
@@ -22,7 +22,7 @@ export async function reveal(services: Services, card: Card): Promise<CardSecret
   if (reply.outcome !== 'answered') {
     throw partnerUnavailable("We cannot reach the card's issuer. Try again in a moment.");
   }
-  const { firstName, lastName } = await services.db
+  const { firstName, lastName } = await deps.db
     .selectFrom('users')
     .select(['firstName', 'lastName'])
     .where('id', '=', card.userId)

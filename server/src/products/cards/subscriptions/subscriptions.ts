@@ -6,17 +6,18 @@ import {
   merchantKey,
   SHORT_WARNING_DAYS,
 } from '@money-transfer/core/cards/rules';
-import { formatNairaShort } from '@money-transfer/core/money/naira';
-import type { ClearingNotice } from '@money-transfer/core/partners/issuer';
 import { after, DAY_MS, HOUR_MS } from '@money-transfer/core/common/time';
 import { formatDay } from '@money-transfer/core/common/wat-format';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
+import type { ClearingNotice } from '@money-transfer/core/partners/issuer';
 import type { NotNull } from 'kysely';
 import { recordAlerts, type NewAlert } from '../../../outbox/record';
+import { transact } from '../../../platform/db/contention';
 import type { Db, Tx } from '../../../platform/db/database';
-import type { Services } from '../../../app/services';
-import { billingAfter } from './recurring';
+import type { Deps } from '../../../platform/platform';
 import { changeCard, type Card } from '../store';
 import { cardAlert, quoted, withTopUp } from '../wording';
+import { billingAfter } from './recurring';
 
 const WARNING_MS = SHORT_WARNING_DAYS * DAY_MS;
 /** A subscription that is this long overdue has been cancelled. */
@@ -115,7 +116,7 @@ async function checkCard(tx: Tx, now: Date, card: Card): Promise<void> {
   if (lastShort) await recordAlerts(tx, now, [shortAlert(card, lastShort)]);
 }
 
-export async function warnOfShortCards({ db, clock }: Services): Promise<void> {
+export async function warnOfShortCards({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
   const now = clock.now();
   const due = await db
     .selectFrom('cardBillings')
@@ -125,8 +126,6 @@ export async function warnOfShortCards({ db, clock }: Services): Promise<void> {
     .limit(CHECKED_AT_ONCE)
     .execute();
   for (const cardId of new Set(due.map((row) => row.cardId))) {
-    await db
-      .transaction()
-      .execute((tx) => changeCard(tx, cardId, (card) => checkCard(tx, now, card)));
+    await transact(db, (tx) => changeCard(tx, cardId, (card) => checkCard(tx, now, card)));
   }
 }

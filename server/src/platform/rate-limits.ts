@@ -1,9 +1,9 @@
 import { HOUR_MS } from '@money-transfer/core/common/time';
-import { batched } from '../db/batched';
-import { statement } from '../db/statement';
-import type { Feature } from '../feature';
-import type { Services } from '../../app/services';
-import { tooFast } from './refusal';
+import { batched } from './batched';
+import { statement } from './db/statement';
+import type { Feature } from './feature';
+import { tooFast } from './http/refusal';
+import type { Platform } from './platform';
 
 export interface RateLimit {
   name: string;
@@ -48,7 +48,7 @@ const TRUSTED_TURNS = 20;
 export const countedUntilSql = ({ name }: RateLimit, subjectSql: string): string =>
   `(SELECT ends_at FROM rate_windows WHERE key = '${name}:' || ${subjectSql})`;
 
-type Check = (services: Services, subject: string, countedUntil?: Date | null) => Promise<void>;
+type Check = (deps: Platform, subject: string, countedUntil?: Date | null) => Promise<void>;
 
 interface Allowance {
   turnsLeft: number;
@@ -59,15 +59,15 @@ interface Allowance {
 
 /** Gives a check that throws 429 once a subject has used its turns, counted across all nodes. */
 export function rateLimit({ name, max, windowMs, drawSize = 1 }: RateLimit): Check {
-  const windows = new WeakMap<Services, { endsAtMs: number; bySubject: Map<string, Allowance> }>();
+  const windows = new WeakMap<Platform, { endsAtMs: number; bySubject: Map<string, Allowance> }>();
 
-  return async (services, subject, countedUntil) => {
-    const nowMs = services.clock.now().getTime();
+  return async (deps, subject, countedUntil) => {
+    const nowMs = deps.clock.now().getTime();
     const endsAtMs = nowMs - (nowMs % windowMs) + windowMs;
-    let window = windows.get(services);
+    let window = windows.get(deps);
     if (window?.endsAtMs !== endsAtMs) {
       window = { endsAtMs, bySubject: new Map() };
-      windows.set(services, window);
+      windows.set(deps, window);
     }
     const isUncounted = countedUntil !== undefined && (countedUntil?.getTime() ?? 0) <= nowMs;
     const trusted = isUncounted ? TRUSTED_TURNS : 0;
@@ -81,7 +81,7 @@ export function rateLimit({ name, max, windowMs, drawSize = 1 }: RateLimit): Che
     while (allowance.turnsLeft === 0) {
       if (allowance.spent) throw tooFast(endsAtMs - nowMs);
       const key = `${name}:${subject}`;
-      allowance.drawing ??= draw(services, {
+      allowance.drawing ??= draw(deps, {
         key,
         windowEndsAt: new Date(endsAtMs),
         turns: allowance.uncounted + drawSize,

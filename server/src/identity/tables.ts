@@ -1,10 +1,10 @@
 import type { User } from '@money-transfer/core/money/api/wallet';
 import type { Generated, Selectable } from 'kysely';
-import type { Tables } from '../../platform/db/tables';
+import type { Tables } from '../platform/db/tables';
 
 export type SecretKind = 'password' | 'sign_in_pin' | 'transaction_pin';
 
-declare module '../../platform/db/tables' {
+declare module '../platform/db/tables' {
   interface Tables {
     users: Omit<User, 'createdAt'> & { createdAt: Date };
     credentials: {

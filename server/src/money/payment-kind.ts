@@ -3,11 +3,11 @@ import type { Counterparty, Detail, Voucher } from '@money-transfer/core/money/a
 import { amountProblem, type AmountRule } from '@money-transfer/core/money/limits';
 import type { OrderPartner } from '@money-transfer/core/partners/common';
 import type { Order, Report } from '@money-transfer/core/partners/orders';
-import type { Session } from '../../identity/auth/session';
-import type { Tx } from '../../platform/db/database';
-import { refused } from '../../platform/http/refusal';
-import type { TransactionRow } from '../ledger/tables';
-import type { Services } from '../../app/services';
+import type { Session } from '../identity/auth/session';
+import type { Tx } from '../platform/db/database';
+import { refused } from '../platform/http/refusal';
+import type { Platform } from '../platform/platform';
+import type { TransactionRow } from './ledger/tables';
 
 export interface Quote {
   amountKobo: number;
@@ -30,7 +30,7 @@ export interface PaymentKind<Type extends PaymentType = PaymentType> {
   /** Orders in one lane can wait on each other, and never on another lane's. */
   lanes: readonly string[];
   /** Prices a purchase or refuses it. Runs again if the wallet changes before the debit. */
-  price(services: Services, payer: Session, purchase: Purchase<Type>): Quote | Promise<Quote>;
+  price(deps: Platform, payer: Session, purchase: Purchase<Type>): Quote | Promise<Quote>;
   order(payment: TransactionRow): Order;
   /** What a delivered order brought. Undefined keeps it pending until the rest arrives. */
   readDelivery?(payment: TransactionRow, report: Report): Delivery | undefined;
@@ -40,16 +40,10 @@ export interface PaymentKind<Type extends PaymentType = PaymentType> {
   undoDelivery?(tx: Tx, now: Date, payment: TransactionRow): Promise<void>;
 }
 
-export const paymentKindsOf = ({ features }: Services): PaymentKind[] =>
-  features.flatMap(({ paymentKinds = [] }) => paymentKinds);
-
-export function findKind({ features }: Services, type: string): PaymentKind | undefined {
-  for (const { paymentKinds } of features) {
-    const kind = paymentKinds?.find((candidate) => candidate.type === type);
-    if (kind) return kind;
-  }
-  return undefined;
-}
+export const findKind = (
+  { paymentKinds }: { paymentKinds: PaymentKind[] },
+  type: string,
+): PaymentKind | undefined => paymentKinds.find((kind) => kind.type === type);
 
 export function requireAmount(rule: AmountRule, amountKobo: number): void {
   const problem = amountProblem(rule, amountKobo);

@@ -1,0 +1,16 @@
+import type { Overview } from '@money-transfer/core/money/api/overview';
+import type { Tx } from '../platform/db/database';
+import type { Platform } from '../platform/platform';
+import type { UserRow } from './tables';
+
+/** What signing up and unlocking need of the money layer, which lies above this one. */
+export interface WalletHooks {
+  /** Runs in the commit that creates the user. */
+  open(tx: Tx, user: UserRow): Promise<void>;
+  requestAccountNumber(user: UserRow): Promise<void>;
+  readOverview(userId: string): Promise<Overview>;
+}
+
+export interface IdentityDeps extends Platform {
+  wallets: WalletHooks;
+}

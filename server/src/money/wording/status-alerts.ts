@@ -1,0 +1,29 @@
+import type { AlertLink } from '@money-transfer/core/alerts/api/links';
+import { recordAlerts } from '../../outbox/record';
+import type { Db } from '../../platform/db/database';
+import type { TransactionRow } from '../ledger/tables';
+import { movesCardOnly, wordsFor } from './words';
+
+export interface StatusChange {
+  /** With its new, final status. A reversal has no alert of its own: it shares its parent's. */
+  transaction: TransactionRow;
+  /** The wallet's balance afterwards or, for a card purchase or refund, the card's. */
+  balanceKobo: number;
+  /** Where a tap leads, if not to the receipt. */
+  link?: AlertLink;
+}
+
+export const alertStatusChanges = (db: Db, now: Date, changes: StatusChange[]): Promise<void> =>
+  recordAlerts(
+    db,
+    now,
+    changes.map(({ transaction, balanceKobo, link }) => ({
+      ...wordsFor(transaction, balanceKobo),
+      userId: transaction.userId,
+      transactionId: transaction.id,
+      status: transaction.status,
+      amountKobo: transaction.amountKobo,
+      walletBalanceKobo: movesCardOnly(transaction) ? undefined : balanceKobo,
+      link,
+    })),
+  );

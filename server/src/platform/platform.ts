@@ -1,0 +1,24 @@
+import type { EventEmitter } from 'node:events';
+import type { Clock } from '@money-transfer/core/common/time';
+import type { Logger } from 'pino';
+import type { Db } from './db/database';
+import type { Listen } from './db/driver';
+import type { Mode } from './db/migrate';
+import type { Keyring } from './keyring';
+import type { PartnerClient } from './partners/client';
+
+/** A node's connections to the outside, passed in so that tests can steer time. */
+export interface Platform {
+  mode: Mode;
+  db: Db;
+  listen: Listen;
+  clock: Clock;
+  keys: Keyring;
+  partners: PartnerClient;
+  log: Logger;
+  /** Emit a queue's name, and the lane if it is known, to have this node look for its due rows now. */
+  wakeUps: EventEmitter;
+}
+
+/** The parts of the platform that one function uses. */
+export type Deps<Name extends keyof Platform> = Pick<Platform, Name>;
