@@ -25,7 +25,7 @@ const APP = [
 ];
 
 const NO_CLIENT = {
-  regex: '^axios$|/services/client/(client|transport)$',
+  regex: '^axios$|/services/client/(client|publicApi|transport)$',
   allowTypeImports: true,
   message: 'Only services talk to the server.',
 };

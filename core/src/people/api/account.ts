@@ -5,6 +5,8 @@ import { Moment, Phone, Pin, Token, typed } from '../../common/api';
 export const PinName = z.enum(['signInPin', 'transactionPin']);
 export type PinName = z.infer<typeof PinName>;
 
+export const PinParams = z.object({ name: PinName });
+
 export const PinChange = z.object({ currentPin: Pin, newPin: Pin });
 export type PinChange = z.infer<typeof PinChange>;
 

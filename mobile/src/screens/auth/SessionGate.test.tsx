@@ -168,7 +168,7 @@ describe('while the server has yet to answer', () => {
   test('the remembered PIN opens the cached screens, and a write waits for the token', async () => {
     server.routes['POST /tickets'] = () => ({});
     await launchAndUnlock();
-    const write = api.post('/tickets');
+    const write = api('POST /tickets');
     await answerWith(TOKENS);
     await write;
     expect(server.callsTo('POST /tickets')).toMatchObject([{ token: 'access' }]);

@@ -8,7 +8,7 @@ import { useSessionStore } from '../../stores/session';
 import { onConnectionChange } from '../client/connection';
 import { failedWith, RequestFailure } from '../client/failure';
 import { endSession } from '../auth/session';
-import { exchange } from '../client/transport';
+import { feedApi } from '../client/publicApi';
 
 const FIRST_WAIT_MS = 1_000;
 const LONGEST_WAIT_MS = 30_000;
@@ -16,18 +16,10 @@ const LONGEST_WAIT_MS = 30_000;
 const DEAD_LINE_MS = 60_000;
 const MAX_ACKNOWLEDGED = 100;
 
-const authorisation = (feedToken: string | null): Record<string, string> => ({
-  Authorization: `Bearer ${feedToken}`,
-});
-
 export async function acknowledge(alertIds: string[]): Promise<void> {
-  await exchange({
-    method: 'post',
-    url: '/alerts/acknowledgements',
-    data: { alertIds: alertIds.slice(-MAX_ACKNOWLEDGED) },
-    headers: authorisation(useSessionStore.getState().feedToken),
-    // If it is lost, the worst that follows is an SMS.
-  }).catch(() => undefined);
+  const body = { alertIds: alertIds.slice(-MAX_ACKNOWLEDGED) };
+  // If it is lost, the worst that follows is an SMS.
+  await feedApi('POST /alerts/acknowledgements', { body }).catch(() => undefined);
 }
 
 async function listen(
@@ -41,7 +33,7 @@ async function listen(
   try {
     const query = after === undefined ? '' : `?after=${after}`;
     const response = await fetch(`${SERVER_ADDRESS}/alerts/feed${query}`, {
-      headers: { ...authorisation(feedToken), Accept: 'text/event-stream' },
+      headers: { Authorization: `Bearer ${feedToken}`, Accept: 'text/event-stream' },
       signal: line.signal,
     });
     if (!response.ok || !response.body)

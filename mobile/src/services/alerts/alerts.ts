@@ -16,7 +16,6 @@ import type { RequestFailure } from '../client/failure';
 
 export const INBOX_KEY = 'inbox';
 const MAX_COPIED_ALERTS = 50;
-const PUSH_TOKEN_PATH = '/devices/current/push-token';
 
 export type InboxPages = InfiniteData<Page<Alert>>;
 
@@ -31,7 +30,7 @@ type InboxQuery = UseInfiniteQueryOptions<
 /** The unfiltered inbox is kept for offline use. */
 export const inboxQuery = (filter?: InboxFilter): InboxQuery => ({
   queryKey: [INBOX_KEY, filter ?? 'all'],
-  queryFn: ({ pageParam: cursor }) => api.get('/alerts', { params: { filter, cursor } }),
+  queryFn: ({ pageParam: cursor }) => api('GET /alerts', { query: { filter, cursor } }),
   initialPageParam: undefined,
   getNextPageParam: (page) => page.nextCursor,
   meta: { persist: !filter },
@@ -57,23 +56,24 @@ export function copyToInbox(oldestFirst: Alert[]): void {
   queryClient.setQueryData<InboxPages>(queryKey, { pages: [page], pageParams: [undefined] });
 }
 
-export const fetchAlert = (id: string): Promise<Alert> => api.get(`/alerts/${id}`);
+export const fetchAlert = (id: string): Promise<Alert> =>
+  api('GET /alerts/:id', { params: { id } });
 
-export const sendTestAlert = (): Promise<Alert> => api.post('/alerts/test');
+export const sendTestAlert = (): Promise<Alert> => api('POST /alerts/test');
 
 /** A POST, so that nothing between here and the ledger can answer from a cache. */
 export const checkAlert = (text: string): Promise<CheckResult> =>
-  api.post('/alerts/check', { text });
+  api('POST /alerts/check', { body: { text } });
 
-export const fetchAlertSettings = (): Promise<AlertSettings> => api.get('/alerts/settings');
+export const fetchAlertSettings = (): Promise<AlertSettings> => api('GET /alerts/settings');
 
 export const changeAlertSettings = (change: Partial<AlertSettings>): Promise<AlertSettings> =>
-  api.patch('/alerts/settings', change);
+  api('PATCH /alerts/settings', { body: change });
 
-export const savePushToken = (token: PushTokenRequest): Promise<void> =>
-  api.put(PUSH_TOKEN_PATH, token);
+export const savePushToken = (token: PushTokenRequest): Promise<unknown> =>
+  api('PUT /devices/current/push-token', { body: token });
 
-export const removePushToken = (): Promise<void> => api.delete(PUSH_TOKEN_PATH);
+export const removePushToken = (): Promise<unknown> => api('DELETE /devices/current/push-token');
 
 /** The feed brings the new unread count too, but may be between connections. */
 function showAsRead({ unreadCount }: Unread, readIds: string[]): void {
@@ -101,7 +101,7 @@ const heldIdsUpTo = (lastPosition: number): string[] =>
     .flatMap(({ id, position }) => (position <= lastPosition ? id : []));
 
 export const markRead = async (id: string): Promise<void> =>
-  showAsRead(await api.post(`/alerts/${id}/read`), [id]);
+  showAsRead(await api('POST /alerts/:id/read', { params: { id } }), [id]);
 
 export const markAllRead = async (upToPosition: number): Promise<void> =>
-  showAsRead(await api.post('/alerts/read', { upToPosition }), heldIdsUpTo(upToPosition));
+  showAsRead(await api('POST /alerts/read', { body: { upToPosition } }), heldIdsUpTo(upToPosition));

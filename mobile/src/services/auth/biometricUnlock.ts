@@ -1,5 +1,4 @@
 // Biometrics release a secret that the server issued to this phone. They never see the PIN.
-import type { BiometricEnrolment } from '@money-transfer/core/people/api/auth';
 import {
   enrolledBiometrics,
   eraseBiometricSecret,
@@ -8,8 +7,6 @@ import {
 } from '../../platform/biometrics';
 import { api } from '../client/client';
 import { vault } from './vault';
-
-const ROUTE = '/devices/current/biometrics';
 
 export interface BiometricSetting {
   /** Null when the phone has none enrolled. */
@@ -24,7 +21,7 @@ export async function readBiometricSetting(): Promise<BiometricSetting> {
 
 /** Stays off if the user dismisses the phone's prompt. */
 export async function turnBiometricsOn(): Promise<void> {
-  const { biometricSecret } = await api.put<BiometricEnrolment>(ROUTE);
+  const { biometricSecret } = await api('PUT /devices/current/biometrics');
   await guardWithBiometrics(biometricSecret).then(
     () => vault.write('biometricsOn', true),
     turnBiometricsOff,
@@ -32,7 +29,7 @@ export async function turnBiometricsOn(): Promise<void> {
 }
 
 export async function turnBiometricsOff(): Promise<void> {
-  await api.delete(ROUTE);
+  await api('DELETE /devices/current/biometrics');
   await forgetBiometrics();
 }
 

@@ -2,7 +2,7 @@
 import { useSessionStore, type SessionState } from '../../stores/session';
 import { refreshUserData } from '../client/cache';
 import { endSessionIfRevoked } from './session';
-import { postOpenly } from '../client/transport';
+import { publicApi } from '../client/publicApi';
 
 const LOCK_TIMEOUT_MS = 5_000;
 const LOCK_RETRY_MS = 3_000;
@@ -29,7 +29,7 @@ function lockOnServer(): void {
     const { refreshToken, accessToken } = useSessionStore.getState();
     if (refreshToken === null || accessToken !== null) return;
     try {
-      await postOpenly('/auth/lock', { refreshToken }, LOCK_TIMEOUT_MS);
+      await publicApi('POST /auth/lock', { body: { refreshToken }, timeoutMs: LOCK_TIMEOUT_MS });
       // Someone who unlocked offline has yet to prove the PIN to the server.
       if (useSessionStore.getState().accessToken === null) showLock(BACK_ONLINE);
     } catch (error) {

@@ -7,33 +7,31 @@ import type { Challenge, VerifyRequest } from '@money-transfer/core/people/api/a
 import { useSessionStore } from '../../stores/session';
 import { queryClient } from '../client/cache';
 import { rememberPin } from './offlinePin';
-import { postOpenly } from '../client/transport';
+import { requireRefreshToken } from './session';
+import { publicApi } from '../client/publicApi';
 
 export const PENDING_RESET_KEY = ['pending-reset'];
 
-const thisDevice = (): { refreshToken?: string } => ({
-  refreshToken: useSessionStore.getState().refreshToken ?? undefined,
-});
-
 export const requestRecoveryCode = (phone: string): Promise<Challenge> =>
-  postOpenly('/auth/recovery', { phone });
+  publicApi('POST /auth/recovery', { body: { phone } });
 
 export const submitRecoveryCode = (answer: VerifyRequest): Promise<RecoveryPass> =>
-  postOpenly('/auth/recovery/verify', answer);
+  publicApi('POST /auth/recovery/verify', { body: answer });
 
 export async function resetForgotten(request: RecoveryRequest): Promise<PendingReset> {
-  const device = thisDevice();
-  const reset = await postOpenly<PendingReset>('/auth/recovery/reset', { ...request, ...device });
+  const refreshToken = useSessionStore.getState().refreshToken ?? undefined;
+  const reset = await publicApi('POST /auth/recovery/reset', {
+    body: { ...request, refreshToken },
+  });
   queryClient.setQueryData(PENDING_RESET_KEY, reset);
-  if (device.refreshToken && request.forgotten === 'signInPin')
-    await rememberPin(request.signInPin);
+  if (refreshToken && request.forgotten === 'signInPin') await rememberPin(request.signInPin);
   return reset;
 }
 
-export const fetchPendingReset = (): Promise<PendingReset> =>
-  postOpenly('/auth/recovery/pending', thisDevice());
+export const fetchPendingReset = async (): Promise<PendingReset> =>
+  publicApi('POST /auth/recovery/pending', { body: { refreshToken: requireRefreshToken() } });
 
 export async function cancelPendingReset(): Promise<void> {
-  await postOpenly('/auth/recovery/cancel', thisDevice());
+  await publicApi('POST /auth/recovery/cancel', { body: { refreshToken: requireRefreshToken() } });
   queryClient.setQueryData<PendingReset>(PENDING_RESET_KEY, { effectiveAt: null });
 }

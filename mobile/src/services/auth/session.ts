@@ -4,7 +4,7 @@ import { onSecretChangedElsewhere } from '../../platform/secureStore';
 import { eraseSharedFiles } from '../../platform/sharedFiles';
 import { useSessionStore } from '../../stores/session';
 import { queryClient, restoreCache } from '../client/cache';
-import { failedWith, type RequestFailure } from '../client/failure';
+import { failedWith, RequestFailure } from '../client/failure';
 import { vault, wipeAfterReinstall, wipeUserData, type StoredSession } from './vault';
 
 const SIGNED_OUT = {
@@ -16,6 +16,13 @@ const SIGNED_OUT = {
   isNewSignIn: false,
   opening: null,
 } as const;
+
+/** What a locked device proves itself with. A sign-out may have taken it a moment ago. */
+export function requireRefreshToken(): string {
+  const { refreshToken } = useSessionStore.getState();
+  if (refreshToken !== null) return refreshToken;
+  throw new RequestFailure(401, { code: 'no_session', message: 'Sign in to continue.' });
+}
 
 async function keep({ resumeAt, ...session }: StoredSession): Promise<void> {
   useSessionStore.setState(session);

@@ -1,15 +1,9 @@
 // From a phone number to a session: sign-up, sign-in, the SMS code and the PINs.
-import type {
-  Challenge,
-  SignUpRequest,
-  Tokens,
-  Verified,
-  VerifyRequest,
-} from '@money-transfer/core/people/api/auth';
+import type { Challenge, SignUpRequest, VerifyRequest } from '@money-transfer/core/people/api/auth';
 import { useSessionStore } from '../../stores/session';
 import { rememberPin } from './offlinePin';
-import { beginSession, endSessionIfRevoked } from './session';
-import { postOpenly } from '../client/transport';
+import { beginSession, endSessionIfRevoked, requireRefreshToken } from './session';
+import { publicApi } from '../client/publicApi';
 import { admit } from './unlock';
 
 export interface PinPair {
@@ -18,25 +12,27 @@ export interface PinPair {
 }
 
 export const requestSignUp = (details: SignUpRequest): Promise<Challenge> =>
-  postOpenly('/auth/signup', details);
+  publicApi('POST /auth/signup', { body: details });
 
 export const requestSignIn = (details: { phone: string; password: string }): Promise<Challenge> =>
-  postOpenly('/auth/signin', {
-    ...details,
-    deviceToken: useSessionStore.getState().deviceToken ?? undefined,
+  publicApi('POST /auth/signin', {
+    body: {
+      ...details,
+      deviceToken: useSessionStore.getState().deviceToken ?? undefined,
+    },
   });
 
 export const requestNewCode = (challengeId: string): Promise<Challenge> =>
-  postOpenly('/auth/resend', { challengeId });
+  publicApi('POST /auth/resend', { body: { challengeId } });
 
 export const submitCode = async (phone: string, answer: VerifyRequest): Promise<void> =>
-  beginSession(phone, await postOpenly<Verified>('/auth/verify', answer));
+  beginSession(phone, await publicApi('POST /auth/verify', { body: answer }));
 
 /** Sets the PINs of a new account, or confirms them on a new phone. */
 export async function submitPins(pins: PinPair): Promise<void> {
-  const { refreshToken } = useSessionStore.getState();
+  const refreshToken = requireRefreshToken();
   try {
-    const tokens = await postOpenly<Tokens>('/auth/pins', { refreshToken, ...pins });
+    const tokens = await publicApi('POST /auth/pins', { body: { refreshToken, ...pins } });
     await rememberPin(pins.signInPin);
     useSessionStore.setState({ isNewSignIn: true });
     await admit(tokens);

@@ -1,7 +1,7 @@
 import { useSessionStore } from '../../stores/session';
 import { wentUnanswered } from '../client/failure';
 import { endSession } from './session';
-import { postOpenly } from '../client/transport';
+import { publicApi } from '../client/publicApi';
 
 const RETRY_MS = 10_000;
 
@@ -13,7 +13,7 @@ export async function signOut(notice: string | null = null): Promise<void> {
 }
 
 function tellServer(refreshToken: string): void {
-  postOpenly('/auth/signout', { refreshToken }).catch((error: unknown) => {
+  publicApi('POST /auth/signout', { body: { refreshToken } }).catch((error: unknown) => {
     if (wentUnanswered(error)) setTimeout(() => tellServer(refreshToken), RETRY_MS);
   });
 }

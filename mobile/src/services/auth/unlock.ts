@@ -15,9 +15,9 @@ import {
   rememberPin,
   writeAttemptsLeft,
 } from './offlinePin';
-import { endSessionIfRevoked, keepTokens } from './session';
+import { endSessionIfRevoked, keepTokens, requireRefreshToken } from './session';
 import { signOut } from './signOut';
-import { postOpenly } from '../client/transport';
+import { publicApi } from '../client/publicApi';
 import { supplyOverview } from '../home/wallet';
 
 // Shorter than other calls: after this, it is more honest to say that the app is offline.
@@ -29,12 +29,15 @@ const BIOMETRICS_CHANGED = {
 };
 
 /** Null when the server could not be reached. */
-async function askServer(path: string, proof: object): Promise<Unlocked | null> {
+async function askServer(
+  proof: { pin: string } | { biometricSecret: string },
+): Promise<Unlocked | null> {
   if (!isOnline()) return null;
   try {
-    const { refreshToken } = useSessionStore.getState();
-    const request = { refreshToken, withOverview: true, ...proof };
-    return await postOpenly<Unlocked>(path, request, UNLOCK_TIMEOUT_MS);
+    const body = { refreshToken: requireRefreshToken(), withOverview: true, ...proof };
+    return await ('pin' in body
+      ? publicApi('POST /auth/unlock', { body, timeoutMs: UNLOCK_TIMEOUT_MS })
+      : publicApi('POST /auth/unlock/biometric', { body, timeoutMs: UNLOCK_TIMEOUT_MS }));
   } catch (error) {
     if (wentUnanswered(error)) return null;
     await endSessionIfRevoked(error);
@@ -79,7 +82,7 @@ export async function unlockWithPin(pin: string): Promise<void> {
   const matches = await judgePin(pin, attemptsLeft);
 
   async function ask(): Promise<Unlocked | null> {
-    const reply = await askServer('/auth/unlock', { pin }).catch(async (error: RequestFailure) => {
+    const reply = await askServer({ pin }).catch(async (error: RequestFailure) => {
       if (!failedWith(error, 'wrong_pin')) throw error;
       // It was changed on another phone.
       if (matches) await forgetPin();
@@ -101,7 +104,7 @@ export async function unlockWithBiometrics(): Promise<void> {
   if (biometricSecret === undefined) return;
   try {
     if (biometricSecret === null) throw new RequestFailure(422, BIOMETRICS_CHANGED);
-    await openAtOnce(() => askServer('/auth/unlock/biometric', { biometricSecret }));
+    await openAtOnce(() => askServer({ biometricSecret }));
   } catch (error) {
     if (failedWith(error, BIOMETRICS_CHANGED.code)) await forgetBiometrics();
     throw error;

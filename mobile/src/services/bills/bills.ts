@@ -7,8 +7,8 @@ import type {
 import { api } from '../client/client';
 import { REQUEST_TIMEOUT_MS } from '../client/transport';
 
-export const lookUpSmartcard = (params: CableLookupQuery): Promise<CableLookup> =>
-  api.get('/lookups/cable', { params, timeout: REQUEST_TIMEOUT_MS });
+export const lookUpSmartcard = (query: CableLookupQuery): Promise<CableLookup> =>
+  api('GET /lookups/cable', { query, timeoutMs: REQUEST_TIMEOUT_MS });
 
-export const lookUpMeter = (params: MeterLookupQuery): Promise<MeterLookup> =>
-  api.get('/lookups/meter', { params, timeout: REQUEST_TIMEOUT_MS });
+export const lookUpMeter = (query: MeterLookupQuery): Promise<MeterLookup> =>
+  api('GET /lookups/meter', { query, timeoutMs: REQUEST_TIMEOUT_MS });

@@ -22,30 +22,37 @@ export interface CardParts {
 /** What takes the transaction PIN and gives the card back. */
 export type PinAction = 'unfreeze' | 'open-once' | 'terminate';
 
-export const fetchCards = (): Promise<CardList> => api.get('/cards');
+export const fetchCards = (): Promise<CardList> => api('GET /cards');
 
-export const fetchCard = (id: string): Promise<VirtualCard> => api.get(`/cards/${id}`);
+export const fetchCard = (id: string): Promise<VirtualCard> =>
+  api('GET /cards/:id', { params: { id } });
 
 export const fetchCardActivity = (id: string, cursor?: string): Promise<Page<CardActivity>> =>
-  api.get(`/cards/${id}/activity`, { params: { cursor } });
+  api('GET /cards/:id/activity', { params: { id }, query: { cursor } });
+
+const CARD_PARTS: { [Part in keyof CardParts]: (id: string) => Promise<Page<CardParts[Part]>> } = {
+  holds: (id) => api('GET /cards/:id/holds', { params: { id } }),
+  subscriptions: (id) => api('GET /cards/:id/subscriptions', { params: { id } }),
+  spending: (id) => api('GET /cards/:id/spending', { params: { id } }),
+};
 
 export const fetchCardPart = async <Part extends keyof CardParts>(
   id: string,
   part: Part,
-): Promise<CardParts[Part][]> =>
-  (await api.get<Page<CardParts[Part]>>(`/cards/${id}/${part}`)).items;
+): Promise<CardParts[Part][]> => (await CARD_PARTS[part](id)).items;
 
 export const changeCard = (id: string, change: CardChange): Promise<VirtualCard> =>
-  api.patch(`/cards/${id}`, change);
+  api('PATCH /cards/:id', { params: { id }, body: change });
 
-export const freezeCard = (id: string): Promise<VirtualCard> => api.post(`/cards/${id}/freeze`);
+export const freezeCard = (id: string): Promise<VirtualCard> =>
+  api('POST /cards/:id/freeze', { params: { id } });
 
 export const actOnCard = (id: string, action: PinAction, pin: string): Promise<VirtualCard> =>
-  api.post(`/cards/${id}/${action}`, { pin });
+  api(`POST /cards/:id/${action}`, { params: { id }, body: { pin } });
 
 export const withdrawFromCard = (id: string, request: WithdrawalRequest): Promise<Transaction> =>
-  api.post(`/cards/${id}/withdraw`, request);
+  api('POST /cards/:id/withdraw', { params: { id }, body: request });
 
 /** Never through a query or a mutation: both would keep the reply. */
 export const fetchCardSecrets = (id: string, pin: string): Promise<CardSecrets> =>
-  api.post(`/cards/${id}/reveal`, { pin });
+  api('POST /cards/:id/reveal', { params: { id }, body: { pin } });

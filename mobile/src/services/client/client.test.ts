@@ -17,16 +17,16 @@ beforeEach(() =>
 
 test('one refresh serves every waiting request', async () => {
   const server = fakeServer({ 'GET /wallet': expiring, 'POST /auth/refresh': () => RENEWED });
-  const replies = await Promise.all([1, 2, 3].map(() => api.get('/wallet')));
+  const replies = await Promise.all([1, 2, 3].map(() => api('GET /wallet')));
   expect(replies).toEqual([{ ok: true }, { ok: true }, { ok: true }]);
   expect(server.callsTo('POST /auth/refresh')).toHaveLength(1);
 });
 
 test('a refresh whose reply was lost does not sign the user out', async () => {
   const server = fakeServer({ 'GET /wallet': expiring });
-  await expect(api.get('/wallet')).rejects.toMatchObject({ unanswered: true });
+  await expect(api('GET /wallet')).rejects.toMatchObject({ unanswered: true });
   server.routes['POST /auth/refresh'] = ({ body }) => body.refreshToken === 'refresh-1' && RENEWED;
-  await expect(api.get('/wallet')).resolves.toEqual({ ok: true });
+  await expect(api('GET /wallet')).resolves.toEqual({ ok: true });
 });
 
 test('a refresh that returns after the app has locked opens nothing', async () => {
@@ -37,15 +37,15 @@ test('a refresh that returns after the app has locked opens nothing', async () =
       return RENEWED;
     },
   });
-  await expect(api.post('/payments')).rejects.toMatchObject({ status: 403 });
+  await expect(api('POST /payments')).rejects.toMatchObject({ status: 403 });
   expect(useSessionStore.getState()).toMatchObject({ phase: 'locked', accessToken: null });
 });
 
 test('a read waits for the unlock, and a write is refused rather than queued', async () => {
   const server = fakeServer({ 'GET /wallet': expiring, 'POST /payments': () => ({}) });
   showLock();
-  const read = api.get('/wallet');
-  await expect(api.post('/payments')).rejects.toMatchObject({ status: 403, unanswered: false });
+  const read = api('GET /wallet');
+  await expect(api('POST /payments')).rejects.toMatchObject({ status: 403, unanswered: false });
   liftLock('new');
   await expect(read).resolves.toEqual({ ok: true });
   expect(server.callsTo('POST /payments')).toEqual([]);
@@ -57,13 +57,13 @@ test.each([
   [422, 'wrong_pin', 'unlocked'],
 ])('%i %s leaves the app %s', async (status, code, phase) => {
   fakeServer({ 'POST /payments': () => refusal(status, code) });
-  await expect(api.post('/payments')).rejects.toMatchObject({ status, problem: { code } });
+  await expect(api('POST /payments')).rejects.toMatchObject({ status, problem: { code } });
   expect(useSessionStore.getState().phase).toBe(phase);
 });
 
 test('a server error is an unknown outcome', async () => {
   fakeServer({ 'POST /payments': () => refusal(500, 'internal') });
-  await expect(api.post('/payments')).rejects.toMatchObject({ status: 500, unanswered: true });
+  await expect(api('POST /payments')).rejects.toMatchObject({ status: 500, unanswered: true });
 });
 
 test.each([
@@ -76,6 +76,6 @@ test.each([
       return reply;
     },
   });
-  await expect(api.post('/cards/1/freeze')).rejects.toBeInstanceOf(Error);
+  await expect(api('POST /cards/1/freeze')).rejects.toBeInstanceOf(Error);
   expect(server.callsTo('POST /cards/1/freeze').map(({ token }) => token)).toEqual(['old']);
 });

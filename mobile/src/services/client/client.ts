@@ -1,14 +1,12 @@
-import type { Tokens } from '@money-transfer/core/people/api/auth';
-import type { AxiosRequestConfig } from 'axios';
+import type { ReplyOf, RouteFor, RouteName } from '@money-transfer/core/routes';
 import { useSessionStore } from '../../stores/session';
 import { failedWith, RequestFailure } from './failure';
 import { showLock, untilUnlockAnswered, untilUnlocked } from '../auth/lock';
-import { endSessionIfRevoked, keepTokens } from '../auth/session';
-import { exchange, postOpenly } from './transport';
+import { endSessionIfRevoked, keepTokens, requireRefreshToken } from '../auth/session';
+import { publicApi } from './publicApi';
+import { exchange, isRead, type AnyCall, type CallArguments } from './transport';
 
 export { RequestFailure };
-
-export type RequestOptions = Pick<AxiosRequestConfig, 'params' | 'signal' | 'timeout'>;
 
 const NOT_UNLOCKED = { code: 'device_locked', message: 'Unlock the app and try again.' };
 
@@ -18,8 +16,9 @@ const READ_TIMEOUT_MS = 15_000;
 let refreshing: Promise<void> | null = null;
 
 async function refreshTokens(): Promise<void> {
-  const { refreshToken, accessToken: expired } = useSessionStore.getState();
-  const tokens = await postOpenly<Tokens>('/auth/refresh', { refreshToken });
+  const expired = useSessionStore.getState().accessToken;
+  const refreshToken = requireRefreshToken();
+  const tokens = await publicApi('POST /auth/refresh', { body: { refreshToken } });
   if (useSessionStore.getState().refreshToken !== refreshToken) return;
   await keepTokens(tokens);
   // If the app locked in the meantime, it stays locked.
@@ -28,9 +27,13 @@ async function refreshTokens(): Promise<void> {
   );
 }
 
-async function sendSigned<Reply>(request: AxiosRequestConfig, mayRefresh: boolean): Promise<Reply> {
+async function sendSigned<Name extends RouteName>(
+  route: Name,
+  call: AnyCall,
+  mayRefresh: boolean,
+): Promise<ReplyOf<Name>> {
   // A read waits behind the lock. A write is never held back to be sent later.
-  await (request.method === 'get' ? untilUnlocked() : untilUnlockAnswered());
+  await (isRead(route) ? untilUnlocked() : untilUnlockAnswered());
   const { accessToken, phone } = useSessionStore.getState();
   if (accessToken === null) throw new RequestFailure(403, NOT_UNLOCKED);
   const isCurrent = (): boolean => useSessionStore.getState().accessToken === accessToken;
@@ -38,14 +41,11 @@ async function sendSigned<Reply>(request: AxiosRequestConfig, mayRefresh: boolea
   const hasChangedHands = (): boolean => ![phone, null].includes(useSessionStore.getState().phone);
 
   try {
-    const reply = await exchange<Reply>({
-      ...request,
-      headers: { Authorization: `Bearer ${accessToken}` },
-    }).catch(async (error: unknown) => {
+    const reply = await exchange(route, call, accessToken).catch(async (error: unknown) => {
       if (!mayRefresh || !failedWith(error, 'token_expired')) throw error;
       if (isCurrent()) await (refreshing ??= refreshTokens().finally(() => (refreshing = null)));
       if (hasChangedHands()) throw error;
-      return sendSigned<Reply>(request, false);
+      return sendSigned(route, call, false);
     });
     if (hasChangedHands()) throw new RequestFailure(403, NOT_UNLOCKED);
     return reply;
@@ -55,27 +55,15 @@ async function sendSigned<Reply>(request: AxiosRequestConfig, mayRefresh: boolea
       await endSessionIfRevoked(error);
       if (failedWith(error, 'device_locked')) showLock();
     }
-    const metTheLock = request.method === 'get' && failedWith(error, 'device_locked');
-    if (metTheLock && mayRefresh) return sendSigned<Reply>(request, false);
+    const metTheLock = isRead(route) && failedWith(error, 'device_locked');
+    if (metTheLock && mayRefresh) return sendSigned(route, call, false);
     throw error;
   }
 }
 
-const withoutBody =
-  (method: string, timeout?: number) =>
-  <Reply>(url: string, options?: RequestOptions): Promise<Reply> =>
-    sendSigned<Reply>({ timeout, ...options, method, url }, true);
-
-const withBody =
-  (method: string) =>
-  <Reply>(url: string, data: object = {}, options?: RequestOptions): Promise<Reply> =>
-    sendSigned<Reply>({ ...options, method, url, data }, true);
-
-/** The signed-in API. Each call gives the reply's body or throws a `RequestFailure`. */
-export const api = {
-  get: withoutBody('get', READ_TIMEOUT_MS),
-  delete: withoutBody('delete'),
-  post: withBody('post'),
-  put: withBody('put'),
-  patch: withBody('patch'),
-};
+/** Calls a route of the signed-in API. It gives the reply's body or throws a `RequestFailure`. */
+export const api = <Name extends RouteFor<'unlocked'>>(
+  route: Name,
+  ...[call]: CallArguments<Name>
+): Promise<ReplyOf<Name>> =>
+  sendSigned(route, { timeoutMs: isRead(route) ? READ_TIMEOUT_MS : undefined, ...call }, true);

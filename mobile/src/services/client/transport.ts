@@ -1,4 +1,5 @@
-import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import type { ReplyOf, RequestOf, RouteName } from '@money-transfer/core/routes';
+import { create, isAxiosError } from 'axios';
 import { SERVER_ADDRESS } from '../../platform/serverAddress';
 import { noteAnswer, noteSilence } from './connection';
 import { RequestFailure } from './failure';
@@ -13,21 +14,46 @@ export const http = create({
   transitional: { silentJSONParsing: false },
 });
 
-/** One request, with no session attached. Features use `api` from `./client`. */
-export async function exchange<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+/** A route's params, query and body, and how long to wait for its reply. */
+export type Call<Name extends RouteName> = RequestOf<Name> & { timeoutMs?: number };
+
+/** The call may be left out only when the route takes nothing. */
+export type CallArguments<Name extends RouteName> =
+  object extends RequestOf<Name> ? [call?: Call<Name>] : [call: Call<Name>];
+
+export interface AnyCall {
+  params?: Record<string, string>;
+  query?: unknown;
+  body?: unknown;
+  timeoutMs?: number;
+}
+
+export const isRead = (route: RouteName): boolean => route.startsWith('GET ');
+
+/** One request. Features use `api` from `./client`, which adds the session, or `publicApi`. */
+export async function exchange<Name extends RouteName>(
+  route: Name,
+  { params = {}, query, body, timeoutMs }: AnyCall,
+  bearer?: string | null,
+): Promise<ReplyOf<Name>> {
+  const [method, path = ''] = route.split(' ');
   try {
-    const { data } = await http.request<Reply>(request);
+    const { data } = await http.request<ReplyOf<Name>>({
+      method,
+      url: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')),
+      params: query,
+      // Otherwise axios labels the empty body as a form, which the server refuses.
+      data: body ?? (method === 'POST' || method === 'PUT' ? {} : undefined),
+      headers: bearer ? { Authorization: `Bearer ${bearer}` } : {},
+      timeout: timeoutMs,
+    });
     noteAnswer();
     return data;
   } catch (error) {
     if (!isAxiosError(error)) throw error;
     const failure = new RequestFailure(error.response?.status ?? null, error.response?.data);
-    if (!failure.unanswered) noteAnswer();
-    else if (!request.signal?.aborted) noteSilence();
+    if (failure.unanswered) noteSilence();
+    else noteAnswer();
     throw failure;
   }
 }
-
-/** For the routes that take no access token. */
-export const postOpenly = <Reply>(url: string, data: object, timeout?: number): Promise<Reply> =>
-  exchange<Reply>({ method: 'post', url, data, timeout });

@@ -21,7 +21,7 @@ export async function fetchOverview(): Promise<Overview> {
   await untilUnlocked();
   const supplied = unasked;
   unasked = undefined;
-  const fetched = supplied ?? (await api.get<Overview>('/overview'));
+  const fetched = supplied ?? (await api('GET /overview'));
   const held = queryClient.getQueryData<Overview>(OVERVIEW_KEY);
   return held && held.wallet.ledgerVersion > fetched.wallet.ledgerVersion ? held : fetched;
 }

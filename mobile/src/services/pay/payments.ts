@@ -1,4 +1,3 @@
-import type { Page } from '@money-transfer/core/common/api';
 import type { Purchase } from '@money-transfer/core/money/api/payments';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { ReceiptRow } from '@money-transfer/core/money/receipt';
@@ -36,11 +35,10 @@ export async function sendPayment(
   pin: string,
 ): Promise<Transaction[]> {
   const consent = { pin, expectedTotalKobo: draftTotalKobo(draft) };
-  const lines = draftPurchases(draft).map((line, index) => ({
-    ...line,
-    reference: references[index],
-  }));
-  return 'lines' in draft
-    ? (await api.post<Page<Transaction>>('/payments/batch', { ...consent, lines })).items
-    : [await api.post<Transaction>('/payments', { ...consent, ...lines[0] })];
+  if ('purchase' in draft) {
+    const body = { ...consent, ...draft.purchase, reference: references[0] };
+    return [await api('POST /payments', { body })];
+  }
+  const lines = draft.lines.map((line, index) => ({ ...line, reference: references[index] ?? '' }));
+  return (await api('POST /payments/batch', { body: { ...consent, lines } })).items;
 }

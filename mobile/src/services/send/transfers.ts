@@ -1,4 +1,3 @@
-import type { Page } from '@money-transfer/core/common/api';
 import type {
   Bank,
   BankLookup,
@@ -8,16 +7,16 @@ import type {
 import { api } from '../client/client';
 import { REQUEST_TIMEOUT_MS } from '../client/transport';
 
-export const listBanks = async (): Promise<Bank[]> => (await api.get<Page<Bank>>('/banks')).items;
+export const listBanks = async (): Promise<Bank[]> => (await api('GET /banks')).items;
 
-export const lookUpAccount = (params: BankLookupQuery): Promise<BankLookup> =>
-  api.get('/lookups/bank', { params, timeout: REQUEST_TIMEOUT_MS });
+export const lookUpAccount = (query: BankLookupQuery): Promise<BankLookup> =>
+  api('GET /lookups/bank', { query, timeoutMs: REQUEST_TIMEOUT_MS });
 
 export const listBeneficiaries = async (): Promise<Beneficiary[]> =>
-  (await api.get<Page<Beneficiary>>('/beneficiaries')).items;
+  (await api('GET /beneficiaries')).items;
 
 export const saveBeneficiary = (lookupId: string): Promise<Beneficiary> =>
-  api.post('/beneficiaries', { lookupId });
+  api('POST /beneficiaries', { body: { lookupId } });
 
 export const removeBeneficiary = (id: string): Promise<unknown> =>
-  api.delete(`/beneficiaries/${id}`);
+  api('DELETE /beneficiaries/:id', { params: { id } });

@@ -11,22 +11,22 @@ import { PENDING_RESET_KEY } from '../auth/recovery';
 import { endSession } from '../auth/session';
 
 /** Changing any secret also cancels a reset that was waiting. */
-async function replace(path: string, change: object): Promise<void> {
-  await api.put(path, change);
+async function replace(change: Promise<unknown>): Promise<void> {
+  await change;
   void queryClient.invalidateQueries({ queryKey: PENDING_RESET_KEY });
 }
 
 export async function replacePin(name: PinName, change: PinChange): Promise<void> {
-  await replace(`/account/pins/${name}`, change);
+  await replace(api('PUT /account/pins/:name', { params: { name }, body: change }));
   if (name === 'signInPin') await rememberPin(change.newPin);
 }
 
 export const replacePassword = (change: PasswordChange): Promise<void> =>
-  replace('/account/password', change);
+  replace(api('PUT /account/password', { body: change }));
 
-export const fetchClosingCheck = (): Promise<ClosingCheck> => api.get('/account/closing');
+export const fetchClosingCheck = (): Promise<ClosingCheck> => api('GET /account/closing');
 
 export async function closeAccount(pin: string): Promise<void> {
-  await api.post('/account/close', { pin });
+  await api('POST /account/close', { body: { pin } });
   await endSession('Your account is closed.');
 }

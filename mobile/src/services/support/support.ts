@@ -3,12 +3,13 @@ import type { NewMessage, NewTicket, Ticket, TicketThread } from '@money-transfe
 import { api } from '../client/client';
 
 export const listTickets = (cursor?: string): Promise<Page<Ticket>> =>
-  api.get('/tickets', { params: { cursor } });
+  api('GET /tickets', { query: { cursor } });
 
-export const fetchThread = (id: string): Promise<TicketThread> => api.get(`/tickets/${id}`);
+export const fetchThread = (id: string): Promise<TicketThread> =>
+  api('GET /tickets/:id', { params: { id } });
 
 export const openTicket = (ticket: NewTicket): Promise<TicketThread> =>
-  api.post('/tickets', ticket);
+  api('POST /tickets', { body: ticket });
 
 export const sendMessage = (id: string, message: NewMessage): Promise<TicketThread> =>
-  api.post(`/tickets/${id}/messages`, message);
+  api('POST /tickets/:id/messages', { params: { id }, body: message });

@@ -1,4 +1,3 @@
-import type { Page } from '@money-transfer/core/common/api';
 import type {
   NetworkHealth,
   NumberChange,
@@ -17,36 +16,37 @@ import { listProducts } from '../pay/products';
 export const listBundles = async (): Promise<Bundle[]> =>
   (await listProducts('data')).filter(isBundle);
 
-export const fetchHabits = (): Promise<TopUpHabits> => api.get('/top-ups/habits');
+export const fetchHabits = (): Promise<TopUpHabits> => api('GET /top-ups/habits');
 
-export const fetchHealth = (): Promise<NetworkHealth> => api.get('/top-ups/health');
+export const fetchHealth = (): Promise<NetworkHealth> => api('GET /top-ups/health');
 
-export const fetchSpending = (): Promise<TopUpSpending> => api.get('/top-ups/spending');
+export const fetchSpending = (): Promise<TopUpSpending> => api('GET /top-ups/spending');
 
 export const quoteAgain = (transactionId: string): Promise<TopUp> =>
-  api.get(`/top-ups/again/${encodeURIComponent(transactionId)}`);
+  api('GET /top-ups/again/:id', { params: { id: transactionId } });
 
 export const quoteLines = async (lines: TopUpPurchase[]): Promise<TopUp[]> =>
-  (await api.post<Page<TopUp>>('/top-ups/quote', { lines })).items;
+  (await api('POST /top-ups/quote', { body: { lines } })).items;
 
-export const fetchSaved = (): Promise<SavedTopUps> => api.get('/top-ups/saved');
+export const fetchSaved = (): Promise<SavedTopUps> => api('GET /top-ups/saved');
 
 export const saveNumber = ({
   phone,
   ...change
 }: NumberChange & { phone: string }): Promise<SavedTopUps> =>
-  api.put(`/top-ups/numbers/${nationalPhone(phone)}`, change);
+  api('PUT /top-ups/numbers/:phone', { params: { phone: nationalPhone(phone) }, body: change });
 
 export const removeNumber = (phone: string): Promise<SavedTopUps> =>
-  api.delete(`/top-ups/numbers/${nationalPhone(phone)}`);
+  api('DELETE /top-ups/numbers/:phone', { params: { phone: nationalPhone(phone) } });
 
 export const saveList = (list: SaveListRequest): Promise<SavedTopUps> =>
-  api.post('/top-ups/lists', list);
+  api('POST /top-ups/lists', { body: list });
 
-export const removeList = (id: string): Promise<SavedTopUps> => api.delete(`/top-ups/lists/${id}`);
+export const removeList = (id: string): Promise<SavedTopUps> =>
+  api('DELETE /top-ups/lists/:id', { params: { id } });
 
 export const setFavourite = ({ id, on }: { id: string; on: boolean }): Promise<SavedTopUps> =>
-  (on ? api.put : api.delete)<SavedTopUps>(`/top-ups/favourites/${id}`);
+  api(`${on ? 'PUT' : 'DELETE'} /top-ups/favourites/:id`, { params: { id } });
 
 export const setReminders = (on: boolean): Promise<SavedTopUps> =>
-  api.put('/top-ups/reminders', { on });
+  api('PUT /top-ups/reminders', { body: { on } });

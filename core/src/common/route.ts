@@ -1,0 +1,27 @@
+import type { z } from 'zod';
+
+/**
+ * Who may call a route.
+ * - `public`: anyone. Its body may still have to carry a proof, such as a refresh token.
+ * - `feed`: the bearer of a feed token, which survives the lock.
+ * - `unlocked`: the bearer of an unlocked device's access token.
+ */
+export type Access = 'public' | 'feed' | 'unlocked';
+
+export interface Route {
+  access: Access;
+  summary: string;
+  description?: string;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  headers?: z.ZodType;
+  body?: z.ZodType;
+  reply: z.ZodType;
+  /** The reply is a stream of server-sent events, and `reply` describes each. */
+  stream?: true;
+}
+
+export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+/** Routes by method and path, as in `'GET /cards/:id'`. */
+export type RouteTable = Record<`${Method} /${string}`, Route>;

@@ -1,0 +1,50 @@
+import { IdParams, pageOf } from '../common/api';
+import type { RouteTable } from '../common/route';
+import { Overview } from './api/overview';
+import { BatchRequest, PaymentRequest } from './api/payments';
+import { Product, ProductQuery } from './api/products';
+import { HistoryQuery, Transaction } from './api/transactions';
+import { Wallet } from './api/wallet';
+
+export const MONEY_ROUTES = {
+  'GET /wallet': {
+    access: 'unlocked',
+    summary: 'The balance and account number',
+    reply: Wallet,
+  },
+  'GET /overview': {
+    access: 'unlocked',
+    summary: 'The user, wallet and last five transactions',
+    reply: Overview,
+  },
+  'GET /transactions': {
+    access: 'unlocked',
+    summary: 'History, newest first',
+    query: HistoryQuery,
+    reply: pageOf(Transaction),
+  },
+  'GET /transactions/:id': {
+    access: 'unlocked',
+    summary: 'One transaction, with its token or gift code',
+    params: IdParams,
+    reply: Transaction,
+  },
+  'GET /products': {
+    access: 'unlocked',
+    summary: 'What is on sale',
+    query: ProductQuery,
+    reply: pageOf(Product),
+  },
+  'POST /payments': {
+    access: 'unlocked',
+    summary: 'Pay. Answers as soon as the debit is committed',
+    body: PaymentRequest,
+    reply: Transaction,
+  },
+  'POST /payments/batch': {
+    access: 'unlocked',
+    summary: 'Buy up to ten top-ups under one PIN',
+    body: BatchRequest,
+    reply: pageOf(Transaction),
+  },
+} satisfies RouteTable;

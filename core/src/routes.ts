@@ -1,0 +1,46 @@
+// Every route of the API. The server serves them, and the app takes its types from them.
+import { z } from 'zod';
+import { ALERT_ROUTES } from './alerts/routes';
+import { BILL_ROUTES } from './bills/routes';
+import { CARD_ROUTES } from './cards/routes';
+import type { Access, RouteTable } from './common/route';
+import { MONEY_ROUTES } from './money/routes';
+import { ACCOUNT_ROUTES, AUTH_ROUTES } from './people/routes';
+import { SUPPORT_ROUTES } from './support/routes';
+import { SWAP_ROUTES } from './swaps/routes';
+import { TOP_UP_ROUTES } from './top-ups/routes';
+import { TRANSFER_ROUTES } from './transfers/routes';
+
+export const ROUTES = {
+  'GET /health': {
+    access: 'public',
+    summary: 'Check that the node and its database are up',
+    reply: z.object({ status: z.literal('ok') }),
+  },
+  ...AUTH_ROUTES,
+  ...ACCOUNT_ROUTES,
+  ...MONEY_ROUTES,
+  ...TRANSFER_ROUTES,
+  ...TOP_UP_ROUTES,
+  ...BILL_ROUTES,
+  ...SWAP_ROUTES,
+  ...CARD_ROUTES,
+  ...ALERT_ROUTES,
+  ...SUPPORT_ROUTES,
+} satisfies RouteTable;
+
+export type Routes = typeof ROUTES;
+export type RouteName = keyof Routes;
+
+export type RouteFor<Caller extends Access> = {
+  [Name in RouteName]: Routes[Name]['access'] extends Caller ? Name : never;
+}[RouteName];
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a client sends: the parts that the route declares, and no others. */
+export type RequestOf<Name extends RouteName> = Name extends RouteName
+  ? { [Key in Part & keyof Routes[Name]]: z.input<Routes[Name][Key]> }
+  : never;
+
+export type ReplyOf<Name extends RouteName> = z.output<Routes[Name]['reply']>;

@@ -1,0 +1,42 @@
+import type { Route } from '@money-transfer/core/common/route';
+import { ROUTES, type RouteName, type Routes } from '@money-transfer/core/routes';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import type { Api } from './api';
+
+type Parsed<Name extends RouteName, Part extends keyof Route> = Part extends keyof Routes[Name]
+  ? z.output<Routes[Name][Part]>
+  : unknown;
+
+export type RouteRequest<Name extends RouteName> = FastifyRequest<{
+  Params: Parsed<Name, 'params'>;
+  Querystring: Parsed<Name, 'query'>;
+  Headers: Parsed<Name, 'headers'>;
+  Body: Parsed<Name, 'body'>;
+}>;
+
+type Handler<Name extends RouteName> = (
+  request: RouteRequest<Name>,
+  reply: FastifyReply,
+) => Promise<Routes[Name] extends { stream: true } ? void : Parsed<Name, 'reply'>>;
+
+/** Serves a route that `core` declares, with its checks, its types and its entry in /docs. */
+export function serve<Name extends RouteName>(api: Api, name: Name, handler: Handler<Name>): void {
+  const { summary, description, params, query, headers, body, reply, stream }: Route = ROUTES[name];
+  const [method = '', url = ''] = name.split(' ');
+  api.route({
+    method,
+    url,
+    exposeHeadRoute: !stream,
+    schema: {
+      summary,
+      description,
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(headers && { headers }),
+      ...(body && { body }),
+      response: { 200: reply },
+    },
+    handler: (request, response) => handler(request as RouteRequest<Name>, response),
+  });
+}
