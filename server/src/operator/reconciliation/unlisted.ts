@@ -4,6 +4,7 @@ import type { OrderPartner } from '@money-transfer/core/partners/common';
 import { Report } from '@money-transfer/core/partners/orders';
 import { sql, type RawBuilder } from 'kysely';
 import type { MoneyDeps } from '../../money/deps';
+import { isUnanswered } from '../../platform/partners/client';
 import type { Deps } from '../../platform/platform';
 import { orderDifference, type Difference } from './statement-lines';
 
@@ -42,7 +43,7 @@ async function* unlistedPayments(
     const { id, userId, amountKobo } = payment;
     // The partner may have taken it after midnight, so ask before doubting it.
     const reply = await deps.partners.call({ partner, path: `/orders/${id}`, expect: Report });
-    if (reply.outcome === 'unknown') {
+    if (isUnanswered(reply)) {
       throw new UnansweredQuery(`The ${partner} did not answer about order ${id}.`);
     }
     const summary = `We have payment ${id} as successful for ${formatNaira(amountKobo)}, and the ${partner} has no record of it.`;

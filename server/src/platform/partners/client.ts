@@ -12,9 +12,25 @@ import type { z } from 'zod';
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;
 
-/** `unknown` covers every timeout, dropped connection and unreadable reply: it is never a no. */
+/**
+ * `unknown` covers every timeout, dropped connection and unreadable reply: it is never a no.
+ * `unsent` is a call that surely never reached the partner. It says nothing of earlier calls.
+ */
 export type PartnerReply<Body> =
-  { outcome: 'answered'; body: Body } | { outcome: 'not_found' | 'duplicate' | 'unknown' };
+  | { outcome: 'answered'; body: Body }
+  | { outcome: 'not_found' | 'duplicate' | 'unknown' | 'unsent' };
+
+/** The partner said nothing, so the call is worth making again. */
+export const isUnanswered = ({ outcome }: PartnerReply<unknown>): boolean =>
+  outcome === 'unknown' || outcome === 'unsent';
+
+/** Judged by the system call, since a code such as EHOSTUNREACH can also end an open connection. */
+function neverConnected(error: unknown): boolean {
+  // A host with several addresses fails once for each.
+  if (error instanceof AggregateError) return error.errors.every(neverConnected);
+  const { syscall, code } = error as NodeJS.ErrnoException;
+  return syscall === 'connect' || syscall === 'getaddrinfo' || code === 'UND_ERR_CONNECT_TIMEOUT';
+}
 
 export interface PartnerCall<Body> {
   partner: PartnerName;
@@ -82,7 +98,7 @@ export function createPartnerClient(settings: PartnerSettings, log: Logger): Par
         const { name, code } = error as NodeJS.ErrnoException;
         log.warn({ partner: call.partner, error: name, code }, 'no usable reply from a partner');
         failures.set(call.partner, (failures.get(call.partner) ?? 0) + 1);
-        return { outcome: 'unknown' };
+        return { outcome: neverConnected(error) ? 'unsent' : 'unknown' };
       } finally {
         clearTimeout(timer);
       }
