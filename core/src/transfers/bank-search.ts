@@ -68,7 +68,8 @@ export function searchBanks<Bank extends { label: string }>(
 ): Bank[] {
   const asked = typed.slice(0, MAX_TYPED_LENGTH);
   if (asked.trim() === '') return [...banks];
-  const words = wordsOf(asked);
+  // A last letter that stands alone may be the start of "of" or "plc".
+  const words = wordsOf(asked.replace(/(bank) [a-z]$/i, '$1'));
   if (words.length === 0) return [];
   const joined = words.join('');
   const stem = stemOf(asked);
