@@ -1,10 +1,3 @@
-import {
-  Acknowledgement,
-  FeedEvent,
-  FeedHeaders,
-  FeedQuery,
-} from '@money-transfer/core/alerts/api/alerts';
-import { Done } from '@money-transfer/core/common/api';
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type { FastifyRequest } from 'fastify';
 import { signedOut } from '../identity/auth/devices';
@@ -13,6 +6,7 @@ import { NEWS_CHANNEL } from '../outbox/tables';
 import { batched } from '../platform/batched';
 import { statement } from '../platform/db/statement';
 import type { Api } from '../platform/http/api';
+import { serve } from '../platform/http/serve';
 import type { Platform } from '../platform/platform';
 import { rateLimit } from '../platform/rate-limits';
 import { createFeeds } from './feeds';
@@ -66,42 +60,15 @@ export async function feedRoutes(api: Api, deps: Platform): Promise<void> {
     deps.wakeUps.emit(pushQueue.name);
     deps.wakeUps.emit(smsQueue.name);
   });
+  serve(api, 'GET /alerts/feed', async (request, reply) => {
+    const listener = await requireListener(deps, request);
+    const position = request.headers['last-event-id'] ?? request.query.after;
+    feeds.open({ ...listener, position, response: reply.hijack().raw });
+  });
 
-  const description =
-    'Takes `Authorization: Bearer <feedToken>`, and works while the app is locked.';
-  api.get(
-    '/alerts/feed',
-    {
-      exposeHeadRoute: false,
-      schema: {
-        summary: 'Follow alerts live, as server-sent events',
-        description,
-        querystring: FeedQuery,
-        headers: FeedHeaders,
-        response: { 200: FeedEvent },
-      },
-    },
-    async (request, reply) => {
-      const listener = await requireListener(deps, request);
-      const position = request.headers['last-event-id'] ?? request.query.after;
-      feeds.open({ ...listener, position, response: reply.hijack().raw });
-    },
-  );
-
-  api.post(
-    '/alerts/acknowledgements',
-    {
-      schema: {
-        summary: 'Confirm that this device showed alerts, which spares their SMS',
-        description,
-        body: Acknowledgement,
-        response: { 200: Done },
-      },
-    },
-    async (request) => {
-      const { userId } = await requireListener(deps, request);
-      await acknowledge(deps, { userId, ...request.body });
-      return {};
-    },
-  );
+  serve(api, 'POST /alerts/acknowledgements', async (request) => {
+    const { userId } = await requireListener(deps, request);
+    await acknowledge(deps, { userId, ...request.body });
+    return {};
+  });
 }

@@ -1,17 +1,8 @@
-import {
-  Alert,
-  AlertSettings,
-  CheckRequest,
-  CheckResult,
-  InboxQuery,
-  PushTokenRequest,
-  ReadAllRequest,
-  Unread,
-} from '@money-transfer/core/alerts/api/alerts';
-import { Done, IdParams, pageOf } from '@money-transfer/core/common/api';
+import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import { HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { recordAlerts } from '../outbox/record';
 import type { Api } from '../platform/http/api';
+import { serve } from '../platform/http/serve';
 import { newId } from '../platform/ids';
 import type { Deps, Platform } from '../platform/platform';
 import { rateLimit } from '../platform/rate-limits';
@@ -36,94 +27,38 @@ async function sendTestAlert(deps: Platform, userId: string): Promise<Alert> {
 export function inboxRoutes(api: Api, deps: Platform): void {
   const { db } = deps;
 
-  api.get(
-    '/alerts',
-    {
-      schema: {
-        summary: 'Alerts, newest first',
-        querystring: InboxQuery,
-        response: { 200: pageOf(Alert) },
-      },
-    },
-    ({ session, query }) => listAlerts(db, session.userId, query),
+  serve(api, 'GET /alerts', ({ session, query }) => listAlerts(db, session.userId, query));
+
+  serve(api, 'GET /alerts/:id', ({ session, params }) => findAlert(db, session.userId, params.id));
+
+  serve(api, 'POST /alerts/:id/read', ({ session, params }) =>
+    markRead(db, session.userId, params.id),
   );
 
-  api.get(
-    '/alerts/:id',
-    {
-      schema: { summary: 'One alert and its delivery', params: IdParams, response: { 200: Alert } },
-    },
-    ({ session, params }) => findAlert(db, session.userId, params.id),
+  serve(api, 'POST /alerts/read', ({ session, body }) =>
+    markAllRead(db, session.userId, body.upToPosition),
   );
 
-  api.post(
-    '/alerts/:id/read',
-    { schema: { summary: 'Mark an alert read', params: IdParams, response: { 200: Unread } } },
-    ({ session, params }) => markRead(db, session.userId, params.id),
-  );
+  serve(api, 'POST /alerts/check', async ({ session: { userId }, body }) => {
+    await limitChecks(deps, userId);
+    return checkMessage(deps, userId, body.text);
+  });
 
-  api.post(
-    '/alerts/read',
-    { schema: { summary: 'Mark all read', body: ReadAllRequest, response: { 200: Unread } } },
-    ({ session, body }) => markAllRead(db, session.userId, body.upToPosition),
-  );
-
-  api.post(
-    '/alerts/check',
-    {
-      schema: {
-        summary: 'Hold a message or reference against the ledger',
-        body: CheckRequest,
-        response: { 200: CheckResult },
-      },
-    },
-    async ({ session: { userId }, body }) => {
-      await limitChecks(deps, userId);
-      return checkMessage(deps, userId, body.text);
-    },
-  );
-
-  api.post(
-    '/alerts/test',
-    { schema: { summary: 'Send a test alert the way a real one goes', response: { 200: Alert } } },
-    ({ session }) => sendTestAlert(deps, session.userId),
-  );
+  serve(api, 'POST /alerts/test', ({ session }) => sendTestAlert(deps, session.userId));
 }
 
 export function preferenceRoutes(api: Api, { db }: Deps<'db'>): void {
-  api.get(
-    '/alerts/settings',
-    { schema: { summary: 'Alert settings', response: { 200: AlertSettings } } },
-    ({ session }) => readSettings(db, session.userId),
+  serve(api, 'GET /alerts/settings', ({ session }) => readSettings(db, session.userId));
+
+  serve(api, 'PATCH /alerts/settings', ({ session, body }) =>
+    changeSettings(db, session.userId, body),
   );
 
-  api.patch(
-    '/alerts/settings',
-    {
-      schema: {
-        summary: 'Change alert settings. None switches alerts off',
-        body: AlertSettings.partial().strict(),
-        response: { 200: AlertSettings },
-      },
-    },
-    ({ session, body }) => changeSettings(db, session.userId, body),
+  serve(api, 'PUT /devices/current/push-token', ({ session, body }) =>
+    registerPushToken(db, session, body).then(() => ({})),
   );
 
-  api.put(
-    '/devices/current/push-token',
-    {
-      schema: {
-        summary: 'Have alerts pushed to this device',
-        body: PushTokenRequest,
-        response: { 200: Done },
-      },
-    },
-    ({ session, body }) => registerPushToken(db, session, body).then(() => ({})),
-  );
-
-  api.delete(
-    '/devices/current/push-token',
-    { schema: { summary: 'Stop pushing to this device', response: { 200: Done } } },
-    ({ session }) => removePushToken(db, session).then(() => ({})),
+  serve(api, 'DELETE /devices/current/push-token', ({ session }) =>
+    removePushToken(db, session).then(() => ({})),
   );
 }

@@ -4,13 +4,13 @@ import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { requireSession } from '../../identity/auth/session';
 import { serveMetrics } from '../../operator/metrics';
 import type { Api } from '../../platform/http/api';
 import { answerError, BODY_LIMIT_BYTES } from '../../platform/http/errors';
 import { nestingProblem } from '../../platform/http/nesting';
 import { notFound, tooFast } from '../../platform/http/refusal';
+import { serve } from '../../platform/http/serve';
 import type { Services } from '../services';
 import { createGates } from './overload';
 import { serveReference } from './reference';
@@ -80,14 +80,8 @@ export async function buildApi(services: Services): Promise<Api> {
     errorResponseBuilder: (_request, { ttl }) => tooFast(ttl),
   });
   await serveReference(api);
-
-  const Health = z.object({ status: z.literal('ok') });
-  api.get(
-    '/health',
-    {
-      schema: { summary: 'Check that the node and its database are up', response: { 200: Health } },
-    },
-    () => sql`SELECT 1`.execute(services.db).then(() => ({ status: 'ok' as const })),
+  serve(api, 'GET /health', () =>
+    sql`SELECT 1`.execute(services.db).then(() => ({ status: 'ok' as const })),
   );
 
   const gates = createGates();

@@ -21,7 +21,11 @@ type Handler<Name extends RouteName> = (
 ) => Promise<Routes[Name] extends { stream: true } ? void : Parsed<Name, 'reply'>>;
 
 /** Serves a route that `core` declares, with its checks, its types and its entry in /docs. */
-export function serve<Name extends RouteName>(api: Api, name: Name, handler: Handler<Name>): void {
+export function serve<Name extends RouteName>(
+  api: Api,
+  name: Name,
+  handler: Handler<NoInfer<Name>>,
+): void {
   const { summary, description, params, query, headers, body, reply, stream }: Route = ROUTES[name];
   const [method = '', url = ''] = name.split(' ');
   api.route({

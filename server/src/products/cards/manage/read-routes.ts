@@ -1,15 +1,7 @@
-import {
-  CardActivity,
-  CardHold,
-  CardList,
-  MonthOfSpending,
-  Subscription,
-  VirtualCard,
-} from '@money-transfer/core/cards/api';
-import { IdParams, pageOf, PageQuery } from '@money-transfer/core/common/api';
-import type { z } from 'zod';
+import type { Page } from '@money-transfer/core/common/api';
 import type { Api } from '../../../platform/http/api';
 import { wholeList } from '../../../platform/http/paging';
+import { serve, type RouteRequest } from '../../../platform/http/serve';
 import type { Deps } from '../../../platform/platform';
 import { listHolds } from '../clear/holds';
 import { listSpending } from '../clear/spending';
@@ -18,54 +10,35 @@ import { listSubscriptions } from '../subscriptions/subscriptions';
 import { listActivity, listCards, presentCard } from './lists';
 
 export function readRoutes(api: Api, { db, clock }: Deps<'db' | 'clock'>): void {
-  api.get(
-    '/cards',
-    { schema: { summary: 'Virtual cards, open ones first', response: { 200: CardList } } },
-    ({ session }) => listCards(db, clock.now(), session.userId),
+  serve(api, 'GET /cards', ({ session }) => listCards(db, clock.now(), session.userId));
+
+  serve(api, 'GET /cards/:id', async ({ session, params }) =>
+    presentCard(await findOwnCard(db, session.userId, params.id), clock.now()),
   );
 
-  api.get(
-    '/cards/:id',
-    { schema: { summary: 'One card', params: IdParams, response: { 200: VirtualCard } } },
-    async ({ session, params }) =>
-      presentCard(await findOwnCard(db, session.userId, params.id), clock.now()),
-  );
+  serve(api, 'GET /cards/:id/activity', async ({ session, params, query }) => {
+    const card = await findOwnCard(db, session.userId, params.id);
+    return listActivity(db, card.id, query.cursor);
+  });
 
-  api.get(
-    '/cards/:id/activity',
-    {
-      schema: {
-        summary: "A card's purchases, refunds, declines and funding, newest first",
-        params: IdParams,
-        querystring: PageQuery,
-        response: { 200: pageOf(CardActivity) },
-      },
-    },
-    async ({ session, params, query }) => {
-      const card = await findOwnCard(db, session.userId, params.id);
-      return listActivity(db, card.id, query.cursor);
-    },
-  );
+  const listOfCard =
+    <Item>(list: (card: Card) => Promise<Item[]>) =>
+    ({ session, params }: RouteRequest<'GET /cards/:id'>): Promise<Page<Item>> =>
+      findOwnCard(db, session.userId, params.id).then(list).then(wholeList);
 
-  function serveList(
-    name: string,
-    summary: string,
-    item: z.ZodType,
-    list: (card: Card) => Promise<unknown[]>,
-  ): void {
-    api.get(
-      `/cards/:id/${name}`,
-      { schema: { summary, params: IdParams, response: { 200: pageOf(item) } } },
-      ({ session, params }) =>
-        findOwnCard(db, session.userId, params.id).then(list).then(wholeList),
-    );
-  }
-
-  serveList('holds', "A card's open holds", CardHold, ({ id }) => listHolds(db, id));
-  serveList('subscriptions', "A card's recurring charges", Subscription, (card) =>
-    listSubscriptions(db, clock.now(), card),
+  serve(
+    api,
+    'GET /cards/:id/holds',
+    listOfCard(({ id }) => listHolds(db, id)),
   );
-  serveList('spending', "A card's spending by month and merchant", MonthOfSpending, ({ id }) =>
-    listSpending(db, clock.now(), id),
+  serve(
+    api,
+    'GET /cards/:id/subscriptions',
+    listOfCard((card) => listSubscriptions(db, clock.now(), card)),
+  );
+  serve(
+    api,
+    'GET /cards/:id/spending',
+    listOfCard(({ id }) => listSpending(db, clock.now(), id)),
   );
 }
