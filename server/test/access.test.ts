@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { valuableRows } from '@money-transfer/core/money/receipt';
+import { voucherRows } from '@money-transfer/core/money/receipt';
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -190,7 +190,7 @@ test('agents see no token, gift code or card number on any page', async () => {
   const card = await ok(
     owner.api.post(`/cards/${await owner.idOf('cards')}/reveal`, { pin: TRANSACTION_PIN }),
   );
-  const voucher = purchases.flatMap(valuableRows).filter(({ label }) => label !== 'Gift PIN');
+  const voucher = purchases.flatMap(voucherRows).filter(({ label }) => label !== 'Gift PIN');
   expect(voucher.map(({ label }) => label)).toEqual(expect.arrayContaining(['Token', 'Gift code']));
   const secrets = [card.number, ...voucher.flatMap(({ value, copy }) => [value, copy])];
 
