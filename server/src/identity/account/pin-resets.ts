@@ -92,7 +92,7 @@ async function finishNextReset(tx: Tx, now: Date): Promise<boolean> {
       { kind: 'sign_in_pin', hash: reset.signInPinHash },
       { kind: 'transaction_pin', hash: reset.transactionPinHash },
     ],
-    news: 'PINs were reset',
+    change: 'PINs were reset',
   });
   return true;
 }

@@ -4,10 +4,9 @@ import type { PinName } from '@money-transfer/core/people/api/account';
 import { recordAlerts } from '../../outbox/record';
 import { transact } from '../../platform/db/contention';
 import type { Tx } from '../../platform/db/database';
-import { only } from '../../platform/db/statement';
 import { Refusal, refused } from '../../platform/http/refusal';
-import type { Deps, Platform } from '../../platform/platform';
-import { judgeGuesses, storeCredential, type Guess } from '../auth/credentials';
+import type { Deps } from '../../platform/platform';
+import { checkCredential, storeCredential, type Guess } from '../auth/credentials';
 import { signOutDevices, updateDevice } from '../auth/devices';
 import { hashSecret } from '../auth/hashing';
 import { requireTransactionPin } from '../auth/transaction-pin';
@@ -23,7 +22,7 @@ export const SECRETS: Record<SecretName, { kind: SecretKind; label: string }> = 
 
 /** Counts the guess toward the secret's usual lockout, and throws unless it is right. */
 export async function requireSecret(
-  deps: Platform,
+  deps: Deps<'db' | 'keys' | 'clock'>,
   name: SecretName,
   guess: Guess,
   field: string = name,
@@ -32,15 +31,15 @@ export async function requireSecret(
     return requireTransactionPin(deps, guess, guess.secret, field);
   }
   const { kind, label } = SECRETS[name];
-  const verdict = only(await judgeGuesses(deps, deps.db, kind, [guess]));
-  if (verdict.outcome === 'wrong') {
-    const { attemptsLeft } = verdict;
+  const result = await checkCredential(deps, kind, guess);
+  if (result.outcome === 'wrong') {
+    const { attemptsLeft } = result;
     const message = `Wrong ${label}. ${countOf(attemptsLeft, 'attempt')} left.`;
     const code = name === 'password' ? 'wrong_password' : 'wrong_pin';
     throw refused(code, message, { field, attemptsLeft });
   }
-  if (verdict.outcome === 'locked') {
-    const { minutesLeft } = verdict;
+  if (result.outcome === 'locked') {
+    const { minutesLeft } = result;
     const wait =
       minutesLeft > 60
         ? countOf(Math.ceil(minutesLeft / 60), 'hour')
@@ -57,12 +56,12 @@ export interface Replacement {
   deviceId: string | undefined;
   hashes: { kind: SecretKind; hash: string }[];
   /** Ends the sentence "Your …", such as "password was changed". */
-  news: string;
+  change: string;
 }
 
 /** Whoever knew the old secret loses their sessions, and any sign-in or reset under way. */
 export async function replaceSecrets(tx: Tx, now: Date, replacement: Replacement): Promise<void> {
-  const { userId, deviceId, hashes, news } = replacement;
+  const { userId, deviceId, hashes, change } = replacement;
   await tx.deleteFrom('pinResets').where('userId', '=', userId).execute();
   await tx
     .deleteFrom('smsChallenges')
@@ -77,7 +76,7 @@ export async function replaceSecrets(tx: Tx, now: Date, replacement: Replacement
     {
       userId,
       category: 'security',
-      title: `Your ${news}`,
+      title: `Your ${change}`,
       body: 'Other devices were signed out. If this was not you, contact support now.',
     },
   ]);
@@ -90,6 +89,6 @@ export async function replaceSecret(
 ): Promise<void> {
   const { kind, label } = SECRETS[name];
   const hashes = [{ kind, hash: await hashSecret(keys, kind, secret) }];
-  const replacement = { userId, deviceId, hashes, news: `${label} was ${verb}` };
+  const replacement = { userId, deviceId, hashes, change: `${label} was ${verb}` };
   await transact(db, (tx) => replaceSecrets(tx, clock.now(), replacement));
 }

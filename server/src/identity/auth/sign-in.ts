@@ -9,19 +9,18 @@ import type {
 } from '@money-transfer/core/people/api/auth';
 import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
-import { only } from '../../platform/db/statement';
 import { refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
 import type { IdentityDeps } from '../deps';
 import type { UserRow } from '../tables';
-import { judgeGuesses, LOCKOUTS, storeCredential } from './credentials';
+import { checkCredential, LOCKOUTS, storeCredential } from './credentials';
 import { hasPins, SIGNED_OUT } from './devices';
 import { hashSecret } from './hashing';
 import { redeemCode, sendCode } from './sms-codes';
 import { refreshTokenFor } from './tokens';
 
-type Applicant = Omit<SignUpRequest, 'password'> & { passwordHash: string };
+type PendingSignUp = Omit<SignUpRequest, 'password'> & { passwordHash: string };
 
 interface SignIn {
   userId: string;
@@ -49,7 +48,7 @@ export async function signUp(
   const textInstead = (await findUserByPhone(deps.db, phone))
     ? 'This number already has a Money Transfer wallet. Sign in to use it. If you did not just try to sign up, ignore this.'
     : undefined;
-  const context: Applicant = { ...profile, passwordHash };
+  const context: PendingSignUp = { ...profile, passwordHash };
   return sendCode(deps, { phone, purpose: 'sign_up', context, textInstead });
 }
 
@@ -63,7 +62,7 @@ export async function signIn(
 
   if (user) {
     const guess = { userId: user.id, secret: password };
-    if (only(await judgeGuesses(deps, db, 'password', [guess])).outcome === 'right') {
+    if ((await checkCredential(deps, 'password', guess)).outcome === 'right') {
       const context: SignIn = {
         userId: user.id,
         deviceId: keys.verify('device', deviceToken)?.[0],
@@ -84,7 +83,7 @@ export async function signIn(
 
 async function register(
   deps: IdentityDeps,
-  { passwordHash, ...profile }: Applicant,
+  { passwordHash, ...profile }: PendingSignUp,
 ): Promise<SignIn> {
   const user = await transact(deps.db, async (tx) => {
     const created = await tx
@@ -135,6 +134,10 @@ async function startSession(
 }
 
 export async function verifyCode(deps: IdentityDeps, request: VerifyRequest): Promise<Verified> {
-  const { context } = await redeemCode<Applicant | SignIn>(deps, ['sign_up', 'sign_in'], request);
+  const { context } = await redeemCode<PendingSignUp | SignIn>(
+    deps,
+    ['sign_up', 'sign_in'],
+    request,
+  );
   return startSession(deps, 'userId' in context ? context : await register(deps, context));
 }

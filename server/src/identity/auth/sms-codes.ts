@@ -3,11 +3,11 @@ import { after, HOUR_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/commo
 import { countOf } from '@money-transfer/core/common/words';
 import { SMS_CODE_LENGTH, SMS_RESEND_SECONDS } from '@money-transfer/core/money/limits';
 import type { Challenge } from '@money-transfer/core/people/api/auth';
-import { sql } from 'kysely';
 import { partnerUnavailable, refused, tooFast, type Refusal } from '../../platform/http/refusal';
 import { sendSms } from '../../platform/partners/sms';
 import type { Deps, Platform } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
+import { guessCounter } from './guesses';
 
 const CODE_LIFE_MS = 5 * MINUTE_MS;
 const CODE_TRIES = 5;
@@ -28,6 +28,13 @@ export interface CodeRequest<Context = unknown> {
 }
 
 const limitCodes = rateLimit({ name: 'sms-codes', max: 10, windowMs: HOUR_MS });
+
+const countGuess = guessCounter({
+  table: 'sms_challenges',
+  column: 'tries',
+  where: 'id = subject::uuid AND code_mac = checked_against',
+  attempts: CODE_TRIES,
+});
 
 const expired = (): Refusal =>
   refused('code_expired', 'That code no longer works. Ask for a new one.', { field: 'code' });
@@ -105,20 +112,21 @@ export async function redeemCode<Context>(
   purposes: CodePurpose[],
   { challengeId, code }: Challenge & { code: string },
 ): Promise<CodeRequest<Context>> {
-  // The try is counted before it is looked at, so parallel guesses get no extra.
   const row = await db
-    .updateTable('smsChallenges')
-    .set({ tries: sql`tries + 1` })
+    .selectFrom('smsChallenges')
+    .select(['codeMac', 'sealedContext'])
     .where('id', '=', challengeId)
     .where('purpose', 'in', purposes)
-    .where('tries', '<', CODE_TRIES)
     .where('sentAt', '>', after(clock.now(), -CODE_LIFE_MS))
-    .returning(['codeMac', 'sealedContext', 'tries'])
     .executeTakeFirst();
   if (!row) throw expired();
 
-  if (!keys.macMatches(`code:${challengeId}`, code, row.codeMac)) {
-    const attemptsLeft = CODE_TRIES - row.tries;
+  const isRight = keys.macMatches(`code:${challengeId}`, code, row.codeMac);
+  const guess = { subject: challengeId, checkedAgainst: row.codeMac, isRight };
+  const result = await countGuess({ db, clock }, guess);
+  if (!result || (result.outcome === 'locked' && !result.byThisGuess)) throw expired();
+  if (result.outcome !== 'right') {
+    const attemptsLeft = result.outcome === 'wrong' ? result.attemptsLeft : 0;
     const next = attemptsLeft ? `${countOf(attemptsLeft, 'attempt')} left.` : 'Ask for a new one.';
     throw refused('wrong_code', `That code is not right. ${next}`, { field: 'code', attemptsLeft });
   }

@@ -1,31 +1,29 @@
 import { countOf } from '@money-transfer/core/common/words';
 import { recordAlerts } from '../../outbox/record';
-import { batched } from '../../platform/batched';
 import { Refusal, refused } from '../../platform/http/refusal';
-import type { Platform } from '../../platform/platform';
-import { judgeGuesses, type Guess } from './credentials';
-
-const judge = batched(
-  (deps, guesses: Guess[]) => judgeGuesses(deps, deps.db, 'transaction_pin', guesses),
-  ({ userId }) => userId,
-);
+import type { Deps } from '../../platform/platform';
+import { checkCredential } from './credentials';
 
 /** The one counter behind every route that takes the transaction PIN. Call outside a transaction. */
 export async function requireTransactionPin(
-  deps: Platform,
+  deps: Deps<'db' | 'keys' | 'clock'>,
   { userId, pinHash }: { userId: string; pinHash?: string },
   pin: string,
   field = 'pin',
 ): Promise<void> {
-  const verdict = await judge(deps, { userId, secret: pin, hash: pinHash });
-  if (verdict.outcome === 'right') return;
-  if (verdict.outcome === 'wrong') {
-    const { attemptsLeft } = verdict;
+  const result = await checkCredential(deps, 'transaction_pin', {
+    userId,
+    secret: pin,
+    hash: pinHash,
+  });
+  if (result.outcome === 'right') return;
+  if (result.outcome === 'wrong') {
+    const { attemptsLeft } = result;
     const message = `Wrong transaction PIN. ${countOf(attemptsLeft, 'attempt')} left.`;
     throw refused('wrong_pin', message, { field, attemptsLeft });
   }
 
-  const { minutesLeft, byThisGuess } = verdict;
+  const { minutesLeft, byThisGuess } = result;
   const message = `Too many wrong PINs. Payments are locked for ${countOf(minutesLeft, 'minute')}.`;
   if (byThisGuess) {
     const body = `${message} If this was not you, change your password and PINs.`;

@@ -3,14 +3,24 @@ import { countOf } from '@money-transfer/core/common/words';
 import { PIN_ATTEMPTS } from '@money-transfer/core/money/limits';
 import type { Tokens, Unlocked } from '@money-transfer/core/people/api/auth';
 import type { Tx } from '../../platform/db/database';
-import { only } from '../../platform/db/statement';
 import { Refusal, refused } from '../../platform/http/refusal';
-import type { Deps, Platform } from '../../platform/platform';
+import type { Deps } from '../../platform/platform';
 import type { IdentityDeps } from '../deps';
 import type { DeviceRow } from '../tables';
-import { judgeGuesses } from './credentials';
+import { checkCredential } from './credentials';
 import { deviceLocked, isOpen, SIGNED_OUT, signedOut, updateDevice, withDevice } from './devices';
+import { guessCounter, type GuessResult } from './guesses';
 import { tokensFor } from './tokens';
+
+const countOnDevice = guessCounter({
+  table: 'devices',
+  column: 'pin_failures',
+  where: 'id = subject::uuid',
+  attempts: PIN_ATTEMPTS,
+});
+
+const attemptsLeftAfter = (result: GuessResult | undefined): number =>
+  result?.outcome === 'wrong' ? result.attemptsLeft : 0;
 
 export async function openDevice(
   { keys, clock }: Deps<'keys' | 'clock'>,
@@ -27,44 +37,45 @@ export async function openDevice(
 
 /** Counts a sign-in PIN against the user and the locked device. Gives the refusal, if any. */
 export async function signInPinRefusal(
-  deps: Platform,
+  { keys, clock }: Deps<'keys' | 'clock'>,
   tx: Tx,
   device: DeviceRow,
   pin: string,
   field = 'pin',
 ): Promise<Refusal | undefined> {
-  const guess = { userId: device.userId, secret: pin };
-  const verdict = only(await judgeGuesses(deps, tx, 'sign_in_pin', [guess]));
-  if (verdict.outcome === 'right') return undefined;
+  const inTx = { db: tx, keys, clock };
+  const result = await checkCredential(inTx, 'sign_in_pin', { userId: device.userId, secret: pin });
+  if (result.outcome === 'right') return undefined;
 
-  if (verdict.outcome === 'locked' && !verdict.byThisGuess) {
-    const { minutesLeft } = verdict;
+  if (result.outcome === 'locked' && !result.byThisGuess) {
+    const { minutesLeft } = result;
     const wait = countOf(Math.ceil(minutesLeft / 60), 'hour');
     const message = `Too many wrong sign-in PINs. Reset your PIN, or try again in ${wait}.`;
     return new Refusal(423, 'sign_in_locked', message, { minutesLeft });
   }
 
-  const pinFailures = device.pinFailures + 1;
-  const userAttemptsLeft = verdict.outcome === 'wrong' ? verdict.attemptsLeft : 0;
-  const attemptsLeft = Math.min(PIN_ATTEMPTS - pinFailures, userAttemptsLeft);
-  await updateDevice(tx, device.id, attemptsLeft > 0 ? { pinFailures } : SIGNED_OUT);
-  if (attemptsLeft <= 0) return signedOut('Too many wrong PINs, so this device was signed out.');
+  const onDevice = await countOnDevice(inTx, { subject: device.id, isRight: false });
+  const attemptsLeft = Math.min(attemptsLeftAfter(result), attemptsLeftAfter(onDevice));
+  if (attemptsLeft === 0) {
+    await updateDevice(tx, device.id, SIGNED_OUT);
+    return signedOut('Too many wrong PINs, so this device was signed out.');
+  }
   const message = `Wrong sign-in PIN. ${countOf(attemptsLeft, 'attempt')} left.`;
   return refused('wrong_pin', message, { field, attemptsLeft });
 }
 
-/** `objection` judges the proof. Its refusal is thrown only after a wrong guess has been counted. */
+/** A refusal from `checkProof` is thrown only after the wrong guess has been counted. */
 async function unlock(
   deps: IdentityDeps,
   refreshToken: string,
   withOverview: boolean,
-  objection: (tx: Tx, device: DeviceRow) => Promise<Refusal | undefined>,
+  checkProof: (tx: Tx, device: DeviceRow) => Promise<Refusal | undefined>,
 ): Promise<Unlocked> {
   const { userId, tokens } = await withDevice(
     deps,
     refreshToken,
     async (tx, device, refreshCount) =>
-      (await objection(tx, device)) ?? {
+      (await checkProof(tx, device)) ?? {
         userId: device.userId,
         tokens: await openDevice(deps, tx, device, refreshCount),
       },

@@ -1,31 +1,36 @@
 import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { countOf } from '@money-transfer/core/common/words';
+import { guessCounter } from '../../identity/auth/guesses';
 import { hashSecret, secretMatches, usesOldKey } from '../../identity/auth/hashing';
 import { transact } from '../../platform/db/contention';
-import { only, statement } from '../../platform/db/statement';
+import { statement } from '../../platform/db/statement';
 import { Refusal, refused } from '../../platform/http/refusal';
 import { newId } from '../../platform/ids';
-import type { Deps, Platform } from '../../platform/platform';
+import type { Deps } from '../../platform/platform';
 import { recordAudit } from '../audit/log';
 import { actorOf, type Agent } from './agents';
 
-const MAX_TRIES = 5;
 const LOCK_MS = 15 * MINUTE_MS;
 const IDLE_MS = HOUR_MS;
 const SESSION_LIFE_MS = 12 * HOUR_MS;
 const PURPOSE = 'console';
 
-// A try is counted before it is judged, so parallel guesses cannot outrun the lockout.
-const countTry = statement<{ tries: number; forgottenAt: Date }>(`
-  INSERT INTO agent_sign_in_tries AS past (email, tries, forgotten_at) VALUES ($1, 1, $3)
-  ON CONFLICT (email) DO UPDATE SET
-    tries = CASE WHEN past.forgotten_at > $2 THEN past.tries + 1 ELSE 1 END,
-    forgotten_at =
-      CASE WHEN past.forgotten_at > $2 AND past.tries >= $4 THEN past.forgotten_at ELSE $3 END
-  RETURNING tries, forgotten_at`);
+const countGuess = guessCounter({
+  table: 'agent_sign_in_tries',
+  column: 'tries',
+  where: 'email = subject',
+  attempts: 5,
+  lockMs: LOCK_MS,
+});
 
-function lockedOut(waitMs: number): Refusal {
-  const wait = countOf(Math.ceil(waitMs / MINUTE_MS), 'minute');
+// Any address gets a row, which is forgotten once it has not been tried for as long as a lockout.
+const rememberAddress = statement(`
+  INSERT INTO agent_sign_in_tries AS past (email, tries, forgotten_at) VALUES ($1, 0, $3)
+  ON CONFLICT (email) DO UPDATE SET
+    forgotten_at = $3, tries = CASE WHEN past.forgotten_at > $2 THEN past.tries ELSE 0 END`);
+
+function lockedOut(minutesLeft: number): Refusal {
+  const wait = countOf(minutesLeft, 'minute');
   return new Refusal(423, 'locked', `Too many wrong passwords. Try again in ${wait}.`);
 }
 
@@ -55,15 +60,18 @@ async function findByPassword(
 }
 
 /** Gives the token that the agent's cookie holds. */
-export async function signIn(deps: Platform, email: string, password: string): Promise<string> {
+export async function signIn(
+  deps: Deps<'db' | 'keys' | 'clock'>,
+  email: string,
+  password: string,
+): Promise<string> {
   const { db, keys, clock } = deps;
+  const agent = await findByPassword(deps, email, password);
   const now = clock.now();
-  const { tries, forgottenAt } = only(
-    await countTry(db, email, now, after(now, LOCK_MS), MAX_TRIES),
-  );
-  const agent = tries <= MAX_TRIES && (await findByPassword(deps, email, password));
-  if (!agent) {
-    if (tries >= MAX_TRIES) throw lockedOut(forgottenAt.getTime() - now.getTime());
+  await rememberAddress(db, email, now, after(now, LOCK_MS));
+  const result = await countGuess(deps, { subject: email, isRight: agent !== undefined });
+  if (result?.outcome === 'locked') throw lockedOut(result.minutesLeft);
+  if (!agent || !result) {
     throw refused('wrong_password', 'That email address and password do not match.');
   }
 
@@ -73,7 +81,6 @@ export async function signIn(deps: Platform, email: string, password: string): P
       .insertInto('agentSessions')
       .values({ id, agentId: agent.id, lastSeen: now, createdAt: now })
       .execute();
-    await tx.deleteFrom('agentSignInTries').where('email', '=', email).execute();
     await recordAudit(tx, now, { actor: actorOf(agent), action: 'agent.sign_in', subject: email });
   });
   return keys.sign(PURPOSE, id);

@@ -14,7 +14,7 @@ declare module '../../platform/db/tables' {
     };
     agentSessions: { id: string; agentId: string; lastSeen: Date; createdAt: Date };
     /** Kept for every address that is tried, so a lockout says nothing about who is an agent. */
-    agentSignInTries: { email: string; tries: number; forgottenAt: Date };
+    agentSignInTries: { email: string; tries: number; lockedUntil: Date | null; forgottenAt: Date };
     tickets: {
       id: string;
       userId: string;
@@ -92,4 +92,8 @@ export const migrations = {
     );`,
 
   '092-ticket-history': 'CREATE INDEX tickets_history ON tickets (user_id, created_at, id);',
+
+  '110-agent-lockouts': `
+    ALTER TABLE agent_sign_in_tries ADD locked_until timestamptz;
+    UPDATE agent_sign_in_tries SET tries = 0, locked_until = forgotten_at WHERE tries >= 5;`,
 };
