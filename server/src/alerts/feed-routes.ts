@@ -28,7 +28,7 @@ const findListener = batched(async ({ db }, sessionIds: string[]) => {
   return sessionIds.map((id) => rows.get(id));
 });
 
-const limitListener = rateLimit({ name: 'feed', max: 600, windowMs: MINUTE_MS, drawSize: 20 });
+const limitListener = rateLimit({ name: 'feed', max: 600, windowMs: MINUTE_MS });
 
 async function requireListener(deps: Platform, { headers }: FastifyRequest): Promise<Listener> {
   const sessionId = readFeedToken(deps.keys, bearerOf(headers.authorization));

@@ -5,7 +5,7 @@ import type { Api } from '../../platform/http/api';
 import { Refusal, refused } from '../../platform/http/refusal';
 import { nextIdleTurn } from '../../platform/jobs/idle-turn';
 import type { Platform } from '../../platform/platform';
-import { countedUntilSql, rateLimit, type RateLimit } from '../../platform/rate-limits';
+import { rateLimit } from '../../platform/rate-limits';
 import type { DeviceRow, UserRow } from '../tables';
 import { noteActivity } from './activity';
 import { deviceLocked, isOpen, signedOut } from './devices';
@@ -26,18 +26,13 @@ declare module 'fastify' {
   }
 }
 
-type SessionRow = Session &
-  Pick<DeviceRow, 'sessionId' | 'unlocked' | 'unlockCount' | 'lastSeen'> & {
-    countedUntil: Date | null;
-  };
+type SessionRow = Session & Pick<DeviceRow, 'sessionId' | 'unlocked' | 'unlockCount' | 'lastSeen'>;
 
-const USER_RATE: RateLimit = { name: 'user', max: 1_200, windowMs: MINUTE_MS, drawSize: 40 };
-const limitUser = rateLimit(USER_RATE);
+const limitUser = rateLimit({ name: 'user', max: 1_200, windowMs: MINUTE_MS });
 
 const selectSessions = statement<SessionRow>(`
   SELECT session_id, devices.id AS device_id, user_id, unlocked, unlock_count, last_seen, phone, status,
-    (SELECT hash FROM credentials WHERE user_id = users.id AND kind = 'transaction_pin') AS pin_hash,
-    ${countedUntilSql(USER_RATE, 'user_id')} AS counted_until
+    (SELECT hash FROM credentials WHERE user_id = users.id AND kind = 'transaction_pin') AS pin_hash
   FROM devices JOIN users ON users.id = user_id
   WHERE session_id = ANY ($1::uuid[]) AND status <> 'closed'`);
 
@@ -58,7 +53,7 @@ async function authenticate(deps: Platform, accessToken: string): Promise<Sessio
   if (token.unlockCount !== row.unlockCount || token.expiresAtMs <= now.getTime()) {
     throw new Refusal(401, 'token_expired', 'Your session needs refreshing.');
   }
-  await limitUser(deps, row.userId, row.countedUntil);
+  await limitUser(deps, row.userId);
   await noteActivity(deps, row, now);
   return row;
 }

@@ -22,7 +22,7 @@ const SIGN_IN_PAGE = '/console/sign-in';
 const SignInForm = z.object({ email: z.string(), password: z.string() });
 
 const limitAddress = rateLimit({ name: 'console-sign-in', max: 30, windowMs: MINUTE_MS });
-const limitAgent = rateLimit({ name: 'console', max: 300, windowMs: MINUTE_MS, drawSize: 10 });
+const limitAgent = rateLimit({ name: 'console', max: 300, windowMs: MINUTE_MS });
 
 export const cookieOptions = ({ mode }: Deps<'mode'>): CookieSerializeOptions => ({
   path: '/console',
