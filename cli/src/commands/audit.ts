@@ -2,7 +2,7 @@ import { countOf } from '@money-transfer/core/common/words';
 import { FEATURES } from '@money-transfer/server/app/features';
 import { audit as checkBooks, type AuditReport } from '@money-transfer/server/operator/audit/audit';
 import { openDatabase, type DatabaseLocation } from '@money-transfer/server/platform/db/database';
-import { refuseNewerDatabase, stampOf } from '@money-transfer/server/platform/db/migrate';
+import { requireMigrated, stampOf } from '@money-transfer/server/platform/db/schema';
 import { pino } from 'pino';
 import { openDemoData } from '../demo/data-folder';
 import { existingDemoFolder, operatorCommand, type OperatorOptions } from '../installation';
@@ -10,8 +10,9 @@ import { existingDemoFolder, operatorCommand, type OperatorOptions } from '../in
 async function auditAt(location: DatabaseLocation): Promise<AuditReport> {
   const { db, close } = await openDatabase(location, pino(process.stderr));
   try {
-    if (!(await stampOf(db))) throw new Error('That database holds no books of ours.');
-    await refuseNewerDatabase(db, FEATURES);
+    const mode = await stampOf(db);
+    if (!mode) throw new Error('That database holds no books of ours.');
+    await requireMigrated(db, FEATURES, mode);
     const startedMs = performance.now();
     return await checkBooks(db, (step, steps, claim) => {
       const seconds = ((performance.now() - startedMs) / 1000).toFixed(1);

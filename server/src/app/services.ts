@@ -39,7 +39,7 @@ export async function openServices(
   const keys = createKeyring(settings.secretKeys, settings.retiredKeys);
   const database = await openDatabase(settings.database, log);
   try {
-    await migrate(database.db, settings.mode, features);
+    await migrate(database.db, settings.mode, features, log);
     if (settings.mode === 'production') await requireKeysInUse(database.db, keys);
   } catch (error) {
     await database.close();

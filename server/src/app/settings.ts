@@ -1,6 +1,6 @@
 import type { LevelWithSilent } from 'pino';
 import type { DatabaseLocation } from '../platform/db/database';
-import type { Mode } from '../platform/db/migrate';
+import type { Mode } from '../platform/db/schema';
 import type { PartnerSettings } from '../platform/partners/client';
 
 export interface Settings extends PartnerSettings {

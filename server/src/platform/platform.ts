@@ -3,7 +3,7 @@ import type { Clock } from '@money-transfer/core/common/time';
 import type { Logger } from 'pino';
 import type { Db } from './db/database';
 import type { Listen } from './db/driver';
-import type { Mode } from './db/migrate';
+import type { Mode } from './db/schema';
 import type { Keyring } from './keyring';
 import type { PartnerClient } from './partners/client';
 

@@ -22,8 +22,8 @@ export const migrations = {
 
   // Without it, History reads every failure to find one type's. Only a failure writes to it.
   '090-failures-by-type': `
-    CREATE INDEX transactions_failed_by_type ON transactions (user_id, type, created_at, id)
-      WHERE status IN ('failed', 'reversed');`,
+    CREATE INDEX CONCURRENTLY transactions_failed_by_type
+      ON transactions (user_id, type, created_at, id) WHERE status IN ('failed', 'reversed');`,
 
   // Pages that are not summarised are read by every search, and a vacuum may be weeks away.
   '091-summarise-days': `

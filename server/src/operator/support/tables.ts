@@ -91,7 +91,8 @@ export const migrations = {
       UNIQUE (ticket_id, reference)
     );`,
 
-  '092-ticket-history': 'CREATE INDEX tickets_history ON tickets (user_id, created_at, id);',
+  '092-ticket-history':
+    'CREATE INDEX CONCURRENTLY tickets_history ON tickets (user_id, created_at, id);',
 
   '110-agent-lockouts': `
     ALTER TABLE agent_sign_in_tries ADD locked_until timestamptz;

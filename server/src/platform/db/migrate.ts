@@ -1,59 +1,97 @@
-import { Migrator, sql, type Migration } from 'kysely';
+// Migrations run beside live payments, so none may keep a table that payments use for long.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+import { isContention } from './contention';
 import type { Db } from './database';
+import { readHistory, refuseStrangers, scriptsOf, type Migrating, type Mode } from './schema';
+import { only } from './statement';
 
-export type Mode = 'demo' | 'production';
+/** Payments queue behind a migration that waits for a lock, so it soon steps aside. */
+const LOCK_WAIT_MS = 150;
+const PAUSE_MS = 350;
+const GIVE_UP_MS = 30 * MINUTE_MS;
 
-interface Feature {
-  migrations?: Record<string, string>;
-}
+const TURN = sql`hashtext('money-transfer migrations')`;
+const ONLINE = /^\s*(?:CREATE (?:UNIQUE )?INDEX CONCURRENTLY (\w+)|DROP INDEX CONCURRENTLY)/;
 
-const stampWith = (mode: Mode): string => `
-  CREATE TABLE installation (mode text NOT NULL CHECK (mode IN ('demo', 'production')));
-  INSERT INTO installation VALUES ('${mode}');`;
+const record = (db: Db, name: string): Promise<unknown> =>
+  sql`INSERT INTO kysely_migration VALUES (${name}, ${new Date().toISOString()})`.execute(db);
 
-const STAMP_MIGRATION = '000-installation';
+const runInOneCommit = (session: Db, name: string, script: string): Promise<void> =>
+  session.transaction().execute(async (tx) => {
+    await sql.raw(`SET LOCAL lock_timeout = ${LOCK_WAIT_MS}`).execute(tx);
+    await sql.raw(script).execute(tx);
+    await record(tx, name);
+  });
 
-/** What this database was made for. An empty one has no stamp. */
-export async function stampOf(db: Db): Promise<string | undefined> {
-  const { rows } = await sql`SELECT FROM pg_tables WHERE tablename = 'installation'`.execute(db);
-  if (rows.length === 0) return undefined;
-  return (await db.selectFrom('installation').select('mode').executeTakeFirstOrThrow()).mode;
-}
-
-export async function refuseNewerDatabase(db: Db, features: Feature[]): Promise<void> {
-  const known = [STAMP_MIGRATION, ...features.flatMap((f) => Object.keys(f.migrations ?? {}))];
-  const applied = await sql<{ name: string }>`SELECT name FROM kysely_migration`.execute(db);
-  const unknown = applied.rows.find(({ name }) => !known.includes(name));
-  if (unknown) {
-    throw new Error(`This database is newer than this release (${unknown.name}). Upgrade first.`);
-  }
-}
-
-async function refuseStrangers(db: Db, mode: Mode, features: Feature[]): Promise<void> {
-  const stamp = await stampOf(db);
-  if (!stamp) return;
-  if (stamp !== mode) {
-    throw new Error(`This is a ${stamp} database, so it cannot be opened for ${mode}.`);
-  }
-  await refuseNewerDatabase(db, features);
-}
-
-/** Runs what is missing in one transaction, under a lock, so nodes may start together. */
-export async function migrate(db: Db, mode: Mode, features: Feature[]): Promise<void> {
-  const scripts = [{ [STAMP_MIGRATION]: stampWith(mode) }, ...features.map((f) => f.migrations)];
-  const migrations = Object.fromEntries(
-    scripts
-      .flatMap((byName) => Object.entries(byName ?? {}))
-      .map(([name, text]): [string, Migration] => [
-        name,
-        { up: async (tx) => void (await sql.raw(text).execute(tx)) },
-      ]),
+/** An interrupted run leaves its index invalid, or whole but unrecorded. */
+async function runOnline(session: Db, name: string, script: string): Promise<void> {
+  const index = ONLINE.exec(script)?.[1];
+  const { rows } = await sql<{ valid: boolean }>`
+    SELECT indisvalid AS valid FROM pg_index WHERE indexrelid = to_regclass(${index})`.execute(
+    session,
   );
-
-  await refuseStrangers(db, mode, features);
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
-  // A node of the other mode may have stamped it while this one waited for the lock.
-  await refuseStrangers(db, mode, features);
+  const [found] = rows;
+  if (found && !found.valid) await sql.raw(`DROP INDEX CONCURRENTLY ${index}`).execute(session);
+  if (!found?.valid) await sql.raw(script).execute(session);
+  await record(session, name);
 }
+
+async function run(session: Db, name: string, script: string, log: Logger): Promise<void> {
+  const deadlineMs = performance.now() + GIVE_UP_MS;
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await (ONLINE.test(script) ? runOnline : runInOneCommit)(session, name, script);
+    } catch (error) {
+      if (!isContention(error) || performance.now() > deadlineMs) {
+        throw new Error(`Migration ${name} failed: ${(error as Error).message}`, { cause: error });
+      }
+      if (tries % 20 === 0) log.warn({ migration: name }, 'migration waits for a busy table');
+      await sleep(PAUSE_MS);
+    }
+  }
+}
+
+/** Asks again and again, since an online index would wait for a query that waited for the lock. */
+async function takeTurn(session: Db): Promise<void> {
+  const attempt = sql<{ taken: boolean }>`SELECT pg_try_advisory_lock(${TURN}) AS taken`;
+  while (!only((await attempt.execute(session)).rows).taken) await sleep(PAUSE_MS);
+}
+
+/**
+ * Runs what is missing, one process at a time, and gives the names. Each migration is one commit,
+ * so an interrupted run goes on from where it was. The exception is a migration that is a single
+ * `CREATE INDEX CONCURRENTLY` or `DROP INDEX CONCURRENTLY IF EXISTS`, which blocks no writer.
+ */
+export const migrate = (
+  db: Db,
+  mode: Mode,
+  features: Migrating[],
+  log: Logger,
+): Promise<string[]> =>
+  db.connection().execute(async (session) => {
+    await takeTurn(session);
+    try {
+      await refuseStrangers(session, features, mode);
+      // An online index waits out every older transaction, and nobody queues behind it.
+      await sql
+        .raw(
+          `SET lock_timeout = ${GIVE_UP_MS};
+           CREATE TABLE IF NOT EXISTS kysely_migration (
+             name varchar(255) PRIMARY KEY, "timestamp" varchar(255) NOT NULL
+           )`,
+        )
+        .execute(session);
+      const done = await readHistory(session);
+      const missing = scriptsOf(features, mode).filter(([name]) => !done.includes(name));
+      for (const [name, script] of missing) {
+        log.info({ migration: name }, 'migrating');
+        await run(session, name, script, log);
+      }
+      return missing.map(([name]) => name);
+    } finally {
+      await sql`RESET lock_timeout; SELECT pg_advisory_unlock(${TURN})`.execute(session);
+    }
+  });
