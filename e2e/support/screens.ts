@@ -129,3 +129,10 @@ export async function openApp(page: Page, user: TestUser): Promise<void> {
   await page.goto('/app/');
   await unlock(page, user);
 }
+
+/** Presses a copy button, and returns what it put on the clipboard. */
+export async function copied(page: Page, label: string): Promise<string> {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, `Copy ${label}`).click();
+  return page.evaluate(() => navigator.clipboard.readText());
+}

@@ -25,6 +25,7 @@ export const TOURIST = {
 export async function atRest(page: Page): Promise<void> {
   await page.evaluate(async () => {
     await document.fonts.ready;
+    await Promise.allSettled(Array.from(document.images, (image) => image.decode()));
     for (let frame = 0; frame < 4; frame += 1) await new Promise(requestAnimationFrame);
   });
 }

@@ -1,33 +1,34 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../theme/metrics';
-import type { Tone } from '../../theme/palette';
+import { View } from 'react-native';
+import type { DrawingName } from '../../theme/drawings';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { themedStyles } from '../../theme/useTheme';
 import { Button } from '../basics/Button';
-import type { IconName } from '../basics/Icon';
-import { IconBadge } from '../basics/IconBadge';
+import { Drawing } from '../basics/Drawing';
 import { Stack } from '../layout/Stack';
 import { Text } from '../basics/Text';
 
 interface EmptyStateProps {
-  icon: IconName;
+  drawing: DrawingName;
   title: string;
   message?: string;
-  tone?: Tone;
   action?: { label: string; onPress: () => unknown };
   children?: ReactNode;
 }
 
 export function EmptyState({
-  icon,
+  drawing,
   title,
   message,
-  tone,
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
   return (
     <Stack gap="md" style={styles.state}>
-      <IconBadge icon={icon} tone={tone} size={56} />
+      <View style={styles.moon}>
+        <Drawing name={drawing} size={112} />
+      </View>
       <Stack gap="xs" style={styles.words}>
         <Text variant="button" align="center">
           {title}
@@ -44,8 +45,17 @@ export function EmptyState({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colours }) => ({
+  moon: {
+    width: 100,
+    height: 100,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACE.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: colours.tint,
+  },
   state: { alignItems: 'center', paddingVertical: SPACE.xl, paddingHorizontal: SPACE.lg },
   words: { maxWidth: 320 },
   action: { paddingHorizontal: SPACE.xl },
-});
+}));

@@ -10,8 +10,7 @@ export function ErrorState({
 }): ReactElement {
   return (
     <EmptyState
-      icon="alert-circle"
-      tone="negative"
+      drawing="kite"
       title="This did not load"
       message={message}
       action={{ label: 'Try again', onPress: onRetry }}

@@ -16,7 +16,7 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>): Re
   if (!online) {
     return (
       <EmptyState
-        icon="wifi-off"
+        drawing="kite"
         title="No connection"
         message="This will load when you are back online."
       />

@@ -15,7 +15,6 @@ export function NetworkChoice({ networks, value, onChange }: NetworkChoiceProps)
       {networks.map((network) => (
         <ProviderTile
           key={network}
-          provider={network}
           name={NETWORK_NAMES[network]}
           chosen={network === value}
           onPress={() => onChange(network)}

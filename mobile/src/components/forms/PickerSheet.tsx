@@ -60,7 +60,7 @@ export function PickerSheet<Value extends string>({
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.padded}
             ListEmptyComponent={
-              <EmptyState icon="search" title="Nothing matches" message="Try fewer letters." />
+              <EmptyState drawing="lens" title="Nothing matches" message="Try fewer letters." />
             }
           />
         </>

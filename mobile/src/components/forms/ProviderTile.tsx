@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../theme/metrics';
-import { providerSwatch } from '../../theme/swatches';
+import { markOf } from '../../theme/swatches';
 import { useRoom } from '../../theme/useRoom';
 import { themedStyles } from '../../theme/useTheme';
 import { Icon } from '../basics/Icon';
@@ -9,8 +9,6 @@ import { Tap } from '../basics/Tap';
 import { Text } from '../basics/Text';
 
 interface ProviderTileProps {
-  /** Such as `mtn` or `dstv`. It decides the colour. */
-  provider: string;
   name: string;
   /** Given, the tile is one choice of several; left out, it is a button. */
   chosen?: boolean;
@@ -18,10 +16,10 @@ interface ProviderTileProps {
 }
 
 /** A network, biller or brand. Lay these out with `<Grid role="radiogroup">`. */
-export function ProviderTile({ provider, name, chosen, onPress }: ProviderTileProps): ReactElement {
+export function ProviderTile({ name, chosen, onPress }: ProviderTileProps): ReactElement {
   const styles = useStyles();
   const { cramped } = useRoom();
-  const { fill, ink } = providerSwatch(provider);
+  const { fill, ink } = markOf(name);
   return (
     <Tap
       role={chosen === undefined ? 'button' : 'radio'}

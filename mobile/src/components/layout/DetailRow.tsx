@@ -13,6 +13,14 @@ export interface DetailRowProps {
   strong?: boolean;
 }
 
+const ID_END_LENGTH = 6;
+
+/** An id keeps to one line by losing its middle. Its button still copies all of it. */
+const shortened = (id: string): string =>
+  id.length > 3 * ID_END_LENGTH && !id.includes(' ')
+    ? `${id.slice(0, ID_END_LENGTH + 2)}…${id.slice(-ID_END_LENGTH)}`
+    : id;
+
 export function DetailRow({ label, value, copy, strong }: DetailRowProps): ReactElement {
   const { cramped } = useRoom();
   return (
@@ -22,7 +30,7 @@ export function DetailRow({ label, value, copy, strong }: DetailRowProps): React
           {label}
         </Text>
         <Text weight={strong ? 700 : 500} style={!cramped && styles.value}>
-          {value}
+          {copy === value ? shortened(value) : value}
         </Text>
       </View>
       {copy !== undefined && (

@@ -1,6 +1,6 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
-import { useEntrance } from '../../hooks/common/useEntrance';
+import { useEntrance } from '../../hooks/common/motion';
 import { useTheme } from '../../theme/useTheme';
 import { NoticeHost } from '../feedback/NoticeHost';
 import { TextScaleLimitContext } from './Pinned';

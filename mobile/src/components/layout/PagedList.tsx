@@ -19,7 +19,7 @@ interface ListEndProps {
   loadMore: () => void;
 }
 
-interface PagedListProps<Row> extends ListEndProps, FlashListProps<Row> {
+export interface PagedListProps<Row> extends ListEndProps, FlashListProps<Row> {
   refresh: () => Promise<unknown>;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useEntrance } from '../../hooks/common/useEntrance';
+import { useEntrance } from '../../hooks/common/motion';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, WIDE_GUTTER } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 import { FormScroll } from './FormScroll';

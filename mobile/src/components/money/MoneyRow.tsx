@@ -1,57 +1,75 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme/metrics';
-import type { Tone } from '../../theme/palette';
+import type { ColourName } from '../../theme/palette';
 import { useRoom } from '../../theme/useRoom';
-import type { IconName } from '../basics/Icon';
-import { IconBadge } from '../basics/IconBadge';
+import { Mark, type MarkProps } from '../basics/Mark';
 import { Tap } from '../basics/Tap';
 import { Text } from '../basics/Text';
 
 interface MoneyRowProps {
   spoken: string;
-  icon: IconName;
-  tone: Tone;
+  mark: MarkProps;
   title: string;
-  /** A line between the title and the time. */
-  note?: ReactNode;
-  moment: string;
+  amount: string;
+  amountColour?: ColourName;
+  /** For money that never moved. */
+  struck?: boolean;
+  /** What happened and when, beneath the title. */
+  facts: (string | undefined)[];
+  /** Beneath the amount, for what did not simply succeed. */
+  pill?: ReactNode;
+  /** A last line, in the negative colour. */
+  problem?: string;
   onPress: () => void;
-  /** The amount, and any status. They move beneath the words when text is large. */
-  children: ReactNode;
 }
 
+/** Who and how much, over what and when. Large text stacks them. */
 export function MoneyRow(props: MoneyRowProps): ReactElement {
-  const { spoken, icon, tone, title, note, moment, onPress, children } = props;
+  const { spoken, mark, title, amount, amountColour, struck, facts, pill, problem } = props;
   const { roomy, cramped } = useRoom();
+  const line = cramped ? styles.stacked : styles.line;
+  const fill = !cramped && styles.fill;
   return (
-    <Tap aria-label={spoken} onPress={onPress} style={cramped ? styles.stacked : styles.row}>
-      {roomy && <IconBadge icon={icon} tone={tone} />}
-      <View style={[styles.words, !cramped && styles.fill]}>
-        <Text variant="label" numberOfLines={cramped ? 3 : 2}>
-          {title}
-        </Text>
-        {note}
-        <Text variant="caption" colour="muted">
-          {moment}
-        </Text>
+    <Tap aria-label={spoken} onPress={props.onPress} style={styles.row}>
+      {!cramped && <Mark {...mark} size={roomy ? 40 : 32} />}
+      <View style={styles.words}>
+        <View style={line}>
+          <Text variant="label" numberOfLines={cramped ? 3 : 2} style={fill}>
+            {title}
+          </Text>
+          <Text weight={600} colour={amountColour} style={struck && styles.struck}>
+            {amount}
+          </Text>
+        </View>
+        <View style={line}>
+          <Text variant="caption" colour="muted" style={[fill, styles.facts]}>
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+          {pill}
+        </View>
+        {!!problem && (
+          <Text variant="caption" colour="negative">
+            {problem}
+          </Text>
+        )}
       </View>
-      <View style={cramped ? styles.figuresBeneath : styles.figures}>{children}</View>
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 72,
+    minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    paddingVertical: SPACE.md,
+    paddingVertical: 10,
   },
-  stacked: { gap: SPACE.xs, paddingVertical: SPACE.md },
-  words: { gap: 2 },
+  words: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
+  stacked: { alignItems: 'flex-start' },
   fill: { flex: 1 },
-  figures: { alignItems: 'flex-end', gap: SPACE.xs },
-  figuresBeneath: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  facts: { paddingVertical: 2 },
+  struck: { textDecorationLine: 'line-through' },
 });

@@ -7,7 +7,7 @@ export function NoTransactions(): ReactElement {
   const wallet = useOverview().data?.wallet;
   return (
     <EmptyState
-      icon="download"
+      drawing="calabash"
       title="Fund your wallet to get started"
       message={
         wallet?.virtualAccountNumber

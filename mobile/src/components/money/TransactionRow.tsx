@@ -1,67 +1,45 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { cardLabel, signedAmount, transactionTitle } from '@money-transfer/core/money/receipt';
-import {
-  shownStatus,
-  STATUS_LABELS,
-  type TransactionType,
-} from '@money-transfer/core/money/transaction';
+import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import { memo, type ReactElement } from 'react';
+import type { NumberBook } from '../../hooks/topups/useNumberBook';
 import { goTo } from '../../navigation/routes';
-import type { IconName } from '../basics/Icon';
 import { MoneyRow } from './MoneyRow';
+import { partyOf } from './party';
 import { StatusPill } from './StatusPill';
-import { Text } from '../basics/Text';
 
-export const TYPE_ICONS: Record<TransactionType, IconName> = {
-  credit: 'arrow-down-left',
-  transfer: 'send',
-  airtime: 'phone',
-  data: 'wifi',
-  cable: 'tv',
-  electricity: 'zap',
-  swap: 'repeat',
-  giftcard: 'gift',
-  card_fund: 'credit-card',
-  card_create: 'credit-card',
-  card_spend: 'shopping-bag',
-  card_refund: 'rotate-ccw',
-  reversal: 'rotate-ccw',
-  fee: 'percent',
-};
+interface TransactionRowProps {
+  transaction: Transaction;
+  /** From the list, which reads it once for all its rows. */
+  book: NumberBook;
+  /** The time of day or, where no heading gives it, the day. */
+  when: string;
+}
 
 export const TransactionRow = memo(function TransactionRow({
   transaction,
-}: {
-  transaction: Transaction;
-}): ReactElement {
-  const { id, type, direction, createdAt } = transaction;
+  book,
+  when,
+}: TransactionRowProps): ReactElement {
+  const { id, type, direction, detail, createdAt } = transaction;
+  const { name, what, mark } = partyOf(transaction, book);
   const status = shownStatus(transaction);
-  const title = transactionTitle(transaction);
   const amount = signedAmount(transaction);
-  const moment = formatMoment(createdAt);
-  const card = cardLabel(transaction);
-  const isGain = direction === 'in' && status === 'successful';
+  const title = transactionTitle(transaction);
+  const savedName = !title.includes(name) && name;
+  const spoken = [title, amount, STATUS_LABELS[status], savedName, cardLabel(transaction)];
+  const onCard = type === 'card_spend' && detail.cardLast4;
   return (
     <MoneyRow
-      spoken={[title, amount, STATUS_LABELS[status], card, moment].filter(Boolean).join(', ')}
-      icon={TYPE_ICONS[type]}
-      tone={isGain ? 'positive' : 'brand'}
-      title={title}
-      note={
-        !!card && (
-          <Text variant="caption" colour="brand" numberOfLines={1}>
-            {card}
-          </Text>
-        )
-      }
-      moment={moment}
+      spoken={[...spoken, formatMoment(createdAt)].filter(Boolean).join(', ')}
+      mark={mark}
+      title={name}
+      amount={amount}
+      amountColour={direction === 'in' && status === 'successful' ? 'positive' : 'text'}
+      facts={[onCard ? `Card •••• ${onCard}` : what, when]}
+      pill={status !== 'successful' && <StatusPill status={status} />}
       onPress={() => goTo('Receipt', { id, preview: transaction })}
-    >
-      <Text weight={600} colour={isGain ? 'positive' : 'text'}>
-        {amount}
-      </Text>
-      <StatusPill status={status} />
-    </MoneyRow>
+    />
   );
 });

@@ -29,12 +29,11 @@ const fits = (filter: InboxFilter) => (alert: Alert) =>
   filter === 'unread' ? !alert.read : alert.category === filter;
 
 function Empty({ filter }: { filter: InboxFilter | undefined }): ReactElement {
-  if (filter === 'unread')
-    return <EmptyState icon="check" tone="positive" title="You have read everything" />;
-  if (filter) return <EmptyState icon="filter" title="No alerts of this kind" />;
+  if (filter === 'unread') return <EmptyState drawing="drum" title="You have read everything" />;
+  if (filter) return <EmptyState drawing="lens" title="No alerts of this kind" />;
   return (
     <EmptyState
-      icon="bell"
+      drawing="drum"
       title="No alerts yet"
       message="Every payment in or out of your wallet will show here the moment it happens."
     />

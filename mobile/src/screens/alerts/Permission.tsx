@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { Callout } from '../../components/feedback/Callout';
-import { IconBadge } from '../../components/basics/IconBadge';
+import { Drawing } from '../../components/basics/Drawing';
 import { notify } from '../../components/feedback/notices';
 import { Panel } from '../../components/layout/Panel';
 import { Stack } from '../../components/layout/Stack';
@@ -29,7 +29,7 @@ function Explainer({ onDismiss }: { onDismiss?: () => void }): ReactElement {
   return (
     <Panel>
       <Stack row gap="md" style={styles.top}>
-        {!cramped && <IconBadge icon="bell" />}
+        {!cramped && <Drawing name="drum" size={56} />}
         <Stack gap="xs" style={styles.fill}>
           <Text role="heading" aria-level={2} variant="label" weight={600}>
             Know the moment money moves

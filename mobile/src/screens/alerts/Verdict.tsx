@@ -3,10 +3,10 @@ import { formatNaira } from '@money-transfer/core/money/naira';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { formatClock, formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { DetailRows } from '../../components/layout/DetailRows';
-import { EmptyState } from '../../components/feedback/EmptyState';
+import { Seal } from '../../components/feedback/Seal';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
 import { TransactionRows } from '../../components/money/TransactionRows';
@@ -15,11 +15,18 @@ import { verdictWords } from './verdict-words';
 
 export function Verdict({ result }: { result: CheckResult }): ReactElement {
   const { transaction, similar, checkedAt } = result;
+  const { seal, title, message } = verdictWords(result);
   return (
     <Stack gap="md">
-      <View role="status">
-        <EmptyState {...verdictWords(result)} />
-      </View>
+      <Stack gap="xs" role="status" style={styles.verdict}>
+        <Seal kind={seal} />
+        <Text variant="title" align="center">
+          {title}
+        </Text>
+        <Text colour="muted" align="center">
+          {message}
+        </Text>
+      </Stack>
       {transaction && (
         <>
           <DetailRows
@@ -47,3 +54,5 @@ export function Verdict({ result }: { result: CheckResult }): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ verdict: { alignItems: 'center' } });

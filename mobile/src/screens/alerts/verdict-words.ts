@@ -3,12 +3,10 @@ import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { HOUR_MS } from '@money-transfer/core/common/time';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
-import type { IconName } from '../../components/basics/Icon';
-import type { Tone } from '../../theme/palette';
+import type { SealKind } from '../../components/feedback/Seal';
 
 export interface VerdictWords {
-  tone: Tone;
-  icon: IconName;
+  seal: SealKind;
   title: string;
   message: string;
 }
@@ -35,27 +33,25 @@ export function verdictWords({
       similar.length > 0
         ? `Nothing in your wallet has this reference. You did receive ${claimed} in the last day, so compare the sender and time below.`
         : HOLD_ON;
-    return { tone: 'negative', icon: 'x-circle', title: NOT_FOUND, message };
+    return { seal: 'failed', title: NOT_FOUND, message };
   }
 
   const real = formatNairaShort(transaction.amountKobo);
   if (verdict === 'not_received') {
     return {
-      tone: 'negative',
-      icon: 'x-circle',
+      seal: 'failed',
       title: NOT_FOUND,
       message: `${whyNotReceived(transaction)} ${HOLD_ON}`,
     };
   }
   if (verdict === 'altered') {
     const message = `The reference is real, but the message says ${claimed} and you received ${real}.`;
-    return { tone: 'negative', icon: 'alert-triangle', title: 'The amount was altered', message };
+    return { seal: 'failed', title: 'The amount was altered', message };
   }
   if (transaction.type !== 'credit' || transaction.detail.cardId) {
     const message = 'It came from a refund, a swap or your own card. Nobody sent it to you.';
     return {
-      tone: 'waiting',
-      icon: 'alert-triangle',
+      seal: 'mixed',
       title: `This ${real} is your own money`,
       message,
     };
@@ -63,9 +59,9 @@ export function verdictWords({
   // A true message from an earlier sale is the easiest fake of all.
   if (Date.parse(checkedAt) - Date.parse(transaction.createdAt) > HOUR_MS) {
     const message = `It arrived on ${formatMoment(transaction.createdAt)}. If you are waiting for a new payment, this is not it.`;
-    return { tone: 'waiting', icon: 'clock', title: `You received ${real}, but earlier`, message };
+    return { seal: 'mixed', title: `You received ${real}, but earlier`, message };
   }
   const message =
     'Your wallet’s own records confirm it. Make sure the sender and time are the ones you expect.';
-  return { tone: 'positive', icon: 'check-circle', title: `You received ${real}`, message };
+  return { seal: 'successful', title: `You received ${real}`, message };
 }

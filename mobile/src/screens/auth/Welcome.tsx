@@ -1,26 +1,28 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/basics/Button';
-import type { IconName } from '../../components/basics/Icon';
-import { IconBadge } from '../../components/basics/IconBadge';
+import { Drawing } from '../../components/basics/Drawing';
 import { ListRow } from '../../components/layout/ListRow';
 import { Page } from '../../components/layout/Page';
-import { RipplePattern } from '../../components/basics/RipplePattern';
 import { Text } from '../../components/basics/Text';
 import { Wordmark } from '../../components/basics/Wordmark';
-import { RADIUS, SPACE } from '../../theme/metrics';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import type { DrawingName } from '../../theme/drawings';
+import { RADIUS, SPACE, WIDE_GUTTER } from '../../theme/metrics';
+import { themedStyles } from '../../theme/useTheme';
 import type { SignedOutProps } from './routes';
 
-const PROMISES: { icon: IconName; title: string; subtitle: string }[] = [
-  { icon: 'send', title: 'Send to any bank', subtitle: 'See the name before you pay.' },
-  { icon: 'zap', title: 'Airtime, data and bills', subtitle: 'A failed payment refunds itself.' },
-  { icon: 'bell', title: 'An alert for every kobo', subtitle: 'In the app, or by SMS.' },
+const PROMISES: { drawing: DrawingName; title: string; subtitle: string }[] = [
+  { drawing: 'send', title: 'Send to any bank', subtitle: 'See the name before you pay.' },
+  {
+    drawing: 'airtime',
+    title: 'Airtime, data and bills',
+    subtitle: 'A failed payment refunds itself.',
+  },
+  { drawing: 'drum', title: 'An alert for every kobo', subtitle: 'In the app, or by SMS.' },
 ];
 
 export function Welcome({ navigation }: SignedOutProps<'Welcome'>): ReactElement {
   const styles = useStyles();
-  const { colours } = useTheme();
   const footer = (
     <>
       <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
@@ -31,15 +33,20 @@ export function Welcome({ navigation }: SignedOutProps<'Welcome'>): ReactElement
     <Page wide header={null} footer={footer}>
       <Wordmark />
       <View style={styles.hero}>
-        <RipplePattern ink={colours.heroPattern} />
-        <Text role="heading" variant="amount" colour="onHero">
-          Your naira, where you can see it.
-        </Text>
-        <Text colour="onHeroMuted">A wallet with its own account number.</Text>
+        <View style={styles.window}>
+          <Drawing name="welcome" style={styles.cloth} />
+        </View>
+        <View style={styles.words}>
+          {' '}
+          <Text role="heading" variant="amount" colour="onHero">
+            Your naira, where you can see it.
+          </Text>
+          <Text colour="onHeroMuted">A wallet with its own account number.</Text>
+        </View>
       </View>
       <View>
-        {PROMISES.map(({ icon, ...words }) => (
-          <ListRow key={icon} leading={<IconBadge icon={icon} />} {...words} />
+        {PROMISES.map(({ drawing, ...words }) => (
+          <ListRow key={drawing} leading={<Drawing name={drawing} size={40} />} {...words} />
         ))}
       </View>
     </Page>
@@ -49,11 +56,11 @@ export function Welcome({ navigation }: SignedOutProps<'Welcome'>): ReactElement
 const useStyles = themedStyles(({ colours }) => ({
   hero: {
     flexGrow: 1,
-    justifyContent: 'flex-end',
-    gap: SPACE.sm,
-    padding: SPACE.xl,
     borderRadius: RADIUS.sheet,
     backgroundColor: colours.hero,
     overflow: 'hidden',
   },
+  window: { flexGrow: 1, minHeight: 72 },
+  cloth: { position: 'absolute', width: '100%', height: '100%' },
+  words: { gap: SPACE.sm, padding: WIDE_GUTTER },
 }));

@@ -19,7 +19,6 @@ export function GiftBrands(): ReactElement {
               {list.map(({ id, name }) => (
                 <ProviderTile
                   key={id}
-                  provider={id}
                   name={name}
                   onPress={() => goTo('GiftDenominations', { brandId: id })}
                 />

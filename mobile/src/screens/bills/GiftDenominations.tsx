@@ -31,7 +31,7 @@ export function GiftDenominations({
     return (
       <Page title="Gift cards">
         <EmptyState
-          icon="gift"
+          drawing="stall"
           title="This brand is no longer on sale"
           action={{ label: 'Choose another', onPress: () => navigation.goBack() }}
         />

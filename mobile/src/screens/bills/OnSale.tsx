@@ -18,7 +18,7 @@ export function OnSale({ providers, children }: OnSaleProps): ReactElement {
           children(list)
         ) : (
           <EmptyState
-            icon="inbox"
+            drawing="stall"
             title="Nothing is on sale right now"
             message="Our partner has paused this service."
             action={{ label: 'Check again', onPress: providers.refetch }}

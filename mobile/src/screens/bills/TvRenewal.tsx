@@ -77,7 +77,6 @@ export function TvRenewal(): ReactElement {
                 {list.map(({ id, name }) => (
                   <ProviderTile
                     key={id}
-                    provider={id}
                     name={name}
                     chosen={id === providerId}
                     onPress={() => setProviderId(id)}

@@ -7,6 +7,7 @@ import { Panel } from '../../components/layout/Panel';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Sheet } from '../../components/layout/Sheet';
 import { useCardActivity, useCardPart } from '../../hooks/cards/useCards';
+import { useToday } from '../../hooks/common/useToday';
 import { goTo } from '../../navigation/routes';
 import { EventRow, type CardEvent } from './EventRow';
 import { activityEvent, holdEvent } from './events';
@@ -16,6 +17,7 @@ import type { CardProps } from './WithCard';
 export function ActivityList({ card, moves }: CardProps & { moves: CardMoves }): ReactElement {
   const holds = useCardPart(card.id, 'holds');
   const activity = useCardActivity(card.id);
+  const today = useToday();
   const [shown, setShown] = useState<CardEvent>();
   const remedy = shown?.decline && remedyFor(card, shown.decline, moves);
 
@@ -28,7 +30,7 @@ export function ActivityList({ card, moves }: CardProps & { moves: CardMoves }):
         <>
           <Panel ruled>
             {[...(holds.data ?? []).map(holdEvent), ...items.map(activityEvent)].map((event) => (
-              <EventRow key={event.key} event={event} onPress={() => open(event)} />
+              <EventRow key={event.key} event={event} today={today} onPress={() => open(event)} />
             ))}
           </Panel>
           <OlderButton label="Show older" query={activity} />

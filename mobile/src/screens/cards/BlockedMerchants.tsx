@@ -3,6 +3,7 @@ import { includesMerchant } from '@money-transfer/core/cards/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../components/basics/Button';
 import { FormField } from '../../components/forms/FormField';
+import { Mark } from '../../components/basics/Mark';
 import { ListRow } from '../../components/layout/ListRow';
 import { Page } from '../../components/layout/Page';
 import { Panel } from '../../components/layout/Panel';
@@ -40,6 +41,7 @@ export function BlockedMerchants({ card }: CardProps): ReactElement {
           {merchants.map((name) => (
             <ListRow
               key={name}
+              leading={<Mark name={name} />}
               title={name}
               action={
                 <Button

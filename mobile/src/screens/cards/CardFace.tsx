@@ -5,11 +5,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HIDDEN_BALANCE } from '../../components/money/BalanceLine';
 import { Icon, type IconName } from '../../components/basics/Icon';
-import { RipplePattern } from '../../components/basics/RipplePattern';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
-import { CARD_FACES, FACE_PILL_FILL, FACE_RATIO, FROZEN_FACE } from '../../theme/card-faces';
-import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
+import { CARD_FACES, FACE_PILL_FILL, FACE_RATIO } from '../../theme/card-faces';
+import { fitted, GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
+import { useRoom } from '../../theme/useRoom';
+import { BRIGHT_SHARE, Cloth } from './Cloth';
 
 interface CardFaceProps {
   name: string;
@@ -25,11 +26,17 @@ interface CardFaceProps {
 
 export function CardFace(props: CardFaceProps): ReactElement {
   const { name, colour, amount, caption, status, frozen, last4 = '••••', brand } = props;
-  const { fill, pattern } = frozen ? FROZEN_FACE : CARD_FACES[colour];
+  const { cramped } = useRoom();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  const side = width / FACE_RATIO;
+  const frame = {
+    minHeight: side,
+    paddingRight: SPACE.md + (cramped ? 0 : side * BRIGHT_SHARE),
+    backgroundColor: CARD_FACES[colour].fill,
+  };
   return (
-    <View style={[styles.face, { backgroundColor: fill, minHeight: width / FACE_RATIO }]}>
-      <RipplePattern ink={pattern} />
+    <View style={[styles.face, frame]}>
+      <Cloth colour={colour} frozen={frozen} side={side} quiet={cramped} />
       <Stack row gap="sm" style={styles.ends}>
         <Stack row gap="xs" style={styles.pill}>
           {status.icon && <Icon name={status.icon} size={12} colour="onHero" />}
@@ -55,20 +62,20 @@ export function CardFace(props: CardFaceProps): ReactElement {
           {caption}
         </Text>
       </View>
-      <Stack row gap="md" style={styles.ends}>
-        <Text
-          variant="label"
-          colour="onHero"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.name}
-        >
+      <View>
+        <Text variant="label" colour="onHero" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {name}
         </Text>
-        <Text variant="button" weight={500} colour="onHero" maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="button"
+          weight={500}
+          colour="onHero"
+          maxFontSizeMultiplier={1.3}
+          style={styles.digits}
+        >
           •••• {last4}
         </Text>
-      </Stack>
+      </View>
     </View>
   );
 }
@@ -103,8 +110,8 @@ export function IssuedFace({
 const styles = StyleSheet.create({
   face: {
     justifyContent: 'space-between',
-    gap: SPACE.md,
-    padding: 20,
+    gap: SPACE.sm,
+    padding: fitted(20),
     overflow: 'hidden',
     borderRadius: RADIUS.dialog,
   },
@@ -117,5 +124,5 @@ const styles = StyleSheet.create({
     backgroundColor: FACE_PILL_FILL,
   },
   shrinking: { flexShrink: 1 },
-  name: { flex: 1 },
+  digits: { letterSpacing: 2 },
 });

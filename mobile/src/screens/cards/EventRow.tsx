@@ -2,15 +2,16 @@ import type { Decline } from '@money-transfer/core/cards/api';
 import type { ReceiptRow } from '@money-transfer/core/money/receipt';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { IconName } from '../../components/basics/Icon';
 import { MoneyRow } from '../../components/money/MoneyRow';
-import { Text } from '../../components/basics/Text';
+import { Pill } from '../../components/basics/Pill';
+import { whenOf } from '../../components/layout/days';
 import type { Tone } from '../../theme/palette';
 
 export interface CardEvent {
   key: string;
-  icon: IconName;
+  /** For a move between wallet and card. A merchant has its own mark. */
+  icon?: IconName;
   tone: Tone;
   title: string;
   /** What kind of event it is, or why it was declined. */
@@ -23,38 +24,27 @@ export interface CardEvent {
   rows: ReceiptRow[];
 }
 
-export function EventRow({
-  event,
-  onPress,
-}: {
+interface EventRowProps {
   event: CardEvent;
+  today: string;
   onPress: () => void;
-}): ReactElement {
-  const { icon, tone, title, note, amount, decline } = event;
-  const moment = formatMoment(event.createdAt);
-  return (
-    <MoneyRow
-      spoken={[title, amount, note, moment].join(', ')}
-      icon={icon}
-      tone={tone}
-      title={title}
-      note={
-        <Text variant="caption" colour={decline ? 'negative' : 'muted'}>
-          {note}
-        </Text>
-      }
-      moment={moment}
-      onPress={onPress}
-    >
-      <Text
-        weight={600}
-        colour={decline ? 'muted' : tone === 'positive' ? 'positive' : 'text'}
-        style={decline && styles.struck}
-      >
-        {amount}
-      </Text>
-    </MoneyRow>
-  );
 }
 
-const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });
+export function EventRow({ event, today, onPress }: EventRowProps): ReactElement {
+  const { icon, tone, title, note, amount, decline, createdAt } = event;
+  const isHeld = tone === 'waiting';
+  return (
+    <MoneyRow
+      spoken={[title, amount, note, formatMoment(createdAt)].join(', ')}
+      mark={icon ? { icon } : { name: title }}
+      title={title}
+      amount={amount}
+      amountColour={decline ? 'muted' : tone === 'positive' ? 'positive' : 'text'}
+      struck={!!decline}
+      facts={[decline || isHeld ? undefined : note, whenOf(createdAt, today)]}
+      pill={isHeld && <Pill label={note} tone={tone} />}
+      problem={decline ? note : undefined}
+      onPress={onPress}
+    />
+  );
+}

@@ -5,17 +5,19 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../../components/layout/ListRow';
 import { Panel } from '../../components/layout/Panel';
-import { RipplePattern } from '../../components/basics/RipplePattern';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
-import { CARD_FACES, FACE_RATIO } from '../../theme/card-faces';
+import { FACE_RATIO } from '../../theme/card-faces';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
+import { Cloth } from './Cloth';
 
-const FANNED: [CardColour, string][] = [
-  ['clay', '-16deg'],
-  ['forest', '-6deg'],
-  ['indigo', '6deg'],
+const WIDTH = 170;
+
+const FANNED: [CardColour, left: number, turn: string][] = [
+  ['clay', 44, '14deg'],
+  ['forest', 4, '2deg'],
+  ['indigo', -40, '-10deg'],
 ];
 
 export function NoCards(): ReactElement {
@@ -23,19 +25,10 @@ export function NoCards(): ReactElement {
   return (
     <Stack gap="xl">
       <View aria-hidden style={styles.fan}>
-        {FANNED.map(([colour, rotate]) => (
-          <View
-            key={colour}
-            style={[
-              styles.card,
-              { backgroundColor: CARD_FACES[colour].fill, transform: [{ rotate }] },
-            ]}
-          >
-            <RipplePattern ink={CARD_FACES[colour].pattern} />
+        {FANNED.map(([colour, translateX, rotate]) => (
+          <View key={colour} style={[styles.card, { transform: [{ translateX }, { rotate }] }]}>
+            <Cloth colour={colour} side={WIDTH / FACE_RATIO} />
             <View style={styles.chip} />
-            <Text variant="caption" colour="onHero" maxFontSizeMultiplier={1}>
-              •••• •••• •••• ••••
-            </Text>
           </View>
         ))}
       </View>
@@ -72,10 +65,9 @@ const useStyles = themedStyles(({ colours }) => ({
   fan: { height: 160, alignItems: 'center', justifyContent: 'center' },
   card: {
     position: 'absolute',
-    width: 180,
-    height: 180 / FACE_RATIO,
-    justifyContent: 'flex-end',
-    gap: SPACE.md,
+    width: WIDTH,
+    height: WIDTH / FACE_RATIO,
+    justifyContent: 'center',
     padding: SPACE.lg,
     overflow: 'hidden',
     borderRadius: RADIUS.panel,

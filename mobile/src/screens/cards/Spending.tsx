@@ -29,7 +29,7 @@ export function Spending({ card }: CardProps): ReactElement {
         if (!chosen || months.every(({ spentKobo }) => spentKobo === 0)) {
           return (
             <EmptyState
-              icon="bar-chart-2"
+              drawing="stacks"
               title="Nothing spent yet"
               message="Purchases of the last six months are charted here, by month and merchant."
             />

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { Callout } from '../../components/feedback/Callout';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Mark } from '../../components/basics/Mark';
 import { ListRow } from '../../components/layout/ListRow';
 import { notify } from '../../components/feedback/notices';
 import { Panel } from '../../components/layout/Panel';
@@ -32,7 +33,7 @@ export function Subscriptions({ card }: CardProps): ReactElement {
       {(items) =>
         items.length === 0 ? (
           <EmptyState
-            icon="repeat"
+            drawing="calendar"
             title="No subscriptions"
             message={
               isInUse(card)
@@ -78,6 +79,7 @@ function SubscriptionRow({
   return (
     <View>
       <ListRow
+        leading={<Mark name={merchant} />}
         title={merchant}
         subtitle={`${priceOf(subscription)} · ${blocked ? 'Blocked' : `Next on ${formatDay(nextDueAt)}`}`}
         action={

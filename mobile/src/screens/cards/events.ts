@@ -9,10 +9,10 @@ import type { CardEvent } from './EventRow';
 type Look = Pick<CardEvent, 'icon' | 'tone' | 'note'> & { sign: string; title?: string };
 
 const LOOKS: Record<CardActivity['kind'], Look> = {
-  purchase: { icon: 'shopping-bag', tone: 'brand', note: 'Purchase', sign: '−' },
-  refund: { icon: 'rotate-ccw', tone: 'positive', note: 'Refund', sign: '+' },
-  decline: { icon: 'slash', tone: 'negative', note: 'Declined', sign: '' },
-  release: { icon: 'corner-up-left', tone: 'neutral', note: 'Hold released', sign: '' },
+  purchase: { tone: 'brand', note: 'Purchase', sign: '−' },
+  refund: { tone: 'positive', note: 'Refund', sign: '+' },
+  decline: { tone: 'negative', note: 'Declined', sign: '' },
+  release: { tone: 'neutral', note: 'Hold released', sign: '' },
   funding: {
     icon: 'plus',
     tone: 'positive',
@@ -83,7 +83,6 @@ export const holdEvent = ({
   expiresAt,
 }: CardHold): CardEvent => ({
   key: id,
-  icon: 'clock',
   tone: 'waiting',
   title: merchant,
   note: 'On hold',

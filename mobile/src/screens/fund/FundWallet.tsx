@@ -28,7 +28,7 @@ function AccountDetails({ wallet }: { wallet: Wallet }): ReactElement {
   if (!number || !bank) {
     return (
       <EmptyState
-        icon="clock"
+        drawing="calabash"
         title="Preparing your account number"
         message="It will appear here as soon as the bank has issued it."
       />

@@ -1,36 +1,36 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { formatClock } from '@money-transfer/core/common/wat-format';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CachedNote } from '../../components/feedback/CachedNote';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { PagedList } from '../../components/layout/PagedList';
+import { DayList } from '../../components/layout/DayList';
 import { NoTransactions } from '../../components/money/NoTransactions';
 import { Page } from '../../components/layout/Page';
 import { QueryState } from '../../components/feedback/QueryState';
 import { TransactionRow } from '../../components/money/TransactionRow';
 import { useTransactionList } from '../../hooks/history/useTransactionList';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
 import type { HistoryFilters } from '../../services/history/transactions';
 import { GUTTER, SPACE } from '../../theme/metrics';
-import { themedStyles } from '../../theme/useTheme';
 import { Filters } from './Filters';
 
-const keyOf = ({ id }: Transaction): string => id;
-const rowOf = ({ item }: { item: Transaction }): ReactElement => (
-  <TransactionRow transaction={item} />
-);
-
-function Rule(): ReactElement {
-  return <View style={useStyles().rule} />;
-}
-
 export function History(): ReactElement {
-  const styles = useStyles();
+  const book = useNumberBook();
   const [filters, setFilters] = useState<HistoryFilters>({});
   const { newest, rows, more, loadMore, refresh } = useTransactionList(filters);
 
+  const rowOf = (transaction: Transaction): ReactElement => (
+    <TransactionRow
+      transaction={transaction}
+      book={book}
+      when={formatClock(transaction.createdAt)}
+    />
+  );
+
   const empty = Object.values(filters).some(Boolean) ? (
     <EmptyState
-      icon="filter"
+      drawing="lens"
       title="Nothing matches these filters"
       action={{ label: 'Clear filters', onPress: () => setFilters({}) }}
     />
@@ -44,13 +44,11 @@ export function History(): ReactElement {
       <CachedNote query={newest} style={styles.note} />
       <QueryState query={newest}>
         {() => (
-          <PagedList
+          <DayList
             key={JSON.stringify(filters)}
             testID="history-list"
-            data={rows}
-            keyExtractor={keyOf}
-            renderItem={rowOf}
-            ItemSeparatorComponent={Rule}
+            items={rows}
+            rowOf={rowOf}
             ListEmptyComponent={empty}
             of="transactions"
             more={more}
@@ -63,7 +61,6 @@ export function History(): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   note: { paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
-  rule: { height: 1, backgroundColor: colours.rule },
-}));
+});

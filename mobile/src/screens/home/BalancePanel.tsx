@@ -1,38 +1,41 @@
 import { formatNaira } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { HIDDEN_BALANCE } from '../../components/money/BalanceLine';
 import { CachedNote } from '../../components/feedback/CachedNote';
 import { CopyButton } from '../../components/basics/CopyButton';
 import { Icon } from '../../components/basics/Icon';
 import { IconButton } from '../../components/basics/IconButton';
-import { RipplePattern } from '../../components/basics/RipplePattern';
+import { Drawing } from '../../components/basics/Drawing';
+import { Hem } from '../../components/basics/Hem';
 import { Stack } from '../../components/layout/Stack';
 import { Tap } from '../../components/basics/Tap';
 import { Text } from '../../components/basics/Text';
+import { through, useReplay } from '../../hooks/common/motion';
 import { useOverview } from '../../hooks/home/useOverview';
 import { goTo } from '../../navigation/routes';
 import { useAppearanceStore } from '../../theme/appearance';
 import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '../../theme/metrics';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { themedStyles } from '../../theme/useTheme';
 
+const SWELL_MS = 600;
 const SHORT_BALANCE_LENGTH = 10;
 const LONG_BALANCE_LENGTH = 14;
 
 export function BalancePanel(): ReactElement {
   const styles = useStyles();
-  const { colours } = useTheme();
   const overview = useOverview();
   const { balanceHidden, toggleBalance } = useAppearanceStore();
   const wallet = overview.data?.wallet;
   // An unknown balance is a dash: ₦0.00 would be a claim.
   const figure = wallet ? formatNaira(wallet.balanceKobo) : '—';
   const isLong = figure.length > LONG_BALANCE_LENGTH;
+  const change = useReplay(wallet?.balanceKobo, SWELL_MS);
 
   return (
     <View style={styles.panel}>
       <View style={styles.hero}>
-        <RipplePattern ink={colours.heroPattern} />
+        <Drawing name="balance" style={styles.cloth} />
         <View style={styles.caption}>
           <Text colour="onHeroMuted" maxFontSizeMultiplier={1.6}>
             Wallet balance
@@ -45,17 +48,21 @@ export function BalancePanel(): ReactElement {
             onPress={toggleBalance}
           />
         </View>
-        <Text
-          testID="balance"
-          variant={isLong ? 'amount' : 'balance'}
-          maxFontSizeMultiplier={figure.length > SHORT_BALANCE_LENGTH ? 1 : 1.4}
-          weight={600}
-          colour="onHero"
-          numberOfLines={1}
-          adjustsFontSizeToFit
+        <Animated.View
+          style={[styles.figure, { transform: [{ scale: through(change, 1, 1.06, 1.1, 1) }] }]}
         >
-          {balanceHidden ? HIDDEN_BALANCE : figure}
-        </Text>
+          <Text
+            testID="balance"
+            variant={isLong ? 'amount' : 'balance'}
+            maxFontSizeMultiplier={figure.length > SHORT_BALANCE_LENGTH ? 1 : 1.4}
+            weight={600}
+            colour="onHero"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {balanceHidden ? HIDDEN_BALANCE : figure}
+          </Text>
+        </Animated.View>
         <CachedNote query={overview} colour="onHeroMuted" align="center" />
         <Tap aria-label="Fund wallet" onPress={() => goTo('FundWallet')} style={styles.fund}>
           <Icon name="plus" size={16} colour="hero" />
@@ -64,6 +71,7 @@ export function BalancePanel(): ReactElement {
           </Text>
         </Tap>
       </View>
+      <Hem />
       {wallet && (
         <Stack row gap="sm" style={styles.account}>
           <Text variant="caption" colour="muted" maxFontSizeMultiplier={1.4} style={styles.bank}>
@@ -84,15 +92,20 @@ export function BalancePanel(): ReactElement {
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  panel: { borderRadius: RADIUS.dialog, backgroundColor: colours.surface, boxShadow: SHADOW.panel },
-  hero: {
-    alignItems: 'center',
-    padding: SPACE.lg,
-    paddingTop: SPACE.sm,
+  panel: {
     overflow: 'hidden',
     borderRadius: RADIUS.dialog,
+    backgroundColor: colours.surface,
+    boxShadow: SHADOW.panel,
+  },
+  hero: {
+    alignItems: 'center',
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.lg,
     backgroundColor: colours.hero,
   },
+  cloth: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
+  figure: { maxWidth: '90%' },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,8 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { DetailRows } from '../../components/layout/DetailRows';
-import type { IconName } from '../../components/basics/Icon';
-import { IconBadge } from '../../components/basics/IconBadge';
+import { Seal } from '../../components/feedback/Seal';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
@@ -20,16 +19,8 @@ import { draftTotalKobo } from '../../services/pay/payments';
 import { forgetAttempt } from '../../services/pay/unansweredPayments';
 import { showCheckout } from '../../stores/checkout';
 import { SPACE } from '../../theme/metrics';
-import type { Tone } from '../../theme/palette';
-import { verdictOf, type Verdict } from './outcome-words';
+import { verdictOf } from './outcome-words';
 import { Timeline } from './Timeline';
-
-const MARKS: Record<Verdict['kind'], { icon: IconName; tone: Tone }> = {
-  successful: { icon: 'check', tone: 'positive' },
-  pending: { icon: 'clock', tone: 'waiting' },
-  mixed: { icon: 'alert-triangle', tone: 'waiting' },
-  failed: { icon: 'x', tone: 'negative' },
-};
 
 export function Result({ route, navigation }: ScreenProps<'Result'>): ReactElement {
   const { attempt, accepted } = route.params;
@@ -80,8 +71,8 @@ export function Result({ route, navigation }: ScreenProps<'Result'>): ReactEleme
   return (
     <Page header={null} footer={footer}>
       <Stack gap="sm" aria-live="polite" style={styles.verdict}>
-        <IconBadge {...MARKS[kind]} size={80} />
-        <Text role="heading" variant="heading" align="center" style={styles.heading}>
+        <Seal kind={kind} />
+        <Text role="heading" variant="heading" align="center">
           {heading}
         </Text>
         <Text variant="balance">{formatNaira(draftTotalKobo(attempt.draft))}</Text>
@@ -106,7 +97,6 @@ export function Result({ route, navigation }: ScreenProps<'Result'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  verdict: { alignItems: 'center', paddingTop: SPACE.xl },
-  heading: { marginTop: SPACE.sm },
+  verdict: { alignItems: 'center', paddingTop: SPACE.lg },
   half: { flex: 1, alignSelf: 'stretch' },
 });

@@ -14,6 +14,7 @@ import { Stack } from '../../components/layout/Stack';
 import { StatusPill } from '../../components/money/StatusPill';
 import { Text } from '../../components/basics/Text';
 import { CopyableCodes } from '../../components/money/CopyableCodes';
+import { Hem } from '../../components/basics/Hem';
 import { Wordmark } from '../../components/basics/Wordmark';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
@@ -34,30 +35,37 @@ export function Paper({ transaction, holderName, posing, ref }: PaperProps): Rea
     posing ? rows.map((row) => ({ ...row, copy: undefined })) : rows;
   return (
     <View ref={ref} collapsable={false} style={[styles.paper, !posing && styles.rounded]}>
-      <Stack gap="sm" style={styles.head}>
-        <Wordmark size={24} />
-        <Text variant="amount" style={styles.amount}>
-          {formatNaira(transaction.amountKobo)}
-        </Text>
-        <StatusPill status={shownStatus(transaction)} />
-        {caution && (
-          <Text weight={600} align="center">
-            {caution}
+      <Hem />
+      <View style={styles.sheet}>
+        <Stack gap="sm" style={styles.head}>
+          <Wordmark size={24} />
+          <Text variant="amount" style={styles.amount}>
+            {formatNaira(transaction.amountKobo)}
           </Text>
-        )}
-      </Stack>
-      <CopyableCodes rows={shown(tokenRows(transaction))} />
-      <DetailRows bare rows={shown(receiptRows(transaction, holderName))} />
+          <StatusPill status={shownStatus(transaction)} />
+          {caution && (
+            <Text weight={600} align="center">
+              {caution}
+            </Text>
+          )}
+        </Stack>
+        <CopyableCodes rows={shown(tokenRows(transaction))} />
+        <View style={styles.rows}>
+          <DetailRows bare rows={shown(receiptRows(transaction, holderName))} />
+        </View>
+      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  paper: {
-    gap: SPACE.lg,
-    padding: SPACE.lg,
-    paddingBottom: SPACE.sm,
-    backgroundColor: colours.surface,
+  paper: { overflow: 'hidden', backgroundColor: colours.surface },
+  sheet: { gap: SPACE.lg, padding: SPACE.lg },
+  rows: {
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderColor: colours.rule,
+    borderRadius: RADIUS.tile,
   },
   rounded: { borderRadius: RADIUS.panel },
   head: { alignItems: 'center', paddingTop: SPACE.sm },

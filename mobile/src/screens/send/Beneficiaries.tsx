@@ -1,7 +1,7 @@
 import type { Beneficiary } from '@money-transfer/core/transfers/api';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Initials } from '../../components/basics/Initials';
+import { Mark } from '../../components/basics/Mark';
 import { Section } from '../../components/layout/Section';
 import { Tap } from '../../components/basics/Tap';
 import { Text } from '../../components/basics/Text';
@@ -50,7 +50,7 @@ export function Beneficiaries({
               onPress={() => onChoose(beneficiary)}
               style={styles.person}
             >
-              <Initials name={beneficiary.accountName} size={48} />
+              <Mark name={beneficiary.accountName} size={48} />
               <Text variant="caption" align="center" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {beneficiary.accountName}
               </Text>

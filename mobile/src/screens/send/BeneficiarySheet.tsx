@@ -1,6 +1,6 @@
 import type { Beneficiary } from '@money-transfer/core/transfers/api';
 import { useState, type ReactElement } from 'react';
-import { Initials } from '../../components/basics/Initials';
+import { Mark } from '../../components/basics/Mark';
 import { ListRow } from '../../components/layout/ListRow';
 import { Panel } from '../../components/layout/Panel';
 import { RemovalDialog, RemoveButton } from '../../components/forms/Removal';
@@ -45,7 +45,7 @@ export function BeneficiarySheet({
         {saved.map((beneficiary) => (
           <ListRow
             key={beneficiary.id}
-            leading={<Initials name={beneficiary.accountName} />}
+            leading={<Mark name={beneficiary.accountName} />}
             title={beneficiary.accountName}
             subtitle={`${beneficiary.accountNumber} · ${beneficiary.bankName}`}
             onPress={() => {

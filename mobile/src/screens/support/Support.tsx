@@ -27,7 +27,7 @@ export function Support(): ReactElement {
         {() =>
           tickets.length === 0 ? (
             <EmptyState
-              icon="message-circle"
+              drawing="talk"
               title="How can we help?"
               message="Open a ticket and tell us what happened. You get an alert when we reply."
             />

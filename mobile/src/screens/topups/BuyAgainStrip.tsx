@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Section } from '../../components/layout/Section';
 import { Tap } from '../../components/basics/Tap';
+import { Mark } from '../../components/basics/Mark';
+import { lineMark } from '../../components/money/party';
 import { Text } from '../../components/basics/Text';
 import { useBuyTopUp } from './useBuyTopUp';
 import { describeLine } from './useListCheckout';
@@ -12,7 +14,6 @@ import { useNumberBook } from '../../hooks/topups/useNumberBook';
 import { useHabits, useKnownBundles } from '../../hooks/topups/useTopUps';
 import { GUTTER, RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
-import { NetworkDot } from './NetworkDot';
 
 const MAX_CARDS = 6;
 
@@ -24,7 +25,7 @@ function caption(topUp: TopUp): string {
 /** The latest top-ups, each one tap from Confirm. Nothing shows until there has been one. */
 export function BuyAgainStrip({ only }: { only?: 'airtime' | 'data' }): ReactElement | null {
   const styles = useStyles();
-  const { labelOf } = useNumberBook();
+  const book = useNumberBook();
   const buy = useBuyTopUp();
   const recent = (useHabits().data?.recent ?? [])
     .filter((topUp) => !topUp.removed && (!only || purchaseOf(topUp).type === only))
@@ -43,14 +44,14 @@ export function BuyAgainStrip({ only }: { only?: 'airtime' | 'data' }): ReactEle
         {recent.map((topUp) => (
           <Tap
             key={purchaseKey(purchaseOf(topUp))}
-            aria-label={`Buy again for ${labelOf(topUp.phone)}: ${describeLine(topUp)}`}
+            aria-label={`Buy again for ${book.labelOf(topUp.phone)}: ${describeLine(topUp)}`}
             onPress={() => buy(topUp)}
             style={styles.card}
           >
-            <NetworkDot network={topUp.network} />
+            <Mark {...lineMark(book, topUp, purchaseOf(topUp).type)} size={32} />
             <View style={styles.words}>
               <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.6}>
-                {labelOf(topUp.phone)}
+                {book.labelOf(topUp.phone)}
               </Text>
               <Text variant="caption" colour="muted" numberOfLines={1} maxFontSizeMultiplier={1.6}>
                 {caption(topUp)}
@@ -77,7 +78,7 @@ const useStyles = themedStyles(({ colours }) => ({
     maxWidth: 240,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
+    gap: SPACE.md,
     paddingLeft: SPACE.md,
     paddingRight: SPACE.lg,
     borderWidth: 1,

@@ -30,12 +30,13 @@ function NoBundles({
   shelf: BundleShelf;
   hasNetwork: boolean;
 }): ReactElement {
-  if (!hasNetwork) return <EmptyState icon="wifi" title="Choose a network to see its bundles" />;
+  if (!hasNetwork)
+    return <EmptyState drawing="stall" title="Choose a network to see its bundles" />;
   return shelf.stocked.length === 0 ? (
-    <EmptyState icon="wifi" title="No bundles on sale" message="Try later, or buy airtime." />
+    <EmptyState drawing="stall" title="No bundles on sale" message="Try later, or buy airtime." />
   ) : (
     <EmptyState
-      icon="search"
+      drawing="lens"
       title="No bundle matches"
       message="Try a size or price, like 2gb or 1500."
     />

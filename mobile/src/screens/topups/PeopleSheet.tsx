@@ -4,9 +4,8 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { IconBadge } from '../../components/basics/IconBadge';
 import { IconButton } from '../../components/basics/IconButton';
-import { Initials } from '../../components/basics/Initials';
+import { Mark } from '../../components/basics/Mark';
 import { ListRow } from '../../components/layout/ListRow';
 import { QueryState } from '../../components/feedback/QueryState';
 import { SearchField } from '../../components/forms/SearchField';
@@ -47,13 +46,7 @@ export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactEleme
           </Text>
         )}
         <ListRow
-          leading={
-            name && phone !== ownPhone ? (
-              <Initials name={name} size={40} />
-            ) : (
-              <IconBadge icon="smartphone" />
-            )
-          }
+          leading={name && phone !== ownPhone ? <Mark name={name} /> : <Mark icon="smartphone" />}
           title={name ?? formatPhone(phone)}
           subtitle={name && formatPhone(phone)}
           trailing={null}
@@ -114,7 +107,7 @@ export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactEleme
               contentContainerStyle={styles.padded}
               ListEmptyComponent={
                 <EmptyState
-                  icon="search"
+                  drawing="lens"
                   title="Nobody matches"
                   message="Try fewer letters or digits."
                 />
@@ -122,7 +115,7 @@ export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactEleme
               ListFooterComponent={
                 search === '' && rows.length === 1 ? (
                   <EmptyState
-                    icon="users"
+                    drawing="people"
                     title="Add your family"
                     message="People you save or top up appear here."
                   />

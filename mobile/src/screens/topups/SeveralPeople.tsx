@@ -69,7 +69,7 @@ export function SeveralPeople(): ReactElement {
     return (
       <Page title={TITLE}>
         <EmptyState
-          icon="users"
+          drawing="people"
           title="Top up everyone with one PIN"
           message="Add up to ten lines of airtime or data. Each gets its own receipt, and its own refund if it fails."
         />

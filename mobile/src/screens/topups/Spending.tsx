@@ -27,7 +27,7 @@ function Charts({ months, people, complete }: TopUpSpending): ReactElement {
   if (totalKobo === 0) {
     return (
       <EmptyState
-        icon="bar-chart-2"
+        drawing="stacks"
         title="Nothing in the last six months"
         message="Buy airtime or data, and see here where it goes."
       />

@@ -1,0 +1,54 @@
+// Who a transaction was with, as every list shows them.
+import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { transactionTitle } from '@money-transfer/core/money/receipt';
+import { TYPE_LABELS, type TransactionType } from '@money-transfer/core/money/transaction';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import type { Network } from '@money-transfer/core/top-ups/networks';
+import type { NumberBook } from '../../hooks/topups/useNumberBook';
+import type { IconName } from '../basics/Icon';
+import type { MarkProps } from '../basics/Mark';
+
+export interface Party {
+  name: string;
+  /** What happened, in our own words. */
+  what: string;
+  mark: MarkProps;
+}
+
+const ICONS: Partial<Record<TransactionType, IconName>> = {
+  airtime: 'phone',
+  data: 'wifi',
+  swap: 'repeat',
+  cable: 'tv',
+  electricity: 'zap',
+};
+
+/** A saved person's initials with their network on the corner, or else the network alone. */
+export function lineMark(
+  book: NumberBook,
+  { phone, network }: { phone: string; network: Network },
+  type: TransactionType,
+): MarkProps {
+  const carrier = { name: network, icon: ICONS[type] };
+  const name = book.saved.get(phone)?.name;
+  return name ? { name, corner: carrier } : carrier;
+}
+
+export function partyOf(
+  transaction: Pick<Transaction, 'type' | 'counterparty' | 'detail'>,
+  book: NumberBook,
+): Party {
+  const { type, counterparty, detail } = transaction;
+  const { name, phone, network, providerName } = counterparty;
+  const what = TYPE_LABELS[type];
+  // With the payee's name and mark in front, a refund would pass for money from them.
+  if (type === 'reversal')
+    return { name: transactionTitle(transaction), what: '', mark: { icon: 'rotate-ccw' } };
+  if (phone && network)
+    return { name: book.labelOf(phone), what, mark: lineMark(book, { phone, network }, type) };
+  if (detail.cardId && type !== 'card_spend' && type !== 'card_refund') {
+    const mark = { icon: 'credit-card' } as const;
+    return { name, what: type === 'credit' ? 'Card withdrawal' : what, mark };
+  }
+  return { name: formatPhone(name), what, mark: { name: providerName ?? name, icon: ICONS[type] } };
+}
