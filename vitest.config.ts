@@ -29,8 +29,13 @@ export default defineConfig({
       project({
         name: 'cli',
         include: ['{cli,e2e}/**/*.test.ts'],
-        exclude: ['**/*.pg.test.ts', '**/node_modules/**'],
+        exclude: ['**/*.pg.test.ts', 'e2e/phones/**', '**/node_modules/**'],
         globalSetup: 'scripts/ensure-built.ts',
+      }),
+      project({
+        name: 'phones',
+        include: ['e2e/phones/*.test.ts'],
+        globalSetup: ['scripts/ensure-built.ts', 'e2e/phones/bundles.ts'],
       }),
     ],
   },

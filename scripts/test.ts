@@ -54,7 +54,7 @@ step('embedded', (file) => vitest(['core', 'drawings', 'sandbox', 'pglite'], fil
 if (hasPostgres) step('postgres', (file) => vitest(['postgres'], file));
 step('command', (file) => vitest(['cli'], file));
 step('phones', (file) => run(`npm test -w mobile -- --json --outputFile "${file}"`));
-step('phone-bundles', () => run('npm run export:phones'));
+step('phone-bundles', (file) => vitest(['phones'], file));
 step(
   'browser',
   (file) =>
