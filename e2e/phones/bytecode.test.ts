@@ -19,7 +19,10 @@ test.runIf(compiler).concurrent.each(PLATFORMS)(
   async (platform) => {
     const [source, bytecode] = [bundlePath(platform), `${bundlePath(platform)}.hbc`];
     const options = ['-w', '-emit-binary', '-O', '-output-source-map', '-out', bytecode, source];
-    await promisify(execFile)(join(ROOT, 'node_modules/hermes-compiler/hermesc', compiler), options);
+    await promisify(execFile)(
+      join(ROOT, 'node_modules/hermes-compiler/hermesc', compiler),
+      options,
+    );
     expect(statSync(bytecode).size).toBeLessThan(MAX_BYTES);
   },
   600_000,

@@ -36,8 +36,10 @@ describe('Android', () => {
   const manifest = () => text('android/app/src/main/AndroidManifest.xml');
 
   test('asks for these permissions and no other, its packages’ own included', () => {
-    const ofPackages = globSync('{,mobile/}node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml', { cwd: ROOT })
-      .map((path) => readFileSync(join(ROOT, path), 'utf8'));
+    const ofPackages = globSync(
+      '{,mobile/}node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml',
+      { cwd: ROOT },
+    ).map((path) => readFileSync(join(ROOT, path), 'utf8'));
     const tags = [manifest(), ...ofPackages].join().match(/<uses-permission[^>]*>/g);
     const nameOf = (tag) => /android:name="(?:android\.permission\.)?(.*?)"/.exec(tag)[1];
     const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
@@ -90,7 +92,8 @@ describe('iOS', () => {
   test('explains each permission in our own words, and has no other', () => {
     const reasons = Object.entries(info()).filter(([key]) => key.endsWith('UsageDescription'));
     expect(Object.fromEntries(reasons)).toEqual({
-      NSContactsUsageDescription: 'Choose who to top up from your contacts. They are never uploaded.',
+      NSContactsUsageDescription:
+        'Choose who to top up from your contacts. They are never uploaded.',
       NSFaceIDUsageDescription: 'Face ID unlocks your wallet.',
       NSPhotoLibraryAddUsageDescription: 'Save the picture of a receipt to your photos.',
     });
@@ -100,7 +103,9 @@ describe('iOS', () => {
     expect(info().UIApplicationSceneManifest).toMatchObject({
       UIApplicationSupportsMultipleScenes: false,
       UISceneConfigurations: {
-        UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ],
       },
     });
     expect(text('ios/MoneyTransfer/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');

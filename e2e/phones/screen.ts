@@ -25,7 +25,7 @@ export function screenOf({ roots, send }: Views, faults: string[]) {
 
   /** Gives up at once when the app has had a fault. */
   async function waitFor<Found>(what: string, look: () => Found | undefined): Promise<Found> {
-    for (const deadlineMs = Date.now() + PATIENCE_MS; Date.now() < deadlineMs; ) {
+    for (const deadlineMs = Date.now() + PATIENCE_MS; Date.now() < deadlineMs;) {
       await sleep(20);
       if (faults.length > 0) throw new Error(`The app failed:\n${faults.join('\n')}`);
       const found = look();

@@ -12,7 +12,11 @@ const EMITTER = { addListener: nothing, removeListeners: nothing };
 const obedient = (answers = {}) =>
   new Proxy(answers, { get: (known, name) => (name in known ? known[name] : nothing) });
 
-export function reactNativeModules(engine: Engine, platform: Platform, storage: Map<string, string>) {
+export function reactNativeModules(
+  engine: Engine,
+  platform: Platform,
+  storage: Map<string, string>,
+) {
   const { global, enter, later, noteFault } = engine;
   const answerNo = (answer) => later(answer, false);
   const accessibility = obedient({
@@ -72,7 +76,11 @@ export function reactNativeModules(engine: Engine, platform: Platform, storage: 
     RNCAsyncStorage: {
       getAllKeys: (done) => later(done, null, [...storage.keys()]),
       multiGet: (keys, done) =>
-        later(done, null, keys.map((key) => [key, storage.get(key) ?? null])),
+        later(
+          done,
+          null,
+          keys.map((key) => [key, storage.get(key) ?? null]),
+        ),
       multiSet(entries, done) {
         for (const [key, value] of entries) storage.set(key, value);
         later(done, null);

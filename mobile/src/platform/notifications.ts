@@ -63,7 +63,10 @@ export async function showNotification({
 }
 
 function alertIdOf({ request }: Notifications.Notification): string | undefined {
-  const alertId = request.content.data?.alertId;
+  const { content, trigger } = request;
+  // On iOS a push's `data` is only what Expo's own service puts under `body`.
+  const payload = trigger !== null && 'payload' in trigger ? trigger.payload : undefined;
+  const alertId = content.data?.alertId ?? payload?.alertId;
   return typeof alertId === 'string' ? alertId : undefined;
 }
 

@@ -5,15 +5,16 @@ import { hideInAppSwitcher, useCaptureBlock } from './screenPrivacy';
 
 beforeEach(() => jest.clearAllMocks());
 
-test('the app switcher is blurred on iOS and blanked on Android', async () => {
+test('the app switcher is blurred on iOS and blanked for each new window on Android', async () => {
+  await hideInAppSwitcher();
   await hideInAppSwitcher();
   expect({
     blurs: ScreenCapture.enableAppSwitcherProtectionAsync.mock.calls,
     blocks: ScreenCapture.preventScreenCaptureAsync.mock.calls,
   }).toEqual(
     Platform.OS === 'ios'
-      ? { blurs: [[1]], blocks: [] }
-      : { blurs: [], blocks: [['app-switcher']] },
+      ? { blurs: [[1], [1]], blocks: [] }
+      : { blurs: [], blocks: [['window-1'], ['window-2']] },
   );
 });
 

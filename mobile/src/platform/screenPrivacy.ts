@@ -8,11 +8,16 @@ import { Platform, type ViewStyle } from 'react-native';
 
 const FULL_BLUR = 1;
 
-/** iOS blurs the app's preview. Android can only blank it by refusing all screenshots. */
+let windowCount = 0;
+
+/**
+ * iOS blurs the app's preview. Android can only blank it by refusing all screenshots, window by
+ * window. It may give a running app a new window, and the library ignores a key that it has seen.
+ */
 export const hideInAppSwitcher = (): Promise<void> =>
   Platform.OS === 'ios'
     ? enableAppSwitcherProtectionAsync(FULL_BLUR)
-    : preventScreenCaptureAsync('app-switcher');
+    : preventScreenCaptureAsync(`window-${++windowCount}`);
 
 /** Blocks screenshots and recording until every component that asked has let go. */
 export function useCaptureBlock(isActive: boolean = true): void {

@@ -36,11 +36,13 @@ const credit = (position, push = null) => ({
   body: '₦5,000 from “Bola” is in your wallet.',
   delivery: { push },
 });
-const notification = (alertId, type = 'push') => ({
+/** As the library reports a push whose data came straight from Google or Apple. */
+const notification = (alertId) => ({
   request: {
     identifier: alertId.replace('a', 'push-'),
-    content: { data: { alertId } },
-    trigger: { type },
+    ...(isAndroid
+      ? { content: { data: { alertId } }, trigger: { type: 'push' } }
+      : { content: { data: null }, trigger: { type: 'push', payload: { aps: {}, alertId } } }),
   },
 });
 
@@ -226,7 +228,7 @@ test('an alert that the user has not seen stays in the tray, whatever the unread
 
 test('reading an alert takes it out of the tray, and leaves those that came later', async () => {
   for (const line of [1, 2, 3]) tray.set(`push-${line}`, notification(`a${line}`));
-  tray.set('summary', { request: { identifier: 'summary', content: { data: {} } } });
+  tray.set('summary', { request: { identifier: 'summary', content: { data: {} }, trigger: null } });
   server.routes['GET /alerts'] = () => ({ items: [3, 2, 1].map(credit), nextCursor: null });
   server.routes['POST /alerts/a1/read'] = () => ({ unreadCount: 2 });
   server.routes['POST /alerts/read'] = () => ({ unreadCount: 1 });
