@@ -5,6 +5,7 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { importRules } from './scripts/import-rules.js';
 import { importsPointDown } from './scripts/lint/server-layers.js';
+import { onlyOwnersWrite } from './scripts/lint/table-owners.js';
 
 const TESTS = ['**/*.test.*', '**/test/**', 'e2e/**'];
 
@@ -55,8 +56,16 @@ export default defineConfig(
   {
     files: ['server/src/**/*.ts'],
     ignores: TESTS,
-    plugins: { server: { rules: { 'imports-point-down': importsPointDown } } },
-    rules: { 'server/imports-point-down': 'error' },
+    plugins: {
+      server: {
+        rules: { 'imports-point-down': importsPointDown, 'only-owners-write': onlyOwnersWrite },
+      },
+    },
+    rules: { 'server/imports-point-down': 'error', 'server/only-owners-write': 'error' },
+  },
+  {
+    files: ['server/src/{money,operator/flags}/**'],
+    rules: { 'server/only-owners-write': 'off' },
   },
   { files: ['**/*.js'], ignores: ['**/assets/**'], languageOptions: { globals: globals.node } },
   { files: ['**/assets/**/*.js'], languageOptions: { globals: globals.browser } },

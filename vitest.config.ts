@@ -17,7 +17,7 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       project({ name: 'core', include: ['core/**/*.test.ts'] }),
-      project({ name: 'drawings', include: ['scripts/drawings/*.test.ts'] }),
+      project({ name: 'scripts', include: ['scripts/**/*.test.ts'] }),
       project({ name: 'sandbox', include: ['sandbox/**/*.test.ts'] }),
       project({ name: 'pglite', include: SERVER_TESTS, exclude: ['**/*.pg.test.ts'] }),
       project({

@@ -50,7 +50,7 @@ const hasPostgres = findPostgres() !== undefined;
 step('lint', () => run('npm run lint'));
 step('types', () => run('npm run typecheck'));
 step('build', () => run('npm run build'));
-step('embedded', (file) => vitest(['core', 'drawings', 'sandbox', 'pglite'], file));
+step('embedded', (file) => vitest(['core', 'scripts', 'sandbox', 'pglite'], file));
 if (hasPostgres) step('postgres', (file) => vitest(['postgres'], file));
 step('command', (file) => vitest(['cli'], file));
 step('phones', (file) => run(`npm test -w mobile -- --json --outputFile "${file}"`));

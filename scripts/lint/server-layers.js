@@ -2,7 +2,7 @@
 import { dirname, relative, resolve, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const SOURCE = fileURLToPath(new URL('../../server/src', import.meta.url));
+export const SOURCE = fileURLToPath(new URL('../../server/src', import.meta.url));
 
 /** A part may import those before it. Parts in an inner list stand side by side, and may not. */
 const LAYERS = {

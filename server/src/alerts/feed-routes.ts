@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type { FastifyRequest } from 'fastify';
 import { signedOut } from '../identity/auth/devices';
 import { bearerOf, readFeedToken } from '../identity/auth/tokens';
+import { acknowledgeAlerts } from '../outbox/deliveries';
 import { NEWS_CHANNEL } from '../outbox/tables';
 import { batched } from '../platform/batched';
 import { statement } from '../platform/db/statement';
@@ -11,7 +12,6 @@ import type { Platform } from '../platform/platform';
 import { rateLimit } from '../platform/rate-limits';
 import { createFeeds } from './feeds';
 import { pushQueue } from './push';
-import { LOCKED_ALERT_IDS } from './queue';
 import { smsQueue } from './sms';
 
 interface Listener {
@@ -38,20 +38,6 @@ async function requireListener(deps: Platform, { headers }: FastifyRequest): Pro
   return listener;
 }
 
-const writeAcknowledgements = statement(`
-  UPDATE alerts SET acknowledged_at = $3
-  WHERE id = ANY (${LOCKED_ALERT_IDS}) AND acknowledged_at IS NULL
-    AND (id, user_id) IN (SELECT * FROM unnest($1::uuid[], $2::uuid[]))`);
-
-const acknowledge = batched<{ userId: string; alertIds: string[] }, void>(({ db, clock }, lists) =>
-  writeAcknowledgements(
-    db,
-    lists.flatMap(({ alertIds }) => alertIds),
-    lists.flatMap(({ userId, alertIds }) => alertIds.map(() => userId)),
-    clock.now(),
-  ),
-);
-
 export async function feedRoutes(api: Api, deps: Platform): Promise<void> {
   const feeds = createFeeds(deps);
   api.addHook('preClose', async () => feeds.close());
@@ -68,7 +54,7 @@ export async function feedRoutes(api: Api, deps: Platform): Promise<void> {
 
   serve(api, 'POST /alerts/acknowledgements', async (request) => {
     const { userId } = await requireListener(deps, request);
-    await acknowledge(deps, { userId, ...request.body });
+    await acknowledgeAlerts(deps, { userId, ...request.body });
     return {};
   });
 }

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@money-transfer/core/common/time';
+import { leaseDeliveries } from '../outbox/deliveries';
 import type { Tables } from '../platform/db/tables';
-import { leaseFrom } from '../platform/jobs/lease';
 import type { Queue } from '../platform/jobs/queue';
 
 type Lane = Tables['alertDeliveries']['lane'];
@@ -23,21 +23,11 @@ export function deliveryQueue<Due>({
     lanes: () => [lane],
     laneCapacity: 256,
     leaseMs: ({ partners }) => partners.timeoutMs + 5 * SECOND_MS,
-    claim: leaseFrom({
-      table: 'alert_deliveries',
-      lane: 'lane',
-      alsoSet: 'attempts = attempts + 1',
-      select: `
-        SELECT lane, alert.id, alert.category, owner.phone, ${select}
-        FROM leased,
-          LATERAL (SELECT * FROM alerts WHERE id = alert_id LIMIT 1) AS alert,
-          LATERAL (SELECT phone, status FROM users WHERE id = alert.user_id LIMIT 1) AS owner`,
-    }),
+    claim: leaseDeliveries(`
+      SELECT lane, alert.id, alert.category, owner.phone, ${select}
+      FROM leased,
+        LATERAL (SELECT * FROM alerts WHERE id = alert_id LIMIT 1) AS alert,
+        LATERAL (SELECT phone, status FROM users WHERE id = alert.user_id LIMIT 1) AS owner`),
     run,
   };
 }
-
-/** Locks the alerts of `$1` in id order, since pushes, SMS and acknowledgements all write to them. */
-export const LOCKED_ALERT_IDS = `ARRAY (
-  SELECT id FROM alerts WHERE id = ANY ($1::uuid[]) ORDER BY id FOR NO KEY UPDATE
-)`;

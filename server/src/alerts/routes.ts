@@ -1,39 +1,44 @@
 import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import { HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
+import { registerPushToken, removePushToken } from '../identity/auth/push-tokens';
+import { changeSettings, markAllRead, markRead, readSettings } from '../outbox/inboxes';
 import { recordAlerts } from '../outbox/record';
+import { transactInTurn } from '../platform/db/in-turn';
 import type { Api } from '../platform/http/api';
 import { serve } from '../platform/http/serve';
 import { newId } from '../platform/ids';
-import type { Deps, Platform } from '../platform/platform';
+import type { Deps } from '../platform/platform';
 import { rateLimit } from '../platform/rate-limits';
 import { checkMessage } from './check';
-import { findAlert, listAlerts, markAllRead, markRead } from './inbox';
-import { changeSettings, readSettings, registerPushToken, removePushToken } from './preferences';
+import { findAlert, listAlerts } from './inbox';
 
 const limitChecks = rateLimit({ name: 'alert-check', max: 60, windowMs: MINUTE_MS });
 // Each may cost an SMS.
 const limitTests = rateLimit({ name: 'alert-test', max: 5, windowMs: HOUR_MS });
 
-async function sendTestAlert(deps: Platform, userId: string): Promise<Alert> {
+async function sendTestAlert(deps: Deps<'db' | 'clock'>, userId: string): Promise<Alert> {
   await limitTests(deps, userId);
   const id = newId();
   const body = 'You asked for this test. No money has moved.';
-  await recordAlerts(deps.db, deps.clock.now(), [
-    { id, userId, category: 'test', title: 'Test alert', body },
-  ]);
+  await transactInTurn(deps.db, userId, (tx) =>
+    recordAlerts(tx, deps.clock.now(), [
+      { id, userId, category: 'test', title: 'Test alert', body },
+    ]),
+  );
   return findAlert(deps.db, userId, id);
 }
 
-export function inboxRoutes(api: Api, deps: Platform): void {
+export function inboxRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
   const { db } = deps;
 
   serve(api, 'GET /alerts', ({ session, query }) => listAlerts(db, session.userId, query));
 
   serve(api, 'GET /alerts/:id', ({ session, params }) => findAlert(db, session.userId, params.id));
 
-  serve(api, 'POST /alerts/:id/read', ({ session, params }) =>
-    markRead(db, session.userId, params.id),
-  );
+  serve(api, 'POST /alerts/:id/read', async ({ session: { userId }, params }) => {
+    const { id } = await findAlert(db, userId, params.id);
+    return markRead(db, userId, id);
+  });
 
   serve(api, 'POST /alerts/read', ({ session, body }) =>
     markAllRead(db, session.userId, body.upToPosition),

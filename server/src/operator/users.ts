@@ -1,12 +1,16 @@
 import { randomBytes } from 'node:crypto';
-import { storeCredential } from '../identity/auth/credentials';
-import { signOutDevices } from '../identity/auth/devices';
+import {
+  resetCredentials,
+  revokeAccess,
+  revokeSmsCodes,
+  updateUser,
+} from '../identity/account/users';
 import { hashSecret } from '../identity/auth/hashing';
 import { findUserByPhone } from '../identity/auth/sign-in';
 import type { UserRow } from '../identity/tables';
 import { recordAlerts } from '../outbox/record';
 import { transact } from '../platform/db/contention';
-import type { Db, Tx } from '../platform/db/database';
+import type { Db } from '../platform/db/database';
 import type { Deps } from '../platform/platform';
 import { recordAudit } from './audit/log';
 import type { AuditNote } from './audit/note';
@@ -16,14 +20,6 @@ export async function requireUser(db: Db, phone: string): Promise<UserRow> {
   if (!user) throw new Error(`No open account has the number ${phone}.`);
   return user;
 }
-
-const updateOpenUser = (tx: Tx, id: string, change: Partial<UserRow>): Promise<unknown> =>
-  tx
-    .updateTable('users')
-    .set(change)
-    .where('id', '=', id)
-    .where('status', '<>', 'closed')
-    .execute();
 
 const LOCK_ALERTS = {
   locked: {
@@ -42,7 +38,7 @@ export const setUserStatus = (
   transact(db, async (tx) => {
     const user = await requireUser(tx, phone);
     if (user.status === status) throw new Error(`That account is ${status} already.`);
-    await updateOpenUser(tx, user.id, { status });
+    await updateUser(tx, user.id, { status });
     const action = status === 'locked' ? 'user.lock' : 'user.unlock';
     await recordAudit(tx, clock.now(), { actor, action, subject: user.id, detail: { reason } });
     await recordAlerts(tx, clock.now(), [
@@ -69,20 +65,14 @@ export async function restoreAccess(
 
   await transact(db, async (tx) => {
     const { id: userId } = await requireUser(tx, phone);
-    // A reset that a thief left waiting would otherwise replace the owner's new PINs.
-    await tx.deleteFrom('pinResets').where('userId', '=', userId).execute();
-    await signOutDevices(tx, userId);
-    // Whoever holds the lost SIM may have a code that is still good.
-    await tx.deleteFrom('smsChallenges').where('phone', '=', phone).execute();
+    await revokeAccess(tx, userId);
+    await revokeSmsCodes(tx, phone);
     if (newPhone) {
       if (await findUserByPhone(tx, newPhone))
         throw new Error(`${newPhone} has an account already.`);
-      await updateOpenUser(tx, userId, { phone: newPhone });
+      await updateUser(tx, userId, { phone: newPhone });
     }
-    if (hash) {
-      await tx.deleteFrom('credentials').where('userId', '=', userId).execute();
-      await storeCredential(tx, { userId, kind: 'password', hash });
-    }
+    if (hash) await resetCredentials(tx, userId, hash);
 
     const detail = { reason, oldPhone: phone, newPhone, resetSecrets };
     await recordAudit(tx, clock.now(), { actor, action: 'user.restore', subject: userId, detail });

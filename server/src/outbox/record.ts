@@ -48,7 +48,10 @@ const insertAlerts = statement<LowBalance>(`
     INSERT INTO inboxes AS kept (user_id, last_position, told_balance_kobo)
     SELECT "userId", count(*),
       (array_agg("walletBalanceKobo" ORDER BY followed_by) FILTER (WHERE "walletBalanceKobo" IS NOT NULL))[1]
-    FROM new GROUP BY 1 ORDER BY 1
+    FROM new LEFT JOIN LATERAL (
+      SELECT user_id FROM inboxes WHERE user_id = "userId" FOR NO KEY UPDATE NOWAIT
+    ) AS held ON true
+    GROUP BY 1, held.user_id ORDER BY 1
     ON CONFLICT (user_id) DO UPDATE SET
       last_position = kept.last_position + excluded.last_position,
       told_balance_kobo = coalesce(excluded.told_balance_kobo, kept.told_balance_kobo),
@@ -88,7 +91,10 @@ const lowBalanceWarning = ({ userId, toldBalanceKobo, lowBalanceKobo }: LowBalan
   link: { to: 'fund_wallet' },
 });
 
-/** Writes alerts in the commit of what they tell. It locks the users' inboxes, so call it last. */
+/**
+ * Writes alerts in the commit of what they tell. It locks the users' inboxes, so call it last. If
+ * something else holds one, it fails at once, and `transact` or `batched` tries again.
+ */
 export async function recordAlerts(db: Db, now: Date, alerts: NewAlert[]): Promise<void> {
   if (alerts.length === 0) return;
   const rows = alerts.map((alert) => ({

@@ -1,24 +1,29 @@
 // Changing a password or PIN that the user still knows.
 import { DAY_MS, HOUR_MS } from '@money-transfer/core/common/time';
 import type { PasswordChange, PinChange, PinName } from '@money-transfer/core/people/api/account';
-import { transact } from '../../platform/db/contention';
+import { transactInTurn } from '../../platform/db/in-turn';
 import { refused } from '../../platform/http/refusal';
-import type { Platform } from '../../platform/platform';
+import type { Deps } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
+import { findHash } from '../auth/credentials';
 import { signedOut } from '../auth/devices';
 import { secretMatches } from '../auth/hashing';
 import type { Session } from '../auth/session';
 import { samePins } from '../auth/set-pins';
 import { signInPinRefusal } from '../auth/unlock';
-import { replaceSecret, requireSecret, SECRETS } from './secrets';
+import { replaceSecret, requireSecret } from './secrets';
 
 // "The PINs must differ" tells someone who knows one PIN whether they have guessed the other.
 const limitPinChanges = rateLimit({ name: 'pin-changes', max: 5, windowMs: DAY_MS });
 const limitPasswordChanges = rateLimit({ name: 'password-changes', max: 20, windowMs: HOUR_MS });
 
 /** As on the Lock screen, the fifth wrong one signs this device out. */
-async function requireSignInPin(deps: Platform, deviceId: string, pin: string): Promise<void> {
-  const refusal = await transact(deps.db, async (tx) => {
+async function requireSignInPin(
+  deps: Deps<'db' | 'keys' | 'clock'>,
+  deviceId: string,
+  pin: string,
+): Promise<void> {
+  const refusal = await transactInTurn(deps.db, deviceId, async (tx) => {
     const device = await tx
       .selectFrom('devices')
       .selectAll()
@@ -32,7 +37,7 @@ async function requireSignInPin(deps: Platform, deviceId: string, pin: string): 
 }
 
 export async function changePin(
-  deps: Platform,
+  deps: Deps<'db' | 'keys' | 'clock'>,
   session: Session,
   name: PinName,
   { currentPin, newPin }: PinChange,
@@ -46,19 +51,15 @@ export async function changePin(
     : requireSecret(deps, name, { userId, secret: currentPin }, 'currentPin'));
 
   await limitPinChanges(deps, userId);
-  const other = await deps.db
-    .selectFrom('credentials')
-    .select('hash')
-    .where('userId', '=', userId)
-    .where('kind', '=', SECRETS[name === 'signInPin' ? 'transactionPin' : 'signInPin'].kind)
-    .executeTakeFirstOrThrow();
-  if (await secretMatches(deps.keys, other.hash, newPin)) throw samePins('newPin');
+  const otherKind = name === 'signInPin' ? 'transaction_pin' : 'sign_in_pin';
+  const otherHash = await findHash(deps.db, userId, otherKind);
+  if (otherHash && (await secretMatches(deps.keys, otherHash, newPin))) throw samePins('newPin');
 
   await replaceSecret(deps, session, { name, secret: newPin, verb: 'changed' });
 }
 
 export async function changePassword(
-  deps: Platform,
+  deps: Deps<'db' | 'keys' | 'clock'>,
   session: Session,
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {

@@ -2,15 +2,17 @@
 import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { PendingReset, PinName } from '@money-transfer/core/people/api/account';
+import pLimit from 'p-limit';
 import { recordAlerts } from '../../outbox/record';
-import { transact } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
+import { transactInTurn } from '../../platform/db/in-turn';
 import type { Deps } from '../../platform/platform';
 import { hashSecret } from '../auth/hashing';
 import { replaceSecrets, type Replacement } from './secrets';
 
 const WAIT_MS = DAY_MS;
 const RESETS_PER_RUN = 500;
+const RESETS_AT_ONCE = 4;
 
 /** Asking again replaces the waiting PINs, and starts the wait afresh. */
 export async function schedulePinReset(
@@ -25,7 +27,7 @@ export async function schedulePinReset(
     deviceId: deviceId ?? null,
     effectiveAt: after(now, WAIT_MS),
   };
-  await transact(db, async (tx) => {
+  await transactInTurn(db, userId, async (tx) => {
     await tx
       .insertInto('pinResets')
       .values({ userId, ...reset })
@@ -57,7 +59,7 @@ export async function cancelPinReset(
   { db, clock }: Deps<'db' | 'clock'>,
   userId: string,
 ): Promise<void> {
-  await transact(db, async (tx) => {
+  await transactInTurn(db, userId, async (tx) => {
     const { numDeletedRows } = await tx
       .deleteFrom('pinResets')
       .where('userId', '=', userId)
@@ -70,23 +72,17 @@ export async function cancelPinReset(
   });
 }
 
-/** Says whether one was due. Deleting its row first settles a race with a cancellation. */
-async function finishNextReset(tx: Tx, now: Date): Promise<boolean> {
-  const next = tx
-    .selectFrom('pinResets')
-    .select('userId')
-    .where('effectiveAt', '<=', now)
-    .limit(1)
-    .forUpdate()
-    .skipLocked();
+/** Deleting its row first settles a race with a cancellation, or with another node. */
+async function finishReset(tx: Tx, now: Date, userId: string): Promise<void> {
   const reset = await tx
     .deleteFrom('pinResets')
-    .where('userId', '=', next)
+    .where('userId', '=', userId)
+    .where('effectiveAt', '<=', now)
     .returningAll()
     .executeTakeFirst();
-  if (!reset) return false;
+  if (!reset) return;
   await replaceSecrets(tx, now, {
-    userId: reset.userId,
+    userId,
     deviceId: reset.deviceId ?? undefined,
     hashes: [
       { kind: 'sign_in_pin', hash: reset.signInPinHash },
@@ -94,11 +90,20 @@ async function finishNextReset(tx: Tx, now: Date): Promise<boolean> {
     ],
     change: 'PINs were reset',
   });
-  return true;
 }
 
 export async function finishDueResets({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
-  for (let count = 0; count < RESETS_PER_RUN; count += 1) {
-    if (!(await transact(db, (tx) => finishNextReset(tx, clock.now())))) return;
-  }
+  const now = clock.now();
+  const due = await db
+    .selectFrom('pinResets')
+    .select('userId')
+    .where('effectiveAt', '<=', now)
+    .orderBy('effectiveAt')
+    .limit(RESETS_PER_RUN)
+    .execute();
+  // Several at once, so that a user whose rows are locked holds up nobody else's reset.
+  const limit = pLimit(RESETS_AT_ONCE);
+  const finish = (userId: string): Promise<void> =>
+    transactInTurn(db, userId, (tx) => finishReset(tx, now, userId));
+  await Promise.all(due.map(({ userId }) => limit(finish, userId)));
 }

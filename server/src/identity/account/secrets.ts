@@ -2,8 +2,8 @@
 import { countOf } from '@money-transfer/core/common/words';
 import type { PinName } from '@money-transfer/core/people/api/account';
 import { recordAlerts } from '../../outbox/record';
-import { transact } from '../../platform/db/contention';
 import type { Tx } from '../../platform/db/database';
+import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import { checkCredential, storeCredential, type Guess } from '../auth/credentials';
@@ -14,7 +14,7 @@ import type { SecretKind } from '../tables';
 
 export type SecretName = PinName | 'password';
 
-export const SECRETS: Record<SecretName, { kind: SecretKind; label: string }> = {
+const SECRETS: Record<SecretName, { kind: SecretKind; label: string }> = {
   password: { kind: 'password', label: 'password' },
   signInPin: { kind: 'sign_in_pin', label: 'sign-in PIN' },
   transactionPin: { kind: 'transaction_pin', label: 'transaction PIN' },
@@ -90,5 +90,5 @@ export async function replaceSecret(
   const { kind, label } = SECRETS[name];
   const hashes = [{ kind, hash: await hashSecret(keys, kind, secret) }];
   const replacement = { userId, deviceId, hashes, change: `${label} was ${verb}` };
-  await transact(db, (tx) => replaceSecrets(tx, clock.now(), replacement));
+  await transactInTurn(db, userId, (tx) => replaceSecrets(tx, clock.now(), replacement));
 }

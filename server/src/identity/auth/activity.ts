@@ -1,10 +1,11 @@
 // When each device was last used, which is what the idle lock goes by.
 import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { batched } from '../../platform/batched';
+import { BUSY } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
 import type { Job, Queue } from '../../platform/jobs/queue';
-import type { Platform } from '../../platform/platform';
+import type { Deps } from '../../platform/platform';
 
 /** Activity is written down this often at most, which spares most requests a write. */
 const STEP_MS = 30 * SECOND_MS;
@@ -14,26 +15,36 @@ const LANE = 'activities';
 
 type Activity = [deviceId: string, at: Date];
 
-const updateLastSeen = statement(`
-  UPDATE devices SET last_seen = greatest(last_seen, at)
-  FROM unnest($1::uuid[], $2::timestamptz[]) AS seen (id, at)
-  WHERE devices.id = seen.id AND devices.id = ANY (ARRAY (
-    SELECT id FROM devices WHERE id = ANY ($1::uuid[]) FOR NO KEY UPDATE SKIP LOCKED
-  ))`);
+const updateLastSeen = statement<{ skippedId: string }>(`
+  WITH written AS (
+    UPDATE devices SET last_seen = greatest(last_seen, at)
+    FROM unnest($1::uuid[], $2::timestamptz[]) AS seen (id, at)
+    WHERE devices.id = seen.id AND devices.id = ANY (ARRAY (
+      SELECT id FROM devices WHERE id = ANY ($1::uuid[]) FOR NO KEY UPDATE SKIP LOCKED
+    ))
+    RETURNING devices.id
+  )
+  SELECT id AS skipped_id FROM devices
+  WHERE id = ANY (ARRAY (SELECT unnest($1::uuid[]) EXCEPT SELECT id FROM written))`);
 
-async function write(db: Db, activities: Activity[]): Promise<void> {
-  await updateLastSeen(
+const writeNow = batched<Activity, void, Deps<'db'>>(async ({ db }, activities) => {
+  const rows = await updateLastSeen(
     db,
     activities.map(([deviceId]) => deviceId),
     activities.map(([, at]) => at),
   );
+  const skipped = new Set(rows.map(({ skippedId }) => skippedId));
+  return activities.map(([deviceId]) => (skipped.has(deviceId) ? BUSY : undefined));
+});
+
+async function write(db: Db, activities: Activity[]): Promise<void> {
+  await Promise.all(activities.map((activity) => writeNow({ db }, activity)));
 }
 
-const writeNow = batched<Activity, void>(({ db }, activities) => write(db, activities));
 const unwritten = new WeakMap<Db, Map<string, Date>>();
 
 export async function noteActivity(
-  deps: Platform,
+  deps: Deps<'db'>,
   { deviceId, lastSeen }: { deviceId: string; lastSeen: Date },
   now: Date,
 ): Promise<void> {
@@ -51,7 +62,7 @@ function takeUnwritten(db: Db): Activity[] {
   return activities;
 }
 
-/** Each poll writes all that has gathered in one statement. */
+/** Each poll writes all that has gathered. */
 export const activityQueue: Queue<Job & { activities: Activity[] }> = {
   name: 'activity',
   lanes: () => [LANE],

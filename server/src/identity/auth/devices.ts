@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@money-transfer/core/common/time';
-import { transact } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
+import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import type { DeviceRow } from '../tables';
@@ -37,13 +37,17 @@ export async function hasPins(db: Db, userId: string): Promise<boolean> {
   return pin !== undefined;
 }
 
-export const updateDevice = (db: Db, id: string, change: Partial<DeviceRow>): Promise<DeviceRow> =>
-  db
+export const updateDevice = (tx: Tx, id: string, change: Partial<DeviceRow>): Promise<DeviceRow> =>
+  tx
     .updateTable('devices')
     .set(change)
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+
+/** `updateDevice`, in a commit of its own. */
+export const changeDevice = (db: Db, id: string, change: Partial<DeviceRow>): Promise<DeviceRow> =>
+  transactInTurn(db, id, (tx) => updateDevice(tx, id, change));
 
 /** Signs out all of a user's devices but the one named, and has them confirm both PINs again. */
 export async function signOutDevices(db: Db, userId: string, exceptId?: string): Promise<void> {
@@ -68,7 +72,7 @@ export async function withDevice<Result>(
   const token = readRefreshToken(keys, refreshToken);
   if (!token) throw signedOut();
 
-  const result = await transact(db, async (tx) => {
+  const result = await transactInTurn(db, token.sessionId, async (tx) => {
     const device = await tx
       .selectFrom('devices')
       .selectAll()

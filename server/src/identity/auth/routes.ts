@@ -1,7 +1,7 @@
 import type { Api } from '../../platform/http/api';
 import { serve } from '../../platform/http/serve';
 import type { IdentityDeps } from '../deps';
-import { SIGNED_OUT, updateDevice, withDevice } from './devices';
+import { changeDevice, SIGNED_OUT, updateDevice, withDevice } from './devices';
 import { setOrConfirmPins } from './set-pins';
 import { signIn, signUp, verifyCode } from './sign-in';
 import { resendCode } from './sms-codes';
@@ -37,7 +37,7 @@ export function deviceRoutes(api: Api, deps: IdentityDeps): void {
     biometricSecret: await enrolBiometrics(deps, session.deviceId),
   }));
   serve(api, 'DELETE /devices/current/biometrics', async ({ session }) => {
-    await updateDevice(deps.db, session.deviceId, { biometricHash: null });
+    await changeDevice(deps.db, session.deviceId, { biometricHash: null });
     return {};
   });
 }

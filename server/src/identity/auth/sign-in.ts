@@ -8,7 +8,8 @@ import type {
   VerifyRequest,
 } from '@money-transfer/core/people/api/auth';
 import { transact } from '../../platform/db/contention';
-import type { Db } from '../../platform/db/database';
+import type { Db, Tx } from '../../platform/db/database';
+import { transactInTurn } from '../../platform/db/in-turn';
 import { refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
@@ -103,14 +104,14 @@ async function register(
 
 /** Starts a locked session: the password and the code alone open nothing. */
 async function startSession(
-  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
-  signedIn: SignIn,
+  { keys, clock }: Deps<'keys' | 'clock'>,
+  tx: Tx,
+  { userId, deviceId }: SignIn,
 ): Promise<Verified> {
-  const { userId, deviceId } = signedIn;
   const session = { ...SIGNED_OUT, sessionId: randomUUID(), lastSeen: clock.now() };
   const seenBefore =
     deviceId &&
-    (await db
+    (await tx
       .updateTable('devices')
       .set(session)
       .where('id', '=', deviceId)
@@ -119,7 +120,7 @@ async function startSession(
       .executeTakeFirst());
   const device =
     seenBefore ||
-    (await db
+    (await tx
       .insertInto('devices')
       .values({ ...session, id: randomUUID(), userId, createdAt: session.lastSeen })
       .returningAll()
@@ -129,7 +130,7 @@ async function startSession(
   return {
     refreshToken: refreshTokenFor(keys, device),
     deviceToken: keys.sign('device', device.id),
-    next: (await hasPins(db, userId)) ? nextWithPins : 'set_pins',
+    next: (await hasPins(tx, userId)) ? nextWithPins : 'set_pins',
   };
 }
 
@@ -139,5 +140,6 @@ export async function verifyCode(deps: IdentityDeps, request: VerifyRequest): Pr
     ['sign_up', 'sign_in'],
     request,
   );
-  return startSession(deps, 'userId' in context ? context : await register(deps, context));
+  const signedIn = 'userId' in context ? context : await register(deps, context);
+  return transactInTurn(deps.db, signedIn.userId, (tx) => startSession(deps, tx, signedIn));
 }

@@ -1,5 +1,6 @@
 import { countOf } from '@money-transfer/core/common/words';
 import { recordAlerts } from '../../outbox/record';
+import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import { checkCredential } from './credentials';
@@ -27,9 +28,11 @@ export async function requireTransactionPin(
   const message = `Too many wrong PINs. Payments are locked for ${countOf(minutesLeft, 'minute')}.`;
   if (byThisGuess) {
     const body = `${message} If this was not you, change your password and PINs.`;
-    await recordAlerts(deps.db, deps.clock.now(), [
-      { userId, category: 'security', title: 'Payments locked', body },
-    ]);
+    await transactInTurn(deps.db, userId, (tx) =>
+      recordAlerts(tx, deps.clock.now(), [
+        { userId, category: 'security', title: 'Payments locked', body },
+      ]),
+    );
   }
   throw new Refusal(423, 'payments_locked', message, {
     minutesLeft,

@@ -8,7 +8,15 @@ import type { Deps } from '../../platform/platform';
 import type { IdentityDeps } from '../deps';
 import type { DeviceRow } from '../tables';
 import { checkCredential } from './credentials';
-import { deviceLocked, isOpen, SIGNED_OUT, signedOut, updateDevice, withDevice } from './devices';
+import {
+  changeDevice,
+  deviceLocked,
+  isOpen,
+  SIGNED_OUT,
+  signedOut,
+  updateDevice,
+  withDevice,
+} from './devices';
 import { guessCounter, type GuessResult } from './guesses';
 import { tokensFor } from './tokens';
 
@@ -106,7 +114,7 @@ export const refresh = (deps: IdentityDeps, refreshToken: string): Promise<Token
 /** The phone keeps this secret behind its fingerprint or face check. */
 export async function enrolBiometrics({ db }: Deps<'db'>, deviceId: string): Promise<string> {
   const secret = randomBytes(32).toString('base64url');
-  await updateDevice(db, deviceId, { biometricHash: hash('sha256', secret) });
+  await changeDevice(db, deviceId, { biometricHash: hash('sha256', secret) });
   return secret;
 }
 

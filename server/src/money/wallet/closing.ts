@@ -1,5 +1,5 @@
 import { formatNaira } from '@money-transfer/core/money/naira';
-import { closeUser } from '../../identity/account/closing';
+import { closeUser } from '../../identity/account/users';
 import type { Session } from '../../identity/auth/session';
 import { recordAlerts } from '../../outbox/record';
 import { transact } from '../../platform/db/contention';

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
+import { resealNotice, type SealedNotice } from '../../money/events/reseal';
+import { resealVoucher } from '../../money/ledger/reseal';
 import type { Db } from '../../platform/db/database';
 import type { Keyring } from '../../platform/keyring';
-import { openVoucher, sealVoucher } from '../../money/ledger/present';
-import { NOTICE_SEAL } from '../../money/events/notice-store';
 
 const RESEALED_AT_ONCE = 1_000;
 
@@ -26,7 +26,7 @@ async function inBatches<Row>(
 export async function reseal(db: Db, keys: Keyring): Promise<number> {
   const underCurrentKey = `${keys.currentId}.%`;
 
-  const voucher = await inBatches<{ id: string; sealedVoucher: string | null }>(
+  const vouchers = await inBatches<{ id: string; sealedVoucher: string | null }>(
     (last) =>
       db
         .selectFrom('transactions')
@@ -36,15 +36,10 @@ export async function reseal(db: Db, keys: Keyring): Promise<number> {
         .orderBy('id')
         .limit(RESEALED_AT_ONCE)
         .execute(),
-    (row) =>
-      db
-        .updateTable('transactions')
-        .set({ sealedVoucher: sealVoucher(keys, row.id, openVoucher(keys, row)) })
-        .where('id', '=', row.id)
-        .execute(),
+    (row) => resealVoucher(db, keys, row),
   );
 
-  const notices = await inBatches<{ partner: string; id: string; sealedBody: string }>(
+  const notices = await inBatches<SealedNotice>(
     (last) =>
       db
         .selectFrom('notices')
@@ -55,13 +50,7 @@ export async function reseal(db: Db, keys: Keyring): Promise<number> {
         .orderBy('id')
         .limit(RESEALED_AT_ONCE)
         .execute(),
-    ({ partner, id, sealedBody }) => {
-      const notice = keys.open(NOTICE_SEAL, sealedBody);
-      if (!notice) throw new Error(`No secret key opens notice ${id}.`);
-      return sql`
-        UPDATE notices SET sealed_body = ${keys.seal(NOTICE_SEAL, notice)}
-        WHERE partner = ${partner} AND id = ${id}`.execute(db);
-    },
+    (row) => resealNotice(db, keys, row),
   );
-  return voucher + notices;
+  return vouchers + notices;
 }
