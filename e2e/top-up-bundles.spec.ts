@@ -80,6 +80,7 @@ test.describe('bundles', () => {
     await sandbox.post('/control/bundles', { code: MONTHLY_2GB, priceKobo: naira(1_650) });
     await enterPin(page, user.transactionPin);
     await expect(confirmSheet(page)).toContainText('It was ₦1,500.00 and is now ₦1,650.00');
+    await button(page, 'Accept ₦1,650.00').click();
     await sandbox.post('/control/bundles', { code: MONTHLY_2GB, withdrawn: true });
     await enterPin(page, user.transactionPin);
     await expect(confirmSheet(page)).toContainText(
@@ -87,6 +88,7 @@ test.describe('bundles', () => {
     );
     await snap('data-replacement');
     expect(await user.balanceKobo()).toBe(naira(20_000));
+    await button(page, 'Accept ₦2,000.00').click();
     await payAndSee(page, user);
     expect(await user.balanceKobo()).toBe(naira(18_000));
   });

@@ -197,6 +197,8 @@ describe('Confirm', () => {
     await pay(DRAFT);
     await enterPin('7391');
     await screen.findByText(/It was ₦500.00 and is now ₦600.00/);
+    expect(screen.queryByLabelText('7')).toBeNull();
+    fireEvent.press(screen.getByText('Accept ₦600.00'));
 
     server.routes['POST /payments'] = () => POWER;
     await enterPin('7391');

@@ -2,6 +2,7 @@
 import type { Alert } from './api/alerts';
 import { accept, reject, type Reading } from '../common/reading';
 import { SECOND_MS } from '../common/time';
+import { FIGURE, HIDDEN_AMOUNT, withoutBalances } from '../money/hidden-balance';
 
 export const ALERT_CATEGORIES = [
   'money_in',
@@ -51,15 +52,17 @@ export interface NotificationContent {
   data: { alertId?: string };
 }
 
-const withoutAmounts = (text: string): string => text.replace(/-?₦\d+(?:[,.]\d+)*/g, '₦•••');
+const withoutAmounts = (text: string): string =>
+  text.replace(new RegExp(FIGURE, 'g'), HIDDEN_AMOUNT);
 
 /** An alert as the phone's lock screen may show it. */
 export const notificationOf = (
   { id, title, body, category }: Pick<Alert, 'id' | 'title' | 'body' | 'category'>,
   hideAmounts: boolean,
+  hideBalance = false,
 ): NotificationContent => ({
   title: hideAmounts ? withoutAmounts(title) : title,
-  body: hideAmounts ? withoutAmounts(body) : body,
+  body: hideAmounts ? withoutAmounts(body) : hideBalance ? withoutBalances(body) : body,
   androidChannel: ANDROID_CHANNELS[category],
   data: { alertId: id },
 });

@@ -14,6 +14,12 @@ export interface PaymentOptions {
   returnHere?: boolean;
 }
 
+/** How a payment differs from what the user asked for. */
+export interface Change {
+  title: string;
+  message: string;
+}
+
 /** The payment that Confirm is showing. */
 export interface Checkout {
   attempt: PaymentAttempt;
@@ -22,8 +28,8 @@ export interface Checkout {
   isRetry?: boolean;
   sending?: boolean;
   refusal?: Problem;
-  /** The total before the price moved. */
-  formerTotalKobo?: number;
+  /** No PIN is taken until a tap has accepted it. */
+  change?: Change;
 }
 
 export const useCheckoutStore = create<{ checkout: Checkout | null }>(() => ({ checkout: null }));

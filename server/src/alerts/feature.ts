@@ -1,3 +1,4 @@
+import { migrations as changeMigrations } from '../outbox/changes';
 import { migrations } from '../outbox/tables';
 import type { Feature } from '../platform/feature';
 import { feedRoutes } from './feed-routes';
@@ -6,7 +7,7 @@ import { inboxRoutes, preferenceRoutes } from './routes';
 import { smsQueue } from './sms';
 
 export const alerts: Feature = {
-  migrations,
+  migrations: { ...migrations, ...changeMigrations },
   openRoutes: feedRoutes,
   routes(api, deps) {
     inboxRoutes(api, deps);

@@ -44,6 +44,7 @@ export async function nextEvents(db: Db, places: FeedPlace[]): Promise<(FeedEven
     const event = (events[feedIndex] ??= {
       position: lastPosition,
       hasMore: false,
+      changed: false,
       unreadCount,
       hideAmounts,
       alerts: [],

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type { FastifyRequest } from 'fastify';
 import { signedOut } from '../identity/auth/devices';
 import { bearerOf, readFeedToken } from '../identity/auth/tokens';
+import { CHANGES_CHANNEL } from '../outbox/changes';
 import { acknowledgeAlerts } from '../outbox/deliveries';
 import { NEWS_CHANNEL } from '../outbox/tables';
 import { batched } from '../platform/batched';
@@ -46,10 +47,13 @@ export async function feedRoutes(api: Api, deps: Platform): Promise<void> {
     deps.wakeUps.emit(pushQueue.name);
     deps.wakeUps.emit(smsQueue.name);
   });
+  await deps.listen(CHANGES_CHANNEL, (userId) => feeds.refresh(userId, true));
+
   serve(api, 'GET /alerts/feed', async (request, reply) => {
     const listener = await requireListener(deps, request);
     const position = request.headers['last-event-id'] ?? request.query.after;
-    feeds.open({ ...listener, position, response: reply.hijack().raw });
+    // Changes are not kept, so any may have been missed while there was no connection.
+    feeds.open({ ...listener, position, changed: true, response: reply.hijack().raw });
   });
 
   serve(api, 'POST /alerts/acknowledgements', async (request) => {

@@ -13,12 +13,14 @@ const MAX_FEEDS_PER_SESSION = 4;
 export interface Feed extends FeedPlace {
   userId: string;
   response: ServerResponse;
+  /** The user's records may have changed since its last event. */
+  changed: boolean;
 }
 
 export interface Feeds {
   open(feed: Feed): void;
   /** Sends a user's feeds what is new to them, or every feed if the user is not known. */
-  refresh(userId: string | null): void;
+  refresh(userId: string | null, changed?: boolean): void;
   close(): void;
 }
 
@@ -36,6 +38,8 @@ const sendNews = batched<Feed, void>(async (deps, asked) => {
     const event = events[index];
     if (!event) return void feed.response.destroy();
     feed.position = event.position;
+    event.changed = feed.changed;
+    feed.changed = false;
     const onSent = event.hasMore ? (): void => catchUp(deps, feed) : undefined;
     write(feed, `id: ${event.position}\ndata: ${JSON.stringify(event)}\n\n`, onSent);
   });
@@ -86,8 +90,11 @@ export function createFeeds(deps: Platform): Feeds {
       });
       catchUp(deps, feed);
     },
-    refresh(userId) {
-      for (const feed of userId === null ? all() : (byUser.get(userId) ?? [])) catchUp(deps, feed);
+    refresh(userId, changed = false) {
+      for (const feed of userId === null ? all() : (byUser.get(userId) ?? [])) {
+        feed.changed ||= changed;
+        catchUp(deps, feed);
+      }
     },
     close() {
       closed = true;

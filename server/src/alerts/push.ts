@@ -17,7 +17,7 @@ interface DuePush extends Pick<AlertRow, 'id' | 'category' | 'title' | 'body'> {
 async function pushTo(
   deps: Deps<'db' | 'partners'>,
   due: DuePush,
-  { token, kind }: PushTokenRequest,
+  { token, kind, hideBalance }: PushTokenRequest,
 ): Promise<PushOutcome> {
   if (kind === 'local') return 'feed';
   const { id, phone, hideAmounts } = due;
@@ -30,7 +30,7 @@ async function pushTo(
       tokenKind: kind,
       phone,
       priority: 'high',
-      ...notificationOf(due, hideAmounts),
+      ...notificationOf(due, hideAmounts, hideBalance),
     },
     expect: PushReply,
   });
@@ -45,7 +45,7 @@ async function pushTo(
 export const pushQueue = deliveryQueue<DuePush>({
   lane: 'push',
   select: `title, body, (SELECT hide_amounts FROM inboxes WHERE user_id = alert.user_id), (
-    SELECT json_agg(json_build_object('token', push_token, 'kind', push_kind))
+    SELECT json_agg(json_build_object('token', push_token, 'kind', push_kind, 'hideBalance', push_hides_balance))
     FROM devices WHERE user_id = alert.user_id AND push_token IS NOT NULL
   ) AS devices`,
 

@@ -28,6 +28,7 @@ declare module '../platform/db/tables' {
       biometricHash: string | null;
       pushToken: string | null;
       pushKind: 'local' | 'fcm' | 'apns' | null;
+      pushHidesBalance: Generated<boolean>;
       lastSeen: Date;
       createdAt: Date;
     };
@@ -98,4 +99,7 @@ export const migrations = {
       created_at timestamptz NOT NULL,
       UNIQUE (phone, purpose)
     );`,
+
+  '146-push-hides-balance':
+    'ALTER TABLE devices ADD push_hides_balance boolean NOT NULL DEFAULT false;',
 };

@@ -73,6 +73,7 @@ export const FeedEvent = Unread.extend({
   position: Position.describe('Where to resume from.'),
   alerts: z.array(Alert).describe('Oldest first.'),
   hasMore: z.boolean().describe('The next event continues this backlog.'),
+  changed: z.boolean().describe('A card or another record may have changed, with no alert.'),
   hideAmounts: z.boolean(),
 });
 export type FeedEvent = z.infer<typeof FeedEvent>;
@@ -85,6 +86,7 @@ export const PushTokenRequest = z.object({
     .enum(['local', 'fcm', 'apns'])
     .default('fcm')
     .describe('`local` means that this device shows the feed’s alerts itself.'),
+  hideBalance: z.boolean().optional().describe('Keeps balances out of this device’s pushes.'),
 });
 export type PushTokenRequest = z.infer<typeof PushTokenRequest>;
 

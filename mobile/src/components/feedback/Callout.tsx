@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBalanceWords } from '../../hooks/home/useHiddenBalance';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
 import { useRoom } from '../../theme/useRoom';
@@ -33,6 +34,7 @@ export function Callout({
   action,
 }: CalloutProps): ReactElement {
   const { fill, ink } = useTheme().tones[tone];
+  const discreet = useBalanceWords();
   const { cramped } = useRoom();
   return (
     <View
@@ -43,10 +45,10 @@ export function Callout({
       <View style={styles.words}>
         {!!title && (
           <Text weight={600} style={{ color: ink }}>
-            {title}
+            {discreet(title)}
           </Text>
         )}
-        <Text style={{ color: ink }}>{message}</Text>
+        <Text style={{ color: ink }}>{discreet(message)}</Text>
         {action && (
           <Tap onPress={() => action.onPress()} style={styles.action}>
             <Text weight={700} style={{ color: ink, textDecorationLine: 'underline' }}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useBalanceWords } from '../../hooks/home/useHiddenBalance';
 import { Text } from '../basics/Text';
 
 interface FieldMessageProps {
@@ -9,7 +10,9 @@ interface FieldMessageProps {
 
 /** The line beneath an input: its problem or, when it has none, its hint. */
 export function FieldMessage({ error, hint, align }: FieldMessageProps): ReactElement | null {
-  if (!error && !hint) return null;
+  const discreet = useBalanceWords();
+  const message = error || hint;
+  if (!message) return null;
   return (
     <Text
       role={error ? 'alert' : undefined}
@@ -17,7 +20,7 @@ export function FieldMessage({ error, hint, align }: FieldMessageProps): ReactEl
       colour={error ? 'negative' : 'muted'}
       align={align}
     >
-      {error || hint}
+      {discreet(message)}
     </Text>
   );
 }

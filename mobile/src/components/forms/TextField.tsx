@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { noteTouch } from '../../stores/touch';
 import { lettering, needsSystemFont } from '../../theme/lettering';
 import { SPACE } from '../../theme/metrics';
 import { enlargeable } from '../../theme/text-scale';
@@ -48,6 +49,8 @@ export function TextField({
         placeholderTextColor={colours.muted}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FIELD_SCALE}
+        // The keyboard is not the app's, so its touches are not seen.
+        onChange={noteTouch}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import {
   Platform,
   ScrollView,
@@ -13,8 +13,12 @@ import { SPACE } from '../../theme/metrics';
 const CLEARANCE = SPACE.xxl;
 
 /** Scrolls the focused field back into view when the keyboard takes the room that it was in. */
-export function FormScroll(props: ScrollViewProps): ReactElement {
-  const scroller = useRef<ScrollView>(null);
+export function FormScroll({
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: RefObject<ScrollView | null> }): ReactElement {
+  const ownRef = useRef<ScrollView>(null);
+  const scroller = ref ?? ownRef;
   const content = useRef<View>(null!);
   const frame = useRef({ height: 0, offset: 0 });
 

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useEntrance } from '../../hooks/common/motion';
 import { useTheme } from '../../theme/useTheme';
@@ -15,18 +15,21 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
+type PlacedProps = OverlayProps & { place: 'flex-end' | 'center' };
+
 /**
  * The window of a sheet or dialog. Its children unmount while it is hidden. The modal itself does
  * not animate, because iOS refuses to present one while another is still leaving.
  */
-export function Overlay({
-  visible,
-  title,
-  onClose,
-  place,
-  children,
-}: OverlayProps & { place: 'flex-end' | 'center' }): ReactElement | null {
-  if (use(OverlaysHiddenContext) || !visible) return null;
+export function Overlay(props: PlacedProps): ReactElement | null {
+  return use(OverlaysHiddenContext) || !props.visible ? null : <OverlayWindow {...props} />;
+}
+
+let openedCount = 0;
+const nextLayer = (): number => ++openedCount;
+
+function OverlayWindow({ title, onClose, place, children }: PlacedProps): ReactElement {
+  const [layer] = useState(nextLayer);
   return (
     <Modal
       transparent
@@ -40,7 +43,7 @@ export function Overlay({
         {/* What opened it may be a header or footer. */}
         <TextScaleLimitContext value={Infinity}>{children}</TextScaleLimitContext>
       </KeyboardAvoidingView>
-      <NoticeHost />
+      <NoticeHost layer={layer} />
     </Modal>
   );
 }

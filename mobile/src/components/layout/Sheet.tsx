@@ -5,12 +5,18 @@ import { useEntrance } from '../../hooks/common/motion';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, WIDE_GUTTER } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 import { FormScroll } from './FormScroll';
+import { Button } from '../basics/Button';
 import { IconButton } from '../basics/IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Pinned } from './Pinned';
 import { Text } from '../basics/Text';
+import { useMustRead } from './useMustRead';
 
 interface SheetProps extends OverlayProps {
+  /** Pinned above the content: what the footer will act on. */
+  summary?: ReactNode;
+  /** Opens the content. The footer is held back until all of this has been in view. */
+  warnings?: ReactNode;
   /** Pinned beneath the content. */
   footer?: ReactNode;
   /** False for a sheet that holds its own list, which then gets a tall area with no padding. */
@@ -28,7 +34,15 @@ export function Sheet(props: SheetProps): ReactElement {
   );
 }
 
-function SheetBody({ title, onClose, footer, scroll = true, children }: SheetProps): ReactElement {
+function SheetBody(props: SheetProps): ReactElement {
+  const { title, onClose, summary, warnings, scroll = true, children } = props;
+  const { frame, scroller, words, check, step } = useMustRead();
+  const footer =
+    warnings && step ? (
+      <Button label={step.isLast ? 'I understand' : 'Read on'} onPress={step.take} />
+    ) : (
+      props.footer
+    );
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useEntrance().interpolate({
@@ -48,8 +62,16 @@ function SheetBody({ title, onClose, footer, scroll = true, children }: SheetPro
         </Text>
         <IconButton icon="x" label="Close" colour="muted" onPress={onClose} />
       </Pinned>
+      {summary && <Pinned style={styles.summary}>{summary}</Pinned>}
       {scroll ? (
-        <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
+        <View ref={frame} onLayout={check} style={styles.frame}>
+          <FormScroll ref={scroller}>
+            <View ref={words} onLayout={check} style={styles.warnings}>
+              {warnings}
+            </View>
+            <View style={styles.content}>{children}</View>
+          </FormScroll>
+        </View>
       ) : (
         children
       )}
@@ -83,10 +105,12 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingRight: SPACE.md,
   },
   title: { flex: 1 },
+  summary: { marginHorizontal: WIDE_GUTTER, borderBottomWidth: 1, borderBottomColor: colours.rule },
+  frame: { flexShrink: 1 },
+  warnings: { gap: SPACE.sm, paddingHorizontal: WIDE_GUTTER, paddingTop: SPACE.sm },
   content: {
     gap: SPACE.lg,
     paddingHorizontal: WIDE_GUTTER,
-    paddingTop: SPACE.sm,
     paddingBottom: SPACE.md,
   },
   footer: {

@@ -49,8 +49,8 @@ export function TransactionPinSheet({
       title={title}
       onClose={close}
       footer={<TransactionPinPad onComplete={submit} refusal={refusal} />}
+      warnings={!!message && <Text colour="muted">{message}</Text>}
     >
-      {!!message && <Text colour="muted">{message}</Text>}
       {children}
     </Sheet>
   );

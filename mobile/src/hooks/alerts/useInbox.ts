@@ -4,13 +4,21 @@ import {
   useQueryClient,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { INBOX_KEY, inboxQuery, type InboxPages } from '../../services/alerts/alerts';
+import { useBalanceWords } from '../home/useHiddenBalance';
 
-const flatten = ({ pages }: InboxPages): Alert[] => pages.flatMap(({ items }) => items);
-
-export const useInbox = (filter?: InboxFilter): UseInfiniteQueryResult<Alert[]> =>
-  useInfiniteQuery({ ...inboxQuery(filter), select: flatten });
+export function useInbox(filter?: InboxFilter): UseInfiniteQueryResult<Alert[]> {
+  const discreet = useBalanceWords();
+  const select = useCallback(
+    ({ pages }: InboxPages) =>
+      pages
+        .flatMap(({ items }) => items)
+        .map((alert) => ({ ...alert, body: discreet(alert.body) })),
+    [discreet],
+  );
+  return useInfiniteQuery({ ...inboxQuery(filter), select });
+}
 
 /** Lets older pages go when the inbox closes, so that a later alert costs one request. */
 export function useInboxTrimming(): void {

@@ -103,7 +103,9 @@ describe.each([
     allow(false);
     await channel.registerToken();
 
-    expect(server.callsTo(PUT_TOKEN).map(({ body }) => body)).toEqual([token]);
+    expect(server.callsTo(PUT_TOKEN).map(({ body }) => body)).toEqual([
+      { ...token, hideBalance: false },
+    ]);
     expect(server.callsTo(DELETE_TOKEN)).toHaveLength(1);
     expect(system.requestPermissionsAsync).not.toHaveBeenCalled();
   });

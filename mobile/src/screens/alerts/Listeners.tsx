@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { notify } from '../../components/feedback/notices';
 import { useOnline } from '../../hooks/common/useOnline';
+import { useIsBalanceHidden } from '../../hooks/home/useHiddenBalance';
 import { goTo, navigationRef, type Routes } from '../../navigation/routes';
 import { clearNotifications, onNotificationTap, setBadge } from '../../platform/notifications';
 import type { Banner } from '../../services/alerts/alertAnnouncer';
@@ -74,6 +75,7 @@ export function AlertListener(): null {
 /** What has to wait for the lock to lift: the token, and a notification that was tapped. */
 export function UnlockedAlertWork(): null {
   const online = useOnline();
+  const balanceHidden = useIsBalanceHidden();
   const permission = useAlertsStore((alerts) => alerts.permission);
   const tapped = useAlertsStore((alerts) => alerts.tapped);
 
@@ -90,7 +92,7 @@ export function UnlockedAlertWork(): null {
     const retry = setInterval(register, REGISTER_RETRY_MS);
     register();
     return () => clearInterval(retry);
-  }, [online, permission]);
+  }, [online, permission, balanceHidden]);
 
   useEffect(() => {
     if (!tapped) return;

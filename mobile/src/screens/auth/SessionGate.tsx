@@ -4,10 +4,12 @@ import { Deferred } from '../../components/layout/Deferred';
 import { OverlaysHiddenContext } from '../../components/layout/Overlay';
 import { Wordmark } from '../../components/basics/Wordmark';
 import { useAutoLock } from '../../hooks/auth/useAutoLock';
+import { useIdleLock } from '../../hooks/auth/useIdleLock';
 import { CONCEALED, hideInAppSwitcher } from '../../platform/screenPrivacy';
 import { lockApp } from '../../services/auth/lock';
 import { restoreSession } from '../../services/auth/session';
 import { useIsLocked, useSessionStore } from '../../stores/session';
+import { noteTouch } from '../../stores/touch';
 import { themedStyles } from '../../theme/useTheme';
 import { BiometricOffer } from './BiometricOffer';
 import { ConfirmPins } from './ConfirmPins';
@@ -21,6 +23,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
   const phase = useSessionStore((session) => session.phase);
   const isNewSignIn = useSessionStore((session) => session.isNewSignIn);
   const isInFront = useAutoLock();
+  useIdleLock();
   const isLocked = useIsLocked();
   const isCovered = isLocked || isNewSignIn;
 
@@ -34,8 +37,9 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
     if (isCovered) Keyboard.dismiss();
   }, [isCovered]);
 
+  // A phone reports touches and a browser pointers. Both bubble up here, from sheets too.
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onTouchStart={noteTouch} onPointerDown={noteTouch}>
       {phase === 'signed_out' && <SignedOut />}
       {phase === 'set_pins' && <SetPins />}
       {phase === 'confirm_pins' && <ConfirmPins />}

@@ -1,12 +1,13 @@
 import type { VirtualCard } from '@money-transfer/core/cards/api';
 import type { CardColour } from '@money-transfer/core/cards/design';
+import { HIDDEN_BALANCE } from '@money-transfer/core/money/hidden-balance';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { HIDDEN_BALANCE } from '../../components/money/BalanceLine';
 import { Icon, type IconName } from '../../components/basics/Icon';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
+import { useIsBalanceHidden } from '../../hooks/home/useHiddenBalance';
 import { CARD_FACES, FACE_PILL_FILL, FACE_RATIO } from '../../theme/card-faces';
 import { fitted, GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/metrics';
 import { useRoom } from '../../theme/useRoom';
@@ -87,13 +88,8 @@ export function statusOf({ status, closing, openUntil }: VirtualCard): CardFaceP
   return status === 'frozen' ? { label: 'Frozen', icon: 'lock' } : { label: 'Active' };
 }
 
-export function IssuedFace({
-  card,
-  hidden,
-}: {
-  card: VirtualCard;
-  hidden?: boolean;
-}): ReactElement {
+export function IssuedFace({ card }: { card: VirtualCard }): ReactElement {
+  const hidden = useIsBalanceHidden();
   const { balance, held } = card;
   const standing = balance < 0 ? 'Owed' : 'Available';
   return (

@@ -1,10 +1,10 @@
 import { readCardName } from '@money-transfer/core/cards/design';
-import { formatNaira } from '@money-transfer/core/money/naira';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormField } from '../../components/forms/FormField';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
+import { useBalanceFigure } from '../../hooks/home/useHiddenBalance';
 import { showChanged } from '../../hooks/cards/useCards';
 import { useFormRequest } from '../../hooks/common/useFormRequest';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
@@ -18,6 +18,7 @@ import type { CardProps } from './WithCard';
 const READERS = { name: readCardName };
 
 export function CardLook({ card }: CardProps): ReactElement {
+  const figure = useBalanceFigure();
   const [colour, setColour] = useState(card.colour);
   const form = useReaderForm(READERS, { name: card.name });
   const typedName = useWatch({ control: form.control, name: 'name' });
@@ -32,7 +33,7 @@ export function CardLook({ card }: CardProps): ReactElement {
           {...card}
           name={typedName}
           colour={colour}
-          amount={formatNaira(card.balance)}
+          amount={figure(card.balance)}
           caption="Available"
           status={statusOf(card)}
         />

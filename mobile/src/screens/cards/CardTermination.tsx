@@ -1,6 +1,6 @@
 import { cardTitle } from '@money-transfer/core/cards/rules';
 import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
-import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
 import { Callout } from '../../components/feedback/Callout';
@@ -13,6 +13,7 @@ import { Section } from '../../components/layout/Section';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
 import { TransactionPinSheet } from '../../components/money/TransactionPinSheet';
+import { useBalanceFigure, useIsBalanceHidden } from '../../hooks/home/useHiddenBalance';
 import { showChanged, useCardPart } from '../../hooks/cards/useCards';
 import { useOnline } from '../../hooks/common/useOnline';
 import { actOnCard } from '../../services/cards/cards';
@@ -24,7 +25,9 @@ export function CardTermination({ card }: CardProps): ReactElement {
   const online = useOnline();
   const subscriptions = useCardPart(card.id, 'subscriptions');
   const [asking, setAsking] = useState(false);
-  const returning = formatNaira(Math.max(0, card.balance));
+  const figure = useBalanceFigure();
+  const hidden = useIsBalanceHidden();
+  const returning = figure(Math.max(0, card.balance));
 
   const footer = (
     <Button
@@ -42,10 +45,8 @@ export function CardTermination({ card }: CardProps): ReactElement {
           rows={[
             { label: 'Card', value: cardTitle(card) },
             { label: 'Returns now', value: returning, strong: true },
-            { label: 'On hold', value: formatNaira(card.held) },
-            ...(card.balance < 0
-              ? [{ label: 'Still owed', value: formatNaira(-card.balance) }]
-              : []),
+            { label: 'On hold', value: figure(card.held) },
+            ...(card.balance < 0 ? [{ label: 'Still owed', value: figure(-card.balance) }] : []),
           ]}
         />
         <Text variant="caption" colour="muted">
@@ -77,7 +78,7 @@ export function CardTermination({ card }: CardProps): ReactElement {
       <TransactionPinSheet
         visible={asking}
         title="Terminate for good"
-        message={`${returning} returns to your wallet.`}
+        message={`${hidden ? 'All the money on it' : returning} returns to your wallet.`}
         onSubmit={(pin) =>
           showChanged(actOnCard(card.id, 'terminate', pin)).then(() => returnToCard(card.id))
         }

@@ -9,6 +9,7 @@ import { Button } from '../../components/basics/Button';
 import { notify } from '../../components/feedback/notices';
 import { Page } from '../../components/layout/Page';
 import { TransactionPinSheet } from '../../components/money/TransactionPinSheet';
+import { useBalanceFigure } from '../../hooks/home/useHiddenBalance';
 import { useOnline } from '../../hooks/common/useOnline';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
 import { withdrawFromCard } from '../../services/cards/cards';
@@ -26,6 +27,7 @@ export function CardWithdrawal({ card }: CardProps): ReactElement {
   // Outlives the sheet, so that trying the same amount again after no answer cannot move it twice.
   const [withdrawal, setWithdrawal] = useState<Withdrawal>();
   const [asking, setAsking] = useState(false);
+  const figure = useBalanceFigure();
   const availableKobo = Math.max(0, card.balance);
 
   const readAvailable: Reader<number> = (typed) => {
@@ -59,8 +61,7 @@ export function CardWithdrawal({ card }: CardProps): ReactElement {
       onPress={() => setValue('amountKobo', amountText(availableKobo), { shouldValidate: true })}
     />
   );
-  const held =
-    card.held > 0 ? ` ${formatNaira(card.held)} is on hold and cannot be withdrawn.` : '';
+  const held = card.held > 0 ? ` ${figure(card.held)} is on hold and cannot be withdrawn.` : '';
 
   return (
     <Page

@@ -1,10 +1,8 @@
 import type { PendingCard, VirtualCard } from '@money-transfer/core/cards/api';
 import { cardTitle, MAX_OPEN_CARDS } from '@money-transfer/core/cards/rules';
-import { formatNaira } from '@money-transfer/core/money/naira';
 import { formatDay } from '@money-transfer/core/common/wat-format';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { HIDDEN_BALANCE } from '../../components/money/BalanceLine';
 import { Button } from '../../components/basics/Button';
 import { CachedNote } from '../../components/feedback/CachedNote';
 import { IconBadge } from '../../components/basics/IconBadge';
@@ -16,18 +14,21 @@ import { Section } from '../../components/layout/Section';
 import { Stack } from '../../components/layout/Stack';
 import { Tap } from '../../components/basics/Tap';
 import { Text } from '../../components/basics/Text';
+import { useBalanceFigure, useIsBalanceHidden } from '../../hooks/home/useHiddenBalance';
 import { refreshCards, useCards } from '../../hooks/cards/useCards';
 import { goTo } from '../../navigation/routes';
-import { useAppearanceStore } from '../../theme/appearance';
 import { CardFace, IssuedFace, statusOf } from './CardFace';
 import { NoCards } from './NoCards';
 
 const isOpen = ({ status }: VirtualCard): boolean => status !== 'terminated';
 
-function endOf({ balance, held, terminatedAt, createdAt }: VirtualCard): string {
-  if (balance < 0) return `Owes ${formatNaira(-balance)}`;
+function endOf(
+  { balance, held, terminatedAt, createdAt }: VirtualCard,
+  figure: (kobo: number) => string,
+): string {
+  if (balance < 0) return `Owes ${figure(-balance)}`;
   return held > 0
-    ? `${formatNaira(held)} on hold`
+    ? `${figure(held)} on hold`
     : `Terminated ${formatDay(terminatedAt ?? createdAt)}`;
 }
 
@@ -68,8 +69,8 @@ export function CardsTab(): ReactElement {
 }
 
 function Faces({ cards, pending }: { cards: VirtualCard[]; pending: PendingCard[] }): ReactElement {
-  const hidden = useAppearanceStore((state) => state.balanceHidden);
-  const money = (amountKobo: number): string => (hidden ? HIDDEN_BALANCE : formatNaira(amountKobo));
+  const hidden = useIsBalanceHidden();
+  const money = useBalanceFigure();
   return (
     <Stack>
       {pending.map(({ transactionId, amountKobo, ...design }) => (
@@ -92,7 +93,7 @@ function Faces({ cards, pending }: { cards: VirtualCard[]; pending: PendingCard[
           aria-label={`${card.name} ending ${card.last4}, ${statusOf(card).label}, ${hidden ? 'balance hidden' : money(card.balance)}`}
           onPress={() => goTo('Card', { cardId: card.id })}
         >
-          <IssuedFace card={card} hidden={hidden} />
+          <IssuedFace card={card} />
         </Tap>
       ))}
     </Stack>
@@ -100,6 +101,7 @@ function Faces({ cards, pending }: { cards: VirtualCard[]; pending: PendingCard[
 }
 
 function TerminatedCards({ cards }: { cards: VirtualCard[] }): ReactElement | null {
+  const figure = useBalanceFigure();
   if (cards.length === 0) return null;
   return (
     <Section title="Terminated cards">
@@ -111,7 +113,7 @@ function TerminatedCards({ cards }: { cards: VirtualCard[] }): ReactElement | nu
               <IconBadge icon="credit-card" tone={card.balance < 0 ? 'negative' : 'neutral'} />
             }
             title={cardTitle(card)}
-            subtitle={endOf(card)}
+            subtitle={endOf(card, figure)}
             onPress={() => goTo('Card', { cardId: card.id })}
           />
         ))}

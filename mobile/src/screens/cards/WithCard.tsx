@@ -1,12 +1,12 @@
 import type { VirtualCard } from '@money-transfer/core/cards/api';
 import { cardTitle } from '@money-transfer/core/cards/rules';
-import { formatNaira } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/layout/ListRow';
 import { Page } from '../../components/layout/Page';
 import { Panel } from '../../components/layout/Panel';
 import { QueryState } from '../../components/feedback/QueryState';
+import { useBalanceFigure } from '../../hooks/home/useHiddenBalance';
 import { useCard } from '../../hooks/cards/useCards';
 import { CARD_FACES, FACE_RATIO } from '../../theme/card-faces';
 import { SPACE } from '../../theme/metrics';
@@ -49,6 +49,7 @@ export const screenOfCard = (
 
 /** Which card a form is about. */
 export function CardLine({ card }: CardProps): ReactElement {
+  const figure = useBalanceFigure();
   const standing = card.balance < 0 ? 'owed' : 'available';
   return (
     <Panel ruled>
@@ -57,7 +58,7 @@ export function CardLine({ card }: CardProps): ReactElement {
           <View style={[styles.miniature, { backgroundColor: CARD_FACES[card.colour].pattern }]} />
         }
         title={cardTitle(card)}
-        subtitle={`${formatNaira(Math.abs(card.balance))} ${standing}`}
+        subtitle={`${figure(Math.abs(card.balance))} ${standing}`}
       />
     </Panel>
   );

@@ -1,7 +1,7 @@
+import { HIDDEN_BALANCE } from '@money-transfer/core/money/hidden-balance';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { HIDDEN_BALANCE } from '../../components/money/BalanceLine';
 import { CachedNote } from '../../components/feedback/CachedNote';
 import { CopyButton } from '../../components/basics/CopyButton';
 import { Icon } from '../../components/basics/Icon';
@@ -29,7 +29,8 @@ export function BalancePanel(): ReactElement {
   const wallet = overview.data?.wallet;
   // An unknown balance is a dash: ₦0.00 would be a claim.
   const figure = wallet ? formatNaira(wallet.balanceKobo) : '—';
-  const isLong = figure.length > LONG_BALANCE_LENGTH;
+  const shown = balanceHidden ? HIDDEN_BALANCE : figure;
+  const isLong = shown.length > LONG_BALANCE_LENGTH;
   const change = useReplay(wallet?.balanceKobo, SWELL_MS);
 
   return (
@@ -54,13 +55,13 @@ export function BalancePanel(): ReactElement {
           <Text
             testID="balance"
             variant={isLong ? 'amount' : 'balance'}
-            maxFontSizeMultiplier={figure.length > SHORT_BALANCE_LENGTH ? 1 : 1.4}
+            maxFontSizeMultiplier={shown.length > SHORT_BALANCE_LENGTH ? 1 : 1.4}
             weight={600}
             colour="onHero"
             numberOfLines={1}
             adjustsFontSizeToFit
           >
-            {balanceHidden ? HIDDEN_BALANCE : figure}
+            {shown}
           </Text>
         </Animated.View>
         <CachedNote query={overview} colour="onHeroMuted" align="center" />

@@ -1,6 +1,6 @@
+import { countOf } from '@money-transfer/core/common/words';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Callout } from '../../components/feedback/Callout';
 import { DetailRows } from '../../components/layout/DetailRows';
 import { Sheet } from '../../components/layout/Sheet';
@@ -11,16 +11,18 @@ import { useOverview } from '../../hooks/home/useOverview';
 import { Slot } from '../../navigation/feature';
 import { draftTotalKobo } from '../../services/pay/payments';
 import { showCheckout, useCheckoutStore, type Checkout } from '../../stores/checkout';
+import { PriceChange } from './PriceChange';
 import { submitCheckout } from './submit-checkout';
 import { UnansweredWarning } from './UnansweredWarning';
 
 /** The one sheet on which every payment is checked and authorised. */
 export function Confirm(): ReactElement | null {
   const checkout = useCheckoutStore((state) => state.checkout);
-  return checkout && <ConfirmSheet {...checkout} />;
+  return checkout && <ConfirmSheet checkout={checkout} />;
 }
 
-function ConfirmSheet({ attempt, sending, refusal, formerTotalKobo }: Checkout): ReactElement {
+function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
+  const { attempt, sending, refusal, change } = checkout;
   const { draft } = attempt;
   const totalKobo = draftTotalKobo(draft);
   const overview = useOverview();
@@ -32,45 +34,61 @@ function ConfirmSheet({ attempt, sending, refusal, formerTotalKobo }: Checkout):
   const shortByKobo = refusal?.shortByKobo ?? totalKobo - (balanceKobo ?? totalKobo);
   const close = (): void => (sending ? undefined : showCheckout(null));
 
-  return (
-    <Sheet
-      visible
-      title="Confirm payment"
-      onClose={close}
-      footer={
-        shortByKobo > 0 ? (
-          <ShortfallCallout shortByKobo={shortByKobo} onLeave={close} />
-        ) : (
-          <TransactionPinPad onComplete={submitCheckout} refusal={refusal} disabled={sending} />
-        )
-      }
-    >
-      <View>
-        <Text variant="amount" align="center">
-          {formatNaira(totalKobo)}
+  // A list has too many recipients to pin, so it pins their count.
+  const [recipient, ...rows] =
+    'lines' in draft
+      ? [
+          {
+            label: 'Recipients',
+            value: countOf(new Set(draft.lines.map(({ phone }) => phone)).size, 'number'),
+          },
+          ...draft.rows,
+        ]
+      : draft.rows;
+
+  function footer(): ReactElement {
+    if (change) return <PriceChange checkout={checkout} change={change} />;
+    if (shortByKobo > 0) return <ShortfallCallout shortByKobo={shortByKobo} onLeave={close} />;
+    return <TransactionPinPad onComplete={submitCheckout} refusal={refusal} disabled={sending} />;
+  }
+
+  const summary = (
+    <>
+      <Text variant="amount" align="center">
+        {formatNaira(totalKobo)}
+      </Text>
+      {!!draft.feeKobo && (
+        <Text variant="caption" colour="muted" align="center">
+          Includes a {formatNairaShort(draft.feeKobo)} fee
         </Text>
-        {!!draft.feeKobo && (
-          <Text variant="caption" colour="muted" align="center">
-            Includes a {formatNairaShort(draft.feeKobo)} fee
-          </Text>
-        )}
-      </View>
-      {formerTotalKobo !== undefined && (
-        <Callout
-          tone="waiting"
-          title="The price has changed"
-          message={`It was ${formatNaira(formerTotalKobo)} and is now ${formatNaira(totalKobo)}. Nothing was paid. Enter your PIN again to accept it.`}
-        />
       )}
+      {recipient && <DetailRows bare rows={[recipient]} />}
+    </>
+  );
+
+  const warnings = (
+    <>
       <UnansweredWarning attempt={attempt} sending={sending} />
       {draft.warnings?.map((warning) => (
         <Callout key={warning} tone="waiting" message={warning} />
       ))}
       <Slot name="ConfirmWarning" props={{ draft }} />
+    </>
+  );
+
+  return (
+    <Sheet
+      visible
+      title="Confirm payment"
+      onClose={close}
+      summary={summary}
+      warnings={warnings}
+      footer={footer()}
+    >
       <DetailRows
         bare
         rows={[
-          ...draft.rows,
+          ...rows,
           { label: 'Amount', value: formatNaira(draft.amountKobo) },
           { label: 'Fee', value: formatNaira(draft.feeKobo ?? 0) },
           { label: 'Total', value: formatNaira(totalKobo), strong: true },

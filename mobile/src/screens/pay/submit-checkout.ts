@@ -1,5 +1,6 @@
 import type { Problem } from '@money-transfer/core/common/api';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
+import { formatNaira } from '@money-transfer/core/money/naira';
 import { forgetOutcome } from '../../hooks/pay/usePaymentOutcome';
 import { goTo, goToTab } from '../../navigation/routes';
 import { haptics } from '../../platform/haptics';
@@ -39,7 +40,10 @@ function showRefusal(checkout: Checkout, refusal: Problem): void {
     showCheckout({
       ...checkout,
       attempt: { ...attempt, draft: { ...attempt.draft, amountKobo } },
-      formerTotalKobo: draftTotalKobo(attempt.draft),
+      change: {
+        title: 'The price has changed',
+        message: `It was ${formatNaira(draftTotalKobo(attempt.draft))} and is now ${formatNaira(refusal.totalKobo)}. Nothing was paid.`,
+      },
       refusal: undefined,
     });
     options.onRepriced?.();
@@ -54,7 +58,7 @@ function showRefusal(checkout: Checkout, refusal: Problem): void {
 /** Sends what Confirm shows. Anything short of a clear refusal ends on the Result. */
 export async function submitCheckout(pin: string): Promise<void> {
   const { checkout } = useCheckoutStore.getState();
-  if (!checkout || checkout.sending) return;
+  if (!checkout || checkout.sending || checkout.change) return;
   const sending = { ...checkout, sending: true, refusal: undefined };
   showCheckout(sending);
   try {

@@ -1,5 +1,4 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
-import { formatNaira } from '@money-transfer/core/money/naira';
 import { giftRows } from '@money-transfer/core/money/receipt';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type View } from 'react-native';
@@ -13,6 +12,7 @@ import { Panel } from '../../components/layout/Panel';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Stack } from '../../components/layout/Stack';
 import { CopyableCodes } from '../../components/money/CopyableCodes';
+import { useBalanceFigure } from '../../hooks/home/useHiddenBalance';
 import { useOverview } from '../../hooks/home/useOverview';
 import { useTransaction } from '../../hooks/history/useTransaction';
 import { Slot } from '../../navigation/feature';
@@ -31,13 +31,14 @@ function Aftermath({
   transaction: Transaction;
   onOpen: (id: string) => void;
 }): ReactElement | null {
+  const figure = useBalanceFigure();
   const { balanceAfterKobo, parentId, detail } = transaction;
   const linkedId = detail.reversalId ?? parentId;
   if (balanceAfterKobo === null && !linkedId) return null;
   return (
     <Panel ruled>
       {balanceAfterKobo !== null && (
-        <DetailRow label="Balance after" value={formatNaira(balanceAfterKobo)} />
+        <DetailRow label="Balance after" value={figure(balanceAfterKobo)} />
       )}
       {linkedId && (
         <ListRow

@@ -10,6 +10,7 @@ import { quoteLines } from '../../services/topups/top-ups';
 import { useNumberBook } from '../../hooks/topups/useNumberBook';
 import { usePayment } from '../../hooks/pay/usePayment';
 import { refreshPrices } from '../../hooks/topups/useTopUps';
+import type { Change } from '../../stores/checkout';
 
 /** The same line, with the nearest bundle in place of its withdrawn one. */
 export const withReplacement = ({ replacement, ...topUp }: TopUp): TopUp | undefined =>
@@ -24,20 +25,22 @@ export function useBuyTopUp(): (topUp: TopUp) => void {
     onRefused: (problem) => void recover(problem),
   });
 
-  function confirm(topUp: TopUp, warnings?: string[]): void {
+  function confirm(topUp: TopUp, change?: Change): void {
     const { phone, network, amountKobo, bundle } = topUp;
     const recipient = [nameOf(phone), formatPhone(phone)].filter(Boolean).join(' · ');
     const product = `${NETWORK_NAMES[network]} ${bundle ? describeBundle(bundle) : 'airtime'}`;
     confirming.current = topUp;
-    pay({
-      purchase: purchaseOf(topUp),
-      amountKobo,
-      warnings,
-      rows: [
-        { label: 'Recipient', value: recipient },
-        { label: 'Product', value: product },
-      ],
-    });
+    pay(
+      {
+        purchase: purchaseOf(topUp),
+        amountKobo,
+        rows: [
+          { label: 'Recipient', value: recipient },
+          { label: 'Product', value: product },
+        ],
+      },
+      change,
+    );
   }
 
   function buy(topUp: TopUp): void {
@@ -45,9 +48,10 @@ export function useBuyTopUp(): (topUp: TopUp) => void {
     const gone = `${topUp.bundle.name} is no longer on sale.`;
     const nearest = withReplacement(topUp);
     if (!nearest?.bundle) return notify.warning('Nothing was paid', gone);
-    confirm(nearest, [
-      `${gone} The nearest is ${describeBundle(nearest.bundle)}. Enter your PIN to buy that instead.`,
-    ]);
+    confirm(nearest, {
+      title: 'The bundle has changed',
+      message: `${gone} The nearest is ${describeBundle(nearest.bundle)}.`,
+    });
   }
 
   async function recover({ code, message }: Problem): Promise<void> {

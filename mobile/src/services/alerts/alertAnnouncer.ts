@@ -6,6 +6,7 @@ import {
 import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import { showNotification } from '../../platform/notifications';
 import { useSessionStore } from '../../stores/session';
+import { useAppearanceStore } from '../../theme/appearance';
 import { acknowledge } from './alertFeed';
 import type { News } from './alertNews';
 
@@ -53,7 +54,7 @@ export async function announce(
       ? [{ covers: unread, content: summaryOf(unread), alert: undefined }]
       : unread.map((alert) => ({
           covers: [alert],
-          content: notificationOf(alert, hideAmounts),
+          content: notificationOf(alert, hideAmounts, useAppearanceStore.getState().balanceHidden),
           alert,
         }));
 

@@ -5,6 +5,7 @@ import { AppState, Platform } from 'react-native';
 import { BUILD_SETTINGS } from '../../platform/buildSettings';
 import { LOCAL_TOKEN_KIND, showInFront } from '../../platform/notifications';
 import { onPushTokenChange, readPushToken, revokePushToken } from '../../platform/pushToken';
+import { useAppearanceStore } from '../../theme/appearance';
 import { announce, type Banner } from './alertAnnouncer';
 import { acknowledge } from './alertFeed';
 import { followNews } from './alertNews';
@@ -26,11 +27,15 @@ export interface AlertChannel {
   release(): Promise<void>;
 }
 
+/** The server words a push, so it has to know that this phone hides its balance. */
+const saveToken = (token: PushTokenRequest): Promise<unknown> =>
+  savePushToken({ ...token, hideBalance: useAppearanceStore.getState().balanceHidden });
+
 async function register(readToken: () => Promise<PushTokenRequest>): Promise<void> {
   const allowed = (await refreshPermission()) === 'granted';
   // A phone without Google's services gives no token, and is better off with SMS at once.
   const token = allowed ? await readToken().catch(() => undefined) : undefined;
-  await (token ? savePushToken(token) : removePushToken());
+  await (token ? saveToken(token) : removePushToken());
 }
 
 /** One for the phone, whoever signs in, so that registering it takes it from the last user. */
@@ -70,7 +75,7 @@ export const gatewayChannel: AlertChannel = {
 
     return stopAll(
       // Behind the lock this is refused, and the next unlock registers the token instead.
-      onPushTokenChange((token) => void savePushToken(token).catch(() => undefined)),
+      onPushTokenChange((token) => void saveToken(token).catch(() => undefined)),
       showInFront((alertId) => {
         if (!isFirstSight(alertId)) return false;
         handler({ kind: 'news' });

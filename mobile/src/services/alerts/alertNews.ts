@@ -13,7 +13,7 @@ interface Place {
 }
 
 export interface News {
-  /** Oldest first. Empty on the first connection of a sign-in, which has no backlog. */
+  /** Oldest first. Empty when a record has changed with no alert, or may have while we were away. */
   alerts: Alert[];
   hideAmounts: boolean;
 }
@@ -33,14 +33,12 @@ export function followNews(onNews: (news: News) => void): () => void {
     stopFeed = followFeed(
       feedToken,
       place.position,
-      ({ alerts, hasMore, position, unreadCount, hideAmounts }) => {
+      ({ alerts, hasMore, changed, position, unreadCount, hideAmounts }) => {
         backlog.push(...alerts);
         if (hasMore || useSessionStore.getState().feedToken !== feedToken) return;
         // With no news too, since an update of the app discards the offline copy.
         copyToInbox(backlog);
-        if (backlog.length > 0 || place.position === undefined) {
-          onNews({ alerts: backlog, hideAmounts });
-        }
+        if (backlog.length > 0 || changed) onNews({ alerts: backlog, hideAmounts });
         backlog = [];
         place = { position, unreadCount };
         useAlertsStore.setState({ unreadCount });

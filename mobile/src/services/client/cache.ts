@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient, type InvalidateOptions } from '@tanstack/react-query';
+import { QueryCache, type InvalidateOptions, type QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -9,6 +9,7 @@ import {
 import Constants from 'expo-constants';
 import './connection';
 import { wentUnanswered, type RequestFailure } from './failure';
+import { FreshQueryClient } from './fresh-query-client';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -25,7 +26,7 @@ declare module '@tanstack/react-query' {
 const MAX_RETRIES = 2;
 const STALE_RETRY_MS = 5_000;
 
-export const queryClient: QueryClient = new QueryClient({
+export const queryClient: QueryClient = new FreshQueryClient({
   queryCache: new QueryCache({
     // A screen with nothing to show offers Try again. One that shows an old copy keeps asking.
     onError(error, { queryKey, state }) {
@@ -48,7 +49,7 @@ export const queryClient: QueryClient = new QueryClient({
   },
 });
 
-/** After an unlock or an alert. Catalogues are left alone, since the user pays for every byte. */
+/** After an unlock or the feed's news. Catalogues are left alone, since the user pays for every byte. */
 export function refreshUserData(options?: InvalidateOptions): void {
   void queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.sameForEveryone }, options);
 }

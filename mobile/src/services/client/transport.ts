@@ -1,6 +1,9 @@
+import { SECOND_MS } from '@money-transfer/core/common/time';
+import { IDLE_HEADER } from '@money-transfer/core/people/idle';
 import type { ReplyOf, RequestOf, RouteName } from '@money-transfer/core/routes';
 import { create, isAxiosError } from 'axios';
 import { SERVER_ADDRESS } from '../../platform/serverAddress';
+import { idleMs } from '../../stores/touch';
 import { noteAnswer, noteSilence } from './connection';
 import { RequestFailure } from './failure';
 
@@ -44,7 +47,10 @@ export async function exchange<Name extends RouteName>(
       params: query,
       // Otherwise axios labels the empty body as a form, which the server refuses.
       data: body ?? (method === 'POST' || method === 'PUT' ? {} : undefined),
-      headers: bearer ? { Authorization: `Bearer ${bearer}` } : {},
+      headers: {
+        [IDLE_HEADER]: Math.floor(idleMs() / SECOND_MS),
+        ...(bearer && { Authorization: `Bearer ${bearer}` }),
+      },
       timeout: timeoutMs,
     });
     noteAnswer();

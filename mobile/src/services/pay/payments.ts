@@ -6,7 +6,7 @@ import { api } from '../client/client';
 
 /** What a screen wants paid, and how Confirm should describe it. Plain data: it is stored. */
 export type PaymentDraft = {
-  /** The recipient and what they get. Confirm adds the amount, fee and total. */
+  /** The recipient first, who stays in view, then what they get. Confirm adds the figures. */
   rows: ReceiptRow[];
   amountKobo: number;
   feeKobo?: number;

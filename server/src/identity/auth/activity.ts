@@ -1,5 +1,7 @@
 // When each device was last used, which is what the idle lock goes by.
-import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import type { IncomingHttpHeaders } from 'node:http';
+import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import { IDLE_HEADER } from '@money-transfer/core/people/idle';
 import { batched } from '../../platform/batched';
 import { BUSY } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
@@ -43,16 +45,22 @@ async function write(db: Db, activities: Activity[]): Promise<void> {
 
 const unwritten = new WeakMap<Db, Map<string, Date>>();
 
+/** When a request's user last touched their device. A client that does not say is being used. */
+export function touchedAt(headers: IncomingHttpHeaders, now: Date): Date {
+  const idleSeconds = /^\d{1,9}$/.exec(String(headers[IDLE_HEADER]))?.[0] ?? 0;
+  return after(now, -Number(idleSeconds) * SECOND_MS);
+}
+
 export async function noteActivity(
   deps: Deps<'db'>,
   { deviceId, lastSeen }: { deviceId: string; lastSeen: Date },
-  now: Date,
+  at: Date,
 ): Promise<void> {
-  const lagMs = now.getTime() - lastSeen.getTime();
-  if (lagMs > MAY_LAG_MS) return writeNow(deps, [deviceId, now]);
+  const lagMs = at.getTime() - lastSeen.getTime();
+  if (lagMs > MAY_LAG_MS) return writeNow(deps, [deviceId, at]);
   if (lagMs > STEP_MS) {
     const { db } = deps;
-    unwritten.set(db, (unwritten.get(db) ?? new Map<string, Date>()).set(deviceId, now));
+    unwritten.set(db, (unwritten.get(db) ?? new Map<string, Date>()).set(deviceId, at));
   }
 }
 

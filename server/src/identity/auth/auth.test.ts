@@ -1,6 +1,7 @@
 import { naira } from '@money-transfer/core/money/naira';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { describe, expect, it } from 'vitest';
+import { jsonClient } from '../../../test/client';
 import { ok, sharedWorld } from '../../../test/harness';
 import { newPerson, SIGN_IN_PIN, TRANSACTION_PIN, verifyByPhone } from '../../../test/users';
 
@@ -223,6 +224,27 @@ describe('the lock', () => {
     expect((await user.raw.get('/wallet')).body.code).toBe('token_expired');
     await world.advance(MINUTE_MS);
     expect((await user.raw.get('/wallet')).body.code).toBe('device_locked');
+  });
+
+  it('goes by the last touch, however much the app polls and refreshes after it', async () => {
+    let { accessToken, refreshToken } = await world.createUser();
+    const idleFor = (minutes) =>
+      jsonClient(
+        () => world.server.url,
+        () => ({ authorization: `Bearer ${accessToken}`, 'idle-seconds': String(minutes * 60) }),
+      );
+    await world.advance(6 * MINUTE_MS);
+    await ok(idleFor(1).get('/wallet'));
+    for (const minutes of [5, 9, 13]) {
+      await world.advance(4 * MINUTE_MS);
+      ({ accessToken, refreshToken } = await ok(
+        idleFor(minutes).post('/auth/refresh', { refreshToken }),
+      ));
+      await ok(idleFor(minutes).get('/wallet'));
+    }
+    await world.advance(2 * MINUTE_MS);
+    expect((await idleFor(15).get('/wallet')).body.code).toBe('device_locked');
+    expect((await idleFor(0).post('/auth/refresh', { refreshToken })).status).toBe(403);
   });
 
   it('signs the device out on the fifth wrong PIN in a row', async () => {

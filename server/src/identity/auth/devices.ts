@@ -1,12 +1,10 @@
-import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { IDLE_LOCK_MS } from '@money-transfer/core/people/idle';
 import type { Db, Tx } from '../../platform/db/database';
 import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import type { DeviceRow } from '../tables';
 import { readRefreshToken } from './tokens';
-
-const IDLE_LOCK_MS = 15 * MINUTE_MS;
 
 /** A device's columns once it is signed out. It stays known, so it returns to the Lock screen. */
 export const SIGNED_OUT = {

@@ -12,14 +12,14 @@ const NO_TOKEN = { pushToken: null, pushKind: null };
 export const registerPushToken = (
   db: Db,
   { deviceId }: Session,
-  { token, kind }: PushTokenRequest,
+  { token, kind, hideBalance = false }: PushTokenRequest,
 ): Promise<void> =>
   transactInTurn(db, deviceId, async (tx) => {
     await sql`SELECT pg_advisory_xact_lock(hashtextextended(${token}, 0))`.execute(tx);
     await tx.updateTable('devices').set(NO_TOKEN).where('pushToken', '=', token).execute();
     await tx
       .updateTable('devices')
-      .set({ pushToken: token, pushKind: kind })
+      .set({ pushToken: token, pushKind: kind, pushHidesBalance: hideBalance })
       .where('id', '=', deviceId)
       // It may have signed out since the request came in.
       .where('sessionId', 'is not', null)

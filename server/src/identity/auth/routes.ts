@@ -1,6 +1,7 @@
 import type { Api } from '../../platform/http/api';
 import { serve } from '../../platform/http/serve';
 import type { IdentityDeps } from '../deps';
+import { touchedAt } from './activity';
 import { changeDevice, SIGNED_OUT, updateDevice, withDevice } from './devices';
 import { setOrConfirmPins } from './set-pins';
 import { signIn, signUp, verifyCode } from './sign-in';
@@ -19,7 +20,9 @@ export function signInRoutes(api: Api, deps: IdentityDeps): void {
   serve(api, 'POST /auth/unlock/biometric', ({ body }) =>
     unlockWithBiometrics(deps, body.refreshToken, body.biometricSecret, body.withOverview),
   );
-  serve(api, 'POST /auth/refresh', ({ body }) => refresh(deps, body.refreshToken));
+  serve(api, 'POST /auth/refresh', ({ body, headers }) =>
+    refresh(deps, body.refreshToken, touchedAt(headers, deps.clock.now())),
+  );
   serve(api, 'POST /auth/lock', ({ body }) =>
     withDevice(deps, body.refreshToken, (tx, { id }) =>
       updateDevice(tx, id, { unlocked: false }).then(() => ({})),

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { batched } from '../../platform/batched';
 import { statement } from '../../platform/db/statement';
@@ -7,7 +8,7 @@ import { nextIdleTurn } from '../../platform/jobs/idle-turn';
 import type { Platform } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
 import type { DeviceRow, UserRow } from '../tables';
-import { noteActivity } from './activity';
+import { noteActivity, touchedAt } from './activity';
 import { deviceLocked, isOpen, signedOut } from './devices';
 import { bearerOf, readAccessToken } from './tokens';
 
@@ -41,8 +42,8 @@ const findSession = batched(async ({ db }, sessionIds: string[]) => {
   return sessionIds.map((id) => rows.get(id));
 });
 
-async function authenticate(deps: Platform, accessToken: string): Promise<Session> {
-  const token = readAccessToken(deps.keys, accessToken);
+async function authenticate(deps: Platform, headers: IncomingHttpHeaders): Promise<Session> {
+  const token = readAccessToken(deps.keys, bearerOf(headers.authorization));
   if (!token) throw signedOut();
   await nextIdleTurn();
   const row = await findSession(deps, token.sessionId);
@@ -54,7 +55,7 @@ async function authenticate(deps: Platform, accessToken: string): Promise<Sessio
     throw new Refusal(401, 'token_expired', 'Your session needs refreshing.');
   }
   await limitUser(deps, row.userId);
-  await noteActivity(deps, row, now);
+  await noteActivity(deps, row, touchedAt(headers, now));
   return row;
 }
 
@@ -65,7 +66,7 @@ export function requireSession(scope: Api, deps: Platform): void {
     route.schema = { ...route.schema, security: [{ accessToken: [] }] };
   });
   scope.addHook('onRequest', async (request) => {
-    request.session = await authenticate(deps, bearerOf(request.headers.authorization));
+    request.session = await authenticate(deps, request.headers);
   });
 }
 

@@ -103,11 +103,16 @@ export const unlockWithPin = (
       : new Refusal(403, 'pins_required', 'Enter both PINs on this device first.'),
   );
 
-export const refresh = (deps: IdentityDeps, refreshToken: string): Promise<Tokens> =>
+export const refresh = (
+  deps: IdentityDeps,
+  refreshToken: string,
+  touchedAt: Date,
+): Promise<Tokens> =>
   withDevice(deps, refreshToken, async (tx, device, refreshCount) => {
     const now = deps.clock.now();
     if (!isOpen(device, now)) throw deviceLocked();
-    const refreshed = await updateDevice(tx, device.id, { refreshCount, lastSeen: now });
+    const lastSeen = touchedAt > device.lastSeen ? touchedAt : device.lastSeen;
+    const refreshed = await updateDevice(tx, device.id, { refreshCount, lastSeen });
     return tokensFor(deps.keys, refreshed, now);
   });
 
