@@ -8,6 +8,14 @@ import { importsPointDown } from './scripts/lint/server-layers.js';
 import { onlyOwnersWrite } from './scripts/lint/table-owners.js';
 
 const TESTS = ['**/*.test.*', '**/test/**', 'e2e/**'];
+const BROWSER_ONLY = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'localStorage',
+  'sessionStorage',
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/test-results', '.data', 'mobile/{android,ios}']),
@@ -66,6 +74,15 @@ export default defineConfig(
   {
     files: ['server/src/{money,operator/flags}/**'],
     rules: { 'server/only-owners-write': 'off' },
+  },
+  {
+    // The types allow these and the browser tests pass with them, but they crash a phone.
+    files: ['{mobile,core}/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_ONLY],
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
   },
   { files: ['**/*.js'], ignores: ['**/assets/**'], languageOptions: { globals: globals.node } },
   { files: ['**/assets/**/*.js'], languageOptions: { globals: globals.browser } },
