@@ -11,9 +11,11 @@ export const alerts: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await openApp(page, user);
   await press(page, /^Alerts/);
   await stop('inbox', 'Today');
-  await press(page, /^Delivery of/);
+  await press(page, /Money in\. ₦50,000/);
+  await stop('receipt-credit', 'Share image');
+  await press(page, /Alert delivery/);
   await stop('alert-delivery', 'Made');
-  await press(page, 'Back', 'Check an alert');
+  await press(page, 'Back', 'Back', 'Check an alert');
   await field(page, 'Message or reference').fill('Credit NGN80,000 from MUSA. Ref 0a1b2c3d');
   await stop('alert-check', 'Check');
   await press(page, 'Check');

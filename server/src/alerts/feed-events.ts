@@ -1,8 +1,7 @@
 import type { FeedEvent } from '@money-transfer/core/alerts/api/alerts';
 import type { Db } from '../platform/db/database';
 import { statement } from '../platform/db/statement';
-import { presentAlert } from './present';
-import type { AlertRow } from '../outbox/tables';
+import { presentAlert, TRANSACTION_OF_ALERT, type ShownAlertRow } from './present';
 
 const ALERTS_PER_EVENT = 50;
 
@@ -12,11 +11,10 @@ export interface FeedPlace {
   position: number | undefined;
 }
 
-type NewsRow = (AlertRow | { id: null }) &
+type NewsRow = (ShownAlertRow | { id: null }) &
   Pick<FeedEvent, 'unreadCount' | 'hideAmounts'> & {
     feedIndex: number;
     lastPosition: number;
-    readUpTo: number;
   };
 
 const selectNews = statement<NewsRow>(`
@@ -26,7 +24,8 @@ const selectNews = statement<NewsRow>(`
   CROSS JOIN LATERAL (SELECT user_id FROM devices WHERE session_id = session LIMIT 1) AS device
   LEFT JOIN LATERAL (SELECT * FROM inboxes WHERE user_id = device.user_id LIMIT 1) AS inbox ON true
   LEFT JOIN LATERAL (
-    SELECT * FROM alerts WHERE user_id = device.user_id AND position > seen
+    SELECT *, ${TRANSACTION_OF_ALERT} AS transaction
+    FROM alerts WHERE user_id = device.user_id AND position > seen
     ORDER BY position LIMIT ${ALERTS_PER_EVENT}
   ) AS alert ON true
   ORDER BY ordinality, position`);

@@ -17,6 +17,29 @@ const remind = (user, count, body = 'Soon') =>
     upTo(count).map(() => ({ userId: user.id, category: 'reminder', title: 'Reminder', body })),
   );
 
+test('an alert carries its transaction as fields, on the feed and in the inbox', async () => {
+  const [user, other] = [await world.createUser(), await world.createUser()];
+  const feed = await openFeed(world.server, user);
+  await user.credit(250_000, { senderName: '₦900,000 Bola Adé' });
+  await remind(user, 1);
+  await expect.poll(feed.alerts, patiently).toHaveLength(2);
+
+  const [credit, reminder] = feed.alerts();
+  expect(reminder.transaction).toBeNull();
+  expect(credit.transaction).toEqual({
+    type: 'credit',
+    direction: 'in',
+    status: 'successful',
+    amountKobo: 250_000,
+    feeKobo: 0,
+    counterparty: { name: 'Bola Adé' },
+    detail: {},
+  });
+  const path = `/alerts?transactionId=${credit.transactionId}`;
+  expect((await ok(user.api.get(path))).items).toMatchObject([{ transaction: credit.transaction }]);
+  expect((await ok(other.api.get(path))).items).toEqual([]);
+});
+
 describe('the feed', () => {
   test('resumes after a cut with each alert once, in order', async () => {
     const user = await world.createUser();

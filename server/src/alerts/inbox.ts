@@ -1,26 +1,24 @@
 import type { Alert, InboxQuery } from '@money-transfer/core/alerts/api/alerts';
 import type { Page } from '@money-transfer/core/common/api';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { AlertRow } from '../outbox/tables';
 import type { Db } from '../platform/db/database';
 import type { Tables } from '../platform/db/tables';
 import { notFound } from '../platform/http/refusal';
-import { presentAlert } from './present';
+import { presentAlert, TRANSACTION_OF_ALERT, type ShownAlertRow } from './present';
 
-export const selectAlerts = (
-  db: Db,
-): SelectQueryBuilder<Tables, 'alerts', AlertRow & { readUpTo: number }> =>
+export const selectAlerts = (db: Db): SelectQueryBuilder<Tables, 'alerts', ShownAlertRow> =>
   db
     .selectFrom('alerts')
     .selectAll()
     .select(
       sql<number>`(SELECT read_up_to FROM inboxes WHERE user_id = alerts.user_id)`.as('readUpTo'),
-    );
+    )
+    .select(sql.raw<ShownAlertRow['transaction']>(TRANSACTION_OF_ALERT).as('transaction'));
 
 export async function listAlerts(
   db: Db,
   userId: string,
-  { filter, cursor, limit }: InboxQuery,
+  { filter, transactionId, cursor, limit }: InboxQuery,
 ): Promise<Page<Alert>> {
   let query = selectAlerts(db).where('userId', '=', userId);
   if (filter === 'unread') {
@@ -29,6 +27,7 @@ export async function listAlerts(
   } else if (filter) {
     query = query.where('category', '=', filter);
   }
+  if (transactionId) query = query.where('transactionId', '=', transactionId);
   if (cursor) query = query.where('position', '<', Number(cursor));
 
   const rows = await query

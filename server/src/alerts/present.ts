@@ -1,5 +1,20 @@
-import type { Alert } from '@money-transfer/core/alerts/api/alerts';
+import type { Alert, AlertTransaction } from '@money-transfer/core/alerts/api/alerts';
+import { plainName } from '../money/wording/subjects';
 import type { AlertRow } from '../outbox/tables';
+
+export interface ShownAlertRow extends AlertRow {
+  readUpTo: number;
+  transaction: Omit<AlertTransaction, 'status'> | null;
+}
+
+/** Selects `transaction` for a row of `alerts`. */
+export const TRANSACTION_OF_ALERT = `(
+  SELECT json_strip_nulls(json_build_object(
+    'type', type, 'direction', direction, 'amountKobo', amount_kobo, 'feeKobo', fee_kobo,
+    'counterparty', counterparty, 'detail', json_build_object('cardId', detail->'cardId')
+  ))
+  FROM transactions WHERE transactions.id = alerts.transaction_id
+)`;
 
 export const wasDelivered = (row: Pick<AlertRow, 'acknowledgedAt' | 'pushOutcome'>): boolean =>
   row.acknowledgedAt !== null || row.pushOutcome === 'delivered';
@@ -17,13 +32,22 @@ function wayOut({
   return { channel: null, sentAt: null };
 }
 
-export function presentAlert(row: AlertRow & { readUpTo: number }): Alert {
+function announced({ transaction, status }: ShownAlertRow): Alert['transaction'] {
+  if (!transaction || !status) return null;
+  const { name, phone, network, providerName } = transaction.counterparty;
+  // The name stands beside the amount, and must not pass for one.
+  const counterparty = { name: phone && network ? phone : plainName(name), phone, network, providerName };
+  return { ...transaction, status, counterparty };
+}
+
+export function presentAlert(row: ShownAlertRow): Alert {
   const { pushOutcome, smsOutcome, smsReason, smsAt } = row;
   return {
     id: row.id,
     userId: row.userId,
     position: row.position,
     transactionId: row.transactionId,
+    transaction: announced(row),
     category: row.category,
     title: row.title,
     body: row.body,

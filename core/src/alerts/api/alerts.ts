@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ALERT_CATEGORIES, readCheckedText } from '../rules';
 import { AlertLink } from './links';
 import { AmountKobo, Id, Kobo, Moment, Token, typed } from '../../common/api';
-import { Transaction } from '../../money/api/transactions';
+import { Counterparty, Detail, Transaction } from '../../money/api/transactions';
 
 const Position = z.int().min(0);
 const PositionText = z.coerce.number().pipe(Position);
@@ -25,11 +25,26 @@ const Delivery = z.object({
 });
 export type Delivery = z.infer<typeof Delivery>;
 
+export const AlertTransaction = Transaction.pick({
+  type: true,
+  direction: true,
+  status: true,
+  amountKobo: true,
+  feeKobo: true,
+})
+  .extend({
+    counterparty: Counterparty.pick({ name: true, phone: true, network: true, providerName: true }),
+    detail: Detail.pick({ cardId: true }),
+  })
+  .describe('What `body` says of a transaction, as fields. `status` is the one that it announced.');
+export type AlertTransaction = z.infer<typeof AlertTransaction>;
+
 export const Alert = z.object({
   id: Id,
   userId: Id,
   position: Position.describe('Counts up from 1 for each user, with no gaps.'),
   transactionId: Id.nullable(),
+  transaction: AlertTransaction.nullable(),
   category: z.enum(ALERT_CATEGORIES),
   title: z.string(),
   body: z.string(),
@@ -48,6 +63,7 @@ export type InboxFilter = z.infer<typeof InboxFilter>;
 
 export const InboxQuery = z.object({
   filter: InboxFilter.optional(),
+  transactionId: Id.optional().describe('Only the alerts about this transaction.'),
   cursor: z
     .string()
     .regex(/^\d{1,15}$/, 'That page marker is not one of ours.')

@@ -10,12 +10,12 @@ interface IconBadgeProps {
   size?: number;
 }
 
-/** An icon on a tinted disc. */
+/** An icon on a tinted patch, shaped like a `Mark`. */
 export function IconBadge({ icon, tone = 'brand', size = 40 }: IconBadgeProps): ReactElement {
   const { fill, ink } = useTheme().tones[tone];
-  const disc = { width: size, height: size, borderRadius: size / 2, backgroundColor: fill };
+  const patch = { width: size, height: size, borderRadius: size * 0.3, backgroundColor: fill };
   return (
-    <View style={[disc, { alignItems: 'center', justifyContent: 'center' }]}>
+    <View style={[patch, { alignItems: 'center', justifyContent: 'center' }]}>
       <Icon name={icon} size={Math.round(size * 0.45)} ink={ink} />
     </View>
   );

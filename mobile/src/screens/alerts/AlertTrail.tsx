@@ -2,17 +2,19 @@ import { trailOf } from '@money-transfer/core/alerts/trail';
 import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import { formatClock, formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { Icon } from '../../components/basics/Icon';
 import { ListRow } from '../../components/layout/ListRow';
 import { Page } from '../../components/layout/Page';
 import { Panel } from '../../components/layout/Panel';
 import { Section } from '../../components/layout/Section';
+import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
 import { useFollowedAlert } from '../../hooks/alerts/useFollowedAlert';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
 import { goTo, goToTab, type ScreenProps } from '../../navigation/routes';
-import { AlertWords } from './AlertPanel';
+import { AlertMark } from './AlertRow';
 
 export function Trail({ alert }: { alert: Alert }): ReactElement {
   return (
@@ -52,10 +54,17 @@ function nextStep({ transactionId, category }: Alert): ReactElement | undefined 
 
 export function AlertTrail({ route }: ScreenProps<'AlertTrail'>): ReactElement {
   const alert = useFollowedAlert(route.params.alert);
+  const book = useNumberBook();
   return (
-    <Page title="Alert" footer={nextStep(alert)}>
+    <Page title="Alert" footer={!route.params.fromReceipt && nextStep(alert)}>
       <Panel>
-        <AlertWords alert={alert} />
+        <Stack row gap="md">
+          <AlertMark alert={alert} book={book} />
+          <Text variant="button" style={styles.title}>
+            {alert.title}
+          </Text>
+        </Stack>
+        <Text>{alert.body}</Text>
       </Panel>
       <Section title={`Delivery on ${formatDay(alert.createdAt)}`}>
         <Trail alert={alert} />
@@ -63,3 +72,5 @@ export function AlertTrail({ route }: ScreenProps<'AlertTrail'>): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

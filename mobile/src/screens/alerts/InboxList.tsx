@@ -1,29 +1,46 @@
 import type { Alert, InboxFilter } from '@money-transfer/core/alerts/api/alerts';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CachedNote } from '../../components/feedback/CachedNote';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { PagedList, type More } from '../../components/layout/PagedList';
+import { DayList } from '../../components/layout/DayList';
+import type { Day } from '../../components/layout/days';
+import type { More } from '../../components/layout/PagedList';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Text } from '../../components/basics/Text';
 import { useInbox } from '../../hooks/alerts/useInbox';
 import { useOnline } from '../../hooks/common/useOnline';
+import { useNumberBook } from '../../hooks/topups/useNumberBook';
 import { GUTTER, SPACE } from '../../theme/metrics';
-import { AlertPanel } from './AlertPanel';
-import { groupByDay, type InboxRow } from './inbox-rows';
+import { movedKobo, undoneIn } from './alert-money';
+import { AlertRow } from './AlertRow';
 
-const keyOf = (row: InboxRow): string => (typeof row === 'string' ? row : row.id);
-const typeOf = (row: InboxRow): string => typeof row;
-
-const rowOf = ({ item }: { item: InboxRow }): ReactElement =>
-  typeof item === 'string' ? (
-    <Text role="heading" aria-level={2} variant="label" colour="muted" style={styles.day}>
-      {item}
-    </Text>
-  ) : (
-    <AlertPanel alert={item} />
+function DaySums({
+  alerts,
+  undone,
+}: {
+  alerts: Alert[];
+  undone: Set<string | null>;
+}): ReactElement {
+  const inKobo = movedKobo(alerts, 'money_in', undone);
+  const outKobo = movedKobo(alerts, 'money_out', undone);
+  return (
+    <View style={styles.sums}>
+      {inKobo > 0 && (
+        <Text variant="caption" weight={600} colour="positive">
+          {formatNairaShort(inKobo)} in
+        </Text>
+      )}
+      {outKobo > 0 && (
+        <Text variant="caption" weight={600} colour="muted">
+          {formatNairaShort(outKobo)} out
+        </Text>
+      )}
+    </View>
   );
+}
 
 const fits = (filter: InboxFilter) => (alert: Alert) =>
   filter === 'unread' ? !alert.read : alert.category === filter;
@@ -54,6 +71,12 @@ export function InboxList({ filter }: { filter: InboxFilter | undefined }): Reac
   // Offline, a filter works on the stored copy.
   const query = !online && !filtered.data ? everything : filtered;
 
+  const book = useNumberBook();
+  const undone = undoneIn(query.data ?? []);
+  // Only a whole day is summed. Positions count from 1, so the very first alert ends the last day.
+  const sumsOf = ({ items, isOldest }: Day<Alert>): ReactElement | false =>
+    (!isOldest || items.at(-1)?.position === 1) && <DaySums alerts={items} undone={undone} />;
+
   function loadMore(): void {
     if (online && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
@@ -63,12 +86,11 @@ export function InboxList({ filter }: { filter: InboxFilter | undefined }): Reac
       <CachedNote query={query} style={styles.note} />
       <QueryState query={query}>
         {(alerts) => (
-          <PagedList
+          <DayList
             testID="inbox-list"
-            data={groupByDay(filter ? alerts.filter(fits(filter)) : alerts, new Date())}
-            keyExtractor={keyOf}
-            getItemType={typeOf}
-            renderItem={rowOf}
+            items={filter ? alerts.filter(fits(filter)) : alerts}
+            rowOf={(alert) => <AlertRow alert={alert} book={book} />}
+            summaryOf={filter ? undefined : sumsOf}
             ListEmptyComponent={<Empty filter={filter} />}
             of="alerts"
             more={moreOf(query)}
@@ -83,5 +105,5 @@ export function InboxList({ filter }: { filter: InboxFilter | undefined }): Reac
 
 const styles = StyleSheet.create({
   note: { paddingHorizontal: GUTTER },
-  day: { paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  sums: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md },
 });

@@ -4,7 +4,7 @@ import { AlertCheck } from './AlertCheck';
 import { AlertCheckUp } from './AlertCheckUp';
 import { AlertPreferences } from './AlertPreferences';
 import { AlertTrail } from './AlertTrail';
-import { Bell, NotificationsRow } from './Entrances';
+import { Bell, DeliveryRow, NotificationsRow } from './Entrances';
 import { Inbox } from './Inbox';
 import { AlertListener, UnlockedAlertWork } from './Listeners';
 import { HomeExplainer } from './Permission';
@@ -12,7 +12,7 @@ import { HomeExplainer } from './Permission';
 declare module '../../navigation/routes' {
   interface StackParams {
     Inbox: undefined;
-    AlertTrail: { alert: Alert };
+    AlertTrail: { alert: Alert; fromReceipt?: boolean };
     AlertCheck: undefined;
     AlertPreferences: undefined;
     AlertCheckUp: undefined;
@@ -23,6 +23,7 @@ export const alertsFeature: Feature = {
   screens: { Inbox, AlertTrail, AlertCheck, AlertPreferences, AlertCheckUp },
   HomeAction: Bell,
   HomeSection: HomeExplainer,
+  ReceiptSection: DeliveryRow,
   settingsRows: [NotificationsRow],
   WhileSignedIn: AlertListener,
   WhileUnlocked: UnlockedAlertWork,

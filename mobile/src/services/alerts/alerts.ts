@@ -59,6 +59,9 @@ export function copyToInbox(oldestFirst: Alert[]): void {
 export const fetchAlert = (id: string): Promise<Alert> =>
   api('GET /alerts/:id', { params: { id } });
 
+export const fetchLatestAlertAbout = async (transactionId: string): Promise<Alert | undefined> =>
+  (await api('GET /alerts', { query: { transactionId, limit: 1 } })).items[0];
+
 export const sendTestAlert = (): Promise<Alert> => api('POST /alerts/test');
 
 /** A POST, so that nothing between here and the ledger can answer from a cache. */

@@ -1,0 +1,128 @@
+import type { AlertCategory } from '@money-transfer/core/alerts/rules';
+import type { Alert } from '@money-transfer/core/alerts/api/alerts';
+import { formatClock } from '@money-transfer/core/common/wat-format';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { IconName } from '../../components/basics/Icon';
+import { IconBadge } from '../../components/basics/IconBadge';
+import { IconButton } from '../../components/basics/IconButton';
+import { Mark } from '../../components/basics/Mark';
+import { Tap } from '../../components/basics/Tap';
+import { Text } from '../../components/basics/Text';
+import { partyOf } from '../../components/money/party';
+import type { NumberBook } from '../../hooks/topups/useNumberBook';
+import { goTo } from '../../navigation/routes';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import type { Tone } from '../../theme/palette';
+import { useRoom } from '../../theme/useRoom';
+import { themedStyles } from '../../theme/useTheme';
+import { amountOf } from './alert-money';
+import { openAlert } from './open-alert';
+
+const BADGES: Record<AlertCategory, { icon: IconName; tone: Tone }> = {
+  money_in: { icon: 'arrow-down-left', tone: 'positive' },
+  money_out: { icon: 'arrow-up-right', tone: 'brand' },
+  card: { icon: 'credit-card', tone: 'brand' },
+  security: { icon: 'shield', tone: 'waiting' },
+  reminder: { icon: 'clock', tone: 'neutral' },
+  support: { icon: 'message-circle', tone: 'neutral' },
+  test: { icon: 'activity', tone: 'neutral' },
+};
+
+interface AlertProps {
+  alert: Alert;
+  book: NumberBook;
+}
+
+export function AlertMark({ alert, book }: AlertProps): ReactElement | null {
+  const { roomy, cramped } = useRoom();
+  const size = roomy ? 40 : 32;
+  if (cramped) return null;
+  return alert.transaction ? (
+    <Mark {...partyOf(alert.transaction, book).mark} size={size} />
+  ) : (
+    <IconBadge {...BADGES[alert.category]} size={size} />
+  );
+}
+
+/** A payment leads with its amount and name. Anything else says all that it has to say. */
+function Words({ alert, book }: AlertProps): ReactElement {
+  const styles = useStyles();
+  const { transaction, read, title, body, createdAt } = alert;
+  const time = formatClock(createdAt);
+  if (!transaction) {
+    return (
+      <View style={styles.words}>
+        <Text weight={read ? 500 : 700}>{title}</Text>
+        <Text variant="caption" colour="muted">
+          {body} · {time.replace(' ', '\u00A0')}
+        </Text>
+      </View>
+    );
+  }
+  const went = transaction.status === 'successful';
+  return (
+    <View style={styles.words}>
+      <Text weight={read ? 400 : 600} numberOfLines={3}>
+        <Text
+          weight={700}
+          colour={went ? (transaction.direction === 'in' ? 'positive' : 'text') : 'muted'}
+          style={!went && styles.struck}
+        >
+          {amountOf(transaction)}
+        </Text>
+        {'  '}
+        {partyOf(transaction, book).name}
+      </Text>
+      <Text variant="caption" colour={went ? 'muted' : 'negative'}>
+        {title} · {time}
+      </Text>
+    </View>
+  );
+}
+
+export const AlertRow = memo(function AlertRow({ alert, book }: AlertProps): ReactElement {
+  const styles = useStyles();
+  const { read, title, body, link } = alert;
+  return (
+    <View style={styles.line}>
+      <Tap
+        aria-label={`${read ? '' : 'Unread. '}${title}. ${body}`}
+        onPress={() => openAlert(alert)}
+        style={styles.row}
+      >
+        <AlertMark alert={alert} book={book} />
+        <Words alert={alert} book={book} />
+        {!read && <View style={styles.dot} />}
+      </Tap>
+      {/* A link leads to no receipt, and so to no trail. */}
+      {link && (
+        <View style={styles.trail}>
+          <IconButton
+            icon="info"
+            size={18}
+            colour="muted"
+            label={`Delivery of ${title}`}
+            onPress={() => goTo('AlertTrail', { alert })}
+          />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colours }) => ({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flex: 1,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, gap: 2 },
+  struck: { textDecorationLine: 'line-through' },
+  dot: { width: 6, height: 6, borderRadius: RADIUS.round, backgroundColor: colours.brand },
+  trail: { marginRight: -SPACE.md },
+}));
