@@ -2,19 +2,28 @@ import { Id } from '@money-transfer/core/common/api';
 import { readAmount } from '@money-transfer/core/money/naira';
 import { Report } from '@money-transfer/core/partners/orders';
 import { readPhone } from '@money-transfer/core/people/phone';
+import type { Decision } from '@money-transfer/server/operator/flags/decision';
+import { openFlag } from '@money-transfer/server/operator/flags/open';
 import { endFlag } from '@money-transfer/server/operator/flags/resolve';
-import type { Ending } from '@money-transfer/server/operator/flags/resolutions';
 import { Command, InvalidArgumentError } from 'commander';
-import { operatorCommand, withServices, type OperatorOptions } from '../installation';
 import { auditedCommand, auditNoteOf, type AuditedOptions } from '../audit-note';
+import { operatorCommand, withServices, type OperatorOptions } from '../installation';
 import { typedArgument } from '../typed-argument';
 
 const LISTED_AT_MOST = 500;
 
-function readId(text: string): string {
-  if (Id.safeParse(text.trim()).success) return text.trim();
-  throw new InvalidArgumentError('Copy the id from `money-transfer flag list`.');
-}
+const idReader =
+  (advice: string) =>
+  (text: string): string => {
+    const { data } = Id.safeParse(text.trim());
+    if (!data) throw new InvalidArgumentError(advice);
+    return data;
+  };
+
+const readId = idReader('Copy the id from `money-transfer flag list`.');
+const readTransactionId = idReader(
+  'Copy the whole id or reference from the console or the receipt.',
+);
 
 function readDelivery(text: string): Report['delivery'] {
   try {
@@ -24,10 +33,10 @@ function readDelivery(text: string): Report['delivery'] {
   }
 }
 
-const ending = (name: Ending['action'], description: string): Command =>
+const decisionCommand = (name: Decision['action'], description: string): Command =>
   auditedCommand(name).description(description).argument('<id>', 'the flagged item', readId);
 
-const end = async (id: string, how: Ending, options: AuditedOptions): Promise<void> =>
+const end = async (id: string, how: Decision, options: AuditedOptions): Promise<void> =>
   console.log(
     await withServices(options, (services) => endFlag(services, id, how, auditNoteOf(options))),
   );
@@ -49,26 +58,42 @@ async function list(options: OperatorOptions): Promise<void> {
 }
 
 export const flag = new Command('flag')
-  .description('list and end the items that wait for the operator')
+  .description('list, open and end the items that wait for the operator')
   .addCommand(
     operatorCommand('list')
       .description(`show the oldest ${LISTED_AT_MOST} open items`)
       .action(list),
   )
   .addCommand(
-    ending('settle', 'mark its pending payment successful, or end its overdue swap or card closure')
+    auditedCommand('open')
+      .description("flag any transaction, and print the item's id")
+      .argument('<transaction>', 'its id or reference', readTransactionId)
+      .action(async (transaction: string, options: AuditedOptions) =>
+        console.log(
+          await withServices(options, (services) =>
+            openFlag(services, transaction, auditNoteOf(options)),
+          ),
+        ),
+      ),
+  )
+  .addCommand(
+    decisionCommand(
+      'settle',
+      'mark its pending payment successful, or end its overdue swap or card closure',
+    )
       .option('--delivery <json>', 'the token, gift code or card, as in a report', readDelivery)
       .action((id: string, options: AuditedOptions & Pick<Report, 'delivery'>) =>
         end(id, { action: 'settle', delivery: options.delivery }, options),
       ),
   )
   .addCommand(
-    ending('refund', 'refund its payment, or book suspense money as returned to its sender').action(
-      (id: string, options: AuditedOptions) => end(id, { action: 'refund' }, options),
-    ),
+    decisionCommand(
+      'refund',
+      'refund its payment, or book suspense money as returned to its sender',
+    ).action((id: string, options: AuditedOptions) => end(id, { action: 'refund' }, options)),
   )
   .addCommand(
-    ending('assign', 'pay its suspense money, or for its unmatched airtime, into a wallet')
+    decisionCommand('assign', 'pay its suspense money, or for its unmatched airtime, into a wallet')
       .argument('<phone>', "the wallet's number", typedArgument(readPhone))
       .option('--amount <naira>', 'what unmatched airtime pays', typedArgument(readAmount))
       .action((id: string, phone: string, options: AuditedOptions & { amount?: number }) =>
@@ -76,7 +101,23 @@ export const flag = new Command('flag')
       ),
   )
   .addCommand(
-    ending('dismiss', "end it, leaving every user's money as it is").action(
+    decisionCommand(
+      'recover',
+      'take back its false credit, wrong refund or forgotten payment; what the wallet lacks becomes a debt',
+    )
+      .option('--amount <naira>', 'take back only this much of a credit', typedArgument(readAmount))
+      .option('--delivery <json>', 'what it delivered, if its partner does not say', readDelivery)
+      .action(
+        (id: string, options: AuditedOptions & Pick<Report, 'delivery'> & { amount?: number }) =>
+          end(
+            id,
+            { action: 'recover', amountKobo: options.amount, delivery: options.delivery },
+            options,
+          ),
+      ),
+  )
+  .addCommand(
+    decisionCommand('dismiss', "end it, leaving every user's money as it is").action(
       (id: string, options: AuditedOptions) => end(id, { action: 'dismiss' }, options),
     ),
   );

@@ -21,9 +21,9 @@ export const reconcile = operatorCommand('reconcile')
     const results = await withServices(options, (services) =>
       compare(services, options.day ?? yesterday(services)),
     );
-    for (const { partner, day, lines, creditsBooked, differences } of results) {
+    for (const { partner, day, lines, booked, differences } of results) {
       console.log(
-        `${day} ${partner}: ${lines} lines, ${creditsBooked} missed credits booked, ${differences.length} differences`,
+        `${day} ${partner}: ${lines} lines, ${booked} missed events booked, ${differences.length} differences`,
       );
       for (const difference of differences) console.log(`  ${difference}`);
       if (differences.length > 0) process.exitCode = 1;

@@ -1,3 +1,4 @@
+import { countOf } from '@money-transfer/core/common/words';
 import { readPhone } from '@money-transfer/core/people/phone';
 import {
   restoreAccess,
@@ -5,8 +6,8 @@ import {
   type Restoration,
 } from '@money-transfer/server/operator/users';
 import { Command } from 'commander';
-import { withServices } from '../installation';
 import { auditedCommand, auditNoteOf, type AuditedOptions } from '../audit-note';
+import { withServices } from '../installation';
 import { typedArgument } from '../typed-argument';
 
 const onUser = (name: string, description: string): Command =>
@@ -17,10 +18,11 @@ const onUser = (name: string, description: string): Command =>
 const setStatus =
   (status: 'active' | 'locked') =>
   async (phone: string, options: AuditedOptions): Promise<void> => {
-    await withServices(options, (services) =>
+    const refunded = await withServices(options, (services) =>
       setUserStatus(services, phone, status, auditNoteOf(options)),
     );
     console.log(`${phone} is ${status}.`);
+    if (refunded > 0) console.log(`Refunded ${countOf(refunded, 'unsent order')}.`);
   };
 
 async function restore(phone: string, options: AuditedOptions & Restoration): Promise<void> {
@@ -33,7 +35,11 @@ async function restore(phone: string, options: AuditedOptions & Restoration): Pr
 
 export const user = new Command('user')
   .description('lock, unlock or restore an account')
-  .addCommand(onUser('lock', 'stop it spending; it is still credited').action(setStatus('locked')))
+  .addCommand(
+    onUser('lock', 'stop it spending, and refund its unsent orders; it is still credited').action(
+      setStatus('locked'),
+    ),
+  )
   .addCommand(onUser('unlock', 'let it spend again').action(setStatus('active')))
   .addCommand(
     onUser('restore', 'give access back after a lost SIM or forgotten secrets')

@@ -1,8 +1,9 @@
 // How a transaction reads, wherever it is shown: lists, receipts, PDFs and the agents' console.
+import { formatMoment } from '../common/wat-format';
+import { formatPhone } from '../people/phone';
+import { NETWORK_NAMES } from '../top-ups/networks';
 import type { Transaction } from './api/transactions';
 import { formatNaira } from './naira';
-import { NETWORK_NAMES } from '../top-ups/networks';
-import { formatPhone } from '../people/phone';
 import {
   shownStatus,
   STATUS_LABELS,
@@ -10,7 +11,6 @@ import {
   TYPE_LABELS,
   type TransactionType,
 } from './transaction';
-import { formatMoment } from '../common/wat-format';
 
 export interface ReceiptRow {
   label: string;
@@ -47,6 +47,7 @@ const TITLE_PREFIXES: Record<TransactionType, string> = {
   card_spend: 'Paid',
   card_refund: 'Refund from',
   reversal: 'Refund:',
+  recovery: 'Correction:',
   fee: 'Fee:',
 };
 

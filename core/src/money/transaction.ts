@@ -14,6 +14,7 @@ export const TRANSACTION_TYPES = [
   'card_spend',
   'card_refund',
   'reversal',
+  'recovery',
   'fee',
 ] as const;
 export type TransactionType = (typeof TRANSACTION_TYPES)[number];
@@ -35,6 +36,7 @@ export const TYPE_LABELS: Record<TransactionType, string> = {
   card_spend: 'Card purchase',
   card_refund: 'Card refund',
   reversal: 'Refund',
+  recovery: 'Correction',
   fee: 'Fee',
 };
 

@@ -1,8 +1,8 @@
 // `POST /orders` takes an Order and answers with a Report, or 409 if it has that id already.
 // `GET /orders/:id` answers with a Report, or 404. Later changes arrive as an OrderNotice.
 import { z } from 'zod';
-import { AmountKobo, Code, Id, NetworkId } from '../common/api';
 import { METER_TYPES } from '../bills/rules';
+import { AmountKobo, Code, Id, NetworkId } from '../common/api';
 import { PartnerText } from './common';
 
 const base = z.object({ id: Id.describe("The transaction's id."), amountKobo: AmountKobo });
@@ -43,7 +43,10 @@ export type Order = z.infer<typeof Order>;
 export const DELIVERED = 'delivered';
 export const PROCESSING = 'processing';
 
-/** The only codes that refund, each with what we tell the user. Every other code is pending. */
+/**
+ * The only codes that refund, each with what we tell the user. Every other code is pending. Once an
+ * order is delivered, only `reversed` does.
+ */
 export const FAILURE_REASONS = {
   declined: 'The provider declined it.',
   invalid_recipient: 'The provider does not recognise the recipient.',
@@ -73,6 +76,9 @@ export const Report = z.object({
       giftCode: PartnerText.nullish(),
       giftPin: PartnerText.nullish(),
       card: z.object({ partnerCardId: Code, last4: Code, brand: PartnerText }).nullish(),
+      cardId: Id.nullish().describe(
+        'The card that was funded. It helps after we restore a backup.',
+      ),
     })
     .nullish(),
 });

@@ -4,8 +4,10 @@ import { Moment } from '../common/api';
 /** `GET /statement` on the bank, biller and issuer: what they took from `from` up to `to`. */
 export const StatementQuery = z.object({ from: Moment, to: Moment, cursor: z.string().optional() });
 
+export const MAX_STATEMENT_LINES = 1_000;
+
 /** Each line has the shape of the notice that tells, or should have told, of its latest state. */
 export const Statement = z.object({
-  items: z.array(z.looseObject({ type: z.string() })).max(1000),
+  items: z.array(z.looseObject({ type: z.string() })).max(MAX_STATEMENT_LINES),
   nextCursor: z.string().nullable(),
 });

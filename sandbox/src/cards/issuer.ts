@@ -1,9 +1,9 @@
 // The issuer's side of a card's life: making it, showing it and closing it.
 import { randomUUID } from 'node:crypto';
 import { IdParams } from '@money-transfer/core/common/api';
+import { SECOND_MS, watDay } from '@money-transfer/core/common/time';
 import type { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issuer';
 import { DELIVERED } from '@money-transfer/core/partners/orders';
-import { SECOND_MS, watDay } from '@money-transfer/core/common/time';
 import { outage, Refusal } from '../http';
 import type { SandboxContext } from '../module';
 import { secretsOf } from './secrets';
@@ -57,6 +57,8 @@ export function serveIssuer(context: SandboxContext): Issuer {
     const card = { partnerCardId: `SBX-CARD-${cardId}`, last4, brand: 'Visa' };
     return { code: DELIVERED, delivery: { card } };
   });
+
+  orders.fulfilWith('card_fund', ({ cardId }) => ({ code: DELIVERED, delivery: { cardId } }));
 
   const schema = { params: IdParams };
   app.get('/issuer/cards/:id/secrets', { schema }, ({ params }) => secretsOf(reach(params.id)));

@@ -14,21 +14,24 @@ const selectNamed = statement<TransactionRow>(`
     ORDER BY reference LIMIT 1
   ) AS found
   UNION ALL
-  SELECT found.* FROM inbound_credits AS credit, LATERAL (
-    SELECT * FROM transactions
-    WHERE user_id = $1 AND created_at = credit.created_at AND partner_ref = credit.partner_ref LIMIT 1
+  SELECT found.* FROM partner_events, LATERAL (
+    SELECT * FROM transactions WHERE id = posting_id AND user_id = $1 LIMIT 1
   ) AS found
-  WHERE session_id = ANY ($3::text[])`);
+  WHERE partner_events.type = 'credit' AND alias = ANY ($3::text[])`);
 
 const selectSimilar = statement<TransactionRow>(`
   SELECT * FROM (
     SELECT * FROM transactions WHERE user_id = $1 AND type = 'credit' AND created_at > $3
     ORDER BY created_at DESC LIMIT 1000
   ) AS recent
-  WHERE amount_kobo = $2 AND status = 'successful' ORDER BY created_at DESC LIMIT 3`);
+  WHERE amount_kobo = $2 AND status = 'successful' AND NOT detail ? 'recoveryId'
+  ORDER BY created_at DESC LIMIT 3`);
 
 const reachedWallet = (row: TransactionRow): boolean =>
-  row.direction === 'in' && row.status === 'successful' && !movesCardOnly(row);
+  row.direction === 'in' &&
+  row.status === 'successful' &&
+  !movesCardOnly(row) &&
+  !row.detail.recoveryId;
 
 /** Holds a message against this user's own ledger. Anyone else's payment is simply not found. */
 export async function checkMessage(

@@ -29,11 +29,21 @@ export interface PaymentKind<Type extends PaymentType = PaymentType> {
   partner: OrderPartner;
   /** Orders in one lane can wait on each other, and never on another lane's. */
   lanes: readonly string[];
-  /** Prices a purchase or refuses it. Runs again if the wallet changes before the debit. */
-  price(deps: Platform, payer: Session, purchase: Purchase<Type>): Quote | Promise<Quote>;
+  /** Prices a purchase or refuses it, with no lock held. `id` will be the payment's. */
+  price(
+    deps: Platform,
+    payer: Session,
+    purchase: Purchase<Type>,
+    id: string,
+  ): Quote | Promise<Quote>;
+  /** Refuses by a rule that parallel payments could slip past. Runs with the wallet locked. */
+  check?(tx: Tx, userId: string): Promise<void>;
   order(payment: TransactionRow): Order;
   /** What a delivered order brought. Undefined keeps it pending until the rest arrives. */
-  readDelivery?(payment: TransactionRow, report: Report): Delivery | undefined;
+  readDelivery?(
+    payment: Pick<TransactionRow, 'id' | 'counterparty' | 'detail'>,
+    report: Report,
+  ): Delivery | undefined;
   /** Runs in the commit that marks it successful, with the wallet locked. */
   afterDelivery?(tx: Tx, now: Date, payment: TransactionRow, report: Report): Promise<void>;
   /** Runs in the commit that refunds a payment which had been delivered, to take that back. */
@@ -51,7 +61,7 @@ export function requireAmount(rule: AmountRule, amountKobo: number): void {
 }
 
 /** A field that `price` always sets, read back from the stored payment. */
-export function stored<Value>(value: Value | undefined): Value {
-  if (value === undefined) throw new Error('A stored payment lacks a field that its order needs.');
+export function stored<Value>(value: Value | null | undefined): Value {
+  if (value == null) throw new Error('A stored payment lacks a field that its order needs.');
   return value;
 }

@@ -5,7 +5,7 @@ declare module '../platform/db/tables' {
     /** Each key that has ever made secrets here, until nothing depends on it. */
     secretKeys: { id: string; retired: boolean };
     reconciledDays: { partner: OrderPartner; day: string };
-    /** What recent statements listed, which shows up our records that none of them did. */
+    /** The orders that recent statements listed, which shows up payments that none of them did. */
     statementLines: { partner: OrderPartner; key: string; day: string };
   }
 }

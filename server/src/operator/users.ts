@@ -8,6 +8,8 @@ import {
 import { hashSecret } from '../identity/auth/hashing';
 import { findUserByPhone } from '../identity/auth/sign-in';
 import type { UserRow } from '../identity/tables';
+import type { MoneyDeps } from '../money/deps';
+import { cancelUnsentOrders } from '../money/payments/cancel';
 import { recordAlerts } from '../outbox/record';
 import { transact } from '../platform/db/contention';
 import type { Db } from '../platform/db/database';
@@ -29,21 +31,25 @@ const LOCK_ALERTS = {
   active: { title: 'Account unlocked', body: 'Your wallet can make payments again.' },
 };
 
+/** Gives how many unsent orders were refunded. */
 export const setUserStatus = (
-  { db, clock }: Deps<'db' | 'clock'>,
+  deps: MoneyDeps,
   phone: string,
   status: 'active' | 'locked',
   { actor, reason }: AuditNote,
-): Promise<void> =>
-  transact(db, async (tx) => {
+): Promise<number> =>
+  transact(deps.db, async (tx) => {
+    const now = deps.clock.now();
     const user = await requireUser(tx, phone);
     if (user.status === status) throw new Error(`That account is ${status} already.`);
     await updateUser(tx, user.id, { status });
+    const refunded = status === 'locked' ? await cancelUnsentOrders({ deps, tx, now }, user.id) : 0;
     const action = status === 'locked' ? 'user.lock' : 'user.unlock';
-    await recordAudit(tx, clock.now(), { actor, action, subject: user.id, detail: { reason } });
-    await recordAlerts(tx, clock.now(), [
+    await recordAudit(tx, now, { actor, action, subject: user.id, detail: { reason } });
+    await recordAlerts(tx, now, [
       { userId: user.id, category: 'security', ...LOCK_ALERTS[status] },
     ]);
+    return refunded;
   });
 
 export interface Restoration {

@@ -43,11 +43,11 @@ describe('the simulation catches a planted', () => {
       await world.control('notice', { transactionId: payment.id, outcome: 'failed' });
       run.calm = false;
       await sql`DROP INDEX transactions_one_reversal`.execute(world.db);
-      const kind = findKind(world.server.services, 'airtime');
+      const deps = world.server.services;
       const lastYear = { ...payment, createdAt: new Date(0) };
       await world.db
         .transaction()
-        .execute((tx) => refund(tx, world.clock.now(), kind, lastYear, 'declined'));
+        .execute((tx) => refund({ deps, tx, now: world.clock.now() }, lastYear, 'declined'));
     });
     expect(faults).toMatch(/has 2 refunds/);
     expect(faults).toMatch(/by the partners' books should hold/);

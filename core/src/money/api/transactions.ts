@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { TRANSACTION_STATUSES, TRANSACTION_TYPES } from '../transaction';
 import { Code, Day, Id, Kobo, Moment, NetworkId } from '../../common/api';
+import { ORDER_PARTNERS } from '../../partners/common';
+import { TRANSACTION_STATUSES, TRANSACTION_TYPES } from '../transaction';
 
 const text = z.string().optional();
 
@@ -50,6 +51,16 @@ export const Detail = z.object({
   failureReason: text,
   reversalId: text.describe('The refund of this payment.'),
   refundOf: z.enum(TRANSACTION_TYPES).optional(),
+  recoveryId: text.describe('The `recovery` that took this credit, or its refund, back.'),
+  recoveryOf: z.enum(TRANSACTION_TYPES).optional().describe('On a recovery: what it corrects.'),
+  recoveredFor: z
+    .enum(ORDER_PARTNERS)
+    .optional()
+    .describe('On a recovery: the partner that it pays.'),
+  owedKobo: Kobo.optional().describe(
+    'On a recovery: the part that the wallet lacked, and so owes.',
+  ),
+  repaidKobo: Kobo.optional().describe('The part of this money in that paid what the wallet owed.'),
   refundedFeeKobo: Kobo.optional().describe('On a reversal: how much of its amount was the fee.'),
 });
 export type Detail = z.infer<typeof Detail>;
@@ -67,7 +78,9 @@ export const Transaction = z.object({
   detail: Detail.extend(Voucher.shape),
   partnerRef: z.string().nullable(),
   balanceAfterKobo: Kobo.nullable().describe('Null when the wallet did not move.'),
-  parentId: Id.nullable().describe('On a reversal: the payment it refunds.'),
+  parentId: Id.nullable().describe(
+    'The payment that a reversal refunds, or what a recovery takes back.',
+  ),
   sentAt: Moment.nullable().describe('When the order first went to the partner.'),
   nextCheckAt: Moment.optional().describe('On a single pending payment: when we next ask.'),
   createdAt: Moment,

@@ -4,6 +4,7 @@ import { Id, Kobo, Moment } from '../../common/api';
 export const Wallet = z.object({
   userId: Id,
   balanceKobo: Kobo,
+  debtKobo: Kobo.describe('What the wallet owes after a `recovery`. Money in pays it first.'),
   ledgerVersion: z.int().describe('Rises with every change, so an older reply can be told apart.'),
   virtualAccountNumber: z.string().nullable().describe('Null while the bank prepares it.'),
   virtualBankName: z.string().nullable(),

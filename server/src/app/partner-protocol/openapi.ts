@@ -1,8 +1,8 @@
 import { Done, IdParams, Problem } from '@money-transfer/core/common/api';
 import { PARTNERS, type PartnerName } from '@money-transfer/core/partners/common';
-import { AuthorisationAnswer, AuthorisationRequest } from '@money-transfer/core/partners/issuer';
+import { AuthorisationAnswer } from '@money-transfer/core/partners/issuer';
 import { z } from 'zod';
-import type { NoticeHandler } from '../../money/deps';
+import type { EventHandler } from '../../money/deps';
 import { FEATURES } from '../features';
 import { partnerOperations, type PartnerOperation } from './operations';
 
@@ -57,8 +57,9 @@ function describeCall(operation: PartnerOperation): [string, object] {
   return [`/${partner}${path}`, { [body ? 'post' : 'get']: call }];
 }
 
-function describeNotice(partner: PartnerName, { type, schema }: NoticeHandler): [string, object] {
-  const isQuestion = type === AuthorisationRequest.shape.type.value;
+function describeNotice(partner: PartnerName, handler: EventHandler): [string, object] {
+  const { type, schema } = handler;
+  const isQuestion = 'isQuestion' in handler && handler.isQuestion;
   const post = {
     tags: [partner],
     summary: `POST /notices/${partner}`,

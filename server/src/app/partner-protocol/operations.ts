@@ -44,7 +44,7 @@ const orderOperations = (partner: OrderPartner): PartnerOperation[] => [
     partner,
     path: '/orders',
     summary: 'Take an order, once for each id',
-    description: `Only these codes refund the user: ${FAILURE_CODES.join(', ')}.`,
+    description: `Only these codes refund the user: ${FAILURE_CODES.join(', ')}. After a delivery, only \`reversed\` does.`,
     body: ordersFor(partner),
     reply: Report,
     statuses: { 409: 'That id was used before. We ask for its report instead.' },

@@ -13,7 +13,7 @@ export const catalogue: MoneyFeature = {
     serve(api, 'GET /products', ({ query }) => listProducts(db, query).then(wholeList));
   },
   events: [
-    { type: 'catalogue_changed', from: ['biller'], schema: CatalogueNotice, handle: syncCatalogue },
+    { type: 'catalogue_changed', from: ['biller'], schema: CatalogueNotice, react: syncCatalogue },
   ],
   jobs: [{ name: 'catalogue', everyMs: 15 * MINUTE_MS, atStartUp: true, run: syncCatalogue }],
 };

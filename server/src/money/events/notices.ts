@@ -6,7 +6,9 @@ import type { Api } from '../../platform/http/api';
 import { nestingProblem } from '../../platform/http/nesting';
 import { malformed, Refusal } from '../../platform/http/refusal';
 import type { MoneyDeps, MoneyFeature } from '../deps';
-import { migrations, storeNotice } from './notice-store';
+import { storeNotice } from './notice-store';
+import { findHandler, receive } from './receive';
+import { migrations } from './tables';
 
 function readSigned(verifiers: Webhook[], bytes: Buffer, headers: object): unknown {
   for (const verifier of verifiers) {
@@ -37,8 +39,7 @@ function receiveNotices(api: Api, deps: MoneyDeps): void {
   );
 
   for (const partner of PARTNERS) {
-    const handlers = deps.eventHandlers.filter(({ from }) => from.includes(partner));
-    if (handlers.length === 0) continue;
+    if (!deps.eventHandlers.some(({ from }) => from.includes(partner))) continue;
     const verifiers = deps.partners.noticeSecretsOf(partner).map((s) => new Webhook(s));
 
     api.post<{ Body: Buffer | undefined }>(
@@ -49,15 +50,16 @@ function receiveNotices(api: Api, deps: MoneyDeps): void {
         const tooDeep = nestingProblem(signed);
         if (tooDeep) throw tooDeep;
         const { type } = readAs(AnyNotice, signed);
-        const handler = handlers.find((candidate) => candidate.type === type);
+        const handler = findHandler(deps, partner, type);
         if (!handler) throw malformed('We take no notice of that type from this partner.', 'type');
 
-        const notice = readAs(handler.schema, signed);
+        const event = readAs(handler.schema, signed);
         const id = readAs(Code, headers['webhook-id']);
-        const answer = await handler.handle(deps, notice, partner);
-        // Only now, because reconciliation takes a stored notice for a booked one.
-        await storeNotice(deps, { partner, id, notice });
-        return answer ?? {};
+        const [{ reply = {} }] = await Promise.all([
+          receive(deps, { partner, source: 'notice', event }),
+          storeNotice(deps, { partner, id, event }),
+        ]);
+        return reply;
       },
     );
   }

@@ -1,10 +1,14 @@
-import type { Selectable } from 'kysely';
+import type { PartnerName } from '@money-transfer/core/partners/common';
+import type { Generated, Selectable } from 'kysely';
 import type { Tables } from '../../platform/db/tables';
 
 export type FlagKind =
   | 'pending_too_long'
   | 'amount_mismatch'
   | 'success_after_refund'
+  | 'failure_after_success'
+  | 'forgotten_payment'
+  | 'manual_review'
   | 'unknown_order'
   | 'float_exhausted'
   | 'suspense'
@@ -21,16 +25,19 @@ declare module '../../platform/db/tables' {
     flags: {
       id: string;
       kind: FlagKind;
-      /** What it is about. A kind and subject are flagged once. */
+      /** What it is about. A kind and subject have one open flag at most. */
       subject: string;
       summary: string;
       userId: string | null;
       transactionId: string | null;
-      /** The money that waits in suspense, or the airtime that matched no swap. */
+      partner: PartnerName | null;
+      /** The money in suspense, the airtime that matched no swap, or a forgotten payment's amount. */
       amountKobo: number | null;
       createdAt: Date;
       resolvedAt: Date | null;
       resolution: string | null;
+      /** The problem went away, and no person ended it. */
+      cleared: Generated<boolean>;
     };
   }
 }
@@ -53,4 +60,10 @@ export const migrations = {
       UNIQUE (kind, subject)
     );
     CREATE INDEX flags_open ON flags (created_at, id) WHERE resolved_at IS NULL;`,
+
+  '100-recurring-flags': `
+    ALTER TABLE flags DROP CONSTRAINT flags_kind_subject_key,
+      ADD partner text, ADD cleared boolean NOT NULL DEFAULT false;
+    CREATE UNIQUE INDEX flags_one_open ON flags (subject, kind) WHERE resolved_at IS NULL;
+    CREATE INDEX flags_by_subject ON flags (subject, kind);`,
 };

@@ -3,10 +3,12 @@ import type { OrderPartner } from '@money-transfer/core/partners/common';
 /** The operator's accounts have entries but no balance row, so no payment waits on them. */
 type OperatorAccount = OrderPartner | 'fees' | 'suspense';
 
-export type AccountKind = OperatorAccount | 'wallet' | 'card' | 'card_hold';
+/** Of the posting's user. `debt` is below zero by what they owe. */
+type UserAccount = 'wallet' | 'debt';
 
-/** `wallet` is the wallet of the posting's user. */
-export type Account = OperatorAccount | 'wallet' | { card: string } | { cardHold: string };
+export type AccountKind = OperatorAccount | UserAccount | 'card' | 'card_hold';
+
+export type Account = OperatorAccount | UserAccount | { card: string } | { cardHold: string };
 
 export interface Move {
   from: Account;
@@ -22,8 +24,9 @@ export interface Entry {
 
 function entryIn(account: Account, userId: string | null, amountKobo: number): Entry {
   if (typeof account === 'string') {
-    if (account === 'wallet' && !userId) throw new Error('A posting with no user has no wallet.');
-    return { account, ownerId: account === 'wallet' ? userId : null, amountKobo };
+    if (account !== 'wallet' && account !== 'debt') return { account, ownerId: null, amountKobo };
+    if (!userId) throw new Error('A posting with no user has no wallet.');
+    return { account, ownerId: userId, amountKobo };
   }
   return 'card' in account
     ? { account: 'card', ownerId: account.card, amountKobo }

@@ -5,12 +5,13 @@ import { only } from '../../platform/db/statement';
 import { newId } from '../../platform/ids';
 import { raiseFlag } from '../flags/raise';
 import type { Move } from './accounts';
+import { lockWallet, netBalanceKobo, type WalletState } from './lock';
 import { postDrafts } from './post';
-import { draftPostings, type NewTransaction, type Posting } from './posting';
+import { draftPostings, type NewTransaction, type Posting, type Spend } from './posting';
 import type { TransactionRow } from './tables';
-import { lockWallets } from './wallets';
 
-export interface Credit extends Pick<Posting, 'spend'> {
+export interface Credit {
+  id?: string;
   userId: string;
   sources: Omit<Move, 'to'>[];
   transaction: Omit<NewTransaction, 'direction' | 'status' | 'amountKobo' | 'feeKobo'>;
@@ -18,58 +19,91 @@ export interface Credit extends Pick<Posting, 'spend'> {
 
 export interface Credited {
   transaction: TransactionRow;
+  /** Afterwards, and below zero while the user still owes. */
   balanceKobo: number;
 }
 
-const postingOf = ({ sources, spend, transaction }: Credit, to: Move['to']): Posting => ({
-  id: newId(),
-  spend,
-  moves: sources.map((source) => ({ ...source, to })),
-  transaction: {
-    ...transaction,
-    amountKobo: sumKobo(sources.map(({ amountKobo }) => amountKobo)),
-    direction: 'in',
-    status: 'successful',
-  },
-});
+const amountOf = ({ sources }: Credit): number =>
+  sumKobo(sources.map(({ amountKobo }) => amountKobo));
 
-/** Pays money into wallets, or into suspense with a flag where a wallet has been closed. */
-export async function creditWallets(tx: Tx, now: Date, credits: Credit[]): Promise<Credited[]> {
-  if (credits.length === 0) return [];
-  const wallets = await lockWallets(
-    tx,
-    credits.map(({ userId }) => userId),
-  );
+/** Money that comes in pays any debt first. */
+function postingOf(credit: Credit, { closed }: WalletState, netBeforeKobo: number): Posting {
+  const { id = newId(), sources, transaction } = credit;
+  const amountKobo = amountOf(credit);
+  const repaidKobo = closed ? 0 : Math.min(amountKobo, Math.max(0, -netBeforeKobo));
+  return {
+    id,
+    moves: [
+      ...sources.map((source): Move => ({ ...source, to: closed ? 'suspense' : 'wallet' })),
+      { from: 'wallet', to: 'debt', amountKobo: repaidKobo },
+    ],
+    transaction: {
+      ...transaction,
+      detail: { ...transaction.detail, repaidKobo: repaidKobo || undefined },
+      amountKobo,
+      direction: 'in',
+      status: 'successful',
+    },
+  };
+}
+
+async function flagInSuspense(
+  tx: Tx,
+  now: Date,
+  { id, userId, type, amountKobo }: TransactionRow,
+): Promise<void> {
+  await raiseFlag(tx, now, {
+    kind: 'suspense',
+    subject: id,
+    summary: `${TYPE_LABELS[type]} of ${formatNaira(amountKobo)} reached a closed account.`,
+    userId,
+    transactionId: id,
+    amountKobo,
+  });
+}
+
+/** Pays into wallets that are locked and freshly read, or into suspense where one has been closed. */
+export async function creditWallets(
+  tx: Tx,
+  now: Date,
+  credits: (Credit & { wallet: WalletState })[],
+  spend?: Spend,
+): Promise<Credited[]> {
+  const wallets = new Map(credits.map(({ wallet }) => [wallet.userId, wallet]));
+  const balancesKobo: number[] = [];
   const drafts = [...wallets.values()].map((wallet) => {
     const own = credits.filter(({ userId }) => userId === wallet.userId);
-    const to = wallet.closed ? 'suspense' : 'wallet';
-    return draftPostings(
-      wallet,
-      own.map((credit) => postingOf(credit, to)),
-      now,
-    );
-  });
-  const transactions = drafts.flatMap((draft) => draft.transactions);
-  if (transactions.length < credits.length) throw new Error('A credit has no wallet.');
-  await postDrafts(tx, now, drafts);
-
-  for (const { id, userId, type, amountKobo } of transactions) {
-    if (!wallets.get(userId)?.closed) continue;
-    await raiseFlag(tx, now, {
-      kind: 'suspense',
-      subject: id,
-      summary: `${TYPE_LABELS[type]} of ${formatNaira(amountKobo)} reached a closed account.`,
-      userId,
-      transactionId: id,
-      amountKobo,
+    let netKobo = netBalanceKobo(wallet);
+    const postings = own.map((credit) => {
+      const posting = postingOf(credit, wallet, netKobo);
+      if (!wallet.closed) netKobo += amountOf(credit);
+      balancesKobo.push(netKobo);
+      return posting;
     });
+    return draftPostings(wallet.userId, postings, spend);
+  });
+
+  const transactions = (await postDrafts(tx, now, drafts)).flat();
+  for (const transaction of transactions) {
+    if (wallets.get(transaction.userId)?.closed) await flagInSuspense(tx, now, transaction);
   }
-  // A closed wallet did not move, and is empty.
-  return transactions.map((transaction) => ({
+  return transactions.map((transaction, index) => ({
     transaction,
-    balanceKobo: transaction.balanceAfterKobo ?? 0,
+    balanceKobo: balancesKobo[index] ?? 0,
   }));
 }
 
-export const creditWallet = async (tx: Tx, now: Date, credit: Credit): Promise<Credited> =>
-  only(await creditWallets(tx, now, [credit]));
+export const creditWallet = async (
+  tx: Tx,
+  now: Date,
+  credit: Credit,
+  spend?: Spend,
+): Promise<Credited> =>
+  only(
+    await creditWallets(
+      tx,
+      now,
+      [{ ...credit, wallet: await lockWallet(tx, credit.userId) }],
+      spend,
+    ),
+  );

@@ -1,70 +1,117 @@
 // The only code that changes a balance.
+import { DAILY_MAX_KOBO } from '@money-transfer/core/money/limits';
+import { BUSY, RowLocked, type Busy } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
-import { statement } from '../../platform/db/statement';
+import { only, statement } from '../../platform/db/statement';
 import { entriesOf, netKobo, type Move } from './accounts';
+import { freeWalletsSql, type WalletState } from './lock';
 import { draftPostings, type Draft, type Posting } from './posting';
-import { lockWallet } from './wallets';
+import type { TransactionRow } from './tables';
 
-const writeDrafts = statement<{ userId: string }>(`
+const writeDrafts = statement<WalletState & { written: boolean; postedAt: Date }>(`
   WITH drafted AS (
-    SELECT * FROM json_to_recordset($2) AS wallet (
-      "userId" uuid, "versionRead" bigint, "ledgerVersion" bigint, "balanceKobo" bigint,
-      "spentDay" date, "spentKobo" bigint
+    SELECT * FROM json_to_recordset($2) AS draft (
+      "userId" uuid, "changeKobo" bigint, "debtChangeKobo" bigint, "postingCount" int,
+      "transactionCount" int, day date, "amountKobo" bigint
     )
-  ), held AS (
-    SELECT user_id, ledger_version FROM wallets WHERE user_id = ANY ($1::uuid[])
-    ORDER BY user_id FOR NO KEY UPDATE
+  ), new_transactions AS (
+    SELECT * FROM json_to_recordset($3) AS new (
+      id uuid, "userId" uuid, reference text, type text, direction text, status text,
+      "amountKobo" bigint, "feeKobo" bigint, counterparty jsonb, detail jsonb, "partnerRef" text,
+      "parentId" uuid, fingerprint text, "sealedVoucher" text, place int, "changeSoFarKobo" bigint
+    )
+  ), held AS (${freeWalletsSql('$1::uuid[]')}
+  ), projected AS (
+    -- The day's total lives on the locked row, since a SUM would miss debits committing beside it.
+    SELECT *, greatest($6, next_transaction_at) AS posted_at, CASE
+        WHEN day IS NULL OR day < spent_day AND "amountKobo" < 0 THEN spent_kobo
+        WHEN day <= spent_day THEN spent_kobo + "amountKobo"
+        ELSE "amountKobo"
+      END AS spent_after_kobo
+    FROM held JOIN drafted ON "userId" = user_id
+  ), resent AS (
+    SELECT "userId" FROM new_transactions AS new, LATERAL (
+      SELECT FROM transactions WHERE reference = new.reference AND user_id = "userId" LIMIT 1
+    ) AS original WHERE new.fingerprint IS NOT NULL
+  ), allowed AS (
+    SELECT * FROM projected WHERE balance_kobo + "changeKobo" >= 0
+      AND ("amountKobo" > 0 AND spent_after_kobo > ${DAILY_MAX_KOBO}) IS NOT TRUE
+      AND user_id NOT IN (SELECT * FROM resent)
   ), moved AS (
-    UPDATE wallets SET balance_kobo = "balanceKobo", ledger_version = "ledgerVersion",
-      spent_day = "spentDay", spent_kobo = "spentKobo"
-    FROM held JOIN drafted ON "userId" = held.user_id AND "versionRead" = held.ledger_version
-    WHERE wallets.user_id = held.user_id AND wallets.user_id = ANY ($1::uuid[])
-    RETURNING wallets.user_id
+    UPDATE wallets SET balance_kobo = allowed.balance_kobo + "changeKobo",
+      debt_kobo = allowed.debt_kobo + "debtChangeKobo", ledger_version = ledger_version + "postingCount",
+      spent_day = greatest(allowed.spent_day, day), spent_kobo = spent_after_kobo,
+      next_transaction_at = posted_at + "transactionCount" * interval '1 microsecond'
+    FROM allowed WHERE wallets.user_id = allowed.user_id AND wallets.user_id = ANY ($1::uuid[])
   ), recorded AS (
     INSERT INTO transactions (
       id, user_id, reference, type, direction, status, amount_kobo, fee_kobo, counterparty, detail,
-      partner_ref, parent_id, fingerprint, balance_after_kobo, created_at, updated_at
+      partner_ref, parent_id, fingerprint, sealed_voucher, balance_after_kobo, created_at, updated_at
     )
-    SELECT new.*, "createdAt" FROM json_to_recordset($3) AS new (
-      id uuid, "userId" uuid, reference text, type text, direction text, status text,
-      "amountKobo" bigint, "feeKobo" bigint, counterparty jsonb, detail jsonb, "partnerRef" text,
-      "parentId" uuid, fingerprint text, "balanceAfterKobo" bigint, "createdAt" timestamptz
-    ) WHERE "userId" IN (SELECT user_id FROM moved)
+    SELECT id, user_id, reference, type, direction, status, new."amountKobo", "feeKobo", counterparty, detail,
+      "partnerRef", "parentId", fingerprint, "sealedVoucher", balance_kobo + "changeSoFarKobo",
+      posted_at + place * interval '1 microsecond', posted_at
+    FROM new_transactions AS new JOIN allowed ON user_id = new."userId"
   ), entered AS (
     INSERT INTO entries (posting_id, account, owner_id, amount_kobo, created_at)
     SELECT "postingId", account, "ownerId", "amountKobo", $6 FROM json_to_recordset($4) AS new (
       "userId" uuid, "postingId" uuid, account text, "ownerId" uuid, "amountKobo" bigint
-    ) WHERE "userId" IN (SELECT user_id FROM moved)
+    ) WHERE "userId" IN (SELECT user_id FROM allowed)
   ), ordered AS (
     INSERT INTO orders (transaction_id, lane, due_at, created_at)
     SELECT "transactionId", lane, $6, $6 FROM json_to_recordset($5) AS new (
       "userId" uuid, "transactionId" uuid, lane text
-    ) WHERE "userId" IN (SELECT user_id FROM moved)
+    ) WHERE "userId" IN (SELECT user_id FROM allowed)
   )
-  SELECT user_id FROM moved`);
+  SELECT user_id, balance_kobo, debt_kobo, spent_day, spent_kobo, closed, posted_at,
+    user_id IN (SELECT user_id FROM allowed) AS written
+  FROM projected`);
 
-/**
- * Writes drafts for different wallets in one statement, and says which went in. A draft goes in
- * whole, and only if its wallet still has the version that it was worked out from.
- */
-export async function commitDrafts(db: Db, drafts: Draft[], now: Date): Promise<boolean[]> {
-  const withUser = (pick: (draft: Draft) => object[]): string =>
-    JSON.stringify(
-      drafts.flatMap((draft) =>
-        pick(draft).map((row) => ({ userId: draft.before.userId, ...row })),
-      ),
-    );
+export interface Attempt {
+  /** As it stood before the draft. */
+  wallet: WalletState;
+  /** Undefined if nothing was written: it passed the balance or the daily limit, or reused a reference. */
+  transactions?: TransactionRow[];
+}
+
+const rowsOf = (draft: Draft, { balanceKobo }: WalletState, postedAt: Date): TransactionRow[] =>
+  draft.transactions.map(({ place, changeSoFarKobo, ...row }) => ({
+    ...row,
+    balanceAfterKobo: changeSoFarKobo === null ? null : balanceKobo + changeSoFarKobo,
+    sentAt: null,
+    createdAt: postedAt,
+    updatedAt: postedAt,
+  }));
+
+/** Locks, checks and writes the drafts of different wallets in one statement, each whole or not at all. */
+export async function commitDrafts(
+  db: Db,
+  now: Date,
+  drafts: Draft[],
+): Promise<(Attempt | Busy)[]> {
+  const summaries = drafts.map(({ transactions, entries, orders, spend, ...totals }) => ({
+    ...totals,
+    ...spend,
+    transactionCount: transactions.length,
+  }));
   const rows = await writeDrafts(
     db,
-    drafts.map(({ before }) => before.userId),
-    withUser(({ before, after }) => [{ versionRead: before.ledgerVersion, ...after }]),
+    drafts.map(({ userId }) => userId),
+    JSON.stringify(summaries),
     JSON.stringify(drafts.flatMap(({ transactions }) => transactions)),
-    withUser(({ entries }) => entries),
-    withUser(({ orders }) => orders),
+    JSON.stringify(drafts.flatMap(({ entries }) => entries)),
+    JSON.stringify(drafts.flatMap(({ orders }) => orders)),
     now,
   );
-  const written = new Set(rows.map(({ userId }) => userId));
-  return drafts.map(({ before }) => written.has(before.userId));
+  const byUser = new Map(rows.map((row) => [row.userId, row]));
+  return drafts.map((draft) => {
+    const wallet = byUser.get(draft.userId);
+    if (!wallet) return BUSY;
+    return {
+      wallet,
+      transactions: wallet.written ? rowsOf(draft, wallet, wallet.postedAt) : undefined,
+    };
+  });
 }
 
 const updateCardBalances = statement<{ cardId: string }>(`
@@ -77,7 +124,7 @@ const updateCardBalances = statement<{ cardId: string }>(`
   RETURNING card_id`);
 
 async function moveCardMoney(tx: Tx, drafts: Draft[]): Promise<void> {
-  const changes = drafts.flatMap(({ before: { userId }, entries }) => {
+  const changes = drafts.flatMap(({ userId, entries }) => {
     const onCards = entries.filter(({ account }) => account === 'card' || account === 'card_hold');
     return [...new Set(onCards.map(({ ownerId }) => ownerId))].map((cardId) => {
       const own = onCards.filter(({ ownerId }) => ownerId === cardId);
@@ -91,19 +138,26 @@ async function moveCardMoney(tx: Tx, drafts: Draft[]): Promise<void> {
   if (updated.length < changes.length) throw new Error('A card has no account under its user.');
 }
 
-/** Posts for several users at once, from drafts of wallets that this transaction has locked. */
-export async function postDrafts(tx: Tx, now: Date, drafts: Draft[]): Promise<void> {
-  const written = await commitDrafts(tx, drafts, now);
-  if (written.includes(false)) throw new Error('A locked wallet changed.');
+/** Posts drafts that nothing may refuse, inside a transaction. Gives each one's transactions. */
+export async function postDrafts(tx: Tx, now: Date, drafts: Draft[]): Promise<TransactionRow[][]> {
+  if (drafts.length === 0) return [];
+  const posted = (await commitDrafts(tx, now, drafts)).map((attempt) => {
+    if (attempt === BUSY) throw new RowLocked();
+    if (!attempt.transactions) throw new Error('The ledger refused a posting.');
+    return attempt.transactions;
+  });
   await moveCardMoney(tx, drafts);
+  return posted;
 }
 
-/** Posts for one user inside a transaction, taking their wallet's lock if it is not yet held. */
-export async function post(tx: Tx, now: Date, userId: string, postings: Posting[]): Promise<Draft> {
-  const draft = draftPostings(await lockWallet(tx, userId), postings, now);
-  await postDrafts(tx, now, [draft]);
-  return draft;
-}
+/** Gives the posting's transaction, if it has one. */
+export const post = async (
+  tx: Tx,
+  now: Date,
+  userId: string,
+  posting: Posting,
+): Promise<TransactionRow | undefined> =>
+  only(await postDrafts(tx, now, [draftPostings(userId, [posting])]))[0];
 
 /** Moves money that belongs to no known user, between the operator's own accounts. */
 export async function postForOperator(tx: Tx, now: Date, id: string, moves: Move[]): Promise<void> {

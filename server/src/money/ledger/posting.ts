@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { watDay } from '@money-transfer/core/common/time';
 import { entriesOf, netKobo, type Entry, type Move } from './accounts';
 import type { TransactionRow } from './tables';
-import { spentOn, type WalletState } from './wallets';
 
 type Needed = 'type' | 'direction' | 'status' | 'amountKobo' | 'counterparty';
-type Optional = 'reference' | 'feeKobo' | 'detail' | 'partnerRef' | 'parentId' | 'fingerprint';
+type Optional =
+  'reference' | 'feeKobo' | 'detail' | 'partnerRef' | 'parentId' | 'fingerprint' | 'sealedVoucher';
 export type NewTransaction = Pick<TransactionRow, Needed> & Partial<Pick<TransactionRow, Optional>>;
 
 export interface Posting {
@@ -16,43 +15,59 @@ export interface Posting {
   transaction?: NewTransaction;
   /** Has the dispatcher send the transaction to its partner, through this lane. */
   lane?: string;
-  /** Adds to the total spent on the day of `at`. A refund is negative, and frees only that day. */
-  spend?: { at: Date; amountKobo: number };
 }
 
-/** The rows that a list of postings makes of one wallet, worked out before anything is written. */
+/** Adds to a West Africa Time day's total. A refund is negative, and frees only that day. */
+export interface Spend {
+  day: string;
+  amountKobo: number;
+}
+
+export interface DraftTransaction extends Pick<
+  TransactionRow,
+  'id' | 'userId' | Needed | Optional
+> {
+  /** Its place among the draft's transactions. */
+  place: number;
+  /** The draft's change to the balance up to here. Null when this one leaves the wallet alone. */
+  changeSoFarKobo: number | null;
+}
+
+/** What a list of postings does to one wallet. It is relative, so making it needs no read. */
 export interface Draft {
-  before: WalletState;
-  after: WalletState;
-  transactions: TransactionRow[];
-  entries: (Entry & { postingId: string })[];
-  orders: { transactionId: string; lane: string }[];
+  userId: string;
+  changeKobo: number;
+  debtChangeKobo: number;
+  postingCount: number;
+  spend?: Spend;
+  transactions: DraftTransaction[];
+  entries: (Entry & { userId: string; postingId: string })[];
+  orders: { userId: string; transactionId: string; lane: string }[];
 }
 
-function addSpend(wallet: WalletState, { at, amountKobo }: NonNullable<Posting['spend']>): void {
-  const day = watDay(at);
-  if (wallet.spentDay && day < wallet.spentDay) return;
-  wallet.spentKobo = spentOn(wallet, day) + amountKobo;
-  wallet.spentDay = day;
-}
+export function draftPostings(userId: string, postings: Posting[], spend?: Spend): Draft {
+  const rows = { transactions: [], entries: [], orders: [] };
+  const draft: Draft = {
+    userId,
+    changeKobo: 0,
+    debtChangeKobo: 0,
+    postingCount: postings.length,
+    spend,
+    ...rows,
+  };
 
-export function draftPostings(before: WalletState, postings: Posting[], now: Date): Draft {
-  const after = { ...before };
-  const draft: Draft = { before, after, transactions: [], entries: [], orders: [] };
+  for (const { id, moves, transaction, lane } of postings) {
+    const entries = entriesOf(moves, userId);
+    const [changeKobo, debtChangeKobo] = [netKobo(entries, 'wallet'), -netKobo(entries, 'debt')];
+    draft.changeKobo += changeKobo;
+    draft.debtChangeKobo += debtChangeKobo;
 
-  for (const { id, moves, transaction, lane, spend } of postings) {
-    const entries = entriesOf(moves, before.userId);
-    const changeKobo = netKobo(entries, 'wallet');
-    after.balanceKobo += changeKobo;
-    after.ledgerVersion += 1;
-    if (spend) addSpend(after, spend);
-
-    draft.entries.push(...entries.map((entry) => ({ ...entry, postingId: id })));
-    if (lane) draft.orders.push({ transactionId: id, lane });
+    draft.entries.push(...entries.map((entry) => ({ ...entry, userId, postingId: id })));
+    if (lane) draft.orders.push({ userId, transactionId: id, lane });
     if (transaction) {
       draft.transactions.push({
         id,
-        userId: before.userId,
+        userId,
         // Random, since knowing a reference is how a sender proves a payment.
         reference: transaction.reference ?? randomUUID(),
         type: transaction.type,
@@ -65,11 +80,9 @@ export function draftPostings(before: WalletState, postings: Posting[], now: Dat
         partnerRef: transaction.partnerRef ?? null,
         parentId: transaction.parentId ?? null,
         fingerprint: transaction.fingerprint ?? null,
-        balanceAfterKobo: changeKobo === 0 ? null : after.balanceKobo,
-        sealedVoucher: null,
-        sentAt: null,
-        createdAt: now,
-        updatedAt: now,
+        sealedVoucher: transaction.sealedVoucher ?? null,
+        place: draft.transactions.length,
+        changeSoFarKobo: changeKobo || debtChangeKobo ? draft.changeKobo : null,
       });
     }
   }

@@ -21,7 +21,11 @@ declare module '../../platform/db/tables' {
     wallets: {
       userId: string;
       balanceKobo: Generated<number>;
+      /** What was taken back beyond the balance. Money that comes in pays it first. */
+      debtKobo: Generated<number>;
       ledgerVersion: Generated<number>;
+      /** No later transaction is dated before this, so History is in the ledger's own order. */
+      nextTransactionAt: Date | null;
       /** The daily limit's running total. A SUM would miss debits committing beside it. */
       spentDay: string | null;
       spentKobo: Generated<number>;
@@ -50,6 +54,7 @@ declare module '../../platform/db/tables' {
       transactionId: string;
       lane: string;
       attempts: Generated<number>;
+      /** Null for as long as the partner surely has not had it. */
       sentAt: Date | null;
       dueAt: Date;
       createdAt: Date;
@@ -145,6 +150,17 @@ export const migrations = {
       lane text COLLATE "C" NOT NULL
     ) WITH (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 5000);
     CREATE INDEX orders_due ON orders (lane, due_at);`,
+
+  // Without it, History reads every failure to find one type's. Only a failure writes to it.
+  '090-failures-by-type': `
+    CREATE INDEX CONCURRENTLY transactions_failed_by_type
+      ON transactions (user_id, type, created_at, id) WHERE status IN ('failed', 'reversed');`,
+
+  // The new column is zero everywhere, so there is nothing to validate.
+  '101-debts': `
+    ALTER TABLE wallets ADD debt_kobo bigint NOT NULL DEFAULT 0, ADD next_transaction_at timestamptz,
+      ADD CONSTRAINT wallets_owe_only_when_empty
+        CHECK (debt_kobo = 0 OR debt_kobo > 0 AND balance_kobo = 0) NOT VALID;`,
 
   '190-vouchers': 'ALTER TABLE transactions RENAME sealed_valuables TO sealed_voucher;',
 };

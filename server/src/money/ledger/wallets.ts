@@ -1,17 +1,6 @@
 import { sql } from 'kysely';
 import type { Db, Tx } from '../../platform/db/database';
-import { only, statement } from '../../platform/db/statement';
 import type { WalletRow } from './tables';
-
-export type WalletState = Pick<
-  WalletRow,
-  'userId' | 'balanceKobo' | 'ledgerVersion' | 'spentDay' | 'spentKobo' | 'closed'
->;
-
-export const WALLET_STATE = 'user_id, balance_kobo, ledger_version, spent_day, spent_kobo, closed';
-
-export const spentOn = (wallet: WalletState, day: string): number =>
-  wallet.spentDay === day ? wallet.spentKobo : 0;
 
 export async function openWallet(db: Db, userId: string, accountName: string): Promise<void> {
   await db.insertInto('wallets').values({ userId, accountName }).execute();
@@ -30,17 +19,15 @@ export async function closeWallet(tx: Tx, userId: string): Promise<void> {
     .execute();
 }
 
-const selectForUpdate = statement<WalletState>(`
-  SELECT ${WALLET_STATE} FROM wallets WHERE user_id = ANY ($1::uuid[])
-  ORDER BY user_id FOR NO KEY UPDATE`);
-
-/**
- * The wallet's row is the one lock on all of a user's money, cards included. Take it first, and
- * read whatever it guards afterwards.
- */
-export async function lockWallets(tx: Tx, userIds: string[]): Promise<Map<string, WalletState>> {
-  return new Map((await selectForUpdate(tx, userIds)).map((wallet) => [wallet.userId, wallet]));
+export async function setAccountNumber(
+  db: Db,
+  userId: string,
+  account: Pick<WalletRow, 'virtualAccountNumber' | 'virtualBankName' | 'accountName'>,
+): Promise<void> {
+  await db
+    .updateTable('wallets')
+    .set(account)
+    .where('userId', '=', userId)
+    .where('virtualAccountNumber', 'is', null)
+    .execute();
 }
-
-export const lockWallet = async (tx: Tx, userId: string): Promise<WalletState> =>
-  only(await selectForUpdate(tx, [userId]));

@@ -1,72 +1,67 @@
 import { SECOND_MS } from '@money-transfer/core/common/time';
-import { Report } from '@money-transfer/core/partners/orders';
+import { Report, type OrderNotice } from '@money-transfer/core/partners/orders';
 import { batched } from '../../platform/batched';
-import { statement } from '../../platform/db/statement';
-import { leaseFrom } from '../../platform/jobs/lease';
+import { isContention } from '../../platform/db/contention';
 import type { Queue } from '../../platform/jobs/queue';
-import type { PartnerReply } from '../../platform/partners/client';
-import type { Deps } from '../../platform/platform';
-import type { MoneyDeps } from '../deps';
-import type { TransactionRow } from '../ledger/tables';
-import { findKind, type PaymentKind } from '../payment-kind';
+import type { Incoming, MoneyDeps } from '../deps';
+import { receive } from '../events/receive';
+import { leaseOrders, postponeOrders, type DueOrder, type Postponement } from '../ledger/orders';
+import { findKind } from '../payment-kind';
+import { cancellationOf } from './cancel';
 import { nextCheckAt } from './schedule';
-import { settle } from './settle';
 
-type DueOrder = TransactionRow & { lane: string; attempts: number };
+const postpone = batched<Postponement, void>(({ db }, orders) => postponeOrders(db, orders));
 
-const leaseOrders = leaseFrom<DueOrder>({
-  table: 'orders',
-  lane: 'lane',
-  alsoSet: 'attempts = attempts + 1, sent_at = coalesce(sent_at, $4)',
-  select: `
-    SELECT payment.*, lane, attempts FROM leased, LATERAL (
-      SELECT * FROM transactions WHERE id = transaction_id LIMIT 1
-    ) AS payment`,
-});
-
-const updateDueTimes = statement(`
-  UPDATE orders SET due_at = ($2::timestamptz[])[array_position($1::uuid[], transaction_id)]
-  WHERE transaction_id = ANY (ARRAY (
-    SELECT transaction_id FROM orders WHERE transaction_id = ANY ($1::uuid[]) FOR UPDATE SKIP LOCKED
-  ))`);
-
-const askAgainLater = batched<DueOrder, void>(({ db, clock }, orders) =>
-  updateDueTimes(
-    db,
-    orders.map(({ id }) => id),
-    orders.map(({ createdAt, attempts }) => nextCheckAt(createdAt, attempts, clock.now())),
-  ),
-);
-
-async function askPartner(
-  { partners }: Deps<'partners'>,
-  kind: PaymentKind,
-  order: DueOrder,
-): Promise<PartnerReply<Report>> {
-  const call = { partner: kind.partner, expect: Report };
-  if (order.attempts > 1) {
-    const reply = await partners.call({ ...call, path: `/orders/${order.id}` });
-    if (reply.outcome !== 'not_found') return reply;
-  }
-  // Always under the same id, so a partner that does have it cannot deliver it twice.
-  return partners.call({ ...call, path: '/orders', body: kind.order(order) });
+interface Exchange {
+  incoming?: Incoming<OrderNotice>;
+  /** The partner still surely has not had the order. */
+  stillUnsent: boolean;
 }
+
+async function exchange(deps: MoneyDeps, order: DueOrder): Promise<Exchange> {
+  const { id, isFirstSend, payerStatus } = order;
+  const kind = findKind(deps, order.type);
+  if (!kind) throw new Error(`No payment kind handles ${order.type}.`);
+  const { partner } = kind;
+  const maySend = payerStatus === 'active';
+  if (isFirstSend && !maySend) return { incoming: cancellationOf(deps, order), stillUnsent: true };
+
+  const call = { partner, expect: Report };
+  const asked = isFirstSend
+    ? undefined
+    : await deps.partners.call({ ...call, path: `/orders/${id}` });
+  // "Not found" is no proof of failure, so a locked user's order is then neither sent nor refunded.
+  const isDue = !asked || (asked.outcome === 'not_found' && maySend);
+  // Always under the same id, so a partner that does have it cannot deliver it twice.
+  const reply = isDue
+    ? await deps.partners.call({ ...call, path: '/orders', body: kind.order(order) })
+    : asked;
+
+  const stillUnsent = isFirstSend && reply.outcome === 'unsent';
+  if (reply.outcome !== 'answered' || reply.body.id !== id) return { stillUnsent };
+  const event: OrderNotice = { type: 'order', report: reply.body };
+  return { incoming: { partner, source: isDue ? 'reply' : 'query', event }, stillUnsent };
+}
+
+/** False also when the wallet stays locked, which is only a reason to ask again. */
+const isSettledBy = (deps: MoneyDeps, incoming: Incoming<OrderNotice>): Promise<boolean> =>
+  receive(deps, incoming).then(
+    ({ booked = false }) => booked,
+    (error: unknown) => (isContention(error) ? false : Promise.reject(error)),
+  );
 
 export const orderQueue: Queue<DueOrder, MoneyDeps> = {
   name: 'orders',
-  lanes: (deps) => [...new Set(deps.paymentKinds.flatMap(({ lanes }) => lanes))],
+  lanes: ({ paymentKinds }) => [...new Set(paymentKinds.flatMap(({ lanes }) => lanes))],
   laneCapacity: 256,
   leaseMs: ({ partners }) => partners.timeoutMs + 5 * SECOND_MS,
   claim: leaseOrders,
 
   async run(deps, order) {
-    const kind = findKind(deps, order.type);
-    if (!kind) throw new Error(`No payment kind handles ${order.type}.`);
-    const reply = await askPartner(deps, kind, order);
-    const decided =
-      reply.outcome === 'answered' &&
-      reply.body.id === order.id &&
-      (await settle(deps, { partner: kind.partner, report: reply.body }));
-    if (!decided) await askAgainLater(deps, order);
+    const { incoming, stillUnsent } = await exchange(deps, order);
+    if (incoming && (await isSettledBy(deps, incoming))) return;
+    const { id, attempts, createdAt } = order;
+    const dueAt = nextCheckAt(createdAt, attempts, deps.clock.now());
+    await postpone(deps, { id, attempts, dueAt, stillUnsent });
   },
 };

@@ -3,44 +3,54 @@ import {
   DELIVERED,
   isFailureCode,
   type FailureCode,
+  type OrderNotice,
   type Report,
 } from '@money-transfer/core/partners/orders';
+import type { Incoming } from '../deps';
+import { amountMismatch } from '../events/once';
+import type { NewFlag } from '../flags/raise';
 import type { FlagKind } from '../flags/tables';
 import type { TransactionRow } from '../ledger/tables';
-import type { Delivery, PaymentKind } from '../payment-kind';
 
 export type Step =
-  | { action: 'none' }
-  | { action: 'deliver'; delivery: Delivery }
+  | { action: 'none' | 'deliver' }
   | { action: 'refund'; code: FailureCode }
-  | { action: 'flag'; kind: FlagKind; summary: string };
+  | { action: 'flag'; flag: NewFlag };
 
 export const isDefinite = ({ code }: Report): boolean => code === DELIVERED || isFailureCode(code);
 
 /**
- * The state machine: what a partner's report does to a payment.
+ * The state machine: what a report does to the transaction that pays for its order.
  *
- *     pending -> successful -> reversed
- *            \______________/
+ *     pending -- delivered --> successful -- reversed --> reversed
+ *            \____________ any failure code ____________/
  */
-export function nextStep(kind: PaymentKind, payment: TransactionRow, report: Report): Step {
-  if (!isDefinite(report)) return { action: 'none' };
+export function nextStep(
+  payment: TransactionRow,
+  { partner, event: { report } }: Incoming<OrderNotice>,
+): Step {
+  const { id, userId, status, amountKobo } = payment;
+  const { code } = report;
+  const about = { subject: id, userId, transactionId: id };
+  const flag = (kind: FlagKind): Step => {
+    const summary = `The ${partner} has order ${report.id} as "${code}" for ${formatNaira(report.amountKobo)}, and we have it as ${status}.`;
+    return { action: 'flag', flag: { ...about, kind, summary } };
+  };
 
-  if (report.amountKobo !== payment.amountKobo) {
-    const summary = `The ${kind.partner} reported ${formatNaira(report.amountKobo)} for a payment of ${formatNaira(payment.amountKobo)}.`;
-    return { action: 'flag', kind: 'amount_mismatch', summary };
-  }
-  if (isFailureCode(report.code)) {
-    return payment.status === 'reversed'
-      ? { action: 'none' }
-      : { action: 'refund', code: report.code };
-  }
-  if (payment.status === 'reversed') {
-    const summary = `The ${kind.partner} reported a success after we refunded ${formatNaira(payment.amountKobo)}.`;
-    return { action: 'flag', kind: 'success_after_refund', summary };
-  }
-  if (payment.status !== 'pending') return { action: 'none' };
+  if (!isDefinite(report) && status !== 'pending') return flag('statement_difference');
+  const mismatch = amountMismatch(partner, report.amountKobo, {
+    ...about,
+    amountKobo,
+    description: `order ${report.id}`,
+  });
+  if (mismatch) return { action: 'flag', flag: mismatch };
 
-  const delivery = kind.readDelivery ? kind.readDelivery(payment, report) : {};
-  return delivery ? { action: 'deliver', delivery } : { action: 'none' };
+  if (code === DELIVERED) {
+    if (status === 'reversed') return flag('success_after_refund');
+    return { action: status === 'pending' ? 'deliver' : 'none' };
+  }
+  if (!isFailureCode(code) || status === 'reversed') return { action: 'none' };
+  return status === 'pending' || code === 'reversed'
+    ? { action: 'refund', code }
+    : flag('failure_after_success');
 }

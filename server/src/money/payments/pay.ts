@@ -1,19 +1,23 @@
-import AsyncLock from 'async-lock';
+import { watDay } from '@money-transfer/core/common/time';
+import { sumKobo } from '@money-transfer/core/money/naira';
+import pg from 'pg';
 import { requireCanSpend, type Session } from '../../identity/auth/session';
 import { requireTransactionPin } from '../../identity/auth/transaction-pin';
 import { batched } from '../../platform/batched';
-import { statement } from '../../platform/db/statement';
+import { transact } from '../../platform/db/contention';
+import type { Db } from '../../platform/db/database';
+import { only } from '../../platform/db/statement';
 import { malformed, referenceReused, Refusal } from '../../platform/http/refusal';
-import type { Deps } from '../../platform/platform';
 import type { MoneyDeps } from '../deps';
-import { commitDrafts } from '../ledger/post';
+import { lockWallet } from '../ledger/lock';
+import { commitDrafts, type Attempt } from '../ledger/post';
 import { draftPostings, type Draft } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
-import { WALLET_STATE, type WalletState } from '../ledger/wallets';
+import { restoreReference } from '../ledger/transactions';
+import type { PaymentKind } from '../payment-kind';
 import { orderQueue } from './dispatch';
-import { fingerprintOf, priceLine, requireAffordable, type Line } from './pricing';
-
-const MAX_VERSION_CONFLICTS = 50;
+import { paymentIdOf } from './payment-id';
+import { fingerprintOf, priceLine, refusalOf, requireExpectedTotal, type Line } from './pricing';
 
 export interface Checkout {
   pin: string;
@@ -21,93 +25,81 @@ export interface Checkout {
   lines: Line[];
 }
 
-type Standing = WalletState & { referenceUsed: boolean };
-
-// One snapshot for both: a reference used after it changes the version, and the debit retries.
-const selectStandings = statement<Standing>(`
-  SELECT ${WALLET_STATE}, user_id IN (
-    SELECT user_id FROM unnest($2::uuid[], $3::text[]) AS asked (user_id, reference), LATERAL (
-      SELECT FROM transactions WHERE reference = asked.reference AND user_id = asked.user_id LIMIT 1
-    ) AS used
-  ) AS reference_used
-  FROM wallets WHERE user_id = ANY ($1::uuid[])`);
-
-const readStanding = batched(
-  async ({ db }, asks: { userId: string; lines: Line[] }[]) => {
-    const rows = await selectStandings(
-      db,
-      asks.map(({ userId }) => userId),
-      asks.flatMap(({ userId, lines }) => lines.map(() => userId)),
-      asks.flatMap(({ lines }) => lines.map(({ reference }) => reference)),
-    );
-    const standings = new Map(rows.map((row) => [row.userId, row]));
-    return asks.map(({ userId }) => standings.get(userId));
-  },
+const commitInBatch = batched<Draft, Attempt>(
+  ({ db, clock }, drafts) => commitDrafts(db, clock.now(), drafts),
   ({ userId }) => userId,
 );
 
-const commitDebit = batched(
-  ({ db, clock }, drafts: Draft[]) => commitDrafts(db, drafts, clock.now()),
-  ({ before }) => before.userId,
-);
-
-/** Answers a resend with the payments that it made the first time. */
-async function findOriginals(
-  { db }: Deps<'db'>,
-  userId: string,
-  lines: Line[],
-): Promise<TransactionRow[]> {
-  const rows = await db
-    .selectFrom('transactions')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where(
-      'reference',
-      'in',
-      lines.map(({ reference }) => reference),
-    )
-    .execute();
-  return lines.map((line) => {
-    const original = rows.find(({ reference }) => reference === line.reference);
-    if (original?.fingerprint === fingerprintOf(line)) return original;
-    throw referenceReused('payment');
+/** One statement, shared with other users' payments, unless a kind has a rule of its own to check. */
+function commit(deps: MoneyDeps, draft: Draft, kinds: PaymentKind[]): Promise<Attempt> {
+  if (!kinds.some((kind) => kind.check)) return commitInBatch(deps, draft);
+  return transact(deps.db, async (tx) => {
+    await lockWallet(tx, draft.userId);
+    for (const kind of kinds) await kind.check?.(tx, draft.userId);
+    return only(await commitDrafts(tx, deps.clock.now(), [draft]));
   });
 }
 
 async function debit(
   deps: MoneyDeps,
   payer: Session,
-  checkout: Checkout,
+  { lines, expectedTotalKobo }: Checkout,
 ): Promise<TransactionRow[]> {
-  const { userId } = payer;
-  const { lines, pin, expectedTotalKobo } = checkout;
-  const pinCheck = requireTransactionPin(deps, payer, pin);
+  requireCanSpend(payer);
+  const debits = await Promise.all(lines.map((line) => priceLine(deps, payer, line)));
+  requireExpectedTotal(debits, expectedTotalKobo);
 
-  for (let conflicts = 0; conflicts < MAX_VERSION_CONFLICTS; conflicts += 1) {
-    const [wallet] = await Promise.all([readStanding(deps, { userId, lines }), pinCheck]);
-    if (!wallet) throw new Error(`User ${userId} has no wallet.`);
-    if (wallet.referenceUsed) return findOriginals(deps, userId, lines);
-    requireCanSpend(payer);
-
-    const now = deps.clock.now();
-    const debits = await Promise.all(lines.map((line) => priceLine(deps, payer, line, now)));
-    requireAffordable(wallet, debits, expectedTotalKobo, now);
-
-    const draft = draftPostings(
-      wallet,
-      debits.map(({ posting }) => posting),
-      now,
-    );
-    if (await commitDebit(deps, draft)) {
-      for (const { lane } of draft.orders) deps.wakeUps.emit(orderQueue.name, lane);
-      return draft.transactions;
-    }
-  }
-  throw new Refusal(503, 'unavailable', 'Your wallet is busy. Try again in a moment.');
+  const spend = {
+    day: watDay(deps.clock.now()),
+    amountKobo: sumKobo(debits.map(({ amountKobo }) => amountKobo)),
+  };
+  const draft = draftPostings(
+    payer.userId,
+    debits.map(({ posting }) => posting),
+    spend,
+  );
+  const { wallet, transactions } = await commit(
+    deps,
+    draft,
+    debits.map(({ kind }) => kind),
+  );
+  if (!transactions) throw refusalOf(wallet, draft.changeKobo, spend);
+  for (const { lane } of draft.orders) deps.wakeUps.emit(orderQueue.name, lane);
+  return transactions;
 }
 
-// The version check is what keeps debits right. Taking turns only spares them retries.
-const turns = new AsyncLock({ maxPending: Infinity });
+/** The payments that this request made before. Undefined when none of its references was used. */
+async function findOriginals(
+  db: Db,
+  userId: string,
+  lines: Line[],
+): Promise<TransactionRow[] | undefined> {
+  const references = lines.map(({ reference }) => reference);
+  const ids = references.map((reference) => paymentIdOf(userId, reference));
+  const rows = await db
+    .selectFrom('transactions')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where((row) => row('reference', 'in', references).or('id', 'in', ids))
+    .execute();
+  if (rows.length === 0) return undefined;
+
+  return Promise.all(
+    lines.map(async (line, index) => {
+      const request = { reference: line.reference, fingerprint: fingerprintOf(line) };
+      const original = rows.find(
+        ({ id, reference }) => reference === line.reference || id === ids[index],
+      );
+      if (original?.fingerprint === request.fingerprint) return original;
+      if (original && original.reference !== line.reference)
+        return restoreReference(db, original.id, request);
+      throw referenceReused('payment');
+    }),
+  );
+}
+
+const isUniqueViolation = (error: unknown): boolean =>
+  error instanceof pg.DatabaseError && error.code === '23505';
 
 /** Debits every line or none, and leaves each pending for the dispatcher. */
 export async function pay(
@@ -115,9 +107,18 @@ export async function pay(
   payer: Session,
   checkout: Checkout,
 ): Promise<TransactionRow[]> {
-  const { lines } = checkout;
+  const { lines, pin } = checkout;
   if (new Set(lines.map(({ reference }) => reference)).size < lines.length) {
     throw malformed('Each line needs a reference of its own.', 'lines');
   }
-  return turns.acquire(payer.userId, () => debit(deps, payer, checkout));
+  await requireTransactionPin(deps, payer, pin);
+  try {
+    return await debit(deps, payer, checkout);
+  } catch (error) {
+    // A resend gets its original, whatever has become of the price or the balance since.
+    const mayBeResend = error instanceof Refusal || isUniqueViolation(error);
+    const originals = mayBeResend && (await findOriginals(deps.db, payer.userId, lines));
+    if (originals) return originals;
+    throw error;
+  }
 }

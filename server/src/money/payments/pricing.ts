@@ -1,15 +1,14 @@
 import { hash } from 'node:crypto';
-import { watDay } from '@money-transfer/core/common/time';
 import type { Purchase } from '@money-transfer/core/money/api/payments';
 import { AMOUNT_RULES, DAILY_MAX_KOBO } from '@money-transfer/core/money/limits';
 import { formatNaira, sumKobo } from '@money-transfer/core/money/naira';
 import type { Session } from '../../identity/auth/session';
-import { Refusal, refused } from '../../platform/http/refusal';
-import { newId } from '../../platform/ids';
+import { referenceReused, Refusal, refused } from '../../platform/http/refusal';
 import type { MoneyDeps } from '../deps';
-import type { Posting } from '../ledger/posting';
-import { spentOn, type WalletState } from '../ledger/wallets';
-import { findKind, requireAmount } from '../payment-kind';
+import { netBalanceKobo, type WalletState } from '../ledger/lock';
+import type { Posting, Spend } from '../ledger/posting';
+import { findKind, requireAmount, type PaymentKind } from '../payment-kind';
+import { paymentIdOf } from './payment-id';
 
 export interface Line {
   reference: string;
@@ -27,29 +26,25 @@ export const fingerprintOf = ({ purchase }: Line): string => {
 };
 
 export interface Debit {
+  kind: PaymentKind;
   posting: Posting;
   amountKobo: number;
   totalKobo: number;
 }
 
-export async function priceLine(
-  deps: MoneyDeps,
-  payer: Session,
-  line: Line,
-  now: Date,
-): Promise<Debit> {
+export async function priceLine(deps: MoneyDeps, payer: Session, line: Line): Promise<Debit> {
   const { purchase, reference, path } = line;
   try {
     const kind = findKind(deps, purchase.type);
     if (!kind) throw refused('not_offered', 'We do not offer that payment.', { field: 'type' });
-    const quote = await kind.price(deps, payer, purchase);
+    const id = paymentIdOf(payer.userId, reference);
+    const quote = await kind.price(deps, payer, purchase, id);
     const { amountKobo, feeKobo = 0, counterparty, detail, lane } = quote;
     requireAmount(AMOUNT_RULES.anyPayment, amountKobo);
 
     const posting: Posting = {
-      id: newId(),
+      id,
       lane,
-      spend: { at: now, amountKobo },
       moves: [
         { from: 'wallet', to: kind.partner, amountKobo },
         { from: 'wallet', to: 'fees', amountKobo: feeKobo },
@@ -66,7 +61,7 @@ export async function priceLine(
         detail,
       },
     };
-    return { posting, amountKobo, totalKobo: amountKobo + feeKobo };
+    return { kind, posting, amountKobo, totalKobo: amountKobo + feeKobo };
   } catch (error) {
     if (error instanceof Refusal && path) {
       error.problem.field = [path, error.problem.field].filter(Boolean).join('.');
@@ -75,29 +70,30 @@ export async function priceLine(
   }
 }
 
-export function requireAffordable(
-  wallet: WalletState,
-  debits: Debit[],
-  expectedTotalKobo: number,
-  now: Date,
-): void {
+export function requireExpectedTotal(debits: Debit[], expectedTotalKobo: number): void {
   const totalKobo = sumKobo(debits.map((debit) => debit.totalKobo));
-  if (totalKobo !== expectedTotalKobo) {
-    const message = `The total is now ${formatNaira(totalKobo)}. Confirm it to go on.`;
-    throw new Refusal(409, 'price_changed', message, { totalKobo });
-  }
+  if (totalKobo === expectedTotalKobo) return;
+  const message = `The total is now ${formatNaira(totalKobo)}. Confirm it to go on.`;
+  throw new Refusal(409, 'price_changed', message, { totalKobo });
+}
 
-  const shortByKobo = totalKobo - wallet.balanceKobo;
+/** Puts into words why the ledger turned a draft down. */
+export function refusalOf(wallet: WalletState, changeKobo: number, spend: Spend): Refusal {
+  const shortByKobo = -changeKobo - netBalanceKobo(wallet);
   if (shortByKobo > 0) {
-    const message = `Your wallet is ${formatNaira(shortByKobo)} short.`;
-    throw refused('insufficient_funds', message, { shortByKobo });
-  }
-
-  const leftTodayKobo = DAILY_MAX_KOBO - spentOn(wallet, watDay(now));
-  if (sumKobo(debits.map((debit) => debit.amountKobo)) > leftTodayKobo) {
-    throw refused(
-      'daily_limit',
-      `The daily limit is ${formatNaira(DAILY_MAX_KOBO)}. You can pay ${formatNaira(leftTodayKobo)} more today.`,
+    const owed =
+      wallet.debtKobo > 0 ? `, counting the ${formatNaira(wallet.debtKobo)} that you owe` : '';
+    return refused(
+      'insufficient_funds',
+      `Your wallet is ${formatNaira(shortByKobo)} short${owed}.`,
+      { shortByKobo },
     );
   }
+  const isNewDay = wallet.spentDay === null || wallet.spentDay < spend.day;
+  const leftTodayKobo = DAILY_MAX_KOBO - (isNewDay ? 0 : wallet.spentKobo);
+  if (spend.amountKobo <= leftTodayKobo) return referenceReused('payment');
+  return refused(
+    'daily_limit',
+    `The daily limit is ${formatNaira(DAILY_MAX_KOBO)}. You can pay ${formatNaira(leftTodayKobo)} more today.`,
+  );
 }

@@ -1,45 +1,50 @@
 import { watDay } from '@money-transfer/core/common/time';
 import { FAILURE_REASONS, type FailureCode } from '@money-transfer/core/partners/orders';
-import type { Tx } from '../../platform/db/database';
+import type { Booking } from '../deps';
 import { raiseFlag } from '../flags/raise';
 import { creditWallet } from '../ledger/credit';
 import type { TransactionRow } from '../ledger/tables';
-import type { PaymentKind } from '../payment-kind';
+import { stored } from '../payment-kind';
 import type { StatusChange } from '../wording/status-alerts';
+import { kindOf, partnerOf } from './charges';
 
 /** Gives back the amount and the fee in one reversal, and returns the payment as reversed. */
 export async function refund(
-  tx: Tx,
-  now: Date,
-  kind: PaymentKind,
+  { deps, tx, now }: Booking,
   payment: TransactionRow,
-  code: FailureCode,
+  failureCode: FailureCode,
+  failureReason: string = FAILURE_REASONS[failureCode],
 ): Promise<StatusChange> {
-  if (payment.status === 'successful') await kind.undoDelivery?.(tx, now, payment);
+  const { id, userId, type, amountKobo, feeKobo, counterparty, createdAt } = payment;
+  const partner = stored(partnerOf(deps, payment));
+  if (payment.status === 'successful')
+    await kindOf(deps, payment)?.undoDelivery?.(tx, now, payment);
 
-  const detail = { ...payment.detail, failureCode: code, failureReason: FAILURE_REASONS[code] };
-  const { transaction: reversal, balanceKobo } = await creditWallet(tx, now, {
-    userId: payment.userId,
-    sources: [
-      { from: kind.partner, amountKobo: payment.amountKobo },
-      { from: 'fees', amountKobo: payment.feeKobo },
-    ],
-    spend: { at: payment.createdAt, amountKobo: -payment.amountKobo },
-    transaction: {
-      type: 'reversal',
-      parentId: payment.id,
-      counterparty: payment.counterparty,
-      detail: { ...detail, refundOf: payment.type },
+  const detail = { ...payment.detail, failureCode, failureReason };
+  const { transaction: reversal, balanceKobo } = await creditWallet(
+    tx,
+    now,
+    {
+      userId,
+      sources: [
+        { from: partner, amountKobo },
+        { from: 'fees', amountKobo: feeKobo },
+      ],
+      transaction: {
+        type: 'reversal',
+        parentId: id,
+        counterparty,
+        detail: { ...detail, owedKobo: undefined, refundOf: type },
+      },
     },
-  });
+    // A recovery never counted toward the daily limit.
+    type === 'recovery' ? undefined : { day: watDay(createdAt), amountKobo: -amountKobo },
+  );
 
-  if (code === 'float_exhausted') {
-    await raiseFlag(tx, now, {
-      kind: 'float_exhausted',
-      subject: `${kind.partner}:${watDay(now)}`,
-      summary: `Our float with the ${kind.partner} has run out. Payments fail until it is topped up.`,
-    });
+  if (failureCode === 'float_exhausted') {
+    const summary = `Our float with the ${partner} has run out. Payments fail until it is topped up.`;
+    await raiseFlag(tx, now, { kind: 'float_exhausted', subject: partner, partner, summary });
   }
-  const reversed = { ...detail, reversalId: reversal.id };
+  const reversed = { ...detail, reversalId: reversal.id, repaidKobo: reversal.detail.repaidKobo };
   return { transaction: { ...payment, status: 'reversed', detail: reversed }, balanceKobo };
 }

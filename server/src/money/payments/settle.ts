@@ -1,151 +1,128 @@
-import { formatNaira } from '@money-transfer/core/money/naira';
-import type { PartnerName } from '@money-transfer/core/partners/common';
-import type { Report } from '@money-transfer/core/partners/orders';
-import { batched } from '../../platform/batched';
-import type { Tx } from '../../platform/db/database';
+// What a report on an order does: its payment's status, any refund and the alert, in one commit.
+import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
+import { OrderNotice, type Report } from '@money-transfer/core/partners/orders';
+import { RowLocked } from '../../platform/db/contention';
 import { statement } from '../../platform/db/statement';
-import type { MoneyDeps } from '../deps';
-import { raiseFlag } from '../flags/raise';
+import type { Admitted, Booking, MoneyEvent, Outcome } from '../deps';
+import { clearFlags } from '../flags/raise';
+import type { FlagKind } from '../flags/tables';
+import { lockWallet, netBalanceKobo, walletLock } from '../ledger/lock';
 import { sealVoucher } from '../ledger/present';
 import type { TransactionRow } from '../ledger/tables';
-import { lockWallet } from '../ledger/wallets';
-import { findKind } from '../payment-kind';
+import { saveOutcomes } from '../ledger/transactions';
+import { stored } from '../payment-kind';
 import { alertStatusChanges, type StatusChange } from '../wording/status-alerts';
-import { isDefinite, nextStep } from './outcome';
+import { kindOf, latestCharge, partnerOf } from './charges';
+import { isDefinite, nextStep, type Step } from './outcome';
 import { refund } from './refund';
+import { explainUnknownOrder } from './unknown-orders';
 
-export interface Reported {
-  partner: PartnerName;
-  report: Report;
-}
+const selectPayments = statement<TransactionRow & { isFlagged: boolean }>(`
+  SELECT *, (
+    SELECT true FROM flags WHERE subject = transactions.id::text AND resolved_at IS NULL LIMIT 1
+  ) IS TRUE AS is_flagged
+  FROM transactions WHERE id = ANY ($1::uuid[])`);
 
-const lockPayers = statement<{ userId: string; balanceKobo: number }>(`
-  SELECT user_id, balance_kobo FROM wallets
-  WHERE user_id = ANY (ARRAY (SELECT user_id FROM transactions WHERE id = ANY ($1::uuid[])))
-  ORDER BY user_id FOR NO KEY UPDATE`);
-
-const selectPayments = statement<TransactionRow>(
-  'SELECT * FROM transactions WHERE id = ANY ($1::uuid[])',
-);
-
-const writeOutcomes = statement(`
-  WITH done AS (
-    DELETE FROM orders WHERE transaction_id = ANY ($1::uuid[]) RETURNING transaction_id, sent_at
-  )
-  UPDATE transactions SET status = new.status, detail = new.detail, partner_ref = "partnerRef",
-    sealed_voucher = "sealedVoucher", updated_at = $3,
-    sent_at = coalesce(done.sent_at, transactions.sent_at)
-  FROM json_to_recordset($2) AS new (
-    id uuid, status text, detail jsonb, "partnerRef" text, "sealedVoucher" text
-  ) LEFT JOIN done ON transaction_id = new.id
-  WHERE transactions.id = new.id AND transactions.id = ANY ($1::uuid[])`);
-
-async function apply(
-  deps: MoneyDeps,
-  tx: Tx,
-  { partner, report }: Reported,
-  current: StatusChange | undefined,
+/** Undefined while what it delivered is still missing. */
+async function deliver(
+  { deps, tx, now }: Booking,
+  payment: TransactionRow,
+  report: Report,
+  balanceKobo: number,
 ): Promise<StatusChange | undefined> {
-  const now = deps.clock.now();
-  const kind = current && findKind(deps, current.transaction.type);
-  if (!current || kind?.partner !== partner) {
-    const summary = `The ${partner} reported "${report.code}" for ${formatNaira(report.amountKobo)} on order ${report.id}, which we never gave it.`;
-    await raiseFlag(tx, now, { kind: 'unknown_order', subject: report.id, summary });
-    return undefined;
-  }
-
-  const { transaction, balanceKobo } = current;
-  const payment = { ...transaction, partnerRef: report.partnerRef ?? transaction.partnerRef };
-  const step = nextStep(kind, payment, report);
-  switch (step.action) {
-    case 'none':
-      return undefined;
-    case 'flag': {
-      const { id, userId } = payment;
-      const flag = {
-        kind: step.kind,
-        summary: step.summary,
-        subject: id,
-        transactionId: id,
-        userId,
-      };
-      await raiseFlag(tx, now, flag);
-      return undefined;
-    }
-    case 'refund':
-      return refund(tx, now, kind, payment, step.code);
-    case 'deliver': {
-      const { detail, voucher } = step.delivery;
-      const delivered: TransactionRow = {
-        ...payment,
-        status: 'successful',
-        detail: { ...payment.detail, ...detail },
-        sealedVoucher: voucher ? sealVoucher(deps.keys, payment.id, voucher) : null,
-      };
-      if (!kind.afterDelivery) return { transaction: delivered, balanceKobo };
-      await kind.afterDelivery(tx, now, delivered, report);
-      // It may have moved money, and the alert tells the balance after everything.
-      const wallet = await lockWallet(tx, payment.userId);
-      return { transaction: delivered, balanceKobo: wallet.balanceKobo };
-    }
-  }
+  const kind = stored(kindOf(deps, payment));
+  const delivery = kind.readDelivery ? kind.readDelivery(payment, report) : {};
+  if (!delivery) return undefined;
+  const transaction: TransactionRow = {
+    ...payment,
+    status: 'successful',
+    detail: { ...payment.detail, ...delivery.detail },
+    sealedVoucher: delivery.voucher ? sealVoucher(deps.keys, payment.id, delivery.voucher) : null,
+  };
+  if (!kind.afterDelivery) return { transaction, balanceKobo };
+  await kind.afterDelivery(tx, now, transaction, report);
+  // It may have moved money, and the alert tells the balance after everything.
+  return { transaction, balanceKobo: netBalanceKobo(await lockWallet(tx, payment.userId)) };
 }
 
-/**
- * Applies reports on different payments: each one's status, refund and alert, in the caller's one
- * commit. Says for each whether the payment is now decided.
- */
-export async function settleWithin(
-  deps: MoneyDeps,
-  tx: Tx,
-  reports: Reported[],
-): Promise<boolean[]> {
-  const ids = reports.map(({ report }) => report.id);
-  const balances = new Map((await lockPayers(tx, ids)).map((row) => [row.userId, row.balanceKobo]));
-  const payments = new Map((await selectPayments(tx, ids)).map((row) => [row.id, row]));
+/** The flags that this report shows to be over. */
+function outdatedFlags(
+  { source, event: { report } }: Admitted<OrderNotice>,
+  step: Step,
+): FlagKind[] {
+  // The user has sent it again, and so has paid.
+  const kinds: FlagKind[] = ['forgotten_payment'];
+  if (source !== 'statement') return kinds;
+  if (step.action === 'flag' && step.flag.kind === 'statement_difference') return kinds;
+  return [
+    ...kinds,
+    'statement_difference',
+    ...(report.code === 'reversed' ? ['success_after_refund' as const] : []),
+  ];
+}
 
+async function settle(booking: Booking, events: Admitted<OrderNotice>[]): Promise<Outcome[]> {
+  const { deps, tx, now } = booking;
+  const rows = await selectPayments(
+    tx,
+    events.map(({ event }) => event.report.id),
+  );
+  const payments = new Map(rows.map((row) => [row.id, row]));
   const changes: StatusChange[] = [];
-  for (const reported of reports) {
-    const transaction = payments.get(reported.report.id);
-    const balanceKobo = transaction && balances.get(transaction.userId);
-    // A payment that committed between the two reads is not locked, so it counts as not there yet.
-    const current =
-      transaction && balanceKobo !== undefined ? { transaction, balanceKobo } : undefined;
-    const change = await apply(deps, tx, reported, current);
-    if (!change) continue;
+  const balancesKobo = new Map<string, number>();
+
+  async function apply(admitted: Admitted<OrderNotice>): Promise<Outcome> {
+    const {
+      partner,
+      wallet,
+      reason,
+      event: { report },
+    } = admitted;
+    const found = payments.get(report.id);
+    // A payment that committed after the wallets were locked is not locked.
+    if (found && !wallet) throw new RowLocked();
+    if (!found || !wallet || partnerOf(deps, found) !== partner)
+      return explainUnknownOrder(booking, admitted);
+
+    const charge = await latestCharge(tx, found);
+    const payment = { ...charge, partnerRef: report.partnerRef ?? charge.partnerRef };
+    const step = nextStep(payment, admitted);
+    if (found.isFlagged || charge !== found) {
+      const outdated = { kinds: outdatedFlags(admitted, step), subjects: [payment.id] };
+      await clearFlags(tx, now, outdated, `The ${partner} has since reported on it.`);
+    }
+    if (step.action === 'none') return {};
+    if (step.action === 'flag') return { contradiction: step.flag };
+
+    const balanceKobo = balancesKobo.get(wallet.userId) ?? netBalanceKobo(wallet);
+    const change = await (step.action === 'refund'
+      ? refund(booking, payment, step.code, reason)
+      : deliver(booking, payment, report, balanceKobo));
+    if (!change) return {};
     changes.push(change);
-    payments.set(change.transaction.id, change.transaction);
-    balances.set(change.transaction.userId, change.balanceKobo);
+    balancesKobo.set(wallet.userId, change.balanceKobo);
+    return { booked: true };
   }
 
-  if (changes.length > 0) {
-    const now = deps.clock.now();
-    const outcomes = changes.map(
-      ({ transaction: { id, status, detail, partnerRef, sealedVoucher } }) => ({
-        id,
-        status,
-        detail,
-        partnerRef,
-        sealedVoucher,
-      }),
-    );
-    await writeOutcomes(
-      tx,
-      outcomes.map(({ id }) => id),
-      JSON.stringify(outcomes),
-      now,
-    );
-    await alertStatusChanges(tx, now, changes);
-  }
-  return ids.map((id) => payments.get(id)?.status !== 'pending');
+  const outcomes: Outcome[] = [];
+  for (const admitted of events) outcomes.push(await apply(admitted));
+  await saveOutcomes(
+    tx,
+    now,
+    changes.map(({ transaction }) => transaction),
+  );
+  await alertStatusChanges(tx, now, changes);
+  return outcomes;
 }
 
-const settleTogether = batched(
-  (deps: MoneyDeps, reports: Reported[]) =>
-    deps.db.transaction().execute((tx) => settleWithin(deps, tx, reports)),
-  ({ report }) => report.id,
-);
-
-/** Where a reply, a notice and a status query all end. True when the payment is now decided. */
-export const settle = async (deps: MoneyDeps, reported: Reported): Promise<boolean> =>
-  isDefinite(reported.report) && settleTogether(deps, reported);
+export const orderReports: MoneyEvent<OrderNotice> = {
+  type: 'order',
+  from: ORDER_PARTNERS,
+  schema: OrderNotice,
+  keyOf: ({ report }) => report.id,
+  subjectOf: ({ report }) => report.id,
+  lock: walletLock('SELECT user_id FROM transactions WHERE id = key::uuid'),
+  // "Still processing" may be stale by any other road.
+  prepare: (_deps, { source, event }) => isDefinite(event.report) || source === 'statement',
+  book: settle,
+};

@@ -1,6 +1,7 @@
 import { AccountReply } from '@money-transfer/core/partners/bank';
 import type { UserRow } from '../../identity/tables';
 import type { Deps, Platform } from '../../platform/platform';
+import { setAccountNumber } from '../ledger/wallets';
 
 const RETRIED_AT_ONCE = 50;
 
@@ -19,16 +20,11 @@ export async function requestAccountNumber(
   });
   const account = reply.outcome === 'answered' && reply.body.account;
   if (!account) return;
-  await db
-    .updateTable('wallets')
-    .set({
-      virtualAccountNumber: account.accountNumber,
-      virtualBankName: account.bankName,
-      accountName: account.accountName,
-    })
-    .where('userId', '=', user.id)
-    .where('virtualAccountNumber', 'is', null)
-    .execute();
+  await setAccountNumber(db, user.id, {
+    virtualAccountNumber: account.accountNumber,
+    virtualBankName: account.bankName,
+    accountName: account.accountName,
+  });
 }
 
 export async function requestMissingAccountNumbers(deps: Platform): Promise<void> {

@@ -6,7 +6,8 @@ import { transact } from '../../platform/db/contention';
 import type { Tx } from '../../platform/db/database';
 import { refused } from '../../platform/http/refusal';
 import type { MoneyDeps } from '../deps';
-import { closeWallet, lockWallet } from '../ledger/wallets';
+import { lockWallet } from '../ledger/lock';
+import { closeWallet } from '../ledger/wallets';
 
 /** Takes the wallet's lock, so the answer holds until the transaction ends. */
 export async function listBlockers(
@@ -14,10 +15,11 @@ export async function listBlockers(
   tx: Tx,
   { userId, status }: Session,
 ): Promise<string[]> {
-  const { balanceKobo } = await lockWallet(tx, userId);
+  const { balanceKobo, debtKobo } = await lockWallet(tx, userId);
   const blockers: (string | false | undefined)[] = [
     status === 'locked' && 'Your account is locked. Contact support first.',
     balanceKobo > 0 && `Send out or spend the ${formatNaira(balanceKobo)} in your wallet.`,
+    debtKobo > 0 && `You owe ${formatNaira(debtKobo)}. Fund your wallet to pay it.`,
   ];
   for (const blocker of closingBlockers) blockers.push(await blocker(tx, userId));
   return blockers.filter((blocker) => typeof blocker === 'string');

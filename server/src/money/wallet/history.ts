@@ -9,14 +9,15 @@ import { openVoucher, presentTransaction } from '../ledger/present';
 
 const isDay = (bound: string): boolean => !bound.includes('T');
 const startOf = (bound: string): Date => (isDay(bound) ? startOfWatDay(bound) : new Date(bound));
-const endOf = (bound: string): Date => after(startOf(bound), isDay(bound) ? DAY_MS - 1 : 0);
+/** Just past it, since a transaction's time is finer than a millisecond. */
+const endOf = (bound: string): Date => after(startOf(bound), isDay(bound) ? DAY_MS : 1);
 
 export async function listTransactions(
   db: Db,
   userId: string,
   { type, status, from, to, reference, cursor, limit }: HistoryQuery,
 ): Promise<Page<Transaction>> {
-  if (from && to && startOf(from) > endOf(to)) {
+  if (from && to && startOf(from) >= endOf(to)) {
     throw malformed('The start date is after the end date.', 'from');
   }
   let query = db.selectFrom('transactions').selectAll().where('userId', '=', userId);
@@ -24,9 +25,9 @@ export async function listTransactions(
   if (status)
     query = query.where('status', 'in', status === 'failed' ? [status, 'reversed'] : [status]);
   if (from) query = query.where('createdAt', '>=', startOf(from));
-  if (to) query = query.where('createdAt', '<=', endOf(to));
+  if (to) query = query.where('createdAt', '<', endOf(to));
   if (reference) query = query.where('reference', '=', reference);
-  if (cursor) query = query.where(olderThan(cursor));
+  if (cursor) query = query.where(olderThan(cursor, 'transactions'));
 
   const rows = await query
     .orderBy('createdAt', 'desc')

@@ -7,7 +7,7 @@ import { movesCardOnly, wordsFor } from './words';
 export interface StatusChange {
   /** With its new, final status. A reversal has no alert of its own: it shares its parent's. */
   transaction: TransactionRow;
-  /** The wallet's balance afterwards or, for a card purchase or refund, the card's. */
+  /** The wallet's afterwards, below zero if it owes, or the card's for a purchase or refund. */
   balanceKobo: number;
   /** Where a tap leads, if not to the receipt. */
   link?: AlertLink;
@@ -23,7 +23,7 @@ export const alertStatusChanges = (db: Db, now: Date, changes: StatusChange[]): 
       transactionId: transaction.id,
       status: transaction.status,
       amountKobo: transaction.amountKobo,
-      walletBalanceKobo: movesCardOnly(transaction) ? undefined : balanceKobo,
+      walletBalanceKobo: movesCardOnly(transaction) ? undefined : Math.max(0, balanceKobo),
       link,
     })),
   );

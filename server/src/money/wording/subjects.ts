@@ -1,6 +1,6 @@
-import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
-import { formatPhone } from '@money-transfer/core/people/phone';
 import type { TransactionType } from '@money-transfer/core/money/transaction';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import type { TransactionRow } from '../ledger/tables';
 
 const NAME_MAX_LENGTH = 40;
@@ -47,6 +47,8 @@ const card = ({ detail: { cardLast4 } }: TransactionRow): Party => ({
 
 const onNetwork = ({ counterparty: { network } }: TransactionRow, goods: string): string =>
   network ? `${NETWORK_NAMES[network]} ${goods}` : goods;
+
+const INBOUND: TransactionType[] = ['credit', 'swap'];
 
 const PAID = 'was successful';
 const ARRIVED = 'is in your wallet';
@@ -96,6 +98,22 @@ const SUBJECTS: Record<TransactionType, (row: TransactionRow) => Subject> = {
   card_refund: (row) =>
     subject(['Card refund', 'Card refunded'], 'card refund from', named(row), 'has arrived'),
   reversal: (row) => subject(['Refund', 'Money refunded'], 'refund for', named(row), ARRIVED),
+  recovery: (row) =>
+    row.detail.recoveryOf && INBOUND.includes(row.detail.recoveryOf)
+      ? subject(
+          ['Correction', 'Money taken back'],
+          'from',
+          named(row),
+          'was taken back',
+          'It was credited in error.',
+        )
+      : subject(
+          ['Correction', 'Payment charged'],
+          'payment for',
+          named(row),
+          'was charged',
+          'It was delivered, and had not been paid for.',
+        ),
   fee: (row) => subject(['Fee', 'Fee charged'], 'fee for', named(row), 'was charged'),
 };
 

@@ -68,7 +68,7 @@ function fitSegment(
   return toGsm(write(clip(name, room + reference.length - shown.length), shown));
 }
 
-/** `balanceKobo` is the wallet's or, for a card purchase or refund, the card's. */
+/** `balanceKobo` is the wallet's, below zero if it owes, or the card's for a purchase or refund. */
 export function wordsFor(row: TransactionRow, balanceKobo: number): Words {
   const subject = subjectOf(row);
   const { title, verb, money, aside } = endingOf(row, subject);
@@ -84,15 +84,21 @@ export function wordsFor(row: TransactionRow, balanceKobo: number): Words {
       `${verb}.`,
       money,
     );
-  const balanceAs = (word: string): string =>
-    onCard ? sentences('Card', last4, word.toLowerCase(), `${balance}.`) : `${word} ${balance}.`;
+  const balanceAs = (word: string, owing: string): string => {
+    if (onCard) return sentences('Card', last4, word.toLowerCase(), `${balance}.`);
+    return balanceKobo < 0 ? `${owing} ${formatNairaShort(-balanceKobo)}.` : `${word} ${balance}.`;
+  };
+  const { repaidKobo } = row.detail;
+  const repaid = repaidKobo
+    ? `${formatNairaShort(repaidKobo)} of it paid what you owed.`
+    : undefined;
 
   return {
     category: onCard ? 'card' : row.direction === 'in' ? 'money_in' : 'money_out',
     title,
-    body: sentences(story(subject.party), aside, balanceAs('Balance')),
+    body: sentences(story(subject.party), aside, repaid, balanceAs('Balance', 'You owe')),
     sms: fitSegment(
-      (party, reference) => sentences(story(party), balanceAs('Bal'), `Ref ${reference}`),
+      (party, reference) => sentences(story(party), balanceAs('Bal', 'Owe'), `Ref ${reference}`),
       subject.party,
       row.reference,
     ),

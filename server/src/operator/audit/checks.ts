@@ -22,7 +22,9 @@ export const CHECKS: Check[] = [
   },
   {
     claim: 'Each wallet equals its entries',
-    findFaults: matchesEntries('wallets', 'user_id', 'balance_kobo', 'wallet'),
+    findFaults: `
+      ${matchesEntries('wallets', 'user_id', 'balance_kobo', 'wallet')} UNION ALL
+      ${matchesEntries('wallets', 'user_id', '-debt_kobo', 'debt')}`,
   },
   {
     claim: 'Each card equals its entries',
@@ -41,7 +43,7 @@ export const CHECKS: Check[] = [
         FROM transactions WHERE balance_after_kobo IS NOT NULL
       ) AS history FULL JOIN (
         SELECT posting_id, owner_id, sum(amount_kobo) AS moved FROM entries
-        WHERE account = 'wallet' GROUP BY 1, 2
+        WHERE account IN ('wallet', 'debt') GROUP BY 1, 2
       ) AS entered ON posting_id = id AND owner_id = user_id
       WHERE coalesce(shown, 0) <> coalesce(moved, 0)`,
   },

@@ -1,104 +1,82 @@
 // Our side of a reconciliation: what we booked that no statement lists.
 import { formatNaira } from '@money-transfer/core/money/naira';
 import type { OrderPartner } from '@money-transfer/core/partners/common';
-import { Report } from '@money-transfer/core/partners/orders';
-import { sql, type RawBuilder } from 'kysely';
-import type { MoneyDeps } from '../../money/deps';
+import { Report, type OrderNotice } from '@money-transfer/core/partners/orders';
+import type { MoneyDeps, PartnerEvent } from '../../money/deps';
+import { describeEvent, flagSubjectOf } from '../../money/events/once';
+import type { EventRow } from '../../money/events/tables';
+import type { NewFlag } from '../../money/flags/raise';
+import type { TransactionRow } from '../../money/ledger/tables';
+import type { Db } from '../../platform/db/database';
+import { statement } from '../../platform/db/statement';
 import { isUnanswered } from '../../platform/partners/client';
-import type { Deps } from '../../platform/platform';
-import { orderDifference, type Difference } from './statement-lines';
 
 /** Past this, the statement itself is broken, and more flags would help nobody. */
 const MAX_UNLISTED = 1_000;
+/** Past this, the partner is down, and more queries would only add to its trouble. */
+const MAX_UNANSWERED = 5;
 
-export interface Period {
-  from: Date;
-  /** Inclusive, and no later than when the statement was asked for. */
-  through: Date;
-}
+export type Difference = Omit<NewFlag, 'kind'>;
 
 export class UnansweredQuery extends Error {}
 
-const isUnlisted = (partner: OrderPartner, key: RawBuilder<unknown>): RawBuilder<boolean> =>
-  sql`NOT EXISTS (SELECT FROM statement_lines WHERE partner = ${partner} AND key = ${key})`;
+const isOrder = (event: PartnerEvent): event is OrderNotice => event.type === 'order';
 
-async function* unlistedPayments(
-  deps: MoneyDeps,
+const insertLines = statement(`
+  INSERT INTO statement_lines (partner, day, key)
+  SELECT $1, $2, * FROM unnest($3::text[]) ON CONFLICT DO NOTHING`);
+
+/** Other events are ticked off as they come through the door. */
+export const rememberListedOrders = (
+  db: Db,
   partner: OrderPartner,
-  period: Period,
-): AsyncGenerator<Difference> {
-  const types = deps.paymentKinds.flatMap((kind) => (kind.partner === partner ? kind.type : []));
-  const payments = await deps.db
-    .selectFrom('transactions')
-    .select(['id', 'userId', 'status', 'amountKobo'])
-    .where('createdAt', '>=', period.from)
-    .where('createdAt', '<=', period.through)
-    .where(sql<boolean>`type = ANY (${types})`)
-    .where('status', '=', 'successful')
-    .where(isUnlisted(partner, sql`id::text`))
-    .limit(MAX_UNLISTED)
-    .execute();
+  day: string,
+  events: PartnerEvent[],
+): Promise<unknown> =>
+  insertLines(
+    db,
+    partner,
+    day,
+    events.filter(isOrder).map(({ report }) => report.id),
+  );
 
-  for (const payment of payments) {
-    const { id, userId, amountKobo } = payment;
-    // The partner may have taken it after midnight, so ask before doubting it.
-    const reply = await deps.partners.call({ partner, path: `/orders/${id}`, expect: Report });
-    if (isUnanswered(reply)) {
-      throw new UnansweredQuery(`The ${partner} did not answer about order ${id}.`);
-    }
-    const summary = `We have payment ${id} as successful for ${formatNaira(amountKobo)}, and the ${partner} has no record of it.`;
-    const difference =
-      reply.outcome === 'answered'
-        ? orderDifference(partner, payment, reply.body)
-        : { subject: id, summary, userId, transactionId: id };
-    if (difference) yield difference;
-  }
-}
+const selectEvents = statement<EventRow & Pick<NewFlag, 'userId' | 'transactionId'>>(`
+  SELECT event.*, made.id AS transaction_id, user_id
+  FROM partner_events AS event LEFT JOIN transactions AS made ON made.id = posting_id
+  WHERE NOT listed AND partner = $1 AND booked_at >= $2 AND booked_at < $3 LIMIT ${MAX_UNLISTED}`);
 
-async function unlistedCredits({ db }: Deps<'db'>, period: Period): Promise<Difference[]> {
-  const credits = await db
-    .selectFrom('inboundCredits')
-    .select(['partnerRef', 'amountKobo'])
-    .where('createdAt', '>=', period.from)
-    .where('createdAt', '<=', period.through)
-    .where(isUnlisted('bank', sql`partner_ref`))
-    .limit(MAX_UNLISTED)
-    .execute();
-  return credits.map(({ partnerRef, amountKobo }) => ({
-    subject: `credit:${partnerRef}`,
-    summary: `We booked credit ${partnerRef} of ${formatNaira(amountKobo)}, and the bank's statement does not list it.`,
-  }));
-}
+const selectPayments = statement<Pick<TransactionRow, 'id' | 'userId' | 'amountKobo'>>(`
+  SELECT id, user_id, amount_kobo FROM transactions
+  WHERE created_at >= $2 AND created_at < $3 AND type = ANY ($4::text[]) AND status = 'successful'
+    AND NOT EXISTS (SELECT FROM statement_lines WHERE partner = $1 AND key = id::text)
+  LIMIT ${MAX_UNLISTED}`);
 
-async function unlistedNotices(
-  deps: MoneyDeps,
-  partner: OrderPartner,
-  period: Period,
-): Promise<Difference[]> {
-  const types = deps.eventHandlers.flatMap(({ type, onStatement }) => (onStatement ? type : []));
-  const notices = await deps.db
-    .selectFrom('notices')
-    .select(['id', 'type', 'digest'])
-    .where('partner', '=', partner)
-    .where('receivedAt', '>=', period.from)
-    .where('receivedAt', '<=', period.through)
-    .where(sql<boolean>`type = ANY (${types})`)
-    .where(isUnlisted(partner, sql`digest`))
-    .limit(MAX_UNLISTED)
-    .execute();
-  return notices.map(({ id, type, digest }) => ({
-    subject: digest,
-    summary: `We booked the ${partner}'s ${type} notice ${id}, and its statement does not list it.`,
-  }));
-}
-
+/** Gives what to flag, and the partner's word on each payment that it turns out to have. */
 export async function* findUnlisted(
-  deps: MoneyDeps,
+  { db, partners, paymentKinds }: MoneyDeps,
   partner: OrderPartner,
-  period: Period,
-): AsyncGenerator<Difference> {
-  if (partner === 'bank') yield* await unlistedCredits(deps, period);
-  yield* await unlistedNotices(deps, partner, period);
-  // Last, because an unanswered query ends the search.
-  yield* unlistedPayments(deps, partner, period);
+  { from, until }: { from: Date; until: Date },
+): AsyncGenerator<Difference | OrderNotice | UnansweredQuery> {
+  for (const event of await selectEvents(db, partner, from, until)) {
+    const { userId, transactionId, amountKobo } = event;
+    const amount = amountKobo === null ? '' : ` of ${formatNaira(amountKobo)}`;
+    const summary = `We booked ${describeEvent(event)}${amount}, and the ${partner}'s statement does not list it.`;
+    yield { subject: flagSubjectOf(event), summary, userId, transactionId };
+  }
+
+  const types = paymentKinds.flatMap((kind) => (kind.partner === partner ? kind.type : []));
+  let unanswered = 0;
+  for (const { id, userId, amountKobo } of await selectPayments(db, partner, from, until, types)) {
+    // The partner may have taken it after midnight, so ask before doubting it.
+    const reply = await partners.call({ partner, path: `/orders/${id}`, expect: Report });
+    if (isUnanswered(reply)) {
+      yield new UnansweredQuery(`The ${partner} did not answer about order ${id}.`);
+      if ((unanswered += 1) === MAX_UNANSWERED) return;
+    } else if (reply.outcome === 'answered' && reply.body.id === id) {
+      yield { type: 'order', report: reply.body };
+    } else {
+      const summary = `We have payment ${id} as successful for ${formatNaira(amountKobo)}, and the ${partner} has no record of it.`;
+      yield { subject: id, summary, userId, transactionId: id };
+    }
+  }
 }

@@ -43,5 +43,17 @@ export async function retryWhileBusy<Result>(
 }
 
 /** One commit. `work` runs again from its start if it meets a lock, so it acts only through `tx`. */
-export const transact = <Result>(db: Db, work: (tx: Tx) => Promise<Result>): Promise<Result> =>
-  retryWhileBusy(() => db.transaction().execute(work));
+export const transact = <Result>(
+  db: Db,
+  work: (tx: Tx) => Promise<Result | Busy>,
+): Promise<Result> => retryWhileBusy(() => db.transaction().execute(work));
+
+/** For a round of jobs, in which what is locked is left for the next round. */
+export const transactUnlessLocked = (
+  db: Db,
+  work: (tx: Tx) => Promise<unknown>,
+): Promise<unknown> =>
+  db
+    .transaction()
+    .execute(work)
+    .catch((error: unknown) => (isContention(error) ? undefined : Promise.reject(error)));

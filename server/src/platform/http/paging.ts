@@ -23,12 +23,16 @@ export function pageFrom<Row extends Dated, Item>(
   };
 }
 
-/** Rows past a cursor. It names a row, not an offset, so new rows cause no skip or repeat. */
-export function olderThan(cursor: string): RawBuilder<boolean> {
+/**
+ * Rows past a cursor. It names a row, not an offset, so new rows cause no skip or repeat. Name the
+ * table if its times are finer than the cursor's milliseconds.
+ */
+export function olderThan(cursor: string, table?: keyof Tables): RawBuilder<boolean> {
   const [, timeMs, id] =
     /^(\d{1,14})_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/.exec(cursor) ?? [];
   if (!id) throw malformed('That page marker is not one of ours.', 'cursor');
-  return sql`(created_at, id) < (${new Date(Number(timeMs))}, ${id})`;
+  const exact = table ? sql`(SELECT created_at FROM ${sql.table(table)} WHERE id = ${id})` : null;
+  return sql`(created_at, id) < (coalesce(${exact}::timestamptz, ${new Date(Number(timeMs))}), ${id})`;
 }
 
 /** One page of a query's rows, newest first. */

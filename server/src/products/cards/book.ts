@@ -3,7 +3,7 @@ import type { CardActivity } from '@money-transfer/core/cards/api';
 import type { Detail } from '@money-transfer/core/money/api/transactions';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import { raiseFlag } from '../../money/flags/raise';
-import { netKobo } from '../../money/ledger/accounts';
+import { entriesOf, netKobo } from '../../money/ledger/accounts';
 import { creditWallet, type Credit } from '../../money/ledger/credit';
 import { post } from '../../money/ledger/post';
 import type { Posting } from '../../money/ledger/posting';
@@ -38,13 +38,13 @@ export async function book(
   now: Date,
   card: Card,
   activity: NewActivity,
-  posting: Pick<Posting, 'moves' | 'transaction'>,
+  { id = newId(), ...posting }: Pick<Posting, 'moves' | 'transaction'> & { id?: string },
 ): Promise<void> {
-  const { entries, transactions } = await post(tx, now, card.userId, [{ ...posting, id: newId() }]);
+  const transaction = await post(tx, now, card.userId, { ...posting, id });
+  const entries = entriesOf(posting.moves, card.userId);
   card.availableKobo += netKobo(entries, 'card');
   card.heldKobo += netKobo(entries, 'card_hold');
 
-  const [transaction] = transactions;
   await addActivity(tx, now, card, { transactionId: transaction?.id, ...activity });
   if (transaction) {
     await alertStatusChanges(tx, now, [{ transaction, balanceKobo: card.availableKobo }]);

@@ -1,11 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import type { MoneyFeature } from '../../money/deps';
 import { authorisationRequests } from './authorise/authorise';
-import { clearingNotices } from './clear/clearing';
+import { clearings } from './clear/clearing';
 import { expireHolds } from './clear/holds';
 import { closingBlocker } from './guards';
 import { actionRoutes } from './manage/action-routes';
-import { closureNotices, retryClosures } from './manage/closing';
+import { closures, retryClosures } from './manage/closing';
 import { cardCreation, cardFunding } from './manage/kinds';
 import { readRoutes } from './manage/read-routes';
 import { warnOfShortCards } from './subscriptions/subscriptions';
@@ -18,7 +18,7 @@ export const cards: MoneyFeature = {
     actionRoutes(api, deps);
   },
   paymentKinds: [cardCreation, cardFunding],
-  events: [authorisationRequests, clearingNotices, closureNotices],
+  events: [authorisationRequests, clearings, closures],
   jobs: [
     { name: 'card-closures', everyMs: 15 * SECOND_MS, run: retryClosures },
     { name: 'card-subscriptions', everyMs: 15 * SECOND_MS, run: warnOfShortCards },

@@ -1,5 +1,5 @@
 import type { UserRow } from '../../identity/tables';
-import { WALLET_STATE, type WalletState } from '../../money/ledger/wallets';
+import { lockOne, walletLock } from '../../money/ledger/lock';
 import type { Db, Tx } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
 import { notFound } from '../../platform/http/refusal';
@@ -49,32 +49,22 @@ export const selectCardsOf: (db: Db, userId: string) => Promise<Card[]> = statem
   LIMIT ${MAX_LISTED_CARDS}`);
 
 /** One statement, so that a card whose order is settling counts exactly once. */
-export const selectStanding = statement<{ openCount: number; debt: Debt | null }>(`
+export const selectCardQuota = statement<{ openCount: number; debt: Debt | null }>(`
   SELECT (SELECT count(*) FROM cards WHERE user_id = $1 AND status <> 'terminated') + (
     SELECT count(*) FROM transactions WHERE user_id = $1 AND status = 'pending' AND type = 'card_create'
   ) AS open_count, ${debtOf('$1')} AS debt`);
 
-const lockHolders = statement<WalletState>(`
-  SELECT ${WALLET_STATE} FROM wallets
-  WHERE user_id = ANY (ARRAY (SELECT user_id FROM cards WHERE id = ANY ($1::uuid[])))
-  ORDER BY user_id FOR NO KEY UPDATE`);
+export const lockHolders = walletLock('SELECT user_id FROM cards WHERE id = key::uuid');
 
-const selectLocked = statement<LockedCard>(`
+/** Call it once the holders' wallets are locked, which is what guards their cards. */
+export const selectLockedCards = statement<LockedCard>(`
   SELECT ${CARD}, ${debtOf('cards.user_id')} AS debt,
     (SELECT status FROM users WHERE users.id = cards.user_id) AS holder_status
   FROM cards, LATERAL (SELECT * FROM card_balances WHERE card_id = cards.id LIMIT 1) AS balance
   WHERE cards.id = ANY ($1::uuid[])`);
 
-/** Locks the holders' wallets, which guard their cards, and only then reads the cards. */
-export async function lockCards(
-  tx: Tx,
-  cardIds: string[],
-): Promise<{ wallets: WalletState[]; cards: LockedCard[] }> {
-  const wallets = await lockHolders(tx, cardIds);
-  const cards = await selectLocked(tx, cardIds);
-  // A card made between the two reads is not locked, so it counts as not there yet.
-  const locked = new Set(wallets.map(({ userId }) => userId));
-  return { wallets, cards: cards.filter(({ userId }) => locked.has(userId)) };
+export async function lockCard(tx: Tx, cardId: string): Promise<LockedCard | undefined> {
+  return (await lockOne(tx, lockHolders, cardId)) && (await selectLockedCards(tx, [cardId]))[0];
 }
 
 const updateCards = statement(`
@@ -97,10 +87,9 @@ export async function changeCard(
   cardId: string,
   change: (card: LockedCard) => Promise<void> | void,
 ): Promise<Card | undefined> {
-  const { cards } = await lockCards(tx, [cardId]);
-  const [card] = cards;
+  const card = await lockCard(tx, cardId);
   if (!card) return undefined;
   await change(card);
-  await saveCards(tx, cards);
+  await saveCards(tx, [card]);
   return card;
 }

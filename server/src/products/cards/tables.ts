@@ -5,7 +5,6 @@ import type {
   VirtualCard,
 } from '@money-transfer/core/cards/api';
 import type { Cadence } from '@money-transfer/core/cards/rules';
-import type { ClearingNotice } from '@money-transfer/core/partners/issuer';
 import type { Generated } from 'kysely';
 
 /** Running counts, so that deciding a purchase never reads a card's history. */
@@ -60,10 +59,6 @@ declare module '../../platform/db/tables' {
   interface Tables {
     cards: CardRow;
     cardAuthorisations: AuthorisationRow;
-    /** Every capture, void, expiry and refund that has been booked, by the issuer's id. */
-    cardClearings: Pick<ClearingNotice, 'id' | 'cardId' | 'kind' | 'amountKobo'> & {
-      createdAt: Date;
-    };
     cardActivity: Omit<CardActivity, 'attempts' | 'createdAt'> & {
       cardId: string;
       attempts: Generated<number>;

@@ -3,12 +3,13 @@ import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import { creditWallet } from '../../money/ledger/credit';
+import { lockOne } from '../../money/ledger/lock';
 import { alertStatusChanges } from '../../money/wording/status-alerts';
 import { recordAlerts } from '../../outbox/record';
 import { transact } from '../../platform/db/contention';
 import type { Tx } from '../../platform/db/database';
 import type { Deps } from '../../platform/platform';
-import { lockOpenSwap } from './queries';
+import { findOpenSwap, lockSwappers } from './queries';
 import type { SwapRow } from './tables';
 
 /** Airtime beyond the quote is paid at the same rate, up to the limit of one swap. */
@@ -39,23 +40,19 @@ export async function payOut(tx: Tx, now: Date, swap: SwapRow, reason?: string):
   await alertStatusChanges(tx, now, [credited]);
 }
 
-interface Ending {
+interface EarlyEnd {
   reason: string;
   /** The user ended it, so a rejection is no news to them. */
   byUser?: boolean;
 }
 
-/** Ends a swap short of its amount. It pays for what arrived, and is rejected if nothing did. */
-export async function endWithin(
+async function reject(
   tx: Tx,
   now: Date,
-  id: string,
-  { reason, byUser }: Ending,
+  swap: SwapRow,
+  { reason, byUser }: EarlyEnd,
 ): Promise<void> {
-  const swap = await lockOpenSwap(tx, { id });
-  if (!swap) return;
-  if (payoutOf(swap) > 0) return payOut(tx, now, swap, reason);
-
+  const { id } = swap;
   await tx
     .updateTable('swaps')
     .set({ status: 'rejected', reason, dueAt: null })
@@ -73,8 +70,16 @@ export async function endWithin(
   ]);
 }
 
+/** Ends a swap short of its amount, paying for what arrived. False if it had ended already. */
+export async function endWithin(tx: Tx, now: Date, id: string, end: EarlyEnd): Promise<boolean> {
+  const swap = (await lockOne(tx, lockSwappers, id)) && (await findOpenSwap(tx, { id }));
+  if (!swap) return false;
+  await (payoutOf(swap) > 0 ? payOut(tx, now, swap, end.reason) : reject(tx, now, swap, end));
+  return true;
+}
+
 export const endEarly = (
   { db, clock }: Deps<'db' | 'clock'>,
   id: string,
-  ending: Ending,
-): Promise<void> => transact(db, (tx) => endWithin(tx, clock.now(), id, ending));
+  end: EarlyEnd,
+): Promise<boolean> => transact(db, (tx) => endWithin(tx, clock.now(), id, end));

@@ -1,16 +1,16 @@
 import type { Swap } from '@money-transfer/core/swaps/api';
-import type { MoneyFeature } from '../../money/deps';
+import type { MoneyDeps, MoneyFeature } from '../../money/deps';
 import type { Api } from '../../platform/http/api';
 import { wholeList } from '../../platform/http/paging';
 import { serve } from '../../platform/http/serve';
-import type { Platform } from '../../platform/platform';
 import { cancelSwap, markSent, swapQueue } from './follow';
-import { receiptNotices, rejectionNotices } from './notices';
 import { findOpenSwap, listSwaps, presentSwap, readSwap } from './queries';
+import { swapReceipts } from './receipts';
+import { swapRejections } from './rejections';
 import { fetchTerms, startSwap } from './start';
 import { migrations, type SwapRow } from './tables';
 
-function routes(api: Api, deps: Platform): void {
+function routes(api: Api, deps: MoneyDeps): void {
   const { db } = deps;
   const present = (row: SwapRow): Swap => presentSwap(deps, row);
 
@@ -36,7 +36,7 @@ function routes(api: Api, deps: Platform): void {
 export const swaps: MoneyFeature = {
   migrations,
   routes,
-  events: [receiptNotices, rejectionNotices],
+  events: [swapReceipts, swapRejections],
   queues: [swapQueue],
   closingBlocker: async (tx, userId) =>
     (await findOpenSwap(tx, { userId })) && 'An airtime swap is still open. Wait until it ends.',

@@ -1,30 +1,24 @@
 // Notices get lost, so no swap ends unpaid before the biller has said what arrived.
 import { after, DAY_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { formatNaira } from '@money-transfer/core/money/naira';
-import { SwapReport, type SwapRejectionNotice } from '@money-transfer/core/partners/swaps';
+import { SwapReport } from '@money-transfer/core/partners/swaps';
 import { isOpenSwap } from '@money-transfer/core/swaps/rules';
-import { storeFetched } from '../../money/events/notice-store';
+import type { MoneyDeps } from '../../money/deps';
+import { receive } from '../../money/events/receive';
 import { raiseFlag } from '../../money/flags/raise';
-import { transact } from '../../platform/db/contention';
 import { refused } from '../../platform/http/refusal';
 import { leaseFrom } from '../../platform/jobs/lease';
 import type { Job, Queue } from '../../platform/jobs/queue';
-import type { Platform } from '../../platform/platform';
 import { endEarly } from './end';
 import { readSwap } from './queries';
-import { countReceipt } from './receipts';
 import { limitSwapCalls, swapsUnavailable } from './start';
 import type { SwapRow } from './tables';
 
 const CHECK_EVERY_MS = MINUTE_MS;
 
-export const rejectionReason = ({ reason }: SwapRejectionNotice): string =>
-  reason || 'Our airtime partner turned it down.';
-
 /** Applies all that the biller knows of a swap. False when it gave no answer. */
-export async function catchUp(deps: Platform, id: string): Promise<boolean> {
-  const { db, clock, partners } = deps;
-  const reply = await partners.call({
+export async function catchUp(deps: MoneyDeps, id: string): Promise<boolean> {
+  const reply = await deps.partners.call({
     partner: 'biller',
     path: `/swaps/${id}`,
     expect: SwapReport,
@@ -32,16 +26,14 @@ export async function catchUp(deps: Platform, id: string): Promise<boolean> {
   if (reply.outcome !== 'answered') return false;
 
   const { receipts, rejection } = reply.body;
-  for (const receipt of receipts) {
-    await transact(db, (tx) => countReceipt(tx, clock.now(), receipt));
-    await storeFetched(deps, 'biller', receipt);
+  for (const event of [...receipts, ...(rejection ? [rejection] : [])]) {
+    await receive(deps, { partner: 'biller', source: 'query', event });
   }
-  if (rejection) await endEarly(deps, id, { reason: rejectionReason(rejection) });
   return true;
 }
 
 /** "I have sent" moves no money. It only has us start asking the biller. */
-export async function markSent(deps: Platform, userId: string, id: string): Promise<SwapRow> {
+export async function markSent(deps: MoneyDeps, userId: string, id: string): Promise<SwapRow> {
   const { db, clock, wakeUps } = deps;
   await db
     .updateTable('swaps')
@@ -53,7 +45,7 @@ export async function markSent(deps: Platform, userId: string, id: string): Prom
   return swap;
 }
 
-export async function cancelSwap(deps: Platform, userId: string, id: string): Promise<SwapRow> {
+export async function cancelSwap(deps: MoneyDeps, userId: string, id: string): Promise<SwapRow> {
   const swap = await readSwap(deps.db, userId, id);
   if (!isOpenSwap(swap)) return swap;
   if (swap.status === 'verifying') {
@@ -65,7 +57,7 @@ export async function cancelSwap(deps: Platform, userId: string, id: string): Pr
   return readSwap(deps.db, userId, id);
 }
 
-export const swapQueue: Queue<SwapRow & Job> = {
+export const swapQueue: Queue<SwapRow & Job, MoneyDeps> = {
   name: 'swaps',
   lanes: () => ['swaps'],
   laneCapacity: 16,

@@ -1,7 +1,7 @@
 import type { Page } from '@money-transfer/core/common/api';
 import type { Swap } from '@money-transfer/core/swaps/api';
-import { lockWallet } from '../../money/ledger/wallets';
-import type { Db, Tx } from '../../platform/db/database';
+import { walletLock } from '../../money/ledger/lock';
+import type { Db } from '../../platform/db/database';
 import { readPage } from '../../platform/http/paging';
 import { notFound } from '../../platform/http/refusal';
 import type { Deps, Platform } from '../../platform/platform';
@@ -33,13 +33,7 @@ export const findOpenSwap = (db: Db, match: Match): Promise<SwapRow | undefined>
     .where('dueAt', 'is not', null)
     .executeTakeFirst();
 
-/** An open swap as it stands once its wallet is locked, which is what guards its money. */
-export async function lockOpenSwap(tx: Tx, match: Match): Promise<SwapRow | undefined> {
-  const seen = await findOpenSwap(tx, match);
-  if (!seen) return undefined;
-  await lockWallet(tx, seen.userId);
-  return findOpenSwap(tx, { ...match, userId: seen.userId });
-}
+export const lockSwappers = walletLock('SELECT user_id FROM swaps WHERE id = key::uuid');
 
 export async function readSwap(db: Db, userId: string, id: string): Promise<SwapRow> {
   const swap = await findSwap(db, { id, userId });

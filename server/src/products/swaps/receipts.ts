@@ -1,27 +1,15 @@
 import { formatNaira } from '@money-transfer/core/money/naira';
-import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
-import type { SwapReceiptNotice } from '@money-transfer/core/partners/swaps';
+import { SwapReceiptNotice } from '@money-transfer/core/partners/swaps';
 import { formatPhone } from '@money-transfer/core/people/phone';
+import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import { findUserByPhone } from '../../identity/auth/sign-in';
-import type { Tx } from '../../platform/db/database';
+import type { Admitted, Booking, MoneyEvent, Outcome } from '../../money/deps';
+import { oneByOne } from '../../money/events/receive';
 import { raiseFlag } from '../../money/flags/raise';
+import { walletLock } from '../../money/ledger/lock';
+import type { Tx } from '../../platform/db/database';
 import { payableKobo, payOut } from './end';
-import { lockOpenSwap } from './queries';
-
-async function flagIfAmountChanged(tx: Tx, now: Date, receipt: SwapReceiptNotice): Promise<void> {
-  const { receiptId, amountKobo } = receipt;
-  const first = await tx
-    .selectFrom('swapReceipts')
-    .select('amountKobo')
-    .where('receiptId', '=', receiptId)
-    .executeTakeFirstOrThrow();
-  if (first.amountKobo === amountKobo) return;
-  await raiseFlag(tx, now, {
-    kind: 'amount_mismatch',
-    subject: `swap_receipt:${receiptId}`,
-    summary: `The biller repeated airtime receipt ${receiptId} as ${formatNaira(amountKobo)}. We counted ${formatNaira(first.amountKobo)}.`,
-  });
-}
+import { findOpenSwap } from './queries';
 
 async function flagUnmatched(tx: Tx, now: Date, receipt: SwapReceiptNotice): Promise<void> {
   const { receiptId, amountKobo, network, senderPhone } = receipt;
@@ -36,17 +24,13 @@ async function flagUnmatched(tx: Tx, now: Date, receipt: SwapReceiptNotice): Pro
 }
 
 /** Adds a receipt to its sender's open swap, which pays once all of its airtime has arrived. */
-export async function countReceipt(tx: Tx, now: Date, receipt: SwapReceiptNotice): Promise<void> {
-  const { receiptId, amountKobo, network, senderPhone } = receipt;
-  const open = await lockOpenSwap(tx, { senderPhone, network });
-  const fresh = await tx
-    .insertInto('swapReceipts')
-    .values({ receiptId, amountKobo, swapId: open?.id, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('receiptId')
-    .executeTakeFirst();
-  if (!fresh) return flagIfAmountChanged(tx, now, receipt);
-  if (!open) return flagUnmatched(tx, now, receipt);
+async function countReceipt(
+  { tx, now }: Booking,
+  { event: receipt, wallet }: Admitted<SwapReceiptNotice>,
+): Promise<Outcome> {
+  const { amountKobo, network, senderPhone } = receipt;
+  const open = wallet && (await findOpenSwap(tx, { userId: wallet.userId, senderPhone, network }));
+  if (!open) return flagUnmatched(tx, now, receipt).then(() => ({ booked: true }));
 
   const swap = await tx
     .updateTable('swaps')
@@ -57,4 +41,18 @@ export async function countReceipt(tx: Tx, now: Date, receipt: SwapReceiptNotice
   const surplusKobo = swap.receivedKobo - payableKobo(swap);
   if (surplusKobo > 0) await flagUnmatched(tx, now, { ...receipt, amountKobo: surplusKobo });
   if (swap.receivedKobo >= swap.airtimeKobo) await payOut(tx, now, swap);
+  return { booked: true };
 }
+
+export const swapReceipts: MoneyEvent<SwapReceiptNotice> = {
+  type: 'swap_receipt',
+  from: ['biller'],
+  schema: SwapReceiptNotice,
+  keyOf: ({ receiptId }) => receiptId,
+  subjectOf: ({ network, senderPhone }) => `${network}/${senderPhone}`,
+  lock: walletLock(`
+    SELECT user_id FROM swaps WHERE due_at IS NOT NULL
+      AND network = split_part(key, '/', 1) AND sender_phone = split_part(key, '/', 2) LIMIT 1`),
+  identify: ({ event: { amountKobo } }) => ({ amountKobo }),
+  book: oneByOne(countReceipt),
+};

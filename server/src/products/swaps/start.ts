@@ -11,7 +11,7 @@ import type { SwapRequest } from '@money-transfer/core/swaps/api';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import { signedOut } from '../../identity/auth/devices';
 import type { Session } from '../../identity/auth/session';
-import { lockWallet } from '../../money/ledger/wallets';
+import { lockWallet } from '../../money/ledger/lock';
 import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
 import { partnerUnavailable, referenceReused, Refusal, refused } from '../../platform/http/refusal';

@@ -10,8 +10,6 @@ export interface SwapRow extends Omit<Swap, 'sample' | 'expiresAt' | 'createdAt'
 declare module '../../platform/db/tables' {
   interface Tables {
     swaps: SwapRow;
-    /** Every transfer of airtime that the biller has told us of, so that each counts once. */
-    swapReceipts: { receiptId: string; swapId: string | null; amountKobo: number; createdAt: Date };
   }
 }
 

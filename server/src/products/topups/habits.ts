@@ -20,7 +20,7 @@ type Latest = Bought & { createdAt: Date; pending: boolean; removed: boolean };
 
 const selectLatest = statement<Latest>(`
   SELECT type, amount_kobo, counterparty, detail, created_at, status = 'pending' AS pending,
-    coalesce(created_at <= removed_at, false) AS removed
+    coalesce(date_trunc('milliseconds', created_at) <= removed_at, false) AS removed
   FROM unnest('{airtime,data}'::text[]) AS kind, LATERAL (
     SELECT * FROM transactions WHERE user_id = $1 AND type = kind
     ORDER BY created_at DESC, id DESC LIMIT $2

@@ -8,32 +8,37 @@ import type { Deps, Platform } from '../../platform/platform';
 const WINDOW_MS = 15 * MINUTE_MS;
 const SLOW_AFTER_MS = 10 * SECOND_MS;
 const CACHE_MS = 2 * SECOND_MS;
-const TRANSACTIONS_READ = 2_000;
+const ALERTS_READ = 2_000;
 const OUTCOMES_JUDGED = 10;
 const MIN_OUTCOMES = 3;
 
 /** A wrong number, a repeat or our own empty float says nothing about the network. */
 const NETWORK_FAULTS: FailureCode[] = ['declined', 'provider_down', 'cancelled'];
 
-// Ids rise with time, so the primary key finds the newest payments without an index of our own.
-// On a busy server those span only seconds, and the ones still waiting come from their orders.
+// Alerts' ids rise with time, so their primary key finds the newest outcomes without an index of our
+// own. On a busy server those span only seconds, and the ones still waiting come from their orders.
 const selectOutcomes = statement<{ network: Network; outcome: NetworkCondition }>(`
   SELECT network, outcome FROM (
-    SELECT id, counterparty->>'network' AS network, CASE
+    SELECT paid_at, alert_id, counterparty->>'network' AS network, CASE
       WHEN status <> 'successful' THEN 'failing'
-      WHEN updated_at - created_at >= $3::int * interval '1 millisecond' THEN 'slow'
+      WHEN updated_at - paid_at >= $3::int * interval '1 millisecond' THEN 'slow'
       ELSE 'ok'
     END AS outcome
-    FROM (SELECT * FROM transactions ORDER BY id DESC LIMIT $4) AS newest
-    WHERE type IN ('airtime', 'data') AND created_at > $1
+    FROM (
+      SELECT id AS alert_id, transaction_id, status AS told FROM alerts ORDER BY id DESC LIMIT $4
+    ) AS newest, LATERAL (
+      SELECT *, date_trunc('milliseconds', created_at) AS paid_at FROM transactions
+      WHERE id = transaction_id AND status = told LIMIT 1
+    ) AS payment
+    WHERE type IN ('airtime', 'data') AND paid_at > $1
       AND (status = 'successful' OR detail->>'failureCode' = ANY ($5::text[]))
     UNION ALL
-    SELECT transaction_id, network, 'slow' FROM unnest($6::text[]) AS network, LATERAL (
+    SELECT created_at, NULL, network, 'slow' FROM unnest($6::text[]) AS network, LATERAL (
       SELECT * FROM orders WHERE lane = network ORDER BY due_at LIMIT $4
     ) AS waiting
     WHERE created_at > $1 AND created_at <= $2
   ) AS outcomes
-  ORDER BY id DESC`);
+  ORDER BY paid_at DESC, alert_id DESC`);
 
 /** Three bad outcomes in a row, or half of the last ten, mark a network. Three good ones clear it. */
 function conditionOf(newestFirst: NetworkCondition[]): NetworkCondition {
@@ -53,7 +58,7 @@ async function measure({ db }: Deps<'db'>, now: Date): Promise<NetworkHealth> {
     after(now, -WINDOW_MS),
     after(now, -SLOW_AFTER_MS),
     SLOW_AFTER_MS,
-    TRANSACTIONS_READ,
+    ALERTS_READ,
     NETWORK_FAULTS,
     NETWORKS,
   );

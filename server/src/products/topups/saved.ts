@@ -5,7 +5,7 @@ import {
   MAX_SAVED_NUMBERS,
 } from '@money-transfer/core/top-ups/rules';
 import { unknownProduct } from '../../money/catalogue/products';
-import { lockWallet } from '../../money/ledger/wallets';
+import { lockWallet } from '../../money/ledger/lock';
 import { transact } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
 import { only, statement } from '../../platform/db/statement';

@@ -1,5 +1,5 @@
 import type { Beneficiary } from '@money-transfer/core/transfers/api';
-import { lockWallet } from '../../money/ledger/wallets';
+import { lockWallet } from '../../money/ledger/lock';
 import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
 import type { Tables } from '../../platform/db/tables';

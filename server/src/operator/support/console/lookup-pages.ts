@@ -63,7 +63,10 @@ export function lookupPages(scope: Api, deps: Platform): void {
         transaction,
         customer: await readCustomer(db, transaction.userId),
         // A refund shares its payment's alert.
-        alerts: await alertTrails(db, transaction.parentId ?? id),
+        alerts: await alertTrails(
+          db,
+          (transaction.type === 'reversal' && transaction.parentId) || id,
+        ),
       });
     },
   );

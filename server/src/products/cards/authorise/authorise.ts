@@ -1,20 +1,16 @@
 // The issuer is waiting, so purchases that arrive together are decided in order in one commit.
-import { formatNaira } from '@money-transfer/core/money/naira';
 import {
   AuthorisationRequest,
   type AuthorisationAnswer,
 } from '@money-transfer/core/partners/issuer';
-import type { NoticeHandler } from '../../../money/deps';
-import { raiseFlag } from '../../../money/flags/raise';
+import type { Admitted, Booking, MoneyEvent, Outcome } from '../../../money/deps';
+import { amountMismatch } from '../../../money/events/once';
 import { postDrafts } from '../../../money/ledger/post';
 import { draftPostings, type Posting } from '../../../money/ledger/posting';
-import type { WalletState } from '../../../money/ledger/wallets';
 import { recordAlerts, type NewAlert } from '../../../outbox/record';
-import { batched } from '../../../platform/batched';
-import type { Tx } from '../../../platform/db/database';
 import { newId } from '../../../platform/ids';
 import { saveAuthorisations, selectAuthorisations, TOO_LATE } from '../clear/holds';
-import { lockCards, saveCards, type LockedCard } from '../store';
+import { lockHolders, saveCards, selectLockedCards, type LockedCard } from '../store';
 import type { AuthorisationRow } from '../tables';
 import { guessingAlert, holdAlert } from '../wording';
 import { decide } from './decide';
@@ -22,29 +18,30 @@ import { declined, recordDeclines, type Declined } from './declines';
 
 interface Unwritten {
   authorisations: AuthorisationRow[];
-  holds: (Posting & { userId: string })[];
+  holdsByUser: Map<string, Posting[]>;
   declines: Declined[];
   alerts: NewAlert[];
 }
 
-const answerWith = (reason: string | null): AuthorisationAnswer => ({
-  approved: reason === null,
-  reason,
-});
+const answerWith = (reason: string | null): Outcome => {
+  const reply: AuthorisationAnswer = { approved: reason === null, reason };
+  return { reply };
+};
 
 function answerNew(
   card: LockedCard,
   request: AuthorisationRequest,
   now: Date,
   unwritten: Unwritten,
-): AuthorisationAnswer {
+): Outcome {
   const { authorisationId: id, cardId, amountKobo, merchant } = request;
   const { decline, frozeCard } = decide(card, request, now);
   if (decline) {
     unwritten.declines.push(declined(card, decline, now));
   } else {
     const moves = [{ from: { card: cardId }, to: { cardHold: cardId }, amountKobo }];
-    unwritten.holds.push({ userId: card.userId, id: newId(), moves });
+    const earlier = unwritten.holdsByUser.get(card.userId) ?? [];
+    unwritten.holdsByUser.set(card.userId, [...earlier, { id: newId(), moves }]);
     unwritten.alerts.push(holdAlert(card, merchant, amountKobo));
   }
   if (frozeCard) unwritten.alerts.push(guessingAlert(card));
@@ -55,62 +52,54 @@ function answerNew(
   return answerWith(reason);
 }
 
-async function answerAgain(
-  tx: Tx,
-  now: Date,
+function answerAgain(
+  card: LockedCard,
   first: AuthorisationRow,
   { amountKobo }: AuthorisationRequest,
-): Promise<AuthorisationAnswer> {
+): Outcome {
   if (first.reason === TOO_LATE) return answerWith(TOO_LATE);
-  if (first.amountKobo === amountKobo) {
-    // After a void or expiry, approving again would promise money that is no longer set aside.
-    const isCovered = first.heldKobo + first.capturedKobo >= amountKobo;
-    return answerWith(first.reason ?? (isCovered ? null : TOO_LATE));
-  }
-  await raiseFlag(tx, now, {
-    kind: 'amount_mismatch',
+  const contradiction = amountMismatch('issuer', amountKobo, {
     subject: `authorisation:${first.id}`,
-    summary: `The issuer asked again about authorisation ${first.id} as ${formatNaira(amountKobo)}. It was ${formatNaira(first.amountKobo)}.`,
+    description: `authorisation ${first.id}`,
+    amountKobo: first.amountKobo,
+    userId: card.userId,
   });
-  return answerWith('amount_changed');
-}
-
-async function postHolds(
-  tx: Tx,
-  now: Date,
-  wallets: WalletState[],
-  holds: Unwritten['holds'],
-): Promise<void> {
-  const drafts = wallets.flatMap((wallet) => {
-    const own = holds.filter(({ userId }) => userId === wallet.userId);
-    return own.length > 0 ? [draftPostings(wallet, own, now)] : [];
-  });
-  if (drafts.length > 0) await postDrafts(tx, now, drafts);
+  if (contradiction) return { ...answerWith('amount_changed'), contradiction };
+  // After a void or expiry, approving again would promise money that is no longer set aside.
+  const isCovered = first.heldKobo + first.capturedKobo >= amountKobo;
+  return answerWith(first.reason ?? (isCovered ? null : TOO_LATE));
 }
 
 async function authoriseAll(
-  tx: Tx,
-  now: Date,
-  requests: AuthorisationRequest[],
-): Promise<AuthorisationAnswer[]> {
-  const cardIds = requests.map(({ cardId }) => cardId);
-  const { wallets, cards } = await lockCards(tx, cardIds);
-  const authorisationIds = requests.map(({ authorisationId }) => authorisationId);
-  const known = await selectAuthorisations(tx, authorisationIds, cardIds);
+  { tx, now }: Booking,
+  requests: Admitted<AuthorisationRequest>[],
+): Promise<Outcome[]> {
+  const ours = requests.flatMap(({ wallet, event }) => (wallet ? event : []));
+  const cardIds = ours.map(({ cardId }) => cardId);
+  const cards = await selectLockedCards(tx, cardIds);
+  const known = await selectAuthorisations(
+    tx,
+    ours.map(({ authorisationId }) => authorisationId),
+    cardIds,
+  );
 
-  const unwritten: Unwritten = { authorisations: [], holds: [], declines: [], alerts: [] };
-  const answers: AuthorisationAnswer[] = [];
-  for (const request of requests) {
+  const unwritten: Unwritten = {
+    authorisations: [],
+    holdsByUser: new Map(),
+    declines: [],
+    alerts: [],
+  };
+  const answers = requests.map(({ event: request }) => {
     const card = cards.find(({ id }) => id === request.cardId);
+    if (!card) return answerWith('unknown_card');
     const first = known.find(
-      (row) => row.id === request.authorisationId && row.cardId === card?.id,
+      ({ id, cardId }) => id === request.authorisationId && cardId === card.id,
     );
-    if (!card) answers.push(answerWith('unknown_card'));
-    else if (first) answers.push(await answerAgain(tx, now, first, request));
-    else answers.push(answerNew(card, request, now, unwritten));
-  }
+    return first ? answerAgain(card, first, request) : answerNew(card, request, now, unwritten);
+  });
 
-  await postHolds(tx, now, wallets, unwritten.holds);
+  const drafts = [...unwritten.holdsByUser].map(([userId, holds]) => draftPostings(userId, holds));
+  await postDrafts(tx, now, drafts);
   await saveAuthorisations(tx, unwritten.authorisations);
   await saveCards(tx, cards);
   const declineAlerts = await recordDeclines(tx, now, unwritten.declines);
@@ -118,13 +107,13 @@ async function authoriseAll(
   return answers;
 }
 
-export const authorisationRequests: NoticeHandler<AuthorisationRequest> = {
+export const authorisationRequests: MoneyEvent<AuthorisationRequest> = {
   type: 'card_authorisation',
   from: ['issuer'],
   schema: AuthorisationRequest,
-  handle: batched(
-    ({ db, clock }, requests: AuthorisationRequest[]) =>
-      db.transaction().execute((tx) => authoriseAll(tx, clock.now(), requests)),
-    ({ authorisationId }) => authorisationId,
-  ),
+  isQuestion: true,
+  keyOf: ({ authorisationId }) => authorisationId,
+  subjectOf: ({ cardId }) => cardId,
+  lock: lockHolders,
+  book: authoriseAll,
 };

@@ -1,45 +1,22 @@
 // Captures, voids, expiries and refunds. Each is booked once, and any order gives the same money.
 import { formatNaira } from '@money-transfer/core/money/naira';
 import { ClearingNotice } from '@money-transfer/core/partners/issuer';
-import type { NoticeHandler } from '../../../money/deps';
+import type { Admitted, Booking, MoneyEvent, Outcome } from '../../../money/deps';
+import { flagSubjectOf } from '../../../money/events/once';
+import { oneByOne } from '../../../money/events/receive';
 import { raiseFlag } from '../../../money/flags/raise';
 import { postForOperator } from '../../../money/ledger/post';
 import type { NewTransaction } from '../../../money/ledger/posting';
-import { transact } from '../../../platform/db/contention';
 import type { Tx } from '../../../platform/db/database';
-import { newId } from '../../../platform/ids';
 import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
-import { changeCard, type Card } from '../store';
+import { changeCard, lockHolders, type Card } from '../store';
 import { noteCharge } from '../subscriptions/subscriptions';
 import type { AuthorisationRow } from '../tables';
 import { countSpending } from '../usage';
 import { release, saveAuthorisations, selectAuthorisations, TOO_LATE } from './holds';
 import { addToSpending } from './spending';
 
-async function isFirstSight(tx: Tx, now: Date, notice: ClearingNotice): Promise<boolean> {
-  const { id, cardId, kind, amountKobo } = notice;
-  const inserted = await tx
-    .insertInto('cardClearings')
-    .values({ id, cardId, kind, amountKobo, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (inserted) return true;
-
-  const first = await tx
-    .selectFrom('cardClearings')
-    .select('amountKobo')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  if (first.amountKobo !== amountKobo) {
-    await raiseFlag(tx, now, {
-      kind: 'amount_mismatch',
-      subject: `clearing:${id}`,
-      summary: `The issuer repeated ${kind} ${id} as ${formatNaira(amountKobo)}. We booked ${formatNaira(first.amountKobo)}.`,
-    });
-  }
-  return false;
-}
+type Clearing = ClearingNotice & Pick<Admitted, 'postingId'>;
 
 const inHistory = (
   card: Card,
@@ -59,7 +36,7 @@ async function capture(
   now: Date,
   card: Card,
   hold: AuthorisationRow,
-  notice: ClearingNotice,
+  notice: Clearing,
 ): Promise<void> {
   const { amountKobo, merchant } = notice;
   const isFirstPart = hold.capturedKobo === 0;
@@ -76,6 +53,7 @@ async function capture(
     card,
     { kind: 'purchase', amountKobo, merchant },
     {
+      id: notice.postingId,
       moves: [
         { from: { cardHold: card.id }, to: 'issuer', amountKobo: coveredKobo },
         { from: { card: card.id }, to: 'issuer', amountKobo: beyondKobo },
@@ -89,7 +67,7 @@ async function capture(
 }
 
 /** By card, never by purchase: a refund may name the wrong one, or none. */
-async function refund(tx: Tx, now: Date, card: Card, notice: ClearingNotice): Promise<void> {
+async function refund(tx: Tx, now: Date, card: Card, notice: Clearing): Promise<void> {
   const { amountKobo, merchant } = notice;
   await addToSpending(tx, now, card.id, merchant, { spentKobo: 0, refundedKobo: amountKobo });
   await book(
@@ -98,13 +76,14 @@ async function refund(tx: Tx, now: Date, card: Card, notice: ClearingNotice): Pr
     card,
     { kind: 'refund', amountKobo, merchant },
     {
+      id: notice.postingId,
       moves: [{ from: 'issuer', to: { card: card.id }, amountKobo }],
       transaction: inHistory(card, notice, { type: 'card_refund', direction: 'in' }),
     },
   );
 }
 
-async function clearHold(tx: Tx, now: Date, card: Card, notice: ClearingNotice): Promise<void> {
+async function clearHold(tx: Tx, now: Date, card: Card, notice: Clearing): Promise<void> {
   const { cardId, merchant, amountKobo } = notice;
   const id = notice.authorisationId ?? `unauthorised/${notice.id}`;
   const [known] = await selectAuthorisations(tx, [id], [cardId]);
@@ -116,29 +95,42 @@ async function clearHold(tx: Tx, now: Date, card: Card, notice: ClearingNotice):
   await saveAuthorisations(tx, [hold]);
 }
 
-async function flagStranger(tx: Tx, now: Date, notice: ClearingNotice): Promise<void> {
-  const { id, kind, cardId, amountKobo } = notice;
+async function bookUnknownCard({ tx, now }: Booking, notice: Clearing): Promise<Outcome> {
+  const { id, type, kind, cardId, amountKobo, postingId } = notice;
   const summary = `The issuer reported ${kind} ${id} of ${formatNaira(amountKobo)} on card ${cardId}, which we do not have.`;
-  if (kind !== 'refund') return raiseFlag(tx, now, { kind: 'unknown_card', subject: id, summary });
-
-  const postingId = newId();
+  if (kind !== 'refund') {
+    return {
+      contradiction: { kind: 'unknown_card', subject: flagSubjectOf({ type, key: id }), summary },
+    };
+  }
   await postForOperator(tx, now, postingId, [{ from: 'issuer', to: 'suspense', amountKobo }]);
   await raiseFlag(tx, now, { kind: 'suspense', subject: postingId, summary, amountKobo });
+  return { booked: true };
 }
 
-async function clear(tx: Tx, now: Date, notice: ClearingNotice): Promise<void> {
-  if (!(await isFirstSight(tx, now, notice))) return;
-  const cleared = await changeCard(tx, notice.cardId, async (card) => {
+async function clear(
+  booking: Booking,
+  { event, wallet, postingId }: Admitted<ClearingNotice>,
+): Promise<Outcome> {
+  const { tx, now } = booking;
+  const notice = { ...event, postingId };
+  if (!wallet) return bookUnknownCard(booking, notice);
+  await changeCard(tx, notice.cardId, async (card) => {
     await (notice.kind === 'refund' ? refund : clearHold)(tx, now, card, notice);
     await sweepIfTerminated(tx, now, card);
   });
-  if (!cleared) await flagStranger(tx, now, notice);
+  return { booked: true };
 }
 
-export const clearingNotices: NoticeHandler<ClearingNotice> = {
+export const clearings: MoneyEvent<ClearingNotice> = {
   type: 'card_clearing',
   from: ['issuer'],
   schema: ClearingNotice,
-  onStatement: true,
-  handle: ({ db, clock }, notice) => transact(db, (tx) => clear(tx, clock.now(), notice)),
+  keyOf: ({ id }) => id,
+  subjectOf: ({ cardId }) => cardId,
+  lock: lockHolders,
+  // What we only flag is not booked, and so can be once its card turns up.
+  identify: ({ wallet, event: { kind, amountKobo } }) =>
+    wallet || kind === 'refund' ? { amountKobo } : undefined,
+  book: oneByOne(clear),
 };

@@ -2,7 +2,7 @@ import type { CardHold } from '@money-transfer/core/cards/api';
 import { HOLD_DAYS } from '@money-transfer/core/cards/rules';
 import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { recordAlerts } from '../../../outbox/record';
-import { transact } from '../../../platform/db/contention';
+import { transactUnlessLocked } from '../../../platform/db/contention';
 import type { Db, Tx } from '../../../platform/db/database';
 import { statement } from '../../../platform/db/statement';
 import type { Deps } from '../../../platform/platform';
@@ -71,7 +71,7 @@ export async function expireHolds({ db, clock }: Deps<'db' | 'clock'>): Promise<
     .execute();
 
   for (const { id, cardId } of stale) {
-    await transact(db, (tx) =>
+    await transactUnlessLocked(db, (tx) =>
       changeCard(tx, cardId, async (card) => {
         const holds = await selectAuthorisations(tx, [id], [cardId]);
         for (const hold of holds) await release(tx, now, card, hold);

@@ -1,11 +1,11 @@
 import type { VirtualCard } from '@money-transfer/core/cards/api';
 import type { Session } from '../../../identity/auth/session';
 import { requireTransactionPin } from '../../../identity/auth/transaction-pin';
+import type { MoneyDeps } from '../../../money/deps';
 import { presentTransaction } from '../../../money/ledger/present';
 import { transact } from '../../../platform/db/contention';
 import type { Api } from '../../../platform/http/api';
 import { serve } from '../../../platform/http/serve';
-import type { Platform } from '../../../platform/platform';
 import { changeCard, findOwnCard, type Card } from '../store';
 import { forgetDecline } from '../usage';
 import {
@@ -26,7 +26,7 @@ interface CardRequest {
   params: { id: string };
 }
 
-export function actionRoutes(api: Api, deps: Platform): void {
+export function actionRoutes(api: Api, deps: MoneyDeps): void {
   const { db, clock } = deps;
 
   const ownCard = ({ session, params }: CardRequest): Promise<Card> =>

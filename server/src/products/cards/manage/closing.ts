@@ -1,14 +1,14 @@
 import { after, DAY_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issuer';
-import type { NoticeHandler } from '../../../money/deps';
-import { storeFetched } from '../../../money/events/notice-store';
+import type { Admitted, Booking, MoneyDeps, MoneyEvent, Outcome } from '../../../money/deps';
+import { flagSubjectOf } from '../../../money/events/once';
+import { oneByOne, receive } from '../../../money/events/receive';
 import { raiseFlag } from '../../../money/flags/raise';
 import { recordAlerts } from '../../../outbox/record';
-import { transact } from '../../../platform/db/contention';
 import type { Tx } from '../../../platform/db/database';
-import type { Deps, Platform } from '../../../platform/platform';
+import type { Deps } from '../../../platform/platform';
 import { sweepIfTerminated } from '../book';
-import { changeCard, type Card } from '../store';
+import { changeCard, lockHolders, type Card } from '../store';
 import type { CardRow } from '../tables';
 import { forgetDecline } from '../usage';
 import { terminationAlert } from '../wording';
@@ -29,17 +29,22 @@ export async function markTerminated(tx: Tx, now: Date, card: Card): Promise<voi
   await recordAlerts(tx, now, [terminationAlert(card)]);
 }
 
-async function confirmClosure({ db, clock }: Deps<'db' | 'clock'>, cardId: string): Promise<void> {
-  const now = clock.now();
-  await transact(db, async (tx) => {
-    if (await changeCard(tx, cardId, (card) => markTerminated(tx, now, card))) return;
-    const summary = `The issuer closed card ${cardId}, which we do not have.`;
-    await raiseFlag(tx, now, { kind: 'unknown_card', subject: cardId, summary });
-  });
+async function bookClosure(
+  { tx, now }: Booking,
+  { event: { type, cardId }, wallet }: Admitted<ClosureNotice>,
+): Promise<Outcome> {
+  if (wallet) {
+    await changeCard(tx, cardId, (card) => markTerminated(tx, now, card));
+    return { booked: true };
+  }
+  const summary = `The issuer closed card ${cardId}, which we do not have.`;
+  return {
+    contradiction: { kind: 'unknown_card', subject: flagSubjectOf({ type, key: cardId }), summary },
+  };
 }
 
 /** Says whether the issuer confirmed it. */
-export async function askIssuerToClose(deps: Platform, cardId: string): Promise<boolean> {
+export async function askIssuerToClose(deps: MoneyDeps, cardId: string): Promise<boolean> {
   const reply = await deps.partners.call({
     partner: 'issuer',
     path: `/cards/${cardId}/close`,
@@ -48,9 +53,8 @@ export async function askIssuerToClose(deps: Platform, cardId: string): Promise<
     timeoutMs: CLOSE_TIMEOUT_MS,
   });
   if (reply.outcome !== 'answered' || reply.body.status !== 'closed') return false;
-  await confirmClosure(deps, cardId);
-  const closure: ClosureNotice = { type: 'card_closure', cardId };
-  await storeFetched(deps, 'issuer', closure);
+  const event: ClosureNotice = { type: 'card_closure', cardId };
+  await receive(deps, { partner: 'issuer', source: 'reply', event });
   return true;
 }
 
@@ -65,7 +69,7 @@ async function flagIfOverdue(
   await raiseFlag(db, now, { kind: 'closure_overdue', subject: id, summary, userId });
 }
 
-export async function retryClosures(deps: Platform): Promise<void> {
+export async function retryClosures(deps: MoneyDeps): Promise<void> {
   const waiting = await deps.db
     .selectFrom('cards')
     .selectAll()
@@ -81,10 +85,13 @@ export async function retryClosures(deps: Platform): Promise<void> {
   );
 }
 
-export const closureNotices: NoticeHandler<ClosureNotice> = {
+export const closures: MoneyEvent<ClosureNotice> = {
   type: 'card_closure',
   from: ['issuer'],
   schema: ClosureNotice,
-  onStatement: true,
-  handle: (deps, { cardId }) => confirmClosure(deps, cardId),
+  keyOf: ({ cardId }) => cardId,
+  subjectOf: ({ cardId }) => cardId,
+  lock: lockHolders,
+  identify: ({ wallet }) => wallet && {},
+  book: oneByOne(bookClosure),
 };

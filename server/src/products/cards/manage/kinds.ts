@@ -8,14 +8,14 @@ import { requireAmount, stored, type PaymentKind } from '../../../money/payment-
 import type { Tx } from '../../../platform/db/database';
 import { only } from '../../../platform/db/statement';
 import { refused } from '../../../platform/http/refusal';
-import { newId } from '../../../platform/ids';
 import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
 import { requireInUse, requireNoDebt } from '../guards';
-import { changeCard, findOwnCard, selectStanding } from '../store';
+import { changeCard, findOwnCard, lockCard, selectCardQuota } from '../store';
 import { forgetDecline, newUsage } from '../usage';
 import { markTerminated } from './closing';
 
 const LANE = 'issuer';
+const DEFAULT_COLOUR = 'indigo';
 
 const NO_CONTROLS: CardControls = {
   purchaseLimitKobo: null,
@@ -34,8 +34,8 @@ export const designOf = ({ detail }: TransactionRow): Pick<PendingCard, 'name' |
 });
 
 async function putOnCard(tx: Tx, now: Date, payment: TransactionRow): Promise<void> {
-  const { id: transactionId, amountKobo, detail } = payment;
-  await changeCard(tx, stored(detail.cardId), async (card) => {
+  const { id: transactionId, userId, amountKobo, detail } = payment;
+  const funded = await changeCard(tx, stored(detail.cardId), async (card) => {
     forgetDecline(card.usage);
     await book(
       tx,
@@ -48,6 +48,7 @@ async function putOnCard(tx: Tx, now: Date, payment: TransactionRow): Promise<vo
     );
     await sweepIfTerminated(tx, now, card);
   });
+  if (funded?.userId !== userId) throw new Error(`The payer has no card ${detail.cardId}.`);
 }
 
 async function takeOffCard(tx: Tx, now: Date, payment: TransactionRow): Promise<void> {
@@ -62,7 +63,7 @@ async function takeOffCard(tx: Tx, now: Date, payment: TransactionRow): Promise<
         moves: [{ from: { card: card.id }, to: 'issuer', amountKobo }],
       },
     );
-    if (payment.type === 'card_create') await markTerminated(tx, now, card);
+    if ((detail.recoveryOf ?? payment.type) === 'card_create') await markTerminated(tx, now, card);
     await reportIfOwing(tx, now, card, transactionId);
   });
 }
@@ -72,21 +73,25 @@ export const cardCreation: PaymentKind<'card_create'> = {
   partner: 'issuer',
   lanes: [LANE],
 
-  async price({ db }, { userId }, { amountKobo, name = DEFAULT_CARD_NAME, colour = 'indigo' }) {
+  // The card takes its payment's id, so a resend after a restore names the card that the issuer made.
+  price(_deps, _payer, { amountKobo, name = DEFAULT_CARD_NAME, colour = DEFAULT_COLOUR }, id) {
     requireAmount(AMOUNT_RULES.cardFunding, amountKobo);
-    const { openCount, debt } = only(await selectStanding(db, userId));
+    return {
+      amountKobo,
+      feeKobo: CARD_CREATION_FEE_KOBO,
+      counterparty: { name },
+      detail: { cardId: id, cardName: name, cardColour: colour },
+      lane: LANE,
+    };
+  },
+
+  async check(tx, userId) {
+    const { openCount, debt } = only(await selectCardQuota(tx, userId));
     requireNoDebt(debt, 'create another');
     if (openCount >= MAX_OPEN_CARDS) {
       const message = `You can have ${MAX_OPEN_CARDS} cards at a time. Terminate one to create another.`;
       throw refused('too_many_cards', message);
     }
-    return {
-      amountKobo,
-      feeKobo: CARD_CREATION_FEE_KOBO,
-      counterparty: { name },
-      detail: { cardId: newId(), cardName: name, cardColour: colour },
-      lane: LANE,
-    };
   },
 
   order: ({ id, amountKobo, detail }) => ({
@@ -96,13 +101,18 @@ export const cardCreation: PaymentKind<'card_create'> = {
     cardId: stored(detail.cardId),
   }),
 
-  readDelivery: (_payment, { delivery }) =>
-    delivery?.card ? { detail: { cardLast4: delivery.card.last4.slice(-4) } } : undefined,
+  readDelivery({ id, detail }, { delivery }) {
+    if (!delivery?.card) return undefined;
+    const ifForgotten = { cardId: id, cardName: DEFAULT_CARD_NAME, cardColour: DEFAULT_COLOUR };
+    return { detail: { ...ifForgotten, ...detail, cardLast4: delivery.card.last4.slice(-4) } };
+  },
 
   async afterDelivery(tx, now, payment, { delivery }) {
     const { userId, detail } = payment;
-    const { partnerCardId, brand } = stored(delivery?.card ?? undefined);
+    const { partnerCardId, brand } = stored(delivery?.card);
     const id = stored(detail.cardId);
+    // A creation that was reversed and then recovered has left its card, terminated.
+    if (await lockCard(tx, id)) return putOnCard(tx, now, payment);
     await openCardAccount(tx, userId, id);
     await tx
       .insertInto('cards')
@@ -145,6 +155,11 @@ export const cardFunding: PaymentKind<'card_fund'> = {
     amountKobo,
     cardId: stored(detail.cardId),
   }),
+
+  readDelivery({ detail }, { delivery }) {
+    const cardId = detail.cardId ?? delivery?.cardId;
+    return cardId ? { detail: { cardId } } : undefined;
+  },
 
   afterDelivery: putOnCard,
   undoDelivery: takeOffCard,

@@ -1,12 +1,12 @@
 import type { WithdrawalRequest } from '@money-transfer/core/cards/api';
 import { formatNaira } from '@money-transfer/core/money/naira';
-import type { Tx } from '../../../platform/db/database';
-import { only } from '../../../platform/db/statement';
-import { referenceReused, refused } from '../../../platform/http/refusal';
 import type { TransactionRow } from '../../../money/ledger/tables';
+import { stored } from '../../../money/payment-kind';
+import type { Tx } from '../../../platform/db/database';
+import { referenceReused, refused } from '../../../platform/http/refusal';
 import { returnToWallet } from '../book';
 import { requireInUse, requireNoDebt } from '../guards';
-import { lockCards } from '../store';
+import { lockCard } from '../store';
 
 export async function withdraw(
   tx: Tx,
@@ -14,7 +14,7 @@ export async function withdraw(
   cardId: string,
   { reference, amountKobo }: WithdrawalRequest,
 ): Promise<TransactionRow> {
-  const card = only((await lockCards(tx, [cardId])).cards);
+  const card = stored(await lockCard(tx, cardId));
   const fingerprint = `withdrawal/${cardId}/${amountKobo}`;
   const original = await tx
     .selectFrom('transactions')

@@ -12,7 +12,7 @@ import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ClearingNotice } from '@money-transfer/core/partners/issuer';
 import type { NotNull } from 'kysely';
 import { recordAlerts, type NewAlert } from '../../../outbox/record';
-import { transact } from '../../../platform/db/contention';
+import { transactUnlessLocked } from '../../../platform/db/contention';
 import type { Db, Tx } from '../../../platform/db/database';
 import type { Deps } from '../../../platform/platform';
 import { changeCard, type Card } from '../store';
@@ -126,6 +126,8 @@ export async function warnOfShortCards({ db, clock }: Deps<'db' | 'clock'>): Pro
     .limit(CHECKED_AT_ONCE)
     .execute();
   for (const cardId of new Set(due.map((row) => row.cardId))) {
-    await transact(db, (tx) => changeCard(tx, cardId, (card) => checkCard(tx, now, card)));
+    await transactUnlessLocked(db, (tx) =>
+      changeCard(tx, cardId, (card) => checkCard(tx, now, card)),
+    );
   }
 }

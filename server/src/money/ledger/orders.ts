@@ -1,0 +1,52 @@
+// A pending payment's order: the work of getting its outcome from the partner.
+import type { UserRow } from '../../identity/tables';
+import type { Db } from '../../platform/db/database';
+import { statement } from '../../platform/db/statement';
+import { leaseFrom } from '../../platform/jobs/lease';
+import type { TransactionRow } from './tables';
+
+export interface DueOrder extends TransactionRow {
+  lane: string;
+  attempts: number;
+  /** Until this lease, the partner surely had not had it. */
+  isFirstSend: boolean;
+  payerStatus: UserRow['status'];
+}
+
+// It counts as sent from here, since a node can die between its call and any later write.
+export const leaseOrders = leaseFrom<DueOrder>({
+  table: 'orders',
+  lane: 'lane',
+  alsoSet: 'attempts = attempts + 1, sent_at = coalesce(sent_at, $4)',
+  select: `
+    SELECT payment.*, lane, attempts, leased.sent_at = $4 AS is_first_send,
+      (SELECT status FROM users WHERE id = payment.user_id) AS payer_status
+    FROM leased, LATERAL (SELECT * FROM transactions WHERE id = transaction_id LIMIT 1) AS payment`,
+});
+
+export interface Postponement extends Pick<DueOrder, 'id' | 'attempts'> {
+  dueAt: Date;
+  stillUnsent: boolean;
+}
+
+// Another attempt count means that another node has leased it since, and may have sent it.
+const updateOrders = statement(`
+  UPDATE orders SET due_at = "dueAt", sent_at = CASE WHEN NOT "stillUnsent" THEN sent_at END
+  FROM json_to_recordset($2) AS new (id uuid, attempts int, "dueAt" timestamptz, "stillUnsent" boolean)
+  WHERE transaction_id = id AND orders.attempts = new.attempts AND transaction_id = ANY (ARRAY (
+    SELECT transaction_id FROM orders WHERE transaction_id = ANY ($1::uuid[]) FOR UPDATE SKIP LOCKED
+  ))`);
+
+export async function postponeOrders(db: Db, orders: Postponement[]): Promise<void> {
+  await updateOrders(
+    db,
+    orders.map(({ id }) => id),
+    JSON.stringify(orders),
+  );
+}
+
+/** Locking them keeps the dispatcher off them until the commit. */
+export const lockUnsentOrders: (db: Db, userId: string) => Promise<TransactionRow[]> = statement(`
+  SELECT transactions.* FROM transactions JOIN orders ON transaction_id = id
+  WHERE user_id = $1 AND status = 'pending' AND orders.sent_at IS NULL
+  ORDER BY transactions.created_at FOR UPDATE OF orders`);

@@ -1,0 +1,34 @@
+import { formatNaira } from '@money-transfer/core/money/naira';
+import { isFailureCode, type OrderNotice } from '@money-transfer/core/partners/orders';
+import type { Admitted, Booking, Outcome } from '../deps';
+import { clearFlags } from '../flags/raise';
+import { findPayer } from './payment-id';
+
+/** A report on an order that we have no payment for: a stranger's, or one that a restore forgot. */
+export async function explainUnknownOrder(
+  { tx, now }: Booking,
+  { partner, wallet, event: { report } }: Admitted<OrderNotice>,
+): Promise<Outcome> {
+  const { id: subject, code, amountKobo } = report;
+  const theirs = `The ${partner} has order ${subject} as "${code}" for ${formatNaira(amountKobo)}`;
+  // With a wallet, the id is that of another partner's order.
+  const payer = wallet ? undefined : await findPayer(tx, subject);
+  if (!payer) {
+    return {
+      contradiction: {
+        kind: 'unknown_order',
+        subject,
+        summary: `${theirs}, and we have no such payment.`,
+      },
+    };
+  }
+  if (isFailureCode(code)) {
+    const resolution = `The ${partner} did not deliver it, so nothing is owed.`;
+    await clearFlags(tx, now, { kinds: ['forgotten_payment'], subjects: [subject] }, resolution);
+    return {};
+  }
+  const summary = `${theirs}. It is a payment by ${payer.phone} whose debit we no longer have.`;
+  return {
+    contradiction: { kind: 'forgotten_payment', subject, summary, userId: payer.id, amountKobo },
+  };
+}
