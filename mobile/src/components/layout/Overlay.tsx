@@ -8,6 +8,9 @@ import { TextScaleLimitContext } from './Pinned';
 /** True beneath the lock. A modal is a window of its own, and would otherwise show above it. */
 export const OverlaysHiddenContext = createContext(false);
 
+/** What hides the app while it is not in front. It cannot reach into a modal, so each draws it too. */
+export const PrivacyCoverContext = createContext<ReactNode>(null);
+
 export interface OverlayProps {
   visible: boolean;
   title: string;
@@ -44,6 +47,7 @@ function OverlayWindow({ title, onClose, place, children }: PlacedProps): ReactE
         <TextScaleLimitContext value={Infinity}>{children}</TextScaleLimitContext>
       </KeyboardAvoidingView>
       <NoticeHost layer={layer} />
+      {use(PrivacyCoverContext)}
     </Modal>
   );
 }

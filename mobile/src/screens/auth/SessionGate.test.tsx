@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Platform, TextInput } from 'react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { AppState, Modal, Platform, TextInput } from 'react-native';
 import { fakeServer, refusal } from '../../../test/fakeServer';
 import { keychain, secureStore } from '../../../test/keychain';
+import { Overlay } from '../../components/layout/Overlay';
 import { leaveForSystemPrompt } from '../../platform/systemPrompt';
 import { queryClient } from '../../services/client/cache';
 import { api } from '../../services/client/client';
@@ -35,14 +36,12 @@ const opened = () => screen.findByLabelText('Narration');
 const locked = () => screen.findByText('Welcome back');
 const dropEveryCall = () => (server = fakeServer({}));
 
-function launch() {
+function launch(app = <TextInput aria-label="Narration" />) {
   useSessionStore.setState(useSessionStore.getInitialState());
   queryClient.clear();
   return render(
     <QueryClientProvider client={queryClient}>
-      <SessionGate>
-        <TextInput aria-label="Narration" />
-      </SessionGate>
+      <SessionGate>{app}</SessionGate>
     </QueryClientProvider>,
   );
 }
@@ -54,8 +53,8 @@ async function enterPin(pin) {
   }
 }
 
-async function launchAndUnlock() {
-  launch();
+async function launchAndUnlock(app) {
+  launch(app);
   await enterPin(PIN);
   await opened();
 }
@@ -120,6 +119,22 @@ describe('the lock', () => {
     await moveTo('active');
     expect(screen.queryByTestId('privacy-cover')).toBeNull();
     expect(isOpen()).toBe(true);
+  });
+
+  test('being inactive covers an open sheet too, which iOS’s own blur lies beneath', async () => {
+    await launchAndUnlock(
+      <Overlay visible title="Withdraw" place="center" onClose={() => {}}>
+        <TextInput aria-label="Narration" />
+      </Overlay>,
+    );
+    const coverInSheet = () =>
+      within(screen.UNSAFE_getByType(Modal)).queryByTestId('privacy-cover');
+    const form = await opened();
+    await moveTo('inactive');
+    expect(coverInSheet()).not.toBeNull();
+    await moveTo('active');
+    expect(coverInSheet()).toBeNull();
+    expect((await opened()) === form).toBe(true);
   });
 
   test.each([

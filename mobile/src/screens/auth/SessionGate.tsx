@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Deferred } from '../../components/layout/Deferred';
-import { OverlaysHiddenContext } from '../../components/layout/Overlay';
+import { OverlaysHiddenContext, PrivacyCoverContext } from '../../components/layout/Overlay';
 import { Wordmark } from '../../components/basics/Wordmark';
 import { useAutoLock } from '../../hooks/auth/useAutoLock';
 import { useIdleLock } from '../../hooks/auth/useIdleLock';
@@ -37,6 +37,12 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
     if (isCovered) Keyboard.dismiss();
   }, [isCovered]);
 
+  const privacyCover = !isInFront && !isLocked && (
+    <View testID="privacy-cover" style={[styles.cover, styles.centred]}>
+      <Wordmark size={40} />
+    </View>
+  );
+
   // A phone reports touches and a browser pointers. Both bubble up here, from sheets too.
   return (
     <View style={styles.fill} onTouchStart={noteTouch} onPointerDown={noteTouch}>
@@ -52,7 +58,9 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
             style={[styles.fill, isCovered && CONCEALED]}
           >
             <OverlaysHiddenContext value={isCovered}>
-              <Deferred>{children}</Deferred>
+              <PrivacyCoverContext value={privacyCover}>
+                <Deferred>{children}</Deferred>
+              </PrivacyCoverContext>
             </OverlaysHiddenContext>
           </View>
           {/* The lock waits out of sight for the server's answer, in case it has a refusal to show. */}
@@ -63,11 +71,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
           )}
         </>
       )}
-      {!isInFront && !isLocked && (
-        <View testID="privacy-cover" style={[styles.cover, styles.centred]}>
-          <Wordmark size={40} />
-        </View>
-      )}
+      {privacyCover}
     </View>
   );
 }
