@@ -38,6 +38,7 @@ const LAYERS = {
     'audit',
     'keys',
     'users',
+    'sign-up-budget',
     'flags',
     'reconciliation',
     'metrics',

@@ -183,6 +183,7 @@ test('a held user’s PIN reset holds up nobody else’s', async () => {
   const users = await twoUsers();
   for (const { phone } of users) {
     const challenge = await ok(auth('recovery', { phone }));
+    await world.idle();
     const code = await world.lastCode(phone);
     const pass = await ok(auth('recovery/verify', { ...challenge, code }));
     const secrets = { password: PASSWORD, signInPin: '4826', transactionPin: '7391' };

@@ -68,6 +68,11 @@ const Proxies = z
     'must be addresses or ranges such as 10.0.0.0/8, with commas between',
   );
 
+const Count = z
+  .string()
+  .regex(/^\d{1,9}$/, 'must be a whole number')
+  .transform(Number);
+
 const LogLevel = z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error');
 
 /** Reads production's settings from the environment, or throws one error that names every fault. */
@@ -109,6 +114,7 @@ export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
     partners: Object.fromEntries(PARTNERS.map(readPartner)) as Settings['partners'],
     logLevel: read('LOG_LEVEL', LogLevel.default('info')),
     trustedProxies: read('TRUSTED_PROXIES', Proxies.optional()),
+    signUpSmsPerHour: read('SIGN_UP_SMS_PER_HOUR', Count.default(5_000)),
     metrics: metricsPort === undefined ? undefined : { host: metricsHost, port: metricsPort },
   };
   if (faults.length > 0) throw new Error(`These settings need fixing:\n${faults.join('\n')}`);

@@ -5,6 +5,7 @@ import type { IdentityDeps } from '../identity/deps';
 import type { MoneyDeps, MoneyFeature } from '../money/deps';
 import { walletHooks } from '../money/wallet/hooks';
 import { requireKeysInUse } from '../operator/keys/usage';
+import { signUpBudgetOf } from '../operator/sign-up-budget';
 import { openDatabase } from '../platform/db/database';
 import { migrate } from '../platform/db/migrate';
 import type { Feature } from '../platform/feature';
@@ -50,6 +51,7 @@ export async function openServices(
   return {
     settings,
     features,
+    signUpBudget: signUpBudgetOf({ db: database.db, clock }, settings.signUpSmsPerHour ?? Infinity),
     wallets: walletHooks({ db: database.db, partners }),
     paymentKinds: features.flatMap(({ paymentKinds = [] }) => paymentKinds),
     eventHandlers: features.flatMap(({ events = [] }) => events),

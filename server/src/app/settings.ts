@@ -17,6 +17,8 @@ export interface Settings extends PartnerSettings {
   logLevel?: LevelWithSilent;
   /** Addresses or ranges of the load balancers whose X-Forwarded-For is believed. */
   trustedProxies?: string[];
+  /** For the whole installation. The demo has no budget, since its SMS cost nothing. */
+  signUpSmsPerHour?: number;
   /** Prometheus metrics have a port of their own, so the public one never shows them. */
   metrics?: { host: string; port: number };
 }

@@ -11,6 +11,14 @@ export interface WalletHooks {
   readOverview(userId: string): Promise<Overview>;
 }
 
+export interface SignUpBudget {
+  /** For the whole installation. */
+  smsPerHour: number;
+  /** Tells the operator that a sign-up was turned away. */
+  onExhausted(): Promise<unknown>;
+}
+
 export interface IdentityDeps extends Platform {
   wallets: WalletHooks;
+  signUpBudget: SignUpBudget;
 }

@@ -3,6 +3,7 @@ import type { Generated, Selectable } from 'kysely';
 import type { Tables } from '../platform/db/tables';
 
 export type SecretKind = 'password' | 'sign_in_pin' | 'transaction_pin';
+export type CodePurpose = 'sign_up' | 'sign_in' | 'recovery';
 
 declare module '../platform/db/tables' {
   interface Tables {
@@ -35,17 +36,25 @@ declare module '../platform/db/tables' {
     smsChallenges: {
       id: string;
       phone: string;
-      purpose: string;
+      purpose: CodePurpose;
+      /** Empty until the gateway has taken the code. */
       codeMac: string;
       sealedContext: string;
+      /** A recovery code that has not been sent. */
+      sealedSms: string | null;
       tries: number;
+      /** The next code may be asked for a minute after this. */
+      requestedAt: Date;
+      /** The code's life runs from this. */
       sentAt: Date;
+      dueAt: Date | null;
       createdAt: Date;
     };
   }
 }
 
 export type UserRow = Selectable<Tables['users']>;
+export type ChallengeRow = Tables['smsChallenges'];
 export type DeviceRow = Selectable<Tables['devices']>;
 
 export const migrations = {
@@ -99,6 +108,12 @@ export const migrations = {
       created_at timestamptz NOT NULL,
       UNIQUE (phone, purpose)
     );`,
+
+  '111-queued-codes': `
+    ALTER TABLE sms_challenges ADD sealed_sms text, ADD due_at timestamptz,
+      ADD requested_at timestamptz NOT NULL DEFAULT now();
+    UPDATE sms_challenges SET requested_at = sent_at;
+    CREATE INDEX sms_challenges_due ON sms_challenges (purpose, due_at) WHERE due_at IS NOT NULL;`,
 
   '146-push-hides-balance':
     'ALTER TABLE devices ADD push_hides_balance boolean NOT NULL DEFAULT false;',

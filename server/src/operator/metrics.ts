@@ -1,10 +1,12 @@
 import Fastify from 'fastify';
 import { sql, type RawBuilder } from 'kysely';
 import { collectDefaultMetrics, Counter, Gauge, Registry } from 'prom-client';
+import { signUpSmsThisHour } from '../identity/auth/sign-up-budget';
+import type { IdentityDeps } from '../identity/deps';
 import type { Api } from '../platform/http/api';
-import type { Deps, Platform } from '../platform/platform';
 
-function buildRegistry({ db, clock, partners }: Deps<'db' | 'clock' | 'partners'>): Registry {
+function buildRegistry(deps: IdentityDeps): Registry {
+  const { db, clock, partners } = deps;
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({ register: registry });
@@ -57,6 +59,17 @@ function buildRegistry({ db, clock, partners }: Deps<'db' | 'clock' | 'partners'
     () => sql`SELECT kind, count(*) FROM flags WHERE resolved_at IS NULL GROUP BY 1`,
   );
 
+  new Gauge({
+    name: 'money_transfer_sign_up_sms',
+    help: 'SMS sent for sign-ups in this clock hour, and their budget.',
+    labelNames: ['figure'],
+    registers,
+    async collect() {
+      this.set({ figure: 'sent' }, await signUpSmsThisHour(deps));
+      this.set({ figure: 'budget' }, deps.signUpBudget.smsPerHour);
+    },
+  });
+
   new Counter({
     name: 'money_transfer_partner_errors_total',
     help: "This node's calls to a partner that got no usable reply.",
@@ -73,7 +86,7 @@ function buildRegistry({ db, clock, partners }: Deps<'db' | 'clock' | 'partners'
 /** Serves /metrics on a port of its own, for as long as the API runs. */
 export async function serveMetrics(
   api: Api,
-  deps: Platform,
+  deps: IdentityDeps,
   address: { host: string; port: number },
 ): Promise<void> {
   const registry = buildRegistry(deps);

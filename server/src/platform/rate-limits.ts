@@ -1,7 +1,7 @@
 // Fixed windows, counted in the database so that all nodes share them.
 import { HOUR_MS } from '@money-transfer/core/common/time';
 import { batched } from './batched';
-import { BUSY } from './db/contention';
+import { BUSY, retryWhileBusy } from './db/contention';
 import { statement } from './db/statement';
 import type { Feature } from './feature';
 import { tooFast } from './http/refusal';
@@ -50,19 +50,51 @@ const countHit = batched<Hit, number, Deps<'db'>>(async ({ db }, hits) => {
   return places.toReversed();
 });
 
-/** Gives a check that counts a request, and throws 429 once its subject has made too many. */
-export function rateLimit({
-  name,
-  max,
-  windowMs,
-}: RateLimit): (deps: LimitDeps, subject: string) => Promise<void> {
-  return async (deps, subject) => {
-    const nowMs = deps.clock.now().getTime();
-    const leftMs = windowMs - (nowMs % windowMs);
-    const hit = { key: `${name}:${subject}`, windowEndsAt: new Date(nowMs + leftMs) };
-    if ((await countHit(deps, hit)) > max) throw tooFast(leftMs);
+const takeBack = statement(
+  'UPDATE rate_windows SET used = used - 1 WHERE key = $1 AND ends_at = $2',
+);
+
+export interface Counted {
+  /** How many more this window allows. Below zero, this request was too many. */
+  left: number;
+  windowLeftMs: number;
+  /** For a request that should cost its subject nothing after all. */
+  undo: () => Promise<unknown>;
+}
+
+export async function countRequest(
+  deps: LimitDeps,
+  { name, max, windowMs }: RateLimit,
+  subject: string,
+): Promise<Counted> {
+  const nowMs = deps.clock.now().getTime();
+  const windowLeftMs = windowMs - (nowMs % windowMs);
+  const hit = { key: `${name}:${subject}`, windowEndsAt: new Date(nowMs + windowLeftMs) };
+  return {
+    left: max - (await countHit(deps, hit)),
+    windowLeftMs,
+    undo: () => retryWhileBusy(() => takeBack(deps.db, hit.key, hit.windowEndsAt)),
   };
 }
+
+/** Gives a check that counts a request, and throws 429 once its subject has made too many. */
+export const rateLimit =
+  (limit: RateLimit) =>
+  async (deps: LimitDeps, subject: string): Promise<Counted> => {
+    const counted = await countRequest(deps, limit, subject);
+    if (counted.left < 0) throw tooFast(counted.windowLeftMs);
+    return counted;
+  };
+
+const selectUsed = statement<{ used: number }>(
+  'SELECT used FROM rate_windows WHERE key = $1 AND ends_at > $2',
+);
+
+export const readCount = async (
+  { db, clock }: LimitDeps,
+  { name }: RateLimit,
+  subject: string,
+): Promise<number> => (await selectUsed(db, `${name}:${subject}`, clock.now()))[0]?.used ?? 0;
 
 const dropEnded = statement(`
   DELETE FROM rate_windows

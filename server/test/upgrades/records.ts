@@ -115,6 +115,7 @@ async function leaveAccountsMidway(world) {
   const { phone, api } = await world.createUser();
   await ok(api.put('/top-ups/reminders', { on: false }));
   const { challengeId } = await ok(world.api.post('/auth/recovery', { phone }));
+  await world.idle();
   const code = await world.lastCode(phone);
   const pass = await ok(world.api.post('/auth/recovery/verify', { challengeId, code }));
   const secrets = { password: PASSWORD, signInPin: '4455', transactionPin: '6677' };

@@ -34,6 +34,7 @@ export const SIGNED_OUT = refusal(401, 'signed_out');
 /** Gives a function that tries a reset, with every secret right unless it is told otherwise. */
 export async function recover({ phone }) {
   const { challengeId } = await ok(world.api.post('/auth/recovery', { phone }));
+  await world.idle();
   const code = await world.lastCode(phone);
   const pass = await ok(world.api.post('/auth/recovery/verify', { challengeId, code }));
   return (forgotten, fields) =>

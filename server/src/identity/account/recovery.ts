@@ -10,18 +10,17 @@ import type {
 import type { Challenge, VerifyRequest } from '@money-transfer/core/people/api/auth';
 import type { Db } from '../../platform/db/database';
 import { refused } from '../../platform/http/refusal';
-import type { Deps, Platform } from '../../platform/platform';
+import type { Deps } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
+import { queueRecoveryCode } from '../auth/recovery-codes';
 import { samePins } from '../auth/set-pins';
 import { findUserByPhone } from '../auth/sign-in';
-import { redeemCode, sendCode } from '../auth/sms-codes';
+import { redeemCode } from '../auth/sms-codes';
 import { readRefreshToken } from '../auth/tokens';
 import { schedulePinReset } from './pin-resets';
 import { replaceSecret, requireSecret, type SecretName } from './secrets';
 
 const PASS_LIFE_MS = 10 * MINUTE_MS;
-const NO_WALLET =
-  'Someone asked to reset a Money Transfer password or PIN, but this number has no wallet. You can ignore this.';
 
 /** In the order checked. The first wrong one ends the request, so it shields the next. */
 const PROOFS: Record<Forgotten, SecretName[]> = {
@@ -51,18 +50,16 @@ async function digestSecrets(db: Db, userId: string): Promise<string> {
   return hash('sha256', JSON.stringify(rows));
 }
 
-export async function startRecovery(deps: Platform, phone: string): Promise<Challenge> {
+export async function startRecovery(
+  deps: Deps<'db' | 'keys' | 'clock' | 'wakeUps'>,
+  phone: string,
+): Promise<Challenge> {
   const user = await findUserByPhone(deps.db, phone);
-  return sendCode(deps, {
-    phone,
-    purpose: 'recovery',
-    context: user?.id,
-    textInstead: user ? undefined : NO_WALLET,
-  });
+  return queueRecoveryCode(deps, { phone, purpose: 'recovery', context: user?.id });
 }
 
 export async function verifyRecoveryCode(
-  deps: Platform,
+  deps: Deps<'db' | 'keys' | 'clock'>,
   answer: VerifyRequest,
 ): Promise<RecoveryPass> {
   const { context: userId } = await redeemCode<string>(deps, ['recovery'], answer);
@@ -103,7 +100,7 @@ async function ownDeviceId(
 }
 
 export async function resetForgotten(
-  deps: Platform,
+  deps: Deps<'db' | 'keys' | 'clock'>,
   request: RecoveryRequest,
 ): Promise<PendingReset> {
   const { forgotten } = request;

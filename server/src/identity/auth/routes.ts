@@ -4,8 +4,7 @@ import type { IdentityDeps } from '../deps';
 import { touchedAt } from './activity';
 import { changeDevice, SIGNED_OUT, updateDevice, withDevice } from './devices';
 import { setOrConfirmPins } from './set-pins';
-import { signIn, signUp, verifyCode } from './sign-in';
-import { resendCode } from './sms-codes';
+import { resendCode, signIn, signUp, verifyCode } from './sign-in';
 import { enrolBiometrics, refresh, unlockWithBiometrics, unlockWithPin } from './unlock';
 
 export function signInRoutes(api: Api, deps: IdentityDeps): void {

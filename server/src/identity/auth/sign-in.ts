@@ -10,15 +10,17 @@ import type {
 import { transact } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
 import { transactInTurn } from '../../platform/db/in-turn';
-import { refused } from '../../platform/http/refusal';
+import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
-import { rateLimit } from '../../platform/rate-limits';
+import { rateLimit, type Counted } from '../../platform/rate-limits';
 import type { IdentityDeps } from '../deps';
 import type { UserRow } from '../tables';
 import { checkCredential, LOCKOUTS, storeCredential } from './credentials';
 import { hasPins, SIGNED_OUT } from './devices';
 import { hashSecret } from './hashing';
-import { redeemCode, sendCode } from './sms-codes';
+import { queueRecoveryCode } from './recovery-codes';
+import { sendCode, type CodeDeps } from './send-codes';
+import { findResendable, redeemCode, type CodeRequest } from './sms-codes';
 import { refreshTokenFor } from './tokens';
 
 type PendingSignUp = Omit<SignUpRequest, 'password'> & { passwordHash: string };
@@ -39,26 +41,40 @@ export const findUserByPhone = (db: Db, phone: string): Promise<UserRow | undefi
     .where('status', '<>', 'closed')
     .executeTakeFirst();
 
+/** An attempt that fails through our outage does not count against the number. */
+async function sendFirstCode(
+  deps: CodeDeps,
+  attempt: Counted,
+  request: CodeRequest,
+): Promise<Challenge> {
+  try {
+    return await sendCode(deps, request);
+  } catch (error) {
+    if (error instanceof Refusal && error.status === 503) await attempt.undo();
+    throw error;
+  }
+}
+
 export async function signUp(
-  deps: IdentityDeps,
+  deps: CodeDeps,
   { password, ...profile }: SignUpRequest,
 ): Promise<Challenge> {
   const { phone } = profile;
-  await limitTries(deps, `sign_up:${phone}`);
+  const attempt = await limitTries(deps, `sign_up:${phone}`);
   const passwordHash = await hashSecret(deps.keys, 'password', password);
   const textInstead = (await findUserByPhone(deps.db, phone))
     ? 'This number already has a Money Transfer wallet. Sign in to use it. If you did not just try to sign up, ignore this.'
     : undefined;
   const context: PendingSignUp = { ...profile, passwordHash };
-  return sendCode(deps, { phone, purpose: 'sign_up', context, textInstead });
+  return sendFirstCode(deps, attempt, { phone, purpose: 'sign_up', context, textInstead });
 }
 
 export async function signIn(
-  deps: IdentityDeps,
+  deps: CodeDeps,
   { phone, password, deviceToken = '' }: SignInRequest,
 ): Promise<Challenge> {
   const { db, keys } = deps;
-  await limitTries(deps, `sign_in:${phone}`);
+  const attempt = await limitTries(deps, `sign_in:${phone}`);
   const user = await findUserByPhone(db, phone);
 
   if (user) {
@@ -68,7 +84,7 @@ export async function signIn(
         userId: user.id,
         deviceId: keys.verify('device', deviceToken)?.[0],
       };
-      return sendCode(deps, { phone, purpose: 'sign_in', context });
+      return sendFirstCode(deps, attempt, { phone, purpose: 'sign_in', context });
     }
   } else {
     // Takes as long as a real check, so timing does not show who is registered either.
@@ -80,6 +96,15 @@ export async function signIn(
     `The phone number or password is not right. After ${attempts} wrong tries, wait ${lockMs / MINUTE_MS} minutes.`,
     { field: 'password' },
   );
+}
+
+export async function resendCode(
+  deps: CodeDeps & Deps<'wakeUps'>,
+  challengeId: string,
+): Promise<Challenge> {
+  const { request, challenge } = await findResendable(deps, challengeId);
+  const send = request.purpose === 'recovery' ? queueRecoveryCode : sendCode;
+  return send(deps, request, challenge);
 }
 
 async function register(

@@ -1,22 +1,17 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import { after, HOUR_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
+// An SMS code's challenge: what it is for, and the guesses at it.
+import { after, MINUTE_MS } from '@money-transfer/core/common/time';
 import { countOf } from '@money-transfer/core/common/words';
-import { SMS_CODE_LENGTH, SMS_RESEND_SECONDS } from '@money-transfer/core/money/limits';
 import type { Challenge } from '@money-transfer/core/people/api/auth';
-import { partnerUnavailable, refused, tooFast, type Refusal } from '../../platform/http/refusal';
-import { sendSms } from '../../platform/partners/sms';
-import type { Deps, Platform } from '../../platform/platform';
-import { rateLimit } from '../../platform/rate-limits';
+import { refused, type Refusal } from '../../platform/http/refusal';
+import type { Keyring } from '../../platform/keyring';
+import type { Deps } from '../../platform/platform';
+import type { ChallengeRow, CodePurpose } from '../tables';
 import { guessCounter } from './guesses';
 
 const CODE_LIFE_MS = 5 * MINUTE_MS;
 const CODE_TRIES = 5;
-const RESEND_MS = SMS_RESEND_SECONDS * SECOND_MS;
 /** After this, resending stops and the user starts again from the password. */
 const CHALLENGE_LIFE_MS = 30 * MINUTE_MS;
-
-const PURPOSE_WORDS = { sign_up: 'sign-up', sign_in: 'sign-in', recovery: 'reset' };
-export type CodePurpose = keyof typeof PURPOSE_WORDS;
 
 export interface CodeRequest<Context = unknown> {
   phone: string;
@@ -27,7 +22,19 @@ export interface CodeRequest<Context = unknown> {
   textInstead?: string;
 }
 
-const limitCodes = rateLimit({ name: 'sms-codes', max: 10, windowMs: HOUR_MS });
+/** Resending keeps the challenge's id, so a reply lost on the way strands nobody. */
+export type StartedChallenge = Pick<ChallengeRow, 'id' | 'createdAt'>;
+
+export const codeMacOf = (keys: Keyring, challengeId: string, code: string): string =>
+  keys.mac(`code:${challengeId}`, code);
+
+export const sealRequest = (keys: Keyring, challengeId: string, request: CodeRequest): string =>
+  keys.seal(`challenge:${challengeId}`, request);
+
+export const openRequest = <Context>(
+  keys: Keyring,
+  { id, sealedContext }: Pick<ChallengeRow, 'id' | 'sealedContext'>,
+): CodeRequest<Context> | undefined => keys.open(`challenge:${id}`, sealedContext);
 
 const countGuess = guessCounter({
   table: 'sms_challenges',
@@ -39,71 +46,19 @@ const countGuess = guessCounter({
 const expired = (): Refusal =>
   refused('code_expired', 'That code no longer works. Ask for a new one.', { field: 'code' });
 
-/** Resending keeps the challenge's id, so a reply lost on the way strands nobody. */
-async function issue(
-  deps: Platform,
-  request: CodeRequest,
-  { id, createdAt }: { id: string; createdAt: Date },
-): Promise<Challenge> {
-  const { db, keys, clock } = deps;
-  const { phone, purpose, textInstead } = request;
-  const now = clock.now();
-  const code = String(randomInt(10 ** SMS_CODE_LENGTH)).padStart(SMS_CODE_LENGTH, '0');
-  const same = db
-    .selectFrom('smsChallenges')
-    .where('phone', '=', phone)
-    .where('purpose', '=', purpose);
-
-  const last = await same.select('sentAt').executeTakeFirst();
-  const waitMs = last ? last.sentAt.getTime() + RESEND_MS - now.getTime() : 0;
-  if (waitMs > 0) throw tooFast(waitMs, 'We have just sent a code.');
-  await limitCodes(deps, `${purpose}:${phone}`);
-
-  const row = {
-    id,
-    codeMac: keys.mac(`code:${id}`, textInstead ?? code),
-    sealedContext: keys.seal(`challenge:${id}`, request),
-    tries: 0,
-    sentAt: now,
-    createdAt,
-  };
-  const stored = await db
-    .insertInto('smsChallenges')
-    .values({ ...row, phone, purpose })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['phone', 'purpose'])
-        .doUpdateSet(row)
-        .where('smsChallenges.sentAt', '<=', after(now, -RESEND_MS)),
-    )
-    .returning('id')
-    .executeTakeFirst();
-  if (!stored) throw tooFast(RESEND_MS, 'We have just sent a code.');
-
-  const text = `${code} is your Money Transfer ${PURPOSE_WORDS[purpose]} code. It lasts 5 minutes. We will never ask you for it.`;
-  if (await sendSms(deps.partners, { id: randomUUID(), phone, text: textInstead ?? text })) {
-    return { challengeId: id };
-  }
-  // Our outage should not make the user wait out the minute.
-  const sentAt = after(now, -RESEND_MS);
-  await db.updateTable('smsChallenges').set({ sentAt }).where('id', '=', id).execute();
-  throw partnerUnavailable('We could not send the code. Try again in a moment.');
-}
-
-export const sendCode = (deps: Platform, request: CodeRequest): Promise<Challenge> =>
-  issue(deps, request, { id: randomUUID(), createdAt: deps.clock.now() });
-
-export async function resendCode(deps: Platform, challengeId: string): Promise<Challenge> {
-  const row = await deps.db
+export async function findResendable(
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
+  challengeId: string,
+): Promise<{ request: CodeRequest; challenge: StartedChallenge }> {
+  const challenge = await db
     .selectFrom('smsChallenges')
     .select(['id', 'sealedContext', 'createdAt'])
     .where('id', '=', challengeId)
-    .where('createdAt', '>', after(deps.clock.now(), -CHALLENGE_LIFE_MS))
+    .where('createdAt', '>', after(clock.now(), -CHALLENGE_LIFE_MS))
     .executeTakeFirst();
-  const request = row && deps.keys.open<CodeRequest>(`challenge:${row.id}`, row.sealedContext);
-  if (!row || !request)
-    throw refused('challenge_expired', 'That took too long. Please start again.');
-  return issue(deps, request, row);
+  const request = challenge && openRequest(keys, challenge);
+  if (!request) throw refused('challenge_expired', 'That took too long. Please start again.');
+  return { request, challenge };
 }
 
 /** Uses up the code, and gives back the request that it was sent for. */
@@ -114,7 +69,7 @@ export async function redeemCode<Context>(
 ): Promise<CodeRequest<Context>> {
   const row = await db
     .selectFrom('smsChallenges')
-    .select(['codeMac', 'sealedContext'])
+    .select(['id', 'codeMac', 'sealedContext'])
     .where('id', '=', challengeId)
     .where('purpose', 'in', purposes)
     .where('sentAt', '>', after(clock.now(), -CODE_LIFE_MS))
@@ -135,12 +90,12 @@ export async function redeemCode<Context>(
     .deleteFrom('smsChallenges')
     .where('id', '=', challengeId)
     .executeTakeFirst();
-  const request = keys.open<CodeRequest<Context>>(`challenge:${challengeId}`, row.sealedContext);
+  const request = openRequest<Context>(keys, row);
   if (!used.numDeletedRows || !request) throw expired();
   return request;
 }
 
 export async function dropOldChallenges({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
   const cutOff = after(clock.now(), -CHALLENGE_LIFE_MS);
-  await db.deleteFrom('smsChallenges').where('sentAt', '<', cutOff).execute();
+  await db.deleteFrom('smsChallenges').where('requestedAt', '<', cutOff).execute();
 }

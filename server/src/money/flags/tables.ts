@@ -17,6 +17,7 @@ export type FlagKind =
   | 'closure_overdue'
   | 'unmatched_swap'
   | 'swap_overdue'
+  | 'sms_budget_exhausted'
   | 'statement_difference';
 
 declare module '../../platform/db/tables' {
