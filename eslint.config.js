@@ -72,10 +72,6 @@ export default defineConfig(
     rules: { 'server/imports-point-down': 'error', 'server/only-owners-write': 'error' },
   },
   {
-    files: ['server/src/{money,operator/flags}/**'],
-    rules: { 'server/only-owners-write': 'off' },
-  },
-  {
     // The types allow these and the browser tests pass with them, but they crash a phone.
     files: ['{mobile,core}/src/**/*.{ts,tsx}'],
     ignores: [...TESTS, '**/*.web.*'],
