@@ -18,7 +18,7 @@ function onlyWorkspaces(own, ...allowed) {
 const APP = [
   onlyWorkspaces('mobile', 'core'),
   {
-    regex: '^(zod|@money-transfer/core/([\\w-]+/(api|routes)|partners|routes))(/|$)',
+    regex: '^(zod|@money-transfer/core/([\\w-]+/(api|routes|idempotency)|partners|routes))(/|$)',
     allowTypeImports: true,
     message: 'Import only types from the schemas, so that zod stays out of the app.',
   },

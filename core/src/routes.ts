@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { ALERT_ROUTES } from './alerts/routes';
 import { BILL_ROUTES } from './bills/routes';
 import { CARD_ROUTES } from './cards/routes';
+import { OutcomeRequest, RequestOutcome } from './common/idempotency';
 import type { Access, RouteTable } from './common/route';
 import { MONEY_ROUTES } from './money/routes';
 import { ACCOUNT_ROUTES, AUTH_ROUTES } from './people/routes';
@@ -16,6 +17,14 @@ export const ROUTES = {
     access: 'public',
     summary: 'Check that the node and its database are up',
     reply: z.object({ status: z.literal('ok') }),
+  },
+  'POST /requests/outcome': {
+    access: 'public',
+    summary: 'Find out what became of a request whose reply was lost',
+    description: 'A request that has not arrived by now is cancelled, so the answer is final.',
+    body: OutcomeRequest,
+    reply: RequestOutcome,
+    keyless: true,
   },
   ...AUTH_ROUTES,
   ...ACCOUNT_ROUTES,
@@ -32,9 +41,12 @@ export const ROUTES = {
 export type Routes = typeof ROUTES;
 export type RouteName = keyof Routes;
 
-export type RouteFor<Caller extends Access> = {
-  [Name in RouteName]: Routes[Name]['access'] extends Caller ? Name : never;
+type RouteWith<Traits> = {
+  [Name in RouteName]: Routes[Name] extends Traits ? Name : never;
 }[RouteName];
+
+export type RouteFor<Caller extends Access> = RouteWith<{ access: Caller }>;
+export type KeylessRoute = RouteWith<{ keyless: true }>;
 
 type Part = 'params' | 'query' | 'body';
 

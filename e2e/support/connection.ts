@@ -46,3 +46,33 @@ export async function weakenSignal(page: Page): Promise<void> {
 
 export const spinners = (page: Page): Locator =>
   page.getByRole('progressbar').filter({ visible: true });
+
+/** Loses every reply of a route, such as `POST /cards/:id/freeze`. Gives the count so far. */
+export async function loseReplies(page: Page, name: string): Promise<() => number> {
+  const [method, path = ''] = name.split(' ');
+  const pattern = new RegExp(`^${path.replace(/:\w+/g, '[^/]+')}$`);
+  let lostCount = 0;
+  await page.route(
+    ({ pathname }) => pattern.test(pathname),
+    async (route) => {
+      if (route.request().method() !== method) return route.fallback();
+      await route.fetch();
+      lostCount += 1;
+      await route.abort('connectionreset');
+    },
+  );
+  return () => lostCount;
+}
+
+/** The next call to `path` arrives, and from then on the server cannot be reached. */
+export async function cutOffDuring(page: Page, path: string): Promise<void> {
+  await page.route(
+    `**${path}`,
+    async (route) => {
+      await route.fetch();
+      await cutOffServer(page);
+      await route.abort('connectionreset');
+    },
+    { times: 1 },
+  );
+}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ICON_FONT } from './components/basics/Icon';
+import { LateOutcomes } from './components/feedback/LateOutcomes';
 import { NoticeHost } from './components/feedback/NoticeHost';
 import { SignedIn } from './navigation/SignedIn';
 import { SessionGate } from './screens/auth/SessionGate';
@@ -37,6 +38,7 @@ function Window(): ReactElement {
               <SignedIn />
             </SessionGate>
             <UnlockedNotices />
+            <LateOutcomes />
           </View>
         </QueryClientProvider>
       )}

@@ -18,6 +18,7 @@ export function fakeServer(routes) {
       route,
       body: config.data && JSON.parse(config.data),
       token: config.headers.Authorization?.replace('Bearer ', ''),
+      key: config.headers['Idempotency-Key'],
     };
     calls.push(call);
     const reply = await routes[route]?.(call);

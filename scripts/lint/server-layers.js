@@ -17,6 +17,7 @@ const LAYERS = {
     'jobs',
     'feature',
     'rate-limits',
+    'idempotency',
   ],
   outbox: [],
   identity: ['tables', 'deps', 'auth', 'account'],

@@ -36,6 +36,7 @@ export const ALERT_ROUTES = {
     summary: 'Mark an alert read',
     params: IdParams,
     reply: Unread,
+    keyless: true,
   },
   'POST /alerts/read': {
     access: 'unlocked',
@@ -48,6 +49,7 @@ export const ALERT_ROUTES = {
     summary: 'Hold a message or reference against the ledger',
     body: CheckRequest,
     reply: CheckResult,
+    keyless: true,
   },
   'POST /alerts/test': {
     access: 'unlocked',
@@ -70,11 +72,13 @@ export const ALERT_ROUTES = {
     summary: 'Have alerts pushed to this device',
     body: PushTokenRequest,
     reply: Done,
+    keyless: true,
   },
   'DELETE /devices/current/push-token': {
     access: 'unlocked',
     summary: 'Stop pushing to this device',
     reply: Done,
+    keyless: true,
   },
   'GET /alerts/feed': {
     access: 'feed',
@@ -91,5 +95,6 @@ export const ALERT_ROUTES = {
     description: FEED_CREDENTIAL,
     body: Acknowledgement,
     reply: Done,
+    keyless: true,
   },
 } satisfies RouteTable;

@@ -91,6 +91,7 @@ export const CARD_ROUTES = {
     params: IdParams,
     body: PinRequest,
     reply: CardSecrets,
+    keyless: true,
   },
   'POST /cards/:id/withdraw': {
     access: 'unlocked',

@@ -19,6 +19,11 @@ export interface Route {
   reply: z.ZodType;
   /** The reply is a stream of server-sent events, and `reply` describes each. */
   stream?: true;
+  /**
+   * Takes no `Idempotency-Key`, so its reply is never stored. For a route other than GET that is
+   * harmless to repeat, has its own reference, or answers with card details or a voucher.
+   */
+  keyless?: true;
 }
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

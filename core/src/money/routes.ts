@@ -40,11 +40,13 @@ export const MONEY_ROUTES = {
     summary: 'Pay. Answers as soon as the debit is committed',
     body: PaymentRequest,
     reply: Transaction,
+    keyless: true,
   },
   'POST /payments/batch': {
     access: 'unlocked',
     summary: 'Buy up to ten top-ups under one PIN',
     body: BatchRequest,
     reply: pageOf(Transaction),
+    keyless: true,
   },
 } satisfies RouteTable;

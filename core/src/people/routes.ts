@@ -62,30 +62,35 @@ export const AUTH_ROUTES = {
     summary: 'Unlock with the sign-in PIN',
     body: PinUnlockRequest,
     reply: Unlocked,
+    keyless: true,
   },
   'POST /auth/unlock/biometric': {
     access: 'public',
     summary: "Unlock with the device's secret",
     body: BiometricUnlockRequest,
     reply: Unlocked,
+    keyless: true,
   },
   'POST /auth/refresh': {
     access: 'public',
     summary: 'Renew the tokens of an unlocked device',
     body: SessionRequest,
     reply: Tokens,
+    keyless: true,
   },
   'POST /auth/lock': {
     access: 'public',
     summary: 'Lock the device',
     body: SessionRequest,
     reply: Done,
+    keyless: true,
   },
   'POST /auth/signout': {
     access: 'public',
     summary: 'Sign the device out',
     body: SessionRequest,
     reply: Done,
+    keyless: true,
   },
   'PUT /devices/current/biometrics': {
     access: 'unlocked',
@@ -147,6 +152,7 @@ export const ACCOUNT_ROUTES = {
     summary: 'The reset of both PINs that is waiting',
     body: SessionRequest,
     reply: PendingReset,
+    keyless: true,
   },
   'POST /auth/recovery/cancel': {
     access: 'public',

@@ -30,6 +30,7 @@ export const TOP_UP_ROUTES = {
     summary: "Lines at today's prices",
     body: QuoteRequest,
     reply: pageOf(TopUp),
+    keyless: true,
   },
   'GET /top-ups/health': {
     access: 'unlocked',

@@ -9,6 +9,7 @@ import { payments } from '../money/payments/feature';
 import { wallet } from '../money/wallet/feature';
 import { operations } from '../operator/feature';
 import { support } from '../operator/support/feature';
+import { idempotency } from '../platform/idempotency';
 import { migrations as scheduleMigrations } from '../platform/jobs/scheduled';
 import { rateLimits } from '../platform/rate-limits';
 import { bills } from '../products/bills/feature';
@@ -22,6 +23,7 @@ import { vacuumEmbedded } from './vacuum';
 export const FEATURES: AppFeature[] = [
   { migrations: scheduleMigrations, jobs: [vacuumEmbedded] },
   rateLimits,
+  idempotency,
   notices,
   auth,
   ledger,

@@ -6,6 +6,7 @@ import { Button } from '../basics/Button';
 import { Overlay } from '../layout/Overlay';
 import { Stack } from '../layout/Stack';
 import { Text } from '../basics/Text';
+import { OverdueNote } from './OverdueNote';
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -44,6 +45,7 @@ export function ConfirmDialog({
             <Text colour="muted">{message}</Text>
           </Stack>
           {children}
+          <OverdueNote />
           <Stack gap="xs">
             <Button
               label={confirmLabel}

@@ -5,10 +5,13 @@ import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../basics/Icon';
 import { Stack } from '../layout/Stack';
 import { Text } from '../basics/Text';
+import { useOverdueMessage } from './OverdueNote';
 
 export function OfflineBanner(): ReactElement | null {
   const { fill, ink } = useTheme().tones.waiting;
-  if (useOnline()) return null;
+  const online = useOnline();
+  const overdue = useOverdueMessage();
+  if (online && !overdue) return null;
   return (
     <Stack
       row
@@ -16,9 +19,11 @@ export function OfflineBanner(): ReactElement | null {
       role="alert"
       style={{ backgroundColor: fill, paddingHorizontal: GUTTER, paddingVertical: SPACE.sm }}
     >
-      <Icon name="wifi-off" size={16} ink={ink} />
+      <Icon name={online ? 'clock' : 'wifi-off'} size={16} ink={ink} />
       <Text variant="caption" weight={500} style={{ color: ink, flex: 1 }}>
-        You are offline. Payments need a connection.
+        {[!online && 'You are offline.', overdue ?? 'Payments need a connection.']
+          .filter(Boolean)
+          .join(' ')}
       </Text>
     </Stack>
   );

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { Tone } from '../../theme/palette';
+import type { RequestFailure } from '../../services/client/failure';
 
 export interface Notice {
   tone: Tone;
@@ -47,3 +48,9 @@ export const notify = {
   warning: notifier('waiting'),
   error: notifier('negative'),
 };
+
+/** A change's `onError`. `title` says that it failed, which only a refusal proves. */
+export const failureNotice =
+  (title: string) =>
+  ({ unanswered, message }: RequestFailure): void =>
+    unanswered ? notify.warning('Not confirmed', message) : notify.error(title, message);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { RequestFailure } from '../../services/client/failure';
 import { ConfirmDialog } from '../feedback/ConfirmDialog';
 import { IconButton } from '../basics/IconButton';
-import { notify } from '../feedback/notices';
+import { failureNotice } from '../feedback/notices';
 
 /** A `ListRow`'s action. */
 export function RemoveButton({
@@ -43,7 +43,7 @@ export function RemovalDialog({
   const remove = (): void =>
     removal.mutate(id, {
       onSuccess: onRemoved,
-      onError: ({ message }) => notify.error('Not removed', message),
+      onError: failureNotice('Not removed'),
     });
   return (
     <ConfirmDialog

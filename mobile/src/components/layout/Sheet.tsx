@@ -11,6 +11,7 @@ import { Overlay, type OverlayProps } from './Overlay';
 import { Pinned } from './Pinned';
 import { Text } from '../basics/Text';
 import { useMustRead } from './useMustRead';
+import { OverdueNote } from '../feedback/OverdueNote';
 
 interface SheetProps extends OverlayProps {
   /** Pinned above the content: what the footer will act on. */
@@ -69,7 +70,10 @@ function SheetBody(props: SheetProps): ReactElement {
             <View ref={words} onLayout={check} style={styles.warnings}>
               {warnings}
             </View>
-            <View style={styles.content}>{children}</View>
+            <View style={styles.content}>
+              <OverdueNote />
+              {children}
+            </View>
           </FormScroll>
         </View>
       ) : (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { RequestFailure } from '../../services/client/failure';
+import { RequestFailure, wasNotJudged } from '../../services/client/failure';
 
 export interface PinPrompt<Name extends string> {
   name: Name;
@@ -45,7 +45,7 @@ export function usePinSequence<Name extends string>(
       await submit(named as Record<Name, string>);
     } catch (failure) {
       if (!(failure instanceof RequestFailure)) throw failure;
-      if (failure.unanswered) return moveTo({ pins, firstEntry, error: failure.message });
+      if (wasNotJudged(failure)) return moveTo({ pins, firstEntry, error: failure.message });
       const atFault = prompts.findIndex(({ name }) => name === failure.problem.field);
       moveTo({ pins: answers.slice(0, Math.max(atFault, 0)), error: failure.message });
     }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { ListRow } from '../../components/layout/ListRow';
-import { notify } from '../../components/feedback/notices';
+import { failureNotice } from '../../components/feedback/notices';
 import { Page } from '../../components/layout/Page';
 import { Panel } from '../../components/layout/Panel';
 import { Pill } from '../../components/basics/Pill';
@@ -21,7 +21,7 @@ export function AlertPreferences(): ReactElement {
   const { query, save } = useAlertSettings();
   const hiding = useMutation({
     mutationFn: (hideAmounts: boolean) => save({ hideAmounts }),
-    onError: ({ message }) => notify.error('Not saved', message),
+    onError: failureNotice('Not saved'),
   });
 
   return (

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { FilterChips } from '../../components/forms/FilterChips';
 import { IconButton } from '../../components/basics/IconButton';
-import { notify } from '../../components/feedback/notices';
+import { failureNotice } from '../../components/feedback/notices';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
@@ -32,7 +32,7 @@ function UnreadLine(): ReactElement | null {
   const newest = useInbox().data?.[0];
   const { mutate, isPending } = useMutation({
     mutationFn: markAllRead,
-    onError: ({ message }) => notify.error('Not marked as read', message),
+    onError: failureNotice('Not marked as read'),
   });
   if (unreadCount === 0 || !newest) return null;
   return (

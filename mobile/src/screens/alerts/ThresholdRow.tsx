@@ -70,7 +70,7 @@ export function ThresholdRow({
       <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)} footer={buttons}>
         <Text colour="muted">{explanation}</Text>
         <AmountField control={form.control} name="amount" onSubmitEditing={() => void submit()} />
-        {error && <Callout tone="negative" title="Not saved" message={error.message} />}
+        {error && <Callout tone="negative" message={error.message} />}
       </Sheet>
     </>
   );

@@ -7,6 +7,7 @@ import { FieldMessage } from '../../components/forms/FieldMessage';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
 import { useCodeResend } from '../../hooks/auth/useCodeResend';
+import { wasNotJudged } from '../../services/client/failure';
 import { Intro } from './Intro';
 
 interface CodeStepProps {
@@ -24,7 +25,7 @@ export function CodeStep({ challengeId, message, onSubmit, onBack }: CodeStepPro
   const { mutate, isPending, error } = useMutation({
     mutationFn: (typed: string) => onSubmit({ challengeId: renewal.challengeId, code: typed }),
     // A code that never reached the server stays, for another try.
-    onError: ({ unanswered }) => unanswered || setCode(''),
+    onError: (failure) => wasNotJudged(failure) || setCode(''),
   });
 
   return (
@@ -37,7 +38,7 @@ export function CodeStep({ challengeId, message, onSubmit, onBack }: CodeStepPro
         onComplete={(typed) => mutate(typed)}
         error={error?.message}
       />
-      {(isPending || error?.unanswered) && (
+      {(isPending || (error && wasNotJudged(error))) && (
         <Button
           label={isPending ? 'Checking' : 'Try again'}
           busy={isPending}

@@ -6,6 +6,7 @@ import { Callout } from '../../components/feedback/Callout';
 import { FormField } from '../../components/forms/FormField';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
+import { useIfFocused } from '../../hooks/common/useIfFocused';
 import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
 import { useFormRequest } from '../../hooks/common/useFormRequest';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
@@ -18,12 +19,13 @@ import type { SignedOutProps } from './routes';
 import { SubmitBar } from './SubmitBar';
 
 export function SignIn({ navigation }: SignedOutProps<'SignIn'>): ReactElement {
+  const ifFocused = useIfFocused();
   const notice = useSessionStore((session) => session.notice);
   const form = useReaderForm({ phone: readPhone, password: readPassword });
   const requestCode = useCodeRequest(requestSignIn);
   const request = useFormRequest(form, async (details) => {
     const { challengeId } = await requestCode(details);
-    navigation.navigate('VerifyCode', { phone: details.phone, challengeId });
+    ifFocused(() => navigation.navigate('VerifyCode', { phone: details.phone, challengeId }));
   });
 
   return (

@@ -10,6 +10,7 @@ import { FormField } from '../../components/forms/FormField';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
 import type { TextFieldProps } from '../../components/forms/TextField';
+import { useIfFocused } from '../../hooks/common/useIfFocused';
 import { useCodeRequest } from '../../hooks/auth/useCodeRequest';
 import { useFormRequest } from '../../hooks/common/useFormRequest';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
@@ -31,11 +32,12 @@ const READERS = {
 const NAME_FIELD = { autoCapitalize: 'words', autoCorrect: false } as const;
 
 export function SignUp({ navigation }: SignedOutProps<'SignUp'>): ReactElement {
+  const ifFocused = useIfFocused();
   const form = useReaderForm(READERS);
   const requestCode = useCodeRequest(requestSignUp);
   const request = useFormRequest(form, async (details) => {
     const { challengeId } = await requestCode(details);
-    navigation.navigate('VerifyCode', { phone: details.phone, challengeId });
+    ifFocused(() => navigation.navigate('VerifyCode', { phone: details.phone, challengeId }));
   });
   const { control } = form;
   const leadsTo = (next: keyof typeof READERS): Partial<TextFieldProps> => ({

@@ -2,13 +2,13 @@ import type { Swap } from '@money-transfer/core/swaps/api';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
 import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
-import { notify } from '../../components/feedback/notices';
+import { failureNotice } from '../../components/feedback/notices';
 import { useOnline } from '../../hooks/common/useOnline';
 import { useSwapChange } from '../../hooks/bills/useSwaps';
 import { goTo, goToTab } from '../../navigation/routes';
 import { cancelSwap, markSwapSent } from '../../services/bills/swaps';
 
-const onError = ({ message }: Error): void => notify.error('That did not go through', message);
+const onError = failureNotice('That did not go through');
 
 export function SwapActions({ swap: { id, status, transactionId } }: { swap: Swap }): ReactElement {
   const online = useOnline();

@@ -6,6 +6,7 @@ import { AmountField } from '../../components/money/AmountField';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
+import { useIfFocused } from '../../hooks/common/useIfFocused';
 import { showChanged } from '../../hooks/cards/useCards';
 import { useFormRequest } from '../../hooks/common/useFormRequest';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
@@ -26,6 +27,7 @@ const READERS = {
 const limitText = (limitKobo: number | null): string => (limitKobo ? amountText(limitKobo) : '');
 
 export function CardLimits({ card }: CardProps): ReactElement {
+  const ifFocused = useIfFocused();
   const { controls } = card;
   const form = useReaderForm(READERS, {
     purchaseLimitKobo: limitText(controls.purchaseLimitKobo),
@@ -33,7 +35,7 @@ export function CardLimits({ card }: CardProps): ReactElement {
     monthlyLimitKobo: limitText(controls.monthlyLimitKobo),
   });
   const saving = useFormRequest(form, (limits) =>
-    showChanged(changeCard(card.id, limits)).then(leaveScreen),
+    showChanged(changeCard(card.id, limits)).then(() => ifFocused(leaveScreen)),
   );
   const field = { control: form.control, placeholder: 'No limit' };
 

@@ -5,6 +5,7 @@ import { FormField } from '../../components/forms/FormField';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
 import { useBalanceFigure } from '../../hooks/home/useHiddenBalance';
+import { useIfFocused } from '../../hooks/common/useIfFocused';
 import { showChanged } from '../../hooks/cards/useCards';
 import { useFormRequest } from '../../hooks/common/useFormRequest';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
@@ -19,11 +20,12 @@ const READERS = { name: readCardName };
 
 export function CardLook({ card }: CardProps): ReactElement {
   const figure = useBalanceFigure();
+  const ifFocused = useIfFocused();
   const [colour, setColour] = useState(card.colour);
   const form = useReaderForm(READERS, { name: card.name });
   const typedName = useWatch({ control: form.control, name: 'name' });
   const saving = useFormRequest(form, ({ name }) =>
-    showChanged(changeCard(card.id, { name, colour })).then(leaveScreen),
+    showChanged(changeCard(card.id, { name, colour })).then(() => ifFocused(leaveScreen)),
   );
 
   return (

@@ -14,6 +14,7 @@ import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
 import { TransactionPinSheet } from '../../components/money/TransactionPinSheet';
 import { useBalanceFigure, useIsBalanceHidden } from '../../hooks/home/useHiddenBalance';
+import { useIfFocused } from '../../hooks/common/useIfFocused';
 import { showChanged, useCardPart } from '../../hooks/cards/useCards';
 import { useOnline } from '../../hooks/common/useOnline';
 import { actOnCard } from '../../services/cards/cards';
@@ -22,6 +23,7 @@ import { priceOf } from './Subscriptions';
 import type { CardProps } from './WithCard';
 
 export function CardTermination({ card }: CardProps): ReactElement {
+  const ifFocused = useIfFocused();
   const online = useOnline();
   const subscriptions = useCardPart(card.id, 'subscriptions');
   const [asking, setAsking] = useState(false);
@@ -80,7 +82,9 @@ export function CardTermination({ card }: CardProps): ReactElement {
         title="Terminate for good"
         message={`${hidden ? 'All the money on it' : returning} returns to your wallet.`}
         onSubmit={(pin) =>
-          showChanged(actOnCard(card.id, 'terminate', pin)).then(() => returnToCard(card.id))
+          showChanged(actOnCard(card.id, 'terminate', pin)).then(() =>
+            ifFocused(() => returnToCard(card.id)),
+          )
         }
         onClose={() => setAsking(false)}
       />

@@ -10,6 +10,7 @@ import { notify } from '../../components/feedback/notices';
 import { Page } from '../../components/layout/Page';
 import { TransactionPinSheet } from '../../components/money/TransactionPinSheet';
 import { useBalanceFigure } from '../../hooks/home/useHiddenBalance';
+import { useIfFocused } from '../../hooks/common/useIfFocused';
 import { useOnline } from '../../hooks/common/useOnline';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
 import { withdrawFromCard } from '../../services/cards/cards';
@@ -23,6 +24,7 @@ interface Withdrawal {
 }
 
 export function CardWithdrawal({ card }: CardProps): ReactElement {
+  const ifFocused = useIfFocused();
   const online = useOnline();
   // Outlives the sheet, so that trying the same amount again after no answer cannot move it twice.
   const [withdrawal, setWithdrawal] = useState<Withdrawal>();
@@ -47,7 +49,7 @@ export function CardWithdrawal({ card }: CardProps): ReactElement {
 
   async function submit(request: Withdrawal, pin: string): Promise<void> {
     const credit = await withdrawFromCard(card.id, { ...request, pin }).finally(refreshMoney);
-    returnToCard(card.id);
+    ifFocused(() => returnToCard(card.id));
     notify.success(`${formatNaira(credit.amountKobo)} is in your wallet`);
   }
 

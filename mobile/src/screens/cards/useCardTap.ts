@@ -1,6 +1,6 @@
 import type { VirtualCard } from '@money-transfer/core/cards/api';
 import { useMutation } from '@tanstack/react-query';
-import { notify } from '../../components/feedback/notices';
+import { failureNotice } from '../../components/feedback/notices';
 import { showChanged } from '../../hooks/cards/useCards';
 
 export interface CardTap {
@@ -12,7 +12,7 @@ export interface CardTap {
 export function useCardTap(): CardTap {
   const { mutate, isPending } = useMutation({
     mutationFn: (request: () => Promise<VirtualCard>) => showChanged(request()),
-    onError: ({ message }) => notify.error('That did not go through', message),
+    onError: failureNotice('That did not go through'),
   });
   return { send: mutate, busy: isPending };
 }

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
 import { NameCheck } from '../../components/forms/NameCheck';
-import { notify } from '../../components/feedback/notices';
+import { failureNotice, notify } from '../../components/feedback/notices';
 import { useBeneficiaries, useBeneficiaryChange } from '../../hooks/send/useTransfers';
 import { saveBeneficiary } from '../../services/send/transfers';
 
@@ -25,7 +25,7 @@ export function AccountName({ account, lookup }: AccountNameProps): ReactElement
     saving.mutate(lookupId, {
       onSuccess: () => notify.success('Beneficiary saved'),
       onError: (failure) => {
-        notify.error('Not saved', failure.message);
+        failureNotice('Not saved')(failure);
         if (failure.problem.code === 'lookup_expired') void lookup.refetch();
       },
     });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { notify } from '../../components/feedback/notices';
+import { failureNotice } from '../../components/feedback/notices';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { BIOMETRIC_NAMES, useBiometricSetting } from '../../hooks/settings/useBiometricSetting';
 import { useOnline } from '../../hooks/common/useOnline';
@@ -16,9 +16,7 @@ export function BiometricsRow({ kind }: { kind: BiometricKind }): ReactElement {
       subtitle="Payments still need your transaction PIN."
       value={setting?.isOn ?? false}
       disabled={change.isPending || !online}
-      onChange={(isOn) =>
-        change.mutate(isOn, { onError: ({ message }) => notify.error('Not changed', message) })
-      }
+      onChange={(isOn) => change.mutate(isOn, { onError: failureNotice('Not changed') })}
     />
   );
 }

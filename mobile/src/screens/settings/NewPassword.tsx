@@ -2,6 +2,7 @@ import { readNewPassword, readPassword } from '@money-transfer/core/common/field
 import type { ReactElement } from 'react';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
+import { useIfFocused } from '../../hooks/common/useIfFocused';
 import { useFormRequest } from '../../hooks/common/useFormRequest';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
 import type { ScreenProps } from '../../navigation/routes';
@@ -11,11 +12,12 @@ import { SubmitBar } from '../auth/SubmitBar';
 import { announceChange } from './announceChange';
 
 export function NewPassword({ navigation }: ScreenProps<'NewPassword'>): ReactElement {
+  const ifFocused = useIfFocused();
   const form = useReaderForm({ currentPassword: readPassword, newPassword: readNewPassword });
   const request = useFormRequest(form, async (change) => {
     await replacePassword(change);
     announceChange('password');
-    navigation.goBack();
+    ifFocused(navigation.goBack);
   });
   return (
     <Page title="Change password" footer={<SubmitBar label="Save password" {...request} />}>

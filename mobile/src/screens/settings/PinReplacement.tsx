@@ -1,6 +1,7 @@
 import type { PinChange } from '@money-transfer/core/people/api/account';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
+import { useIfFocused } from '../../hooks/common/useIfFocused';
 import type { PinPrompt } from '../../hooks/auth/usePinSequence';
 import type { ScreenProps } from '../../navigation/routes';
 import { replacePin } from '../../services/settings/account';
@@ -9,6 +10,7 @@ import { PinSteps } from '../auth/PinSteps';
 import { announceChange } from './announceChange';
 
 export function PinReplacement({ route, navigation }: ScreenProps<'PinReplacement'>): ReactElement {
+  const ifFocused = useIfFocused();
   const { name } = route.params;
   const prompts: PinPrompt<keyof PinChange>[] = [
     { ...existingPin(name), name: 'currentPin', title: 'Enter your current PIN' },
@@ -24,7 +26,7 @@ export function PinReplacement({ route, navigation }: ScreenProps<'PinReplacemen
   async function submit(change: PinChange): Promise<void> {
     await replacePin(name, change);
     announceChange(PIN_TITLES[name]);
-    navigation.goBack();
+    ifFocused(navigation.goBack);
   }
 
   return (

@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { FormField } from '../../components/forms/FormField';
 import { Page } from '../../components/layout/Page';
 import { Stack } from '../../components/layout/Stack';
+import { useIfFocused } from '../../hooks/common/useIfFocused';
 import { useDraftForm } from '../../hooks/common/useDraftForm';
 import { showThread } from '../../hooks/support/useTickets';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,6 +19,7 @@ const readChoice: Reader<string | undefined> = (id) => accept(id || undefined);
 const READERS = { subject: readSubject, message: readMessage, transactionId: readChoice };
 
 export function NewTicket({ route, navigation }: ScreenProps<'NewTicket'>): ReactElement {
+  const ifFocused = useIfFocused();
   const about = route.params?.about;
   const blank = {
     subject: about ? `Help with: ${TYPE_LABELS[about.type]}` : '',
@@ -31,7 +33,7 @@ export function NewTicket({ route, navigation }: ScreenProps<'NewTicket'>): Reac
     async (ticket) => {
       const thread = await openTicket(ticket);
       await showThread(thread);
-      if (navigation.isFocused()) navigation.replace('Ticket', { ticketId: thread.id });
+      ifFocused(() => navigation.replace('Ticket', { ticketId: thread.id }));
     },
   );
   const { control } = form;

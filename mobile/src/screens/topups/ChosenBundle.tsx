@@ -2,7 +2,7 @@ import { describeBundle, type Bundle } from '@money-transfer/core/top-ups/bundle
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { Icon } from '../../components/basics/Icon';
-import { notify } from '../../components/feedback/notices';
+import { failureNotice } from '../../components/feedback/notices';
 import { Stack } from '../../components/layout/Stack';
 import { Tap } from '../../components/basics/Tap';
 import { Text } from '../../components/basics/Text';
@@ -34,10 +34,7 @@ export function ChosenBundle({ bundle, favourite }: ChosenBundleProps): ReactEle
         aria-checked={on}
         disabled={change.isPending}
         onPress={() =>
-          change.mutate(
-            { id: bundle.id, on: !on },
-            { onError: ({ message }) => notify.error('Not changed', message) },
-          )
+          change.mutate({ id: bundle.id, on: !on }, { onError: failureNotice('Not changed') })
         }
         style={[styles.star, on && styles.starred]}
       >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { notify } from '../../components/feedback/notices';
+import { failureNotice } from '../../components/feedback/notices';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { useSavedChange, useSavedTopUps } from '../../hooks/topups/useTopUps';
 import { setReminders } from '../../services/topups/top-ups';
@@ -14,9 +14,7 @@ export function RemindersRow(): ReactElement {
       subtitle="The day before a bundle should end"
       value={change.isPending ? change.variables : (saved?.remindersOn ?? true)}
       disabled={!saved || change.isPending}
-      onChange={(on) =>
-        change.mutate(on, { onError: ({ message }) => notify.error('Not changed', message) })
-      }
+      onChange={(on) => change.mutate(on, { onError: failureNotice('Not changed') })}
     />
   );
 }

@@ -16,6 +16,8 @@ export function showLock(notice: string | null = null): void {
   useSessionStore.setState({ phase: 'locked', accessToken: null, notice });
 }
 
+export const sayAtLock = (notice: string): void => useSessionStore.setState({ notice });
+
 export function lockApp(): void {
   useSessionStore.setState({ opening: null });
   showLock();

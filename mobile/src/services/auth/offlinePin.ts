@@ -2,6 +2,8 @@
 import { PIN_ATTEMPTS } from '@money-transfer/core/money/limits';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { v4 as uuid } from 'uuid';
+import { useSessionStore } from '../../stores/session';
+import { wentUnanswered } from '../client/failure';
 import { vault } from './vault';
 
 // No hash protects 10,000 values. The keychain and the count of attempts do.
@@ -26,6 +28,25 @@ export const writeAttemptsLeft = (attemptsLeft: number): Promise<void> =>
   vault.write('wrongPins', PIN_ATTEMPTS - attemptsLeft);
 
 export const forgetPin = (): Promise<void> => vault.erase('pinCheck');
+
+/** Until the server has said which PIN stands, neither opens the app offline. */
+export async function whilePinChanges<Reply>(
+  newPin: string,
+  change: () => Promise<Reply>,
+): Promise<Reply> {
+  const { phone } = useSessionStore.getState();
+  const isSameUser = (): boolean => phone !== null && useSessionStore.getState().phone === phone;
+  const oldCheck = await vault.read('pinCheck');
+  await forgetPin();
+  try {
+    const reply = await change();
+    if (isSameUser()) await rememberPin(newPin);
+    return reply;
+  } catch (error) {
+    if (oldCheck && isSameUser() && !wentUnanswered(error)) await vault.write('pinCheck', oldCheck);
+    throw error;
+  }
+}
 
 /**
  * Null when this phone has no PIN data yet. The guess is counted before it is judged, so that

@@ -6,7 +6,7 @@ import type {
 import type { Challenge, VerifyRequest } from '@money-transfer/core/people/api/auth';
 import { useSessionStore } from '../../stores/session';
 import { queryClient } from '../client/cache';
-import { rememberPin } from './offlinePin';
+import { whilePinChanges } from './offlinePin';
 import { requireRefreshToken } from './session';
 import { publicApi } from '../client/publicApi';
 
@@ -20,11 +20,12 @@ export const submitRecoveryCode = (answer: VerifyRequest): Promise<RecoveryPass>
 
 export async function resetForgotten(request: RecoveryRequest): Promise<PendingReset> {
   const refreshToken = useSessionStore.getState().refreshToken ?? undefined;
-  const reset = await publicApi('POST /auth/recovery/reset', {
-    body: { ...request, refreshToken },
-  });
+  const send = (): Promise<PendingReset> =>
+    publicApi('POST /auth/recovery/reset', { body: { ...request, refreshToken } });
+  const reset = await (request.forgotten === 'signInPin'
+    ? whilePinChanges(request.signInPin, send)
+    : send());
   queryClient.setQueryData(PENDING_RESET_KEY, reset);
-  if (refreshToken && request.forgotten === 'signInPin') await rememberPin(request.signInPin);
   return reset;
 }
 

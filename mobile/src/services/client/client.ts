@@ -1,5 +1,6 @@
 import type { ReplyOf, RouteFor, RouteName } from '@money-transfer/core/routes';
 import { useSessionStore } from '../../stores/session';
+import { untilKnown } from './changes';
 import { failedWith, RequestFailure } from './failure';
 import { showLock, untilUnlockAnswered, untilUnlocked } from '../auth/lock';
 import { endSessionIfRevoked, keepTokens, requireRefreshToken } from '../auth/session';
@@ -66,4 +67,6 @@ export const api = <Name extends RouteFor<'unlocked'>>(
   route: Name,
   ...[call]: CallArguments<Name>
 ): Promise<ReplyOf<Name>> =>
-  sendSigned(route, { timeoutMs: isRead(route) ? READ_TIMEOUT_MS : undefined, ...call }, true);
+  untilKnown(route, { timeoutMs: isRead(route) ? READ_TIMEOUT_MS : undefined, ...call }, (keyed) =>
+    sendSigned(route, keyed, true),
+  );

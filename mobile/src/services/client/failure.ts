@@ -32,5 +32,9 @@ function isProblem(body: unknown): body is Problem {
 export const failedWith = (error: unknown, code: string): boolean =>
   error instanceof RequestFailure && error.problem.code === code;
 
+/** The server never weighed what the user typed, so a form keeps it for another try. */
+export const wasNotJudged = ({ unanswered, problem }: RequestFailure): boolean =>
+  unanswered || ['offline', 'not_received', 'still_waiting'].includes(problem.code);
+
 export const wentUnanswered = (error: unknown): boolean =>
   error instanceof RequestFailure && error.unanswered;

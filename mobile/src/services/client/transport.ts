@@ -29,6 +29,7 @@ export interface AnyCall {
   query?: unknown;
   body?: unknown;
   timeoutMs?: number;
+  idempotencyKey?: string;
 }
 
 export const isRead = (route: RouteName): boolean => route.startsWith('GET ');
@@ -36,7 +37,7 @@ export const isRead = (route: RouteName): boolean => route.startsWith('GET ');
 /** One request. Features use `api` from `./client`, which adds the session, or `publicApi`. */
 export async function exchange<Name extends RouteName>(
   route: Name,
-  { params = {}, query, body, timeoutMs }: AnyCall,
+  { params = {}, query, body, timeoutMs, idempotencyKey }: AnyCall,
   bearer?: string | null,
 ): Promise<ReplyOf<Name>> {
   const [method, path = ''] = route.split(' ');
@@ -50,6 +51,7 @@ export async function exchange<Name extends RouteName>(
       headers: {
         [IDLE_HEADER]: Math.floor(idleMs() / SECOND_MS),
         ...(bearer && { Authorization: `Bearer ${bearer}` }),
+        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       },
       timeout: timeoutMs,
     });

@@ -6,7 +6,7 @@ import type {
 } from '@money-transfer/core/people/api/account';
 import { queryClient } from '../client/cache';
 import { api } from '../client/client';
-import { rememberPin } from '../auth/offlinePin';
+import { whilePinChanges } from '../auth/offlinePin';
 import { PENDING_RESET_KEY } from '../auth/recovery';
 import { endSession } from '../auth/session';
 
@@ -16,9 +16,10 @@ async function replace(change: Promise<unknown>): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: PENDING_RESET_KEY });
 }
 
-export async function replacePin(name: PinName, change: PinChange): Promise<void> {
-  await replace(api('PUT /account/pins/:name', { params: { name }, body: change }));
-  if (name === 'signInPin') await rememberPin(change.newPin);
+export function replacePin(name: PinName, change: PinChange): Promise<void> {
+  const send = (): Promise<void> =>
+    replace(api('PUT /account/pins/:name', { params: { name }, body: change }));
+  return name === 'signInPin' ? whilePinChanges(change.newPin, send) : send();
 }
 
 export const replacePassword = (change: PasswordChange): Promise<void> =>

@@ -8,6 +8,7 @@ import { requireSession } from '../../identity/auth/session';
 import { serveMetrics } from '../../operator/metrics';
 import type { Api } from '../../platform/http/api';
 import { answerError, BODY_LIMIT_BYTES } from '../../platform/http/errors';
+import { honourIdempotencyKeys } from '../../platform/idempotency';
 import { nestingProblem } from '../../platform/http/nesting';
 import { notFound, tooFast } from '../../platform/http/refusal';
 import { serve } from '../../platform/http/serve';
@@ -79,6 +80,7 @@ export async function buildApi(services: Services): Promise<Api> {
     timeWindow: MINUTE_MS,
     errorResponseBuilder: (_request, { ttl }) => tooFast(ttl),
   });
+  honourIdempotencyKeys(api, services);
   await serveReference(api);
   serve(api, 'GET /health', () =>
     sql`SELECT 1`.execute(services.db).then(() => ({ status: 'ok' as const })),

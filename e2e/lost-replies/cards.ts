@@ -1,0 +1,60 @@
+import type { VirtualCard } from '@money-transfer/core/cards/api';
+import { naira } from '@money-transfer/core/money/naira';
+import { expect } from '@playwright/test';
+import { openCard, pressWithPin } from '../support/cards';
+import { button, enterPin, field, press, row } from '../support/screens';
+import { shown } from '../support/transfers';
+import type { Cases, Scene } from './case';
+
+const cardOf = ({ user, cardId }: Scene) => user.api.get<VirtualCard>(`/cards/${cardId}`);
+
+export const CARD_CASES: Cases = {
+  async 'POST /cards/:id/freeze'(scene) {
+    await openCard(scene.page);
+    await press(scene.page, 'Freeze');
+    await expect(shown(scene.page, 'Frozen')).toBeVisible();
+    expect(await cardOf(scene)).toMatchObject({ status: 'frozen' });
+  },
+
+  async 'POST /cards/:id/unfreeze'(scene) {
+    await pressWithPin(scene.page, 'Unfreeze', scene.user.transactionPin);
+    await expect(shown(scene.page, 'Active')).toBeVisible();
+    expect(await cardOf(scene)).toMatchObject({ status: 'active' });
+  },
+
+  async 'POST /cards/:id/open-once'(scene) {
+    const { page, user } = scene;
+    await press(page, 'Freeze', 'Unfreeze');
+    await page.getByRole('switch', { name: 'Open for one payment' }).click();
+    await enterPin(page, user.transactionPin);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(shown(page, 'Open for one payment')).toBeVisible();
+    expect((await cardOf(scene)).openUntil).not.toBeNull();
+  },
+
+  async 'PATCH /cards/:id'(scene) {
+    const { page } = scene;
+    await press(page, 'Manage', /Spending limits/);
+    await field(page, 'For a day').fill('2000');
+    await press(page, 'Save');
+    await expect(row(page, 'Spending limits')).toContainText('₦2,000 a day');
+    expect(await cardOf(scene)).toMatchObject({ controls: { dailyLimitKobo: naira(2_000) } });
+  },
+
+  async 'POST /cards/:id/withdraw'(scene) {
+    const { page, user } = scene;
+    await press(page, 'Withdraw to wallet');
+    await field(page, 'Amount').fill('1000');
+    await pressWithPin(page, 'Continue', user.transactionPin);
+    await expect(button(page, 'Manage')).toBeVisible();
+    await expect(shown(page, '₦4,000.00')).toBeVisible();
+    expect(await user.balanceKobo()).toBe(naira(21_000));
+  },
+
+  async 'POST /cards/:id/terminate'({ page, user }) {
+    await press(page, 'Manage', 'Terminate card');
+    await pressWithPin(page, 'Terminate card', user.transactionPin);
+    await expect(shown(page, /^You terminated this card/)).toBeVisible();
+    expect(await user.balanceKobo()).toBe(naira(25_000));
+  },
+};
