@@ -7,7 +7,7 @@ import { statement } from '../platform/db/statement';
 import type { Deps } from '../platform/platform';
 import { claimsIn } from './claims';
 
-const selectNamed = statement<TransactionRow>(`
+const selectReferenced = statement<TransactionRow>(`
   SELECT found.* FROM unnest($2::text[]) AS opening, LATERAL (
     SELECT * FROM transactions
     WHERE reference >= opening AND reference < opening || '~' AND user_id = $1
@@ -41,7 +41,7 @@ export async function checkMessage(
 ): Promise<CheckResult> {
   const now = clock.now();
   const { references, sessionIds, amountsKobo } = claimsIn(text);
-  const [row] = await selectNamed(db, userId, references, sessionIds);
+  const [row] = await selectReferenced(db, userId, references, sessionIds);
   // One true amount among false ones must not make a message pass.
   const falseKobo = amountsKobo.find((amountKobo) => amountKobo !== row?.amountKobo);
   const claimedKobo = falseKobo ?? amountsKobo[0] ?? null;

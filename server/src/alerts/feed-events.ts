@@ -5,19 +5,19 @@ import { presentAlert, TRANSACTION_OF_ALERT, type ShownAlertRow } from './presen
 
 const ALERTS_PER_EVENT = 50;
 
-export interface FeedPlace {
+export interface FeedCursor {
   sessionId: string;
   /** The last alert that this feed was sent. Unknown for one that starts from now. */
   position: number | undefined;
 }
 
-type NewsRow = (ShownAlertRow | { id: null }) &
+type EventRow = (ShownAlertRow | { id: null }) &
   Pick<FeedEvent, 'unreadCount' | 'hideAmounts'> & {
     feedIndex: number;
     lastPosition: number;
   };
 
-const selectNews = statement<NewsRow>(`
+const selectEvents = statement<EventRow>(`
   SELECT ordinality - 1 AS feed_index, coalesce(last_position, 0) AS last_position, read_up_to,
     coalesce(last_position - read_count, 0) AS unread_count, hide_amounts IS TRUE AS hide_amounts, alert.*
   FROM unnest($1::uuid[], $2::bigint[]) WITH ORDINALITY AS feed (session, seen)
@@ -31,11 +31,14 @@ const selectNews = statement<NewsRow>(`
   ORDER BY ordinality, position`);
 
 /** Each feed's next event, from one query. A feed whose session has ended has none. */
-export async function nextEvents(db: Db, places: FeedPlace[]): Promise<(FeedEvent | undefined)[]> {
-  const rows = await selectNews(
+export async function nextEvents(
+  db: Db,
+  cursors: FeedCursor[],
+): Promise<(FeedEvent | undefined)[]> {
+  const rows = await selectEvents(
     db,
-    places.map(({ sessionId }) => sessionId),
-    places.map(({ position }) => position),
+    cursors.map(({ sessionId }) => sessionId),
+    cursors.map(({ position }) => position),
   );
   const events: (FeedEvent | undefined)[] = [];
   for (const row of rows) {

@@ -4,45 +4,50 @@ import { signedOut } from '../identity/auth/devices';
 import { bearerOf, readFeedToken } from '../identity/auth/tokens';
 import { CHANGES_CHANNEL } from '../outbox/changes';
 import { acknowledgeAlerts } from '../outbox/deliveries';
-import { NEWS_CHANNEL } from '../outbox/tables';
+import { ALERTS_CHANNEL } from '../outbox/tables';
 import { batched } from '../platform/batched';
 import { statement } from '../platform/db/statement';
 import type { Api } from '../platform/http/api';
 import { serve } from '../platform/http/serve';
-import type { Platform } from '../platform/platform';
+import type { Deps, Platform } from '../platform/platform';
 import { rateLimit } from '../platform/rate-limits';
 import { createFeeds } from './feeds';
 import { pushQueue } from './push';
 import { smsQueue } from './sms';
 
-interface Listener {
+interface FeedSession {
   sessionId: string;
   userId: string;
 }
 
-const selectListeners = statement<Listener>(
+const selectFeedSessions = statement<FeedSession>(
   'SELECT session_id, user_id FROM devices WHERE session_id = ANY ($1::uuid[])',
 );
 
-const findListener = batched(async ({ db }, sessionIds: string[]) => {
-  const rows = new Map((await selectListeners(db, sessionIds)).map((row) => [row.sessionId, row]));
+const findFeedSession = batched(async ({ db }: Deps<'db'>, sessionIds: string[]) => {
+  const rows = new Map(
+    (await selectFeedSessions(db, sessionIds)).map((row) => [row.sessionId, row]),
+  );
   return sessionIds.map((id) => rows.get(id));
 });
 
-const limitListener = rateLimit({ name: 'feed', max: 600, windowMs: MINUTE_MS });
+const limitFeed = rateLimit({ name: 'feed', max: 600, windowMs: MINUTE_MS });
 
-async function requireListener(deps: Platform, { headers }: FastifyRequest): Promise<Listener> {
+async function requireFeedSession(
+  deps: Deps<'db' | 'keys' | 'clock'>,
+  { headers }: FastifyRequest,
+): Promise<FeedSession> {
   const sessionId = readFeedToken(deps.keys, bearerOf(headers.authorization));
-  const listener = sessionId && (await findListener(deps, sessionId));
-  if (!listener) throw signedOut();
-  await limitListener(deps, sessionId);
-  return listener;
+  const session = sessionId && (await findFeedSession(deps, sessionId));
+  if (!session) throw signedOut();
+  await limitFeed(deps, sessionId);
+  return session;
 }
 
 export async function feedRoutes(api: Api, deps: Platform): Promise<void> {
   const feeds = createFeeds(deps);
   api.addHook('preClose', async () => feeds.close());
-  await deps.listen(NEWS_CHANNEL, (userId) => {
+  await deps.listen(ALERTS_CHANNEL, (userId) => {
     feeds.refresh(userId);
     deps.wakeUps.emit(pushQueue.name);
     deps.wakeUps.emit(smsQueue.name);
@@ -50,14 +55,14 @@ export async function feedRoutes(api: Api, deps: Platform): Promise<void> {
   await deps.listen(CHANGES_CHANNEL, (userId) => feeds.refresh(userId, true));
 
   serve(api, 'GET /alerts/feed', async (request, reply) => {
-    const listener = await requireListener(deps, request);
+    const session = await requireFeedSession(deps, request);
     const position = request.headers['last-event-id'] ?? request.query.after;
     // Changes are not kept, so any may have been missed while there was no connection.
-    feeds.open({ ...listener, position, changed: true, response: reply.hijack().raw });
+    feeds.open({ ...session, position, changed: true, response: reply.hijack().raw });
   });
 
   serve(api, 'POST /alerts/acknowledgements', async (request) => {
-    const { userId } = await requireListener(deps, request);
+    const { userId } = await requireFeedSession(deps, request);
     await acknowledgeAlerts(deps, { userId, ...request.body });
     return {};
   });

@@ -4,13 +4,13 @@ import type { ServerResponse } from 'node:http';
 import { SECOND_MS } from '@money-transfer/core/common/time';
 import { batched } from '../platform/batched';
 import type { Platform } from '../platform/platform';
-import { nextEvents, type FeedPlace } from './feed-events';
+import { nextEvents, type FeedCursor } from './feed-events';
 
 const HEARTBEAT_MS = 25 * SECOND_MS;
 const MAX_UNSENT_BYTES = 64 * 1024;
 const MAX_FEEDS_PER_SESSION = 4;
 
-export interface Feed extends FeedPlace {
+export interface Feed extends FeedCursor {
   userId: string;
   response: ServerResponse;
   /** The user's records may have changed since its last event. */

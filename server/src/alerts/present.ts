@@ -19,7 +19,7 @@ export const TRANSACTION_OF_ALERT = `(
 export const wasDelivered = (row: Pick<AlertRow, 'acknowledgedAt' | 'pushOutcome'>): boolean =>
   row.acknowledgedAt !== null || row.pushOutcome === 'delivered';
 
-function wayOut({
+function sentBy({
   smsOutcome,
   smsAt,
   pushOutcome,
@@ -36,7 +36,12 @@ function announced({ transaction, status }: ShownAlertRow): Alert['transaction']
   if (!transaction || !status) return null;
   const { name, phone, network, providerName } = transaction.counterparty;
   // The name stands beside the amount, and must not pass for one.
-  const counterparty = { name: phone && network ? phone : plainName(name), phone, network, providerName };
+  const counterparty = {
+    name: phone && network ? phone : plainName(name),
+    phone,
+    network,
+    providerName,
+  };
   return { ...transaction, status, counterparty };
 }
 
@@ -54,7 +59,7 @@ export function presentAlert(row: ShownAlertRow): Alert {
     link: row.link,
     read: row.opened || row.position <= row.readUpTo,
     createdAt: row.createdAt.toISOString(),
-    ...wayOut(row),
+    ...sentBy(row),
     delivered: wasDelivered(row),
     delivery: {
       push: pushOutcome && {

@@ -4,12 +4,12 @@ import type { Db } from '../platform/db/database';
 import { selectAlerts } from './inbox';
 import { presentAlert } from './present';
 
-export interface TrailedAlert extends Alert {
+export interface AlertWithTrail extends Alert {
   trail: TrailStep[];
 }
 
 /** A transaction's alerts, oldest first, each with the steps that its owner sees in the app. */
-export async function alertTrails(db: Db, transactionId: string): Promise<TrailedAlert[]> {
+export async function alertTrails(db: Db, transactionId: string): Promise<AlertWithTrail[]> {
   const rows = await selectAlerts(db)
     .where('transactionId', '=', transactionId)
     .orderBy('position')

@@ -3,12 +3,12 @@ import type { AlertSettings, Unread } from '@money-transfer/core/alerts/api/aler
 import type { Db } from '../platform/db/database';
 import { transactInTurn } from '../platform/db/in-turn';
 import { statement } from '../platform/db/statement';
-import { NEWS_CHANNEL } from './tables';
+import { ALERTS_CHANNEL } from './tables';
 
 const lockInbox = statement('SELECT FROM inboxes WHERE user_id = $1 FOR NO KEY UPDATE');
 
 const RETURNING_UNREAD = `
-  RETURNING last_position - read_count AS unread_count, pg_notify('${NEWS_CHANNEL}', user_id::text)`;
+  RETURNING last_position - read_count AS unread_count, pg_notify('${ALERTS_CHANNEL}', user_id::text)`;
 
 const openOne = statement<Unread>(`
   WITH newly AS (

@@ -7,7 +7,7 @@ import type { Db } from '../platform/db/database';
 import { statement } from '../platform/db/statement';
 import { newId } from '../platform/ids';
 import { plainSms } from './gsm';
-import { NEWS_CHANNEL } from './tables';
+import { ALERTS_CHANNEL } from './tables';
 
 /** These can wait in the inbox, so they never cost an SMS. */
 const WITHOUT_SMS: AlertCategory[] = ['reminder', 'support'];
@@ -57,7 +57,7 @@ const insertAlerts = statement<LowBalance>(`
       told_balance_kobo = coalesce(excluded.told_balance_kobo, kept.told_balance_kobo),
       just_fell_low = (excluded.told_balance_kobo < kept.low_balance_kobo
         AND kept.told_balance_kobo >= kept.low_balance_kobo) IS TRUE
-    RETURNING kept.*, pg_notify('${NEWS_CHANNEL}', user_id::text),
+    RETURNING kept.*, pg_notify('${ALERTS_CHANNEL}', user_id::text),
       (SELECT count(push_token) > 0 FROM devices WHERE devices.user_id = kept.user_id) AS has_token
   ), placed AS (
     SELECT new.*, last_position - followed_by AS position, has_token, CASE

@@ -4,8 +4,8 @@ import type { PushOutcome, SmsOutcome, SmsReason } from '@money-transfer/core/al
 import type { TransactionStatus } from '@money-transfer/core/money/transaction';
 import type { Generated } from 'kysely';
 
-/** Carries a user's id whenever their feeds have something to learn. */
-export const NEWS_CHANNEL = 'alert_news';
+/** Carries a user's id whenever their alerts change. A released migration holds its value. */
+export const ALERTS_CHANNEL = 'alert_news';
 
 export interface AlertRow {
   id: string;
@@ -108,7 +108,7 @@ export const migrations = {
 
     -- However a session ends, the node that holds its feed hears of it and hangs up.
     CREATE FUNCTION announce_session_end() RETURNS trigger LANGUAGE plpgsql AS $$
-      BEGIN PERFORM pg_notify('${NEWS_CHANNEL}', OLD.user_id::text); RETURN NULL; END $$;
+      BEGIN PERFORM pg_notify('${ALERTS_CHANNEL}', OLD.user_id::text); RETURN NULL; END $$;
     CREATE TRIGGER devices_session_ended AFTER UPDATE OF session_id ON devices FOR EACH ROW
       WHEN (OLD.session_id IS NOT NULL AND OLD.session_id IS DISTINCT FROM NEW.session_id)
       EXECUTE FUNCTION announce_session_end();`,

@@ -11,7 +11,7 @@ interface Waiter<Item, Result> {
   reject(error: unknown): void;
 }
 
-interface Line<Item, Result> {
+interface Backlog<Item, Result> {
   waiting: Waiter<Item, Result>[];
   running: boolean;
 }
@@ -31,11 +31,11 @@ export function batched<Item, Result, Needs extends Deps<'db'> = Platform>(
   keyOf?: (item: Item) => string,
 ): (deps: Needs, item: Item) => Promise<Result> {
   type Outcome = Result | Busy;
-  const lines = new WeakMap<Db, Line<Item, Outcome>>();
+  const backlogs = new WeakMap<Db, Backlog<Item, Outcome>>();
 
-  function takeBatch(line: Line<Item, Outcome>): Waiter<Item, Outcome>[] {
+  function takeBatch(backlog: Backlog<Item, Outcome>): Waiter<Item, Outcome>[] {
     const batch = new Map<unknown, Waiter<Item, Outcome>>();
-    line.waiting = line.waiting.filter((waiter) => {
+    backlog.waiting = backlog.waiting.filter((waiter) => {
       if (batch.size === MAX_BATCH_SIZE) return true;
       const key = keyOf?.(waiter.item) ?? waiter;
       if (batch.has(key)) return true;
@@ -45,9 +45,9 @@ export function batched<Item, Result, Needs extends Deps<'db'> = Platform>(
     return [...batch.values()];
   }
 
-  async function serve(deps: Needs, line: Line<Item, Outcome>): Promise<void> {
-    while (line.waiting.length > 0) {
-      const batch = takeBatch(line);
+  async function serve(deps: Needs, backlog: Backlog<Item, Outcome>): Promise<void> {
+    while (backlog.waiting.length > 0) {
+      const batch = takeBatch(backlog);
       try {
         const results = await run(
           deps,
@@ -58,17 +58,17 @@ export function batched<Item, Result, Needs extends Deps<'db'> = Platform>(
         for (const waiter of batch) waiter.reject(error);
       }
     }
-    line.running = false;
+    backlog.running = false;
   }
 
   const join = (deps: Needs, item: Item): Promise<Outcome> =>
     new Promise((resolve, reject) => {
-      const line = lines.get(deps.db) ?? { waiting: [], running: false };
-      lines.set(deps.db, line);
-      line.waiting.push({ item, resolve, reject });
-      if (line.running) return;
-      line.running = true;
-      setImmediate(() => void serve(deps, line));
+      const backlog = backlogs.get(deps.db) ?? { waiting: [], running: false };
+      backlogs.set(deps.db, backlog);
+      backlog.waiting.push({ item, resolve, reject });
+      if (backlog.running) return;
+      backlog.running = true;
+      setImmediate(() => void serve(deps, backlog));
     });
 
   return (deps, item) => {

@@ -20,7 +20,7 @@ import { readRefreshToken } from '../auth/tokens';
 import { schedulePinReset } from './pin-resets';
 import { replaceSecret, requireSecret, type SecretName } from './secrets';
 
-const PASS_LIFE_MS = 10 * MINUTE_MS;
+const GRANT_LIFE_MS = 10 * MINUTE_MS;
 
 /** In the order checked. The first wrong one ends the request, so it shields the next. */
 const PROOFS: Record<Forgotten, SecretName[]> = {
@@ -30,10 +30,10 @@ const PROOFS: Record<Forgotten, SecretName[]> = {
   bothPins: ['password'],
 };
 
-interface Pass {
+interface RecoveryGrant {
   userId: string;
   expiresAtMs: number;
-  /** Ties the pass to the secrets and the number as they were, so that any change uses it up. */
+  /** Ties the grant to the secrets and the number as they were, so that any change uses it up. */
   secretsDigest: string;
 }
 
@@ -63,21 +63,22 @@ export async function verifyRecoveryCode(
   answer: VerifyRequest,
 ): Promise<RecoveryPass> {
   const { context: userId } = await redeemCode<string>(deps, ['recovery'], answer);
-  const pass: Pass = {
+  const grant: RecoveryGrant = {
     userId,
-    expiresAtMs: deps.clock.now().getTime() + PASS_LIFE_MS,
+    expiresAtMs: deps.clock.now().getTime() + GRANT_LIFE_MS,
     secretsDigest: await digestSecrets(deps.db, userId),
   };
-  return { recoveryToken: deps.keys.seal('recovery', pass) };
+  return { recoveryToken: deps.keys.seal('recovery', grant) };
 }
 
-async function holderOf(
+async function userIdFromToken(
   { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
   recoveryToken: string,
 ): Promise<string> {
-  const pass = keys.open<Pass>('recovery', recoveryToken);
-  const isLive = pass !== undefined && pass.expiresAtMs > clock.now().getTime();
-  if (isLive && pass.secretsDigest === (await digestSecrets(db, pass.userId))) return pass.userId;
+  const grant = keys.open<RecoveryGrant>('recovery', recoveryToken);
+  const isLive = grant !== undefined && grant.expiresAtMs > clock.now().getTime();
+  if (isLive && grant.secretsDigest === (await digestSecrets(db, grant.userId)))
+    return grant.userId;
   throw refused('recovery_expired', 'That code has been used or is too old. Ask for a new one.', {
     field: 'recoveryToken',
   });
@@ -104,7 +105,7 @@ export async function resetForgotten(
   request: RecoveryRequest,
 ): Promise<PendingReset> {
   const { forgotten } = request;
-  const userId = await holderOf(deps, request.recoveryToken);
+  const userId = await userIdFromToken(deps, request.recoveryToken);
   if (request.signInPin === request.transactionPin) {
     throw samePins(forgotten === 'signInPin' ? 'signInPin' : 'transactionPin');
   }
@@ -113,9 +114,9 @@ export async function resetForgotten(
     await requireSecret(deps, name, { userId, secret: request[name] });
   }
 
-  const asker = { userId, deviceId: await ownDeviceId(deps, userId, request.refreshToken) };
-  if (forgotten === 'bothPins') return schedulePinReset(deps, asker, request);
-  await replaceSecret(deps, asker, {
+  const requester = { userId, deviceId: await ownDeviceId(deps, userId, request.refreshToken) };
+  if (forgotten === 'bothPins') return schedulePinReset(deps, requester, request);
+  await replaceSecret(deps, requester, {
     name: forgotten,
     secret: request[forgotten],
     verb: 'reset',

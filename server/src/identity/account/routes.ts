@@ -1,12 +1,12 @@
 import type { Api } from '../../platform/http/api';
 import { serve } from '../../platform/http/serve';
-import type { Platform } from '../../platform/platform';
+import type { Deps, Platform } from '../../platform/platform';
 import { withDevice } from '../auth/devices';
 import { changePassword, changePin } from './changes';
 import { cancelPinReset, findPinReset } from './pin-resets';
 import { resetForgotten, startRecovery, verifyRecoveryCode } from './recovery';
 
-export function accountRoutes(api: Api, deps: Platform): void {
+export function accountRoutes(api: Api, deps: Deps<'db' | 'keys' | 'clock'>): void {
   serve(api, 'PUT /account/pins/:name', ({ session, params, body }) =>
     changePin(deps, session, params.name, body).then(() => ({})),
   );

@@ -5,7 +5,7 @@ import { statement } from '../../platform/db/statement';
 import type { Api } from '../../platform/http/api';
 import { Refusal, refused } from '../../platform/http/refusal';
 import { nextIdleTurn } from '../../platform/jobs/idle-turn';
-import type { Platform } from '../../platform/platform';
+import type { Deps } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
 import type { DeviceRow, UserRow } from '../tables';
 import { noteActivity, touchedAt } from './activity';
@@ -37,12 +37,15 @@ const selectSessions = statement<SessionRow>(`
   FROM devices JOIN users ON users.id = user_id
   WHERE session_id = ANY ($1::uuid[]) AND status <> 'closed'`);
 
-const findSession = batched(async ({ db }, sessionIds: string[]) => {
+const findSession = batched(async ({ db }: Deps<'db'>, sessionIds: string[]) => {
   const rows = new Map((await selectSessions(db, sessionIds)).map((row) => [row.sessionId, row]));
   return sessionIds.map((id) => rows.get(id));
 });
 
-async function authenticate(deps: Platform, headers: IncomingHttpHeaders): Promise<Session> {
+async function authenticate(
+  deps: Deps<'db' | 'keys' | 'clock'>,
+  headers: IncomingHttpHeaders,
+): Promise<Session> {
   const token = readAccessToken(deps.keys, bearerOf(headers.authorization));
   if (!token) throw signedOut();
   await nextIdleTurn();
@@ -60,7 +63,7 @@ async function authenticate(deps: Platform, headers: IncomingHttpHeaders): Promi
 }
 
 /** Opens every route in this scope to unlocked devices only. */
-export function requireSession(scope: Api, deps: Platform): void {
+export function requireSession(scope: Api, deps: Deps<'db' | 'keys' | 'clock'>): void {
   scope.decorateRequest('session');
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ accessToken: [] }] };

@@ -104,7 +104,7 @@ export const unlockWithPin = (
   );
 
 export const refresh = (
-  deps: IdentityDeps,
+  deps: Deps<'db' | 'keys' | 'clock'>,
   refreshToken: string,
   touchedAt: Date,
 ): Promise<Tokens> =>

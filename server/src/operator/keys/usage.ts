@@ -31,11 +31,11 @@ export const describeUse = ({ credentials, sealed }: Omit<KeyUse, 'id'>): string
 function requireKey(keys: Keyring, use: KeyUse): void {
   const { id, sealed } = use;
   if (keys.ids.includes(id) || (sealed === 0 && keys.retiredIds.includes(id))) return;
-  const cure =
+  const remedy =
     sealed > 0
       ? 'Put it back, after the new key, and run `money-transfer keys --reseal`.'
       : 'Put it in RETIRED_KEYS.';
-  throw new Error(`SECRET_KEYS lacks key ${id}, which still guards ${describeUse(use)}. ${cure}`);
+  throw new Error(`SECRET_KEYS lacks key ${id}, which still guards ${describeUse(use)}. ${remedy}`);
 }
 
 /** Refuses to start without a key that users still depend on, which would lock them out. */

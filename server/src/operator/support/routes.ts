@@ -1,10 +1,10 @@
 import type { Api } from '../../platform/http/api';
 import { serve } from '../../platform/http/serve';
-import type { Platform } from '../../platform/platform';
-import { openTicket, writeToSupport } from './asking';
+import type { Deps } from '../../platform/platform';
+import { openTicket, addUserMessage } from './user-tickets';
 import { listTickets, readThread } from './threads';
 
-export function ticketRoutes(api: Api, deps: Platform): void {
+export function ticketRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
   const { db } = deps;
 
   serve(api, 'GET /tickets', ({ session, query }) => listTickets(db, session.userId, query.cursor));
@@ -16,6 +16,6 @@ export function ticketRoutes(api: Api, deps: Platform): void {
   );
 
   serve(api, 'POST /tickets/:id/messages', ({ session: { userId }, params: { id }, body }) =>
-    writeToSupport(deps, { id, userId }, body),
+    addUserMessage(deps, { id, userId }, body),
   );
 }

@@ -3,7 +3,7 @@ import { recordAudit } from '../../audit/log';
 import { actorOf, type Agent } from '../agents';
 
 /** Await it before reading: what could not be recorded is not shown. */
-export const recordLook = (
+export const auditView = (
   { db, clock }: Deps<'db' | 'clock'>,
   agent: Agent,
   action: string,

@@ -4,9 +4,9 @@ import { alertTrails } from '../../../alerts/trail';
 import { listTransactions } from '../../../money/wallet/history';
 import type { Api } from '../../../platform/http/api';
 import { notFound } from '../../../platform/http/refusal';
-import type { Platform } from '../../../platform/platform';
+import type { Deps } from '../../../platform/platform';
 import { findTransaction, listTickets } from '../threads';
-import { recordLook } from './audit';
+import { auditView } from './audit';
 import { readField, showFormAgain } from './forms';
 import { readCustomer, transactionsWithReference, usersWithPhone } from './records';
 import { render } from './render';
@@ -16,7 +16,7 @@ const HISTORY_PAGE_SIZE = 25;
 
 const LookupQuery = z.object({ q: z.string().optional() });
 
-export function lookupPages(scope: Api, deps: Platform): void {
+export function lookupPages(scope: Api, deps: Deps<'db' | 'clock'>): void {
   const { db } = deps;
 
   scope.get('/lookup', { schema: { querystring: LookupQuery } }, async (request, reply) => {
@@ -25,12 +25,12 @@ export function lookupPages(scope: Api, deps: Platform): void {
     try {
       const { phone, reference = '' } = readField('q', readSearch(query.q));
       if (phone) {
-        await recordLook(deps, agent, 'lookup.phone', phone);
+        await auditView(deps, agent, 'lookup.phone', phone);
         const users = await usersWithPhone(db, phone);
         if (users.length === 1) return reply.redirect(`/console/customers/${users[0]?.id}`, 303);
         return render(reply, 'lookup', { ...query, users });
       }
-      await recordLook(deps, agent, 'lookup.reference', reference);
+      await auditView(deps, agent, 'lookup.reference', reference);
       const transactions = await transactionsWithReference(db, reference);
       return render(reply, 'lookup', { ...query, transactions });
     } catch (error) {
@@ -42,7 +42,7 @@ export function lookupPages(scope: Api, deps: Platform): void {
     '/customers/:id',
     { schema: { params: IdParams, querystring: PageQuery } },
     async ({ agent, params: { id }, query }, reply) => {
-      await recordLook(deps, agent, 'customer.view', id);
+      await auditView(deps, agent, 'customer.view', id);
       const [customer, { items: tickets }, page] = await Promise.all([
         readCustomer(db, id),
         listTickets(db, id),
@@ -56,7 +56,7 @@ export function lookupPages(scope: Api, deps: Platform): void {
     '/transactions/:id',
     { schema: { params: IdParams } },
     async ({ agent, params: { id } }, reply) => {
-      await recordLook(deps, agent, 'transaction.view', id);
+      await auditView(deps, agent, 'transaction.view', id);
       const transaction = await findTransaction(db, id);
       if (!transaction) throw notFound('transaction');
       return render(reply, 'transaction', {

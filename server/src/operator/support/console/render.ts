@@ -16,6 +16,6 @@ export const fillTemplate = (page: string, content: object): string =>
 
 /** Sends a page. Its template finds `it.agent` and, for its forms, `it.csrfToken`. */
 export function render(reply: FastifyReply, page: string, content: object): FastifyReply {
-  const visit = { agent: reply.request.agent, csrfToken: reply.generateCsrf() };
-  return reply.type(HTML).send(fillTemplate(page, { ...content, ...visit }));
+  const common = { agent: reply.request.agent, csrfToken: reply.generateCsrf() };
+  return reply.type(HTML).send(fillTemplate(page, { ...content, ...common }));
 }

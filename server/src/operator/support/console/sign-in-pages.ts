@@ -3,7 +3,7 @@ import { readEmail, readPassword } from '@money-transfer/core/common/fields';
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { z } from 'zod';
 import type { Api } from '../../../platform/http/api';
-import type { Deps, Platform } from '../../../platform/platform';
+import type { Deps } from '../../../platform/platform';
 import { rateLimit } from '../../../platform/rate-limits';
 import { signedInAgent, signIn, signOut } from '../agent-sessions';
 import type { Agent } from '../agents';
@@ -31,7 +31,7 @@ export const cookieOptions = ({ mode }: Deps<'mode'>): CookieSerializeOptions =>
   secure: mode === 'production',
 });
 
-export function signInPages(scope: Api, deps: Platform): void {
+export function signInPages(scope: Api, deps: Deps<'db' | 'keys' | 'clock' | 'mode'>): void {
   scope.get('/sign-in', (_request, reply) => render(reply, 'sign-in', { email: '' }));
 
   scope.post('/sign-in', { schema: { body: SignInForm } }, async ({ ip, body }, reply) => {
@@ -53,7 +53,7 @@ export function signInPages(scope: Api, deps: Platform): void {
 }
 
 /** Opens every page in this scope to signed-in agents only. */
-export function requireAgent(scope: Api, deps: Platform): void {
+export function requireAgent(scope: Api, deps: Deps<'db' | 'keys' | 'clock'>): void {
   scope.decorateRequest('agent');
   scope.addHook('onRequest', async (request, reply) => {
     const agent = await signedInAgent(deps, request.cookies[COOKIE]);

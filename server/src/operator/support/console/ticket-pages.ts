@@ -3,11 +3,11 @@ import { readMessage, TICKET_STATUSES } from '@money-transfer/core/support/rules
 import { z } from 'zod';
 import type { Api } from '../../../platform/http/api';
 import { newId } from '../../../platform/ids';
-import type { Platform } from '../../../platform/platform';
+import type { Deps } from '../../../platform/platform';
 import type { Agent } from '../agents';
-import { answerTicket } from '../answering';
+import { answerTicket } from '../agent-tickets';
 import { readThread } from '../threads';
-import { recordLook } from './audit';
+import { auditView } from './audit';
 import { readField, showFormAgain } from './forms';
 import { readCustomer, readQueue } from './records';
 import { render } from './render';
@@ -27,11 +27,11 @@ const AnswerForm = z.object({
     .transform(Number),
 });
 
-export function ticketPages(scope: Api, deps: Platform): void {
+export function ticketPages(scope: Api, deps: Deps<'db' | 'clock'>): void {
   const { db } = deps;
 
   async function threadPage(agent: Agent, id: string, draft = ''): Promise<object> {
-    await recordLook(deps, agent, 'ticket.view', id);
+    await auditView(deps, agent, 'ticket.view', id);
     const ticket = await readThread(db, { id });
     return {
       ticket,

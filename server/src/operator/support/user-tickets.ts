@@ -5,7 +5,7 @@ import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
 import { notFound, referenceReused, refused } from '../../platform/http/refusal';
 import { newId } from '../../platform/ids';
-import type { Platform } from '../../platform/platform';
+import type { Deps } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
 import { appendMessage, countUserMessages, isResend } from './messages';
 import { findTicket, findTransaction, readThread } from './threads';
@@ -16,7 +16,11 @@ const limitTickets = rateLimit({ name: 'tickets', max: 10, windowMs: DAY_MS });
 const limitMessages = rateLimit({ name: 'ticket-messages', max: 30, windowMs: 10 * MINUTE_MS });
 
 /** The ticket that this request has opened, if it has. */
-async function openedBy(db: Db, userId: string, sent: NewTicket): Promise<string | undefined> {
+async function findByReference(
+  db: Db,
+  userId: string,
+  sent: NewTicket,
+): Promise<string | undefined> {
   const ticket = await db
     .selectFrom('tickets')
     .selectAll()
@@ -32,7 +36,11 @@ async function openedBy(db: Db, userId: string, sent: NewTicket): Promise<string
   return ticket.id;
 }
 
-async function insertTicket(deps: Platform, userId: string, sent: NewTicket): Promise<string> {
+async function insertTicket(
+  deps: Deps<'db' | 'clock'>,
+  userId: string,
+  sent: NewTicket,
+): Promise<string> {
   const { db, clock } = deps;
   const { reference, subject, transactionId } = sent;
   if (transactionId && (await findTransaction(db, transactionId))?.userId !== userId) {
@@ -52,22 +60,22 @@ async function insertTicket(deps: Platform, userId: string, sent: NewTicket): Pr
       .executeTakeFirst();
     if (inserted) await appendMessage(tx, now, id, sent);
     // A copy of this request may have won the race.
-    return (await openedBy(tx, userId, sent)) ?? id;
+    return (await findByReference(tx, userId, sent)) ?? id;
   });
 }
 
 export async function openTicket(
-  deps: Platform,
+  deps: Deps<'db' | 'clock'>,
   userId: string,
   sent: NewTicket,
 ): Promise<TicketThread> {
   const { db } = deps;
-  const id = (await openedBy(db, userId, sent)) ?? (await insertTicket(deps, userId, sent));
+  const id = (await findByReference(db, userId, sent)) ?? (await insertTicket(deps, userId, sent));
   return readThread(db, { id, userId });
 }
 
-export async function writeToSupport(
-  deps: Platform,
+export async function addUserMessage(
+  deps: Deps<'db' | 'clock'>,
   key: { id: string; userId: string },
   sent: NewMessage,
 ): Promise<TicketThread> {
