@@ -1,10 +1,11 @@
 // A throwaway PostgreSQL cluster on loopback, for tests and benchmarks.
-import { execFileSync, spawn, spawnSync, type ChildProcess } from 'node:child_process';
+import { execFile, execFileSync, spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import getPort from 'get-port';
 import { globSync } from 'tinyglobby';
 import which from 'which';
@@ -12,9 +13,12 @@ import which from 'which';
 export interface PostgresOptions {
   /** Off by default: tests do not need to survive a power cut. */
   fsync?: boolean;
+  port?: number;
   maxConnections?: number;
   /** Any other server settings, such as `shared_buffers`. */
   settings?: Record<string, string | number>;
+  /** Starts as a copy of this server, and follows it under the name `standby`. */
+  standbyOf?: Postgres;
 }
 
 export interface Postgres {
@@ -40,8 +44,8 @@ export function findPostgres(): string | undefined {
   return initdb && dirname(realpathSync(initdb));
 }
 
-/** PostgreSQL refuses to run as root. */
-function clusterOwner(): { uid: number; gid: number } | undefined {
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export function clusterOwner(): { uid: number; gid: number } | undefined {
   const idOfNobody = (flag: string): number => Number(execFileSync('id', [flag, 'nobody']));
   return process.getuid?.() === 0 ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : undefined;
 }
@@ -58,9 +62,14 @@ export async function startPostgres(options: PostgresOptions = {}): Promise<Post
   if (owner) chownSync(directory, owner.uid, owner.gid);
   const asOwner = { ...owner, cwd: directory };
   const initialise = ['-D', directory, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8'];
-  execFileSync(join(binDirectory, 'initdb'), [...initialise, '--no-locale', '--no-sync'], asOwner);
+  const source = `${options.standbyOf?.url}?application_name=standby`;
+  const copy = ['-D', directory, '-d', source, '--write-recovery-conf', '--checkpoint=fast'];
+  const [program, ...args] = options.standbyOf
+    ? ['pg_basebackup', ...copy]
+    : ['initdb', ...initialise, '--no-locale'];
+  await promisify(execFile)(join(binDirectory, program), [...args, '--no-sync'], asOwner);
 
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = options.port ?? (await getPort({ host: '127.0.0.1' }));
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   const flags = Object.entries({
     port,

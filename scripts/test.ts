@@ -2,6 +2,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ensureChromium } from './chromium';
+import { findPgBouncer } from './pgbouncer';
 import { findPostgres } from './postgres';
 import { ROOT, run } from './shell';
 
@@ -21,6 +22,9 @@ const RESULTS = join(ROOT, 'test-results');
 const NO_POSTGRES = `
 !!! POSTGRESQL IS NOT INSTALLED, so the server was tested only on the embedded database.
 !!! Races, crashes and several nodes went untested. Install PostgreSQL 15 or later to cover them.
+`;
+const NO_PGBOUNCER = `
+!!! PGBOUNCER IS NOT INSTALLED, so running behind a connection pooler went untested.
 `;
 
 const tallies: Record<string, Tally> = {};
@@ -68,6 +72,7 @@ for (const [name, { passed, failed }] of Object.entries(tallies)) {
   console.log(`${failed ? 'FAILED' : 'ok    '} ${name}${passed ? ` (${passed} tests)` : ''}`);
 }
 if (!hasPostgres) console.log(NO_POSTGRES);
+if (!findPgBouncer()) console.log(NO_PGBOUNCER);
 
 const total = (kind: keyof Tally): number =>
   Object.values(tallies).reduce((sum, tally) => sum + tally[kind], 0);

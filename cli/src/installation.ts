@@ -5,8 +5,15 @@ import { FEATURES } from '@money-transfer/server/app/features';
 import { readProductionSettings } from '@money-transfer/server/app/production-settings';
 import { openServices, type Services } from '@money-transfer/server/app/services';
 import type { Settings } from '@money-transfer/server/app/settings';
+import {
+  openDatabase,
+  type DatabaseLocation,
+  type Db,
+} from '@money-transfer/server/platform/db/database';
+import type { Role } from '@money-transfer/server/platform/db/link';
 import { Command } from 'commander';
-import { DEFAULT_DATA_FOLDER } from './demo/data-folder';
+import { pino } from 'pino';
+import { DEFAULT_DATA_FOLDER, openDemoData } from './demo/data-folder';
 import { withDemo } from './demo/with-demo';
 
 export interface OperatorOptions {
@@ -20,7 +27,7 @@ export const operatorCommand = (name: string): Command =>
   );
 
 /** A mistyped folder must not become a new, empty demo. */
-export function existingDemoFolder(data = DEFAULT_DATA_FOLDER): string {
+function existingDemoFolder(data = DEFAULT_DATA_FOLDER): string {
   if (existsSync(join(data, 'secrets.json'))) return data;
   throw new Error(`${resolve(data)} holds no demo. Name its folder with --data.`);
 }
@@ -29,7 +36,7 @@ async function using<Result>(
   settings: Settings,
   work: (services: Services) => Promise<Result>,
 ): Promise<Result> {
-  const services = await openServices({ ...settings, logLevel: 'error' }, FEATURES, {
+  const services = await openServices('command', { ...settings, logLevel: 'error' }, FEATURES, {
     logTo: process.stderr,
   });
   return work(services).finally(() => services.close());
@@ -43,4 +50,20 @@ export async function withServices<Result>(
   return withDemo(existingDemoFolder(data), 0, ({ settings }) =>
     using({ ...settings, host: '127.0.0.1', port: 0 }, work),
   );
+}
+
+/** For a command that uses no key and no partner, a live PostgreSQL needs only its address. */
+export async function withDatabase<Result>(
+  { data }: OperatorOptions,
+  role: Role,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  async function workAt(location: DatabaseLocation): Promise<Result> {
+    const { db, close } = await openDatabase(location, pino(process.stderr), { role });
+    return work(db).finally(close);
+  }
+  const url = process.env.DATABASE_URL;
+  if (url) return workAt({ url });
+  const { database, release } = await openDemoData(existingDemoFolder(data));
+  return workAt(database).finally(release);
 }

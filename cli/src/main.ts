@@ -6,6 +6,7 @@ import { audit } from './commands/audit';
 import { demo } from './commands/demo';
 import { flag } from './commands/flag';
 import { keys } from './commands/keys';
+import { migrate } from './commands/migrate';
 import { reconcile } from './commands/reconcile';
 import { serve } from './commands/serve';
 import { user } from './commands/user';
@@ -15,6 +16,7 @@ const program = new Command(manifest.name)
   .version(manifest.version)
   .addCommand(demo)
   .addCommand(serve)
+  .addCommand(migrate)
   .addCommand(audit)
   .addCommand(reconcile)
   .addCommand(flag)

@@ -15,7 +15,7 @@ import { TRANSFER_ROUTES } from './transfers/routes';
 export const ROUTES = {
   'GET /health': {
     access: 'public',
-    summary: 'Check that the node and its database are up',
+    summary: 'Check that the node can take a payment, or learn why not',
     reply: z.object({ status: z.literal('ok') }),
   },
   'POST /requests/outcome': {

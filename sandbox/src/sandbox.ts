@@ -10,6 +10,8 @@ import { bankLookups } from './bank/lookups';
 import { bills } from './bills/module';
 import { cards } from './cards/module';
 import { serveCatalogue } from './catalogue';
+import { serveDatabaseFaults } from './database/module';
+import type { Relay } from './database/relay';
 import { createApp } from './http';
 import { gateways } from './messages/gateways';
 import type { SandboxContext, SandboxModule } from './module';
@@ -37,6 +39,8 @@ export interface SandboxOptions {
   noticeSecret: string;
   chooseBehaviour?: BehaviourChooser;
   interceptNotice?: NoticeInterceptor;
+  /** With the relay that the server's database is behind, the sandbox plays its faults too. */
+  databaseRelay?: Relay;
 }
 
 export interface Sandbox {
@@ -85,6 +89,7 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
   };
   serveOrders(context, options.chooseBehaviour);
   for (const start of MODULES) start(context);
+  if (options.databaseRelay) serveDatabaseFaults(context, options.databaseRelay);
 
   async function close(): Promise<void> {
     timers.close();

@@ -13,13 +13,13 @@ export { ok };
 export const newSecret = () => randomBytes(32).toString('base64');
 
 /** An empty PostgreSQL database when the run has a server, and PGlite in memory otherwise. */
-export async function newDatabase() {
+export async function newDatabase(options = '') {
   const adminUrl = process.env.TEST_DATABASE_URL;
   if (!adminUrl) return 'memory';
   const name = `test_${randomBytes(6).toString('hex')}`;
   const admin = new pg.Client(adminUrl);
   await admin.connect();
-  await admin.query(`CREATE DATABASE ${name}`);
+  await admin.query(`CREATE DATABASE ${name} ${options}`);
   await admin.end();
   return { url: new URL(name, adminUrl).href };
 }
@@ -40,7 +40,7 @@ export async function startWorld({ settings: overrides = {}, sandbox: sandboxOpt
     mode: 'demo',
     host: '127.0.0.1',
     port: 0,
-    database: await newDatabase(),
+    database: overrides.database ?? (await newDatabase()),
     secretKeys: [newSecret()],
     partners: sandbox.partners,
     // Waited out in real time by every test of a partner that hangs.
@@ -48,7 +48,14 @@ export async function startWorld({ settings: overrides = {}, sandbox: sandboxOpt
     ...overrides,
   };
   const startNode = (change = {}) =>
-    startServer({ ...settings, ...change }, { clock, logTo: { write: (line) => logs.push(line) } });
+    startServer(
+      { ...settings, ...change },
+      {
+        clock,
+        logTo: { write: (line) => logs.push(line) },
+        detour: sandboxOptions.databaseRelay?.carry,
+      },
+    );
   const nodes = [await startNode()];
   sandbox.connect(nodes[0].url);
 

@@ -3,10 +3,12 @@
 import type { ServerResponse } from 'node:http';
 import { SECOND_MS } from '@money-transfer/core/common/time';
 import { batched } from '../platform/batched';
+import { isOutage } from '../platform/db/outage';
 import type { Platform } from '../platform/platform';
 import { nextEvents, type FeedCursor } from './feed-events';
 
 const HEARTBEAT_MS = 25 * SECOND_MS;
+const RETRY_MS = 2 * SECOND_MS;
 const MAX_UNSENT_BYTES = 64 * 1024;
 const MAX_FEEDS_PER_SESSION = 4;
 
@@ -45,9 +47,22 @@ const sendNews = batched<Feed, void>(async (deps, asked) => {
   });
 });
 
+const retrying = new WeakSet<Feed>();
+
+function retryLater(deps: Platform, feed: Feed): void {
+  if (retrying.has(feed)) return;
+  retrying.add(feed);
+  setTimeout(() => {
+    retrying.delete(feed);
+    catchUp(deps, feed);
+  }, RETRY_MS).unref();
+}
+
 function catchUp(deps: Platform, feed: Feed): void {
   if (feed.response.destroyed) return;
   sendNews(deps, feed).catch((err: unknown) => {
+    // Dropped, every phone would come back at once, to a node that cannot answer.
+    if (isOutage(err)) return retryLater(deps, feed);
     deps.log.warn({ err }, 'alert feed dropped');
     feed.response.destroy();
   });

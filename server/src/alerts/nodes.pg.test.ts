@@ -69,9 +69,14 @@ test.each(['committing', 'claiming', 'sending'])(
     await world.server.close();
 
     // A node with no workers, taken by hand as far as the step at which it dies.
-    const dying = await openServices({ ...world.settings, logLevel: 'silent' }, FEATURES, {
-      clock: world.clock,
-    });
+    const dying = await openServices(
+      'command',
+      { ...world.settings, logLevel: 'silent' },
+      FEATURES,
+      {
+        clock: world.clock,
+      },
+    );
     await recordAlerts(dying.db, world.clock.now(), alertFor(user, 'Money in'));
     const now = world.clock.now();
     const lease = { lane: 'sms', room: 1, until: after(now, smsQueue.leaseMs(dying, 'sms')) };

@@ -4,8 +4,8 @@ import {
   type PartnerName,
 } from '@money-transfer/core/partners/common';
 import Fastify from 'fastify';
-import pg from 'pg';
 import { z } from 'zod';
+import { readHosts } from '../platform/db/hosts';
 import type { Settings } from './settings';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -55,10 +55,13 @@ const takenBy =
     }
   };
 
-const DatabaseUrl = Required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://').refine(
-  takenBy((connectionString: string) => new pg.Client({ connectionString })),
-  'cannot be read. Percent-encode any # or / in its password, and check any file that it names',
-);
+const DatabaseUrl = Required.superRefine((url, context) => {
+  try {
+    readHosts(url);
+  } catch (error) {
+    context.addIssue((error as Error).message.replace('DATABASE_URL ', ''));
+  }
+});
 
 const Proxies = z
   .string()

@@ -22,7 +22,7 @@ export async function startServer(
   settings: Settings,
   overrides?: Overrides,
 ): Promise<RunningServer> {
-  const services = await openServices(settings, FEATURES, overrides);
+  const services = await openServices('node', settings, FEATURES, overrides);
   try {
     const schedule = await startSchedule(
       services,

@@ -7,7 +7,9 @@ import { walletHooks } from '../money/wallet/hooks';
 import { requireKeysInUse } from '../operator/keys/usage';
 import { signUpBudgetOf } from '../operator/sign-up-budget';
 import { openDatabase } from '../platform/db/database';
+import type { Detour } from '../platform/db/embedded-driver';
 import { migrate } from '../platform/db/migrate';
+import { requireMigrated } from '../platform/db/schema';
 import type { Feature } from '../platform/feature';
 import { createKeyring } from '../platform/keyring';
 import { createPartnerClient } from '../platform/partners/client';
@@ -25,12 +27,15 @@ export interface Services extends IdentityDeps, MoneyDeps {
 export interface Overrides {
   clock?: Clock;
   logTo?: DestinationStream;
+  detour?: Detour;
 }
 
+/** A node migrates its database. A command requires that to have been done. */
 export async function openServices(
+  role: 'node' | 'command',
   settings: Settings,
   features: AppFeature[],
-  { clock = systemClock, logTo = destination({ sync: false }) }: Overrides = {},
+  { clock = systemClock, logTo = destination({ sync: false }), detour }: Overrides = {},
 ): Promise<Services> {
   const log = pino(
     // PostgreSQL quotes the offending row in these two fields.
@@ -38,10 +43,12 @@ export async function openServices(
     logTo,
   );
   const keys = createKeyring(settings.secretKeys, settings.retiredKeys);
-  const database = await openDatabase(settings.database, log);
+  const database = await openDatabase(settings.database, log, { role, detour });
+  const { patientDb } = database;
   try {
-    await migrate(database.db, settings.mode, features, log);
-    if (settings.mode === 'production') await requireKeysInUse(database.db, keys);
+    if (role === 'node') await migrate(patientDb, settings.mode, features, log);
+    else await requireMigrated(patientDb, features, settings.mode);
+    if (settings.mode === 'production') await requireKeysInUse(patientDb, keys);
   } catch (error) {
     await database.close();
     throw error;
@@ -58,6 +65,7 @@ export async function openServices(
     closingBlockers: features.flatMap(({ closingBlocker }) => closingBlocker ?? []),
     mode: settings.mode,
     db: database.db,
+    patientDb,
     listen: database.listen,
     clock,
     keys,

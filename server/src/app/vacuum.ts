@@ -7,7 +7,8 @@ import type { Services } from './services';
 export const vacuumEmbedded: ScheduledJob<Services> = {
   name: 'vacuum',
   everyMs: HOUR_MS,
-  async run({ settings: { database }, db }) {
-    if (database !== 'memory' && 'directory' in database) await sql`VACUUM ANALYZE`.execute(db);
+  async run({ settings: { database }, patientDb }) {
+    if (database !== 'memory' && 'directory' in database)
+      await sql`VACUUM ANALYZE`.execute(patientDb);
   },
 };

@@ -10,7 +10,7 @@ export const operations: MoneyFeature = {
     {
       name: 'reconciliation',
       everyMs: DAY_MS,
-      run: (deps) => reconcile(deps, yesterday(deps)),
+      run: (deps) => reconcile({ ...deps, db: deps.patientDb }, yesterday(deps)),
     },
   ],
 };

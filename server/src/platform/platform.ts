@@ -11,6 +11,8 @@ import type { PartnerClient } from './partners/client';
 export interface Platform {
   mode: Mode;
   db: Db;
+  /** For work that reads whole tables. Its statements may run for hours, on connections of their own. */
+  patientDb: Db;
   listen: Listen;
   clock: Clock;
   keys: Keyring;

@@ -3,7 +3,6 @@ import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
-import { sql } from 'kysely';
 import { requireSession } from '../../identity/auth/session';
 import { serveMetrics } from '../../operator/metrics';
 import type { Api } from '../../platform/http/api';
@@ -13,6 +12,7 @@ import { nestingProblem } from '../../platform/http/nesting';
 import { notFound, tooFast } from '../../platform/http/refusal';
 import { serve } from '../../platform/http/serve';
 import type { Services } from '../services';
+import { checkHealth } from './health';
 import { createGates } from './overload';
 import { serveReference } from './reference';
 import { serveWebApp } from './web-app';
@@ -82,9 +82,7 @@ export async function buildApi(services: Services): Promise<Api> {
   });
   honourIdempotencyKeys(api, services);
   await serveReference(api);
-  serve(api, 'GET /health', () =>
-    sql`SELECT 1`.execute(services.db).then(() => ({ status: 'ok' as const })),
-  );
+  serve(api, 'GET /health', () => checkHealth(services));
 
   const gates = createGates();
   await api.register(async (open: Api) => {

@@ -5,7 +5,7 @@ import { SECOND_MS } from '@money-transfer/core/common/time';
 import pg from 'pg';
 import type { Db, Tx } from './database';
 
-const LOCK_DEADLINE_MS = 8 * SECOND_MS;
+export const LOCK_DEADLINE_MS = 8 * SECOND_MS;
 const FIRST_PAUSE_MS = 2;
 const LONGEST_PAUSE_MS = 100;
 

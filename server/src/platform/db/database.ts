@@ -2,16 +2,17 @@ import {
   CamelCasePlugin,
   Kysely,
   PostgresDialect,
+  sql,
   type PostgresPool,
-  type PostgresPoolClient,
   type Transaction,
 } from 'kysely';
-import type pg from 'pg';
 import type { Logger } from 'pino';
-import type { Driver } from './driver';
+import type { Driver, Pace } from './driver';
 import { openInDirectory, openInMemory } from './embedded';
+import type { Detour } from './embedded-driver';
+import type { Role } from './link';
+import { readOnly } from './outage';
 import { connectToPostgres } from './postgres';
-import { preparedNameOf } from './statement';
 import type { Tables } from './tables';
 
 export type DatabaseLocation = { url: string } | { directory: string } | 'memory';
@@ -21,44 +22,46 @@ export type Db = Kysely<Tables>;
 /** Inside one, query only through it: the embedded database has no second connection. */
 export type Tx = Transaction<Tables>;
 
-export interface Database extends Omit<Driver, 'pool'> {
+export interface Database extends Omit<Driver, 'connect'> {
+  /** A node's gives each statement seconds. A command's is the patient one. */
   db: Db;
+  patientDb: Db;
 }
 
-async function reachPostgres(url: string, log: Logger): Promise<Driver> {
-  const driver = connectToPostgres(url, log);
-  await driver.pool.query('SELECT').catch(async ({ message, code }: NodeJS.ErrnoException) => {
-    await driver.close();
-    // A name with several addresses fails with a code and no message.
-    throw new Error(`DATABASE_URL leads to no database that we can use: ${message || code}`);
-  });
-  return driver;
+export interface DatabaseUse {
+  role?: Role;
+  detour?: Detour;
 }
 
-async function openDriver(location: DatabaseLocation, log: Logger): Promise<Driver> {
-  if (location === 'memory') return openInMemory();
-  if ('url' in location) return reachPostgres(location.url, log);
-  return openInDirectory(location.directory);
+function openDriver(
+  location: DatabaseLocation,
+  log: Logger,
+  { role = 'command', detour }: DatabaseUse,
+): Promise<Driver> {
+  if (location === 'memory') return openInMemory({ log, detour });
+  if ('url' in location) return connectToPostgres(location.url, role, log);
+  return openInDirectory(location.directory, { log, detour });
 }
 
-/** Kysely has no named statements of its own, so they are named on the way to `pg`. */
-function withPreparedStatements(pool: pg.Pool): PostgresPool {
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({ name: preparedNameOf(text), text, values });
-      return { query, release: client.release } as unknown as PostgresPoolClient;
-    },
-    end: () => pool.end(),
-  };
+export async function openDatabase(
+  location: DatabaseLocation,
+  log: Logger,
+  use: DatabaseUse = {},
+): Promise<Database> {
+  const { connect, listen, close } = await openDriver(location, log, use);
+  const at = (pace: Pace): Db =>
+    new Kysely<Tables>({
+      dialect: new PostgresDialect({
+        pool: { connect: () => connect(pace), end: close } as unknown as PostgresPool,
+      }),
+      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    });
+  const patientDb = at('patient');
+  return { db: use.role === 'node' ? at('prompt') : patientDb, patientDb, listen, close };
 }
 
-export async function openDatabase(location: DatabaseLocation, log: Logger): Promise<Database> {
-  const { pool, listen, close } = await openDriver(location, log);
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-  return { db, listen, close };
+/** Throws why a payment could not be written now, if it could not. */
+export async function requireWritable(db: Db): Promise<void> {
+  const check = sql`SELECT WHERE current_setting('transaction_read_only')::boolean`;
+  if ((await check.execute(db)).rows.length > 0) throw readOnly();
 }

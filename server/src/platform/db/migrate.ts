@@ -2,8 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { sql } from 'kysely';
-import type { Logger } from 'pino';
-import { isContention } from './contention';
+import { isContention, LOCK_DEADLINE_MS } from './contention';
 import type { Db } from './database';
 import { readHistory, refuseStrangers, scriptsOf, type Migrating, type Mode } from './schema';
 import { only } from './statement';
@@ -15,6 +14,8 @@ const GIVE_UP_MS = 30 * MINUTE_MS;
 
 const TURN = sql`hashtext('money-transfer migrations')`;
 const ONLINE = /^\s*(?:CREATE (?:UNIQUE )?INDEX CONCURRENTLY (\w+)|DROP INDEX CONCURRENTLY)/;
+
+type Progress = Record<'info' | 'warn', (about: { migration: string }, news: string) => void>;
 
 const record = (db: Db, name: string): Promise<unknown> =>
   sql`INSERT INTO kysely_migration VALUES (${name}, ${new Date().toISOString()})`.execute(db);
@@ -39,7 +40,7 @@ async function runOnline(session: Db, name: string, script: string): Promise<voi
   await record(session, name);
 }
 
-async function run(session: Db, name: string, script: string, log: Logger): Promise<void> {
+async function run(session: Db, name: string, script: string, log: Progress): Promise<void> {
   const deadlineMs = performance.now() + GIVE_UP_MS;
   for (let tries = 1; ; tries += 1) {
     try {
@@ -48,7 +49,7 @@ async function run(session: Db, name: string, script: string, log: Logger): Prom
       if (!isContention(error) || performance.now() > deadlineMs) {
         throw new Error(`Migration ${name} failed: ${(error as Error).message}`, { cause: error });
       }
-      if (tries % 20 === 0) log.warn({ migration: name }, 'migration waits for a busy table');
+      if (tries % 20 === 0) log.warn({ migration: name }, 'waiting for a busy table');
       await sleep(PAUSE_MS);
     }
   }
@@ -69,7 +70,7 @@ export const migrate = (
   db: Db,
   mode: Mode,
   features: Migrating[],
-  log: Logger,
+  log: Progress,
 ): Promise<string[]> =>
   db.connection().execute(async (session) => {
     await takeTurn(session);
@@ -92,6 +93,8 @@ export const migrate = (
       }
       return missing.map(([name]) => name);
     } finally {
-      await sql`RESET lock_timeout; SELECT pg_advisory_unlock(${TURN})`.execute(session);
+      await sql`SET lock_timeout = ${sql.lit(LOCK_DEADLINE_MS)}; SELECT pg_advisory_unlock(${TURN})`.execute(
+        session,
+      );
     }
   });

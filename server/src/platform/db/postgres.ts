@@ -1,55 +1,90 @@
+// Keeps a link to whichever host is the primary. While it has none, all work is refused at once.
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import pg from 'pg';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
-import { POOL_OPTIONS, type Driver } from './driver';
+import type { Driver } from './driver';
+import { readHosts, type Host } from './hosts';
+import { openLink, type Link, type LinkOptions, type Role } from './link';
+import { asUnavailable, DatabaseUnavailable } from './outage';
 
-const POOL_SIZE = 12;
-const RELISTEN_MS = 500;
+const RETRY_MS = 250;
 
-export function connectToPostgres(url: string, log: Logger): Driver {
-  const config: pg.PoolConfig = {
-    ...POOL_OPTIONS,
-    connectionString: url,
-    keepAlive: true,
-    // A node that vanishes mid-transaction must not keep wallets locked.
-    idle_in_transaction_session_timeout: 60_000,
-    options: '-c jit=off -c random_page_cost=1.1',
-  };
-  const logLoss = (err: Error): void => log.warn({ err }, 'database connection lost');
-  const pool = new pg.Pool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 300_000 });
-  // Without both listeners, a lost connection ends the process.
-  pool.on('error', logLoss).on('connect', (client) => client.on('error', logLoss));
+/** In the order given, as libpq does, so that every node chooses alike. */
+async function linkToFirstFit(hosts: Host[], options: LinkOptions): Promise<Link> {
+  const faults: string[] = [];
+  const causes = new Set<string>();
+  for (const { url, host, port } of hosts) {
+    try {
+      return await openLink(url, options);
+    } catch (error) {
+      const { message, publicCause } = asUnavailable(error);
+      faults.push(hosts.length > 1 ? `[${host}:${port}] ${message}` : message);
+      causes.add(publicCause);
+    }
+  }
+  throw new DatabaseUnavailable(faults.join(' '), [...causes].join(' '));
+}
 
+export async function connectToPostgres(url: string, role: Role, log: Logger): Promise<Driver> {
+  const hosts = readHosts(url);
   const channels = new EventEmitter();
-  let listener: pg.Client | undefined;
-  let retry: NodeJS.Timeout | undefined;
+  const options: LinkOptions = {
+    role,
+    name: `money-transfer ${role} ${randomUUID()}`,
+    onNotification: (channel, payload) => channels.emit(channel, payload),
+  };
   let closed = false;
+  let current: Link | DatabaseUnavailable = await linkToFirstFit(hosts, options).catch(
+    ({ message }: Error) => {
+      throw new Error(`DATABASE_URL leads to no database that we can use: ${message}`);
+    },
+  );
 
-  async function startListening(): Promise<void> {
-    const client = new pg.Client(config);
-    listener = client;
-    client.on('error', logLoss);
-    client.on('notification', ({ channel, payload }) => channels.emit(channel, payload));
-    client.once('end', () => {
-      if (!closed) retry = setTimeout(() => void startListening().catch(logLoss), RELISTEN_MS);
-    });
-    await client.connect();
-    for (const channel of channels.eventNames()) {
-      await client.query(`LISTEN ${pg.escapeIdentifier(String(channel))}`);
-      channels.emit(channel, null);
+  function goDown(cause: DatabaseUnavailable): void {
+    const isNews = !(current instanceof Error) || current.message !== cause.message;
+    if (isNews && !closed) log.error({ cause: cause.message }, 'database unavailable');
+    current = cause;
+  }
+
+  async function relink(): Promise<Link> {
+    const link = await linkToFirstFit(hosts, options);
+    try {
+      for (const channel of channels.eventNames()) await link.listen(String(channel));
+      return link;
+    } catch (error) {
+      await link.close();
+      throw error;
     }
   }
 
+  async function keepLinked(): Promise<void> {
+    while (!closed) {
+      if (!(current instanceof Error)) goDown(await current.lost);
+      if (closed) return;
+      try {
+        current = await relink();
+        if (closed) return current.close();
+        log.warn('database available again');
+        for (const channel of channels.eventNames()) channels.emit(channel, null);
+      } catch (error) {
+        goDown(asUnavailable(error));
+        await sleep(RETRY_MS);
+      }
+    }
+  }
+  const keeping = keepLinked();
+
   return {
-    pool,
+    connect: (pace) => (current instanceof Error ? Promise.reject(current) : current.connect(pace)),
     async listen(channel, onPayload) {
       channels.on(channel, onPayload);
-      await (listener?.query(`LISTEN ${pg.escapeIdentifier(channel)}`) ?? startListening());
+      if (!(current instanceof Error)) await current.listen(channel);
     },
     async close() {
       closed = true;
-      clearTimeout(retry);
-      await Promise.all([listener?.end(), pool.end()]);
+      if (!(current instanceof Error)) await current.close();
+      await keeping;
     },
   };
 }

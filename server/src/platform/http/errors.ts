@@ -1,18 +1,10 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import pg from 'pg';
 import { isContention } from '../db/contention';
+import { isOutage } from '../db/outage';
 import { busy, malformed, Refusal } from './refusal';
 
 export const BODY_LIMIT_BYTES = 32 * 1024;
-
-const DATABASE_AWAY = /^(08|53|57P)/;
-const CONNECTION_LOST = /ECONNRE|EPIPE|Connection terminated|timeout exceeded|not queryable/;
-
-const isOutage = (error: Error): boolean =>
-  error instanceof pg.DatabaseError
-    ? DATABASE_AWAY.test(error.code ?? '')
-    : CONNECTION_LOST.test(error.message);
 
 function asRefusal(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
