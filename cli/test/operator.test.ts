@@ -107,6 +107,15 @@ it(
   },
 );
 
+it('migrates only when it is told to', async () => {
+  await change(sql`
+    DELETE FROM kysely_migration WHERE name = '090-failures-by-type';
+    DROP INDEX transactions_failed_by_type`);
+  expect(await run('flag', 'list')).toEqual(saying(1, 'Run `money-transfer migrate` first'));
+  expect(await run('audit')).toEqual(saying(1, 'Run `money-transfer migrate` first'));
+  expect(await run('migrate')).toEqual(saying(0, '1 migration ran'));
+});
+
 it('passes the audit, until a balance is tampered with or the database is newer', async () => {
   expect(await run('audit')).toEqual(saying(0, 'The books are right'));
   await change(sql`UPDATE wallets SET balance_kobo = balance_kobo + 1`);

@@ -49,7 +49,9 @@ function createFastify({ log, settings }: Services): Api {
       ),
   );
 
-  api.addHook('onRequest', (_request, reply, done) => {
+  api.addHook('onRequest', ({ socket }, reply, done) => {
+    // A socket knows its address after a hang-up only if it was asked before. Rate limits need it.
+    if (!socket.remoteAddress) return void socket.destroy();
     reply.header('cache-control', 'no-store');
     done();
   });

@@ -46,7 +46,10 @@ export async function borrow(pool: pg.Pool, line: Lifeline, answerMs: number): P
     // This is a value that `pg` could not send.
     if (error instanceof TypeError) throw error;
     if (!(error instanceof pg.DatabaseError)) throw asUnavailable(error);
-    if (error.code === READ_ONLY) line.cut(readOnly());
+    if (error.code === READ_ONLY) {
+      line.cut(readOnly());
+      throw readOnly();
+    }
     spoilt ||= isStalePlan(error) || error.severity === 'FATAL';
     throw isStalePlan(error) ? asUnavailable(error) : error;
   }

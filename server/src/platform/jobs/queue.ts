@@ -1,5 +1,6 @@
 import { after } from '@money-transfer/core/common/time';
 import type { Db } from '../db/database';
+import { DatabaseUnavailable } from '../db/outage';
 import type { Platform } from '../platform';
 import { nextIdleTurn } from './idle-turn';
 import type { LaneLease } from './lease';
@@ -36,8 +37,11 @@ export function startWorker<Needs extends Platform>(deps: Needs, queue: Queue<Jo
   const running = new Map(lanes.map((lane) => [lane, new Set<Promise<void>>()]));
   const allRunning = (): Promise<void>[] => [...running.values()].flatMap((jobs) => [...jobs]);
   const roomIn = (lane: string): number => queue.laneCapacity - (running.get(lane)?.size ?? 0);
-  const logFailure = (err: unknown): void =>
-    deps.log.error({ err, queue: queue.name }, 'queued work failed');
+  const logFailure = (err: unknown): void => {
+    // An outage is logged once, where it is noticed, and not again by every poll.
+    const level = err instanceof DatabaseUnavailable ? 'debug' : 'error';
+    deps.log[level]({ err, queue: queue.name }, 'queued work failed');
+  };
 
   let backloggedLanes = new Set<string>();
   let claiming: Promise<void> | undefined;
