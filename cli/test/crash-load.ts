@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { naira } from '@money-transfer/core/money/naira';
 import { DELIVERED } from '@money-transfer/core/partners/orders';
 import { expect } from 'vitest';
+import { openFeed } from '../../server/test/alerts';
 import { cardOrder } from '../../server/test/cards';
 import { jsonClient, ok } from '../../server/test/client';
 import { sandboxControls, statementOf } from '../../server/test/controls';
@@ -34,8 +35,12 @@ export async function startLoad(serverUrls, sandboxUrl) {
   const acknowledged = new Map();
   const viaAnyNode = (user) => user.via({ url: pick(serverUrls) });
   async function pay(user, body) {
-    const payment = await persist(() => viaAnyNode(user).post('/payments', body));
-    acknowledged.set(payment.id, payment);
+    const firstSentMs = performance.now();
+    let nodeUrl;
+    const payment = await persist(() =>
+      user.via({ url: (nodeUrl = pick(serverUrls)) }).post('/payments', body),
+    );
+    acknowledged.set(payment.id, { nodeUrl, firstSentMs });
     return payment;
   }
 
@@ -93,6 +98,30 @@ export async function startLoad(serverUrls, sandboxUrl) {
         ...clients,
       ]);
       await sleep(randomInt(200));
+    },
+
+    /**
+     * Opens feeds, which must outlast every fault. Gives a way to time a fault, until each node has
+     * taken a payment that began after it, and has sent that payment's alert down a feed.
+     */
+    async followFeeds() {
+      const feeds = await Promise.all(
+        serverUrls.map((url) => Promise.all(users.map((user) => openFeed({ url }, user)))),
+      );
+      return async (fault) => {
+        const faultMs = performance.now();
+        await fault();
+        const isBack = (url, index) =>
+          feeds[index].some((feed) =>
+            feed.alerts().some(({ transactionId }) => {
+              const payment = acknowledged.get(transactionId);
+              return payment?.nodeUrl === url && payment.firstSentMs > faultMs;
+            }),
+          );
+        const recovery = expect.poll(() => serverUrls.every(isBack), { timeout: 180_000 });
+        await Promise.race([recovery.toBe(true), ...clients]);
+        return performance.now() - faultMs;
+      };
     },
 
     async stopAndCheck(partners) {
