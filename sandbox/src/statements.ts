@@ -1,18 +1,20 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Clock } from '@money-transfer/core/common/time';
 import { ORDER_PARTNERS, type OrderPartner } from '@money-transfer/core/partners/common';
 import { StatementQuery } from '@money-transfer/core/partners/statements';
-import type { Clock } from '@money-transfer/core/common/time';
 import { z } from 'zod';
 import type { App } from './http';
 import type { Store } from './store/store';
 
 export interface Statements {
-  /** A line has the shape of its notice. Recording a key again changes the line, not its time. */
+  /** A line has the shape of its notice. Recording a key again changes the line, which a later day lists too. */
   record<Line extends { type: string }>(partner: OrderPartner, key: string, line: Line): void;
 }
 
 interface Entry {
   partner: OrderPartner;
   takenAtMs: number;
+  changedAtMs?: number;
   line: object;
 }
 
@@ -28,11 +30,12 @@ export function serveStatements(app: App, store: Store, clock: Clock): Statement
   for (const partner of ORDER_PARTNERS) {
     app.get(`/${partner}/statement`, { schema: { querystring } }, ({ query }) => {
       const [fromMs, toMs] = [Date.parse(query.from), Date.parse(query.to)];
+      const isInRange = (atMs = NaN): boolean => atMs >= fromMs && atMs < toMs;
       const items: object[] = [];
       let position = query.cursor;
       for (; position < entries.length && items.length < PAGE_SIZE; position++) {
         const entry = entries[position];
-        if (entry?.partner === partner && entry.takenAtMs >= fromMs && entry.takenAtMs < toMs) {
+        if (entry?.partner === partner && [entry.takenAtMs, entry.changedAtMs].some(isInRange)) {
           items.push(entry.line);
         }
       }
@@ -43,8 +46,10 @@ export function serveStatements(app: App, store: Store, clock: Clock): Statement
   return {
     record(partner, key, line) {
       const known = saved.get(`${partner}/${key}`);
-      const entry = known ?? { partner, takenAtMs: clock.now().getTime(), line };
-      entry.line = line;
+      const nowMs = clock.now().getTime();
+      const entry = known ?? { partner, takenAtMs: nowMs, line };
+      if (known && !isDeepStrictEqual(known.line, line))
+        Object.assign(entry, { line, changedAtMs: nowMs });
       saved.set(`${partner}/${key}`, entry);
       if (!known) entries.push(entry);
     },

@@ -1,8 +1,14 @@
 // The real server and sandbox over HTTP, on a clock that only the test moves.
+import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { startSandbox } from '@money-transfer/sandbox/sandbox';
 import pg from 'pg';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { findPostgres } from '../../scripts/postgres';
 import { startServer } from '../src/app/server';
 import { jsonClient, ok } from './client';
 import { sandboxControls } from './controls';
@@ -94,6 +100,32 @@ export async function startWorld({ settings: overrides = {}, sandbox: sandboxOpt
       await nodes[0].close();
       nodes[0] = await startNode(change);
       sandbox.connect(nodes[0].url);
+    },
+    /** Dumps PostgreSQL, and gives a function that restarts the node on what that dump restores. */
+    async backUp() {
+      const tool = (name, ...args) => promisify(execFile)(join(findPostgres(), name), args);
+      const folder = await mkdtemp(join(tmpdir(), 'money-transfer-backup-'));
+      const file = join(folder, 'wallet.dump');
+      await tool(
+        'pg_dump',
+        '--format=custom',
+        '--compress=0',
+        `--file=${file}`,
+        settings.database.url,
+      );
+      return async () => {
+        settings.database = await newDatabase();
+        await tool(
+          'pg_restore',
+          '--no-owner',
+          '--single-transaction',
+          `--dbname=${settings.database.url}`,
+          file,
+        );
+        await tool('psql', settings.database.url, '-c', 'ANALYZE');
+        await rm(folder, { recursive: true });
+        await world.restart();
+      };
     },
     async close() {
       await sandbox.close();

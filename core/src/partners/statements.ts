@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Moment } from '../common/api';
 
-/** `GET /statement` on the bank, biller and issuer: what they took from `from` up to `to`. */
+/** `GET /statement` on the bank, biller and issuer: what they took or changed from `from` up to `to`. */
 export const StatementQuery = z.object({ from: Moment, to: Moment, cursor: z.string().optional() });
 
 export const MAX_STATEMENT_LINES = 1_000;

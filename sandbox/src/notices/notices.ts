@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import type { PartnerName } from '@money-transfer/core/partners/common';
 import { SECOND_MS } from '@money-transfer/core/common/time';
+import type { PartnerName } from '@money-transfer/core/partners/common';
 import { Refusal } from '../http';
 import type { Store } from '../store/store';
 import type { Timers } from '../timers';
@@ -93,7 +93,9 @@ export function startNotices({ courier, store, timers, intercept = () => [0] }: 
       }
     },
     async ask(partner, body, timeoutMs, path) {
-      const answer = await courier.post({ id: randomUUID(), partner, body }, timeoutMs, path);
+      const notice = { id: randomUUID(), partner, body };
+      if (intercept(notice).length === 0) return undefined;
+      const answer = await courier.post(notice, timeoutMs, path);
       return answer && isAcknowledgement(answer) ? (JSON.parse(answer.text) as unknown) : undefined;
     },
     async drained() {

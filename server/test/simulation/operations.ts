@@ -1,10 +1,14 @@
 // What people, merchants and partners do. Each gives true when it took effect.
 import { randomUUID } from 'node:crypto';
+import { HOLD_DAYS } from '@money-transfer/core/cards/rules';
+import { DAY_MS } from '@money-transfer/core/common/time';
 import { transferFeeKobo } from '@money-transfer/core/money/limits';
 import { applyRate, naira } from '@money-transfer/core/money/naira';
 import { NETWORKS } from '@money-transfer/core/top-ups/networks';
 import { cardOrder } from '../cards';
+import { postNotice } from '../notices';
 import { TRANSACTION_PIN as pin } from '../users';
+import { recallCredit } from './operator';
 
 const RECENT_PAYMENTS = 50;
 
@@ -18,17 +22,16 @@ async function attempt(pending) {
 }
 
 /** Some requests go twice at once, as from a phone that retried too soon. */
-async function pay({ user, dice, run }, body, path = '/payments') {
+export async function pay({ user, dice, run }, body, path = '/payments') {
+  run.sinceBackup?.push({ user, body, path });
   const copies = dice.chance(0.1) ? [body, body] : [body];
   const replies = await Promise.all(copies.map((copy) => attempt(user.raw.post(path, copy))));
   const payments = replies.flatMap((reply) => reply?.items ?? reply ?? []);
   for (const { id, type, amountKobo, feeKobo, reference } of payments) {
     // Money put on a card is still the user's.
-    run.payments.set(id, {
-      user,
-      reference,
-      costKobo: feeKobo + (type.startsWith('card') ? 0 : amountKobo),
-    });
+    const costKobo = type.startsWith('card') ? 0 : amountKobo;
+    // A resend after a restore finds the payment as the operator recovered it.
+    if (type !== 'recovery') run.payments.set(id, { user, type, reference, costKobo, feeKobo });
     run.recent = [...run.recent.slice(1 - RECENT_PAYMENTS), id];
   }
   return payments[0];
@@ -68,6 +71,29 @@ const onCard = (work) => async (step) => {
     step.run.world.control('card', { number: card.number, action, merchant: 'Shop', ...fields });
   return card.number && work({ ...step, card, act, merchant });
 };
+
+const swapOf = (airtimeKobo) => ({
+  reference: randomUUID(),
+  network: 'mtn',
+  airtimeKobo,
+  expectedPayoutKobo: applyRate(airtimeKobo, 8_000),
+});
+
+/** Airtime carries no reference, so a user runs one swap at a time. */
+const onSwap = (work) => async (step) => {
+  const { user, dice } = step;
+  if (user.swapping) return false;
+  user.swapping = true;
+  const swap = await attempt(user.raw.post('/swaps', swapOf(naira(dice.between(1_000, 4_000)))));
+  if (swap) await work({ ...step, swap });
+  user.swapping = false;
+  return swap;
+};
+
+async function recentOrder({ run, dice }) {
+  const transactionId = dice.pick(run.recent);
+  return transactionId && (await run.world.orders(transactionId))[0];
+}
 
 export const OPERATIONS = {
   credit: [
@@ -123,35 +149,29 @@ export const OPERATIONS = {
   giftCard: [2, (step) => pay(step, buy(step, cheap(step, 'giftcard')))],
   swap: [
     2,
-    async ({ user, dice, run }) => {
-      if (user.swapping) return false;
-      user.swapping = true;
-      const airtimeKobo = naira(dice.between(1_000, 4_000));
-      const request = {
-        reference: randomUUID(),
-        network: 'mtn',
-        airtimeKobo,
-        expectedPayoutKobo: applyRate(airtimeKobo, 8_000),
-      };
-      const swap = await attempt(user.raw.post('/swaps', request));
-      if (swap) {
-        user.outsideKobo += request.expectedPayoutKobo;
-        const arrive = (amountKobo) =>
-          run.world.control('swaps/airtime', {
-            network: 'mtn',
-            senderPhone: user.phone,
-            amountKobo,
-          });
-        await Promise.all([
-          arrive(naira(400)),
-          attempt(user.raw.post(`/swaps/${swap.id}/sent`)),
-          arrive(airtimeKobo - naira(400)),
-        ]);
-      }
-      user.swapping = false;
-      return swap;
-    },
+    onSwap(({ user, run, swap: { id, airtimeKobo, payoutKobo } }) => {
+      user.outsideKobo += payoutKobo;
+      const arrive = (amountKobo) =>
+        run.world.control('swaps/airtime', { network: 'mtn', senderPhone: user.phone, amountKobo });
+      return Promise.all([
+        arrive(naira(400)),
+        attempt(user.raw.post(`/swaps/${id}/sent`)),
+        arrive(airtimeKobo - naira(400)),
+      ]);
+    }),
   ],
+  swapRejected: [
+    1,
+    onSwap(({ run, swap }) =>
+      // We would not acknowledge it while the biller answers no query.
+      run.world.control('swaps/reject', {
+        swapId: swap.id,
+        reason: 'Barred.',
+        notify: run.query !== 'down',
+      }),
+    ),
+  ],
+  catalogueChanges: [0.5, ({ run }) => run.world.control('bundles/filler', { count: 0 })],
 
   newCard: [
     2,
@@ -178,10 +198,14 @@ export const OPERATIONS = {
   ],
   authorise: [
     10,
-    onCard(async ({ card, dice, merchant }) => {
+    onCard(async ({ run, user, card, dice, merchant }) => {
       const amountKobo = dice.between(1, naira(2_000));
       const { approved, authorisationId } = await merchant('authorise', { amountKobo });
-      return approved && card.holds.push({ authorisationId, amountKobo });
+      const hold = { authorisationId, amountKobo };
+      // Some merchants are silent for longer than a hold lasts.
+      if (approved && (run.silentHolds.length === 0 || dice.chance(0.1)))
+        return run.silentHolds.push({ ...hold, user, at: run.world.clock.now() });
+      return approved && card.holds.push(hold);
     }),
   ],
   capture: [
@@ -192,6 +216,16 @@ export const OPERATIONS = {
       user.outsideKobo -= amountKobo;
       return merchant('capture', { ...hold, amountKobo });
     }),
+  ],
+  captureAfterExpiry: [
+    4,
+    ({ run }) => {
+      const [oldest] = run.silentHolds;
+      if (!oldest || run.world.clock.now() - oldest.at <= HOLD_DAYS * DAY_MS) return false;
+      const { user, authorisationId, amountKobo } = run.silentHolds.shift();
+      user.outsideKobo -= amountKobo;
+      return run.world.control('card', { action: 'capture', authorisationId, amountKobo });
+    },
   ],
   voidHold: [
     2,
@@ -217,14 +251,39 @@ export const OPERATIONS = {
   freeze: [1, onCard(({ act }) => act('freeze'))],
   unfreeze: [2, onCard(({ act }) => act('unfreeze'))],
   terminate: [1, onCard(({ act }) => act('terminate'))],
+  issuerCloses: [1, onCard(({ merchant }) => merchant('close'))],
 
   partnerReverses: [
     2,
-    async ({ run, dice }) => {
-      const transactionId = dice.pick(run.recent);
-      if (!transactionId || (await run.world.orders(transactionId)).length === 0) return false;
-      run.undecided.delete(transactionId);
-      return run.world.control('notice', { transactionId, outcome: 'failed' });
+    async (step) => {
+      const { run } = step;
+      const { id, type } = (await recentOrder(step)) ?? {};
+      // A card that is made, spent on and reversed, all after the backup, would leave no trace of its holder.
+      if (!id || (run.sinceBackup && type === 'card_create')) return false;
+      run.undecided.delete(id);
+      return run.world.control('notice', { transactionId: id, outcome: 'failed' });
+    },
+  ],
+  falseFailure: [
+    1,
+    async (step) => {
+      const { id, partner, code, amountKobo } = (await recentOrder(step)) ?? {};
+      if (code !== 'delivered') return false;
+      const report = { id, amountKobo, code: 'provider_down' };
+      step.run.falseFailures.add(id);
+      return attempt(postNotice(step.run.world, partner, { type: 'order', report }));
+    },
+  ],
+  bankRecalls: [
+    1,
+    async ({ run, user }) => {
+      // Our own decisions are on no statement, so a restore would forget this one.
+      if (run.sinceBackup) return false;
+      const [credit] = (await attempt(user.raw.get('/transactions?type=credit&limit=1'))).items;
+      if (!credit?.partnerRef || run.recalled.has(credit.partnerRef)) return false;
+      run.recalled.add(credit.partnerRef);
+      user.outsideKobo -= credit.amountKobo;
+      return recallCredit(run.world, credit.id);
     },
   ],
   ticket: [

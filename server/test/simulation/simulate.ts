@@ -1,24 +1,21 @@
 // The real server and sandbox on a controlled clock, with every partner misbehaving.
+import { DAY_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { naira } from '@money-transfer/core/money/naira';
-import { DAY_MS, MINUTE_MS, watDay } from '@money-transfer/core/common/time';
 import pMap from 'p-map';
-import { endFlag } from '../../src/operator/flags/resolve';
-import { reconcile } from '../../src/operator/reconciliation/reconcile';
 import { ok, startWorld } from '../harness';
-import { openFlags } from '../notices';
 import { SIGN_IN_PIN } from '../users';
 import { diceFor } from './dice';
-import { OPERATIONS } from './operations';
+import { OPERATIONS, pay } from './operations';
+import { endFalseFailures, reconcileToday, recoverForgotten } from './operator';
 import { findFaults } from './verdict';
 
-const SPAN_MS = 2 * DAY_MS;
+/** Well past the life of a card's hold. */
+const SPAN_MS = 45 * DAY_MS;
 const UNDECIDED = 'code:099';
 const BEHAVIOURS = { succeed: 76, fail: 6, drop: 4, garble: 4, down: 4, [UNDECIDED]: 6 };
 /** Each is waited out in real time, so there are few. */
 const HANGS_PER_ORDER = 0.004;
 const MAX_HANGS = 3;
-/** The server finds these again by itself, through a query or a statement. */
-const DROPPABLE = ['order', 'credit'];
 
 function misbehaviour(dice, run) {
   return {
@@ -32,7 +29,11 @@ function misbehaviour(dice, run) {
     },
     interceptNotice({ body }) {
       if (run.calm) return [0];
-      if (DROPPABLE.includes(body.type) && dice.chance(0.1)) return [];
+      // The first of each kind, so that even a short run loses one of every kind.
+      if (!run.dropped[body.type] || dice.chance(0.1)) {
+        run.dropped[body.type] = (run.dropped[body.type] ?? 0) + 1;
+        return [];
+      }
       return Array.from({ length: dice.chance(0.2) ? 2 : 1 }, () =>
         dice.chance(0.2) ? dice.between(1, 20) : 0,
       );
@@ -86,10 +87,11 @@ async function playRound(run, dice, size) {
     [...new Set(steps.map(({ user }) => user))].map((user) => unlockIfDue(world, user)),
   );
   await decideOrders(run, dice, 0.4);
+  run.query = dice.weighted({ ok: 8, down: 1, not_found: 1 });
   await world.control('switches', {
     sms: dice.chance(0.1) ? 'fail' : 'ok',
     push: dice.weighted({ ok: 7, silent: 2, fail: 1 }),
-    query: dice.weighted({ ok: 8, down: 1, not_found: 1 }),
+    query: run.query,
   });
   const play = async (step) => {
     if (await OPERATIONS[step.name][1](step)) counts[step.name] += 1;
@@ -97,36 +99,55 @@ async function playRound(run, dice, size) {
   await pMap(steps, play, { concurrency: 250 });
 }
 
-/** What an operator does with a difference once the partner tells the truth again, if anything. */
-async function remedyFor(world, { subject, summary }) {
-  if (subject.endsWith(':reversed')) return 'refund';
-  const wasDenied = summary.endsWith('has no record of it.');
-  return wasDenied && (await world.orders(subject)).length > 0 ? 'dismiss' : undefined;
+async function calmDown(run) {
+  run.calm = true;
+  await run.world.control('switches/reset', {});
+  await run.world.sandbox.noticesDrained();
 }
 
-/** The partners recover, and the operator ends the differences that their misbehaviour left. */
-async function calmDown(run, dice) {
-  const { world } = run;
-  run.calm = true;
-  await world.control('switches/reset', {});
-  await decideOrders(run, dice, 1);
-  await world.sandbox.noticesDrained();
-  for (let step = 0; step < 3; step += 1) await world.advance(10 * MINUTE_MS);
+/** Some users send a forgotten payment again before the operator recovers it, and some after. */
+async function restoreAndCatchUp(run, dice, restore) {
+  const { world, users } = run;
+  await calmDown(run);
+  await restore();
+  const requests = run.sinceBackup;
+  run.sinceBackup = undefined;
+  for (const user of users) await unlockIfDue(world, Object.assign(user, { unlockedAt: 0 }));
+  const resendSome = () =>
+    pMap(
+      requests.filter(() => dice.chance(0.3)),
+      ({ user, body, path }) => pay({ user, dice, run }, body, path),
+      { concurrency: 50 },
+    );
 
-  const { services } = world.server;
-  await reconcile(services, watDay(world.clock.now()));
-  const note = { actor: 'operator:simulation', reason: 'Checked with the partner.' };
-  for (const flag of await openFlags(world, 'statement_difference')) {
-    const action = await remedyFor(world, flag);
-    if (action) await endFlag(services, flag.id, { action }, note);
-  }
+  await reconcileToday(world);
+  await resendSome();
+  await world.idle();
+  await reconcileToday(world);
+  await recoverForgotten(run);
+  await resendSome();
+  await reconcileToday(world);
+  run.calm = false;
+}
+
+/** The partners recover and decide what they left open, and the last statements come in. */
+async function finish(run, dice) {
+  const { world } = run;
+  await calmDown(run);
+  await decideOrders(run, dice, 1);
+  for (let step = 0; step < 3; step += 1) await world.advance(30 * MINUTE_MS);
+  await reconcileToday(world);
+  await recoverForgotten(run);
+  await endFalseFailures(run);
   await world.advance(MINUTE_MS);
 }
 
 /** Gives every fault found, and how often each operation took effect. `sabotage` runs halfway. */
 export async function simulate({ seed, operations, sabotage = undefined }) {
   const dice = diceFor(seed);
-  const counts = Object.fromEntries([...Object.keys(OPERATIONS), 'hang'].map((name) => [name, 0]));
+  const counts = Object.fromEntries(
+    [...Object.keys(OPERATIONS), 'hang', 'forgottenRecovered'].map((name) => [name, 0]),
+  );
   const run = {
     counts,
     calm: true,
@@ -134,6 +155,10 @@ export async function simulate({ seed, operations, sabotage = undefined }) {
     recent: [],
     undecided: new Set(),
     users: [],
+    silentHolds: [],
+    falseFailures: new Set(),
+    recalled: new Set(),
+    dropped: {},
   };
   const sandbox = misbehaviour(diceFor(`${seed}:partners`), run);
   const settings = { logLevel: 'error', partnerTimeoutMs: 4_000 + Math.floor(operations / 100) };
@@ -148,14 +173,25 @@ export async function simulate({ seed, operations, sabotage = undefined }) {
     run.calm = false;
 
     const rounds = Math.ceil(operations / roundSize);
+    const backupRound = world.settings.database === 'memory' ? NaN : Math.floor(rounds / 4);
+    let restore;
     for (let round = 0; round < rounds; round += 1) {
+      if (round === backupRound) [restore, run.sinceBackup] = [await world.backUp(), []];
       await playRound(run, dice, Math.min(roundSize, operations - round * roundSize));
-      await world.advance(dice.between(0, Math.floor((2 * SPAN_MS) / rounds)));
+      if (round === backupRound + 1) await restoreAndCatchUp(run, dice, restore);
+      // Some rounds follow within moments, and so meet the last one's work still under way.
+      const pauseMs =
+        round % 2 ? Math.floor((2 * SPAN_MS) / rounds) : dice.between(0, 20 * MINUTE_MS);
+      // We give an SMS up after three days, which no outage here is meant to last.
+      if (pauseMs > DAY_MS / 2) await world.control('switches', { sms: 'ok' });
+      await world.advance(pauseMs);
       if (round === Math.floor(rounds / 2)) await sabotage?.(run);
       if (round % 20 === 19) process.stderr.write(`${(round + 1) * roundSize} operations\n`);
     }
-    await calmDown(run, dice);
-    return { faults: await findFaults(run), counts, payments: run.payments.size };
+    await finish(run, dice);
+    const kinds = world.server.services.eventHandlers.map(({ type }) => type);
+    const dropped = Object.fromEntries(kinds.map((type) => [type, run.dropped[type] ?? 0]));
+    return { faults: await findFaults(run), counts, dropped, payments: run.payments.size };
   } finally {
     await world.close();
   }

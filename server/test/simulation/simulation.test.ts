@@ -14,12 +14,22 @@ it(
   `loses no kobo in ${operations} operations (SIMULATION_SEED=${seed})`,
   { timeout: 300_000 + operations * 20 },
   async () => {
-    const { faults, counts, payments } = await simulate({ seed, operations });
+    const { faults, counts, dropped, payments } = await simulate({ seed, operations });
     console.log(
-      JSON.stringify({ seed, operations, payments, faults: faults.length, tookEffect: counts }),
+      JSON.stringify({
+        seed,
+        operations,
+        payments,
+        faults: faults.length,
+        dropped,
+        tookEffect: counts,
+      }),
     );
     expect(faults.slice(0, 20)).toEqual([]);
     expect(Object.keys(OPERATIONS).filter((name) => counts[name] === 0)).toEqual([]);
+    expect(Object.keys(dropped).filter((type) => dropped[type] === 0)).toEqual([]);
+    // Only PostgreSQL is dumped and restored.
+    expect(counts.forgottenRecovered > 0).toBe(Boolean(process.env.TEST_DATABASE_URL));
   },
 );
 
@@ -51,6 +61,45 @@ describe('the simulation catches a planted', () => {
     });
     expect(faults).toMatch(/has 2 refunds/);
     expect(faults).toMatch(/by the partners' books should hold/);
+  });
+
+  it('lost capture', async () => {
+    const faults = await faultsAfter(async (run) => {
+      const { world, users } = run;
+      const { id: cardId, userId } = await world.db
+        .selectFrom('cards')
+        .selectAll()
+        .executeTakeFirstOrThrow();
+      const { url, apiKey } = world.sandbox.partners.issuer;
+      const { number } = await ok(
+        jsonClient(
+          () => url,
+          () => ({ authorization: `Bearer ${apiKey}` }),
+        ).get(`/cards/${cardId}/secrets`),
+      );
+      // As if it had been recorded as booked, and its money had not moved.
+      const seen = {
+        type: 'card_clearing',
+        key: 'lost',
+        partner: 'issuer',
+        amountKobo: 700,
+        listed: false,
+      };
+      await world.db
+        .insertInto('partnerEvents')
+        .values({ ...seen, bookedAt: world.clock.now() })
+        .execute();
+      await world.control('card', {
+        action: 'capture',
+        number,
+        amountKobo: 700,
+        clearingId: 'lost',
+      });
+      users.find(({ id }) => id === userId).outsideKobo -= 700;
+    });
+    const [, held, due] =
+      /^User \S+ holds (-?\d+) kobo, .* should hold (-?\d+)\.$/.exec(faults) ?? [];
+    expect(held - due, faults).toBe(700);
   });
 
   it('lost alert', async () => {

@@ -1,5 +1,5 @@
-import { DELIVERED } from '@money-transfer/core/partners/orders';
 import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
+import { DELIVERED } from '@money-transfer/core/partners/orders';
 import { sql } from 'kysely';
 import { audit } from '../../src/operator/audit/audit';
 import { UnansweredQuery } from '../../src/operator/reconciliation/unlisted';
@@ -20,12 +20,15 @@ async function moneyFaults({ world, users, payments }) {
         continue;
       }
       delivered.add(payment.reference);
-      expected.set(payment.user.id, expected.get(payment.user.id) - payment.costKobo);
+      expected.set(
+        payment.user.id,
+        expected.get(payment.user.id) - payment.costKobo - payment.feeKobo,
+      );
     }
   }
 
   const { rows } = await sql`
-    SELECT user_id, balance_kobo + coalesce(
+    SELECT user_id, balance_kobo - debt_kobo + coalesce(
       (SELECT sum(available_kobo + held_kobo) FROM card_balances WHERE user_id = wallets.user_id), 0
     ) AS kobo FROM wallets`.execute(world.db);
   for (const { userId, kobo } of rows) {
@@ -74,8 +77,8 @@ export async function findFaults(run) {
     .selectFrom('flags')
     .select('summary')
     .where('resolvedAt', 'is', null)
-    // A merchant may capture more than a card holds, and a slow success may follow its reversal.
-    .where('kind', 'not in', ['card_shortfall', 'success_after_refund'])
+    // A merchant may capture more than a card holds.
+    .where('kind', '<>', 'card_shortfall')
     .execute();
   return [
     ...(await audit(db)).faults.map(({ claim, examples }) => `Not true: ${claim}: ${examples[0]}`),

@@ -59,7 +59,7 @@ const orderOperations = (partner: OrderPartner): PartnerOperation[] => [
   {
     partner,
     path: '/statement',
-    summary: 'List what was taken from `from` up to `to`',
+    summary: 'List what was taken or changed from `from` up to `to`',
     description: 'Each line has the shape of the notice that tells of its latest state.',
     query: StatementQuery,
     reply: Statement,

@@ -4,7 +4,7 @@ import type { MoneyDeps } from '../../money/deps';
 import type { Deps } from '../../platform/platform';
 import { reconcileDay, type Reconciliation } from './day';
 
-/** Days are read again while a lost reversal may still change them. */
+/** Days are read again, since a partner may list a reversal only on the day of its order. */
 const DAYS_READ_AGAIN = 3;
 const MAX_DAYS_CAUGHT_UP = 31;
 /** An order can be taken days after its payment, so its line is remembered for longer than that. */

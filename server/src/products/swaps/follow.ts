@@ -5,7 +5,7 @@ import { SwapReport } from '@money-transfer/core/partners/swaps';
 import { isOpenSwap } from '@money-transfer/core/swaps/rules';
 import type { MoneyDeps } from '../../money/deps';
 import { receive } from '../../money/events/receive';
-import { raiseFlag } from '../../money/flags/raise';
+import { clearFlags, raiseFlag } from '../../money/flags/raise';
 import { refused } from '../../platform/http/refusal';
 import { leaseFrom } from '../../platform/jobs/lease';
 import type { Job, Queue } from '../../platform/jobs/queue';
@@ -74,7 +74,14 @@ export const swapQueue: Queue<SwapRow & Job, MoneyDeps> = {
     if (answered && askedAt >= expiresAt) {
       await endEarly(deps, id, { reason: 'The time to send the airtime ran out.' });
     }
-    if (!answered && askedAt > after(createdAt, DAY_MS)) {
+    if (answered) {
+      await clearFlags(
+        deps.db,
+        askedAt,
+        { kinds: ['swap_overdue'], subjects: [id] },
+        'The biller has answered.',
+      );
+    } else if (askedAt > after(createdAt, DAY_MS)) {
       await raiseFlag(deps.db, askedAt, {
         kind: 'swap_overdue',
         subject: id,

@@ -3,7 +3,7 @@ import { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issue
 import type { Admitted, Booking, MoneyDeps, MoneyEvent, Outcome } from '../../../money/deps';
 import { flagSubjectOf } from '../../../money/events/once';
 import { oneByOne, receive } from '../../../money/events/receive';
-import { raiseFlag } from '../../../money/flags/raise';
+import { clearFlags, raiseFlag } from '../../../money/flags/raise';
 import { recordAlerts } from '../../../outbox/record';
 import type { Tx } from '../../../platform/db/database';
 import type { Deps } from '../../../platform/platform';
@@ -25,6 +25,12 @@ export async function markTerminated(tx: Tx, now: Date, card: Card): Promise<voi
   card.closing = false;
   card.openUntil = null;
   forgetDecline(card.usage);
+  await clearFlags(
+    tx,
+    now,
+    { kinds: ['closure_overdue'], subjects: [card.id] },
+    'The card is terminated.',
+  );
   await sweepIfTerminated(tx, now, card);
   await recordAlerts(tx, now, [terminationAlert(card)]);
 }
