@@ -15,6 +15,7 @@ const data = mkdtempSync(join(tmpdir(), 'money-transfer-operator-'));
 const REASON = ['--reason', 'Checked with the partner.'];
 const NEW_PHONE = '+2348099990000';
 let user;
+let creditReference;
 let whileRunning;
 
 const run = (...args) => runCommand(...args, '--data', data);
@@ -33,6 +34,7 @@ async function change(statement) {
 beforeAll(() =>
   withDemo(async ({ signUp, control }) => {
     user = await signUp(10_000);
+    creditReference = (await user.read('/transactions')).items[0].reference;
     await control('credit', { accountNumber: user.accountNumber, amountKobo: 700, notify: false });
     await control('credit', { accountNumber: '0000000001', amountKobo: 30 });
     await control('swaps/airtime', {
@@ -69,13 +71,17 @@ it(
   'reconciles, ends each flag and restores a user, who finds the money right',
   { timeout: 400_000 },
   async () => {
-    expect(await run('reconcile', '--day', watDay(new Date()))).toEqual(
-      saying(1, '1 missed credits booked'),
-    );
+    expect(await run('reconcile', '--day', watDay(new Date()))).toEqual({
+      exitCode: 0,
+      output: expect.stringMatching(/bank: 3 lines, 1 missed[^]*biller: 2 lines, 1 missed/),
+    });
     const { output: listed } = await run('flag', 'list');
     const idOf = (kind) => new RegExp(`^(\\S+) .* ${kind}$`, 'm').exec(listed)[1];
     const end = (action, kind, ...more) => run('flag', action, idOf(kind), ...more, ...REASON);
-    expect(await end('refund', 'statement_difference')).toEqual(saying(0, 'is reversed'));
+    const { output: opened } = await run('flag', 'open', creditReference.toUpperCase(), ...REASON);
+    expect(await run('flag', 'recover', opened.trim(), '--amount', '₦20', ...REASON)).toEqual(
+      saying(0, '₦20.00 is taken back'),
+    );
     expect(await end('dismiss', 'suspense')).toEqual(saying(1, 'must be assigned or refunded'));
     expect(await end('assign', 'suspense', user.phone)).toEqual(saying(0, '₦0.30 went to'));
     expect(await end('assign', 'unmatched_swap', user.phone, '--amount', '₦1,600')).toEqual(
@@ -101,7 +107,7 @@ it(
       const { accessToken } = await ok(api.post('/auth/pins', { refreshToken, ...user.pins }));
       expect(await ok(bearing(accessToken).get('/overview'))).toMatchObject({
         user: { status: 'locked' },
-        wallet: { balanceKobo: 10_000 + 700 + 30 + 160_000 },
+        wallet: { balanceKobo: 10_000 - 2_000 + 700 + 30 + 160_000 },
       });
     });
   },

@@ -1,5 +1,6 @@
 import { Day } from '@money-transfer/core/common/api';
 import { watDay } from '@money-transfer/core/common/time';
+import { countOf } from '@money-transfer/core/common/words';
 import {
   reconcile as compare,
   yesterday,
@@ -23,7 +24,7 @@ export const reconcile = operatorCommand('reconcile')
     );
     for (const { partner, day, lines, booked, differences } of results) {
       console.log(
-        `${day} ${partner}: ${lines} lines, ${booked} missed events booked, ${differences.length} differences`,
+        `${day} ${partner}: ${lines} lines, ${countOf(booked, 'missed event')} booked, ${differences.length} differences`,
       );
       for (const difference of differences) console.log(`  ${difference}`);
       if (differences.length > 0) process.exitCode = 1;

@@ -7,10 +7,11 @@ import { sql } from 'kysely';
 import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import manifest from '../../../package.json' with { type: 'json' };
-import { openDatabase } from '../../src/platform/db/database';
 import { audit } from '../../src/operator/audit/audit';
+import { openDatabase } from '../../src/platform/db/database';
 import { jsonClient } from '../client';
 import { newDatabase, ok, startWorld } from '../harness';
+import { postNotice } from '../notices';
 import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN, verifyByPhone } from '../users';
 
 const FOLDER = new URL('releases/', import.meta.url);
@@ -46,8 +47,9 @@ async function restore(location, dump) {
     const rows = await db.selectFrom(table).select(`${column} as kind`).distinct().execute();
     kinds[column] = rows.map(({ kind }) => kind);
   }
+  const deliveries = await db.selectFrom('alertDeliveries').selectAll().execute();
   await close();
-  return { emptyTables, kinds };
+  return { emptyTables, kinds, deliveries };
 }
 
 async function signIn(world, phone) {
@@ -67,6 +69,16 @@ describe.each(RELEASES)('the data of release %s', (release) => {
   const read = (extension) => readFileSync(new URL(`${release}.${extension}`, FOLDER), 'utf8');
   const facts = JSON.parse(read('json'));
   let directory, held, world, user;
+  const clear = (fields) =>
+    ok(
+      postNotice(world, 'issuer', {
+        type: 'card_clearing',
+        cardId: facts.card.id,
+        merchant: 'Books',
+        occurredAt: world.clock.now(),
+        ...fields,
+      }),
+    );
 
   beforeAll(async () => {
     directory = mkdtempSync(join(tmpdir(), 'money-transfer-upgrade-'));
@@ -116,5 +128,42 @@ describe.each(RELEASES)('the data of release %s', (release) => {
   test('finishes the payment that was pending', async () => {
     const payment = await ok(user.get(`/transactions/${facts.pendingId}`));
     expect(payment.status).toBe('successful');
+  });
+
+  test('sends the alert that was queued', async () => {
+    const { text } = held.deliveries.findLast(({ lane }) => lane === 'sms');
+    expect(await world.messages(facts.phone)).toContainEqual(expect.objectContaining({ text }));
+  });
+
+  test('books nothing again that it had booked', async () => {
+    const { virtualAccountNumber: accountNumber } = await ok(user.get('/wallet'));
+    const [credit] = (await ok(user.get('/transactions?type=credit&limit=1'))).items;
+    const [refund] = (await ok(user.get('/transactions?type=card_refund'))).items;
+    const { sessionId } = credit.detail;
+    const repeat = { type: 'credit', accountNumber, amountKobo: credit.amountKobo };
+    await ok(postNotice(world, 'bank', { ...repeat, partnerRef: credit.partnerRef }));
+    await ok(postNotice(world, 'bank', { ...repeat, partnerRef: 'another', sessionId }));
+    await clear({ kind: 'refund', id: refund.partnerRef, amountKobo: refund.amountKobo });
+    expect(await ok(user.get('/wallet'))).toMatchObject({ balanceKobo: facts.balanceKobo });
+    expect(await ok(user.get(`/cards/${facts.card.id}`))).toMatchObject(facts.card);
+  });
+
+  test('captures the hold that was open, and pays the swap that was', async () => {
+    const [{ id: authorisationId }] = (await ok(user.get(`/cards/${facts.card.id}/holds`))).items;
+    await clear({
+      kind: 'capture',
+      id: 'after-upgrade',
+      authorisationId,
+      amountKobo: facts.card.held,
+    });
+    expect(await ok(user.get(`/cards/${facts.card.id}`))).toMatchObject({ ...facts.card, held: 0 });
+
+    const [{ network, senderPhone, airtimeKobo, payoutKobo }] = (await ok(user.get('/swaps')))
+      .items;
+    await world.control('swaps/airtime', { network, senderPhone, amountKobo: airtimeKobo });
+    expect(await ok(user.get('/wallet'))).toMatchObject({
+      balanceKobo: facts.balanceKobo + payoutKobo,
+    });
+    expect(await audit(world.db)).toMatchObject({ faults: [] });
   });
 });
