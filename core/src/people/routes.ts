@@ -7,7 +7,7 @@ import {
   PendingReset,
   PinChange,
   PinParams,
-  RecoveryPass,
+  RecoveryToken,
   RecoveryRequest,
   RecoveryStart,
 } from './api/account';
@@ -139,7 +139,7 @@ export const ACCOUNT_ROUTES = {
     access: 'public',
     summary: 'Trade the code for a recovery token',
     body: VerifyRequest,
-    reply: RecoveryPass,
+    reply: RecoveryToken,
   },
   'POST /auth/recovery/reset': {
     access: 'public',

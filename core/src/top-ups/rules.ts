@@ -16,10 +16,10 @@ export const purchaseOf = ({ phone, network, amountKobo, bundle }: TopUp): TopUp
     ? { type: 'data', phone, productId: bundle.id }
     : { type: 'airtime', phone, network, amountKobo };
 
-export type Bought = Pick<Transaction, 'type' | 'amountKobo' | 'counterparty' | 'detail'>;
+export type PastPurchase = Pick<Transaction, 'type' | 'amountKobo' | 'counterparty' | 'detail'>;
 
 /** What a transaction bought, if it was a top-up. */
-export function purchaseIn(bought: Bought): TopUpPurchase | undefined {
+export function purchaseIn(bought: PastPurchase): TopUpPurchase | undefined {
   const { type, amountKobo, counterparty, detail } = bought;
   const { phone, network } = counterparty;
   if (!phone || !network) return undefined;

@@ -56,7 +56,7 @@ function spellingsOf(name: string): string[] {
 }
 
 /** Two words share one of these when a letter is wrong, missing, extra or out of place. */
-const slipsOf = (word: string): string[] => [
+const typoVariants = (word: string): string[] => [
   word,
   ...Array.from(word, (_, index) => word.slice(0, index) + word.slice(index + 1)),
 ];
@@ -86,8 +86,9 @@ export function searchBanks<Bank extends { label: string }>(
   if (found.length > 0 || stem.length < MIN_LENGTH_FOR_SLIPS) return [...new Set(found)];
 
   // Guesses, for when nothing is spelt that way: a slip, or words that this list's name lacks.
-  const slips = new Set(slipsOf(stem));
-  const isSlip = (spelling: string): boolean => slipsOf(spelling).some((slip) => slips.has(slip));
+  const slips = new Set(typoVariants(stem));
+  const isSlip = (spelling: string): boolean =>
+    typoVariants(spelling).some((slip) => slips.has(slip));
   const guessed = [
     ...where(isSlip),
     ...where((spelling) => spelling.length >= MIN_LENGTH_FOR_SLIPS && joined.startsWith(spelling)),

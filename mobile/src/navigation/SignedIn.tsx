@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { withArrival } from '../components/layout/Arrival';
+import { withFirstFrame } from '../components/layout/FirstFrame';
 import { Confirm } from '../screens/pay/Confirm';
 import { useSessionStore } from '../stores/session';
 import { useTheme } from '../theme/useTheme';
@@ -36,7 +36,7 @@ export function SignedIn(): ReactElement {
         onReady={() => setReady(true)}
       >
         <Stack.Navigator
-          screenLayout={withArrival}
+          screenLayout={withFirstFrame}
           screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
         >
           <Stack.Screen name="Tabs" component={Tabs} />

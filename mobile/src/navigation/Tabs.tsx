@@ -2,9 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { withArrival } from '../components/layout/Arrival';
-import { RestingContext } from '../hooks/common/useTabQuery';
-import { RESTING_TAB } from '../platform/restingTab';
+import { withFirstFrame } from '../components/layout/FirstFrame';
+import { InactiveTabContext } from '../hooks/common/useTabQuery';
+import { INACTIVE_TAB } from '../platform/inactiveTab';
 import { History } from '../screens/history/History';
 import { Home } from '../screens/home/Home';
 import { Send } from '../screens/send/Send';
@@ -19,9 +19,9 @@ function Scene({ name, children }: { name: string; children: ReactElement }): Re
   // The tab that is left is told after the chosen one has been drawn.
   const isResting = useDeferredValue(!isChosen);
   return (
-    <RestingContext value={isResting}>
-      <View style={[{ flex: 1 }, !isChosen && RESTING_TAB]}>{children}</View>
-    </RestingContext>
+    <InactiveTabContext value={isResting}>
+      <View style={[{ flex: 1 }, !isChosen && INACTIVE_TAB]}>{children}</View>
+    </InactiveTabContext>
   );
 }
 
@@ -31,7 +31,7 @@ export function Tabs(): ReactElement {
   const settings = supplied.find((tabs) => tabs?.Settings)?.Settings;
   return (
     <Tab.Navigator
-      screenLayout={(scene) => <Scene name={scene.route.name}>{withArrival(scene)}</Scene>}
+      screenLayout={(scene) => <Scene name={scene.route.name}>{withFirstFrame(scene)}</Scene>}
       screenOptions={{ headerShown: false }}
       tabBar={(bar) => <TabBar {...bar} />}
     >

@@ -21,12 +21,12 @@ export const RecoveryStart = z.object({ phone: Phone });
 export const Forgotten = z.enum(['password', 'signInPin', 'transactionPin', 'bothPins']);
 export type Forgotten = z.infer<typeof Forgotten>;
 
-export const RecoveryPass = z.object({
+export const RecoveryToken = z.object({
   recoveryToken: Token.describe('Proof of the SMS code. It lasts ten minutes, or until a reset.'),
 });
-export type RecoveryPass = z.infer<typeof RecoveryPass>;
+export type RecoveryToken = z.infer<typeof RecoveryToken>;
 
-export const RecoveryRequest = RecoveryPass.extend({
+export const RecoveryRequest = RecoveryToken.extend({
   forgotten: Forgotten.describe('What this names is given new. The rest must be right.'),
   password: typed(readNewPassword),
   signInPin: Pin,

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../hooks/common/usePullToRefresh';
 import { GUTTER, SPACE, WIDE_GUTTER } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
-import { ArrivingContext } from './Arrival';
+import { FirstFrameContext } from './FirstFrame';
 import { FormScroll } from './FormScroll';
 import { OfflineBanner } from '../feedback/OfflineBanner';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
@@ -40,7 +40,7 @@ export function Page({
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const gutters = { paddingHorizontal: wide ? WIDE_GUTTER : GUTTER };
   const safeArea = { paddingTop: insets.top, paddingBottom: isAboveTabs ? 0 : insets.bottom };
-  const isArriving = use(ArrivingContext);
+  const isFirstFrame = use(FirstFrameContext);
   const body = scroll ? (
     <FormScroll
       testID="page-scroll"
@@ -59,7 +59,7 @@ export function Page({
           {header === undefined ? <PageHeader {...headerProps} /> : header}
           <OfflineBanner />
         </Pinned>
-        {!isArriving && (
+        {!isFirstFrame && (
           <>
             <View style={styles.fill}>{body}</View>
             {footer && <Pinned style={[styles.footer, gutters]}>{footer}</Pinned>}

@@ -3,7 +3,7 @@ import { cardLabel, signedAmount, transactionTitle } from '@money-transfer/core/
 import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import { memo, type ReactElement } from 'react';
-import type { NumberBook } from '../../hooks/topups/useNumberBook';
+import type { SavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo } from '../../navigation/routes';
 import { MoneyRow } from './MoneyRow';
 import { partyOf } from './party';
@@ -12,7 +12,7 @@ import { StatusPill } from './StatusPill';
 interface TransactionRowProps {
   transaction: Transaction;
   /** From the list, which reads it once for all its rows. */
-  book: NumberBook;
+  book: SavedNumbers;
   /** The time of day or, where no heading gives it, the day. */
   when: string;
 }

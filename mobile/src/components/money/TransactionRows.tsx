@@ -1,14 +1,14 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { ReactElement } from 'react';
 import { useToday } from '../../hooks/common/useToday';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { whenOf } from '../layout/days';
 import { Panel } from '../layout/Panel';
 import { TransactionRow } from './TransactionRow';
 
 /** A short list of transactions, each of which opens its receipt. */
 export function TransactionRows({ transactions }: { transactions: Transaction[] }): ReactElement {
-  const book = useNumberBook();
+  const book = useSavedNumbers();
   const today = useToday();
   return (
     <Panel ruled>

@@ -4,7 +4,7 @@ import { transactionTitle } from '@money-transfer/core/money/receipt';
 import { TYPE_LABELS, type TransactionType } from '@money-transfer/core/money/transaction';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import type { Network } from '@money-transfer/core/top-ups/networks';
-import type { NumberBook } from '../../hooks/topups/useNumberBook';
+import type { SavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import type { IconName } from '../basics/Icon';
 import type { MarkProps } from '../basics/Mark';
 
@@ -25,7 +25,7 @@ const ICONS: Partial<Record<TransactionType, IconName>> = {
 
 /** A saved person's initials with their network on the corner, or else the network alone. */
 export function lineMark(
-  book: NumberBook,
+  book: SavedNumbers,
   { phone, network }: { phone: string; network: Network },
   type: TransactionType,
 ): MarkProps {
@@ -36,7 +36,7 @@ export function lineMark(
 
 export function partyOf(
   transaction: Pick<Transaction, 'type' | 'counterparty' | 'detail'>,
-  book: NumberBook,
+  book: SavedNumbers,
 ): Party {
   const { type, counterparty, detail } = transaction;
   const { name, phone, network, providerName } = counterparty;

@@ -2,7 +2,7 @@ import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryClient } from '../../services/client/cache';
-import { checkLines, isFinal, type LineNews } from '../../services/pay/paymentOutcome';
+import { checkLines, isFinal, type LineStatus } from '../../services/pay/paymentOutcome';
 import type { PaymentAttempt } from '../../services/pay/payments';
 import { isPending } from '../../services/history/transactions';
 import { forgetAttempt } from '../../services/pay/unansweredPayments';
@@ -33,7 +33,7 @@ export function usePaymentOutcome(
   attempt: PaymentAttempt,
   accepted: Transaction[] = [],
 ): PaymentOutcome {
-  const atFirst = attempt.references.map((reference, index): LineNews => ({
+  const atFirst = attempt.references.map((reference, index): LineStatus => ({
     reference,
     transaction: accepted[index],
   }));

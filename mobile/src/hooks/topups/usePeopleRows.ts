@@ -1,7 +1,7 @@
 import { nationalPhone } from '@money-transfer/core/people/phone';
 import { withoutSeparators } from '@money-transfer/core/common/reading';
 import { useDeferredValue, useMemo } from 'react';
-import { useNumberBook } from './useNumberBook';
+import { useSavedNumbers } from './useSavedNumbers';
 import { useHabits } from './useTopUps';
 
 export interface PersonRow {
@@ -22,7 +22,7 @@ const headed = (heading: PersonRow['heading'], rows: PersonRow[]): PersonRow[] =
 
 /** The user's own and recent numbers, then everyone else they have saved. */
 export function usePeopleRows(search: string): PersonRow[] {
-  const { ownPhone, saved, nameOf } = useNumberBook();
+  const { ownPhone, saved, nameOf } = useSavedNumbers();
   const recent = useHabits().data?.recent;
   const sought = useDeferredValue(plain(search));
 

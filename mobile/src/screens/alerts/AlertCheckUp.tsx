@@ -16,7 +16,7 @@ import { useOnline } from '../../hooks/common/useOnline';
 import { openNotificationSettings } from '../../platform/notifications';
 import { sendTestAlert } from '../../services/alerts/alerts';
 import { Trail } from './AlertTrail';
-import { findingOf, makeOf, PHONE_MAKES } from './check-up-words';
+import { diagnose, makeOf, PHONE_MAKES } from './check-up-words';
 import { PermissionAdvice } from './Permission';
 
 const ON_ITS_WAY = {
@@ -29,7 +29,7 @@ function TestResult({ sent }: { sent: Alert }): ReactElement {
   const alert = useFollowedAlert(sent);
   return (
     <Stack gap="md" aria-live="polite">
-      <Callout {...(findingOf(alert) ?? ON_ITS_WAY)} />
+      <Callout {...(diagnose(alert) ?? ON_ITS_WAY)} />
       <Trail alert={alert} />
     </Stack>
   );

@@ -10,7 +10,7 @@ import { Mark } from '../../components/basics/Mark';
 import { Tap } from '../../components/basics/Tap';
 import { Text } from '../../components/basics/Text';
 import { partyOf } from '../../components/money/party';
-import type { NumberBook } from '../../hooks/topups/useNumberBook';
+import type { SavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo } from '../../navigation/routes';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
@@ -31,7 +31,7 @@ const BADGES: Record<AlertCategory, { icon: IconName; tone: Tone }> = {
 
 interface AlertProps {
   alert: Alert;
-  book: NumberBook;
+  book: SavedNumbers;
 }
 
 export function AlertMark({ alert, book }: AlertProps): ReactElement | null {

@@ -12,7 +12,7 @@ import { Section } from '../../components/layout/Section';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
 import { useFollowedAlert } from '../../hooks/alerts/useFollowedAlert';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo, goToTab, type ScreenProps } from '../../navigation/routes';
 import { AlertMark } from './AlertRow';
 
@@ -54,7 +54,7 @@ function nextStep({ transactionId, category }: Alert): ReactElement | undefined 
 
 export function AlertTrail({ route }: ScreenProps<'AlertTrail'>): ReactElement {
   const alert = useFollowedAlert(route.params.alert);
-  const book = useNumberBook();
+  const book = useSavedNumbers();
   return (
     <Page title="Alert" footer={!route.params.fromReceipt && nextStep(alert)}>
       <Panel>

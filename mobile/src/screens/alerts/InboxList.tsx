@@ -12,7 +12,7 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { Text } from '../../components/basics/Text';
 import { useInbox } from '../../hooks/alerts/useInbox';
 import { useOnline } from '../../hooks/common/useOnline';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { movedKobo, undoneIn } from './alert-money';
 import { AlertRow } from './AlertRow';
@@ -71,7 +71,7 @@ export function InboxList({ filter }: { filter: InboxFilter | undefined }): Reac
   // Offline, a filter works on the stored copy.
   const query = !online && !filtered.data ? everything : filtered;
 
-  const book = useNumberBook();
+  const book = useSavedNumbers();
   const undone = undoneIn(query.data ?? []);
   // Only a whole day is summed. Positions count from 1, so the very first alert ends the last day.
   const sumsOf = ({ items, isOldest }: Day<Alert>): ReactElement | false =>

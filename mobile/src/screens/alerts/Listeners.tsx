@@ -33,7 +33,7 @@ function showBanner({ title, body, alert }: Banner): void {
   show(title, body, () => (alert ? openAlert(alert) : openInbox()));
 }
 
-async function refreshForNews(): Promise<void> {
+async function refreshAfterAlert(): Promise<void> {
   // The balance in an unlock's reply may have been read before this news.
   await untilUnlockAnswered();
   // Behind the lock nothing can be fetched, and unlocking refreshes everything.
@@ -53,7 +53,7 @@ export function AlertListener(): null {
     () =>
       alertChannel.onAlert((arrival) => {
         if (arrival.kind === 'banner') showBanner(arrival);
-        else void refreshForNews();
+        else void refreshAfterAlert();
       }),
     [feedToken],
   );

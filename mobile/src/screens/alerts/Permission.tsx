@@ -16,7 +16,7 @@ import {
 import { useAlertsStore } from '../../stores/alerts';
 import { SPACE } from '../../theme/metrics';
 import { useRoom } from '../../theme/useRoom';
-import { DENIED_HINT } from './Entrances';
+import { DENIED_HINT } from './EntryPoints';
 
 async function turnOn(): Promise<void> {
   if ((await askPermission()) === 'granted') notify.success('Notifications are on');

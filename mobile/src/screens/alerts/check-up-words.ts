@@ -1,7 +1,7 @@
 import type { Alert, SmsReason } from '@money-transfer/core/alerts/api/alerts';
 import type { Tone } from '../../theme/palette';
 
-interface Finding {
+interface Diagnosis {
   tone: Tone;
   title: string;
   message: string;
@@ -15,7 +15,7 @@ const SMS_ADVICE: Partial<Record<SmsReason, string>> = {
 };
 
 /** Which way a test alert came, and what to change. Undefined while it is on its way. */
-export function findingOf({ delivered, delivery: { sms, push } }: Alert): Finding | undefined {
+export function diagnose({ delivered, delivery: { sms, push } }: Alert): Diagnosis | undefined {
   if (sms?.outcome === 'sent') {
     return {
       tone: 'waiting',

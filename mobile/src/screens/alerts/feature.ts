@@ -4,7 +4,7 @@ import { AlertCheck } from './AlertCheck';
 import { AlertCheckUp } from './AlertCheckUp';
 import { AlertPreferences } from './AlertPreferences';
 import { AlertTrail } from './AlertTrail';
-import { Bell, DeliveryRow, NotificationsRow } from './Entrances';
+import { Bell, DeliveryRow, NotificationsRow } from './EntryPoints';
 import { Inbox } from './Inbox';
 import { AlertListener, UnlockedAlertWork } from './Listeners';
 import { HomeExplainer } from './Permission';

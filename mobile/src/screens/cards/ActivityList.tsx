@@ -11,10 +11,10 @@ import { useToday } from '../../hooks/common/useToday';
 import { goTo } from '../../navigation/routes';
 import { EventRow, type CardEvent } from './EventRow';
 import { activityEvent, holdEvent } from './events';
-import { remedyFor, type CardMoves } from './remedies';
+import { remedyFor, type CardActions } from './remedies';
 import type { CardProps } from './WithCard';
 
-export function ActivityList({ card, moves }: CardProps & { moves: CardMoves }): ReactElement {
+export function ActivityList({ card, moves }: CardProps & { moves: CardActions }): ReactElement {
   const holds = useCardPart(card.id, 'holds');
   const activity = useCardActivity(card.id);
   const today = useToday();

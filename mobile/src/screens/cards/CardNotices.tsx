@@ -5,14 +5,14 @@ import { formatClock, formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
 import { goTo } from '../../navigation/routes';
-import { remedyFor, type CardMoves } from './remedies';
+import { remedyFor, type CardActions } from './remedies';
 import type { CardProps } from './WithCard';
 
 /** Some issuers close a card after this many declines. */
 const RISKY_DECLINES = 3;
 
 /** Whatever about the card needs its holder's eye, with its remedy. */
-export function CardNotices({ card, moves }: CardProps & { moves: CardMoves }): ReactElement {
+export function CardNotices({ card, moves }: CardProps & { moves: CardActions }): ReactElement {
   const { id: cardId, balance, closing, openUntil, lastDecline, terminatedAt } = card;
   return (
     <>

@@ -16,7 +16,7 @@ import { changeCard, freezeCard } from '../../services/cards/cards';
 import { ActivityList } from './ActivityList';
 import { IssuedFace } from './CardFace';
 import { CardNotices } from './CardNotices';
-import type { CardMoves } from './remedies';
+import type { CardActions } from './remedies';
 import { RevealedDetails } from './RevealedDetails';
 import { Spending } from './Spending';
 import { Subscriptions } from './Subscriptions';
@@ -39,7 +39,7 @@ export function CardPage({ card }: CardProps): ReactElement {
   const [unfreezing, setUnfreezing] = useState(false);
   const [part, setPart] = useState<(typeof PARTS)[number]['value']>('activity');
 
-  const moves: CardMoves = {
+  const moves: CardActions = {
     reveal: reveal.ask,
     unfreeze: () => setUnfreezing(true),
     change: (change) => send(() => changeCard(cardId, change)),

@@ -7,7 +7,7 @@ import { CardPage } from './CardPage';
 import { CardsTab } from './CardsTab';
 import { CardTermination } from './CardTermination';
 import { CardWithdrawal } from './CardWithdrawal';
-import { NewCardRow, ViewCardRow } from './Entrances';
+import { NewCardRow, ViewCardRow } from './EntryPoints';
 import { FundCard } from './FundCard';
 import { ManageCard } from './ManageCard';
 import { NewCard } from './NewCard';

@@ -9,7 +9,7 @@ export interface RemedyAction {
 }
 
 /** What the card's own screen can do at once. */
-export interface CardMoves {
+export interface CardActions {
   reveal: () => void;
   unfreeze: () => void;
   change: (change: CardChange) => void;
@@ -19,7 +19,7 @@ export interface CardMoves {
 export function remedyFor(
   card: VirtualCard,
   decline: Decline,
-  moves: CardMoves,
+  moves: CardActions,
 ): RemedyAction | undefined {
   const { cure: label, remedy } = adviseOn(decline);
   const { reason, merchant, amountKobo, gapKobo, owingCardId } = decline;

@@ -10,13 +10,13 @@ import { Page } from '../../components/layout/Page';
 import { QueryState } from '../../components/feedback/QueryState';
 import { TransactionRow } from '../../components/money/TransactionRow';
 import { useTransactionList } from '../../hooks/history/useTransactionList';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import type { HistoryFilters } from '../../services/history/transactions';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { Filters } from './Filters';
 
 export function History(): ReactElement {
-  const book = useNumberBook();
+  const book = useSavedNumbers();
   const [filters, setFilters] = useState<HistoryFilters>({});
   const { newest, rows, more, loadMore, refresh } = useTransactionList(filters);
 

@@ -18,13 +18,13 @@ import { useTransaction } from '../../hooks/history/useTransaction';
 import { Slot } from '../../navigation/feature';
 import type { ScreenProps } from '../../navigation/routes';
 import { saveAsPdf, shareAsImage } from '../../platform/receipt-export';
-import { Paper } from './Paper';
+import { SharedReceipt } from './SharedReceipt';
 import { receiptHtml, receiptName } from './receipt-html';
 
 const nextFrame = (): Promise<unknown> => new Promise((resolve) => requestAnimationFrame(resolve));
 
 /** What only the owner sees: the balance it left, and the other half of a refund. */
-function Aftermath({
+function OwnerDetails({
   transaction,
   onOpen,
 }: {
@@ -103,13 +103,16 @@ export function Receipt({ route, navigation }: ScreenProps<'Receipt'>): ReactEle
               />
             )}
             <CopyableCodes rows={giftRows(shown)} />
-            <Paper
+            <SharedReceipt
               ref={paper}
               transaction={shown}
               holderName={holderName}
-              posing={exporting === 'image'}
+              isCapturing={exporting === 'image'}
             />
-            <Aftermath transaction={shown} onOpen={(id) => navigation.replace('Receipt', { id })} />
+            <OwnerDetails
+              transaction={shown}
+              onOpen={(id) => navigation.replace('Receipt', { id })}
+            />
             <Slot name="ReceiptSection" props={{ transaction: shown }} />
           </Stack>
         )}

@@ -1,6 +1,6 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { Feature } from '../../navigation/feature';
-import { GetHelpRow, SupportButton, SupportRow } from './Entrances';
+import { GetHelpRow, SupportButton, SupportRow } from './EntryPoints';
 import { NewTicket } from './NewTicket';
 import { Support } from './Support';
 import { Ticket } from './Ticket';

@@ -2,7 +2,7 @@ import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { purchaseIn } from '@money-transfer/core/top-ups/rules';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo } from '../../navigation/routes';
 import { isPending } from '../../services/history/transactions';
 import { PersonSheet } from './PersonSheet';
@@ -24,7 +24,7 @@ export function BuyAgainButton({ transaction }: { transaction: Transaction }): R
 
 function SaveNumberButton({ phone }: { phone: string }): ReactElement | null {
   const [saving, setSaving] = useState(false);
-  if (useNumberBook().nameOf(phone)) return null;
+  if (useSavedNumbers().nameOf(phone)) return null;
   return (
     <>
       <Button

@@ -10,7 +10,7 @@ import { lineMark } from '../../components/money/party';
 import { Text } from '../../components/basics/Text';
 import { useBuyTopUp } from './useBuyTopUp';
 import { describeLine } from './useListCheckout';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { useHabits, useKnownBundles } from '../../hooks/topups/useTopUps';
 import { GUTTER, RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
@@ -25,7 +25,7 @@ function caption(topUp: TopUp): string {
 /** The latest top-ups, each one tap from Confirm. Nothing shows until there has been one. */
 export function BuyAgainStrip({ only }: { only?: 'airtime' | 'data' }): ReactElement | null {
   const styles = useStyles();
-  const book = useNumberBook();
+  const book = useSavedNumbers();
   const buy = useBuyTopUp();
   const recent = (useHabits().data?.recent ?? [])
     .filter((topUp) => !topUp.removed && (!only || purchaseOf(topUp).type === only))

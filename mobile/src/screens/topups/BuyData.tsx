@@ -8,7 +8,7 @@ import { FieldMessage } from '../../components/forms/FieldMessage';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
-import { useBundleShelf, type BundleShelf } from '../../hooks/topups/useBundleShelf';
+import { useBundleList, type BundleList } from '../../hooks/topups/useBundleList';
 import { useRoom } from '../../theme/useRoom';
 import { useRecipient } from './useRecipient';
 import { useBundles } from '../../hooks/topups/useTopUps';
@@ -18,21 +18,21 @@ import { BundleTile, TILE_MARGIN } from './BundleTile';
 import { BuyAgainStrip } from './BuyAgainStrip';
 import { ChosenBundle } from './ChosenBundle';
 import { RecipientFields } from './RecipientFields';
-import { ShelfControls } from './ShelfControls';
+import { BundleFilters } from './BundleFilters';
 import { TopUpPage } from './TopUpPage';
 
 const NO_ANCHORING = { disabled: true };
 
 function NoBundles({
-  shelf,
+  bundleList,
   hasNetwork,
 }: {
-  shelf: BundleShelf;
+  bundleList: BundleList;
   hasNetwork: boolean;
 }): ReactElement {
   if (!hasNetwork)
     return <EmptyState drawing="stall" title="Choose a network to see its bundles" />;
-  return shelf.stocked.length === 0 ? (
+  return bundleList.onSale.length === 0 ? (
     <EmptyState drawing="stall" title="No bundles on sale" message="Try later, or buy airtime." />
   ) : (
     <EmptyState
@@ -49,11 +49,11 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
   const { cramped } = useRoom();
   const recipient = useRecipient({ startBlank: forList });
   const catalogue = useBundles();
-  const shelf = useBundleShelf(catalogue.data, recipient.network);
-  const { bestIds, favouriteIds, tab, setTab } = shelf;
+  const bundleList = useBundleList(catalogue.data, recipient.network);
+  const { bestIds, favouriteIds, tab, setTab } = bundleList;
   const [chosenId, setChosenId] = useState<string>();
   const [asked, setAsked] = useState(false);
-  const chosen = shelf.stocked.find(({ id }) => id === chosenId);
+  const chosen = bundleList.onSale.find(({ id }) => id === chosenId);
   const list = useRef<FlashListRef<Bundle>>(null);
   const phoneInput = useRef<TextInput>(null);
   const [recipientHeight, setRecipientHeight] = useState(0);
@@ -89,9 +89,9 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
         {!forList && <BuyAgainStrip only="data" />}
         <RecipientFields ref={phoneInput} recipient={recipient} />
       </Stack>
-      {shelf.stocked.length > 0 && (
-        <ShelfControls
-          shelf={shelf}
+      {bundleList.onSale.length > 0 && (
+        <BundleFilters
+          bundleList={bundleList}
           // Lifts the results clear of the keyboard.
           onSearch={() => list.current?.scrollToOffset({ offset: recipientHeight })}
         />
@@ -99,9 +99,9 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
     </View>
   );
   const footer = (
-    <Stack gap="xs" style={[styles.footer, shelf.search !== '' && { minHeight: height }]}>
+    <Stack gap="xs" style={[styles.footer, bundleList.search !== '' && { minHeight: height }]}>
       <CachedNote query={catalogue} align="center" />
-      {shelf.shown.some(({ sample }) => sample) && (
+      {bundleList.shown.some(({ sample }) => sample) && (
         <Text variant="caption" colour="muted" align="center">
           These are sample bundles, not the network&apos;s own offers.
         </Text>
@@ -137,7 +137,7 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
       <FlashList
         ref={list}
         testID="bundles"
-        data={shelf.shown}
+        data={bundleList.shown}
         numColumns={cramped ? 2 : 3}
         keyExtractor={({ id }) => id}
         renderItem={renderTile}
@@ -148,7 +148,7 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
         ListFooterComponent={footer}
         ListEmptyComponent={
           <QueryState query={catalogue}>
-            {() => <NoBundles shelf={shelf} hasNetwork={!!recipient.network} />}
+            {() => <NoBundles bundleList={bundleList} hasNetwork={!!recipient.network} />}
           </QueryState>
         }
       />

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../components/feedback/Callout';
 import { IconButton } from '../../components/basics/IconButton';
 import { withReplacement } from './useBuyTopUp';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { changeLines } from '../../stores/top-up-list';
 import { SPACE } from '../../theme/metrics';
 import { LineRow } from './LineRow';
@@ -15,7 +15,7 @@ export const isWithdrawn = ({ bundle }: TopUp): boolean => bundle?.active === fa
 
 /** One line of the list, with anything that stands in the way of paying it. */
 export function DraftLine({ line, problem }: { line: TopUp; problem?: string }): ReactElement {
-  const { labelOf } = useNumberBook();
+  const { labelOf } = useSavedNumbers();
   const replaceWith = (...others: TopUp[]): void =>
     changeLines((lines) => lines.flatMap((held) => (held === line ? others : held)));
 

@@ -7,10 +7,10 @@ import { Mark } from '../../components/basics/Mark';
 import { lineMark } from '../../components/money/party';
 import { Text } from '../../components/basics/Text';
 import { describeLine } from './useListCheckout';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 
 export function LineRow({ line, action }: { line: TopUp; action?: ReactNode }): ReactElement {
-  const book = useNumberBook();
+  const book = useSavedNumbers();
   return (
     <ListRow
       leading={<Mark {...lineMark(book, line, purchaseOf(line).type)} />}

@@ -11,7 +11,7 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { SearchField } from '../../components/forms/SearchField';
 import { Sheet } from '../../components/layout/Sheet';
 import { Text } from '../../components/basics/Text';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { usePeopleRows, type PersonRow } from '../../hooks/topups/usePeopleRows';
 import { useSavedTopUps } from '../../hooks/topups/useTopUps';
 import { SPACE, WIDE_GUTTER } from '../../theme/metrics';
@@ -28,7 +28,7 @@ export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactEleme
   const [search, setSearch] = useState('');
   const [editing, setEditing] = useState<Person>();
   const saved = useSavedTopUps();
-  const { ownPhone } = useNumberBook();
+  const { ownPhone } = useSavedNumbers();
   const rows = usePeopleRows(search);
 
   const renderRow = useCallback(

@@ -4,7 +4,7 @@ import { ListRow } from '../../components/layout/ListRow';
 import { Panel } from '../../components/layout/Panel';
 import { RemovalDialog, RemoveButton } from '../../components/forms/Removal';
 import { Section } from '../../components/layout/Section';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { useSavedChange } from '../../hooks/topups/useTopUps';
 import { removeList } from '../../services/topups/top-ups';
 
@@ -14,7 +14,7 @@ interface SavedListsProps {
 }
 
 export function SavedLists({ lists, onChoose }: SavedListsProps): ReactElement | null {
-  const { labelOf } = useNumberBook();
+  const { labelOf } = useSavedNumbers();
   const [leaving, setLeaving] = useState<SavedList>();
   const removal = useSavedChange(removeList);
   if (lists.length === 0) return null;

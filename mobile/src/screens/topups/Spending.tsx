@@ -12,7 +12,7 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { Section } from '../../components/layout/Section';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { useSpending } from '../../hooks/topups/useTopUps';
 
 /** "2027-01" is "Jan 2027". */
@@ -20,7 +20,7 @@ const monthLabel = (month: string): string =>
   formatDay(startOfWatDay(`${month}-01`)).slice('1 '.length);
 
 function Charts({ months, people, complete }: TopUpSpending): ReactElement {
-  const { labelOf } = useNumberBook();
+  const { labelOf } = useSavedNumbers();
   const airtimeKobo = sumKobo(months.map((month) => month.airtimeKobo));
   const dataKobo = sumKobo(months.map((month) => month.dataKobo));
   const totalKobo = airtimeKobo + dataKobo;

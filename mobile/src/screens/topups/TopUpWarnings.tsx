@@ -4,7 +4,7 @@ import { after } from '@money-transfer/core/common/time';
 import { mistakeWarnings } from '@money-transfer/core/top-ups/guard';
 import { useState, type ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { useHabits, useKnownBundles } from '../../hooks/topups/useTopUps';
 import { draftPurchases, type PaymentDraft } from '../../services/pay/payments';
 import { NetworkTrouble } from './NetworkTrouble';
@@ -18,7 +18,7 @@ export function TopUpWarnings({ draft }: { draft: PaymentDraft }): ReactElement 
 }
 
 function Warnings({ purchases }: { purchases: TopUpPurchase[] }): ReactElement {
-  const { saved, ownPhone } = useNumberBook();
+  const { saved, ownPhone } = useSavedNumbers();
   const { data: habits, dataUpdatedAt } = useHabits();
   const bundles = useKnownBundles();
   const [openedAtMs] = useState(Date.now);

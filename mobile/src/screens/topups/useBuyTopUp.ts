@@ -7,7 +7,7 @@ import { purchaseOf } from '@money-transfer/core/top-ups/rules';
 import { useRef } from 'react';
 import { notify } from '../../components/feedback/notices';
 import { quoteLines } from '../../services/topups/top-ups';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { usePayment } from '../../hooks/pay/usePayment';
 import { refreshPrices } from '../../hooks/topups/useTopUps';
 import type { Change } from '../../stores/checkout';
@@ -18,7 +18,7 @@ export const withReplacement = ({ replacement, ...topUp }: TopUp): TopUp | undef
 
 /** Gives `buy(topUp)`, which opens Confirm. For a withdrawn bundle, Confirm offers the nearest. */
 export function useBuyTopUp(): (topUp: TopUp) => void {
-  const { nameOf } = useNumberBook();
+  const { nameOf } = useSavedNumbers();
   const confirming = useRef<TopUp>(undefined);
   const pay = usePayment({
     onRepriced: refreshPrices,

@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { notify } from '../../components/feedback/notices';
 import { quoteLines } from '../../services/topups/top-ups';
 import { clearDraftList, useDraftList } from '../../stores/top-up-list';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { usePayment } from '../../hooks/pay/usePayment';
 import { refreshPrices } from '../../hooks/topups/useTopUps';
 
@@ -30,7 +30,7 @@ export interface ListCheckout {
 
 export function useListCheckout(): ListCheckout {
   const { lines, name } = useDraftList();
-  const { nameOf } = useNumberBook();
+  const { nameOf } = useSavedNumbers();
   const [refused, setRefused] = useState<{ line: TopUp; message: string }>();
   const totalKobo = sumKobo(lines.map(({ amountKobo }) => amountKobo));
 

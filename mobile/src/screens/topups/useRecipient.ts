@@ -4,7 +4,7 @@ import { withoutSeparators } from '@money-transfer/core/common/reading';
 import { useState } from 'react';
 import { notify } from '../../components/feedback/notices';
 import { saveNumber } from '../../services/topups/top-ups';
-import { useNumberBook } from '../../hooks/topups/useNumberBook';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { useHabits, useSavedChange } from '../../hooks/topups/useTopUps';
 
 export interface Recipient {
@@ -36,7 +36,7 @@ const LONGEST_NUMBER_DIGITS = 15;
 
 /** The number and network of a top-up. */
 export function useRecipient({ startBlank = false } = {}): Recipient {
-  const book = useNumberBook();
+  const book = useSavedNumbers();
   const recent = useHabits().data?.recent;
   const correction = useSavedChange(saveNumber);
   const [entry, setEntry] = useState<Entry>(startBlank ? { text: '' } : {});

@@ -8,7 +8,7 @@ import { showNotification } from '../../platform/notifications';
 import { useSessionStore } from '../../stores/session';
 import { useAppearanceStore } from '../../theme/appearance';
 import { acknowledge } from './alertFeed';
-import type { News } from './alertNews';
+import type { AlertBatch } from './alertBatches';
 
 const BURST_SIZE = 3;
 
@@ -45,7 +45,7 @@ function summaryOf(alerts: Alert[]): NotificationContent {
 
 /** Shows a few alerts one by one and a burst as a summary. Only what was shown is acknowledged. */
 export async function announce(
-  { alerts, hideAmounts }: News,
+  { alerts, hideAmounts }: AlertBatch,
   showBanner: (banner: Banner) => void,
 ): Promise<void> {
   const unread = alerts.filter(({ read }) => !read);

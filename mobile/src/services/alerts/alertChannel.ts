@@ -8,7 +8,7 @@ import { onPushTokenChange, readPushToken, revokePushToken } from '../../platfor
 import { useAppearanceStore } from '../../theme/appearance';
 import { announce, type Banner } from './alertAnnouncer';
 import { acknowledge } from './alertFeed';
-import { followNews } from './alertNews';
+import { followAlerts } from './alertBatches';
 import { refreshPermission } from './alertPermission';
 import { removePushToken, savePushToken } from './alerts';
 import { DEVICE_KEY_PREFIX } from '../auth/vault';
@@ -16,13 +16,13 @@ import { DEVICE_KEY_PREFIX } from '../auth/vault';
 const LOCAL_TOKEN_KEY = `${DEVICE_KEY_PREFIX}alert-token`;
 
 /** `news` means that screens are out of date. `banner` is an alert that only the app can show. */
-export type Arrival = { kind: 'news' } | ({ kind: 'banner' } & Banner);
+export type AlertEvent = { kind: 'news' } | ({ kind: 'banner' } & Banner);
 
 export interface AlertChannel {
   /** Tells the server how to reach this phone or, without permission, that it must send SMS. */
   registerToken(): Promise<void>;
   /** Shows each alert once, and tells `handler`, until the returned function is called. */
-  onAlert(handler: (arrival: Arrival) => void): () => void;
+  onAlert(handler: (arrival: AlertEvent) => void): () => void;
   /** Runs at sign-out, which the server may not have heard of yet. */
   release(): Promise<void>;
 }
@@ -56,7 +56,7 @@ export const localChannel: AlertChannel = {
   onAlert: (handler) =>
     stopAll(
       showInFront(() => false),
-      followNews((news) => {
+      followAlerts((news) => {
         handler({ kind: 'news' });
         void announce(news, (banner) => handler({ kind: 'banner', ...banner }));
       }),
@@ -82,7 +82,7 @@ export const gatewayChannel: AlertChannel = {
         void acknowledge([alertId]);
         return true;
       }),
-      followNews((news) => {
+      followAlerts((news) => {
         handler({ kind: 'news' });
         // While the app is away, the system shows pushes without asking it.
         if (AppState.currentState === 'background') return;

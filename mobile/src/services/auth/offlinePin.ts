@@ -52,7 +52,7 @@ export async function whilePinChanges<Reply>(
  * Null when this phone has no PIN data yet. The guess is counted before it is judged, so that
  * killing the app on a miss buys no other.
  */
-export async function judgePin(pin: string, attemptsLeft: number): Promise<boolean | null> {
+export async function checkPinOffline(pin: string, attemptsLeft: number): Promise<boolean | null> {
   const check = await vault.read('pinCheck');
   if (!check) return null;
   await writeAttemptsLeft(attemptsLeft - 1);

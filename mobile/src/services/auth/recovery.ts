@@ -1,6 +1,6 @@
 import type {
   PendingReset,
-  RecoveryPass,
+  RecoveryToken,
   RecoveryRequest,
 } from '@money-transfer/core/people/api/account';
 import type { Challenge, VerifyRequest } from '@money-transfer/core/people/api/auth';
@@ -15,7 +15,7 @@ export const PENDING_RESET_KEY = ['pending-reset'];
 export const requestRecoveryCode = (phone: string): Promise<Challenge> =>
   publicApi('POST /auth/recovery', { body: { phone } });
 
-export const submitRecoveryCode = (answer: VerifyRequest): Promise<RecoveryPass> =>
+export const submitRecoveryCode = (answer: VerifyRequest): Promise<RecoveryToken> =>
   publicApi('POST /auth/recovery/verify', { body: answer });
 
 export async function resetForgotten(request: RecoveryRequest): Promise<PendingReset> {

@@ -4,7 +4,7 @@ import { useSessionStore } from '../../stores/session';
 import { rememberPin } from './offlinePin';
 import { beginSession, endSessionIfRevoked, requireRefreshToken } from './session';
 import { publicApi } from '../client/publicApi';
-import { admit } from './unlock';
+import { finishUnlock } from './unlock';
 
 export interface PinPair {
   signInPin: string;
@@ -35,7 +35,7 @@ export async function submitPins(pins: PinPair): Promise<void> {
     const tokens = await publicApi('POST /auth/pins', { body: { refreshToken, ...pins } });
     await rememberPin(pins.signInPin);
     useSessionStore.setState({ isNewSignIn: true });
-    await admit(tokens);
+    await finishUnlock(tokens);
   } catch (error) {
     await endSessionIfRevoked(error);
     throw error;

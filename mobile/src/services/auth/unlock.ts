@@ -10,7 +10,7 @@ import { failedWith, RequestFailure, wentUnanswered } from '../client/failure';
 import { betweenLocks, liftLock, lockApp } from './lock';
 import {
   forgetPin,
-  judgePin,
+  checkPinOffline,
   readAttemptsLeft,
   rememberPin,
   writeAttemptsLeft,
@@ -18,7 +18,7 @@ import {
 import { endSessionIfRevoked, keepTokens, requireRefreshToken } from './session';
 import { signOut } from './signOut';
 import { publicApi } from '../client/publicApi';
-import { supplyOverview } from '../home/wallet';
+import { seedOverview } from '../home/wallet';
 
 // Shorter than other calls: after this, it is more honest to say that the app is offline.
 const UNLOCK_TIMEOUT_MS = 10_000;
@@ -46,14 +46,14 @@ async function askServer(
 }
 
 /** The user may leave while the answer is on its way, and the app must then stay locked. */
-export async function admit(
+export async function finishUnlock(
   reply: Unlocked | null,
   hasLeft: () => boolean = () => false,
 ): Promise<void> {
   await Promise.all([reply && keepTokens(reply), writeAttemptsLeft(PIN_ATTEMPTS)]);
   const isAway = AppState.currentState === 'background' && !isBehindSystemPrompt();
   if (isAway || hasLeft()) return lockApp();
-  supplyOverview(reply?.overview);
+  seedOverview(reply?.overview);
   liftLock(reply?.accessToken ?? null);
 }
 
@@ -63,7 +63,7 @@ async function openAtOnce(ask: () => Promise<Unlocked | null>): Promise<void> {
   const { getState, setState } = useSessionStore;
   setState({ opening });
   try {
-    await betweenLocks(async () => admit(await ask(), () => getState().opening === null));
+    await betweenLocks(async () => finishUnlock(await ask(), () => getState().opening === null));
   } finally {
     if (getState().opening === opening) setState({ opening: null });
   }
@@ -79,7 +79,7 @@ async function refusePin(attemptsAtMost: number): Promise<never> {
 export async function unlockWithPin(pin: string): Promise<void> {
   const attemptsLeft = await readAttemptsLeft();
   if (attemptsLeft <= 0) return refusePin(0);
-  const matches = await judgePin(pin, attemptsLeft);
+  const matches = await checkPinOffline(pin, attemptsLeft);
 
   async function ask(): Promise<Unlocked | null> {
     const reply = await askServer({ pin }).catch(async (error: RequestFailure) => {
@@ -95,7 +95,7 @@ export async function unlockWithPin(pin: string): Promise<void> {
     return reply;
   }
 
-  await (matches ? openAtOnce(ask) : betweenLocks(async () => admit(await ask())));
+  await (matches ? openAtOnce(ask) : betweenLocks(async () => finishUnlock(await ask())));
 }
 
 /** Does nothing if the user dismisses the prompt. */

@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { fakeServer, refusal } from '../../../test/fakeServer';
 import { useChangesStore } from '../../stores/changes';
 import { useSessionStore } from '../../stores/session';
-import { judgePin, rememberPin } from '../auth/offlinePin';
+import { checkPinOffline, rememberPin } from '../auth/offlinePin';
 import { withdrawFromCard } from '../cards/cards';
 import { replacePin } from '../settings/account';
 import { resumeChanges } from './changes';
@@ -11,7 +11,7 @@ import { resumeChanges } from './changes';
 // Each test says for itself when the phone is offline.
 jest.mock('./connection', () => ({
   ...jest.requireActual('./connection'),
-  noteSilence: () => undefined,
+  noteNoAnswer: () => undefined,
   noteAnswer: () => undefined,
 }));
 
@@ -145,7 +145,10 @@ test.each([
 ])(
   'offline, neither sign-in PIN opens until the change is known to be %s',
   async (_what, outcome, verdicts) => {
-    const oldAndNew = async () => [await judgePin('2580', 5), await judgePin('4455', 5)];
+    const oldAndNew = async () => [
+      await checkPinOffline('2580', 5),
+      await checkPinOffline('4455', 5),
+    ];
     await rememberPin('2580');
     const server = fakeServer({});
     const call = ending(replacePin('signInPin', { currentPin: '2580', newPin: '4455' }));

@@ -39,16 +39,16 @@ async function sendSigned<Name extends RouteName>(
   if (accessToken === null) throw new RequestFailure(403, NOT_UNLOCKED);
   const isCurrent = (): boolean => useSessionStore.getState().accessToken === accessToken;
   // A slow request can outlast a sign-out, and must not cross over to the phone's next user.
-  const hasChangedHands = (): boolean => ![phone, null].includes(useSessionStore.getState().phone);
+  const hasUserChanged = (): boolean => ![phone, null].includes(useSessionStore.getState().phone);
 
   try {
     const reply = await exchange(route, call, accessToken).catch(async (error: unknown) => {
       if (!mayRefresh || !failedWith(error, 'token_expired')) throw error;
       if (isCurrent()) await (refreshing ??= refreshTokens().finally(() => (refreshing = null)));
-      if (hasChangedHands()) throw error;
+      if (hasUserChanged()) throw error;
       return sendSigned(route, call, false);
     });
-    if (hasChangedHands()) throw new RequestFailure(403, NOT_UNLOCKED);
+    if (hasUserChanged()) throw new RequestFailure(403, NOT_UNLOCKED);
     return reply;
   } catch (error) {
     // A late refusal of an older token says nothing about the session as it is now.

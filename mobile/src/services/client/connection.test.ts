@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { isOnline, noteAnswer, noteSilence } from './connection';
+import { isOnline, noteAnswer, noteNoAnswer } from './connection';
 
 const [[{ reachabilityTest }]] = NetInfo.configure.mock.calls;
 const [[report]] = NetInfo.addEventListener.mock.calls;
@@ -14,8 +14,8 @@ beforeEach(() => {
 });
 
 test('lost calls and a lost check leave the app online, as long as something answers', () => {
-  noteSilence();
-  noteSilence();
+  noteNoAnswer();
+  noteNoAnswer();
   report({ isConnected: true, isInternetReachable: false });
   expect([isOnline(), NetInfo.refresh.mock.calls.length]).toEqual([true, 1]);
   noteAnswer();
@@ -24,7 +24,7 @@ test('lost calls and a lost check leave the app online, as long as something ans
 });
 
 test('silence that lasts means offline, and so does a server that only answers with errors', async () => {
-  noteSilence();
+  noteNoAnswer();
   await reachabilityTest({ status: 503 });
   jest.advanceTimersByTime(A_LONG_WHILE_MS);
   expect(isOnline()).toBe(false);

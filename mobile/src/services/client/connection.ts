@@ -1,5 +1,5 @@
 // Whether our server can be reached. On a weak signal many calls are lost while others get through,
-// so one lost call only raises a doubt, and any answer settles it.
+// so one lost call only starts a timer, and any answer stops it.
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { SERVER_ADDRESS } from '../../platform/serverAddress';
@@ -8,11 +8,11 @@ import { isUnlockedOffline, useSessionStore } from '../../stores/session';
 const RECHECK_MS = 2_000;
 const CHECK_TIMEOUT_MS = 10_000;
 /** Long enough for three or four checks. */
-const DOUBT_MS = 8_000;
+const OFFLINE_AFTER_MS = 8_000;
 
 let hasNetwork = true;
 let isReachable = true;
-let doubt: ReturnType<typeof setTimeout> | undefined;
+let offlineTimer: ReturnType<typeof setTimeout> | undefined;
 
 function publish(): void {
   // After an offline unlock nothing can be fetched until the server has seen the PIN.
@@ -20,24 +20,24 @@ function publish(): void {
 }
 
 function settle(reachable: boolean): void {
-  clearTimeout(doubt);
-  doubt = undefined;
+  clearTimeout(offlineTimer);
+  offlineTimer = undefined;
   isReachable = reachable;
   publish();
 }
 
-function raiseDoubt(): void {
-  if (isReachable) doubt ??= setTimeout(() => settle(false), DOUBT_MS);
+function startOfflineTimer(): void {
+  if (isReachable) offlineTimer ??= setTimeout(() => settle(false), OFFLINE_AFTER_MS);
 }
 
 /** The server answered. That may be old news, if the phone has lost its network since. */
 export const noteAnswer = (): void => settle(hasNetwork);
 
 /** A call went unanswered, so `/health` is asked. NetInfo keeps asking until it answers. */
-export function noteSilence(): void {
+export function noteNoAnswer(): void {
   // Starting a check cancels the one under way, so a run of lost calls must not keep restarting it.
-  if (doubt !== undefined || !isReachable) return;
-  raiseDoubt();
+  if (offlineTimer !== undefined || !isReachable) return;
+  startOfflineTimer();
   void NetInfo.refresh();
 }
 
@@ -61,7 +61,7 @@ onlineManager.setEventListener(() => {
   const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     hasNetwork = isConnected !== false;
     if (!hasNetwork) settle(false);
-    else if (isInternetReachable === false) raiseDoubt();
+    else if (isInternetReachable === false) startOfflineTimer();
   });
   return () => {
     stopWatchingSession();

@@ -4,7 +4,7 @@ import type { ReplyOf, RequestOf, RouteName } from '@money-transfer/core/routes'
 import { create, isAxiosError } from 'axios';
 import { SERVER_ADDRESS } from '../../platform/serverAddress';
 import { idleMs } from '../../stores/touch';
-import { noteAnswer, noteSilence } from './connection';
+import { noteAnswer, noteNoAnswer } from './connection';
 import { RequestFailure } from './failure';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
@@ -60,7 +60,7 @@ export async function exchange<Name extends RouteName>(
   } catch (error) {
     if (!isAxiosError(error)) throw error;
     const failure = new RequestFailure(error.response?.status ?? null, error.response?.data);
-    if (failure.unanswered) noteSilence();
+    if (failure.unanswered) noteNoAnswer();
     else noteAnswer();
     throw failure;
   }

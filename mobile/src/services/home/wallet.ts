@@ -7,21 +7,21 @@ export const OVERVIEW_KEY = ['overview'];
 /** Starts the key of every query that a transaction's change makes stale. */
 export const TRANSACTIONS_KEY = 'transactions';
 
-let unasked: Overview | undefined;
+let seeded: Overview | undefined;
 
 /** An unlock's reply carries the overview, which answers the fetch that the unlock sets off. */
-export function supplyOverview(overview: Overview | undefined): void {
-  unasked = overview;
+export function seedOverview(overview: Overview | undefined): void {
+  seeded = overview;
   // None is set off if one is under way already, and a later one is after a newer balance.
-  setTimeout(() => (unasked = undefined));
+  setTimeout(() => (seeded = undefined));
 }
 
 /** Replies can overtake each other, and an older balance must never replace a newer one. */
 export async function fetchOverview(): Promise<Overview> {
   await untilUnlocked();
-  const supplied = unasked;
-  unasked = undefined;
-  const fetched = supplied ?? (await api('GET /overview'));
+  const seed = seeded;
+  seeded = undefined;
+  const fetched = seed ?? (await api('GET /overview'));
   const held = queryClient.getQueryData<Overview>(OVERVIEW_KEY);
   return held && held.wallet.ledgerVersion > fetched.wallet.ledgerVersion ? held : fetched;
 }

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type {
   Forgotten,
   PendingReset,
-  RecoveryPass,
+  RecoveryToken,
   RecoveryRequest,
 } from '@money-transfer/core/people/api/account';
 import type { Challenge, VerifyRequest } from '@money-transfer/core/people/api/auth';
@@ -61,7 +61,7 @@ export async function startRecovery(
 export async function verifyRecoveryCode(
   deps: Deps<'db' | 'keys' | 'clock'>,
   answer: VerifyRequest,
-): Promise<RecoveryPass> {
+): Promise<RecoveryToken> {
   const { context: userId } = await redeemCode<string>(deps, ['recovery'], answer);
   const grant: RecoveryGrant = {
     userId,

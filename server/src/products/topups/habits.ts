@@ -3,7 +3,7 @@ import {
   purchaseIn,
   purchaseKey,
   usualAmounts,
-  type Bought,
+  type PastPurchase,
 } from '@money-transfer/core/top-ups/rules';
 import { stored } from '../../money/payment-kind';
 import type { Db } from '../../platform/db/database';
@@ -16,7 +16,7 @@ import { priceToday, quoteLines } from './bundles';
 export const PURCHASES_READ = 100;
 const MAX_RECENT = 40;
 
-type Latest = Bought & { createdAt: Date; pending: boolean; removed: boolean };
+type Latest = PastPurchase & { createdAt: Date; pending: boolean; removed: boolean };
 
 const selectLatest = statement<Latest>(`
   SELECT type, amount_kobo, counterparty, detail, created_at, status = 'pending' AS pending,
@@ -29,7 +29,7 @@ const selectLatest = statement<Latest>(`
   WHERE status IN ('pending', 'successful')
   ORDER BY created_at DESC, id DESC`);
 
-const purchaseFrom = (bought: Bought): TopUpPurchase => stored(purchaseIn(bought));
+const purchaseFrom = (bought: PastPurchase): TopUpPurchase => stored(purchaseIn(bought));
 
 export async function readHabits(
   { db, clock }: Deps<'db' | 'clock'>,

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useOverview } from '../home/useOverview';
 import { useSavedTopUps } from './useTopUps';
 
-export interface NumberBook {
+export interface SavedNumbers {
   ownPhone: string | undefined;
   saved: Map<string, SavedNumber>;
   /** Its saved name, or "My number". */
@@ -13,7 +13,7 @@ export interface NumberBook {
   labelOf(phone: string): string;
 }
 
-export function useNumberBook(): NumberBook {
+export function useSavedNumbers(): SavedNumbers {
   const ownPhone = useOverview().data?.user.phone;
   const numbers = useSavedTopUps().data?.numbers;
   return useMemo(() => {

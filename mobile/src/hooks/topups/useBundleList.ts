@@ -12,26 +12,26 @@ import type { Network } from '@money-transfer/core/top-ups/networks';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useHabits, useSavedTopUps } from './useTopUps';
 
-export type ShelfTab = 'favourites' | ValidityGroup;
+export type BundleTab = 'favourites' | ValidityGroup;
 
-export interface BundleShelf {
+export interface BundleList {
   /** Every bundle of the network. */
-  stocked: Bundle[];
+  onSale: Bundle[];
   /** What the search finds under any tab or, with no search, what the tab holds. */
   shown: Bundle[];
   bestIds: Set<string>;
   favouriteIds: Set<string>;
-  tabs: ShelfTab[];
-  tab: ShelfTab | undefined;
+  tabs: BundleTab[];
+  tab: BundleTab | undefined;
   search: string;
   order: BundleOrder;
-  setTab(tab: ShelfTab | undefined): void;
+  setTab(tab: BundleTab | undefined): void;
   setSearch(search: string): void;
   setOrder(order: BundleOrder): void;
 }
 
-export function useBundleShelf(catalogue: Bundle[] | undefined, network?: Network): BundleShelf {
-  const [chosenTab, setTab] = useState<ShelfTab>();
+export function useBundleList(catalogue: Bundle[] | undefined, network?: Network): BundleList {
+  const [chosenTab, setTab] = useState<BundleTab>();
   const [order, setOrder] = useState<BundleOrder>('price');
   const [search, setSearch] = useState('');
   // Typing stays ahead of the list on a slow phone.
@@ -42,22 +42,22 @@ export function useBundleShelf(catalogue: Bundle[] | undefined, network?: Networ
   )?.bundle;
 
   const favouriteIds = useMemo(() => new Set(savedIds), [savedIds]);
-  const stocked = useMemo(
+  const onSale = useMemo(
     () =>
       (catalogue ?? []).filter(({ provider }) => provider === network).sort(BUNDLE_ORDERS[order]),
     [catalogue, network, order],
   );
-  const bestIds = useMemo(() => bestValueIds(stocked), [stocked]);
+  const bestIds = useMemo(() => bestValueIds(onSale), [onSale]);
   const byTab = useMemo(() => {
-    const shelves: [ShelfTab, Bundle[]][] = [
-      ['favourites', stocked.filter(({ id }) => favouriteIds.has(id))],
-      ...VALIDITY_GROUPS.map((group): [ShelfTab, Bundle[]] => [
+    const shelves: [BundleTab, Bundle[]][] = [
+      ['favourites', onSale.filter(({ id }) => favouriteIds.has(id))],
+      ...VALIDITY_GROUPS.map((group): [BundleTab, Bundle[]] => [
         group,
-        stocked.filter((bundle) => validityGroup(bundle) === group),
+        onSale.filter((bundle) => validityGroup(bundle) === group),
       ]),
     ];
     return new Map(shelves.filter(([, bundles]) => bundles.length > 0));
-  }, [stocked, favouriteIds]);
+  }, [onSale, favouriteIds]);
 
   const tabs = [...byTab.keys()];
   const tab = [
@@ -67,12 +67,12 @@ export function useBundleShelf(catalogue: Bundle[] | undefined, network?: Networ
     tabs[0],
   ].find((candidate) => candidate && byTab.has(candidate));
   const shown = useMemo(
-    () => (sought ? searchBundles(stocked, sought) : ((tab && byTab.get(tab)) ?? [])),
-    [byTab, sought, stocked, tab],
+    () => (sought ? searchBundles(onSale, sought) : ((tab && byTab.get(tab)) ?? [])),
+    [byTab, sought, onSale, tab],
   );
 
   return {
-    stocked,
+    onSale,
     shown,
     bestIds,
     favouriteIds,

@@ -19,22 +19,27 @@ import { Wordmark } from '../../components/basics/Wordmark';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 
-interface PaperProps {
+interface SharedReceiptProps {
   transaction: Transaction;
   holderName?: string;
   /** Without copy buttons or round corners, while its picture is taken. */
-  posing: boolean;
+  isCapturing: boolean;
   ref: Ref<View>;
 }
 
 /** The part of a receipt that is shared. */
-export function Paper({ transaction, holderName, posing, ref }: PaperProps): ReactElement {
+export function SharedReceipt({
+  transaction,
+  holderName,
+  isCapturing,
+  ref,
+}: SharedReceiptProps): ReactElement {
   const styles = useStyles();
   const caution = receiptCaution(transaction);
   const shown = (rows: ReceiptRow[]): ReceiptRow[] =>
-    posing ? rows.map((row) => ({ ...row, copy: undefined })) : rows;
+    isCapturing ? rows.map((row) => ({ ...row, copy: undefined })) : rows;
   return (
-    <View ref={ref} collapsable={false} style={[styles.paper, !posing && styles.rounded]}>
+    <View ref={ref} collapsable={false} style={[styles.paper, !isCapturing && styles.rounded]}>
       <Hem />
       <View style={styles.sheet}>
         <Stack gap="sm" style={styles.head}>

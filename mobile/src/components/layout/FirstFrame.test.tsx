@@ -1,7 +1,7 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { queryClient } from '../../services/client/cache';
-import { ArrivingContext } from './Arrival';
+import { FirstFrameContext } from './FirstFrame';
 import { Page } from './Page';
 import { QueryState } from '../feedback/QueryState';
 import { Text } from '../basics/Text';
@@ -23,9 +23,9 @@ jest.useFakeTimers();
 test("a reply that comes before a page's body is shown by that body", async () => {
   // One element for both frames, since a navigator does not draw the screen itself again.
   const greeting = <Greeting />;
-  const frame = (isArriving) => (
+  const frame = (isFirstFrame) => (
     <QueryClientProvider client={queryClient}>
-      <ArrivingContext value={isArriving}>{greeting}</ArrivingContext>
+      <FirstFrameContext value={isFirstFrame}>{greeting}</FirstFrameContext>
     </QueryClientProvider>
   );
   render(frame(true));

@@ -7,10 +7,10 @@ import { PickerSheet } from '../../components/forms/PickerSheet';
 import { SearchField } from '../../components/forms/SearchField';
 import { Stack } from '../../components/layout/Stack';
 import { UnderlineTabs } from '../../components/layout/UnderlineTabs';
-import type { BundleShelf, ShelfTab } from '../../hooks/topups/useBundleShelf';
+import type { BundleList, BundleTab } from '../../hooks/topups/useBundleList';
 import { SPACE } from '../../theme/metrics';
 
-const TAB_LABELS: Record<ShelfTab, string> = {
+const TAB_LABELS: Record<BundleTab, string> = {
   favourites: 'Favourites',
   daily: 'Daily',
   weekly: 'Weekly',
@@ -24,12 +24,12 @@ const ORDERS: Choice<BundleOrder>[] = [
   { value: 'value', label: 'Lowest price per GB' },
 ];
 
-interface ShelfControlsProps {
-  shelf: BundleShelf;
+interface BundleFiltersProps {
+  bundleList: BundleList;
   onSearch: () => void;
 }
 
-export function ShelfControls({ shelf, onSearch }: ShelfControlsProps): ReactElement {
+export function BundleFilters({ bundleList, onSearch }: BundleFiltersProps): ReactElement {
   const [sorting, setSorting] = useState(false);
   return (
     <Stack gap="xs" style={styles.controls}>
@@ -38,9 +38,9 @@ export function ShelfControls({ shelf, onSearch }: ShelfControlsProps): ReactEle
           <SearchField
             label="Search bundles"
             placeholder="Search: 2gb, 1500, night"
-            value={shelf.search}
+            value={bundleList.search}
             onChange={(typed) => {
-              shelf.setSearch(typed);
+              bundleList.setSearch(typed);
               if (typed !== '') onSearch();
             }}
           />
@@ -52,20 +52,20 @@ export function ShelfControls({ shelf, onSearch }: ShelfControlsProps): ReactEle
           onPress={() => setSorting(true)}
         />
       </Stack>
-      {shelf.search.trim() === '' && (
+      {bundleList.search.trim() === '' && (
         <UnderlineTabs
           label="Validity"
-          choices={shelf.tabs.map((tab) => ({ value: tab, label: TAB_LABELS[tab] }))}
-          value={shelf.tab}
-          onChange={shelf.setTab}
+          choices={bundleList.tabs.map((tab) => ({ value: tab, label: TAB_LABELS[tab] }))}
+          value={bundleList.tab}
+          onChange={bundleList.setTab}
         />
       )}
       <PickerSheet
         visible={sorting}
         label="Sort by"
         choices={ORDERS}
-        value={shelf.order}
-        onChange={shelf.setOrder}
+        value={bundleList.order}
+        onChange={bundleList.setOrder}
         onClose={() => setSorting(false)}
       />
     </Stack>

@@ -1,2 +1,2 @@
 /** A browser would otherwise lay out and paint every tab, and let the keyboard into them. */
-export const RESTING_TAB = { contentVisibility: 'hidden' };
+export const INACTIVE_TAB = { contentVisibility: 'hidden' };
