@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time'
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { ok, sharedWorld } from '../../../test/harness';
 import { newPerson, verifyByPhone } from '../../../test/users';
+import { recordAlerts } from '../../outbox/record';
 
 const world = sharedWorld();
 const auth = (step, body) => world.api.post(`/auth/${step}`, body);
@@ -9,14 +10,14 @@ const gateway = (sms) => world.control('switches', { sms });
 
 beforeEach(() => world.advance(HOUR_MS - (world.clock.now().getTime() % HOUR_MS)));
 
-/** Lets the gateway take each SMS, but keeps its answer back until the result is called. */
-function holdAnswers() {
+/** Lets the gateway take each such SMS, but keeps its answer back until the result is called. */
+function holdAnswers(about) {
   const { partners } = world.server.services;
   const { call } = partners;
   const answers = [];
   partners.call = async (request) => {
     const reply = await call(request);
-    if (request.partner === 'sms') await new Promise((answer) => answers.push(answer));
+    if (about.test(request.body?.text)) await new Promise((answer) => answers.push(answer));
     return reply;
   };
   const release = () => {
@@ -129,7 +130,7 @@ describe('recovery for a number with no wallet', () => {
 
 test('recovery answers without waiting for the gateway, whose word makes the code work', async () => {
   const { phone } = await world.createUser();
-  const release = holdAnswers();
+  const release = holdAnswers(/reset code/);
   const challenge = await ok(auth('recovery', { phone }));
   await expect.poll(async () => (await world.messages(phone))[0].text).toContain('reset code');
   const answer = { ...challenge, code: await world.lastCode(phone) };
@@ -137,4 +138,29 @@ test('recovery answers without waiting for the gateway, whose word makes the cod
   release();
   await world.idle();
   await ok(auth('recovery/verify', answer));
+});
+
+test('every kind of code goes ahead of a backlog of alerts', async () => {
+  const [user, busy, newcomer] = [await world.createUser(), await world.createUser(), newPerson()];
+  const release = holdAnswers(/^Backlog/);
+  const alert = { userId: busy.id, category: 'security', title: 'Backlog', body: 'Waiting.' };
+  await recordAlerts(world.db, world.clock.now(), Array(600).fill(alert));
+  const alertsSent = async () =>
+    (await world.messages(busy.phone)).filter(({ text }) => text.startsWith('Backlog')).length;
+  await expect.poll(alertsSent).toBeGreaterThan(0);
+
+  const { phone, password } = user;
+  await verifyByPhone(world, phone, await ok(auth('signin', { phone, password })));
+  await verifyByPhone(world, newcomer.phone, await ok(auth('signup', newcomer)));
+  await ok(auth('recovery', { phone }));
+  await expect.poll(async () => (await world.messages(phone))[0].text).toContain('reset code');
+
+  const unsent = await world.db
+    .selectFrom('alertDeliveries')
+    .select('alertId')
+    .where('attempts', '=', 0)
+    .execute();
+  expect(unsent.length).toBeGreaterThan(0);
+  release();
+  await world.idle();
 });
