@@ -4,13 +4,15 @@ import type { ServerResponse } from 'node:http';
 import { SECOND_MS } from '@money-transfer/core/common/time';
 import { batched } from '../platform/batched';
 import { isOutage } from '../platform/db/outage';
-import type { Platform } from '../platform/platform';
+import type { Deps } from '../platform/platform';
 import { nextEvents, type FeedCursor } from './feed-events';
 
 const HEARTBEAT_MS = 25 * SECOND_MS;
 const RETRY_MS = 2 * SECOND_MS;
 const MAX_UNSENT_BYTES = 64 * 1024;
 const MAX_FEEDS_PER_SESSION = 4;
+
+type FeedDeps = Deps<'db' | 'log'>;
 
 export interface Feed extends FeedCursor {
   userId: string;
@@ -33,7 +35,7 @@ function write({ response }: Feed, text: string, onSent?: () => void): void {
 }
 
 // Batches run one at a time, so no two ever read from the same position of a feed.
-const sendNews = batched<Feed, void>(async (deps, asked) => {
+const sendEvents = batched<Feed, void, FeedDeps>(async (deps, asked) => {
   const feeds = [...new Set(asked)];
   const events = await nextEvents(deps.db, feeds);
   feeds.forEach((feed, index) => {
@@ -49,7 +51,7 @@ const sendNews = batched<Feed, void>(async (deps, asked) => {
 
 const retrying = new WeakSet<Feed>();
 
-function retryLater(deps: Platform, feed: Feed): void {
+function retryLater(deps: FeedDeps, feed: Feed): void {
   if (retrying.has(feed)) return;
   retrying.add(feed);
   setTimeout(() => {
@@ -58,9 +60,9 @@ function retryLater(deps: Platform, feed: Feed): void {
   }, RETRY_MS).unref();
 }
 
-function catchUp(deps: Platform, feed: Feed): void {
+function catchUp(deps: FeedDeps, feed: Feed): void {
   if (feed.response.destroyed) return;
-  sendNews(deps, feed).catch((err: unknown) => {
+  sendEvents(deps, feed).catch((err: unknown) => {
     // Dropped, every phone would come back at once, to a node that cannot answer.
     if (isOutage(err)) return retryLater(deps, feed);
     deps.log.warn({ err }, 'alert feed dropped');
@@ -68,7 +70,7 @@ function catchUp(deps: Platform, feed: Feed): void {
   });
 }
 
-export function createFeeds(deps: Platform): Feeds {
+export function createFeeds(deps: FeedDeps): Feeds {
   const byUser = new Map<string, Feed[]>();
   const all = (): Feed[] => [...byUser.values()].flat();
   let stalled = new Set<Feed>();
