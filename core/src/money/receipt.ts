@@ -5,6 +5,7 @@ import { NETWORK_NAMES } from '../top-ups/networks';
 import type { Transaction } from './api/transactions';
 import { formatNaira } from './naira';
 import {
+  recoveryReason,
   shownStatus,
   STATUS_LABELS,
   totalKobo,
@@ -69,8 +70,33 @@ export function signedAmount(transaction: Transaction): string {
     : `−${formatNaira(totalKobo(transaction))}`;
 }
 
+/** The transaction that a refund or a correction pairs this one with. */
+export function linkedTransaction({
+  type,
+  parentId,
+  detail,
+}: Transaction): { id: string; label: string } | undefined {
+  if (detail.recoveryId) return { id: detail.recoveryId, label: 'View the correction' };
+  if (detail.reversalId) return { id: detail.reversalId, label: 'View the refund' };
+  if (!parentId) return undefined;
+  return {
+    id: parentId,
+    label: type === 'recovery' ? 'View what was taken back' : 'View the original payment',
+  };
+}
+
 /** Stands beneath the amount of any receipt that must not be taken for proof of payment. */
-export function receiptCaution({ type, status, direction }: Transaction): string | undefined {
+export function receiptCaution({
+  type,
+  status,
+  direction,
+  detail,
+}: Transaction): string | undefined {
+  if (detail.recoveryId && status !== 'reversed') return 'This money was later taken back.';
+  if (detail.recoveryId)
+    return 'This payment went through after all, so its refund was taken back.';
+  if (type === 'recovery' && status === 'successful')
+    return `This is a correction. ${recoveryReason(detail)}`;
   if (type === 'reversal')
     return 'This is a refund, not a payment. The payment did not go through.';
   if (status === 'successful') return undefined;
@@ -98,6 +124,7 @@ const isUndone = ({ type, status }: Transaction): boolean =>
   type === 'reversal' || status === 'reversed';
 
 function holderLabel(transaction: Transaction): string {
+  if (transaction.type === 'recovery' && !isUndone(transaction)) return 'Taken from';
   if (isUndone(transaction) || transaction.type === 'card_refund') return 'Refunded to';
   if (transaction.status === 'successful')
     return transaction.direction === 'out' ? 'Paid by' : 'Paid to';
@@ -111,7 +138,7 @@ function partyRows(transaction: Transaction): Draft[] {
   return [
     {
       label:
-        PARTY_LABELS[detail.refundOf ?? type] ??
+        PARTY_LABELS[detail.recoveryOf ?? detail.refundOf ?? type] ??
         (isUndone(transaction) ? 'Was meant for' : 'Recipient'),
       value: name !== detail.cardName && name,
       isUserText: true,
@@ -159,12 +186,24 @@ function moneyRows(transaction: Transaction): Draft[] {
     : rows({ Amount: amountKobo, Fee: feeKobo, Total: totalKobo(transaction) });
 }
 
+/** How it changed what the wallet owes. Like the balance, these are not for sharing. */
+export const debtRows = ({
+  detail: { owedKobo, repaidKobo },
+  direction,
+}: Transaction): { label: string; amountKobo: number }[] => [
+  ...(owedKobo ? [{ label: 'Left owing', amountKobo: owedKobo }] : []),
+  ...(repaidKobo && direction === 'in'
+    ? [{ label: 'Went to your debt', amountKobo: repaidKobo }]
+    : []),
+];
+
 /** Every field that is fit to share: no balance, token or gift code. `holderName` owns the wallet. */
 export function receiptRows(transaction: Transaction, holderName?: string): ReceiptRow[] {
   const { detail } = transaction;
   return present([
     { label: 'Type', value: TYPE_LABELS[transaction.type] },
     { label: 'Refund of', value: detail.refundOf && TYPE_LABELS[detail.refundOf] },
+    { label: 'Correction of', value: detail.recoveryOf && TYPE_LABELS[detail.recoveryOf] },
     { label: holderLabel(transaction), value: holderName, isUserText: true },
     ...partyRows(transaction),
     ...purchaseRows(transaction),

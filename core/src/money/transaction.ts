@@ -56,3 +56,12 @@ export const STATUS_LABELS: Record<ShownStatus, string> = {
 
 export const totalKobo = (payment: Pick<Transaction, 'amountKobo' | 'feeKobo'>): number =>
   payment.amountKobo + payment.feeKobo;
+
+/** A recovery takes back either money that came in, or the price of something that was delivered. */
+export const undoesCredit = ({ recoveryOf }: Transaction['detail']): boolean =>
+  recoveryOf === 'credit' || recoveryOf === 'swap';
+
+export const recoveryReason = (detail: Transaction['detail']): string =>
+  undoesCredit(detail)
+    ? 'It was credited in error.'
+    : 'It was delivered, and had not been paid for.';

@@ -13,6 +13,7 @@ import { Slot } from '../../navigation/feature';
 import { goToTab } from '../../navigation/routes';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { BalancePanel } from './BalancePanel';
+import { Debt } from './Debt';
 import { Tiles } from './Tiles';
 
 const SEE_ALL = { label: 'See all', onPress: () => goToTab('History') };
@@ -33,6 +34,7 @@ export function Home(): ReactElement {
   return (
     <Page header={header} onRefresh={overview.refetch}>
       <BalancePanel />
+      <Debt />
       <Tiles />
       <Slot name="HomeSection" props={{}} />
       <QueryState query={overview}>

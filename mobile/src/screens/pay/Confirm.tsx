@@ -1,3 +1,4 @@
+import { netBalanceKobo } from '@money-transfer/core/money/wallet';
 import { countOf } from '@money-transfer/core/common/words';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
@@ -29,7 +30,7 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
   // Only a balance fetched for this sheet may stand in the way of a payment.
   const balanceKobo =
     overview.isFetchedAfterMount && !overview.isError && !sending
-      ? overview.data?.wallet.balanceKobo
+      ? overview.data && netBalanceKobo(overview.data.wallet)
       : undefined;
   const shortByKobo = refusal?.shortByKobo ?? totalKobo - (balanceKobo ?? totalKobo);
   const close = (): void => (sending ? undefined : showCheckout(null));

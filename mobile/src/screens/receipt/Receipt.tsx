@@ -1,5 +1,5 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
-import { giftRows } from '@money-transfer/core/money/receipt';
+import { debtRows, giftRows, linkedTransaction } from '@money-transfer/core/money/receipt';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { Button } from '../../components/basics/Button';
@@ -32,20 +32,19 @@ function OwnerDetails({
   onOpen: (id: string) => void;
 }): ReactElement | null {
   const figure = useBalanceFigure();
-  const { balanceAfterKobo, parentId, detail } = transaction;
-  const linkedId = detail.reversalId ?? parentId;
-  if (balanceAfterKobo === null && !linkedId) return null;
+  const { balanceAfterKobo } = transaction;
+  const linked = linkedTransaction(transaction);
+  if (balanceAfterKobo === null && !linked) return null;
   return (
     <Panel ruled>
       {balanceAfterKobo !== null && (
         <DetailRow label="Balance after" value={figure(balanceAfterKobo)} />
       )}
-      {linkedId && (
-        <ListRow
-          icon="rotate-ccw"
-          title={detail.reversalId ? 'View the refund' : 'View the original payment'}
-          onPress={() => onOpen(linkedId)}
-        />
+      {debtRows(transaction).map(({ label, amountKobo }) => (
+        <DetailRow key={label} label={label} value={figure(amountKobo)} />
+      ))}
+      {linked && (
+        <ListRow icon="rotate-ccw" title={linked.label} onPress={() => onOpen(linked.id)} />
       )}
     </Panel>
   );

@@ -1,11 +1,12 @@
 import { formatNaira, sumKobo } from '@money-transfer/core/money/naira';
 import { TYPE_LABELS } from '@money-transfer/core/money/transaction';
+import { netBalanceKobo } from '@money-transfer/core/money/wallet';
 import type { Tx } from '../../platform/db/database';
 import { only } from '../../platform/db/statement';
 import { newId } from '../../platform/ids';
 import { raiseFlag } from '../flags/raise';
 import type { Move } from './accounts';
-import { lockWallet, netBalanceKobo, type WalletState } from './lock';
+import { lockWallet, type WalletState } from './lock';
 import { postDrafts } from './post';
 import { draftPostings, type NewTransaction, type Posting, type Spend } from './posting';
 import type { TransactionRow } from './tables';

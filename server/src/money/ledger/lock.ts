@@ -52,7 +52,3 @@ export async function lockWallet(tx: Tx, userId: string): Promise<WalletState> {
   if (!wallet) throw new Error(`User ${userId} has no wallet.`);
   return wallet;
 }
-
-/** Below zero when the user owes. */
-export const netBalanceKobo = ({ balanceKobo, debtKobo }: WalletState): number =>
-  balanceKobo - debtKobo;

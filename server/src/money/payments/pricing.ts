@@ -2,10 +2,11 @@ import { hash } from 'node:crypto';
 import type { Purchase } from '@money-transfer/core/money/api/payments';
 import { AMOUNT_RULES, DAILY_MAX_KOBO } from '@money-transfer/core/money/limits';
 import { formatNaira, sumKobo } from '@money-transfer/core/money/naira';
+import { netBalanceKobo } from '@money-transfer/core/money/wallet';
 import type { Session } from '../../identity/auth/session';
 import { referenceReused, Refusal, refused } from '../../platform/http/refusal';
 import type { MoneyDeps } from '../deps';
-import { netBalanceKobo, type WalletState } from '../ledger/lock';
+import type { WalletState } from '../ledger/lock';
 import type { Posting, Spend } from '../ledger/posting';
 import { findKind, requireAmount, type PaymentKind } from '../payment-kind';
 import { paymentIdOf } from './payment-id';
@@ -81,8 +82,7 @@ export function requireExpectedTotal(debits: Debit[], expectedTotalKobo: number)
 export function refusalOf(wallet: WalletState, changeKobo: number, spend: Spend): Refusal {
   const shortByKobo = -changeKobo - netBalanceKobo(wallet);
   if (shortByKobo > 0) {
-    const owed =
-      wallet.debtKobo > 0 ? `, counting the ${formatNaira(wallet.debtKobo)} that you owe` : '';
+    const owed = wallet.debtKobo > 0 ? `, since you owe ${formatNaira(wallet.debtKobo)}` : '';
     return refused(
       'insufficient_funds',
       `Your wallet is ${formatNaira(shortByKobo)} short${owed}.`,

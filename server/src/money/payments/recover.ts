@@ -1,12 +1,13 @@
 // Taking back money that a user should not have. What the wallet lacks becomes a debt.
 import { formatNaira } from '@money-transfer/core/money/naira';
+import { netBalanceKobo } from '@money-transfer/core/money/wallet';
 import type { OrderPartner } from '@money-transfer/core/partners/common';
 import type { Report } from '@money-transfer/core/partners/orders';
 import { newId } from '../../platform/ids';
 import type { Booking } from '../deps';
 import { raiseFlag } from '../flags/raise';
 import { chargeWallet, type Charge } from '../ledger/charge';
-import { lockWallet, netBalanceKobo } from '../ledger/lock';
+import { lockWallet } from '../ledger/lock';
 import { sealVoucher } from '../ledger/present';
 import type { TransactionRow } from '../ledger/tables';
 import { findTransactionRow, saveOutcomes } from '../ledger/transactions';

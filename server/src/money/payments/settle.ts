@@ -1,4 +1,5 @@
 // What a report on an order does: its payment's status, any refund and the alert, in one commit.
+import { netBalanceKobo } from '@money-transfer/core/money/wallet';
 import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
 import { OrderNotice, type Report } from '@money-transfer/core/partners/orders';
 import { RowLocked } from '../../platform/db/contention';
@@ -6,7 +7,7 @@ import { statement } from '../../platform/db/statement';
 import type { Admitted, Booking, MoneyEvent, Outcome } from '../deps';
 import { clearFlags } from '../flags/raise';
 import type { FlagKind } from '../flags/tables';
-import { lockWallet, netBalanceKobo, walletLock } from '../ledger/lock';
+import { lockWallet, walletLock } from '../ledger/lock';
 import { sealVoucher } from '../ledger/present';
 import type { TransactionRow } from '../ledger/tables';
 import { saveOutcomes } from '../ledger/transactions';

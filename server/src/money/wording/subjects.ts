@@ -1,4 +1,8 @@
-import type { TransactionType } from '@money-transfer/core/money/transaction';
+import {
+  recoveryReason,
+  undoesCredit,
+  type TransactionType,
+} from '@money-transfer/core/money/transaction';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import type { TransactionRow } from '../ledger/tables';
@@ -47,8 +51,6 @@ const card = ({ detail: { cardLast4 } }: TransactionRow): Party => ({
 
 const onNetwork = ({ counterparty: { network } }: TransactionRow, goods: string): string =>
   network ? `${NETWORK_NAMES[network]} ${goods}` : goods;
-
-const INBOUND: TransactionType[] = ['credit', 'swap'];
 
 const PAID = 'was successful';
 const ARRIVED = 'is in your wallet';
@@ -99,20 +101,20 @@ const SUBJECTS: Record<TransactionType, (row: TransactionRow) => Subject> = {
     subject(['Card refund', 'Card refunded'], 'card refund from', named(row), 'has arrived'),
   reversal: (row) => subject(['Refund', 'Money refunded'], 'refund for', named(row), ARRIVED),
   recovery: (row) =>
-    row.detail.recoveryOf && INBOUND.includes(row.detail.recoveryOf)
+    undoesCredit(row.detail)
       ? subject(
           ['Correction', 'Money taken back'],
           'from',
           named(row),
           'was taken back',
-          'It was credited in error.',
+          recoveryReason(row.detail),
         )
       : subject(
           ['Correction', 'Payment charged'],
           'payment for',
           named(row),
           'was charged',
-          'It was delivered, and had not been paid for.',
+          recoveryReason(row.detail),
         ),
   fee: (row) => subject(['Fee', 'Fee charged'], 'fee for', named(row), 'was charged'),
 };

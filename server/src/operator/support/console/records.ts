@@ -15,7 +15,8 @@ import type { TicketRow } from '../tables';
 const PAGE_SIZE = 25;
 const CLOSED = sql.lit('closed' as const);
 
-export type Customer = UserRow & Pick<WalletRow, 'balanceKobo' | 'virtualAccountNumber'>;
+export type Customer = UserRow &
+  Pick<WalletRow, 'balanceKobo' | 'debtKobo' | 'virtualAccountNumber'>;
 type QueuedTicket = TicketRow & Pick<UserRow, 'firstName' | 'lastName' | 'phone'>;
 
 /** Open tickets come oldest first, as they should be answered. The rest come newest first. */
@@ -46,7 +47,7 @@ export async function readCustomer(db: Db, id: string): Promise<Customer> {
     .selectFrom('users')
     .innerJoin('wallets', 'userId', 'id')
     .selectAll('users')
-    .select(['balanceKobo', 'virtualAccountNumber'])
+    .select(['balanceKobo', 'debtKobo', 'virtualAccountNumber'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!customer) throw notFound('customer');

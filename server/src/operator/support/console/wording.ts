@@ -1,9 +1,14 @@
-import { formatNaira } from '@money-transfer/core/money/naira';
-import { formatPhone } from '@money-transfer/core/people/phone';
-import { receiptRows, signedAmount, transactionTitle } from '@money-transfer/core/money/receipt';
-import { MESSAGE_MAX_LENGTH, TICKET_STATUS_LABELS } from '@money-transfer/core/support/rules';
-import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { formatClock, formatDay, formatMoment } from '@money-transfer/core/common/wat-format';
+import { formatNaira } from '@money-transfer/core/money/naira';
+import {
+  linkedTransaction,
+  receiptRows,
+  signedAmount,
+  transactionTitle,
+} from '@money-transfer/core/money/receipt';
+import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
+import { formatPhone } from '@money-transfer/core/people/phone';
+import { MESSAGE_MAX_LENGTH, TICKET_STATUS_LABELS } from '@money-transfer/core/support/rules';
 
 /** "pending_too_long" is "Pending too long". */
 const inWords = (code: string): string =>
@@ -20,6 +25,7 @@ export const WORDING = {
     `${formatDay(moment)}, ${formatClock(moment, { seconds: true })}`,
   labelOf: (code: string): string => LABELS[code] ?? inWords(code),
   inWords,
+  linkedTransaction,
   receiptRows,
   shownStatus,
   signedAmount,
