@@ -3,11 +3,12 @@ import { hash } from 'node:crypto';
 import { IdempotencyHeaders, type RequestOutcome } from '@money-transfer/core/common/idempotency';
 import type { Route, RouteTable } from '@money-transfer/core/common/route';
 import { STORED_REPLY_LIFE_MS } from '@money-transfer/core/common/rules';
-import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
+import { after, MINUTE_MS } from '@money-transfer/core/common/time';
 import { ROUTES } from '@money-transfer/core/routes';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { statement } from './db/statement';
 import type { Feature } from './feature';
+import { expiry } from './jobs/expiry';
 import type { Platform } from './platform';
 import { rateLimit } from './rate-limits';
 import type { Api } from './http/api';
@@ -34,7 +35,6 @@ const selectKey = statement<StoredRequest>(
   'SELECT target, sealed_reply, created_at FROM idempotency_keys WHERE key_hash = $1',
 );
 const storeReply = statement('UPDATE idempotency_keys SET sealed_reply = $2 WHERE key_hash = $1');
-const dropOldKeys = statement('DELETE FROM idempotency_keys WHERE created_at < $1');
 
 // Anyone can make these rows, where a signed-in user has a limit already.
 const limitAddress = rateLimit({ name: 'idempotency-keys', max: 1_200, windowMs: MINUTE_MS });
@@ -135,11 +135,5 @@ export const idempotency: Feature = {
     });
   },
 
-  jobs: [
-    {
-      name: 'idempotency-keys',
-      everyMs: HOUR_MS,
-      run: ({ db, clock }) => dropOldKeys(db, after(clock.now(), -STORED_REPLY_LIFE_MS)),
-    },
-  ],
+  jobs: [expiry({ table: 'idempotency_keys', since: 'created_at', keepMs: STORED_REPLY_LIFE_MS })],
 };

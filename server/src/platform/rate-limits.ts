@@ -1,10 +1,10 @@
 // Fixed windows, counted in the database so that all nodes share them.
-import { HOUR_MS } from '@money-transfer/core/common/time';
 import { batched } from './batched';
 import { BUSY, retryWhileBusy } from './db/contention';
 import { statement } from './db/statement';
 import type { Feature } from './feature';
 import { tooFast } from './http/refusal';
+import { expiry } from './jobs/expiry';
 import type { Deps } from './platform';
 
 export interface RateLimit {
@@ -96,10 +96,6 @@ export const readCount = async (
   subject: string,
 ): Promise<number> => (await selectUsed(db, `${name}:${subject}`, clock.now()))[0]?.used ?? 0;
 
-const dropEnded = statement(`
-  DELETE FROM rate_windows
-  WHERE key IN (SELECT key FROM rate_windows WHERE ends_at < $1 FOR UPDATE SKIP LOCKED)`);
-
 export const rateLimits: Feature = {
   migrations: {
     '002-rate-limits': `
@@ -109,7 +105,5 @@ export const rateLimits: Feature = {
         used int NOT NULL
       );`,
   },
-  jobs: [
-    { name: 'rate-windows', everyMs: HOUR_MS, run: ({ db, clock }) => dropEnded(db, clock.now()) },
-  ],
+  jobs: [expiry({ table: 'rate_windows', since: 'ends_at', keepMs: 0 })],
 };

@@ -1,16 +1,15 @@
-import { HOUR_MS } from '@money-transfer/core/common/time';
 import type { Feature } from '../../platform/feature';
 import type { IdentityDeps } from '../deps';
 import { migrations } from '../tables';
 import { activityQueue } from './activity';
 import { recoveryCodeQueue } from './recovery-codes';
 import { deviceRoutes, signInRoutes } from './routes';
-import { dropOldChallenges } from './sms-codes';
+import { challengeExpiry } from './sms-codes';
 
 export const auth: Feature<IdentityDeps> = {
   migrations,
   queues: [activityQueue, recoveryCodeQueue],
   openRoutes: signInRoutes,
   routes: deviceRoutes,
-  jobs: [{ name: 'sms-challenges', everyMs: HOUR_MS, run: dropOldChallenges }],
+  jobs: [challengeExpiry],
 };

@@ -3,6 +3,7 @@ import { after, MINUTE_MS } from '@money-transfer/core/common/time';
 import { countOf } from '@money-transfer/core/common/words';
 import type { Challenge } from '@money-transfer/core/people/api/auth';
 import { refused, type Refusal } from '../../platform/http/refusal';
+import { expiry } from '../../platform/jobs/expiry';
 import type { Keyring } from '../../platform/keyring';
 import type { Deps } from '../../platform/platform';
 import type { ChallengeRow, CodePurpose } from '../tables';
@@ -95,7 +96,8 @@ export async function redeemCode<Context>(
   return request;
 }
 
-export async function dropOldChallenges({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
-  const cutOff = after(clock.now(), -CHALLENGE_LIFE_MS);
-  await db.deleteFrom('smsChallenges').where('requestedAt', '<', cutOff).execute();
-}
+export const challengeExpiry = expiry({
+  table: 'sms_challenges',
+  since: 'requested_at',
+  keepMs: CHALLENGE_LIFE_MS,
+});

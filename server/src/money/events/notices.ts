@@ -6,7 +6,7 @@ import type { Api } from '../../platform/http/api';
 import { nestingProblem } from '../../platform/http/nesting';
 import { malformed, Refusal } from '../../platform/http/refusal';
 import type { MoneyDeps, MoneyFeature } from '../deps';
-import { storeNotice } from './notice-store';
+import { noticeExpiry, storeNotice } from './notice-store';
 import { findHandler, receive } from './receive';
 import { migrations } from './tables';
 
@@ -65,4 +65,8 @@ function receiveNotices(api: Api, deps: MoneyDeps): void {
   }
 }
 
-export const notices: MoneyFeature = { migrations, openRoutes: receiveNotices };
+export const notices: MoneyFeature = {
+  migrations,
+  openRoutes: receiveNotices,
+  jobs: [noticeExpiry],
+};

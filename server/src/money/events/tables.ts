@@ -79,7 +79,7 @@ export const migrations = {
     ALTER INDEX notices_by_day SET (autosummarize = on);
     ALTER INDEX inbound_credits_by_day SET (autosummarize = on);`,
 
-  // The long copy locks nothing. What older nodes book meanwhile is copied by the next.
+  // The long copy locks nothing. What older nodes book meanwhile is copied afterwards.
   '102-partner-events': `
     CREATE TABLE partner_events (
       booked_at timestamptz NOT NULL,
@@ -98,10 +98,16 @@ export const migrations = {
     CREATE TABLE copied_events AS SELECT now() - interval '1 hour' AS through;
     ${copyEventsSince("'-infinity'")}`,
 
-  '103-one-table-of-events': `
-    LOCK inbound_credits, card_clearings, swap_receipts IN ACCESS EXCLUSIVE MODE;
-    ${copyEventsSince('(SELECT through FROM copied_events)')}
-    DROP TABLE inbound_credits, card_clearings, swap_receipts, copied_events;`,
+  // From here an older node refuses these notices, and the partner sends them again.
+  '103-close-old-tables': `
+    ALTER TABLE inbound_credits ADD CONSTRAINT moved CHECK (false) NOT VALID;
+    ALTER TABLE card_clearings ADD CONSTRAINT moved CHECK (false) NOT VALID;
+    ALTER TABLE swap_receipts ADD CONSTRAINT moved CHECK (false) NOT VALID;`,
+
+  '103-copy-the-rest': copyEventsSince('(SELECT through FROM copied_events)'),
+
+  '103-drop-old-tables':
+    'DROP TABLE inbound_credits, card_clearings, swap_receipts, copied_events;',
 
   '104-notices-as-evidence': 'ALTER TABLE notices DROP digest;',
 };

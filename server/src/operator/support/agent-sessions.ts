@@ -6,6 +6,7 @@ import { transact } from '../../platform/db/contention';
 import { statement } from '../../platform/db/statement';
 import { Refusal, refused } from '../../platform/http/refusal';
 import { newId } from '../../platform/ids';
+import { expiry } from '../../platform/jobs/expiry';
 import type { Deps } from '../../platform/platform';
 import { recordAudit } from '../audit/log';
 import { actorOf, type Agent } from './agents';
@@ -107,9 +108,7 @@ export async function signOut({ db, keys }: Deps<'db' | 'keys'>, token = ''): Pr
   if (id) await db.deleteFrom('agentSessions').where('id', '=', id).execute();
 }
 
-export async function dropEndedSignIns({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
-  const now = clock.now();
-  const oldest = after(now, -SESSION_LIFE_MS);
-  await db.deleteFrom('agentSessions').where('createdAt', '<', oldest).execute();
-  await db.deleteFrom('agentSignInTries').where('forgottenAt', '<', now).execute();
-}
+export const signInExpiries = [
+  expiry({ table: 'agent_sessions', since: 'created_at', keepMs: SESSION_LIFE_MS }),
+  expiry({ table: 'agent_sign_in_tries', since: 'forgotten_at', keepMs: 0 }),
+];

@@ -1,6 +1,5 @@
-import { HOUR_MS } from '@money-transfer/core/common/time';
 import type { Feature } from '../../platform/feature';
-import { dropEndedSignIns } from './agent-sessions';
+import { signInExpiries } from './agent-sessions';
 import { serveConsole } from './console/serve';
 import { ticketRoutes } from './routes';
 import { migrations } from './tables';
@@ -9,5 +8,5 @@ export const support: Feature = {
   migrations,
   routes: ticketRoutes,
   openRoutes: serveConsole,
-  jobs: [{ name: 'agent-sign-ins', everyMs: HOUR_MS, run: dropEndedSignIns }],
+  jobs: signInExpiries,
 };

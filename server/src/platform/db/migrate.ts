@@ -93,8 +93,9 @@ export const migrate = (
       }
       return missing.map(([name]) => name);
     } finally {
-      await sql`SET lock_timeout = ${sql.lit(LOCK_DEADLINE_MS)}; SELECT pg_advisory_unlock(${TURN})`.execute(
-        session,
-      );
+      // If this fails the session is gone, and its lock with it.
+      await sql`SET lock_timeout = ${sql.lit(LOCK_DEADLINE_MS)}; SELECT pg_advisory_unlock(${TURN})`
+        .execute(session)
+        .catch(() => undefined);
     }
   });
