@@ -105,6 +105,15 @@ describe('a failed transfer and its refund', () => {
   });
 });
 
+it('says of a false credit, and of its correction, that the money was taken back', () => {
+  const credit = transaction({ type: 'credit', direction: 'in', detail: { recoveryId: 'r' } });
+  const recovery = transaction({ type: 'recovery', feeKobo: 0, detail: { recoveryOf: 'credit' } });
+  expect([credit, recovery].map(signedAmount)).toEqual(['+₦2,000.00', '−₦2,000.00']);
+  expect(receiptCaution(credit)).toContain('taken back');
+  expect(receiptCaution(recovery)).toContain('correction');
+  expect(fieldsOf(receiptRows(recovery, 'Ada')).join()).not.toMatch(/Recipient|Paid/);
+});
+
 it('gives no sign to what left the wallet alone', () => {
   const unmoved = { feeKobo: 0, balanceAfterKobo: null };
   const purchase = transaction({ ...unmoved, type: 'card_spend' });

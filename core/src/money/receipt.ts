@@ -59,7 +59,7 @@ export function transactionTitle({ type, counterparty, detail }: Described): str
 }
 
 /**
- * What it did to the wallet, fee included, so that the signed rows add up to the balance. One that
+ * What it did to the wallet, fee included, so that the signed rows add up to the balance, less any debt. One that
  * left the wallet alone, such as a card purchase or an unpaid swap, has no sign.
  */
 export function signedAmount(transaction: Transaction): string {
@@ -158,12 +158,15 @@ function partyRows(transaction: Transaction): Draft[] {
   ];
 }
 
-function purchaseRows({ detail }: Described): Draft[] {
+function purchaseRows({ status, detail }: Transaction): Draft[] {
   const { airtimeKobo, rateBasisPoints } = detail;
   return [
     { label: 'Product', value: detail.productName },
     { label: 'Units', value: detail.units },
-    { label: 'Airtime sent', value: airtimeKobo !== undefined && formatNaira(airtimeKobo) },
+    {
+      label: status === 'successful' ? 'Airtime sent' : 'Airtime to swap',
+      value: airtimeKobo !== undefined && formatNaira(airtimeKobo),
+    },
     { label: 'Rate', value: rateBasisPoints !== undefined && `${rateBasisPoints / 100}%` },
     { label: 'Narration', value: detail.narration, isUserText: true },
   ];
@@ -212,6 +215,7 @@ export function receiptRows(transaction: Transaction, holderName?: string): Rece
     { label: 'Reason', value: detail.failureReason },
     { label: 'Date', value: `${formatMoment(transaction.createdAt)} WAT` },
     copyable('Reference', transaction.reference),
+    copyable('Swap reference', detail.swapReference),
     copyable('Session ID', detail.sessionId),
     copyable(
       'Partner reference',

@@ -30,7 +30,9 @@ export const Swap = z.object({
   receivedKobo: Kobo.describe('The airtime that the biller has confirmed so far.'),
   status: z.enum(SWAP_STATUSES),
   reason: z.string().nullable().describe('Why it was rejected, or ended part-sent.'),
-  transactionId: Id.nullable().describe('The payout.'),
+  transactionId: Id.nullable().describe(
+    'The payout. Until then, History has the swap under its own `id`.',
+  ),
   expiresAt: Moment,
   createdAt: Moment,
 });

@@ -112,4 +112,10 @@ export const migrations = {
     CREATE TRIGGER devices_session_ended AFTER UPDATE OF session_id ON devices FOR EACH ROW
       WHEN (OLD.session_id IS NOT NULL AND OLD.session_id IS DISTINCT FROM NEW.session_id)
       EXECUTE FUNCTION announce_session_end();`,
+
+  // The ledger then gives each of these swaps its transaction.
+  '148-alerts-of-rejected-swaps': `
+    UPDATE alerts SET transaction_id = swaps.id, status = 'failed' FROM swaps
+    WHERE swaps.status = 'rejected' AND alerts.user_id = swaps.user_id AND category = 'money_in'
+      AND link ->> 'swapId' = swaps.id::text;`,
 };

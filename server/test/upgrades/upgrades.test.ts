@@ -9,6 +9,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import manifest from '../../../package.json' with { type: 'json' };
 import { audit } from '../../src/operator/audit/audit';
 import { openDatabase } from '../../src/platform/db/database';
+import { transactionsWithReference } from '../../src/operator/support/console/records';
 import { jsonClient } from '../client';
 import { newDatabase, ok, startWorld } from '../harness';
 import { postNotice } from '../notices';
@@ -31,10 +32,22 @@ const KINDS = {
     'amount_mismatch card_shortfall closure_overdue float_exhausted pending_too_long statement_difference success_after_refund suspense swap_overdue unknown_card unknown_order unmatched_swap',
 };
 
+/** No dump has a refunded fee, or a swap that its biller turned down, so these make one of each. */
+const FILL_GAPS = `
+  UPDATE transactions SET amount_kobo = amount_kobo - 100, fee_kobo = 100 WHERE id = (
+    SELECT id FROM transactions WHERE status = 'reversed' AND fee_kobo = 0 LIMIT 1
+  );
+  UPDATE swaps SET reason = 'The line is barred.' WHERE status = 'rejected';
+  INSERT INTO alerts (id, user_id, position, created_at, category, title, body, link)
+  SELECT id, user_id, 0, created_at, 'money_in', 'Airtime swap rejected', reason,
+    jsonb_build_object('to', 'swap', 'swapId', id)
+  FROM swaps WHERE status = 'rejected';`;
+
 /** Loads a dump, and says what it holds before any migration has touched it. */
 async function restore(location, dump) {
   const { db, close } = await openDatabase(location, pino({ level: 'silent' }));
   await sql.raw(dump).execute(db);
+  await sql.raw(FILL_GAPS).execute(db);
 
   const emptyTables = [];
   for (const { name } of await db.introspection.getTables()) {
@@ -48,8 +61,10 @@ async function restore(location, dump) {
     kinds[column] = rows.map(({ kind }) => kind);
   }
   const deliveries = await db.selectFrom('alertDeliveries').selectAll().execute();
+  const { rows: sent } =
+    await sql`SELECT id FROM swaps WHERE status IN ('verifying', 'rejected')`.execute(db);
   await close();
-  return { emptyTables, kinds, deliveries };
+  return { emptyTables, kinds, deliveries, sentSwapIds: sent.map(({ id }) => id) };
 }
 
 async function signIn(world, phone) {
@@ -124,6 +139,36 @@ describe.each(RELEASES)('the data of release %s', (release) => {
     'lists their %s',
     async (list) => expect((await ok(user.get(`/${list}`))).items).not.toEqual([]),
   );
+
+  test('finds each swap that was sent by its reference, and a payout by its own too', async () => {
+    const find = async (reference) =>
+      (await ok(user.get(`/transactions?reference=${reference}`))).items;
+    const paid = (await ok(user.get('/swaps'))).items.find(({ status }) => status === 'paid');
+    const [payout] = await find(paid.reference);
+    expect(payout.id).toBe(paid.transactionId);
+    expect(await find(payout.reference)).toEqual([payout]);
+    expect(await transactionsWithReference(world.db, paid.reference.slice(0, 8))).toEqual([payout]);
+
+    const sent = await world.db
+      .selectFrom('swaps')
+      .selectAll()
+      .where('id', 'in', held.sentSwapIds)
+      .execute();
+    for (const { id, reference } of sent)
+      expect(await transactionsWithReference(world.db, reference)).toMatchObject([
+        { id, type: 'swap', counterparty: { name: expect.stringMatching(/^0\d{3} \d{3} \d{4}$/) } },
+      ]);
+  });
+
+  test('knows the fee in each refund', async () => {
+    const { rows } = await sql`
+      SELECT payment.fee_kobo, coalesce((refund.detail ->> 'refundedFeeKobo')::bigint, 0) AS shown_kobo
+      FROM transactions AS refund JOIN transactions AS payment ON payment.id = refund.parent_id`.execute(
+      world.db,
+    );
+    expect(rows.some(({ feeKobo }) => feeKobo > 0)).toBe(true);
+    expect(rows.filter(({ feeKobo, shownKobo }) => feeKobo !== shownKobo)).toEqual([]);
+  });
 
   test('finishes the payment that was pending', async () => {
     const payment = await ok(user.get(`/transactions/${facts.pendingId}`));

@@ -43,6 +43,7 @@ export const Detail = z.object({
   airtimeKobo: Kobo.optional(),
   rateBasisPoints: z.int().optional(),
   swapId: text,
+  swapReference: text.describe("The swap's reference, where it is not the transaction's."),
   cardId: text,
   cardName: text,
   cardColour: text,

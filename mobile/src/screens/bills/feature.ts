@@ -5,6 +5,7 @@ import { TvRenewal } from './TvRenewal';
 import { GiftBrands } from './GiftBrands';
 import { GiftDenominations } from './GiftDenominations';
 import { MeterPayment } from './MeterPayment';
+import { SwapLink } from './SwapLink';
 import { SwapStatus } from './SwapStatus';
 
 declare module '../../navigation/routes' {
@@ -26,4 +27,5 @@ export const billsFeature: Feature = {
     Swap: () => goTo('AirtimeSwap'),
     'Gift cards': () => goTo('GiftBrands'),
   },
+  ReceiptSection: SwapLink,
 };

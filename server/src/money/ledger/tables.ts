@@ -162,5 +162,40 @@ export const migrations = {
       ADD CONSTRAINT wallets_owe_only_when_empty
         CHECK (debt_kobo = 0 OR debt_kobo > 0 AND balance_kobo = 0) NOT VALID;`,
 
+  '147-refunded-fees': `
+    UPDATE transactions AS refund
+    SET detail = refund.detail || jsonb_build_object('refundedFeeKobo', payment.fee_kobo)
+    FROM transactions AS payment
+    WHERE payment.id = refund.parent_id AND refund.type = 'reversal' AND payment.fee_kobo > 0;`,
+
+  // A stored payout keeps its reference, which is on receipts and in SMS, and answers to its swap's
+  // too. A swap that its user cancelled has no alert, and was never said to be sent.
+  '148-swaps-in-history': `
+    UPDATE transactions SET detail = detail || jsonb_build_object('swapReference', swaps.reference)
+    FROM swaps WHERE transactions.id = transaction_id;
+
+    WITH told AS (
+      SELECT swaps.id, alerts.created_at AS ended_at FROM swaps
+      JOIN alerts ON alerts.transaction_id = swaps.id AND alerts.status = 'failed'
+    )
+    INSERT INTO transactions (
+      id, user_id, reference, type, direction, status, amount_kobo, fee_kobo, counterparty, detail,
+      created_at, updated_at
+    )
+    SELECT id, user_id, CASE WHEN taken THEN gen_random_uuid()::text ELSE reference END, 'swap', 'in',
+      CASE status WHEN 'rejected' THEN 'failed' ELSE 'pending' END, payout_kobo, 0,
+      jsonb_build_object('phone', sender_phone, 'network', network,
+        'name', regexp_replace(sender_phone, '^[+]234(...)(...)(....)$', '0\\1 \\2 \\3')),
+      jsonb_strip_nulls(jsonb_build_object('swapId', id, 'airtimeKobo', airtime_kobo,
+        'rateBasisPoints', rate_basis_points, 'failureReason', reason,
+        'swapReference', CASE WHEN taken THEN reference END)),
+      coalesce(ended_at, created_at), coalesce(ended_at, created_at)
+    FROM swaps LEFT JOIN told USING (id), LATERAL (
+      SELECT EXISTS (
+        SELECT FROM transactions WHERE reference = swaps.reference COLLATE "C" AND user_id = swaps.user_id
+      ) AS taken
+    ) AS clash
+    WHERE status = 'verifying' OR ended_at IS NOT NULL;`,
+
   '190-vouchers': 'ALTER TABLE transactions RENAME sealed_valuables TO sealed_voucher;',
 };

@@ -48,3 +48,23 @@ export const restoreReference = (
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+
+export const isReferenceTaken = async (
+  db: Db,
+  userId: string,
+  reference: string,
+): Promise<boolean> =>
+  !!(await db
+    .selectFrom('transactions')
+    .select('id')
+    .where(({ and }) => and({ userId, reference }))
+    .executeTakeFirst());
+
+const deleteAwaited = statement<{ reference: string }>(`
+  DELETE FROM transactions
+  WHERE id = $1 AND status = 'pending' AND direction = 'in' AND balance_after_kobo IS NULL
+  RETURNING reference`);
+
+/** Clears the row of money that was only awaited, for its outcome to replace. Gives its reference. */
+export const dropAwaited = async (tx: Tx, id: string): Promise<string | undefined> =>
+  (await deleteAwaited(tx, id))[0]?.reference;

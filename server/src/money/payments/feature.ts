@@ -17,6 +17,7 @@ export const payments: MoneyFeature = {
       .select('id')
       .where('userId', '=', userId)
       .where('status', '=', 'pending')
+      .where('direction', '=', 'out')
       .executeTakeFirst();
     return pending && 'A payment is still pending. Wait until it is done.';
   },

@@ -34,7 +34,7 @@ export async function refund(
         type: 'reversal',
         parentId: id,
         counterparty,
-        detail: { ...detail, owedKobo: undefined, refundOf: type },
+        detail: { ...detail, owedKobo: undefined, refundOf: type, refundedFeeKobo: feeKobo },
       },
     },
     // A recovery never counted toward the daily limit.

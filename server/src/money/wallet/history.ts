@@ -1,6 +1,7 @@
 import type { Page } from '@money-transfer/core/common/api';
 import { after, DAY_MS, startOfWatDay } from '@money-transfer/core/common/time';
 import type { HistoryQuery, Transaction } from '@money-transfer/core/money/api/transactions';
+import { sql } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import { olderThan, pageFrom } from '../../platform/http/paging';
 import { malformed, notFound } from '../../platform/http/refusal';
@@ -26,14 +27,18 @@ export async function listTransactions(
     query = query.where('status', 'in', status === 'failed' ? [status, 'reversed'] : [status]);
   if (from) query = query.where('createdAt', '>=', startOf(from));
   if (to) query = query.where('createdAt', '<', endOf(to));
-  if (reference) query = query.where('reference', '=', reference);
   if (cursor) query = query.where(olderThan(cursor, 'transactions'));
 
-  const rows = await query
+  query = query
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
+    .limit(limit + 1);
+
+  let rows = await (reference ? query.where('reference', '=', reference) : query).execute();
+  if (reference && rows.length === 0) {
+    const swapReference = sql<string>`detail ->> 'swapReference'`;
+    rows = await query.where('type', '=', 'swap').where(swapReference, '=', reference).execute();
+  }
   return pageFrom(rows, limit, presentTransaction);
 }
 

@@ -1,6 +1,5 @@
 import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
 import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
-import { formatPhone } from '@money-transfer/core/people/phone';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import { creditWallet } from '../../money/ledger/credit';
 import { lockOne } from '../../money/ledger/lock';
@@ -9,6 +8,7 @@ import { recordAlerts } from '../../outbox/record';
 import { transact } from '../../platform/db/contention';
 import type { Tx } from '../../platform/db/database';
 import type { Deps } from '../../platform/platform';
+import { nextRow, recordUnpaid } from './history';
 import { findOpenSwap, lockSwappers } from './queries';
 import type { SwapRow } from './tables';
 
@@ -20,21 +20,17 @@ const payoutOf = (swap: SwapRow): number => applyRate(payableKobo(swap), swap.ra
 
 /** The swap's one payout, for the airtime that arrived. Its wallet must be locked. */
 export async function payOut(tx: Tx, now: Date, swap: SwapRow, reason?: string): Promise<void> {
-  const { id, userId, network, senderPhone, rateBasisPoints } = swap;
+  const { id, userId } = swap;
   const payoutKobo = payoutOf(swap);
   const credited = await creditWallet(tx, now, {
+    id,
     userId,
     sources: [{ from: 'biller', amountKobo: payoutKobo }],
-    transaction: {
-      type: 'swap',
-      counterparty: { name: formatPhone(senderPhone), phone: senderPhone, network },
-      detail: { swapId: id, airtimeKobo: payableKobo(swap), rateBasisPoints },
-    },
+    transaction: await nextRow(tx, swap, payableKobo(swap)),
   });
-  const transactionId = credited.transaction.id;
   await tx
     .updateTable('swaps')
-    .set({ status: 'paid', payoutKobo, transactionId, reason, dueAt: null })
+    .set({ status: 'paid', payoutKobo, transactionId: id, reason, dueAt: null })
     .where('id', '=', id)
     .execute();
   await alertStatusChanges(tx, now, [credited]);
@@ -58,7 +54,9 @@ async function reject(
     .set({ status: 'rejected', reason, dueAt: null })
     .where('id', '=', id)
     .execute();
-  if (byUser) return;
+  const wasSent = swap.status === 'verifying';
+  if (wasSent) await recordUnpaid(tx, now, swap, reason);
+  else if (byUser) return;
   await recordAlerts(tx, now, [
     {
       userId: swap.userId,
@@ -66,6 +64,7 @@ async function reject(
       title: 'Airtime swap rejected',
       body: `Your swap of ${formatNaira(swap.airtimeKobo)} ${NETWORK_NAMES[swap.network]} airtime was not paid. ${reason}`,
       link: { to: 'swap', swapId: id },
+      ...(wasSent && { transactionId: id, status: 'failed' }),
     },
   ]);
 }

@@ -6,10 +6,13 @@ import { isOpenSwap } from '@money-transfer/core/swaps/rules';
 import type { MoneyDeps } from '../../money/deps';
 import { receive } from '../../money/events/receive';
 import { clearFlags, raiseFlag } from '../../money/flags/raise';
+import { lockWallet } from '../../money/ledger/lock';
+import { transact } from '../../platform/db/contention';
 import { refused } from '../../platform/http/refusal';
 import { leaseFrom } from '../../platform/jobs/lease';
 import type { Job, Queue } from '../../platform/jobs/queue';
 import { endEarly } from './end';
+import { recordUnpaid } from './history';
 import { readSwap } from './queries';
 import { limitSwapCalls, swapsUnavailable } from './start';
 import type { SwapRow } from './tables';
@@ -32,14 +35,19 @@ export async function catchUp(deps: MoneyDeps, id: string): Promise<boolean> {
   return true;
 }
 
-/** "I have sent" moves no money. It only has us start asking the biller. */
+/** "I have sent" moves no money. It puts the swap in History, and has us start asking the biller. */
 export async function markSent(deps: MoneyDeps, userId: string, id: string): Promise<SwapRow> {
   const { db, clock, wakeUps } = deps;
-  await db
-    .updateTable('swaps')
-    .set({ status: 'verifying', dueAt: clock.now() })
-    .where(({ and }) => and({ id, userId, status: 'submitted' }))
-    .execute();
+  await transact(db, async (tx) => {
+    await lockWallet(tx, userId);
+    const sent = await tx
+      .updateTable('swaps')
+      .set({ status: 'verifying', dueAt: clock.now() })
+      .where(({ and }) => and({ id, userId, status: 'submitted' }))
+      .returningAll()
+      .executeTakeFirst();
+    if (sent) await recordUnpaid(tx, clock.now(), sent);
+  });
   const swap = await readSwap(db, userId, id);
   wakeUps.emit(swapQueue.name);
   return swap;

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { applyRate, naira } from '@money-transfer/core/money/naira';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
+import { DELIVERED } from '@money-transfer/core/partners/orders';
 import { describe, expect, it } from 'vitest';
+import { signedInAgent } from '../../../test/agents';
 import { ok, sharedWorld } from '../../../test/harness';
+import { postNotice } from '../../../test/notices';
+import { audit } from '../../operator/audit/audit';
 import { swaps } from './feature';
 
 const world = sharedWorld();
@@ -163,6 +167,69 @@ describe('airtime that arrives', () => {
     expect(await read()).toMatchObject({ status: 'submitted', receivedKobo: naira(1_000) });
     const flags = await world.db.selectFrom('flags').select(['kind', 'subject']).execute();
     expect(flags).toContainEqual({ kind: 'amount_mismatch', subject: `swap_receipt:${receiptId}` });
+  });
+});
+
+describe('a swap in History', () => {
+  const found = async ({ user, swap }) => {
+    const { html } = await (await signedInAgent(world)).open(`/console/lookup?q=${swap.reference}`);
+    expect(html).toContain(`/console/transactions/${swap.id}`);
+    expect(await user.history('?type=swap')).toHaveLength(1);
+    return (await user.history(`?reference=${swap.reference}`))[0];
+  };
+
+  it('is pending from "I have sent", then paid for what arrived, under one reference', async () => {
+    const run = await started(naira(8_000));
+    const { user, swap, act, arrive, reject } = run;
+    expect(await user.history()).toEqual([]);
+    await Promise.all([ok(act('sent')), ok(act('sent'))]);
+    const same = { id: swap.id, reference: swap.reference };
+    const pending = { status: 'pending', amountKobo: naira(6_400), balanceAfterKobo: null };
+    expect(await found(run)).toMatchObject({ ...same, ...pending });
+
+    await user.credit(naira(100));
+    await arrive(naira(5_000));
+    await reject('The rest bounced.');
+    const paid = { status: 'successful', amountKobo: naira(4_000), balanceAfterKobo: naira(4_100) };
+    expect(await found(run)).toMatchObject({ ...same, ...paid });
+    expect((await user.history())[0].id).toBe(swap.id);
+  });
+
+  it('fails with its reason, and the books still pass the audit', async () => {
+    const run = await started(naira(1_000));
+    await ok(run.act('sent'));
+    await run.reject('The line is barred.');
+    expect(await found(run)).toMatchObject({
+      status: 'failed',
+      balanceAfterKobo: null,
+      detail: { failureReason: 'The line is barred.' },
+    });
+    expect(await audit(world.db)).toMatchObject({ faults: [] });
+  });
+
+  it.each(['successful', 'failed'])(
+    'is no order, so a notice of %s moves nothing',
+    async (outcome) => {
+      const { user, swap, act } = await started(naira(1_000));
+      await ok(act('sent'));
+      const code = outcome === 'failed' ? 'provider_down' : DELIVERED;
+      const report = { id: swap.id, code, amountKobo: swap.payoutKobo };
+      await ok(postNotice(world, 'biller', { type: 'order', report }));
+      await world.idle();
+      expect(await user.history()).toMatchObject([{ status: 'pending' }]);
+      expect(await user.balanceKobo()).toBe(0);
+    },
+  );
+
+  it('is paid even when a payment has taken its reference', async () => {
+    const { user, swap, act, arrive } = await started(naira(1_000));
+    await user.credit(naira(100));
+    const airtime = { type: 'airtime', phone: user.phone, network: 'mtn', amountKobo: naira(100) };
+    await ok(user.pay(user.payment({ ...airtime, reference: swap.reference })));
+    await ok(act('sent'));
+    const [{ reference }] = await user.history('?type=swap');
+    await arrive(naira(1_000));
+    expect(await user.history('?type=swap')).toMatchObject([{ reference, status: 'successful' }]);
   });
 });
 

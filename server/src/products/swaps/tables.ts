@@ -48,4 +48,7 @@ export const migrations = {
       amount_kobo bigint NOT NULL,
       created_at timestamptz NOT NULL
     );`,
+
+  '149-swaps-by-reference': `
+    CREATE INDEX CONCURRENTLY swaps_by_reference ON swaps (reference COLLATE "C");`,
 };

@@ -6,8 +6,9 @@ import { sql } from 'kysely';
 import type { UserRow } from '../../../identity/tables';
 import type { FlagRow } from '../../../money/flags/tables';
 import { presentTransaction } from '../../../money/ledger/present';
-import type { WalletRow } from '../../../money/ledger/tables';
+import type { TransactionRow, WalletRow } from '../../../money/ledger/tables';
 import type { Db } from '../../../platform/db/database';
+import { statement } from '../../../platform/db/statement';
 import { readPage } from '../../../platform/http/paging';
 import { notFound } from '../../../platform/http/refusal';
 import type { TicketRow } from '../tables';
@@ -66,6 +67,12 @@ export const usersWithPhone = (db: Db, phone: string): Promise<UserRow[]> =>
     .limit(PAGE_SIZE)
     .execute();
 
+// A payout from before 1.2.0 has a reference that is not its swap's.
+const selectBySwapReference = statement<TransactionRow>(`
+  SELECT transactions.* FROM swaps JOIN transactions ON transactions.id = transaction_id
+  WHERE swaps.reference COLLATE "C" >= $1 AND swaps.reference COLLATE "C" < $1 || '~'
+  LIMIT ${PAGE_SIZE}`);
+
 /** An SMS has room for only the start of a reference, so a start is enough. */
 export async function transactionsWithReference(db: Db, start: string): Promise<Transaction[]> {
   const rows = await db
@@ -76,7 +83,8 @@ export async function transactionsWithReference(db: Db, start: string): Promise<
     .orderBy('reference')
     .limit(PAGE_SIZE)
     .execute();
-  return rows.map(presentTransaction);
+  const found = rows.length > 0 ? rows : await selectBySwapReference(db, start);
+  return found.map(presentTransaction);
 }
 
 export function readOpenFlags(db: Db, cursor?: string): Promise<Page<FlagRow>> {
