@@ -13,6 +13,7 @@ import {
   openApp,
   openSetting,
   press,
+  startSignUp,
   unlock,
 } from './support/screens';
 import { shown } from './support/transfers';
@@ -128,4 +129,25 @@ test('after a PIN change that lost the line, the Lock screen says which PIN stan
   await unlock(page, { signInPin: '4817' });
   await expect(heading(page, 'Hello, Ada')).toBeVisible();
   await expect(button(page, 'Airtime')).toBeVisible();
+});
+
+test('PINs that were set just as the app closed are asked for, not called wrong', async ({
+  page,
+  sandbox,
+}) => {
+  const person = newPerson();
+  const { signInPin, transactionPin } = person;
+  await loseReplies(page, 'POST /auth/pins');
+  await page.route('**/requests/outcome', (route) => route.abort());
+  await startSignUp(page, person);
+  await field(page, 'SMS code').fill(await sandbox.smsCode(person.phone));
+  await enterPin(page, signInPin + signInPin + transactionPin + transactionPin);
+  await expect(shown(page, /^No answer yet/)).toBeVisible();
+  await page.reload();
+  await page.unrouteAll();
+
+  await enterPin(page, '4817' + '4817' + '6172' + '6172');
+  await expect(page.getByText(/^Your PINs were set on an earlier try/)).toBeVisible();
+  await enterPin(page, signInPin + signInPin + transactionPin + transactionPin);
+  await expect(heading(page, 'Hello, Ada')).toBeVisible();
 });

@@ -43,6 +43,7 @@ test('each slip in signing up is named where it was made, and costs nothing type
   await field(page, 'Password').fill(person.password);
   await button(page, 'Continue').click();
   const code = await sandbox.smsCode(person.phone);
+  await expect(heading(page, 'Enter the code')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Continue').click();
   await expect(page.getByRole('button', { name: /Send a new code in/ })).toBeDisabled();

@@ -9,6 +9,7 @@ import {
   lockScreen,
   openSetting,
   press,
+  startSignUp,
   unlock,
 } from '../support/screens';
 import { textsWith, type Cases, type Scene } from './case';
@@ -32,14 +33,7 @@ const expectOneText = (scene: Scene, phone: string, words: string) =>
 export const FIRST_CASES: Cases = {
   async 'POST /auth/signup'(scene) {
     const { newPage: page, newcomer, sandbox } = scene;
-    await page.goto('/app/');
-    await press(page, 'Create account');
-    await field(page, 'Phone number').fill(newcomer.phone);
-    await field(page, 'First name').fill(newcomer.firstName);
-    await field(page, 'Last name').fill(newcomer.lastName);
-    await field(page, 'Email').fill(newcomer.email);
-    await field(page, 'Password').fill(newcomer.password);
-    await press(page, 'Continue');
+    await startSignUp(page, newcomer);
     await expect(heading(page, 'Enter the code')).toBeVisible();
     await sandbox.smsCode(newcomer.phone);
     await expectOneText(scene, newcomer.phone, 'sign-up code');

@@ -67,12 +67,8 @@ export async function backgroundAndReturn(page: Page): Promise<void> {
   await expect(lockScreen(page)).toBeVisible();
 }
 
-/** From a fresh install to Home. */
-export async function signUpInApp(
-  page: Page,
-  sandbox: SandboxControls,
-  person: Person,
-): Promise<void> {
+/** From a fresh install to asking for the SMS code. */
+export async function startSignUp(page: Page, person: Person): Promise<void> {
   await page.goto('/app/');
   await button(page, 'Create account').click();
   await field(page, 'Phone number').fill(person.phone);
@@ -81,6 +77,15 @@ export async function signUpInApp(
   await field(page, 'Email').fill(person.email);
   await field(page, 'Password').fill(person.password);
   await button(page, 'Continue').click();
+}
+
+/** From a fresh install to Home. */
+export async function signUpInApp(
+  page: Page,
+  sandbox: SandboxControls,
+  person: Person,
+): Promise<void> {
+  await startSignUp(page, person);
   await field(page, 'SMS code').fill(await sandbox.smsCode(person.phone));
   const { signInPin, transactionPin } = person;
   for (const pin of [signInPin, signInPin, transactionPin, transactionPin])

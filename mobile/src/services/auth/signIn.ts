@@ -1,10 +1,16 @@
 // From a phone number to a session: sign-up, sign-in, the SMS code and the PINs.
 import type { Challenge, SignUpRequest, VerifyRequest } from '@money-transfer/core/people/api/auth';
 import { useSessionStore } from '../../stores/session';
+import { failedWith, RequestFailure } from '../client/failure';
 import { rememberPin } from './offlinePin';
 import { beginSession, endSessionIfRevoked, requireRefreshToken } from './session';
 import { publicApi } from '../client/publicApi';
 import { finishUnlock } from './unlock';
+
+const PINS_ALREADY_SET = {
+  code: 'pins_already_set',
+  message: 'Your PINs were set on an earlier try. Enter the two that you chose then.',
+};
 
 export interface PinPair {
   signInPin: string;
@@ -38,7 +44,10 @@ export async function submitPins(pins: PinPair): Promise<void> {
     await finishUnlock(tokens);
   } catch (error) {
     await endSessionIfRevoked(error);
-    throw error;
+    // An earlier try set them, and the app was closed before it heard.
+    const wereSet =
+      useSessionStore.getState().phase === 'set_pins' && failedWith(error, 'wrong_pin');
+    throw wereSet ? new RequestFailure(422, PINS_ALREADY_SET) : error;
   }
 }
 
