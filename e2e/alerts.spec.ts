@@ -29,9 +29,7 @@ test('a credit shows at once, by push, and by SMS when the push is refused', asy
   await allowNotifications(page);
 
   await sandbox.credit(user.accountNumber, 500_000, { senderName: 'Bola Adé' });
-  await expect(
-    banner(page, '₦5,000 from “Bola Adé” is in your wallet. Balance ₦5,000.'),
-  ).toBeVisible();
+  await expect(banner(page, '+₦5,000From Bola Adé')).toBeVisible();
   await expect(balance(page)).toContainText('₦5,000.00');
   await expect(bell(page)).toHaveAccessibleName('Alerts, 2 unread');
   await snap('alerts-banner');

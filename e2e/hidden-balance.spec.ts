@@ -26,7 +26,10 @@ test('a hidden balance is on no screen, and in no spoken label', async ({
 
   await sandbox.credit(user.accountNumber, naira(50));
   await expect(banner(page, '₦50')).toBeVisible();
-  await expectNoBalance(page, 'a banner');
+  await expectNoBalance(page, 'the banner of money in');
+  await card.run('capture', naira(10), { merchant: 'Bolt' });
+  await expect(banner(page, 'Bolt')).toBeVisible();
+  await expectNoBalance(page, 'any other banner');
 
   await transactionRows(page, /\+₦50\.00/).click();
   await expect(shown(page, 'Balance after')).toBeVisible();

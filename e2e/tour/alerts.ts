@@ -11,6 +11,9 @@ export const alerts: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await openApp(page, user);
   await press(page, /^Alerts/);
   await stop('inbox', 'Today');
+  await page.getByRole('radio', { name: 'Cards' }).click();
+  await stop('inbox-empty', 'No alerts of this kind');
+  await page.getByRole('radio', { name: 'All' }).click();
   await press(page, /Money in\. ₦50,000/);
   await stop('receipt-credit', 'Share image');
   await press(page, /Alert delivery/);
@@ -28,6 +31,23 @@ export const alerts: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('alert-threshold', 'Save');
   await press(page, 'Close', /Alert check-up/);
   await stop('alert-check-up', 'Send a test alert');
+};
+
+export const moneyIn: Chapter = async ({ page, sandbox, createUser, stop }) => {
+  const user = await createUser({ ...TOURIST, balanceKobo: naira(500) });
+  // A banner leaves after seconds, unless the timer that ends it is never set.
+  await page.addInitScript(() => {
+    const setTimer = window.setTimeout;
+    const longestMs = 2_000;
+    Object.assign(window, {
+      setTimeout: (run: () => void, delayMs = 0, ...rest: unknown[]) =>
+        delayMs > longestMs ? 0 : setTimer(run, delayMs, ...rest),
+    });
+  });
+  await openApp(page, user);
+  await press(page, 'Keep SMS');
+  await sandbox.credit(user.accountNumber, naira(999_950), { senderName: LONG_NAME });
+  await stop('money-in', '+₦999,950');
 };
 
 export const support: Chapter = async ({ page, createUser, stop }) => {

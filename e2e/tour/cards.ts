@@ -44,7 +44,9 @@ export const cards: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('card-reveal', 'Reveal card details');
   await enterPin(page, user.transactionPin);
   await stop('card-details', 'Security code');
-  await press(page, 'Freeze', 'Unfreeze');
+  await press(page, 'Hide', 'Freeze');
+  await stop('card-frozen', 'Unfreeze');
+  await press(page, 'Unfreeze');
   await stop('card-unfreeze', 'Open for one payment');
   await press(page, 'Close', 'Fund');
   await stop('card-fund', 'Continue');

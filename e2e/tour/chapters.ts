@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { shown } from '../support/transfers';
 import { settings, signingIn } from './account';
-import { alerts, support } from './alerts';
+import { alerts, moneyIn, support } from './alerts';
 import { bills } from './bills';
 import { cards } from './cards';
 import { topUps } from './top-ups';
@@ -16,6 +16,7 @@ const CHAPTERS: Record<string, Chapter> = {
   'top-ups': topUps,
   cards,
   alerts,
+  'money in': moneyIn,
   bills,
   support,
   settings,

@@ -8,12 +8,17 @@ import { buyAirtime, buyData, chooseMonthly2Gb, DAD, MUM, saveName } from '../su
 import { shown } from '../support/transfers';
 import { atRest } from './walk';
 
+test.use({ deviceScaleFactor: 2 });
+
 test('the README', async ({ page, sandbox, createUser }) => {
   async function save(name: string, ready: string): Promise<void> {
     await expect(shown(page, ready).first()).toBeVisible();
     await atRest(page);
     const file = new URL(`../../docs/screenshots/${name}.png`, import.meta.url);
-    await page.screenshot({ path: fileURLToPath(file) });
+    await page.screenshot({
+      path: fileURLToPath(file),
+      scale: name === 'sandbox' ? 'css' : 'device',
+    });
   }
 
   const user = await createUser({ balanceKobo: naira(85_000) });

@@ -1,9 +1,10 @@
 // The patchworks on card faces, the balance and the welcome.
 import type { CardColour } from '@money-transfer/core/cards/design';
 import { CARD_FACES, FROZEN_FACE, type FacePaint } from '../../mobile/src/theme/card-faces';
+import { LIGHT } from '../../mobile/src/theme/palette';
 import * as motifs from './motifs';
 import type { Motif } from './motifs';
-import { box, moved, type Drawing, type Svg } from './shapes';
+import { box, moved, repeated, shape, type Drawing, type Svg } from './shapes';
 
 const { arches, diamonds, drums, leaves, rings, seeds, waves, weave, zigzags } = motifs;
 
@@ -68,5 +69,11 @@ export const CLOTHS: Record<string, Drawing> = {
   frozen: cloth(CARD_PLAN, FROZEN_FACE, motifs.frost, [diamonds, seeds, zigzags, weave, rings]),
   balance: { ...house(['#..    .#', '.       .', '#       #', '.#.   .#.']), pixelsPerUnit: 1.1 },
   hem: { ...house(['bpdabdpbadpbdapbdpabdpbad']), pixelsPerUnit: 0.44 },
+  fringe: {
+    width: 240,
+    height: 6,
+    pixelsPerUnit: 3,
+    parts: [repeated(24, (tooth) => shape(`M${10 * tooth} 6l5-6 5 6z`, LIGHT.onHero))],
+  },
   welcome: house(['bpdabpd', 'dabpO a', 'pO d  b', 'a  bapd', 'bdpadbp', 'pabdpab']),
 };

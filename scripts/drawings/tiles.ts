@@ -1,4 +1,4 @@
-// Home's eight tiles.
+// Home's eight tiles, and the coin that drops when money comes in.
 import { PAINTS } from '../../mobile/src/theme/paints';
 import { around, box, coin, disc, dotted, line, moved, repeated, shape, soft } from './shapes';
 import type { Drawing, Svg } from './shapes';
@@ -82,4 +82,5 @@ export const TILES: Record<string, Drawing> = {
       disc(0, 0, 2.2, straw),
     ),
   ),
+  coin: tile(coin(24, 24, 23)),
 };

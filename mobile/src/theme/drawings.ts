@@ -6,11 +6,13 @@ import calabash from '../../assets/drawings/calabash.png';
 import calendar from '../../assets/drawings/calendar.png';
 import cards from '../../assets/drawings/cards.png';
 import clay from '../../assets/drawings/clay.png';
+import coin from '../../assets/drawings/coin.png';
 import data from '../../assets/drawings/data.png';
 import drum from '../../assets/drawings/drum.png';
 import electricity from '../../assets/drawings/electricity.png';
 import failed from '../../assets/drawings/failed.png';
 import forest from '../../assets/drawings/forest.png';
+import fringe from '../../assets/drawings/fringe.png';
 import frozen from '../../assets/drawings/frozen.png';
 import gift from '../../assets/drawings/gift.png';
 import hem from '../../assets/drawings/hem.png';
@@ -39,11 +41,13 @@ export const DRAWINGS = {
   calendar,
   cards,
   clay,
+  coin,
   data,
   drum,
   electricity,
   failed,
   forest,
+  fringe,
   frozen,
   gift,
   hem,

@@ -5,6 +5,7 @@ const BOTH_THEMES = {
   onHero: '#FFFFFF',
   onHeroMuted: '#DAD5FB',
   accent: '#F0A202',
+  moneyIn: '#046C4E',
   frozen: '#4B5563',
   scrim: 'rgba(0, 0, 0, 0.5)',
   switchThumb: '#FFFFFF',

@@ -9,6 +9,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SHADOW, SPACE } from '../../theme/metrics';
 import type { Tone } from '../../theme/palette';
 import { useTheme } from '../../theme/useTheme';
 import { TONE_ICONS } from './Callout';
+import { MoneyInNotice } from './MoneyInNotice';
 import { clearNotices, dismissNotice, useNoticeStore } from './notices';
 import { Icon } from '../basics/Icon';
 import { Pinned } from '../layout/Pinned';
@@ -47,7 +48,13 @@ function Notice({ text1, text2, props, onPress }: ToastConfigParams<{ tone: Tone
 }
 
 // A hidden toast stays mounted off screen, where a screen reader would still find its words.
-const CONFIG: ToastConfig = { notice: (params) => params.isVisible && <Notice {...params} /> };
+const CONFIG: ToastConfig = {
+  notice: (params) => params.isVisible && <Notice {...params} />,
+  moneyIn: ({ isVisible, text1, text2, props, onPress }) =>
+    isVisible && (
+      <MoneyInNotice amount={text1} source={text2} sender={props.sender} onPress={onPress} />
+    ),
+};
 
 const useLayers = create<{ layers: number[] }>(() => ({ layers: [] }));
 
@@ -71,7 +78,7 @@ function Banner(): ReactElement {
 
   useEffect(() => {
     if (!notice) return Toast.hide();
-    const { tone, title, message, onPress } = notice;
+    const { tone, title, message, sender, onPress } = notice;
     const dismiss = (): void => dismissNotice(notice);
     const { shownAtMs = Date.now() } = useNoticeStore.getState();
     const lifeMs = isHurried ? HURRIED_MS : message ? READING_MS : GLANCE_MS;
@@ -80,9 +87,10 @@ function Banner(): ReactElement {
 
     useNoticeStore.setState({ shownAtMs });
     Toast.show({
+      type: sender ? 'moneyIn' : 'notice',
       text1: title,
       text2: message,
-      props: { tone },
+      props: { tone, sender },
       onHide: dismiss,
       onPress: () => {
         dismiss();

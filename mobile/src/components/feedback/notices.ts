@@ -1,12 +1,15 @@
 import { create } from 'zustand';
 import type { Tone } from '../../theme/palette';
 import type { RequestFailure } from '../../services/client/failure';
+import type { MarkProps } from '../basics/Mark';
 
 export interface Notice {
   tone: Tone;
   title: string;
   message?: string;
   onPress?: () => void;
+  /** Only on money that came in, whose `title` is the amount. */
+  sender?: MarkProps;
 }
 
 interface Notices {
@@ -24,7 +27,9 @@ export const useNoticeStore = create<Notices>(() => ({ queue: [] }));
 const enqueue = (notice: Notice): void =>
   useNoticeStore.setState(({ queue }) => {
     const last = queue.at(-1);
-    if (last?.title === notice.title && last.message === notice.message) return {};
+    // The same sum from the same sender is a second payment, not a repeat.
+    if (!notice.sender && last?.title === notice.title && last.message === notice.message)
+      return {};
     return { queue: [...queue.slice(0, 1), ...[...queue.slice(1), notice].slice(-MAX_WAITING)] };
   });
 
@@ -47,6 +52,8 @@ export const notify = {
   info: notifier('brand'),
   warning: notifier('waiting'),
   error: notifier('negative'),
+  moneyIn: (notice: Required<Omit<Notice, 'tone'>>): void =>
+    enqueue({ ...notice, tone: 'positive' }),
 };
 
 /** A change's `onError`. `title` says that it failed, which only a refusal proves. */

@@ -4,6 +4,7 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { markOf } from '../../theme/swatches';
 import { useRoom } from '../../theme/useRoom';
 import { themedStyles } from '../../theme/useTheme';
+import { Drawing } from '../basics/Drawing';
 import { Icon } from '../basics/Icon';
 import { Tap } from '../basics/Tap';
 import { Text } from '../basics/Text';
@@ -29,6 +30,7 @@ export function ProviderTile({ name, chosen, onPress }: ProviderTileProps): Reac
       style={[styles.ring, chosen && styles.chosen]}
     >
       <View style={[styles.face, { backgroundColor: fill }]}>
+        <Drawing name="fringe" tint={ink} style={styles.fringe} />
         <Text
           weight={700}
           align="center"
@@ -63,8 +65,10 @@ const useStyles = themedStyles(({ colours }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     padding: 2,
+    overflow: 'hidden',
     borderRadius: RADIUS.tile,
   },
+  fringe: { position: 'absolute', bottom: 0, width: 240, height: 6, opacity: 0.3 },
   tick: {
     position: 'absolute',
     top: -6,

@@ -24,6 +24,9 @@ interface MoneyRowProps {
   onPress: () => void;
 }
 
+/** Keeps "am" or "pm" on its time's line. */
+export const unbroken = (text: string): string => text.replace(/ (?=[ap]m$)/, '\u00A0');
+
 /** Who and how much, over what and when. Large text stacks them. */
 export function MoneyRow(props: MoneyRowProps): ReactElement {
   const { spoken, mark, title, amount, amountColour, struck, facts, pill, problem } = props;
@@ -44,7 +47,7 @@ export function MoneyRow(props: MoneyRowProps): ReactElement {
         </View>
         <View style={line}>
           <Text variant="caption" colour="muted" style={[fill, styles.facts]}>
-            {facts.filter(Boolean).join(' · ')}
+            {unbroken(facts.filter(Boolean).join(' · '))}
           </Text>
           {pill}
         </View>

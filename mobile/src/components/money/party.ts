@@ -25,18 +25,18 @@ const ICONS: Partial<Record<TransactionType, IconName>> = {
 
 /** A saved person's initials with their network on the corner, or else the network alone. */
 export function lineMark(
-  book: SavedNumbers,
-  { phone, network }: { phone: string; network: Network },
+  book: SavedNumbers | undefined,
+  { phone, network }: { phone: string; network?: Network },
   type: TransactionType,
 ): MarkProps {
   const carrier = { name: network, icon: ICONS[type] };
-  const name = book.saved.get(phone)?.name;
+  const name = book?.saved.get(phone)?.name;
   return name ? { name, corner: carrier } : carrier;
 }
 
 export function partyOf(
   transaction: Pick<Transaction, 'type' | 'counterparty' | 'detail'>,
-  book: SavedNumbers,
+  book?: SavedNumbers,
 ): Party {
   const { type, counterparty, detail } = transaction;
   const { name, phone, network, providerName } = counterparty;
@@ -45,7 +45,11 @@ export function partyOf(
   if (type === 'reversal')
     return { name: transactionTitle(transaction), what: '', mark: { icon: 'rotate-ccw' } };
   if (phone && network)
-    return { name: book.labelOf(phone), what, mark: lineMark(book, { phone, network }, type) };
+    return {
+      name: book?.labelOf(phone) ?? formatPhone(phone),
+      what,
+      mark: lineMark(book, { phone, network }, type),
+    };
   if (detail.cardId && type !== 'card_spend' && type !== 'card_refund') {
     const mark = { icon: 'credit-card' } as const;
     return { name, what: type === 'credit' ? 'Card withdrawal' : what, mark };

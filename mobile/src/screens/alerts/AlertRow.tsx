@@ -9,6 +9,7 @@ import { IconButton } from '../../components/basics/IconButton';
 import { Mark } from '../../components/basics/Mark';
 import { Tap } from '../../components/basics/Tap';
 import { Text } from '../../components/basics/Text';
+import { unbroken } from '../../components/money/MoneyRow';
 import { partyOf } from '../../components/money/party';
 import type { SavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo } from '../../navigation/routes';
@@ -49,13 +50,20 @@ export function AlertMark({ alert, book }: AlertProps): ReactElement | null {
 function Words({ alert, book }: AlertProps): ReactElement {
   const styles = useStyles();
   const { transaction, read, title, body, createdAt } = alert;
-  const time = formatClock(createdAt);
+  const time = unbroken(formatClock(createdAt));
   if (!transaction) {
     return (
       <View style={styles.words}>
-        <Text weight={read ? 500 : 700}>{title}</Text>
+        <View style={styles.lead}>
+          <Text weight={read ? 500 : 700} style={styles.name}>
+            {title}
+          </Text>
+          <Text variant="caption" colour="muted">
+            {time}
+          </Text>
+        </View>
         <Text variant="caption" colour="muted">
-          {body} · {time.replace(' ', '\u00A0')}
+          {body}
         </Text>
       </View>
     );
@@ -63,7 +71,7 @@ function Words({ alert, book }: AlertProps): ReactElement {
   const went = transaction.status === 'successful';
   return (
     <View style={styles.words}>
-      <Text weight={read ? 400 : 600} numberOfLines={3}>
+      <View style={styles.lead}>
         <Text
           weight={700}
           colour={went ? (transaction.direction === 'in' ? 'positive' : 'text') : 'muted'}
@@ -71,9 +79,10 @@ function Words({ alert, book }: AlertProps): ReactElement {
         >
           {amountOf(transaction)}
         </Text>
-        {'  '}
-        {partyOf(transaction, book).name}
-      </Text>
+        <Text weight={read ? 400 : 600} numberOfLines={2} style={styles.name}>
+          {partyOf(transaction, book).name}
+        </Text>
+      </View>
       <Text variant="caption" colour={went ? 'muted' : 'negative'}>
         {title} · {time}
       </Text>
@@ -122,6 +131,8 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingVertical: 10,
   },
   words: { flex: 1, gap: 2 },
+  lead: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  name: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
   dot: { width: 6, height: 6, borderRadius: RADIUS.round, backgroundColor: colours.brand },
   trail: { marginRight: -SPACE.md },

@@ -1,5 +1,7 @@
+import { transactionTitle } from '@money-transfer/core/money/receipt';
 import { useEffect } from 'react';
 import { notify } from '../../components/feedback/notices';
+import { partyOf } from '../../components/money/party';
 import { useOnline } from '../../hooks/common/useOnline';
 import { useIsBalanceHidden } from '../../hooks/home/useHiddenBalance';
 import { goTo, navigationRef, type Routes } from '../../navigation/routes';
@@ -14,6 +16,7 @@ import { untilUnlockAnswered } from '../../services/auth/lock';
 import { onSignOut } from '../../services/auth/session';
 import { useAlertsStore } from '../../stores/alerts';
 import { useSessionStore } from '../../stores/session';
+import { amountOf } from './alert-money';
 import { openAlert } from './open-alert';
 
 const REGISTER_RETRY_MS = 15_000;
@@ -29,8 +32,14 @@ function isOnScreen(transactionId: string | null | undefined): boolean {
 
 function showBanner({ title, body, alert }: Banner): void {
   if (isOnScreen(alert?.transactionId)) return;
-  const show = alert?.category === 'security' ? notify.warning : notify.info;
-  show(title, body, () => (alert ? openAlert(alert) : openInbox()));
+  const onPress = (): void => (alert ? openAlert(alert) : openInbox());
+  const credit = alert?.category === 'money_in' ? alert.transaction : null;
+  if (credit?.status === 'successful') {
+    const sender = partyOf(credit).mark;
+    notify.moneyIn({ title: amountOf(credit), message: transactionTitle(credit), sender, onPress });
+  } else {
+    (alert?.category === 'security' ? notify.warning : notify.info)(title, body, onPress);
+  }
 }
 
 async function refreshAfterAlert(): Promise<void> {

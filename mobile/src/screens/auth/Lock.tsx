@@ -2,6 +2,7 @@ import { formatPhone } from '@money-transfer/core/people/phone';
 import { useState, type ReactElement } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import { Button } from '../../components/basics/Button';
+import { Hem } from '../../components/basics/Hem';
 import { Page } from '../../components/layout/Page';
 import { PinPad } from '../../components/forms/PinPad';
 import { Stack } from '../../components/layout/Stack';
@@ -58,7 +59,7 @@ function LockPad({
     </>
   );
   return (
-    <Page wide header={null}>
+    <Page wide header={<Hem />}>
       <PendingResetWarning />
       <PinLayout intro={intro}>
         <PinPad

@@ -8,8 +8,9 @@ import { Panel } from '../../components/layout/Panel';
 import { QueryState } from '../../components/feedback/QueryState';
 import { useBalanceFigure } from '../../hooks/home/useHiddenBalance';
 import { useCard } from '../../hooks/cards/useCards';
-import { CARD_FACES, FACE_RATIO } from '../../theme/card-faces';
+import { FACE_RATIO } from '../../theme/card-faces';
 import { SPACE } from '../../theme/metrics';
+import { Cloth } from './Cloth';
 
 export interface CardProps {
   card: VirtualCard;
@@ -47,6 +48,8 @@ export const screenOfCard = (
     );
   };
 
+const MINIATURE_HEIGHT = 36;
+
 /** Which card a form is about. */
 export function CardLine({ card }: CardProps): ReactElement {
   const figure = useBalanceFigure();
@@ -55,7 +58,9 @@ export function CardLine({ card }: CardProps): ReactElement {
     <Panel ruled>
       <ListRow
         leading={
-          <View style={[styles.miniature, { backgroundColor: CARD_FACES[card.colour].pattern }]} />
+          <View style={styles.miniature}>
+            <Cloth colour={card.colour} frozen={card.status !== 'active'} side={MINIATURE_HEIGHT} />
+          </View>
         }
         title={cardTitle(card)}
         subtitle={`${figure(Math.abs(card.balance))} ${standing}`}
@@ -65,5 +70,10 @@ export function CardLine({ card }: CardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  miniature: { width: 44, height: 44 / FACE_RATIO, borderRadius: SPACE.xs },
+  miniature: {
+    width: MINIATURE_HEIGHT * FACE_RATIO,
+    height: MINIATURE_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: SPACE.xs,
+  },
 });

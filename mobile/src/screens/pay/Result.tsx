@@ -1,11 +1,12 @@
 import { formatNaira } from '@money-transfer/core/money/naira';
-import { transactionTitle, voucherRows } from '@money-transfer/core/money/receipt';
+import { voucherRows } from '@money-transfer/core/money/receipt';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { DetailRows } from '../../components/layout/DetailRows';
 import { Seal } from '../../components/feedback/Seal';
 import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
 import { Stack } from '../../components/layout/Stack';
 import { Text } from '../../components/basics/Text';
 import { TransactionRows } from '../../components/money/TransactionRows';
@@ -20,6 +21,7 @@ import { forgetAttempt } from '../../services/pay/unansweredPayments';
 import { showCheckout } from '../../stores/checkout';
 import { SPACE } from '../../theme/metrics';
 import { verdictOf } from './outcome-words';
+import { Payee } from './Payee';
 import { Timeline } from './Timeline';
 
 export function Result({ route, navigation }: ScreenProps<'Result'>): ReactElement {
@@ -76,11 +78,6 @@ export function Result({ route, navigation }: ScreenProps<'Result'>): ReactEleme
           {heading}
         </Text>
         <Text variant="balance">{formatNaira(draftTotalKobo(attempt.draft))}</Text>
-        {single && (
-          <Text variant="label" align="center">
-            {transactionTitle(single)}
-          </Text>
-        )}
         {!!sentence && (
           <Text colour="muted" align="center">
             {sentence}
@@ -90,7 +87,12 @@ export function Result({ route, navigation }: ScreenProps<'Result'>): ReactEleme
       {transactions.length === 0 && <DetailRows rows={attempt.draft.rows} />}
       {transactions.length > 1 && <TransactionRows transactions={transactions} />}
       {single && <CopyableCodes rows={voucherRows(single)} />}
-      {single && <Timeline payment={single} />}
+      {single && (
+        <Panel ruled>
+          <Payee payment={single} />
+          <Timeline payment={single} />
+        </Panel>
+      )}
       {transactions.length > 0 && <Slot name="ResultSection" props={{ transactions }} />}
     </Page>
   );

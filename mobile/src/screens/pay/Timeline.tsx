@@ -49,7 +49,7 @@ export function Timeline({ payment }: { payment: Transaction }): ReactElement {
   const styles = useStyles();
   const { cramped } = useRoom();
   return (
-    <Panel role="list" aria-label="Progress" style={styles.panel}>
+    <Panel bare role="list" aria-label="Progress" style={styles.panel}>
       {stepsOf(payment).map((step, index) => (
         <View key={step.label} role="listitem">
           {index > 0 && <View style={styles.link} />}

@@ -50,7 +50,7 @@ export const BundleTile = memo(function BundleTile(props: BundleTileProps): Reac
       onPress={() => onChoose(bundle.id)}
       style={[styles.tile, chosen && styles.chosen]}
     >
-      <Text variant="button" align="center" numberOfLines={2}>
+      <Text variant="title" weight={700} align="center" numberOfLines={2}>
         {favourite && <Icon name="star" size={13} colour="brand" />}
         {favourite && ' '}
         {bundleSize(bundle)}

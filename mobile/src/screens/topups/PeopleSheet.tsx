@@ -1,3 +1,4 @@
+import { guessNetwork } from '@money-transfer/core/top-ups/networks';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -5,13 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { IconButton } from '../../components/basics/IconButton';
-import { Mark } from '../../components/basics/Mark';
+import { Mark, type MarkProps } from '../../components/basics/Mark';
 import { ListRow } from '../../components/layout/ListRow';
 import { QueryState } from '../../components/feedback/QueryState';
 import { SearchField } from '../../components/forms/SearchField';
 import { Sheet } from '../../components/layout/Sheet';
 import { Text } from '../../components/basics/Text';
-import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
+import { lineMark } from '../../components/money/party';
+import { useSavedNumbers, type SavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { usePeopleRows, type PersonRow } from '../../hooks/topups/usePeopleRows';
 import { useSavedTopUps } from '../../hooks/topups/useTopUps';
 import { SPACE, WIDE_GUTTER } from '../../theme/metrics';
@@ -24,11 +26,17 @@ interface PeopleSheetProps {
   onClose: () => void;
 }
 
+function personMark(book: SavedNumbers, phone: string): MarkProps {
+  const network = book.saved.get(phone)?.network ?? guessNetwork(phone);
+  return lineMark(book, { phone, network }, 'airtime');
+}
+
 export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactElement {
   const [search, setSearch] = useState('');
   const [editing, setEditing] = useState<Person>();
   const saved = useSavedTopUps();
-  const { ownPhone } = useSavedNumbers();
+  const book = useSavedNumbers();
+  const { ownPhone } = book;
   const rows = usePeopleRows(search);
 
   const renderRow = useCallback(
@@ -46,7 +54,7 @@ export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactEleme
           </Text>
         )}
         <ListRow
-          leading={name && phone !== ownPhone ? <Mark name={name} /> : <Mark icon="smartphone" />}
+          leading={<Mark {...personMark(book, phone)} />}
           title={name ?? formatPhone(phone)}
           subtitle={name && formatPhone(phone)}
           trailing={null}
@@ -68,7 +76,7 @@ export function PeopleSheet({ onChoose, onClose }: PeopleSheetProps): ReactEleme
         />
       </View>
     ),
-    [onChoose, onClose, ownPhone],
+    [onChoose, onClose, ownPhone, book],
   );
 
   if (editing) {
