@@ -54,7 +54,7 @@ test('the inbox groups, filters, marks read, shows delivery and works offline', 
   await bell(page).click();
   await expect(shown(page, /^As of /)).toBeVisible();
   await radio(page, 'Money in').click();
-  await expect(inboxRows(page, /₦/)).toHaveText([/\+₦2,990 .*Money in/]);
+  await expect(inboxRows(page, /₦/)).toHaveText([/\+₦2,990\w.*Money in/]);
 });
 
 test('time away ends in one summary, and the inbox pages to the oldest alert', async ({

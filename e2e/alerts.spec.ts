@@ -86,6 +86,6 @@ test("in the sandbox's frame, an alert shows both in the app and beside it", asy
   await registered;
 
   await sandbox.credit(user.accountNumber, 500_000, { senderName: 'Ngozi' });
-  await expect(app.getByRole('alert').filter({ hasText: '“Ngozi”' })).toBeVisible();
+  await expect(app.getByRole('alert').filter({ hasText: '+₦5,000From Ngozi' })).toBeVisible();
   await expect(page.getByRole('listitem').filter({ hasText: '“Ngozi”' })).toContainText('Push');
 });
