@@ -1,5 +1,6 @@
-// One user's row is held from another session, as a stray psql would hold it. The lock is released
-// only after a bystander has been served, so a test hangs and fails if anyone else has to wait.
+// One user's row is held from another session, as a stray psql would hold it. A bystander must be
+// served meanwhile, and no batch may queue for the lock, since everyone in it would wait too.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
@@ -29,14 +30,45 @@ const ROWS_OF_USER = {
   rate_windows: "key = 'user:' || $1",
 };
 
-async function hold(table, user) {
+/** Commits that take turns wait briefly for a lock, on a small part of the pool. */
+const IN_TURN = { mayQueue: 4 };
+
+const COUNT_QUEUED = `
+  WITH RECURSIVE queued (pid) AS (
+    SELECT $1::int
+    UNION SELECT session.pid FROM pg_stat_activity AS session, queued
+    WHERE datname = current_database() AND queued.pid = ANY (pg_blocking_pids(session.pid))
+  )
+  SELECT count(*)::int - 1 AS count FROM queued`;
+
+async function connect() {
   const client = new pg.Client(world.settings.database.url);
   await client.connect();
   onTestFinished(() => client.end());
-  await client.query('BEGIN');
-  const select = `SELECT FROM ${table} WHERE ${ROWS_OF_USER[table]} FOR UPDATE`;
-  expect((await client.query(select, [user.id])).rowCount).toBeGreaterThan(0);
-  return () => client.query('ROLLBACK');
+  return client;
+}
+
+/** Gives the release, which checks how many connections ever queued behind the lock at once. */
+async function hold(table, user, { mayQueue = 0 } = {}) {
+  const [holder, watcher] = [await connect(), await connect()];
+  await holder.query('BEGIN');
+  const select = `SELECT pg_backend_pid() AS pid FROM ${table} WHERE ${ROWS_OF_USER[table]} FOR UPDATE`;
+  const [{ pid }] = (await holder.query(select, [user.id])).rows;
+
+  let [isHeld, mostQueued] = [true, 0];
+  const watching = (async () => {
+    for (; isHeld; await sleep(20)) {
+      mostQueued = Math.max(mostQueued, (await watcher.query(COUNT_QUEUED, [pid])).rows[0].count);
+    }
+  })();
+  const stopWatching = () => ((isHeld = false), watching);
+  onTestFinished(stopWatching);
+
+  return async () => {
+    await stopWatching();
+    await holder.query('ROLLBACK');
+    expect(mostQueued).toBeLessThanOrEqual(mayQueue);
+  };
 }
 
 /** Goes through each batch: rate windows, PINs, alerts, their outcomes and acknowledgements. */
@@ -62,8 +94,8 @@ async function expectServed(user) {
  * Gives the replies to requests that had to wait. On a slow machine some meet their deadline
  * before the bystander is done, and are sent again as a client would.
  */
-async function whileHeld(table, user, bystander, requests) {
-  const release = await hold(table, user);
+async function whileHeld(table, user, bystander, requests, options = undefined) {
+  const release = await hold(table, user, options);
   let isHeld = true;
   const early = [];
   const waiting = requests.map((send) =>
@@ -102,20 +134,32 @@ test('a held device delays only its user, whose activity is not lost', async () 
 
 test('requests that change a held device do not use up the pool', async () => {
   const [user, bystander] = await twoUsers();
-  const replies = await whileHeld('devices', user, bystander, [
-    () => auth('refresh', { refreshToken: user.refreshToken }),
-    () => user.raw.put('/devices/current/biometrics'),
-    () => user.raw.delete('/devices/current/push-token'),
-  ]);
+  const replies = await whileHeld(
+    'devices',
+    user,
+    bystander,
+    [
+      () => auth('refresh', { refreshToken: user.refreshToken }),
+      () => user.raw.put('/devices/current/biometrics'),
+      () => user.raw.delete('/devices/current/push-token'),
+    ],
+    IN_TURN,
+  );
   expect(statusesOf(replies.flat())).toEqual([200]);
 });
 
 test('a held inbox delays only its user, even when a credit shares its batch', async () => {
   const [user, bystander] = await twoUsers();
-  const replies = await whileHeld('inboxes', user, bystander, [
-    () => user.raw.post('/alerts/read', { upToPosition: 1 }),
-    () => user.raw.patch('/alerts/settings', { hideAmounts: true }),
-  ]);
+  const replies = await whileHeld(
+    'inboxes',
+    user,
+    bystander,
+    [
+      () => user.raw.post('/alerts/read', { upToPosition: 1 }),
+      () => user.raw.patch('/alerts/settings', { hideAmounts: true }),
+    ],
+    IN_TURN,
+  );
   expect(statusesOf(replies.flat())).toEqual([200]);
 
   const release = await hold('inboxes', user);
@@ -190,7 +234,7 @@ test('a held user’s PIN reset holds up nobody else’s', async () => {
     await ok(auth('recovery/reset', { ...pass, ...secrets, forgotten: 'bothPins' }));
     await world.advance(1);
   }
-  const release = await hold('devices', users[0]);
+  const release = await hold('devices', users[0], IN_TURN);
   const advancing = world.advance(DAY_MS);
   await expect
     .poll(() => world.db.selectFrom('pinResets').select('userId').execute())
