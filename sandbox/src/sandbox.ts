@@ -12,11 +12,12 @@ import { cards } from './cards/module';
 import { serveCatalogue } from './catalogue';
 import { serveDatabaseFaults } from './database/module';
 import type { Relay } from './database/relay';
-import { createApp } from './http';
+import { createApp, Refusal } from './http';
 import { gateways } from './messages/gateways';
 import type { SandboxContext, SandboxModule } from './module';
 import { createCourier } from './notices/courier';
 import { startNotices, type NoticeInterceptor } from './notices/notices';
+import { oddItems } from './odd-items/module';
 import { openOrderBook } from './orders/book';
 import { orderControls } from './orders/controls';
 import { serveOrders, type BehaviourChooser } from './orders/routes';
@@ -27,6 +28,7 @@ import { swaps } from './swaps/module';
 import { serveSwitches } from './switches';
 import { createTimers } from './timers';
 import { topups } from './topups/module';
+import { traffic } from './traffic/module';
 
 export interface SandboxOptions {
   /** 0 takes any free port. */
@@ -64,13 +66,18 @@ const MODULES: SandboxModule[] = [
   topups,
   bills,
   swaps,
+  traffic,
+  oddItems,
 ];
 
 export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
   const { port, apiKey, noticeSecret, clock = systemClock } = options;
   const app = createApp(apiKey);
   const store = openStore(options.stateDirectory);
-  app.addHook('onSend', store.saved);
+  app.addHook('onSend', async (_request, { statusCode }) => {
+    if ((await store.saved()) || statusCode === 507) return;
+    throw new Refusal(507, 'disk_full', 'The sandbox cannot write its journal. Is the disk full?');
+  });
   const timers = createTimers();
   const courier = createCourier(noticeSecret);
   const notices = startNotices({ courier, store, timers, intercept: options.interceptNotice });

@@ -44,8 +44,7 @@ export function startNotices({ courier, store, timers, intercept = () => [0] }: 
   let waitingCount = 0;
 
   async function attempt(key: string, notice: Notice, retryMs: number): Promise<void> {
-    await store.saved();
-    const answer = await courier.post(notice, ATTEMPT_TIMEOUT_MS);
+    const answer = (await store.saved()) && (await courier.post(notice, ATTEMPT_TIMEOUT_MS));
     if (answer && (isAcknowledgement(answer) || FINAL_REFUSALS.includes(answer.status))) {
       outbox.delete(key);
       answers.emit(notice.id, answer);

@@ -1,8 +1,9 @@
-import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { appendFileSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { ServerResponse } from 'node:http';
 import { join } from 'node:path';
 import { Webhook } from 'standardwebhooks';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { airtimeOrder, startBench, temporaryDirectory } from '../../test/harness';
 import { openStore } from './store';
 
@@ -40,6 +41,48 @@ test('a journal of release 1.0.0 opens', () => {
   expect([...store.map('names').values()]).toEqual([['Ada']]);
   store.close();
 });
+
+test('a journal that a full disk tore under release 1.1.0 opens', () => {
+  const directory = temporaryDirectory();
+  writeFileSync(journalIn(directory), '[["names","a","Ada"]]\n[["na[["names","b","Bola"]]\n');
+  const store = openStore(directory);
+
+  expect([...store.map('names').values()]).toEqual(['Ada']);
+  store.close();
+});
+
+// The kernel cuts a write short at this process's file size limit, as it does on a full disk.
+const limitFilesTo = (bytes) =>
+  execFileSync('prlimit', [`--pid=${process.pid}`, `--fsize=${bytes}:`]);
+
+test.runIf(process.platform === 'linux')(
+  'on a full disk nothing unsaved is told, and with room again nothing is lost',
+  async () => {
+    const stateDirectory = temporaryDirectory();
+    const { call, receiver, sandbox } = await startBench({ stateDirectory });
+    const orders = [airtimeOrder(), airtimeOrder(), airtimeOrder()];
+    await call('/control/top-ups', { mtn: 'slow', delayMs: 0 });
+    onTestFinished(() => limitFilesTo('unlimited'));
+    limitFilesTo(statSync(journalIn(stateDirectory)).size + 40);
+
+    for (const order of orders.slice(0, 2)) {
+      expect(await call('/biller/orders', order)).toMatchObject({
+        status: 507,
+        body: { code: 'disk_full' },
+      });
+    }
+    expect(readFileSync(journalIn(stateDirectory), 'utf8')).toMatch(/\n.{40}$/);
+    expect(receiver.attempts).toBe(0);
+
+    limitFilesTo('unlimited');
+    expect((await call('/biller/orders', orders[2])).status).toBe(200);
+    await expect.poll(() => receiver.notices, { timeout: 30_000 }).toHaveLength(3);
+    await sandbox.close();
+    const store = openStore(stateDirectory);
+    expect([...store.map('orders').keys()]).toEqual(orders.map(({ id }) => id));
+    store.close();
+  },
+);
 
 test('wherever a kill cuts the journal, each order, statement line and notice agree', async () => {
   const stateDirectory = temporaryDirectory();

@@ -14,8 +14,11 @@ export interface PersistentMap<Value> {
 
 export interface Store {
   map<Value>(name: string): PersistentMap<Value>;
-  /** Resolves once every change so far would survive `kill -9`. Tell nobody of one before that. */
-  saved(): Promise<void>;
+  /**
+   * True once every change so far would survive `kill -9`. Tell nobody of one before that. False
+   * when the disk refuses them, and asking again tries it again.
+   */
+  saved(): Promise<boolean>;
   close(): void;
 }
 
@@ -27,15 +30,26 @@ export function openStore(directory: string | undefined): Store {
   const tables: Tables = new Map();
   let journal = directory === undefined ? undefined : openJournal(directory, tables);
   let unsaved: Change[] = [];
-  let saving = Promise.resolve();
+  let saving: Promise<boolean> | undefined;
 
-  function save(): void {
-    if (unsaved.length > 0) journal?.append(unsaved);
+  function save(): boolean {
+    saving = undefined;
+    try {
+      if (unsaved.length > 0) journal?.append(unsaved);
+    } catch {
+      return false;
+    }
     unsaved = [];
+    return true;
   }
 
+  const saved = (): Promise<boolean> =>
+    unsaved.length === 0 ? Promise.resolve(true) : (saving ??= endOfTurn().then(save));
+
   function note(change: Change): void {
-    if (journal && unsaved.push(change) === 1) saving = endOfTurn().then(save);
+    if (!journal) return;
+    unsaved.push(change);
+    void saved();
   }
 
   function map<Value>(name: string): PersistentMap<Value> {
@@ -57,7 +71,7 @@ export function openStore(directory: string | undefined): Store {
 
   return {
     map,
-    saved: () => saving,
+    saved,
     close() {
       save();
       journal?.close();

@@ -1,4 +1,4 @@
-import { control, element, naira, onSubmit, tell, watch } from '/assets/tools.js';
+import { control, element, naira, onSubmit, showPosition, tell, watch } from '/assets/tools.js';
 
 const NETWORKS = { mtn: 'MTN', airtel: 'Airtel', glo: 'Glo', '9mobile': '9mobile' };
 const CONDITIONS = {
@@ -21,8 +21,7 @@ quirks.querySelector('.fields').prepend(
 
 function showQuirks(positions) {
   for (const select of quirks.querySelectorAll('select')) {
-    select.value = positions[select.name];
-    select.classList.toggle('changed', select.selectedIndex > 0);
+    showPosition(select, positions[select.name]);
   }
 }
 

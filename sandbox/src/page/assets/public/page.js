@@ -6,6 +6,7 @@ import {
   naira,
   onSubmit,
   showList,
+  showPosition,
   tell,
   watch,
 } from './tools.js';
@@ -67,12 +68,7 @@ const switches = find('#switches');
 
 function showSwitches({ aimed, ...positions }) {
   for (const [name, position] of Object.entries(positions)) {
-    const select = switches.elements[name];
-    if (![...select.options].some((option) => option.value === position)) {
-      select.add(new Option(position, position));
-    }
-    select.value = position;
-    select.classList.toggle('changed', select.selectedIndex > 0);
+    showPosition(switches.elements[name], position);
   }
   find('#aimed').replaceChildren(
     ...aimed.map(({ payment, ...aim }) =>

@@ -66,6 +66,15 @@ export function onSubmit(form, action) {
   });
 }
 
+/** Moves a switch, which gains the position if only a control offers it. */
+export function showPosition(select, position) {
+  if (![...select.options].some((option) => option.value === String(position))) {
+    select.add(new Option(position, position));
+  }
+  select.value = position;
+  select.classList.toggle('changed', select.selectedIndex > 0);
+}
+
 /** Asks a control every second, and calls `show` when its answer has changed. */
 export function watch(path, show) {
   let shown;
