@@ -28,6 +28,7 @@ const LAYERS = {
     'payment-kind',
     'deps',
     'events',
+    'partner-lists',
     'catalogue',
     'payments',
     'wallet',

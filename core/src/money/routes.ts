@@ -1,5 +1,6 @@
 import { IdParams, pageOf } from '../common/api';
 import type { RouteTable } from '../common/route';
+import { Delay } from './api/delays';
 import { Overview } from './api/overview';
 import { BatchRequest, PaymentRequest } from './api/payments';
 import { Product, ProductQuery } from './api/products';
@@ -34,6 +35,11 @@ export const MONEY_ROUTES = {
     summary: 'What is on sale',
     query: ProductQuery,
     reply: pageOf(Product),
+  },
+  'GET /payments/delays': {
+    access: 'unlocked',
+    summary: 'The payments that would wait a minute or more for their partner',
+    reply: pageOf(Delay),
   },
   'POST /payments': {
     access: 'unlocked',

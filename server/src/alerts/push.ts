@@ -8,6 +8,8 @@ import type { Deps } from '../platform/platform';
 import { deliveryQueue } from './queue';
 import { smsQueue } from './sms';
 
+const PUSH_LANE = { partner: 'push', lane: 'alerts' } as const;
+
 interface DuePush extends Pick<AlertRow, 'id' | 'category' | 'title' | 'body'> {
   phone: string;
   hideAmounts: boolean;
@@ -20,9 +22,11 @@ async function pushTo(
   { token, kind, hideBalance }: PushTokenRequest,
 ): Promise<PushOutcome> {
   if (kind === 'local') return 'feed';
+  // A push never queues for a dead or full gateway: its SMS is due sooner than its turn.
+  if (!deps.partners.grant([{ ...PUSH_LANE, running: 0 }])[0]) return 'unanswered';
   const { id, phone, hideAmounts } = due;
   const reply = await deps.partners.call({
-    partner: 'push',
+    ...PUSH_LANE,
     path: '/messages',
     body: {
       id,
@@ -44,6 +48,7 @@ async function pushTo(
 
 export const pushQueue = deliveryQueue<DuePush>({
   lane: 'push',
+  laneCapacity: 256,
   select: `title, body, (SELECT hide_amounts FROM inboxes WHERE user_id = alert.user_id), (
     SELECT json_agg(json_build_object('token', push_token, 'kind', push_kind, 'hideBalance', push_hides_balance))
     FROM devices WHERE user_id = alert.user_id AND push_token IS NOT NULL

@@ -7,6 +7,7 @@ type Lane = Tables['alertDeliveries']['lane'];
 
 interface LaneWork<Due> {
   lane: Lane;
+  laneCapacity: Queue['laneCapacity'];
   /** Selects what a job needs, from `leased` and its `alert`. */
   select: string;
   run: Queue<Due & { lane: Lane }>['run'];
@@ -15,13 +16,14 @@ interface LaneWork<Due> {
 /** Push and SMS queue apart, so that one gateway's outage never holds up the other. */
 export function deliveryQueue<Due>({
   lane,
+  laneCapacity,
   select,
   run,
 }: LaneWork<Due>): Queue<Due & { lane: Lane }> {
   return {
     name: `alert-${lane}`,
     lanes: () => [lane],
-    laneCapacity: 256,
+    laneCapacity,
     leaseMs: ({ partners }) => partners.timeoutMs + 5 * SECOND_MS,
     claim: leaseDeliveries(`
       SELECT lane, alert.id, alert.category, owner.phone, ${select}

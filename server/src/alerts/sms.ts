@@ -8,6 +8,7 @@ import type { Deps } from '../platform/platform';
 import { wasDelivered } from './present';
 import { deliveryQueue } from './queue';
 
+const SMS_LANE = { partner: 'sms', lane: 'alerts' } as const;
 const FIRST_RETRY_MS = 2 * SECOND_MS;
 const LONGEST_RETRY_MS = MINUTE_MS;
 const GIVE_UP_MS = 3 * DAY_MS;
@@ -32,7 +33,7 @@ async function attemptSms(
   const { id, phone, text, createdAt, attempts } = due;
   if (!isNeeded(due)) return { outcome: null };
   // The alert's own id: however many nodes or retries send it, the gateway makes one message.
-  if (await sendSms(deps.partners, { id, phone, text })) return { outcome: 'sent' };
+  if (await sendSms(deps.partners, { id, phone, text }, SMS_LANE.lane)) return { outcome: 'sent' };
 
   const now = deps.clock.now();
   if (now >= after(createdAt, GIVE_UP_MS)) return { outcome: 'abandoned' };
@@ -42,6 +43,7 @@ async function attemptSms(
 
 export const smsQueue = deliveryQueue<DueSms>({
   lane: 'sms',
+  laneCapacity: { partnerLane: () => SMS_LANE },
   select:
     'text, reason, attempts, created_at, acknowledged_at, push_outcome, owner.status AS user_status',
   async run(deps, due) {

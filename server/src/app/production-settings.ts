@@ -76,6 +76,8 @@ const Count = z
   .regex(/^\d{1,9}$/, 'must be a whole number')
   .transform(Number);
 
+const CallCount = Count.refine((count) => count > 0, 'must be at least 1');
+
 const LogLevel = z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error');
 
 /** Reads production's settings from the environment, or throws one error that names every fault. */
@@ -115,6 +117,12 @@ export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
     secretKeys: read('SECRET_KEYS', secrets(32)),
     retiredKeys: read('RETIRED_KEYS', secrets(32).optional()),
     partners: Object.fromEntries(PARTNERS.map(readPartner)) as Settings['partners'],
+    maxOpenCalls: Object.fromEntries(
+      PARTNERS.map((partner) => [
+        partner,
+        read(`${partner.toUpperCase()}_MAX_OPEN_CALLS`, CallCount.optional()),
+      ]),
+    ),
     logLevel: read('LOG_LEVEL', LogLevel.default('info')),
     trustedProxies: read('TRUSTED_PROXIES', Proxies.optional()),
     signUpSmsPerHour: read('SIGN_UP_SMS_PER_HOUR', Count.default(5_000)),

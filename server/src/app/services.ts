@@ -53,7 +53,7 @@ export async function openServices(
     await database.close();
     throw error;
   }
-  const partners = createPartnerClient(settings, log);
+  const partners = createPartnerClient(settings, clock, log);
 
   return {
     settings,

@@ -3,9 +3,12 @@ import { sql, type RawBuilder } from 'kysely';
 import { collectDefaultMetrics, Counter, Gauge, Registry } from 'prom-client';
 import { signUpSmsThisHour } from '../identity/auth/sign-up-budget';
 import type { IdentityDeps } from '../identity/deps';
+import type { MoneyDeps } from '../money/deps';
+import { expectedWaitMs } from '../money/payments/backlog';
+import { lanesOf } from '../money/payments/lanes';
 import type { Api } from '../platform/http/api';
 
-function buildRegistry(deps: IdentityDeps): Registry {
+function buildRegistry(deps: IdentityDeps & MoneyDeps): Registry {
   const { db, clock, partners } = deps;
   const registry = new Registry();
   const registers = [registry];
@@ -70,6 +73,16 @@ function buildRegistry(deps: IdentityDeps): Registry {
     },
   });
 
+  new Gauge({
+    name: 'money_transfer_lane_wait_seconds',
+    help: 'How long this node expects a new payment to wait before it is sent.',
+    labelNames: ['lane'],
+    registers,
+    collect() {
+      for (const lane of lanesOf(deps)) this.set({ lane }, expectedWaitMs(deps, lane) / 1000);
+    },
+  });
+
   new Counter({
     name: 'money_transfer_partner_errors_total',
     help: "This node's calls to a partner that got no usable reply.",
@@ -86,7 +99,7 @@ function buildRegistry(deps: IdentityDeps): Registry {
 /** Serves /metrics on a port of its own, for as long as the API runs. */
 export async function serveMetrics(
   api: Api,
-  deps: IdentityDeps,
+  deps: IdentityDeps & MoneyDeps,
   address: { host: string; port: number },
 ): Promise<void> {
   const registry = buildRegistry(deps);

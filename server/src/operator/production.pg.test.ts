@@ -26,6 +26,7 @@ it('names every setting that is wrong, and shows no value', () => {
     BILLER_API_KEY: 'hunter2\nhunter2',
     TRUSTED_PROXIES: 'loopback, 10.0.0.0/33',
     RETIRED_KEYS: 'hunter2',
+    BANK_MAX_OPEN_CALLS: '0',
   };
   for (const fault of [
     'DATABASE_URL must start',
@@ -37,6 +38,7 @@ it('names every setting that is wrong, and shows no value', () => {
     'BILLER_API_KEY must be plain',
     'TRUSTED_PROXIES must be addresses',
     'RETIRED_KEYS must be base64',
+    'BANK_MAX_OPEN_CALLS must be at least 1',
   ]) {
     expect(() => readProductionSettings(env)).toThrow(fault);
   }
@@ -118,6 +120,7 @@ it('keeps metrics off the public port, and secrets out of its log', async () => 
   const metrics = await (await fetch(`http://127.0.0.1:${port}/metrics`)).text();
   expect(metrics).toContain('money_transfer_oldest_pending_seconds{lane="bank"} 60');
   expect(metrics).toContain('money_transfer_oldest_undelivered_alert_seconds{lane="sms"} 60');
+  expect(metrics).toContain('money_transfer_lane_wait_seconds{lane="mtn"} 0');
   expect(metrics).toContain('money_transfer_partner_errors_total{partner="bank"} 2');
   expect((await world.api.get('/metrics')).status).toBe(404);
   expect((await world.api.get('/app')).status).toBe(404);

@@ -51,6 +51,12 @@ function describeCall(operation: PartnerOperation): [string, object] {
       ...Object.fromEntries(
         Object.entries(statuses).map(([status, meaning]) => [status, { description: meaning }]),
       ),
+      429: {
+        description: 'Over the allowance. We slow down, and make the same call again.',
+        headers: {
+          'Retry-After': { description: 'Seconds, or a date.', schema: { type: 'string' } },
+        },
+      },
       default: { description: 'An unknown outcome, like a timeout. We never take it as a no.' },
     },
   };

@@ -1,14 +1,15 @@
-import { Catalogue } from '@money-transfer/core/partners/catalogue';
 import { sql } from 'kysely';
 import { transact } from '../../platform/db/contention';
 import { statement } from '../../platform/db/statement';
 import { partnerUnavailable } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
+import { fetchList } from '../partner-lists';
+import { OFFERS } from './offers';
 
 // A product keeps its id through a new price or a withdrawal, so favourites and receipts hold.
 const replaceProducts = statement(`
   WITH offered AS (
-    SELECT DISTINCT ON (code) * FROM json_to_recordset($1) AS offer (
+    SELECT * FROM json_to_recordset($1) AS offer (
       code text, category text, provider text, "providerName" text, name text, "priceKobo" bigint,
       "allowanceMb" int, "validityHours" int, restrictions text[], sample boolean
     )
@@ -27,15 +28,13 @@ const replaceProducts = statement(`
     validity_hours = excluded.validity_hours, restrictions = excluded.restrictions,
     sample = excluded.sample, active = true`);
 
-export async function syncCatalogue({ db, partners }: Deps<'db' | 'partners'>): Promise<void> {
-  const reply = await partners.call({ partner: 'biller', path: '/catalogue', expect: Catalogue });
+export async function syncCatalogue(deps: Deps<'db' | 'clock' | 'partners'>): Promise<void> {
+  const offers = await fetchList(deps, OFFERS);
   // An empty list is taken for a fault, and not for the withdrawal of everything.
-  if (reply.outcome !== 'answered' || reply.body.offers.length === 0) {
-    throw partnerUnavailable('The biller gave no catalogue.');
-  }
-  await transact(db, async (tx) => {
+  if (!offers?.length) throw partnerUnavailable('The biller gave no catalogue.');
+  await transact(deps.db, async (tx) => {
     // Keeps two nodes' syncs apart, and lets readers through.
     await sql`LOCK products IN SHARE ROW EXCLUSIVE MODE`.execute(tx);
-    await replaceProducts(tx, JSON.stringify(reply.body.offers));
+    await replaceProducts(tx, JSON.stringify(offers));
   });
 }

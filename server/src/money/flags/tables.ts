@@ -18,6 +18,7 @@ export type FlagKind =
   | 'unmatched_swap'
   | 'swap_overdue'
   | 'sms_budget_exhausted'
+  | 'unusable_item'
   | 'statement_difference';
 
 declare module '../../platform/db/tables' {

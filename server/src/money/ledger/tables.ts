@@ -162,6 +162,11 @@ export const migrations = {
       ADD CONSTRAINT wallets_owe_only_when_empty
         CHECK (debt_kobo = 0 OR debt_kobo > 0 AND balance_kobo = 0) NOT VALID;`,
 
+  '130-orders-in-line': `
+    CREATE INDEX CONCURRENTLY orders_in_line
+      ON orders ((lane || CASE WHEN attempts > 0 THEN ':query' ELSE '' END), due_at);`,
+  '131-orders-due': 'DROP INDEX CONCURRENTLY IF EXISTS orders_due;',
+
   '147-refunded-fees': `
     UPDATE transactions AS refund
     SET detail = refund.detail || jsonb_build_object('refundedFeeKobo', payment.fee_kobo)

@@ -5,31 +5,39 @@ import { isContention } from '../../platform/db/contention';
 import type { Queue } from '../../platform/jobs/queue';
 import type { Incoming, MoneyDeps } from '../deps';
 import { receive } from '../events/receive';
-import { leaseOrders, postponeOrders, type DueOrder, type Postponement } from '../ledger/orders';
+import {
+  leaseOrders,
+  postponeOrders,
+  QUERY_SUFFIX,
+  type DueOrder,
+  type Postponement,
+} from '../ledger/orders';
 import { findKind } from '../payment-kind';
+import { measureBacklog } from './backlog';
 import { cancellationOf } from './cancel';
+import { lanesOf, partnerLaneOf } from './lanes';
 import { nextCheckAt } from './schedule';
 
 const postpone = batched<Postponement, void>(({ db }, orders) => postponeOrders(db, orders));
 
 interface Exchange {
   incoming?: Incoming<OrderNotice>;
-  /** The partner still surely has not had the order. */
-  stillUnsent: boolean;
+  /** How the sending of a new order ended, if the partner did not take it. */
+  untaken?: 'unsent' | 'throttled';
 }
 
 async function exchange(deps: MoneyDeps, order: DueOrder): Promise<Exchange> {
   const { id, isFirstSend, payerStatus } = order;
   const kind = findKind(deps, order.type);
   if (!kind) throw new Error(`No payment kind handles ${order.type}.`);
-  const { partner } = kind;
   const maySend = payerStatus === 'active';
-  if (isFirstSend && !maySend) return { incoming: cancellationOf(deps, order), stillUnsent: true };
+  if (isFirstSend && !maySend) return { incoming: cancellationOf(deps, order), untaken: 'unsent' };
 
-  const call = { partner, expect: Report };
-  const asked = isFirstSend
-    ? undefined
-    : await deps.partners.call({ ...call, path: `/orders/${id}` });
+  const call = { ...partnerLaneOf(deps, order.lane), expect: Report };
+  const asked =
+    call.isQuery || !maySend
+      ? await deps.partners.call({ ...call, path: `/orders/${id}` })
+      : undefined;
   // "Not found" is no proof of failure, so a locked user's order is then neither sent nor refunded.
   const isDue = !asked || (asked.outcome === 'not_found' && maySend);
   // Always under the same id, so a partner that does have it cannot deliver it twice.
@@ -37,10 +45,12 @@ async function exchange(deps: MoneyDeps, order: DueOrder): Promise<Exchange> {
     ? await deps.partners.call({ ...call, path: '/orders', body: kind.order(order) })
     : asked;
 
-  const stillUnsent = isFirstSend && reply.outcome === 'unsent';
-  if (reply.outcome !== 'answered' || reply.body.id !== id) return { stillUnsent };
+  if (reply.outcome === 'unsent' || reply.outcome === 'throttled') {
+    return asked ? {} : { untaken: reply.outcome };
+  }
+  if (reply.outcome !== 'answered' || reply.body.id !== id) return {};
   const event: OrderNotice = { type: 'order', report: reply.body };
-  return { incoming: { partner, source: isDue ? 'reply' : 'query', event }, stillUnsent };
+  return { incoming: { partner: call.partner, source: isDue ? 'reply' : 'query', event } };
 }
 
 /** False also when the wallet stays locked, which is only a reason to ask again. */
@@ -52,16 +62,28 @@ const isSettledBy = (deps: MoneyDeps, incoming: Incoming<OrderNotice>): Promise<
 
 export const orderQueue: Queue<DueOrder, MoneyDeps> = {
   name: 'orders',
-  lanes: ({ paymentKinds }) => [...new Set(paymentKinds.flatMap(({ lanes }) => lanes))],
-  laneCapacity: 256,
+  lanes: (deps) => lanesOf(deps).flatMap((lane) => [lane, lane + QUERY_SUFFIX]),
+  laneCapacity: { partnerLane: partnerLaneOf },
   leaseMs: ({ partners }) => partners.timeoutMs + 5 * SECOND_MS,
   claim: leaseOrders,
+  watch: measureBacklog,
 
   async run(deps, order) {
-    const { incoming, stillUnsent } = await exchange(deps, order);
+    const { incoming, untaken } = await exchange(deps, order);
     if (incoming && (await isSettledBy(deps, incoming))) return;
-    const { id, attempts, createdAt } = order;
-    const dueAt = nextCheckAt(createdAt, attempts, deps.clock.now());
-    await postpone(deps, { id, attempts, dueAt, stillUnsent });
+    const { id, lane, attempts, createdAt, isFirstSend } = order;
+    const now = deps.clock.now();
+    // It keeps its place once. An order that is refused every time must not head the line for good.
+    const placeAt = isFirstSend ? createdAt : now;
+    const isNew = untaken !== undefined && !incoming;
+    const dueAt = isNew ? placeAt : nextCheckAt(createdAt, attempts, now);
+    await postpone(deps, {
+      id,
+      attempts,
+      dueAt,
+      isNew,
+      stillUnsent: isFirstSend && untaken === 'unsent',
+    });
+    if (isNew) deps.wakeUps.emit(orderQueue.name, lane);
   },
 };

@@ -9,6 +9,7 @@ import type { MoneyDeps } from '../deps';
 import type { WalletState } from '../ledger/lock';
 import type { Posting, Spend } from '../ledger/posting';
 import { findKind, requireAmount, type PaymentKind } from '../payment-kind';
+import { requireOpenLane } from './backlog';
 import { paymentIdOf } from './payment-id';
 
 export interface Line {
@@ -42,6 +43,7 @@ export async function priceLine(deps: MoneyDeps, payer: Session, line: Line): Pr
     const quote = await kind.price(deps, payer, purchase, id);
     const { amountKobo, feeKobo = 0, counterparty, detail, lane } = quote;
     requireAmount(AMOUNT_RULES.anyPayment, amountKobo);
+    requireOpenLane(deps, lane);
 
     const posting: Posting = {
       id,

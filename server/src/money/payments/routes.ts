@@ -4,6 +4,7 @@ import { wholeList } from '../../platform/http/paging';
 import { serve } from '../../platform/http/serve';
 import type { MoneyDeps } from '../deps';
 import { presentTransaction } from '../ledger/present';
+import { listDelays } from './backlog';
 import { pay } from './pay';
 
 export function paymentRoutes(api: Api, deps: MoneyDeps): void {
@@ -15,6 +16,8 @@ export function paymentRoutes(api: Api, deps: MoneyDeps): void {
       return presentTransaction(only(await pay(deps, session, checkout)));
     },
   );
+
+  serve(api, 'GET /payments/delays', async () => wholeList(listDelays(deps)));
 
   serve(api, 'POST /payments/batch', async ({ session, body }) => {
     const lines = body.lines.map(({ reference, ...purchase }, index) => ({

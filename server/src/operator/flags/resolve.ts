@@ -31,6 +31,7 @@ async function withDelivery(deps: MoneyDeps, id: string, decision: Decision): Pr
   const reply = await deps.partners.call({
     partner: order.partner,
     path: `/orders/${order.id}`,
+    isQuery: true,
     expect: Report,
   });
   return reply.outcome === 'answered' ? { ...decision, delivery: reply.body.delivery } : decision;

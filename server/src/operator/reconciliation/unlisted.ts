@@ -68,7 +68,12 @@ export async function* findUnlisted(
   let unanswered = 0;
   for (const { id, userId, amountKobo } of await selectPayments(db, partner, from, until, types)) {
     // The partner may have taken it after midnight, so ask before doubting it.
-    const reply = await partners.call({ partner, path: `/orders/${id}`, expect: Report });
+    const reply = await partners.call({
+      partner,
+      path: `/orders/${id}`,
+      isQuery: true,
+      expect: Report,
+    });
     if (isUnanswered(reply)) {
       yield new UnansweredQuery(`The ${partner} did not answer about order ${id}.`);
       if ((unanswered += 1) === MAX_UNANSWERED) return;

@@ -1,43 +1,31 @@
-import { EventEmitter } from 'node:events';
-import { SECOND_MS } from '@money-transfer/core/common/time';
+import { SECOND_MS, type Clock } from '@money-transfer/core/common/time';
 import {
   PARTNERS,
   type PartnerAccess,
   type PartnerName,
 } from '@money-transfer/core/partners/common';
 import type { Logger } from 'pino';
-import { Agent, request } from 'undici';
-import type { z } from 'zod';
+import { Agent } from 'undici';
+import { exchange, type PartnerReply, type Request } from './exchange';
+import { createTraffic, type Purpose, type Stall, type Traffic, type Want } from './traffic';
+
+export type { PartnerReply };
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
+const DEFAULT_MAX_OPEN_CALLS = 4_096;
+/** How long a call that someone waits for may be held by a partner's Retry-After. */
+const PATIENCE_MS = 5 * SECOND_MS;
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;
-
-/**
- * `unknown` covers every timeout, dropped connection and unreadable reply: it is never a no.
- * `unsent` is a call that surely never reached the partner. It says nothing of earlier calls.
- */
-export type PartnerReply<Body> =
-  | { outcome: 'answered'; body: Body }
-  | { outcome: 'not_found' | 'duplicate' | 'unknown' | 'unsent' };
 
 /** The partner said nothing, so the call is worth making again. */
 export const isUnanswered = ({ outcome }: PartnerReply<unknown>): boolean =>
-  outcome === 'unknown' || outcome === 'unsent';
+  outcome === 'unknown' || outcome === 'throttled' || outcome === 'unsent';
 
-/** Judged by the system call, since a code such as EHOSTUNREACH can also end an open connection. */
-function neverConnected(error: unknown): boolean {
-  // A host with several addresses fails once for each.
-  if (error instanceof AggregateError) return error.errors.every(neverConnected);
-  const { syscall, code } = error as NodeJS.ErrnoException;
-  return syscall === 'connect' || syscall === 'getaddrinfo' || code === 'UND_ERR_CONNECT_TIMEOUT';
-}
+/** One lane of a queue, as its partner's traffic knows it. */
+export type PartnerLane = Purpose & { partner: PartnerName; lane: string };
 
-export interface PartnerCall<Body> {
+export interface PartnerCall<Body> extends Request<Body>, Purpose {
   partner: PartnerName;
-  path: string;
-  /** Sent as a POST. Without it, the call is a GET. */
-  body?: unknown;
-  expect: z.ZodType<Body>;
   timeoutMs?: number;
 }
 
@@ -49,38 +37,57 @@ export interface PartnerClient {
   failures: ReadonlyMap<PartnerName, number>;
   /** Never throws, and is never called inside a database transaction. */
   call<Body>(call: PartnerCall<Body>): Promise<PartnerReply<Body>>;
+  /** How many calls each lane may start now. Nothing is reserved, so they should start at once. */
+  grant(wants: (PartnerLane & Want)[]): number[];
+  stallOf(lane: PartnerLane): Stall;
   hangUp(): Promise<void>;
 }
 
 export interface PartnerSettings {
   partners: Record<PartnerName, PartnerAccess>;
   partnerTimeoutMs?: number;
+  /** The most calls that a node's queues may have open with each partner. */
+  maxOpenCalls?: Partial<Record<PartnerName, number>>;
 }
 
-export function createPartnerClient(settings: PartnerSettings, log: Logger): PartnerClient {
+export function createPartnerClient(
+  settings: PartnerSettings,
+  clock: Clock,
+  log: Logger,
+): PartnerClient {
   const timeoutMs = settings.partnerTimeoutMs ?? DEFAULT_TIMEOUT_MS;
   const dispatcher = new Agent({ maxResponseSize: MAX_REPLY_BYTES });
   const failures = new Map(PARTNERS.map((partner) => [partner, 0]));
+  const traffic = Object.fromEntries(
+    PARTNERS.map((partner) => [
+      partner,
+      createTraffic(clock, settings.maxOpenCalls?.[partner] ?? DEFAULT_MAX_OPEN_CALLS, timeoutMs),
+    ]),
+  ) as Record<PartnerName, Traffic>;
 
-  async function exchange<Body>(
-    { partner, path, body, expect }: PartnerCall<Body>,
-    signal: EventEmitter,
-  ): Promise<PartnerReply<Body>> {
-    const { url, apiKey } = settings.partners[partner];
-    const response = await request(url + path, {
-      method: body === undefined ? 'GET' : 'POST',
-      headers: { authorization: `Bearer ${apiKey}`, 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-      dispatcher,
-      signal,
-    });
-    if (response.statusCode < 300) {
-      return { outcome: 'answered', body: expect.parse(await response.body.json()) };
+  async function send<Body>(call: PartnerCall<Body>): Promise<PartnerReply<Body>> {
+    const { partner } = call;
+    const end = traffic[partner].send(call);
+    const line = { access: settings.partners[partner], dispatcher, clock };
+    const result = await exchange(line, call, call.timeoutMs ?? timeoutMs);
+    end(result);
+    if (result.fault) {
+      log.warn({ partner, ...result.fault }, 'no usable reply from a partner');
+      failures.set(partner, (failures.get(partner) ?? 0) + 1);
     }
-    await response.body.dump();
-    if (response.statusCode === 404) return { outcome: 'not_found' };
-    if (response.statusCode === 409) return { outcome: 'duplicate' };
-    throw Object.assign(new Error('Unexpected status'), { code: `HTTP_${response.statusCode}` });
+    return result.reply;
+  }
+
+  async function sendAhead<Body>(call: PartnerCall<Body>): Promise<PartnerReply<Body>> {
+    const deadlineMs = performance.now() + Math.min(PATIENCE_MS, call.timeoutMs ?? timeoutMs);
+    let reply: PartnerReply<Body> = { outcome: 'unsent' };
+    while (await traffic[call.partner].awaitTurn(call, deadlineMs)) {
+      const latest = await send(call);
+      // `unsent` would deny the tries that were refused.
+      if (latest.outcome !== 'unsent') reply = latest;
+      if (latest.outcome !== 'throttled') break;
+    }
+    return reply;
   }
 
   return {
@@ -88,21 +95,19 @@ export function createPartnerClient(settings: PartnerSettings, log: Logger): Par
     noticeSecretsOf: (partner) => settings.partners[partner].noticeSecrets,
     failures,
     async call(call) {
-      // undici takes an emitter as its signal, and one costs far less than an AbortController.
-      const deadline = new EventEmitter();
-      const timer = setTimeout(() => deadline.emit('abort'), call.timeoutMs ?? timeoutMs);
-      try {
-        return await exchange(call, deadline);
-      } catch (error) {
-        // Only the kind of error: its message may quote a reply that holds a token or card number.
-        const { name, code } = error as NodeJS.ErrnoException;
-        log.warn({ partner: call.partner, error: name, code }, 'no usable reply from a partner');
-        failures.set(call.partner, (failures.get(call.partner) ?? 0) + 1);
-        return { outcome: neverConnected(error) ? 'unsent' : 'unknown' };
-      } finally {
-        clearTimeout(timer);
-      }
+      if (call.lane === undefined) return sendAhead(call);
+      return traffic[call.partner].pausedForMs(call) > 0 ? { outcome: 'unsent' } : send(call);
     },
+    grant(wants) {
+      const rooms = wants.map(() => 0);
+      for (const partner of new Set(wants.map((want) => want.partner))) {
+        const own = wants.filter((want) => want.partner === partner);
+        const granted = traffic[partner].grant(own);
+        own.forEach((want, index) => (rooms[wants.indexOf(want)] = granted[index] ?? 0));
+      }
+      return rooms;
+    },
+    stallOf: ({ partner, lane }) => traffic[partner].stallOf(lane),
     hangUp: () => dispatcher.destroy(),
   };
 }

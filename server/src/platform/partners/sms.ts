@@ -7,10 +7,14 @@ export interface Sms {
   text: string;
 }
 
-/** True once the gateway has taken it. Sending the same id again never makes a second message. */
-export async function sendSms(partners: PartnerClient, sms: Sms): Promise<boolean> {
+/**
+ * True once the gateway has taken it. Sending the same id again never makes a second message.
+ * One that names no `lane` goes ahead of those that do.
+ */
+export async function sendSms(partners: PartnerClient, sms: Sms, lane?: string): Promise<boolean> {
   const { outcome } = await partners.call({
     partner: 'sms',
+    lane,
     path: '/messages',
     body: { ...sms, route: 'transactional' },
     expect: SmsReply,

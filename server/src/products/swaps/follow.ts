@@ -20,9 +20,11 @@ import type { SwapRow } from './tables';
 const CHECK_EVERY_MS = MINUTE_MS;
 
 /** Applies all that the biller knows of a swap. False when it gave no answer. */
-export async function catchUp(deps: MoneyDeps, id: string): Promise<boolean> {
+export async function catchUp(deps: MoneyDeps, id: string, lane?: string): Promise<boolean> {
   const reply = await deps.partners.call({
     partner: 'biller',
+    lane,
+    isQuery: true,
     path: `/swaps/${id}`,
     expect: SwapReport,
   });
@@ -68,7 +70,7 @@ export async function cancelSwap(deps: MoneyDeps, userId: string, id: string): P
 export const swapQueue: Queue<SwapRow & Job, MoneyDeps> = {
   name: 'swaps',
   lanes: () => ['swaps'],
-  laneCapacity: 16,
+  laneCapacity: { partnerLane: (_deps, lane) => ({ partner: 'biller', lane, isQuery: true }) },
   leaseMs: () => CHECK_EVERY_MS,
   claim: leaseFrom({
     table: 'swaps',
@@ -76,9 +78,9 @@ export const swapQueue: Queue<SwapRow & Job, MoneyDeps> = {
     select: "SELECT *, 'swaps' AS lane FROM leased",
   }),
 
-  async run(deps, { id, userId, airtimeKobo, expiresAt, createdAt }) {
+  async run(deps, { id, lane, userId, airtimeKobo, expiresAt, createdAt }) {
     const askedAt = deps.clock.now();
-    const answered = await catchUp(deps, id);
+    const answered = await catchUp(deps, id, lane);
     if (answered && askedAt >= expiresAt) {
       await endEarly(deps, id, { reason: 'The time to send the airtime ran out.' });
     }

@@ -2,16 +2,13 @@ import { Done } from '@money-transfer/core/common/api';
 import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { AMOUNT_RULES, amountProblem } from '@money-transfer/core/money/limits';
 import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
-import {
-  SwapTermsList,
-  type ExpectedSwap,
-  type SwapTerms,
-} from '@money-transfer/core/partners/swaps';
+import { SwapTerms, type ExpectedSwap } from '@money-transfer/core/partners/swaps';
 import type { SwapRequest } from '@money-transfer/core/swaps/api';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import { signedOut } from '../../identity/auth/devices';
 import type { Session } from '../../identity/auth/session';
 import { lockWallet } from '../../money/ledger/lock';
+import { fetchList, lowered, wholeNumber, type PartnerList } from '../../money/partner-lists';
 import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
 import { partnerUnavailable, referenceReused, Refusal, refused } from '../../platform/http/refusal';
@@ -29,15 +26,26 @@ export const limitSwapCalls = rateLimit({ name: 'swaps', max: 60, windowMs: MINU
 export const swapsUnavailable = (): Refusal =>
   partnerUnavailable('We cannot reach our airtime partner right now. Try again in a moment.');
 
+const TERMS: PartnerList<SwapTerms> = {
+  partner: 'biller',
+  path: '/swap-terms',
+  field: 'terms',
+  maxItems: 1_000,
+  key: 'network',
+  tidy: (terms) => ({
+    ...terms,
+    network: lowered(terms.network),
+    rateBasisPoints: wholeNumber(terms.rateBasisPoints),
+    transferMaxKobo: wholeNumber(terms.transferMaxKobo),
+  }),
+  item: SwapTerms,
+};
+
 export async function fetchTerms(deps: Platform, userId: string): Promise<SwapTerms[]> {
   await limitSwapCalls(deps, userId);
-  const reply = await deps.partners.call({
-    partner: 'biller',
-    path: '/swap-terms',
-    expect: SwapTermsList,
-  });
-  if (reply.outcome !== 'answered') throw swapsUnavailable();
-  return reply.body.terms;
+  const terms = await fetchList(deps, TERMS);
+  if (!terms) throw swapsUnavailable();
+  return terms;
 }
 
 /** The swap that this same request made before. Undefined when a new one may start. */

@@ -2,6 +2,7 @@ import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import type { FailureCode } from '@money-transfer/core/partners/orders';
 import type { NetworkCondition, NetworkHealth } from '@money-transfer/core/top-ups/api';
 import { NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
+import { QUERY_SUFFIX, QUEUE_LANE } from '../../money/ledger/orders';
 import { statement } from '../../platform/db/statement';
 import type { Deps, Platform } from '../../platform/platform';
 
@@ -33,8 +34,8 @@ const selectOutcomes = statement<{ network: Network; outcome: NetworkCondition }
     WHERE type IN ('airtime', 'data') AND paid_at > $1
       AND (status = 'successful' OR detail->>'failureCode' = ANY ($5::text[]))
     UNION ALL
-    SELECT created_at, NULL, network, 'slow' FROM unnest($6::text[]) AS network, LATERAL (
-      SELECT * FROM orders WHERE lane = network ORDER BY due_at LIMIT $4
+    SELECT created_at, NULL, lane, 'slow' FROM unnest($6::text[]) AS lane_name, LATERAL (
+      SELECT * FROM orders WHERE ${QUEUE_LANE} = lane_name ORDER BY due_at LIMIT $4
     ) AS waiting
     WHERE created_at > $1 AND created_at <= $2
   ) AS outcomes
@@ -60,7 +61,7 @@ async function measure({ db }: Deps<'db'>, now: Date): Promise<NetworkHealth> {
     SLOW_AFTER_MS,
     ALERTS_READ,
     NETWORK_FAULTS,
-    NETWORKS,
+    NETWORKS.flatMap((network) => [network, network + QUERY_SUFFIX]),
   );
   const conditions = NETWORKS.map((network) => [
     network,

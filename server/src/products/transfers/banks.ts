@@ -1,5 +1,6 @@
 import { BankList, NameEnquiryReply } from '@money-transfer/core/partners/bank';
 import type { Bank, BankLookup, BankLookupQuery } from '@money-transfer/core/transfers/api';
+import { fetchList, trimmed, type PartnerList } from '../../money/partner-lists';
 import { limitLookups, lookupSeal } from '../../money/payments/lookups';
 import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
@@ -15,16 +16,28 @@ export interface BankAccount {
 
 export const bankLookups = lookupSeal<{ account: BankAccount; lookupRef: string }>('bank');
 
-export async function syncBanks({ db, partners }: Deps<'db' | 'partners'>): Promise<void> {
-  const reply = await partners.call({ partner: 'bank', path: '/banks', expect: BankList });
-  if (reply.outcome !== 'answered' || reply.body.banks.length === 0) {
-    throw new Error('The bank gave no list of banks.');
-  }
-  await transact(db, async (tx) => {
+const BANKS: PartnerList<Bank> = {
+  partner: 'bank',
+  path: '/banks',
+  field: 'banks',
+  maxItems: 20_000,
+  key: 'code',
+  // A code that comes as a number may have lost its leading zeros, and so is not used.
+  tidy: (bank) => ({ ...bank, code: trimmed(bank.code) }),
+  item: BankList.shape.banks.element.refine(({ name }) => name, {
+    path: ['name'],
+    error: 'It is empty.',
+  }),
+};
+
+export async function syncBanks(deps: Deps<'db' | 'clock' | 'partners'>): Promise<void> {
+  const banks = await fetchList(deps, BANKS);
+  if (!banks?.length) throw new Error('The bank gave no list of banks.');
+  await transact(deps.db, async (tx) => {
     await tx.deleteFrom('banks').execute();
     await tx
       .insertInto('banks')
-      .values(reply.body.banks)
+      .values(banks)
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   });

@@ -1,0 +1,39 @@
+import { Offer } from '@money-transfer/core/partners/catalogue';
+import { lowered, trimmed, wholeNumber, type Fields, type PartnerList } from '../partner-lists';
+
+/** The user chooses how much of these to buy. */
+const UNPRICED: unknown[] = ['airtime', 'electricity'];
+
+/** A size or a validity only describes an offer, so it is rounded down, and zero is none. */
+function measure(value: unknown): unknown {
+  const number = wholeNumber(value);
+  return typeof number === 'number' ? Math.floor(Math.max(number, 0)) || undefined : number;
+}
+
+function tidy(listed: Fields): Fields {
+  const filled = Object.entries(listed).filter(([, value]) => value !== null && value !== '');
+  const offer = Object.fromEntries(filled);
+  const [category, priceKobo] = [lowered(offer.category), wholeNumber(offer.priceKobo)];
+  return {
+    ...offer,
+    category,
+    provider: lowered(offer.provider),
+    providerName: offer.providerName ?? offer.provider,
+    code: Number.isSafeInteger(offer.code) ? String(offer.code) : trimmed(offer.code),
+    priceKobo: UNPRICED.includes(category) && !priceKobo ? null : priceKobo,
+    allowanceMb: measure(offer.allowanceMb),
+    validityHours: measure(offer.validityHours),
+    restrictions: offer.restrictions && [offer.restrictions].flat().map(lowered),
+    sample: offer.sample === true,
+  };
+}
+
+export const OFFERS: PartnerList<Offer> = {
+  partner: 'biller',
+  path: '/catalogue',
+  field: 'offers',
+  maxItems: 20_000,
+  key: 'code',
+  tidy,
+  item: Offer,
+};
