@@ -92,3 +92,27 @@ test('the agent that the page shows can sign in to the console', async ({ page, 
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
 });
+
+test('the page rations a partner, and untidies its catalogue', async ({
+  page,
+  sandbox,
+  createUser,
+}) => {
+  const user = await createUser();
+  await page.goto(sandbox.url);
+  const traffic = panel(page, 'Busy, slow and dead partners');
+  await traffic.getByRole('combobox', { name: 'Partner' }).selectOption('bank');
+  await traffic.getByLabel('Allowance').selectOption('50');
+  await expect(traffic.getByLabel('Allowance')).toHaveClass('changed');
+  await user.api.get('/lookups/bank?bankCode=000013&accountNumber=0123456789');
+  await expect(traffic).toContainText('1 taken, 0 refused');
+  await traffic.getByRole('button', { name: 'Restore every partner' }).click();
+  await expect(traffic.getByLabel('Allowance')).toHaveValue('0');
+
+  const products = async () => JSON.stringify(await user.api.get('/products?category=data'));
+  const catalogue = panel(page, 'Untidy lists').getByLabel('Catalogue');
+  await catalogue.selectOption('odd');
+  await expect.poll(products).toContain('priced in text');
+  await catalogue.selectOption('clean');
+  await expect.poll(products).not.toContain('priced in text');
+});

@@ -29,8 +29,8 @@ const SAVED_KEY = ['saved-top-ups'];
 export const useBundles = (): UseQueryResult<Bundle[]> => useQuery(BUNDLES);
 
 /** The copy on the phone, which is renewed only a few times a day to spare the user's data. */
-export const useKnownBundles = (): Bundle[] | undefined =>
-  useQuery({ ...BUNDLES, staleTime: 6 * HOUR_MS }).data;
+export const useKnownBundles = (enabled = true): Bundle[] | undefined =>
+  useQuery({ ...BUNDLES, staleTime: 6 * HOUR_MS, enabled }).data;
 
 export const useHabits = (): UseQueryResult<TopUpHabits> =>
   useQuery({ queryKey: HABITS_KEY, queryFn: topUps.fetchHabits, meta: { persist: true } });

@@ -1,5 +1,6 @@
 import { netBalanceKobo } from '@money-transfer/core/money/wallet';
 import { countOf } from '@money-transfer/core/common/words';
+import { describeDelay } from '@money-transfer/core/money/delays';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
@@ -9,6 +10,7 @@ import { ShortfallCallout } from '../../components/money/ShortfallCallout';
 import { Text } from '../../components/basics/Text';
 import { TransactionPinPad } from '../../components/money/TransactionPinPad';
 import { useOverview } from '../../hooks/home/useOverview';
+import { usePaymentDelay } from '../../hooks/pay/usePaymentDelay';
 import { Slot } from '../../navigation/feature';
 import { draftTotalKobo } from '../../services/pay/payments';
 import { showCheckout, useCheckoutStore, type Checkout } from '../../stores/checkout';
@@ -33,6 +35,7 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
       ? overview.data && netBalanceKobo(overview.data.wallet)
       : undefined;
   const shortByKobo = refusal?.shortByKobo ?? totalKobo - (balanceKobo ?? totalKobo);
+  const delay = usePaymentDelay(draft);
   const close = (): void => (sending ? undefined : showCheckout(null));
 
   // A list has too many recipients to pin, so it pins their count.
@@ -48,6 +51,8 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
       : draft.rows;
 
   function footer(): ReactElement {
+    if (delay?.refused && !sending)
+      return <Callout tone="negative" message={describeDelay(delay)} />;
     if (change) return <PriceChange checkout={checkout} change={change} />;
     if (shortByKobo > 0) return <ShortfallCallout shortByKobo={shortByKobo} onLeave={close} />;
     return <TransactionPinPad onComplete={submitCheckout} refusal={refusal} disabled={sending} />;
@@ -70,6 +75,7 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
   const warnings = (
     <>
       <UnansweredWarning attempt={attempt} sending={sending} />
+      {delay?.refused === false && <Callout tone="waiting" message={describeDelay(delay)} />}
       {draft.warnings?.map((warning) => (
         <Callout key={warning} tone="waiting" message={warning} />
       ))}

@@ -1,3 +1,4 @@
+import type { Delay } from '@money-transfer/core/money/api/delays';
 import type { Purchase } from '@money-transfer/core/money/api/payments';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { ReceiptRow } from '@money-transfer/core/money/receipt';
@@ -29,6 +30,8 @@ export function newAttempt(draft: PaymentDraft): PaymentAttempt {
   const furtherLines = draftPurchases(draft).slice(1);
   return { draft, references: [newReference(), ...furtherLines.map(() => newReference())] };
 }
+
+export const listDelays = async (): Promise<Delay[]> => (await api('GET /payments/delays')).items;
 
 export async function sendPayment(
   { draft, references }: PaymentAttempt,
