@@ -7,6 +7,16 @@ import { Reference } from '../money/api/payments';
 
 const Colour = z.enum(CARD_COLOURS);
 
+export const OriginalAmount = z.object({
+  currency: z
+    .string()
+    .regex(/^[A-Za-z]{3}$/)
+    .toUpperCase()
+    .describe('ISO 4217, such as USD.'),
+  amountMinor: z.int().nonnegative().describe('In its smallest unit, such as cents.'),
+});
+export type OriginalAmount = z.infer<typeof OriginalAmount>;
+
 export const Decline = z.object({
   reason: z.enum(DECLINE_REASONS),
   merchant: z.string(),

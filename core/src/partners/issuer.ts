@@ -1,10 +1,25 @@
 // Cards are made and funded by orders. Every message names a card by the `cardId` of its order.
 import { z } from 'zod';
-import { CardSecrets } from '../cards/api';
+import { CardSecrets, OriginalAmount } from '../cards/api';
 import { AmountKobo, Code, Id, Moment } from '../common/api';
 import { PartnerText } from './common';
 
 const Merchant = PartnerText.overwrite((name) => name || 'Unnamed merchant');
+
+/** One that cannot be read is left out: it must not hold up a purchase. */
+const detail = <Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodOptional<z.ZodCatch<z.ZodOptional<Schema>>> =>
+  schema.optional().catch(undefined).optional();
+
+/** What an issuer may know of a charge besides its descriptor. */
+export const ChargeDetails = z.object({
+  merchantId: detail(PartnerText).describe("The card network's id for the merchant."),
+  category: detail(PartnerText).describe('Its category code (ISO 18245), such as 5815.'),
+  country: detail(PartnerText.toUpperCase()).describe('Its country (ISO 3166), such as NG.'),
+  original: detail(OriginalAmount).describe('The price in the currency that it billed in.'),
+});
+export type ChargeDetails = z.infer<typeof ChargeDetails>;
 
 /** `GET /cards/:cardId/secrets`. We pass the answer to the cardholder and keep none of it. */
 export const SecretsReply = CardSecrets.omit({ nameOnCard: true });
@@ -24,6 +39,7 @@ export const AuthorisationRequest = z.object({
   cardId: Id,
   amountKobo: AmountKobo,
   merchant: Merchant,
+  ...ChargeDetails.shape,
   codeCheck: z.enum(['right', 'wrong', 'absent']).describe('The issuer checks the security code.'),
 });
 export type AuthorisationRequest = z.infer<typeof AuthorisationRequest>;
@@ -40,6 +56,7 @@ export const ClearingNotice = z.object({
   authorisationId: Code.nullish(),
   amountKobo: AmountKobo.describe('A void or expiry releases at most what is still held.'),
   merchant: Merchant,
+  ...ChargeDetails.shape,
   final: z.boolean().optional().describe('On a capture: release the rest of the hold.'),
   recurring: z.boolean().optional().describe('The merchant marked it as a subscription.'),
   occurredAt: Moment,

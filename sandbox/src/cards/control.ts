@@ -1,5 +1,7 @@
+import { OriginalAmount } from '@money-transfer/core/cards/api';
 import { AmountKobo, Code, Moment, typed } from '@money-transfer/core/common/api';
 import { digitsReader } from '@money-transfer/core/common/fields';
+import { ChargeDetails } from '@money-transfer/core/partners/issuer';
 import { z } from 'zod';
 import { Refusal } from '../http';
 import type { Notices } from '../notices/notices';
@@ -16,6 +18,10 @@ export const CardCommand = z.object({
   number: CardNumber.optional().describe('Not needed with a known authorisation.'),
   amountKobo: AmountKobo.nullish().describe('By default, all that the authorisation has left.'),
   merchant: z.string().max(1000).nullish(),
+  merchantId: z.string().max(200).nullish(),
+  category: z.union([z.string().max(200), z.int().transform(String)]).nullish(),
+  country: z.string().max(200).nullish(),
+  original: OriginalAmount.nullish(),
   authorisationId: Code.nullish(),
   securityCode: z.string().max(8).optional(),
   final: z.boolean().optional(),
@@ -45,6 +51,21 @@ function amountOf({ action, amountKobo }: CardCommand, purchase: Purchase | unde
   return chosenKobo;
 }
 
+/** A clearing repeats its authorisation's details, but the foreign price only with the same amount. */
+function detailsOf(
+  command: CardCommand,
+  amountKobo: number,
+  purchase: Purchase | undefined,
+): ChargeDetails {
+  const { merchantId, category, country, original } = command;
+  return ChargeDetails.parse({
+    merchantId: merchantId ?? purchase?.merchantId,
+    category: category ?? purchase?.category,
+    country: country ?? purchase?.country,
+    original: original ?? (amountKobo === purchase?.amountKobo ? purchase.original : undefined),
+  });
+}
+
 function checkCode(card: IssuedCard, securityCode: string | undefined): Ask['codeCheck'] {
   if (securityCode === undefined) return 'absent';
   return securityCode === secretsOf(card).securityCode ? 'right' : 'wrong';
@@ -71,7 +92,13 @@ export const cardControl =
     }
 
     const merchant = command.merchant ?? purchase?.merchant ?? DEFAULT_MERCHANT;
-    const sale = { authorisationId, merchant, amountKobo: amountOf(command, purchase) };
+    const amountKobo = amountOf(command, purchase);
+    const sale = {
+      authorisationId,
+      merchant,
+      amountKobo,
+      ...detailsOf(command, amountKobo, purchase),
+    };
     if (action === 'authorise') {
       return network.authorise(card, { ...sale, codeCheck: checkCode(card, command.securityCode) });
     }

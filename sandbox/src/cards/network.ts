@@ -4,12 +4,13 @@ import {
   AUTHORISATION_TIMEOUT_MS,
   AuthorisationAnswer,
   type AuthorisationRequest,
+  type ChargeDetails,
   type ClearingNotice,
 } from '@money-transfer/core/partners/issuer';
 import type { SandboxContext } from '../module';
 import type { IssuedCard } from './issuer';
 
-export interface Purchase {
+export interface Purchase extends ChargeDetails {
   authorisationId: string;
   cardId: string;
   merchant: string;
@@ -21,9 +22,10 @@ export interface Purchase {
   refundedKobo: number;
 }
 
-export type Ask = Pick<AuthorisationRequest, 'amountKobo' | 'merchant' | 'codeCheck'> & {
-  authorisationId?: string;
-};
+export type Ask = Pick<AuthorisationRequest, 'amountKobo' | 'merchant' | 'codeCheck'> &
+  ChargeDetails & {
+    authorisationId?: string;
+  };
 
 export type Clearing = Omit<ClearingNotice, 'type' | 'id' | 'occurredAt'> &
   Partial<Pick<ClearingNotice, 'id' | 'occurredAt'>>;
@@ -84,8 +86,8 @@ export function openNetwork({ clock, notices, statements, store }: SandboxContex
         .flatMap((id) => purchases.get(id) ?? []),
 
     async authorise({ cardId, closed }, { codeCheck, ...ask }) {
-      const { authorisationId = `AUTH-${randomUUID()}`, amountKobo, merchant } = ask;
-      const sale = { authorisationId, cardId, amountKobo, merchant };
+      const { authorisationId = `AUTH-${randomUUID()}`, amountKobo } = ask;
+      const sale = { ...ask, authorisationId, cardId };
       const { approved, reason } = closed
         ? { approved: false, reason: 'terminated' }
         : await askServer({ ...sale, type: 'card_authorisation', codeCheck });
