@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { listTransactions, type HistoryFilters } from '../../services/history/transactions';
 import { TRANSACTIONS_KEY } from '../../services/home/wallet';
 import { useTabQuery } from '../common/useTabQuery';
+import { useDecidedRows } from './useDecidedRows';
 
 const OLDER_PAGE_SIZE = 100;
 
@@ -19,7 +20,8 @@ interface TransactionList {
 
 /**
  * Only the newest page is ever refreshed or stored, so new activity costs one request however far
- * the user has scrolled. Older pages hang from the newest as it was when scrolling began.
+ * the user has scrolled. Older pages hang from the newest as it was when scrolling began, and
+ * only their pending rows are followed.
  */
 export function useTransactionList(filters: HistoryFilters): TransactionList {
   const unfiltered = Object.values(filters).every((value) => value === undefined);
@@ -45,13 +47,18 @@ export function useTransactionList(filters: HistoryFilters): TransactionList {
     gcTime: 0,
   });
 
-  const { rows, joined } = useMemo(() => {
+  const { head, beyond, joined } = useMemo(() => {
     const head = newest.data?.items ?? [];
     const tail = anchor ? [anchor, ...(older.data?.pages ?? [])].flatMap(({ items }) => items) : [];
     // With no row in common there may be a gap between the two, so the tail is let go.
     const seam = tail.findIndex(({ id }) => id === head.at(-1)?.id);
-    return { rows: seam < 0 ? head : head.concat(tail.slice(seam + 1)), joined: seam >= 0 };
+    // A swap moves to the top when it ends.
+    const moved = new Set(head.map(({ id }) => id));
+    const beyond = seam < 0 ? [] : tail.slice(seam + 1).filter(({ id }) => !moved.has(id));
+    return { head, beyond, joined: seam >= 0 };
   }, [newest.data, anchor, older.data]);
+  const decided = useDecidedRows(beyond);
+  const rows = useMemo(() => head.concat(decided), [head, decided]);
 
   const hasMore = joined ? !older.data || older.hasNextPage : !!newest.data?.nextCursor;
   const failed = joined && older.isError && !older.isFetching;

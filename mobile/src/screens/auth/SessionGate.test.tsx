@@ -102,6 +102,19 @@ describe('the lock', () => {
     expect(isOpen()).toBe(false);
   });
 
+  test('a touch is reported to the server, and 15 minutes without one lock it', async () => {
+    const wait = (minutes) => act(() => jest.advanceTimersByTimeAsync(minutes * 60_000));
+    await launchAndUnlock();
+    await wait(14);
+    expect(server.callsTo('GET /wallet')).toHaveLength(0);
+    fireEvent(screen.getByLabelText('Narration'), 'touchStart');
+    await wait(14);
+    expect(isOpen()).toBe(true);
+    expect(server.callsTo('GET /wallet')).toHaveLength(1);
+    await wait(1.5);
+    expect(isOpen()).toBe(false);
+  });
+
   test('leaving hides the app from screen readers, and unlocking returns to the same form', async () => {
     await launchAndUnlock();
     const form = screen.getByLabelText('Narration');
