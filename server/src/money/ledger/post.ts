@@ -12,7 +12,7 @@ const writeDrafts = statement<WalletState & { written: boolean; postedAt: Date }
   WITH drafted AS (
     SELECT * FROM json_to_recordset($2) AS draft (
       "userId" uuid, "changeKobo" bigint, "debtChangeKobo" bigint, "postingCount" int,
-      "transactionCount" int, day date, "amountKobo" bigint
+      "transactionCount" int, "refundedDay" date, "amountKobo" bigint
     )
   ), new_transactions AS (
     SELECT * FROM json_to_recordset($3) AS new (
@@ -21,14 +21,21 @@ const writeDrafts = statement<WalletState & { written: boolean; postedAt: Date }
       "parentId" uuid, fingerprint text, "sealedVoucher" text, place int, "changeSoFarKobo" bigint
     )
   ), held AS (${freeWalletsSql('$1::uuid[]')}
+  ), dated AS (
+    SELECT *, greatest($6, next_transaction_at) AS posted_at, CASE WHEN "amountKobo" > 0
+        THEN (greatest($6, next_transaction_at) AT TIME ZONE INTERVAL '1 hour')::date
+      END AS debit_day
+    FROM held JOIN drafted ON "userId" = user_id
   ), projected AS (
     -- The day's total lives on the locked row, since a SUM would miss debits committing beside it.
-    SELECT *, greatest($6, next_transaction_at) AS posted_at, CASE
-        WHEN day IS NULL OR day < spent_day AND "amountKobo" < 0 THEN spent_kobo
-        WHEN day <= spent_day THEN spent_kobo + "amountKobo"
+    -- It stops at zero, so that it can never hold up a refund.
+    SELECT *, CASE
+        WHEN "refundedDay" = spent_day THEN greatest(0, spent_kobo + "amountKobo")
+        WHEN debit_day IS NULL THEN spent_kobo
+        WHEN debit_day <= spent_day THEN spent_kobo + "amountKobo"
         ELSE "amountKobo"
       END AS spent_after_kobo
-    FROM held JOIN drafted ON "userId" = user_id
+    FROM dated
   ), resent AS (
     SELECT "userId" FROM new_transactions AS new, LATERAL (
       SELECT FROM transactions WHERE reference = new.reference AND user_id = "userId" LIMIT 1
@@ -40,7 +47,7 @@ const writeDrafts = statement<WalletState & { written: boolean; postedAt: Date }
   ), moved AS (
     UPDATE wallets SET balance_kobo = allowed.balance_kobo + "changeKobo",
       debt_kobo = allowed.debt_kobo + "debtChangeKobo", ledger_version = ledger_version + "postingCount",
-      spent_day = greatest(allowed.spent_day, day), spent_kobo = spent_after_kobo,
+      spent_day = greatest(allowed.spent_day, debit_day), spent_kobo = spent_after_kobo,
       next_transaction_at = posted_at + "transactionCount" * interval '1 microsecond'
     FROM allowed WHERE wallets.user_id = allowed.user_id AND wallets.user_id = ANY ($1::uuid[])
   ), recorded AS (
@@ -70,6 +77,7 @@ const writeDrafts = statement<WalletState & { written: boolean; postedAt: Date }
 export interface Attempt {
   /** As it stood before the draft. */
   wallet: WalletState;
+  postedAt: Date;
   /** Undefined if nothing was written: it passed the balance or the daily limit, or reused a reference. */
   transactions?: TransactionRow[];
 }
@@ -109,6 +117,7 @@ export async function commitDrafts(
     if (!wallet) return BUSY;
     return {
       wallet,
+      postedAt: wallet.postedAt,
       transactions: wallet.written ? rowsOf(draft, wallet, wallet.postedAt) : undefined,
     };
   });

@@ -17,10 +17,11 @@ export interface Posting {
   lane?: string;
 }
 
-/** Adds to a West Africa Time day's total. A refund is negative, and frees only that day. */
+/** Adds to the total of the West Africa Time day on which it is posted. */
 export interface Spend {
-  day: string;
   amountKobo: number;
+  /** A refund is negative, and frees only the day of its payment. */
+  refundedDay?: string;
 }
 
 export interface DraftTransaction extends Pick<

@@ -49,21 +49,18 @@ async function debit(
   const debits = await Promise.all(lines.map((line) => priceLine(deps, payer, line)));
   requireExpectedTotal(debits, expectedTotalKobo);
 
-  const spend = {
-    day: watDay(deps.clock.now()),
-    amountKobo: sumKobo(debits.map(({ amountKobo }) => amountKobo)),
-  };
+  const spend = { amountKobo: sumKobo(debits.map(({ amountKobo }) => amountKobo)) };
   const draft = draftPostings(
     payer.userId,
     debits.map(({ posting }) => posting),
     spend,
   );
-  const { wallet, transactions } = await commit(
+  const { wallet, postedAt, transactions } = await commit(
     deps,
     draft,
     debits.map(({ kind }) => kind),
   );
-  if (!transactions) throw refusalOf(wallet, draft.changeKobo, spend);
+  if (!transactions) throw refusalOf(wallet, draft.changeKobo, spend, watDay(postedAt));
   for (const { lane } of draft.orders) deps.wakeUps.emit(orderQueue.name, lane);
   return transactions;
 }

@@ -139,6 +139,29 @@ describe('the daily limit', () => {
     await world.control('notice', { transactionId: second.id, outcome: 'failed' });
     expect((await user.pay(user.airtime(naira(50)))).body.code).toBe('daily_limit');
   });
+
+  it('counts a payment that is posted as midnight passes on the day that it is dated', async () => {
+    const million = naira(1_000_000);
+    const user = await world.createUser({ balanceKobo: 9 * million });
+    const sinceMidnightMs = (world.clock.now().getTime() + HOUR_MS) % DAY_MS;
+    await world.advance(DAY_MS - sinceMidnightMs - 1);
+    // As a node whose clock is a millisecond ahead leaves it.
+    await world.db
+      .updateTable('wallets')
+      .set({ nextTransactionAt: new Date(world.clock.now().getTime() + 1) })
+      .where('userId', '=', user.id)
+      .execute();
+
+    await world.control('switches', { payment: 'fail' });
+    expect(await paid(user.transfer(million), user)).toMatchObject({ status: 'reversed' });
+    expect(await user.balanceKobo()).toBe(9 * million);
+
+    await world.control('switches/reset', {});
+    await paid(user.transfer(million), user);
+    await world.advance(1);
+    await paid(user.transfer(million), user);
+    expect((await user.pay(user.airtime(naira(50)))).body.code).toBe('daily_limit');
+  });
 });
 
 describe('a failure', () => {

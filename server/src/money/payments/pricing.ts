@@ -81,7 +81,12 @@ export function requireExpectedTotal(debits: Debit[], expectedTotalKobo: number)
 }
 
 /** Puts into words why the ledger turned a draft down. */
-export function refusalOf(wallet: WalletState, changeKobo: number, spend: Spend): Refusal {
+export function refusalOf(
+  wallet: WalletState,
+  changeKobo: number,
+  spend: Spend,
+  day: string,
+): Refusal {
   const shortByKobo = -changeKobo - netBalanceKobo(wallet);
   if (shortByKobo > 0) {
     const owed = wallet.debtKobo > 0 ? `, since you owe ${formatNaira(wallet.debtKobo)}` : '';
@@ -91,7 +96,7 @@ export function refusalOf(wallet: WalletState, changeKobo: number, spend: Spend)
       { shortByKobo },
     );
   }
-  const isNewDay = wallet.spentDay === null || wallet.spentDay < spend.day;
+  const isNewDay = wallet.spentDay === null || wallet.spentDay < day;
   const leftTodayKobo = DAILY_MAX_KOBO - (isNewDay ? 0 : wallet.spentKobo);
   if (spend.amountKobo <= leftTodayKobo) return referenceReused('payment');
   return refused(

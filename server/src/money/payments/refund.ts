@@ -38,7 +38,7 @@ export async function refund(
       },
     },
     // A recovery never counted toward the daily limit.
-    type === 'recovery' ? undefined : { day: watDay(createdAt), amountKobo: -amountKobo },
+    type === 'recovery' ? undefined : { refundedDay: watDay(createdAt), amountKobo: -amountKobo },
   );
 
   if (failureCode === 'float_exhausted') {
