@@ -51,6 +51,7 @@ export async function reconcileDay(
   }
 
   for await (const page of statementPages(deps, partner, day)) {
+    if (page instanceof Error) return { ...result, errors: [...result.errors, page] };
     const events = page.flatMap((line) => {
       result.lines += 1;
       const { event, problem } = readLine(deps, partner, line);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, MINUTE_MS, watDay } from '@money-transfer/core/common/time';
+import { DAY_MS, MINUTE_MS, startOfWatDay, watDay } from '@money-transfer/core/common/time';
 import { naira } from '@money-transfer/core/money/naira';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
@@ -16,6 +16,7 @@ import {
   startSwap,
   world,
 } from '../../../test/worlds/operations';
+import { reconcile } from './reconcile';
 
 const swapReceipt = ({ phone }, receiptId) => ({
   type: 'swap_receipt',
@@ -121,6 +122,26 @@ describe('reconciliation', () => {
     for (const flag of await openFlags(world, 'statement_difference')) {
       await end(flag, { action: 'dismiss' });
     }
+  });
+
+  it("reads the later days while one day's statement is missing, and returns to it", async () => {
+    const { services } = world.server;
+    const user = await world.createUser();
+    await user.credit(700, { notify: false });
+    const missingDay = watDay(new Date(world.clock.now().getTime() - DAY_MS));
+    const from = encodeURIComponent(startOfWatDay(missingDay).toISOString());
+    const call = (request) =>
+      services.partners.call({
+        ...request,
+        path: request.path.includes(`from=${from}`) ? '/no-such-statement' : request.path,
+      });
+    const partners = { ...services.partners, call };
+
+    await expect(reconcile({ ...services, partners }, watDay(world.clock.now()))).rejects.toThrow(
+      `gave no statement for ${missingDay}`,
+    );
+    expect(await user.balanceKobo()).toBe(700);
+    expect((await reconcileToday()).map(({ day }) => day)).toContain(missingDay);
   });
 
   it('flags what only one side has, and what the two disagree on', async () => {

@@ -12,11 +12,12 @@ const Page = Statement.extend({ items: z.array(z.unknown()).max(MAX_STATEMENT_LI
 
 const Typed = z.object({ type: z.string() });
 
+/** Ends with an error if the partner does not give all of it. */
 export async function* statementPages(
   { partners }: Deps<'partners'>,
   partner: OrderPartner,
   day: string,
-): AsyncGenerator<unknown[]> {
+): AsyncGenerator<unknown[] | Error> {
   const from = startOfWatDay(day);
   const query = new URLSearchParams({
     from: from.toISOString(),
@@ -26,11 +27,11 @@ export async function* statementPages(
   for (;;) {
     const reply = await partners.call({ partner, path: `/statement?${query}`, expect: Page });
     if (reply.outcome !== 'answered')
-      throw new Error(`The ${partner} gave no statement for ${day}.`);
+      return yield new Error(`The ${partner} gave no statement for ${day}.`);
     yield reply.body.items;
     const { nextCursor } = reply.body;
     if (!nextCursor) return;
-    if (cursors.has(nextCursor)) throw new Error(`The ${partner}'s statement never ends.`);
+    if (cursors.has(nextCursor)) return yield new Error(`The ${partner}'s statement never ends.`);
     cursors.add(nextCursor);
     query.set('cursor', nextCursor);
   }
