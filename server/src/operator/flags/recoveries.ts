@@ -106,6 +106,12 @@ export const resolveForgotten: Resolver = async (booking, flag, decision) => {
   if (decision.action !== 'recover')
     throw new Error('Recover this payment, or dismiss the item to write it off.');
   if (decision.amountKobo) throw new Error(WHOLE_ONLY);
+  // We no longer know what it bought, and a token or code can be handed over only now.
+  if (!decision.delivery) {
+    throw new Error(
+      `The ${flag.partner} has not confirmed delivery. Try again later, or give --delivery, as {} if it brought no token, code or card.`,
+    );
+  }
   return describe(
     await recoverForgotten(booking, stored(userId), partnerOnFlag(flag), {
       ...report,

@@ -1,4 +1,4 @@
-import { Report } from '@money-transfer/core/partners/orders';
+import { DELIVERED, Report } from '@money-transfer/core/partners/orders';
 import type { MoneyDeps } from '../../money/deps';
 import { resolveFlag } from '../../money/flags/raise';
 import type { FlagRow } from '../../money/flags/tables';
@@ -34,7 +34,8 @@ async function withDelivery(deps: MoneyDeps, id: string, decision: Decision): Pr
     isQuery: true,
     expect: Report,
   });
-  return reply.outcome === 'answered' ? { ...decision, delivery: reply.body.delivery } : decision;
+  const isDelivered = reply.outcome === 'answered' && reply.body.code === DELIVERED;
+  return isDelivered ? { ...decision, delivery: reply.body.delivery ?? {} } : decision;
 }
 
 /** Ends a flagged item once, in one commit with its money and its line in the audit log. */

@@ -5,7 +5,7 @@ import { cardOrder, createCard } from '../../../test/cards';
 import { statementOf } from '../../../test/controls';
 import { ok } from '../../../test/harness';
 import { openFlags } from '../../../test/notices';
-import { end, flagOn, reconcileToday, world } from '../../../test/worlds/operations';
+import { airtimeWith, end, flagOn, reconcileToday, world } from '../../../test/worlds/operations';
 
 async function forgetting(work) {
   const restore = await world.backUp();
@@ -107,4 +107,29 @@ it('brings back a forgotten card, its funding and then its purchases', async () 
   await reconcileToday();
   expect([await user.balanceKobo(), await card.money()]).toEqual([naira(2_000), [naira(500), 0]]);
   expect(await openFlags(world, 'unknown_card')).toEqual([]);
+});
+
+it('takes a forgotten debit only once the partner says what it delivered', async () => {
+  const user = await world.createUser({ balanceKobo: naira(1_100) });
+  const { lookupId } = await ok(
+    user.api.get('/lookups/meter?provider=ikeja&meterType=prepaid&meterNumber=45012345678'),
+  );
+  const [power, undecided] = await forgetting(async () => {
+    const request = user.payment({ type: 'electricity', amountKobo: naira(1_000), lookupId });
+    const delivered = await ok(user.pay(request));
+    await world.idle();
+    return [delivered, await airtimeWith('code:099', user)];
+  });
+  await reconcileToday();
+
+  await expect(recover(undecided)).rejects.toThrow('has not confirmed');
+  await world.control('switches', { query: 'down' });
+  await expect(recover(power)).rejects.toThrow('--delivery');
+  expect(await user.balanceKobo()).toBe(naira(1_100));
+
+  await recover(undecided, { delivery: {} });
+  await world.control('switches/reset', {});
+  await recover(power);
+  expect((await user.transaction(power.id)).detail.token).toMatch(/^\d{20}$/);
+  expect(await user.balanceKobo()).toBe(0);
 });
