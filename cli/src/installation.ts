@@ -5,12 +5,9 @@ import { FEATURES } from '@money-transfer/server/app/features';
 import { readProductionSettings } from '@money-transfer/server/app/production-settings';
 import { openServices, type Services } from '@money-transfer/server/app/services';
 import type { Settings } from '@money-transfer/server/app/settings';
-import {
-  openDatabase,
-  type DatabaseLocation,
-  type Db,
-} from '@money-transfer/server/platform/db/database';
+import type { Db } from '@money-transfer/server/platform/db/database';
 import type { Role } from '@money-transfer/server/platform/db/link';
+import { openDatabase, type DatabaseLocation } from '@money-transfer/server/platform/db/open';
 import { Command } from 'commander';
 import { pino } from 'pino';
 import { DEFAULT_DATA_FOLDER, openDemoData } from './demo/data-folder';

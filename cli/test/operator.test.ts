@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { watDay } from '@money-transfer/core/common/time';
-import { openDatabase } from '@money-transfer/server/platform/db/database';
+import { openDatabase } from '@money-transfer/server/platform/db/open';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, it } from 'vitest';

@@ -6,7 +6,7 @@ import type { MoneyDeps, MoneyFeature } from '../money/deps';
 import { walletHooks } from '../money/wallet/hooks';
 import { requireKeysInUse } from '../operator/keys/usage';
 import { signUpBudgetOf } from '../operator/sign-up-budget';
-import { openDatabase } from '../platform/db/database';
+import { openDatabase } from '../platform/db/open';
 import type { Detour } from '../platform/db/embedded-driver';
 import { migrate } from '../platform/db/migrate';
 import { requireMigrated } from '../platform/db/schema';

@@ -1,5 +1,5 @@
 import type { LevelWithSilent } from 'pino';
-import type { DatabaseLocation } from '../platform/db/database';
+import type { DatabaseLocation } from '../platform/db/open';
 import type { Mode } from '../platform/db/schema';
 import type { PartnerSettings } from '../platform/partners/client';
 

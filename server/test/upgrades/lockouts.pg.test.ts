@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { sql } from 'kysely';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
-import { openDatabase } from '../../src/platform/db/database';
+import { openDatabase } from '../../src/platform/db/open';
 import { consoleBrowser } from '../agents';
 import { newDatabase, startWorld } from '../harness';
 import { PASSWORD } from '../users';

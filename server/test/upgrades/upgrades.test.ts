@@ -8,7 +8,7 @@ import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import manifest from '../../../package.json' with { type: 'json' };
 import { audit } from '../../src/operator/audit/audit';
-import { openDatabase } from '../../src/platform/db/database';
+import { openDatabase } from '../../src/platform/db/open';
 import { transactionsWithReference } from '../../src/operator/support/console/records';
 import { jsonClient } from '../client';
 import { newDatabase, ok, startWorld } from '../harness';

@@ -17,7 +17,7 @@ export interface Words {
   sms: string;
 }
 
-interface Ending {
+interface OutcomeWords {
   title: string;
   verb: string;
   /** Where the money is now. */
@@ -29,7 +29,7 @@ interface Ending {
 export const movesCardOnly = ({ type }: TransactionRow): boolean =>
   type === 'card_spend' || type === 'card_refund';
 
-function endingOf(row: TransactionRow, subject: Subject): Ending {
+function outcomeWordsOf(row: TransactionRow, subject: Subject): OutcomeWords {
   const { status, feeKobo, detail } = row;
   if (status === 'successful') {
     const money = feeKobo > 0 ? `Fee ${formatNairaShort(feeKobo)}.` : undefined;
@@ -38,18 +38,20 @@ function endingOf(row: TransactionRow, subject: Subject): Ending {
 
   const aside = detail.failureReason;
   const total = formatNairaShort(totalKobo(row));
-  const ending = (word: string, money?: string): Ending => ({
+  const unsuccessful = (word: string, money?: string): OutcomeWords => ({
     title: `${subject.noun} ${word}`,
     verb: word === 'failed' ? word : `was ${word}`,
     money,
     aside,
   });
-  if (row.direction === 'in') return { ...ending('failed'), verb: 'was not paid' };
+  if (row.direction === 'in') return { ...unsuccessful('failed'), verb: 'was not paid' };
   if (movesCardOnly(row)) {
-    return status === 'failed' ? ending('declined') : ending('cancelled', `${total} is back.`);
+    return status === 'failed'
+      ? unsuccessful('declined')
+      : unsuccessful('cancelled', `${total} is back.`);
   }
   const money = status === 'reversed' ? `${total} is back in your wallet.` : undefined;
-  return ending(detail.failureCode === 'reversed' ? 'reversed' : 'failed', money);
+  return unsuccessful(detail.failureCode === 'reversed' ? 'reversed' : 'failed', money);
 }
 
 const sentences = (...parts: (string | undefined)[]): string => parts.filter(Boolean).join(' ');
@@ -71,7 +73,7 @@ function fitSegment(
 /** `balanceKobo` is the wallet's, below zero if it owes, or the card's for a purchase or refund. */
 export function wordsFor(row: TransactionRow, balanceKobo: number): Words {
   const subject = subjectOf(row);
-  const { title, verb, money, aside } = endingOf(row, subject);
+  const { title, verb, money, aside } = outcomeWordsOf(row, subject);
   const onCard = movesCardOnly(row);
   const balance = formatNairaShort(balanceKobo);
   const last4 = row.detail.cardLast4?.slice(-4);

@@ -1,64 +1,11 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  sql,
-  type PostgresPool,
-  type Transaction,
-} from 'kysely';
-import type { Logger } from 'pino';
-import type { Driver, Pace } from './driver';
-import { openInDirectory, openInMemory } from './embedded';
-import type { Detour } from './embedded-driver';
-import type { Role } from './link';
+import { sql, type Kysely, type Transaction } from 'kysely';
 import { readOnly } from './outage';
-import { connectToPostgres } from './postgres';
 import type { Tables } from './tables';
-
-export type DatabaseLocation = { url: string } | { directory: string } | 'memory';
 
 export type Db = Kysely<Tables>;
 
 /** Inside one, query only through it: the embedded database has no second connection. */
 export type Tx = Transaction<Tables>;
-
-export interface Database extends Omit<Driver, 'connect'> {
-  /** A node's gives each statement seconds. A command's is the patient one. */
-  db: Db;
-  patientDb: Db;
-}
-
-export interface DatabaseUse {
-  role?: Role;
-  detour?: Detour;
-}
-
-function openDriver(
-  location: DatabaseLocation,
-  log: Logger,
-  { role = 'command', detour }: DatabaseUse,
-): Promise<Driver> {
-  if (location === 'memory') return openInMemory({ log, detour });
-  if ('url' in location) return connectToPostgres(location.url, role, log);
-  return openInDirectory(location.directory, { log, detour });
-}
-
-export async function openDatabase(
-  location: DatabaseLocation,
-  log: Logger,
-  use: DatabaseUse = {},
-): Promise<Database> {
-  const { connect, listen, close } = await openDriver(location, log, use);
-  const at = (pace: Pace): Db =>
-    new Kysely<Tables>({
-      dialect: new PostgresDialect({
-        pool: { connect: () => connect(pace), end: close } as unknown as PostgresPool,
-      }),
-      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-    });
-  const patientDb = at('patient');
-  return { db: use.role === 'node' ? at('prompt') : patientDb, patientDb, listen, close };
-}
 
 /** Throws why a payment could not be written now, if it could not. */
 export async function requireWritable(db: Db): Promise<void> {

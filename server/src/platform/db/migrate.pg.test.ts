@@ -4,7 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { newDatabase } from '../../../test/harness';
 import { adminOf } from '../../../test/outages';
 import { FEATURES } from '../../app/features';
-import { openDatabase } from './database';
+import { openDatabase } from './open';
 import { migrate } from './migrate';
 import { scriptsOf } from './schema';
 

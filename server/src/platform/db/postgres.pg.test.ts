@@ -17,7 +17,7 @@ import {
   worldAt,
 } from '../../../test/outages';
 import { audit } from '../../operator/audit/audit';
-import { openDatabase } from './database';
+import { openDatabase } from './open';
 
 async function open(location, role) {
   const database = await openDatabase(location, pino({ level: 'silent' }), { role });
