@@ -40,6 +40,7 @@ export async function createCard(world, user, amountKobo, fields = {}) {
       return reply;
     },
     authorise: merchantDoes('authorise'),
+    raise: merchantDoes('raise'),
     capture: merchantDoes('capture'),
     void: merchantDoes('void'),
     expire: merchantDoes('expire'),

@@ -29,9 +29,14 @@ export type Decline = z.infer<typeof Decline>;
 
 const Limit = AmountKobo.nullable().describe('Null is no limit.');
 const limits = { purchaseLimitKobo: Limit, dailyLimitKobo: Limit, monthlyLimitKobo: Limit };
+const switches = {
+  blockBetting: z.boolean(),
+  blockForeign: z.boolean().describe('Declines merchants outside Nigeria.'),
+};
 
 export const CardControls = z.object({
   ...limits,
+  ...switches,
   merchantLock: z.boolean(),
   lockedTo: z.string().nullable().describe('The first merchant paid since the lock went on.'),
   singleUse: z.boolean(),
@@ -103,6 +108,7 @@ export type WithdrawalRequest = z.infer<typeof WithdrawalRequest>;
 export const CardChange = z
   .strictObject({
     ...limits,
+    ...switches,
     name: typed(readCardName),
     colour: Colour,
     merchantLock: z.boolean().describe('Setting it forgets the merchant it was locked to.'),
@@ -125,12 +131,21 @@ export type CardHold = z.infer<typeof CardHold>;
 
 export const CardActivity = z.object({
   id: Id,
-  kind: z.enum(['purchase', 'refund', 'decline', 'release', 'funding', 'return', 'reversal']),
+  kind: z.enum([
+    'purchase',
+    'refund',
+    'decline',
+    'release',
+    'funding',
+    'return',
+    'reversal',
+    'check',
+  ]),
   amountKobo: Kobo,
   merchant: z.string().nullable(),
   transactionId: Id.nullable().describe('Its receipt, when it is in History too.'),
   decline: Decline.nullable(),
-  attempts: z.int().describe('How many like declines this one stands for.'),
+  attempts: z.int().describe('How many identical declines or checks this one stands for.'),
   createdAt: Moment,
 });
 export type CardActivity = z.infer<typeof CardActivity>;

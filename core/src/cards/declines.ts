@@ -5,10 +5,15 @@ import { formatNairaShort } from '../money/naira';
 export const DECLINE_REASONS = [
   'terminated',
   'wrong_security_code',
+  'wrong_expiry',
+  'not_approved',
+  'no_answer',
   'frozen',
   'account_locked',
   'card_owing',
   'merchant_blocked',
+  'betting_blocked',
+  'foreign_blocked',
   'merchant_locked',
   'single_use',
   'purchase_limit',
@@ -18,7 +23,7 @@ export const DECLINE_REASONS = [
 ] as const;
 
 export type Remedy =
-  'fund' | 'unfreeze' | 'unblock' | 'controls' | 'reveal' | 'support' | 'new_card';
+  'fund' | 'unfreeze' | 'unblock' | 'controls' | 'reveal' | 'support' | 'new_card' | 'retry';
 
 export interface DeclineAdvice {
   /** "₦700 short". */
@@ -42,7 +47,23 @@ export function adviseOn({ reason, gapKobo = 0, lockedTo }: Decline): DeclineAdv
     case 'card_owing':
       return { cause: `A card owes ${gap}`, cure: 'Pay it off', remedy: 'fund' };
     case 'frozen':
+      if (lockedTo)
+        return { cause: `Open only to ${lockedTo}`, cure: 'Open it again', remedy: 'unfreeze' };
       return { cause: 'Frozen', cure: 'Unfreeze', remedy: 'unfreeze' };
+    case 'wrong_expiry':
+      return { cause: 'Wrong expiry date', cure: 'Check the details', remedy: 'reveal' };
+    case 'not_approved':
+      return {
+        cause: 'Not approved in the app',
+        cure: 'If it was you, pay again',
+        remedy: 'retry',
+      };
+    case 'no_answer':
+      return { cause: 'We did not answer in time', cure: 'Pay again', remedy: 'retry' };
+    case 'betting_blocked':
+      return { cause: 'Betting is off', cure: 'Allow it', remedy: 'controls' };
+    case 'foreign_blocked':
+      return { cause: 'Foreign merchants are off', cure: 'Allow them', remedy: 'controls' };
     case 'wrong_security_code':
       return { cause: 'Wrong security code', cure: 'Check the details', remedy: 'reveal' };
     case 'merchant_blocked':
@@ -50,7 +71,11 @@ export function adviseOn({ reason, gapKobo = 0, lockedTo }: Decline): DeclineAdv
     case 'merchant_locked':
       return { cause: `Locked to ${lockedTo}`, cure: 'Change the lock', remedy: 'controls' };
     case 'single_use':
-      return { cause: 'Already used once', cure: 'Allow another', remedy: 'controls' };
+      return {
+        cause: lockedTo ? `Its one use is kept for ${lockedTo}` : 'Already used once',
+        cure: 'Allow another',
+        remedy: 'controls',
+      };
     case 'purchase_limit':
       return overLimit('the limit for one purchase');
     case 'daily_limit':

@@ -32,15 +32,26 @@ export type ClosureReply = z.infer<typeof ClosureReply>;
 /** Without our answer in this time the issuer declines, and voids the authorisation. */
 export const AUTHORISATION_TIMEOUT_MS = 4_000;
 
+/** Why an issuer may decline without our word. */
+export const ISSUER_DECLINES = ['wrong_expiry', 'not_approved', 'no_answer', 'terminated'] as const;
+
+/** Zero is a merchant checking the card. */
+export const AskedKobo = z.union([AmountKobo, z.literal(0)]);
+
 /** A notice that asks a question: our reply to it is an AuthorisationAnswer. */
 export const AuthorisationRequest = z.object({
   type: z.literal('card_authorisation'),
   authorisationId: Code,
   cardId: Id,
-  amountKobo: AmountKobo,
+  amountKobo: AskedKobo.describe('Zero checks the card. On a raise, the new total.'),
   merchant: Merchant,
   ...ChargeDetails.shape,
   codeCheck: z.enum(['right', 'wrong', 'absent']).describe('The issuer checks the security code.'),
+  raiseId: Code.nullish().describe("Raises that authorisation's hold. The same on every repeat."),
+  declinedFor: z
+    .enum(ISSUER_DECLINES)
+    .nullish()
+    .describe('The issuer has already declined it, and only tells us why.'),
 });
 export type AuthorisationRequest = z.infer<typeof AuthorisationRequest>;
 
@@ -48,19 +59,24 @@ export const AuthorisationAnswer = z.object({ approved: z.boolean(), reason: Cod
 export type AuthorisationAnswer = z.infer<typeof AuthorisationAnswer>;
 
 /** What became of a purchase. None of these can be refused. */
-export const ClearingNotice = z.object({
-  type: z.literal('card_clearing'),
-  id: Code.describe('The same on every repeat, and on the statement.'),
-  kind: z.enum(['capture', 'void', 'expiry', 'refund']),
-  cardId: Id,
-  authorisationId: Code.nullish(),
-  amountKobo: AmountKobo.describe('A void or expiry releases at most what is still held.'),
-  merchant: Merchant,
-  ...ChargeDetails.shape,
-  final: z.boolean().optional().describe('On a capture: release the rest of the hold.'),
-  recurring: z.boolean().optional().describe('The merchant marked it as a subscription.'),
-  occurredAt: Moment,
-});
+export const ClearingNotice = z
+  .object({
+    type: z.literal('card_clearing'),
+    id: Code.describe('The same on every repeat, and on the statement.'),
+    kind: z.enum(['capture', 'void', 'expiry', 'refund']),
+    cardId: Id,
+    authorisationId: Code.nullish(),
+    amountKobo: AskedKobo.describe('A void or expiry releases at most what is still held.'),
+    merchant: Merchant,
+    ...ChargeDetails.shape,
+    final: z.boolean().optional().describe('On a capture: release the rest of the hold.'),
+    recurring: z.boolean().optional().describe('The merchant marked it as a subscription.'),
+    occurredAt: Moment,
+  })
+  .refine(({ kind, amountKobo }) => amountKobo > 0 || kind === 'void' || kind === 'expiry', {
+    path: ['amountKobo'],
+    message: 'The amount must be above zero.',
+  });
 export type ClearingNotice = z.infer<typeof ClearingNotice>;
 
 /** The issuer has closed a card, because we asked or by its own decision. */

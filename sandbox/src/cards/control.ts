@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { OriginalAmount } from '@money-transfer/core/cards/api';
-import { AmountKobo, Code, Moment, typed } from '@money-transfer/core/common/api';
+import { Code, Moment, typed } from '@money-transfer/core/common/api';
 import { digitsReader } from '@money-transfer/core/common/fields';
-import { ChargeDetails } from '@money-transfer/core/partners/issuer';
+import { AskedKobo, ChargeDetails } from '@money-transfer/core/partners/issuer';
 import { z } from 'zod';
 import { Refusal } from '../http';
 import type { Notices } from '../notices/notices';
@@ -10,20 +11,23 @@ import type { Ask, Network, Purchase } from './network';
 import { secretsOf } from './secrets';
 
 const DEFAULT_MERCHANT = 'Test Shop';
+const MOVES_MONEY = ['raise', 'capture', 'refund'];
 
 export const CardNumber = typed(digitsReader('card number', 13, 19));
 
 export const CardCommand = z.object({
-  action: z.enum(['authorise', 'capture', 'void', 'expire', 'refund', 'close']),
+  action: z.enum(['authorise', 'raise', 'capture', 'void', 'expire', 'refund', 'close']),
   number: CardNumber.optional().describe('Not needed with a known authorisation.'),
-  amountKobo: AmountKobo.nullish().describe('By default, all that the authorisation has left.'),
+  amountKobo: AskedKobo.nullish().describe('By default, all that the authorisation has left.'),
   merchant: z.string().max(1000).nullish(),
   merchantId: z.string().max(200).nullish(),
   category: z.union([z.string().max(200), z.int().transform(String)]).nullish(),
   country: z.string().max(200).nullish(),
   original: OriginalAmount.nullish(),
   authorisationId: Code.nullish(),
+  raiseId: Code.optional().describe('The same id again repeats a raise.'),
   securityCode: z.string().max(8).optional(),
+  expiry: z.string().max(8).optional().describe('MM/YY. Checked if given.'),
   final: z.boolean().optional(),
   recurring: z.boolean().optional(),
   occurredAt: Moment.optional(),
@@ -46,8 +50,10 @@ function amountOf({ action, amountKobo }: CardCommand, purchase: Purchase | unde
       : action === 'capture'
         ? purchase.heldKobo
         : purchase.amountKobo);
-  const chosenKobo = amountKobo ?? leftKobo ?? 0;
-  if (chosenKobo <= 0) throw new Refusal(400, 'malformed', `Give the amount to ${action}.`);
+  const chosenKobo = amountKobo ?? leftKobo;
+  if (chosenKobo === undefined || (chosenKobo === 0 && MOVES_MONEY.includes(action))) {
+    throw new Refusal(400, 'malformed', `Give the amount to ${action}.`);
+  }
   return chosenKobo;
 }
 
@@ -87,7 +93,7 @@ export const cardControl =
       if (notify) await notices.deliver('issuer', closure);
       return done;
     }
-    if (!authorisationId && (action === 'void' || action === 'expire')) {
+    if (!authorisationId && ['raise', 'void', 'expire'].includes(action)) {
       throw new Refusal(400, 'malformed', `Name the authorisation to ${action}.`);
     }
 
@@ -99,8 +105,14 @@ export const cardControl =
       amountKobo,
       ...detailsOf(command, amountKobo, purchase),
     };
-    if (action === 'authorise') {
-      return network.authorise(card, { ...sale, codeCheck: checkCode(card, command.securityCode) });
+    if (action === 'authorise' || action === 'raise') {
+      const { securityCode, expiry = secretsOf(card).expiry } = command;
+      return network.authorise(card, {
+        ...sale,
+        codeCheck: checkCode(card, securityCode),
+        raiseId: action === 'raise' ? (command.raiseId ?? `RAISE-${randomUUID()}`) : undefined,
+        declinedFor: expiry === secretsOf(card).expiry ? undefined : 'wrong_expiry',
+      });
     }
     const notice = network.clear({
       ...sale,

@@ -22,7 +22,10 @@ export interface Purchase extends ChargeDetails {
   refundedKobo: number;
 }
 
-export type Ask = Pick<AuthorisationRequest, 'amountKobo' | 'merchant' | 'codeCheck'> &
+export type Ask = Pick<
+  AuthorisationRequest,
+  'amountKobo' | 'merchant' | 'codeCheck' | 'raiseId' | 'declinedFor'
+> &
   ChargeDetails & {
     authorisationId?: string;
   };
@@ -48,6 +51,11 @@ function cleared(purchase: Purchase, { kind, amountKobo, final }: Clearing): Pur
   };
 }
 
+function raised(purchase: Purchase, totalKobo: number): Purchase {
+  const heldKobo = Math.max(purchase.heldKobo, totalKobo - purchase.capturedKobo);
+  return { ...purchase, heldKobo, amountKobo: Math.max(purchase.amountKobo, totalKobo) };
+}
+
 export function openNetwork({ clock, notices, statements, store }: SandboxContext): Network {
   const purchases = store.map<Purchase>('card-purchases');
   const clearedIds = store.map<true>('card-clearings');
@@ -67,7 +75,12 @@ export function openNetwork({ clock, notices, statements, store }: SandboxContex
   async function askServer(request: AuthorisationRequest): Promise<AuthorisationAnswer> {
     const reply = await notices.ask('issuer', request, AUTHORISATION_TIMEOUT_MS);
     if (reply) return AuthorisationAnswer.parse(reply);
-    const { cardId, authorisationId, amountKobo, merchant } = request;
+    const { cardId, authorisationId, amountKobo, merchant, declinedFor } = request;
+    const told = declinedFor
+      ? request
+      : { ...request, codeCheck: 'absent', declinedFor: 'no_answer' };
+    notices.post('issuer', told);
+    if (declinedFor) return { approved: false, reason: declinedFor };
     if (!purchases.has(authorisationId)) {
       // The server may have held the money and been too slow to say so.
       const voided = clear({ kind: 'void', cardId, authorisationId, amountKobo, merchant });
@@ -85,14 +98,20 @@ export function openNetwork({ clock, notices, statements, store }: SandboxContex
         .reverse()
         .flatMap((id) => purchases.get(id) ?? []),
 
-    async authorise({ cardId, closed }, { codeCheck, ...ask }) {
+    async authorise({ cardId, closed }, { codeCheck, raiseId, declinedFor, ...ask }) {
       const { authorisationId = `AUTH-${randomUUID()}`, amountKobo } = ask;
       const sale = { ...ask, authorisationId, cardId };
-      const { approved, reason } = closed
-        ? { approved: false, reason: 'terminated' }
-        : await askServer({ ...sale, type: 'card_authorisation', codeCheck });
+      const { approved, reason } = await askServer({
+        ...sale,
+        type: 'card_authorisation',
+        codeCheck,
+        raiseId,
+        declinedFor: closed ? 'terminated' : declinedFor,
+      });
 
-      if (!purchases.has(authorisationId)) {
+      const known = purchases.get(authorisationId);
+      if (known && raiseId && approved) purchases.set(authorisationId, raised(known, amountKobo));
+      if (!known && !raiseId) {
         const money = { heldKobo: approved ? amountKobo : 0, capturedKobo: 0, refundedKobo: 0 };
         purchases.set(authorisationId, { ...sale, ...money, reason });
         purchaseIds.push(authorisationId);

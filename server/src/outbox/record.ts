@@ -18,8 +18,8 @@ export interface NewAlert {
   category: AlertCategory;
   title: string;
   body: string;
-  /** Without it, the SMS is the title and body. */
-  sms?: string;
+  /** Without it, the SMS is the title and body. Null sends none. */
+  sms?: string | null;
   transactionId?: string;
   status?: TransactionStatus;
   link?: AlertLink;
@@ -100,9 +100,10 @@ export async function recordAlerts(db: Db, now: Date, alerts: NewAlert[]): Promi
   const rows = alerts.map((alert) => ({
     ...alert,
     id: alert.id ?? newId(),
-    sms: WITHOUT_SMS.includes(alert.category)
-      ? null
-      : (alert.sms ?? plainSms(alert.title, alert.body)),
+    sms:
+      alert.sms === null || WITHOUT_SMS.includes(alert.category)
+        ? null
+        : (alert.sms ?? plainSms(alert.title, alert.body)),
   }));
   const fellLow = await insertAlerts(db, JSON.stringify(rows), now, after(now, SILENCE_MS));
   await recordAlerts(db, now, fellLow.map(lowBalanceWarning));

@@ -12,6 +12,7 @@ const LOOKS: Record<CardActivity['kind'], Look> = {
   purchase: { tone: 'brand', note: 'Purchase', sign: '−' },
   refund: { tone: 'positive', note: 'Refund', sign: '+' },
   decline: { tone: 'negative', note: 'Declined', sign: '' },
+  check: { tone: 'neutral', note: 'Card check', sign: '' },
   release: { tone: 'neutral', note: 'Hold released', sign: '' },
   funding: {
     icon: 'plus',

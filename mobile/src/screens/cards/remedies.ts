@@ -45,8 +45,10 @@ export function remedyFor(
       if (reason === 'single_use')
         return offer(controls.usedOnce, () => moves.change({ singleUse: true }));
       return offer(true, () =>
-        goTo(reason === 'merchant_locked' ? 'ManageCard' : 'CardLimits', { cardId }),
+        goTo(reason.endsWith('_limit') ? 'CardLimits' : 'ManageCard', { cardId }),
       );
+    case 'retry':
+      return undefined;
     case 'support':
       return { label, onPress: () => goTo('Support') };
     case 'new_card':

@@ -7,6 +7,14 @@ import type {
 import type { Cadence } from '@money-transfer/core/cards/rules';
 import type { Generated } from 'kysely';
 
+/** Who has asked for a card's one payment. Nobody else may have it, even after a void. */
+export interface Claim {
+  merchant: string;
+  merchantId?: string;
+  /** Absent while it has only checked the card. */
+  authorisationId?: string;
+}
+
 /** Running counts, so that deciding a purchase never reads a card's history. */
 export interface Usage {
   day: string;
@@ -20,6 +28,11 @@ export interface Usage {
   round: number;
   /** When the holder first asked for it to be terminated. */
   closingSince?: string;
+  singleUse?: Claim;
+  /** Of a card that was opened for one payment. */
+  opening?: Claim & { until: string };
+  /** How many attempts have been worth an SMS, in which round of which day. */
+  texted?: { during: string; count: number };
 }
 
 type Shown = 'id' | 'userId' | 'partnerCardId' | 'name' | 'colour' | 'last4' | 'brand';
@@ -43,6 +56,8 @@ export interface AuthorisationRow {
   /** Null when it was approved. */
   reason: string | null;
   createdAt: Date;
+  /** Once its hold has been raised. A release frees the share of the last raise's day first. */
+  raised?: { firstKobo: number; at: string; thatDayKobo: number } | null;
 }
 
 /** The latest charge of one merchant. It is a subscription once it has a cadence. */
@@ -164,4 +179,8 @@ export const migrations = {
       refunded_kobo bigint NOT NULL,
       PRIMARY KEY (card_id, month, merchant_key)
     );`,
+
+  '210-raised-holds-and-card-switches': `
+    ALTER TABLE card_authorisations ADD raised jsonb;
+    UPDATE cards SET controls = controls || '{"blockBetting": false, "blockForeign": false}';`,
 };

@@ -30,11 +30,35 @@ export const holdAlert = (card: Card, merchant: string, amountKobo: number): New
     `${formatNaira(amountKobo)} is on hold for ${quoted(merchant)}. ${cardTitle(card)} has ${formatNaira(card.availableKobo)} left.`,
   );
 
+export const raiseAlert = (card: Card, merchant: string, totalKobo: number): NewAlert =>
+  cardAlert(
+    card,
+    'Hold raised',
+    `${quoted(merchant)} raised its hold to ${formatNaira(totalKobo)}. ${cardTitle(card)} has ${formatNaira(card.availableKobo)} left.`,
+  );
+
+export const checkAlert = (card: Card, merchant: string): NewAlert =>
+  cardAlert(
+    card,
+    'Card checked',
+    `${quoted(merchant)} checked that ${cardTitle(card)} works. Nothing was taken. If that was not you, freeze it.`,
+  );
+
+/** Where money that has just come back to the card ends up. */
+function whereItWent(card: Card, amountKobo: number): string {
+  const title = cardTitle(card);
+  if (card.availableKobo <= 0) return `went toward what ${title} owed`;
+  const where = card.status === 'terminated' ? 'in your wallet' : `back on ${title}`;
+  return card.availableKobo < amountKobo
+    ? `paid what ${title} owed, and the rest is ${where}`
+    : `is ${where}`;
+}
+
 export const releaseAlert = (card: Card, merchant: string, amountKobo: number): NewAlert =>
   cardAlert(
     card,
     'Hold released',
-    `${formatNaira(amountKobo)} held for ${quoted(merchant)} is back on ${cardTitle(card)}.`,
+    `${formatNaira(amountKobo)} held for ${quoted(merchant)} ${whereItWent(card, amountKobo)}.`,
   );
 
 export function declineAlert(card: Card, decline: Decline): NewAlert {

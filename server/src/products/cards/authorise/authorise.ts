@@ -9,17 +9,17 @@ import { postDrafts } from '../../../money/ledger/post';
 import { draftPostings, type Posting } from '../../../money/ledger/posting';
 import { recordAlerts, type NewAlert } from '../../../outbox/record';
 import { newId } from '../../../platform/ids';
-import { saveAuthorisations, selectAuthorisations, TOO_LATE } from '../clear/holds';
+import { raiseHold, saveAuthorisations, selectAuthorisations, TOO_LATE } from '../clear/holds';
 import { lockHolders, saveCards, selectLockedCards, type LockedCard } from '../store';
 import type { AuthorisationRow } from '../tables';
-import { guessingAlert, holdAlert } from '../wording';
+import { guessingAlert, holdAlert, raiseAlert } from '../wording';
+import { attemptOn, recordAttempts, type Attempt } from './attempts';
 import { decide } from './decide';
-import { declined, recordDeclines, type Declined } from './declines';
 
 interface Unwritten {
   authorisations: AuthorisationRow[];
   holdsByUser: Map<string, Posting[]>;
-  declines: Declined[];
+  attempts: Attempt[];
   alerts: NewAlert[];
 }
 
@@ -28,45 +28,85 @@ const answerWith = (reason: string | null): Outcome => {
   return { reply };
 };
 
+/** A raise, or the issuer's own decline, has its answer on record apart from the purchase's. */
+function recordIdOf({ authorisationId, raiseId, declinedFor }: AuthorisationRequest): string {
+  return [authorisationId, raiseId, declinedFor && 'by the issuer'].filter(Boolean).join(' ');
+}
+
+/** Holds `extraKobo` more, or gives the reason why not. */
+function tryToHold(
+  card: LockedCard,
+  request: AuthorisationRequest,
+  extraKobo: number,
+  now: Date,
+  unwritten: Unwritten,
+): string | null {
+  const { cardId, amountKobo, merchant, raiseId } = request;
+  const { decline, frozeCard } = decide(card, request, extraKobo, now);
+  if (decline || extraKobo === 0) {
+    unwritten.attempts.push(attemptOn(card, merchant, now, decline));
+  } else {
+    const moves = [{ from: { card: cardId }, to: { cardHold: cardId }, amountKobo: extraKobo }];
+    const earlier = unwritten.holdsByUser.get(card.userId) ?? [];
+    unwritten.holdsByUser.set(card.userId, [...earlier, { id: newId(), moves }]);
+    unwritten.alerts.push((raiseId ? raiseAlert : holdAlert)(card, merchant, amountKobo));
+  }
+  if (frozeCard) unwritten.alerts.push(guessingAlert(card));
+  return decline?.reason ?? null;
+}
+
+function tryToRaise(
+  card: LockedCard,
+  request: AuthorisationRequest,
+  hold: AuthorisationRow | undefined,
+  now: Date,
+  unwritten: Unwritten,
+): string | null {
+  if (!hold?.heldKobo) return TOO_LATE;
+  const extraKobo = request.amountKobo - hold.heldKobo - hold.capturedKobo;
+  // A later raise has overtaken it.
+  if (extraKobo <= 0) return request.declinedFor ?? null;
+  const reason = tryToHold(card, request, extraKobo, now, unwritten);
+  if (reason === null) {
+    raiseHold(hold, extraKobo, now);
+    unwritten.authorisations.push(hold);
+  }
+  return reason;
+}
+
 function answerNew(
   card: LockedCard,
   request: AuthorisationRequest,
+  hold: AuthorisationRow | undefined,
   now: Date,
   unwritten: Unwritten,
 ): Outcome {
-  const { authorisationId: id, cardId, amountKobo, merchant } = request;
-  const { decline, frozeCard } = decide(card, request, now);
-  if (decline) {
-    unwritten.declines.push(declined(card, decline, now));
-  } else {
-    const moves = [{ from: { card: cardId }, to: { cardHold: cardId }, amountKobo }];
-    const earlier = unwritten.holdsByUser.get(card.userId) ?? [];
-    unwritten.holdsByUser.set(card.userId, [...earlier, { id: newId(), moves }]);
-    unwritten.alerts.push(holdAlert(card, merchant, amountKobo));
-  }
-  if (frozeCard) unwritten.alerts.push(guessingAlert(card));
-
-  const reason = decline?.reason ?? null;
-  const money = { amountKobo, heldKobo: decline ? 0 : amountKobo, capturedKobo: 0 };
+  const { cardId, amountKobo, merchant, raiseId } = request;
+  const reason = raiseId
+    ? tryToRaise(card, request, hold, now, unwritten)
+    : tryToHold(card, request, amountKobo, now, unwritten);
+  const id = recordIdOf(request);
+  const money = { amountKobo, heldKobo: reason || raiseId ? 0 : amountKobo, capturedKobo: 0 };
   unwritten.authorisations.push({ id, cardId, merchant, reason, createdAt: now, ...money });
   return answerWith(reason);
 }
 
 function answerAgain(
   card: LockedCard,
-  first: AuthorisationRow,
   { amountKobo }: AuthorisationRequest,
+  first: AuthorisationRow,
+  hold = first,
 ): Outcome {
   if (first.reason === TOO_LATE) return answerWith(TOO_LATE);
   const contradiction = amountMismatch('issuer', amountKobo, {
     subject: `authorisation:${first.id}`,
     description: `authorisation ${first.id}`,
-    amountKobo: first.amountKobo,
+    amountKobo: first.raised?.firstKobo ?? first.amountKobo,
     userId: card.userId,
   });
   if (contradiction) return { ...answerWith('amount_changed'), contradiction };
   // After a void or expiry, approving again would promise money that is no longer set aside.
-  const isCovered = first.heldKobo + first.capturedKobo >= amountKobo;
+  const isCovered = hold.heldKobo + hold.capturedKobo >= amountKobo;
   return answerWith(first.reason ?? (isCovered ? null : TOO_LATE));
 }
 
@@ -75,35 +115,42 @@ async function authoriseAll(
   requests: Admitted<AuthorisationRequest>[],
 ): Promise<Outcome[]> {
   const ours = requests.flatMap(({ wallet, event }) => (wallet ? event : []));
-  const cardIds = ours.map(({ cardId }) => cardId);
-  const cards = await selectLockedCards(tx, cardIds);
+  const cards = await selectLockedCards(
+    tx,
+    ours.map(({ cardId }) => cardId),
+  );
+  const wanted = ours.flatMap((request) =>
+    [...new Set([request.authorisationId, recordIdOf(request)])].map((id) => ({ id, request })),
+  );
   const known = await selectAuthorisations(
     tx,
-    ours.map(({ authorisationId }) => authorisationId),
-    cardIds,
+    wanted.map(({ id }) => id),
+    wanted.map(({ request }) => request.cardId),
   );
 
   const unwritten: Unwritten = {
     authorisations: [],
     holdsByUser: new Map(),
-    declines: [],
+    attempts: [],
     alerts: [],
   };
   const answers = requests.map(({ event: request }) => {
     const card = cards.find(({ id }) => id === request.cardId);
     if (!card) return answerWith('unknown_card');
-    const first = known.find(
-      ({ id, cardId }) => id === request.authorisationId && cardId === card.id,
+    const [first, hold] = [recordIdOf(request), request.authorisationId].map((wantedId) =>
+      known.find(({ id, cardId }) => id === wantedId && cardId === card.id),
     );
-    return first ? answerAgain(card, first, request) : answerNew(card, request, now, unwritten);
+    return first
+      ? answerAgain(card, request, first, hold)
+      : answerNew(card, request, hold, now, unwritten);
   });
 
   const drafts = [...unwritten.holdsByUser].map(([userId, holds]) => draftPostings(userId, holds));
   await postDrafts(tx, now, drafts);
   await saveAuthorisations(tx, unwritten.authorisations);
+  const attemptAlerts = await recordAttempts(tx, now, unwritten.attempts);
   await saveCards(tx, cards);
-  const declineAlerts = await recordDeclines(tx, now, unwritten.declines);
-  await recordAlerts(tx, now, [...declineAlerts, ...unwritten.alerts]);
+  await recordAlerts(tx, now, [...attemptAlerts, ...unwritten.alerts]);
   return answers;
 }
 

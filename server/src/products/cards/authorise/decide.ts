@@ -1,47 +1,68 @@
 // Whether a purchase may go ahead, from the card as it stands. No I/O.
 import type { Decline } from '@money-transfer/core/cards/api';
+import { describeMerchant } from '@money-transfer/core/cards/merchants/merchant';
 import { includesMerchant, isInUse, WRONG_CODES_TO_FREEZE } from '@money-transfer/core/cards/rules';
 import type { AuthorisationRequest } from '@money-transfer/core/partners/issuer';
 import type { LockedCard } from '../store';
 import type { CardRow } from '../tables';
 import { countSpending, forgetDecline, spentInMonth, spentOnDay } from '../usage';
+import { claimOnePayment, isOpenOnce, keptFrom, raisesOpening, setOpening } from './one-payment';
 
 type Objection = Omit<Decline, 'merchant' | 'amountKobo'>;
 
-export const isOpenOnce = ({ openUntil }: CardRow, now: Date): boolean =>
-  openUntil !== null && openUntil > now;
+const NIGERIA = /^(NG|NGA|566|NIGERIA)$/;
 
 export function freeze(card: CardRow): void {
   card.status = 'frozen';
-  card.openUntil = null;
+  setOpening(card, null);
 }
 
+/** An issuer that names no country may still say that the price was not in naira. */
+const isForeign = ({ country, original }: AuthorisationRequest): boolean =>
+  country ? !NIGERIA.test(country) : !!original && original.currency !== 'NGN';
+
 function objectionTo(
-  { amountKobo, merchant, codeCheck }: AuthorisationRequest,
+  request: AuthorisationRequest,
+  extraKobo: number,
   card: LockedCard,
   now: Date,
 ): Objection | undefined {
+  const { amountKobo, merchant, codeCheck, declinedFor, raiseId } = request;
   const { controls, usage, debt } = card;
   if (!isInUse(card)) return { reason: 'terminated' };
   // Before the freeze, so that nobody is told to unfreeze for someone who is guessing.
   if (codeCheck === 'wrong') return { reason: 'wrong_security_code' };
+  if (declinedFor) return { reason: declinedFor };
   if (includesMerchant(controls.blockedMerchants, merchant)) return { reason: 'merchant_blocked' };
-  if (card.status === 'frozen' && !isOpenOnce(card, now)) return { reason: 'frozen' };
+  if (controls.blockBetting && describeMerchant(request).category === 'betting') {
+    return { reason: 'betting_blocked' };
+  }
+  if (controls.blockForeign && isForeign(request)) return { reason: 'foreign_blocked' };
+  if (card.status === 'frozen' && !raisesOpening(request, card, now)) {
+    if (!isOpenOnce(card, now)) return { reason: 'frozen' };
+    const lockedTo = keptFrom(request, usage.opening);
+    if (lockedTo) return { reason: 'frozen', lockedTo };
+  }
   if (card.holderStatus !== 'active') return { reason: 'account_locked' };
   if (debt) return { reason: 'card_owing', owingCardId: debt.cardId, gapKobo: debt.owedKobo };
   if (controls.lockedTo !== null && !includesMerchant([controls.lockedTo], merchant)) {
     return { reason: 'merchant_locked', lockedTo: controls.lockedTo };
   }
-  if (controls.usedOnce) return { reason: 'single_use' };
+  if (!raiseId) {
+    if (controls.usedOnce) return { reason: 'single_use' };
+    const lockedTo = keptFrom(request, usage.singleUse);
+    if (lockedTo) return { reason: 'single_use', lockedTo };
+  }
+  if (extraKobo === 0) return undefined;
 
   const ceilings = [
-    ['purchase_limit', controls.purchaseLimitKobo, 0],
+    ['purchase_limit', controls.purchaseLimitKobo, amountKobo - extraKobo],
     ['daily_limit', controls.dailyLimitKobo, spentOnDay(usage, now)],
     ['monthly_limit', controls.monthlyLimitKobo, spentInMonth(usage, now)],
     ['insufficient_funds', card.availableKobo, 0],
   ] as const;
   for (const [reason, ceilingKobo, usedKobo] of ceilings) {
-    const gapKobo = usedKobo + amountKobo - (ceilingKobo ?? Infinity);
+    const gapKobo = usedKobo + extraKobo - (ceilingKobo ?? Infinity);
     if (gapKobo > 0) return { reason, gapKobo };
   }
   return undefined;
@@ -49,17 +70,18 @@ function objectionTo(
 
 function approve(
   card: LockedCard,
-  { amountKobo, merchant }: AuthorisationRequest,
+  request: AuthorisationRequest,
+  extraKobo: number,
   now: Date,
 ): void {
   const { controls, usage } = card;
-  card.availableKobo -= amountKobo;
-  card.heldKobo += amountKobo;
-  card.openUntil = null;
-  if (controls.merchantLock) controls.lockedTo ??= merchant;
-  controls.usedOnce = controls.singleUse;
+  claimOnePayment(card, request, now);
+  if (controls.merchantLock && !request.raiseId) controls.lockedTo ??= request.merchant;
+  if (extraKobo === 0) return;
+  card.availableKobo -= extraKobo;
+  card.heldKobo += extraKobo;
   usage.declinesInARow = 0;
-  countSpending(usage, now, amountKobo);
+  countSpending(usage, now, extraKobo);
   forgetDecline(usage);
 }
 
@@ -68,17 +90,25 @@ export interface Decision {
   frozeCard?: boolean;
 }
 
-/** Decides, and leaves `card` as the next purchase must find it. */
-export function decide(card: LockedCard, request: AuthorisationRequest, now: Date): Decision {
+/**
+ * Decides, and leaves `card` as the next purchase must find it. `extraKobo` is what would newly be
+ * held, which for a raise is less than the request's total.
+ */
+export function decide(
+  card: LockedCard,
+  request: AuthorisationRequest,
+  extraKobo: number,
+  now: Date,
+): Decision {
   const { usage } = card;
   if (request.codeCheck === 'right') usage.wrongCodes = 0;
-  const objection = objectionTo(request, card, now);
+  const objection = objectionTo(request, extraKobo, card, now);
   if (!objection) {
-    approve(card, request, now);
+    approve(card, request, extraKobo, now);
     return {};
   }
 
-  const decline = { ...objection, merchant: request.merchant, amountKobo: request.amountKobo };
+  const decline = { ...objection, merchant: request.merchant, amountKobo: extraKobo };
   usage.lastDecline = decline;
   usage.declinesInARow += 1;
   if (decline.reason !== 'wrong_security_code') return { decline };

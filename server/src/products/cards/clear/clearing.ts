@@ -8,6 +8,7 @@ import { raiseFlag } from '../../../money/flags/raise';
 import { postForOperator } from '../../../money/ledger/post';
 import type { NewTransaction } from '../../../money/ledger/posting';
 import type { Tx } from '../../../platform/db/database';
+import { recountOnePayment } from '../authorise/one-payment';
 import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
 import { changeCard, lockHolders, type Card } from '../store';
 import { noteCharge } from '../subscriptions/subscriptions';
@@ -92,6 +93,8 @@ async function clearHold(tx: Tx, now: Date, card: Card, notice: Clearing): Promi
 
   if (notice.kind === 'capture') await capture(tx, now, card, hold, notice);
   else await release(tx, now, card, hold, amountKobo);
+  // An expired hold may yet be captured.
+  if (notice.kind !== 'expiry') recountOnePayment(card, hold);
   await saveAuthorisations(tx, [hold]);
 }
 

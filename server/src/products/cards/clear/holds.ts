@@ -1,6 +1,6 @@
 import type { CardHold } from '@money-transfer/core/cards/api';
 import { HOLD_DAYS } from '@money-transfer/core/cards/rules';
-import { after, DAY_MS } from '@money-transfer/core/common/time';
+import { after, DAY_MS, watDay } from '@money-transfer/core/common/time';
 import { recordAlerts } from '../../../outbox/record';
 import { transactUnlessLocked } from '../../../platform/db/contention';
 import type { Db, Tx } from '../../../platform/db/database';
@@ -26,17 +26,40 @@ export const selectAuthorisations = statement<AuthorisationRow>(`
 
 const upsertAuthorisations = statement(`
   INSERT INTO card_authorisations (
-    card_id, id, merchant, amount_kobo, held_kobo, captured_kobo, reason, created_at
+    card_id, id, merchant, amount_kobo, held_kobo, captured_kobo, reason, created_at, raised
   )
   SELECT * FROM json_to_recordset($1) AS new (
     "cardId" uuid, id text, merchant text, "amountKobo" bigint, "heldKobo" bigint,
-    "capturedKobo" bigint, reason text, "createdAt" timestamptz
+    "capturedKobo" bigint, reason text, "createdAt" timestamptz, raised jsonb
   )
   ON CONFLICT (id, card_id) DO UPDATE
-  SET held_kobo = excluded.held_kobo, captured_kobo = excluded.captured_kobo`);
+  SET held_kobo = excluded.held_kobo, captured_kobo = excluded.captured_kobo,
+    amount_kobo = excluded.amount_kobo, raised = excluded.raised`);
 
 export async function saveAuthorisations(tx: Tx, rows: AuthorisationRow[]): Promise<void> {
   await upsertAuthorisations(tx, JSON.stringify(rows));
+}
+
+export function raiseHold(hold: AuthorisationRow, extraKobo: number, now: Date): void {
+  const { raised } = hold;
+  const earlierKobo =
+    raised && watDay(new Date(raised.at)) === watDay(now) ? raised.thatDayKobo : 0;
+  hold.raised = {
+    firstKobo: raised?.firstKobo ?? hold.amountKobo,
+    at: now.toISOString(),
+    thatDayKobo: earlierKobo + extraKobo,
+  };
+  hold.heldKobo += extraKobo;
+  hold.amountKobo = Math.max(hold.amountKobo, hold.heldKobo + hold.capturedKobo);
+}
+
+function freeLimits({ usage }: Card, { raised, createdAt }: AuthorisationRow, kobo: number): void {
+  const raisedKobo = Math.min(raised?.thatDayKobo ?? 0, kobo);
+  if (raised) {
+    raised.thatDayKobo -= raisedKobo;
+    countSpending(usage, new Date(raised.at), -raisedKobo);
+  }
+  countSpending(usage, createdAt, raisedKobo - kobo);
 }
 
 /** Gives back up to `atMostKobo` of a hold. The caller saves the authorisation. */
@@ -50,7 +73,7 @@ export async function release(
   const amountKobo = Math.min(hold.heldKobo, atMostKobo);
   if (amountKobo === 0) return;
   hold.heldKobo -= amountKobo;
-  countSpending(card.usage, hold.createdAt, -amountKobo);
+  freeLimits(card, hold, amountKobo);
 
   const { merchant } = hold;
   const moves = [{ from: { cardHold: card.id }, to: { card: card.id }, amountKobo }];

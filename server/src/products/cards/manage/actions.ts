@@ -8,6 +8,7 @@ import {
 import { after, MINUTE_MS } from '@money-transfer/core/common/time';
 import { refused } from '../../../platform/http/refusal';
 import { freeze } from '../authorise/decide';
+import { setOpening } from '../authorise/one-payment';
 import { requireInUse } from '../guards';
 import type { Card } from '../store';
 
@@ -21,7 +22,7 @@ export const freezeCard: Action = (card) => {
 export const unfreezeCard: Action = (card) => {
   requireInUse(card, 'be unfrozen');
   card.status = 'active';
-  card.openUntil = null;
+  setOpening(card, null);
   card.usage.wrongCodes = 0;
 };
 
@@ -31,7 +32,7 @@ export const openOnce: Action = (card, now) => {
   if (card.status !== 'frozen') {
     throw refused('card_not_frozen', 'This card is not frozen, so it is already open.');
   }
-  card.openUntil = after(now, OPEN_ONCE_MINUTES * MINUTE_MS);
+  setOpening(card, after(now, OPEN_ONCE_MINUTES * MINUTE_MS));
   card.usage.wrongCodes = 0;
 };
 
@@ -62,6 +63,7 @@ export const applyChange =
     const { name = card.name, colour = card.colour, block, unblock, ...settings } = change;
     card.name = name;
     card.colour = colour;
+    if (settings.singleUse !== undefined) delete card.usage.singleUse;
     card.controls = {
       ...card.controls,
       ...settings,

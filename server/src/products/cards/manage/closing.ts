@@ -7,6 +7,7 @@ import { clearFlags, raiseFlag } from '../../../money/flags/raise';
 import { recordAlerts } from '../../../outbox/record';
 import type { Tx } from '../../../platform/db/database';
 import type { Deps } from '../../../platform/platform';
+import { setOpening } from '../authorise/one-payment';
 import { sweepIfTerminated } from '../book';
 import { changeCard, lockHolders, type Card } from '../store';
 import type { CardRow } from '../tables';
@@ -23,7 +24,7 @@ export async function markTerminated(tx: Tx, now: Date, card: Card): Promise<voi
   card.terminatedAt = now;
   card.status = 'terminated';
   card.closing = false;
-  card.openUntil = null;
+  setOpening(card, null);
   forgetDecline(card.usage);
   await clearFlags(
     tx,

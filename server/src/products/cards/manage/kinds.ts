@@ -26,6 +26,8 @@ const NO_CONTROLS: CardControls = {
   singleUse: false,
   usedOnce: false,
   blockedMerchants: [],
+  blockBetting: false,
+  blockForeign: false,
 };
 
 export const designOf = ({ detail }: TransactionRow): Pick<PendingCard, 'name' | 'colour'> => ({

@@ -2,7 +2,7 @@ import type { CardActivity, CardList, VirtualCard } from '@money-transfer/core/c
 import type { Page } from '@money-transfer/core/common/api';
 import type { Db } from '../../../platform/db/database';
 import { readPage, wholeList } from '../../../platform/http/paging';
-import { isOpenOnce } from '../authorise/decide';
+import { isOpenOnce } from '../authorise/one-payment';
 import { designOf } from './kinds';
 import { selectCardsOf, type Card } from '../store';
 import { spentInMonth, spentOnDay } from '../usage';
