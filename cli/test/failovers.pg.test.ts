@@ -50,6 +50,7 @@ async function addStandby(primary, standby) {
 async function failOver(primary, standby) {
   primary.relay.play('silent');
   await primary.postgres.stop();
+  await standby.postgres.restart();
   await ask(standby.postgres, ...waitFor(''), 'SELECT pg_promote()');
 }
 
@@ -60,7 +61,7 @@ it(
     let [primary, standby] = [await newMachine(), await newMachine()];
     primary.postgres = await startPostgres({ port: primary.port, fsync: true });
     await addStandby(primary, standby);
-    const { load, logFile, stopAndCheck } = await startTwoNodes(
+    const { nodes, load, logFile, stopAndCheck } = await startTwoNodes(
       `postgres://postgres@${primary.address},${standby.address}/postgres`,
     );
     const timeRecoveryFrom = await load.followFeeds();
@@ -80,6 +81,15 @@ it(
       await addStandby(primary, standby);
     }
     for (let done = 0; done < cuts; done += 1) await suffer('cut', () => primary.relay.cut());
+
+    // A commit that only the primary has is not acknowledged, not even to a resend.
+    await load.progress();
+    await standby.postgres.kill();
+    const statuses = () =>
+      Promise.all(nodes.map(async ({ url }) => (await fetch(`${url}/health`)).status));
+    await expect.poll(statuses).toEqual([503, 503]);
+    await failOver(primary, standby);
+    await load.progress();
 
     const payments = await stopAndCheck();
     const log = readFileSync(logFile, 'utf8').split('\n');

@@ -7,7 +7,7 @@ watch('/control/database', (answer) => (state.value = answer.state));
 
 state.addEventListener('change', () =>
   control('/control/database', { state: state.value }).then(
-    () => tell(form, `The database now ${state.selectedOptions[0].text.toLowerCase()}.`),
+    () => tell(form, `The database ${state.selectedOptions[0].text.toLowerCase()}.`),
     (error) => tell(form, error.message, 'negative'),
   ),
 );

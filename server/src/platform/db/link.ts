@@ -65,7 +65,7 @@ export async function openLink(url: string, options: LinkOptions): Promise<Link>
   async function setUpPooled(client: pg.ClientBase, pace: Pace): Promise<void> {
     // Its query or its pool reports a lost connection. Unheard, the event would end the process.
     client.on('error', ignore);
-    const session = await promptly(setUpSession(client, name, pace));
+    const session = await setUpSession(client, name, pace);
     try {
       requireFit(session, writes);
       if (session.server !== server) throw new Error('Its address now leads to another server.');

@@ -144,6 +144,26 @@ describe('a database', () => {
     await expectToWork(await worldAt(database));
   });
 
+  test('works for an owner who is no superuser, and whose password has a comma and an @', async () => {
+    const direct = await newDatabase();
+    const [admin, owner] = [await adminOf(direct), `${nameOf(direct)}_owner`];
+    await admin.query(
+      `CREATE ROLE ${owner} LOGIN; ALTER DATABASE ${nameOf(direct)} OWNER TO ${owner}`,
+    );
+    const relay = createRelay();
+    onTestFinished(relay.close);
+    const url = (await relayedUrl(relay, direct.url)).replace('postgres@', `${owner}:a,b@c@`);
+    const world = await worldAt({ url });
+    const sessions = async () =>
+      (await admin.query(`SELECT pid FROM pg_stat_activity WHERE usename = '${owner}'`)).rows;
+    const before = await sessions();
+
+    relay.cut();
+    await expect.poll(() => world.logs.join()).toContain('database available again');
+    await expect.poll(sessions).not.toContainEqual(before[0]);
+    await expectToWork(world);
+  });
+
   test('in LATIN1 is refused', async () => {
     const database = await newDatabase(`TEMPLATE template0 ENCODING 'LATIN1'`);
     await expect(open(database, 'node')).rejects.toThrow('encoding is LATIN1');

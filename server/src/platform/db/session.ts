@@ -45,14 +45,17 @@ export async function setUpSession(
     tcp_keepalives_idle: 3,
     tcp_keepalives_interval: 1,
   };
-  const { rows } = await client.query<Session>(
-    `SELECT extract(epoch FROM pg_postmaster_start_time())::text AS server,
-       current_setting('server_encoding') AS encoding,
-       current_setting('transaction_read_only')::boolean AS "readOnly",
-       (SELECT count(set_config(key, value, false)) FROM json_each_text($1))`,
-    [settings],
-  );
-  return only(rows);
+  const setUp = {
+    text: `
+      SELECT extract(epoch FROM pg_postmaster_start_time())::text AS server,
+        current_setting('server_encoding') AS encoding,
+        current_setting('transaction_read_only')::boolean AS "readOnly",
+        (SELECT count(set_config(key, value, false)) FROM json_each_text($1))`,
+    values: [settings],
+    // A full pooler keeps this first statement waiting, which is no fault of the other connections.
+    query_timeout: DEADLINES[pace].poolMs,
+  };
+  return only((await client.query<Session>(setUp)).rows);
 }
 
 export function requireFit(session: Session, writes: boolean): void {
