@@ -20,6 +20,10 @@ const writeDrafts = statement<WalletState & { written: boolean; postedAt: Date }
       "amountKobo" bigint, "feeKobo" bigint, counterparty jsonb, detail jsonb, "partnerRef" text,
       "parentId" uuid, fingerprint text, "sealedVoucher" text, place int, "changeSoFarKobo" bigint
     )
+  ), new_entries AS (
+    SELECT * FROM json_to_recordset($4) AS new (
+      "userId" uuid, "postingId" uuid, account text, "ownerId" uuid, "amountKobo" bigint
+    )
   ), held AS (${freeWalletsSql('$1::uuid[]')}
   ), dated AS (
     SELECT *, greatest($6, next_transaction_at) AS posted_at, CASE WHEN "amountKobo" > 0
@@ -38,7 +42,14 @@ const writeDrafts = statement<WalletState & { written: boolean; postedAt: Date }
     FROM dated
   ), resent AS (
     SELECT "userId" FROM new_transactions AS new, LATERAL (
-      SELECT FROM transactions WHERE reference = new.reference AND user_id = "userId" LIMIT 1
+      SELECT FROM transactions WHERE reference = new.reference AND user_id = "userId"
+      UNION ALL
+      -- A payment that a restore forgot may be sent again, but no other may take its place.
+      SELECT FROM flags WHERE subject = new.id::text AND kind = 'forgotten_payment' AND resolved_at IS NULL
+        AND NOT EXISTS (
+          SELECT FROM new_entries WHERE "postingId" = new.id AND account = partner AND "amountKobo" = amount_kobo
+        )
+      LIMIT 1
     ) AS original WHERE new.fingerprint IS NOT NULL
   ), allowed AS (
     SELECT * FROM projected WHERE balance_kobo + "changeKobo" >= 0
@@ -61,9 +72,8 @@ const writeDrafts = statement<WalletState & { written: boolean; postedAt: Date }
     FROM new_transactions AS new JOIN allowed ON user_id = new."userId"
   ), entered AS (
     INSERT INTO entries (posting_id, account, owner_id, amount_kobo, created_at)
-    SELECT "postingId", account, "ownerId", "amountKobo", $6 FROM json_to_recordset($4) AS new (
-      "userId" uuid, "postingId" uuid, account text, "ownerId" uuid, "amountKobo" bigint
-    ) WHERE "userId" IN (SELECT user_id FROM allowed)
+    SELECT "postingId", account, "ownerId", "amountKobo", $6 FROM new_entries
+    WHERE "userId" IN (SELECT user_id FROM allowed)
   ), ordered AS (
     INSERT INTO orders (transaction_id, lane, due_at, created_at)
     SELECT "transactionId", lane, $6, $6 FROM json_to_recordset($5) AS new (

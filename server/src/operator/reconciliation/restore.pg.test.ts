@@ -133,3 +133,17 @@ it('takes a forgotten debit only once the partner says what it delivered', async
   expect((await user.transaction(power.id)).detail.token).toMatch(/^\d{20}$/);
   expect(await user.balanceKobo()).toBe(0);
 });
+
+it('refuses another purchase under the reference of a forgotten one, which stays owed', async () => {
+  const user = await world.createUser({ balanceKobo: naira(9_000) });
+  const request = user.airtime(naira(5_000));
+  const forgotten = await forgetting(() => ok(user.pay(request)));
+  await reconcileToday();
+
+  const { reference } = request;
+  for (const other of [user.airtime(naira(50)), await user.transfer(naira(5_000))]) {
+    expect((await user.pay({ ...other, reference })).body.code).toBe('reference_reused');
+  }
+  await recover(forgotten);
+  expect(await user.balanceKobo()).toBe(naira(4_000));
+});
