@@ -161,21 +161,21 @@ describe('two nodes', () => {
   beforeAll(() => world.addNode());
 
   it.each([
-    ['window', 'none'],
-    ['bucket', 'seconds'],
+    ['window', 'seconds'],
+    ['bucket', 'none'],
   ])(
     'deliver nine tenths of the allowance of a %s (Retry-After: %s)',
     async (limiter, retryAfter) => {
       const user = await payer();
-      await shape({ callsPerSecond: 6, limiter, retryAfter });
-      for (const network of ['mtn', 'glo']) await buyTopUps(user, 150, network);
+      await shape({ callsPerSecond: 16, limiter, retryAfter });
+      for (const network of ['mtn', 'glo']) await buyTopUps(user, 260, network);
       await world.idle();
       const firstBurst = await seen();
-      await pass(world, 45 * SECOND_MS, 250);
+      await pass(world, 30 * SECOND_MS, 125);
 
       const { orders, queries, refused } = await seen();
-      expect(orders).toBeGreaterThanOrEqual(0.9 * 6 * 45);
-      expect(await pendingCount(world)).toBe(300 - orders);
+      expect(orders).toBeGreaterThanOrEqual(0.9 * 16 * 30);
+      expect(await pendingCount(world)).toBe(520 - orders);
       expect(queries).toBe(0);
       expect(refused - firstBurst.refused).toBeLessThan(orders / 4);
     },
