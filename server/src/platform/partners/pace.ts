@@ -68,7 +68,7 @@ export function createPace(): Pace {
     refusedAtMs = undefined;
     const perSecond = rateAt(climb, nowMs);
     const seconds = Math.max(0, nowMs - filledAtMs) / SECOND_MS;
-    if (perSecond === Infinity) tokens = Infinity;
+    if (perSecond === Infinity) [climb, tokens] = [undefined, Infinity];
     else if (climb?.manner !== 'batched') {
       tokens = Math.min(tokens + perSecond * seconds, 1.5 + perSecond * BURST_SECONDS);
       filledAtMs = Math.max(filledAtMs, nowMs);
