@@ -49,6 +49,8 @@ async function addStandby(primary, standby) {
 
 async function failOver(primary, standby) {
   primary.relay.play('silent');
+  // Asked to stop, it would wait a minute for any silent connection that had just come in.
+  await primary.postgres.kill();
   await primary.postgres.stop();
   await standby.postgres.restart();
   await ask(standby.postgres, ...waitFor(''), 'SELECT pg_promote()');
