@@ -75,6 +75,7 @@ test('controls set in the app decide purchases', async ({ page, createUser, sand
   ]);
   await expect(shown(page, 'Locked to Jumia.')).toBeVisible();
   await toggle(page, 'Single use').click();
+  await enterPin(page, user.transactionPin);
   await expect(toggle(page, 'Single use')).not.toBeChecked();
 
   await button(page, 'Name and colour').click();

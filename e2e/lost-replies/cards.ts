@@ -1,5 +1,6 @@
-import type { VirtualCard } from '@money-transfer/core/cards/api';
+import type { CardSecrets, VirtualCard } from '@money-transfer/core/cards/api';
 import { naira } from '@money-transfer/core/money/naira';
+import type { CardOutcome } from '@money-transfer/sandbox/cards/control';
 import { expect } from '@playwright/test';
 import { openCard, pressWithPin } from '../support/cards';
 import { button, enterPin, field, press, row } from '../support/screens';
@@ -30,6 +31,20 @@ export const CARD_CASES: Cases = {
     await expect(page.getByRole('dialog')).toBeHidden();
     await expect(shown(page, 'Open for one payment')).toBeVisible();
     expect((await cardOf(scene)).openUntil).not.toBeNull();
+  },
+
+  async 'POST /card-approvals/:id'({ page, user, sandbox, cardId }) {
+    const pin = user.transactionPin;
+    const { number } = await user.api.post<CardSecrets>(`/cards/${cardId}/reveal`, { pin });
+    const challenge = { action: 'challenge', number, amountKobo: naira(500) };
+    const { challengeId } = await sandbox.post<CardOutcome>('/control/card', challenge);
+    await press(page, 'Review it');
+    await pressWithPin(page, 'Approve', pin);
+    await expect(shown(page, 'Go back to the checkout to finish.')).toBeVisible();
+    expect(await sandbox.get(`/control/card/challenges/${challengeId}`)).toEqual({
+      status: 'approved',
+    });
+    await press(page, 'Done');
   },
 
   async 'PATCH /cards/:id'(scene) {

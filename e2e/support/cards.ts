@@ -42,6 +42,29 @@ export async function openCard(page: Page, last4 = '\\d{4}'): Promise<void> {
   await page.getByRole('button', { name: new RegExp(`ending ${last4},`) }).click();
 }
 
+/** The test shop in a second tab, with a card's details typed in. */
+export async function openShop(
+  page: Page,
+  sandbox: SandboxControls,
+  { number, expiry, securityCode }: Pick<CardSecrets, 'number' | 'expiry' | 'securityCode'>,
+) {
+  const sandboxPage = await page.context().newPage();
+  // The page frames the app, and a second copy would share this one's sign-in.
+  await sandboxPage.route('**/app/', (route) => route.fulfill({ body: '' }));
+  await sandboxPage.goto(sandbox.url);
+  const shop = sandboxPage.getByRole('region', { name: 'Test shop' });
+  await shop.getByLabel('Card number').fill(number);
+  await shop.getByLabel('Expiry').fill(expiry);
+  await shop.getByLabel('Security code').fill(securityCode);
+  const shopSays = (answer: string) =>
+    expect(shop.getByText(answer, { exact: true })).toBeVisible();
+  async function shopDoes(name: string, answer: string) {
+    await shop.getByRole('button', { name, exact: true }).click();
+    await shopSays(answer);
+  }
+  return { shop, shopSays, shopDoes };
+}
+
 export async function pressWithPin(page: Page, name: string, pin: string): Promise<void> {
   await button(page, name).first().click();
   await enterPin(page, pin);

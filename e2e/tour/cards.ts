@@ -40,7 +40,13 @@ export const cards: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('card-subscriptions', /^The price rose/);
   await tab(page, 'Spending').click();
   await stop('card-spending', /^Spent in/);
-  await press(page, 'Reveal');
+  await card.run('challenge', naira(800_000), { merchant: SHOP, withCode: true });
+  await press(page, 'Review it');
+  await stop('card-approval', 'Not me');
+  await press(page, 'Approve');
+  await enterPin(page, user.transactionPin);
+  await stop('card-approval-code', 'Approved');
+  await press(page, 'Done', 'Reveal');
   await stop('card-reveal', 'Reveal card details');
   await enterPin(page, user.transactionPin);
   await stop('card-details', 'Security code');
@@ -53,7 +59,10 @@ export const cards: Chapter = async ({ page, sandbox, createUser, stop }) => {
 
   await press(page, 'Back', 'Manage');
   await stop('card-manage', 'Single use');
-  await press(page, /Spending limits/);
+  await page.getByRole('switch', { name: 'Block betting' }).click();
+  await page.getByRole('switch', { name: 'Block betting', checked: true, disabled: false }).click();
+  await stop('card-loosen', 'Loosen this control');
+  await press(page, 'Close', /Spending limits/);
   await stop('card-limits', 'For one purchase');
   await press(page, 'Back', /Blocked merchants/);
   await stop('card-merchants', 'Merchant to block');

@@ -32,7 +32,7 @@ export async function createCard(world, user, amountKobo, fields = {}) {
     read: () => ok(user.api.get(`/cards/${id}`)),
     money: () => card.read().then(({ balance, held }) => [balance, held]),
     list: async (name) => (await ok(user.api.get(`/cards/${id}/${name}`))).items,
-    change: (change) => user.api.patch(`/cards/${id}`, change),
+    change: (change) => user.api.patch(`/cards/${id}`, { pin: TRANSACTION_PIN, ...change }),
     withdraw: (amountKobo, reference = randomUUID()) => act('withdraw', { amountKobo, reference }),
     async fund(amountKobo) {
       const reply = await user.pay(user.payment({ type: 'card_fund', amountKobo, cardId: id }));
@@ -40,6 +40,7 @@ export async function createCard(world, user, amountKobo, fields = {}) {
       return reply;
     },
     authorise: merchantDoes('authorise'),
+    challenge: merchantDoes('challenge'),
     raise: merchantDoes('raise'),
     capture: merchantDoes('capture'),
     void: merchantDoes('void'),

@@ -45,6 +45,16 @@ export const CardControls = z.object({
 });
 export type CardControls = z.infer<typeof CardControls>;
 
+export const CardDebt = z.object({
+  cardId: Id,
+  owedKobo: Kobo,
+  dueKobo: Kobo.describe('What is owed, less funding that is on its way.'),
+});
+export type CardDebt = z.infer<typeof CardDebt>;
+
+export const PendingFunding = z.object({ transactionId: Id, amountKobo: Kobo, createdAt: Moment });
+export type PendingFunding = z.infer<typeof PendingFunding>;
+
 export const VirtualCard = z.object({
   id: Id,
   userId: Id,
@@ -56,6 +66,8 @@ export const VirtualCard = z.object({
   currency: z.literal('NGN'),
   balance: Kobo.describe('What can be spent. Below zero, the card owes.'),
   held: Kobo.describe('On hold for purchases that merchants have not yet taken.'),
+  pendingFunding: z.array(PendingFunding).optional().describe('On its way, and not in `balance`.'),
+  debt: CardDebt.optional().describe("While any of the user's cards owes, none can spend."),
   status: z.enum(['active', 'frozen', 'terminated']),
   closing: z.boolean().describe('Frozen until the issuer confirms its termination.'),
   openUntil: Moment.nullable().describe('Open for one payment: it freezes again by then.'),
@@ -97,6 +109,10 @@ export type CardSecrets = z.infer<typeof CardSecrets>;
 
 export const PinRequest = z.object({ pin: Pin });
 
+export const RevealRequest = z.object({
+  pin: Pin.optional().describe('Not needed on the same device for three minutes after a reveal.'),
+});
+
 export const WithdrawalRequest = z.object({
   reference: Reference,
   pin: Pin,
@@ -115,6 +131,7 @@ export const CardChange = z
     singleUse: z.boolean().describe('Setting it allows one more purchase.'),
     block: typed(readMerchant),
     unblock: typed(readMerchant),
+    pin: Pin.describe('Needed to loosen a control: without it, that is 422 `pin_required`.'),
   })
   .partial();
 export type CardChange = z.infer<typeof CardChange>;

@@ -9,10 +9,12 @@ import {
   CardSecrets,
   MonthOfSpending,
   PinRequest,
+  RevealRequest,
   Subscription,
   VirtualCard,
   WithdrawalRequest,
 } from './api';
+import { ApprovalAnswer, CardApproval } from './approvals';
 
 export const CARD_ROUTES = {
   'GET /cards': {
@@ -50,6 +52,24 @@ export const CARD_ROUTES = {
     summary: "A card's spending by month and merchant",
     params: IdParams,
     reply: pageOf(MonthOfSpending),
+  },
+  'GET /card-approvals': {
+    access: 'unlocked',
+    summary: 'The 3-D Secure approvals that are waiting, newest first',
+    reply: pageOf(CardApproval),
+  },
+  'GET /card-approvals/:id': {
+    access: 'unlocked',
+    summary: 'One 3-D Secure approval, waiting or not',
+    params: IdParams,
+    reply: CardApproval,
+  },
+  'POST /card-approvals/:id': {
+    access: 'unlocked',
+    summary: 'Approve or deny a payment. The first answer stands',
+    params: IdParams,
+    body: ApprovalAnswer,
+    reply: CardApproval,
   },
   'PATCH /cards/:id': {
     access: 'unlocked',
@@ -89,7 +109,7 @@ export const CARD_ROUTES = {
     access: 'unlocked',
     summary: "Fetch a card's number, expiry and security code from its issuer",
     params: IdParams,
-    body: PinRequest,
+    body: RevealRequest,
     reply: CardSecrets,
     keyless: true,
   },

@@ -58,6 +58,28 @@ export type AuthorisationRequest = z.infer<typeof AuthorisationRequest>;
 export const AuthorisationAnswer = z.object({ approved: z.boolean(), reason: Code.nullable() });
 export type AuthorisationAnswer = z.infer<typeof AuthorisationAnswer>;
 
+/** 3-D Secure: the issuer asks for the holder's approval, or sends a code for us to show them. */
+export const ChallengeNotice = z.object({
+  type: z.literal('card_challenge'),
+  challengeId: Code.describe('The same on every repeat.'),
+  cardId: Id,
+  amountKobo: AskedKobo,
+  merchant: Merchant,
+  ...ChargeDetails.shape,
+  expiresAt: Moment.describe('We wait 15 minutes at most.'),
+  code: Code.max(16).nullish().describe('For the holder to type at the checkout.'),
+});
+export type ChallengeNotice = z.infer<typeof ChallengeNotice>;
+
+/** `POST /challenge-answers`, safe to repeat. For a challenge with a code, only a denial is sent. */
+export const ChallengeAnswer = z.object({ challengeId: Code, cardId: Id, approved: z.boolean() });
+export type ChallengeAnswer = z.infer<typeof ChallengeAnswer>;
+
+export const ChallengeReply = z.object({
+  status: z.enum(['approved', 'denied', 'expired']).describe('How the challenge ended.'),
+});
+export type ChallengeReply = z.infer<typeof ChallengeReply>;
+
 /** What became of a purchase. None of these can be refused. */
 export const ClearingNotice = z
   .object({

@@ -6,6 +6,7 @@ import { AskedKobo, ChargeDetails } from '@money-transfer/core/partners/issuer';
 import { z } from 'zod';
 import { Refusal } from '../http';
 import type { Notices } from '../notices/notices';
+import type { Challenges } from './challenges';
 import type { IssuedCard, Issuer } from './issuer';
 import type { Ask, Network, Purchase } from './network';
 import { secretsOf } from './secrets';
@@ -16,7 +17,16 @@ const MOVES_MONEY = ['raise', 'capture', 'refund'];
 export const CardNumber = typed(digitsReader('card number', 13, 19));
 
 export const CardCommand = z.object({
-  action: z.enum(['authorise', 'raise', 'capture', 'void', 'expire', 'refund', 'close']),
+  action: z.enum([
+    'challenge',
+    'authorise',
+    'raise',
+    'capture',
+    'void',
+    'expire',
+    'refund',
+    'close',
+  ]),
   number: CardNumber.optional().describe('Not needed with a known authorisation.'),
   amountKobo: AskedKobo.nullish().describe('By default, all that the authorisation has left.'),
   merchant: z.string().max(1000).nullish(),
@@ -28,6 +38,8 @@ export const CardCommand = z.object({
   raiseId: Code.optional().describe('The same id again repeats a raise.'),
   securityCode: z.string().max(8).optional(),
   expiry: z.string().max(8).optional().describe('MM/YY. Checked if given.'),
+  withCode: z.boolean().optional().describe('On a challenge: send a code for the app to show.'),
+  challengeId: Code.optional().describe('An authorisation is declined unless this was approved.'),
   final: z.boolean().optional(),
   recurring: z.boolean().optional(),
   occurredAt: Moment.optional(),
@@ -40,6 +52,7 @@ export interface CardOutcome {
   approved: boolean;
   reason: string | null;
   authorisationId: string | null;
+  challengeId?: string;
 }
 
 function amountOf({ action, amountKobo }: CardCommand, purchase: Purchase | undefined): number {
@@ -77,9 +90,20 @@ function checkCode(card: IssuedCard, securityCode: string | undefined): Ask['cod
   return securityCode === secretsOf(card).securityCode ? 'right' : 'wrong';
 }
 
+function issuersObjection(
+  card: IssuedCard,
+  { expiry, challengeId }: CardCommand,
+  challenges: Challenges,
+): Ask['declinedFor'] {
+  if (expiry && expiry !== secretsOf(card).expiry) return 'wrong_expiry';
+  return challengeId && challenges.statusOf(challengeId) !== 'approved'
+    ? 'not_approved'
+    : undefined;
+}
+
 /** Acts as a merchant or the issuer, and answers once the server has heard of it. */
 export const cardControl =
-  (issuer: Issuer, network: Network, notices: Notices) =>
+  (issuer: Issuer, network: Network, challenges: Challenges, notices: Notices) =>
   async (command: CardCommand): Promise<CardOutcome> => {
     const { action, number, final, recurring, occurredAt, notify = true } = command;
     const authorisationId = command.authorisationId ?? undefined;
@@ -105,13 +129,17 @@ export const cardControl =
       amountKobo,
       ...detailsOf(command, amountKobo, purchase),
     };
+    if (action === 'challenge') {
+      const question = { ...sale, cardId: card.cardId };
+      const challengeId = await challenges.start(question, command.withCode ?? false);
+      return { ...done, approved: false, challengeId };
+    }
     if (action === 'authorise' || action === 'raise') {
-      const { securityCode, expiry = secretsOf(card).expiry } = command;
       return network.authorise(card, {
         ...sale,
-        codeCheck: checkCode(card, securityCode),
+        codeCheck: checkCode(card, command.securityCode),
         raiseId: action === 'raise' ? (command.raiseId ?? `RAISE-${randomUUID()}`) : undefined,
-        declinedFor: expiry === secretsOf(card).expiry ? undefined : 'wrong_expiry',
+        declinedFor: issuersObjection(card, command, challenges),
       });
     }
     const notice = network.clear({

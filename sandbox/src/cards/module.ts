@@ -1,4 +1,5 @@
 import type { SandboxModule } from '../module';
+import { serveChallenges } from './challenges';
 import { CardCommand, cardControl } from './control';
 import { serveIssuer } from './issuer';
 import { openNetwork } from './network';
@@ -7,7 +8,8 @@ import { serveShop } from './shop';
 export const cards: SandboxModule = (context) => {
   const issuer = serveIssuer(context);
   const network = openNetwork(context);
-  const run = cardControl(issuer, network, context.notices);
+  const challenges = serveChallenges(context);
+  const run = cardControl(issuer, network, challenges, context.notices);
   context.app.post('/control/card', { schema: { body: CardCommand } }, ({ body }) => run(body));
-  serveShop(context, { issuer, network, run });
+  serveShop(context, { issuer, network, challenges, run });
 };

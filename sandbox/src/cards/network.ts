@@ -59,7 +59,10 @@ function raised(purchase: Purchase, totalKobo: number): Purchase {
 export function openNetwork({ clock, notices, statements, store }: SandboxContext): Network {
   const purchases = store.map<Purchase>('card-purchases');
   const clearedIds = store.map<true>('card-clearings');
-  const purchaseIds = [...purchases.keys()];
+  // Card checks are not listed.
+  const purchaseIds = [...purchases.values()].flatMap((p) =>
+    p.amountKobo ? p.authorisationId : [],
+  );
 
   function clear(clearing: Clearing): ClearingNotice {
     const { id = `CLR-${randomUUID()}`, occurredAt = clock.now().toISOString() } = clearing;
@@ -114,7 +117,7 @@ export function openNetwork({ clock, notices, statements, store }: SandboxContex
       if (!known && !raiseId) {
         const money = { heldKobo: approved ? amountKobo : 0, capturedKobo: 0, refundedKobo: 0 };
         purchases.set(authorisationId, { ...sale, ...money, reason });
-        purchaseIds.push(authorisationId);
+        if (amountKobo > 0) purchaseIds.push(authorisationId);
       }
       return { approved, reason, authorisationId };
     },

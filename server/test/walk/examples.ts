@@ -42,6 +42,7 @@ const BY_NAME = {
   sessionId: () => randomUUID(),
   partnerRef: () => randomUUID(),
   authorisationId: () => randomUUID(),
+  challengeId: () => randomUUID(),
   receiptId: () => randomUUID(),
 };
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
 import { naira } from '@money-transfer/core/money/naira';
 import { ok } from '../client';
+import { postNotice } from '../notices';
 
 const LOOKUPS = {
   transfer: 'bank?bankCode=000013&accountNumber=0123456789',
@@ -54,6 +55,14 @@ export async function newOwner(world) {
   const makers = {
     transactions: payment,
     cards: card,
+    'card-approvals': async () => {
+      const { id: cardId } = await card();
+      const challenge = { type: 'card_challenge', challengeId: randomUUID(), cardId };
+      const sale = { merchant: 'Shop', amountKobo: AMOUNT_KOBO, code: '123456' };
+      const expiresAt = '2100-01-01T00:00:00Z';
+      await ok(postNotice(world, 'issuer', { ...challenge, ...sale, expiresAt }));
+      return (await get('/card-approvals')).items[0];
+    },
     alerts: async () => (await get('/alerts')).items[0],
     beneficiaries: async () => post('/beneficiaries', { lookupId: await lookupId('transfer') }),
     tickets: () => post('/tickets', { subject: 'Help', message: 'Please.' }),

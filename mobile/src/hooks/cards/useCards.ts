@@ -12,7 +12,7 @@ import type { CardParts } from '../../services/cards/cards';
 import { refreshMoney, TRANSACTIONS_KEY } from '../../services/home/wallet';
 import { useTabQuery } from '../common/useTabQuery';
 
-const CARDS_KEY = [TRANSACTIONS_KEY, 'cards'];
+export const CARDS_KEY = [TRANSACTIONS_KEY, 'cards'];
 const LIST_KEY = [...CARDS_KEY, 'list'];
 const cardKey = (id: string, part = 'card'): string[] => [...CARDS_KEY, id, part];
 
@@ -23,6 +23,11 @@ const isChanging = ({ closing, openUntil }: VirtualCard): boolean => closing || 
 
 export const refreshCards = (): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: CARDS_KEY });
+
+/** From what is cached, and at no cost in data. */
+export const useHasCards = (): boolean =>
+  !!useQuery({ queryKey: LIST_KEY, queryFn: fetchCards, meta: { persist: true }, enabled: false })
+    .data?.items.length;
 
 /** Names, balances and last four digits, kept for offline use. */
 export const useCards = (): UseQueryResult<CardList> =>

@@ -8,7 +8,9 @@ function follow(link: AlertLink): void {
     case 'card':
       return goTo('Card', { cardId: link.cardId });
     case 'fund_card':
-      return goTo('FundCard', { cardId: link.cardId, amountKobo: link.amountKobo });
+      return goTo('FundCard', { cardId: link.cardId, targetKobo: link.targetKobo });
+    case 'card_approval':
+      return goTo('CardApproval', { approvalId: link.approvalId });
     case 'buy_again':
       return goTo('BuyAgain', { transactionId: link.transactionId });
     case 'swap':

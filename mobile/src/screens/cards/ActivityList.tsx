@@ -1,3 +1,5 @@
+import type { Decline } from '@money-transfer/core/cards/api';
+import { isSameMerchant } from '@money-transfer/core/cards/merchants/merchant';
 import { cardTitle } from '@money-transfer/core/cards/rules';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
@@ -10,7 +12,7 @@ import { useCardActivity, useCardPart } from '../../hooks/cards/useCards';
 import { useToday } from '../../hooks/common/useToday';
 import { goTo } from '../../navigation/routes';
 import { EventRow, type CardEvent } from './EventRow';
-import { activityEvent, holdEvent } from './events';
+import { activityEvent, holdEvent, pendingEvent } from './events';
 import { remedyFor, type CardActions } from './remedies';
 import type { CardProps } from './WithCard';
 
@@ -19,7 +21,15 @@ export function ActivityList({ card, moves }: CardProps & { moves: CardActions }
   const activity = useCardActivity(card.id);
   const today = useToday();
   const [shown, setShown] = useState<CardEvent>();
-  const remedy = shown?.decline && remedyFor(card, shown.decline, moves);
+  const purchases = activity.data?.filter(({ kind }) => kind === 'purchase') ?? [];
+  const wasPaidSince = ({ merchant }: Decline, declinedAt: string): boolean =>
+    [...(holds.data ?? []), ...purchases].some(
+      (paid) => paid.createdAt > declinedAt && isSameMerchant(paid.merchant ?? '', merchant),
+    );
+  const remedy =
+    shown?.decline && !wasPaidSince(shown.decline, shown.createdAt)
+      ? remedyFor(card, shown.decline, moves)
+      : undefined;
 
   const open = (event: CardEvent): void =>
     event.transactionId ? goTo('Receipt', { id: event.transactionId }) : setShown(event);
@@ -29,7 +39,11 @@ export function ActivityList({ card, moves }: CardProps & { moves: CardActions }
       {(items) => (
         <>
           <Panel ruled>
-            {[...(holds.data ?? []).map(holdEvent), ...items.map(activityEvent)].map((event) => (
+            {[
+              ...(card.pendingFunding ?? []).map(pendingEvent),
+              ...(holds.data ?? []).map(holdEvent),
+              ...items.map(activityEvent),
+            ].map((event) => (
               <EventRow key={event.key} event={event} today={today} onPress={() => open(event)} />
             ))}
           </Panel>

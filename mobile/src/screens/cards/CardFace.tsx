@@ -1,5 +1,6 @@
 import type { VirtualCard } from '@money-transfer/core/cards/api';
 import type { CardColour } from '@money-transfer/core/cards/design';
+import { pendingKoboOf } from '@money-transfer/core/cards/rules';
 import { HIDDEN_BALANCE } from '@money-transfer/core/money/hidden-balance';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
@@ -81,22 +82,36 @@ export function CardFace(props: CardFaceProps): ReactElement {
   );
 }
 
-export function statusOf({ status, closing, openUntil }: VirtualCard): CardFaceProps['status'] {
+export function statusOf({
+  status,
+  closing,
+  openUntil,
+  debt,
+}: VirtualCard): CardFaceProps['status'] {
   if (status === 'terminated') return { label: 'Terminated', icon: 'x-circle' };
   if (closing) return { label: 'Being terminated', icon: 'clock' };
+  if (debt) return { label: 'Cannot spend', icon: 'alert-circle' };
   if (openUntil) return { label: 'Open for one payment', icon: 'unlock' };
   return status === 'frozen' ? { label: 'Frozen', icon: 'lock' } : { label: 'Active' };
 }
 
+export const balanceWords = ({ balance }: VirtualCard): string =>
+  balance < 0 ? `Owes ${formatNaira(-balance)}` : formatNaira(balance);
+
 export function IssuedFace({ card }: { card: VirtualCard }): ReactElement {
   const hidden = useIsBalanceHidden();
   const { balance, held } = card;
-  const standing = balance < 0 ? 'Owed' : 'Available';
+  const pendingKobo = pendingKoboOf(card);
+  const facts = [
+    balance >= 0 ? 'Available' : hidden ? 'Owed' : 'To pay off',
+    held > 0 && !hidden && `${formatNaira(held)} on hold`,
+    pendingKobo > 0 && `${formatNaira(pendingKobo)} on its way`,
+  ];
   return (
     <CardFace
       {...card}
-      amount={hidden ? HIDDEN_BALANCE : formatNaira(balance)}
-      caption={held > 0 && !hidden ? `${standing} · ${formatNaira(held)} on hold` : standing}
+      amount={hidden ? HIDDEN_BALANCE : balanceWords(card)}
+      caption={facts.filter(Boolean).join(' · ')}
       status={statusOf(card)}
       frozen={card.status !== 'active'}
     />

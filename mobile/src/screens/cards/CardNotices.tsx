@@ -1,11 +1,10 @@
 import { adviseOn } from '@money-transfer/core/cards/declines';
-import { isInUse } from '@money-transfer/core/cards/rules';
+import { isInUse, missingFor } from '@money-transfer/core/cards/rules';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import { formatClock, formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
-import { goTo } from '../../navigation/routes';
-import { remedyFor, type CardActions } from './remedies';
+import { payOff, remedyFor, type CardActions } from './remedies';
 import type { CardProps } from './WithCard';
 
 /** Some issuers close a card after this many declines. */
@@ -13,18 +12,28 @@ const RISKY_DECLINES = 3;
 
 /** Whatever about the card needs its holder's eye, with its remedy. */
 export function CardNotices({ card, moves }: CardProps & { moves: CardActions }): ReactElement {
-  const { id: cardId, balance, closing, openUntil, lastDecline, terminatedAt } = card;
+  const { id: cardId, balance, debt, closing, openUntil, lastDecline, terminatedAt } = card;
+  const isDue = missingFor(card, 0) > 0;
   return (
     <>
       {balance < 0 && (
         <Callout
           tone="negative"
           title={`This card owes ${formatNairaShort(-balance)}`}
-          message="It was charged more than it had. Your cards cannot spend until it is paid off."
-          action={{
-            label: 'Pay it off',
-            onPress: () => goTo('FundCard', { cardId, amountKobo: -balance }),
-          }}
+          message={
+            isDue
+              ? 'It was charged more than it had. Your cards cannot spend until it is paid off.'
+              : 'Your payment is on its way. Your cards can spend again when it arrives.'
+          }
+          action={isDue ? payOff(cardId) : undefined}
+        />
+      )}
+      {debt && balance >= 0 && isInUse(card) && (
+        <Callout
+          tone="negative"
+          title={`Another card owes ${formatNairaShort(debt.owedKobo)}`}
+          message={`Your cards cannot spend until ${debt.dueKobo > 0 ? 'it is paid off' : 'your payment arrives'}.`}
+          action={debt.dueKobo > 0 ? payOff(debt.cardId) : undefined}
         />
       )}
       {closing && (
@@ -47,7 +56,7 @@ export function CardNotices({ card, moves }: CardProps & { moves: CardActions })
           message={`It freezes again after one purchase, or at ${formatClock(openUntil)}.`}
         />
       )}
-      {lastDecline && isInUse(card) && balance >= 0 && (
+      {lastDecline && isInUse(card) && !debt && (
         <Callout
           tone="waiting"
           title={`Declined: ${adviseOn(lastDecline).cause}`}

@@ -1,4 +1,4 @@
-import { isInUse, REVEAL_SECONDS } from '@money-transfer/core/cards/rules';
+import { isInUse, REVEAL_AGAIN_MINUTES, REVEAL_SECONDS } from '@money-transfer/core/cards/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ActionTile } from '../../components/basics/ActionTile';
@@ -22,6 +22,7 @@ import { Spending } from './Spending';
 import { Subscriptions } from './Subscriptions';
 import { UnfreezeSheet } from './UnfreezeSheet';
 import { useCardTap } from './useCardTap';
+import { WaitingApprovals } from './WaitingApprovals';
 import type { CardProps } from './WithCard';
 
 const PARTS = [
@@ -47,6 +48,7 @@ export function CardPage({ card }: CardProps): ReactElement {
 
   return (
     <Page title="Card" onRefresh={refreshCards}>
+      <WaitingApprovals cardId={cardId} />
       <Stack gap="sm">
         {/* The details take the face's place, so that even a small phone shows them at once. */}
         {reveal.secrets ? (
@@ -96,7 +98,7 @@ export function CardPage({ card }: CardProps): ReactElement {
       <TransactionPinSheet
         visible={reveal.asking}
         title="Reveal card details"
-        message={`They show for ${REVEAL_SECONDS} seconds, and are never saved on this phone.`}
+        message={`They show for ${REVEAL_SECONDS} seconds, and are never saved on this phone. If you leave to pay, unlocking within ${REVEAL_AGAIN_MINUTES} minutes shows them again.`}
         onSubmit={reveal.submit}
         onClose={reveal.stopAsking}
       />

@@ -17,8 +17,9 @@ import { Text } from '../../components/basics/Text';
 import { useBalanceFigure, useIsBalanceHidden } from '../../hooks/home/useHiddenBalance';
 import { refreshCards, useCards } from '../../hooks/cards/useCards';
 import { goTo } from '../../navigation/routes';
-import { CardFace, IssuedFace, statusOf } from './CardFace';
+import { balanceWords, CardFace, IssuedFace, statusOf } from './CardFace';
 import { NoCards } from './NoCards';
+import { WaitingApprovals } from './WaitingApprovals';
 
 const isOpen = ({ status }: VirtualCard): boolean => status !== 'terminated';
 
@@ -52,6 +53,7 @@ export function CardsTab(): ReactElement {
   return (
     <Page title="Cards" footer={footer} onRefresh={cards.refetch}>
       <CachedNote query={cards} align="center" />
+      <WaitingApprovals />
       <QueryState query={cards}>
         {() => (
           <>
@@ -90,7 +92,7 @@ function Faces({ cards, pending }: { cards: VirtualCard[]; pending: PendingCard[
       {cards.map((card) => (
         <Tap
           key={card.id}
-          aria-label={`${card.name} ending ${card.last4}, ${statusOf(card).label}, ${hidden ? 'balance hidden' : money(card.balance)}`}
+          aria-label={`${card.name} ending ${card.last4}, ${statusOf(card).label}, ${hidden ? 'balance hidden' : balanceWords(card)}`}
           onPress={() => goTo('Card', { cardId: card.id })}
         >
           <IssuedFace card={card} />

@@ -1,5 +1,6 @@
-import { cardTitle, isInUse } from '@money-transfer/core/cards/rules';
-import type { ReactElement } from 'react';
+import { cardTitle, isInUse, missingFor, pendingKoboOf } from '@money-transfer/core/cards/rules';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { amountText } from '../../components/money/amount-text';
 import { AmountChips } from '../../components/money/AmountChips';
@@ -19,14 +20,14 @@ import { CardLine, WithCard, type CardProps } from './WithCard';
 const READERS = { amountKobo: readFunding };
 
 export function FundCard({ route, navigation }: ScreenProps<'FundCard'>): ReactElement {
-  const { cardId, amountKobo } = route.params;
+  const { cardId, targetKobo } = route.params;
   return (
     <WithCard cardId={cardId} title="Fund card">
       {(card) => (
         <FundingForm
-          key={`${cardId}/${amountKobo}`}
+          key={`${cardId}/${targetKobo}`}
           card={card}
-          suggestedKobo={amountKobo}
+          suggestedKobo={targetKobo === undefined ? undefined : missingFor(card, targetKobo)}
           onSent={navigation.goBack}
         />
       )}
@@ -41,9 +42,13 @@ interface FundingFormProps extends CardProps {
 
 function FundingForm({ card, suggestedKobo, onSent }: FundingFormProps): ReactElement {
   const online = useOnline();
+  const suggestion = suggestedKobo ? amountText(suggestedKobo) : '';
   const { control, handleSubmit, setError, setValue } = useReaderForm(READERS, {
-    amountKobo: suggestedKobo ? amountText(suggestedKobo) : '',
+    amountKobo: suggestion,
   });
+  // The card may have come from the cache, and what it lacks may change while this is open.
+  useEffect(() => setValue('amountKobo', suggestion), [setValue, suggestion]);
+  const pendingKobo = pendingKoboOf(card);
   const amount = readFunding(useWatch({ control, name: 'amountKobo' }));
   const isFundable = isInUse(card) || card.balance < 0;
 
@@ -70,6 +75,16 @@ function FundingForm({ card, suggestedKobo, onSent }: FundingFormProps): ReactEl
   return (
     <Page title="Fund card" footer={footer}>
       <CardLine card={card} />
+      {pendingKobo > 0 && (
+        <Callout
+          tone="waiting"
+          icon="clock"
+          message={`${formatNairaShort(pendingKobo)} is already on its way to this card.`}
+        />
+      )}
+      {suggestedKobo === 0 && (
+        <Callout tone="positive" message="There is nothing more to add for this." />
+      )}
       {!isFundable && (
         <Callout tone="waiting" message="This card is terminated, so it cannot be funded." />
       )}

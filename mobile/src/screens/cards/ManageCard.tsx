@@ -64,6 +64,22 @@ export function ManageCard({ card }: CardProps): ReactElement {
             disabled={disabled}
             onChange={(singleUse) => change({ singleUse })}
           />
+          <SwitchRow
+            icon="target"
+            title="Block betting"
+            subtitle="Bookmakers, casinos and lotteries."
+            value={controls.blockBetting}
+            disabled={disabled}
+            onChange={(blockBetting) => change({ blockBetting })}
+          />
+          <SwitchRow
+            icon="globe"
+            title="Block foreign merchants"
+            subtitle="Any outside Nigeria, subscriptions included."
+            value={controls.blockForeign}
+            disabled={disabled}
+            onChange={(blockForeign) => change({ blockForeign })}
+          />
           <ListRow
             icon="slash"
             title="Blocked merchants"

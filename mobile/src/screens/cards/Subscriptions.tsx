@@ -1,5 +1,10 @@
 import type { Subscription, VirtualCard } from '@money-transfer/core/cards/api';
-import { includesMerchant, isInUse, type Cadence } from '@money-transfer/core/cards/rules';
+import {
+  includesMerchant,
+  missingFor,
+  isInUse,
+  type Cadence,
+} from '@money-transfer/core/cards/rules';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
@@ -57,7 +62,9 @@ function SubscriptionRow({
   card,
   subscription,
 }: CardProps & { subscription: Subscription }): ReactElement {
-  const { merchant, nextDueAt, roseFromKobo, shortByKobo } = subscription;
+  const { merchant, nextDueAt, roseFromKobo } = subscription;
+  const targetKobo = card.balance + subscription.shortByKobo;
+  const shortByKobo = missingFor(card, targetKobo);
   const online = useOnline();
   const { send, busy } = useCardTap();
   const blocked = includesMerchant(card.controls.blockedMerchants, merchant);
@@ -109,7 +116,7 @@ function SubscriptionRow({
               message={`The card will be ${formatNairaShort(shortByKobo)} short.`}
               action={{
                 label: `Add ${formatNairaShort(shortByKobo)}`,
-                onPress: () => goTo('FundCard', { cardId: card.id, amountKobo: shortByKobo }),
+                onPress: () => goTo('FundCard', { cardId: card.id, targetKobo }),
               }}
             />
           )}

@@ -1,5 +1,5 @@
 // How holds and activity read, as rows and as receipts.
-import type { CardActivity, CardHold } from '@money-transfer/core/cards/api';
+import type { CardActivity, CardHold, PendingFunding } from '@money-transfer/core/cards/api';
 import { adviseOn } from '@money-transfer/core/cards/declines';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import type { ReceiptRow } from '@money-transfer/core/money/receipt';
@@ -74,6 +74,23 @@ export function activityEvent(activity: CardActivity): CardEvent {
     ]),
   };
 }
+
+export const pendingEvent = ({
+  transactionId,
+  amountKobo,
+  createdAt,
+}: PendingFunding): CardEvent => ({
+  key: transactionId,
+  icon: 'plus',
+  tone: 'waiting',
+  title: 'From your wallet',
+  note: 'Pending',
+  amount: formatNaira(amountKobo),
+  createdAt,
+  transactionId,
+  decline: null,
+  rows: [],
+});
 
 export const holdEvent = ({
   id,

@@ -1,5 +1,6 @@
 import type { Feature } from '../../navigation/feature';
 import { goToTab } from '../../navigation/routes';
+import { Approval } from './Approval';
 import { BlockedMerchants } from './BlockedMerchants';
 import { CardLimits } from './CardLimits';
 import { CardLook } from './CardLook';
@@ -9,14 +10,17 @@ import { CardTermination } from './CardTermination';
 import { CardWithdrawal } from './CardWithdrawal';
 import { NewCardRow, ViewCardRow } from './EntryPoints';
 import { FundCard } from './FundCard';
+import { LooseningSheet } from './LooseningSheet';
 import { ManageCard } from './ManageCard';
 import { NewCard } from './NewCard';
+import { WaitingApprovals } from './WaitingApprovals';
 import { screenOfCard } from './WithCard';
 
 export const cardsFeature: Feature = {
   screens: {
     NewCard,
     FundCard,
+    CardApproval: Approval,
     Card: screenOfCard('Card', CardPage),
     ManageCard: screenOfCard('Manage card', ManageCard),
     CardLimits: screenOfCard('Spending limits', CardLimits),
@@ -27,6 +31,8 @@ export const cardsFeature: Feature = {
   },
   tabs: { Cards: CardsTab },
   tiles: { Cards: () => goToTab('Cards') },
+  HomeSection: WaitingApprovals,
+  WhileSignedIn: LooseningSheet,
   ResultSection: NewCardRow,
   ReceiptSection: ViewCardRow,
 };

@@ -9,7 +9,9 @@ declare module '../../navigation/routes' {
   interface StackParams {
     NewCard: undefined;
     Card: OfCard;
-    FundCard: OfCard & { amountKobo?: number };
+    /** `targetKobo` is the balance that the card needs. The screen works out what it lacks now. */
+    FundCard: OfCard & { targetKobo?: number };
+    CardApproval: { approvalId: string };
     ManageCard: OfCard;
     CardLimits: OfCard;
     BlockedMerchants: OfCard;

@@ -12,6 +12,7 @@ import type {
 import type { Page } from '@money-transfer/core/common/api';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { api } from '../client/client';
+import { withPinIfLoosening } from './loosening';
 
 export interface CardParts {
   holds: CardHold;
@@ -42,7 +43,9 @@ export const fetchCardPart = async <Part extends keyof CardParts>(
 ): Promise<CardParts[Part][]> => (await CARD_PARTS[part](id)).items;
 
 export const changeCard = (id: string, change: CardChange): Promise<VirtualCard> =>
-  api('PATCH /cards/:id', { params: { id }, body: change });
+  withPinIfLoosening((pin) =>
+    api('PATCH /cards/:id', { params: { id }, body: { ...change, pin } }),
+  );
 
 export const freezeCard = (id: string): Promise<VirtualCard> =>
   api('POST /cards/:id/freeze', { params: { id } });
@@ -54,5 +57,5 @@ export const withdrawFromCard = (id: string, request: WithdrawalRequest): Promis
   api('POST /cards/:id/withdraw', { params: { id }, body: request });
 
 /** Never through a query or a mutation: both would keep the reply. */
-export const fetchCardSecrets = (id: string, pin: string): Promise<CardSecrets> =>
+export const fetchCardSecrets = (id: string, pin?: string): Promise<CardSecrets> =>
   api('POST /cards/:id/reveal', { params: { id }, body: { pin } });

@@ -1,4 +1,7 @@
-<p class="hint">Reveal a virtual card in the app, and pay with it here as you would online.</p>
+<p class="hint">
+  Reveal a virtual card in the app, and pay with it here as you would online. A price such as $9.99
+  makes the merchant a foreign one.
+</p>
 <form id="shop-checkout" autocomplete="off">
   <div>
     <label>Card number <input name="number" inputmode="numeric" maxlength="30" /></label>
@@ -14,19 +17,61 @@
       <label>Merchant <input name="merchant" value="Lagos Books" maxlength="200" /></label>
     </div>
     <div>
-      <label>Price <input name="amount" inputmode="decimal" value="₦1,500" maxlength="30" /></label>
+      <label>Price <input name="amount" value="₦1,500" maxlength="30" /></label>
     </div>
   </div>
   <label
     >The shop will
     <select name="plan">
       <option value="hold">Hold the money, to capture later</option>
+      <option value="ride">Hold the money and raise it, as a ride does</option>
       <option value="charge">Charge at once</option>
       <option value="subscribe">Start a monthly subscription</option>
       <option value="subscribed">Start one that renews in two days</option>
     </select></label
   >
+  <div class="fields">
+    <label
+      >It sells
+      <select name="category">
+        <option value="5942">Books</option>
+        <option value="4899">Films</option>
+        <option value="4121">Rides</option>
+        <option value="7995">Betting</option>
+      </select></label
+    >
+    <label
+      >Descriptor
+      <select name="descriptor">
+        <option value="noisy">New on each charge</option>
+        <option value="tidy">Just its name</option>
+      </select></label
+    >
+    <label
+      >Card check
+      <select name="check">
+        <option value="zero">₦0</option>
+        <option value="small">₦50, then voided</option>
+        <option value="none">None</option>
+      </select></label
+    >
+    <label
+      >3-D Secure
+      <select name="secure">
+        <option value="approval">Approval in the app</option>
+        <option value="code">A code from the app</option>
+        <option value="none">None</option>
+      </select></label
+    >
+  </div>
   <button>Pay</button>
+  <output></output>
+</form>
+<form id="shop-code" autocomplete="off" hidden>
+  <div>
+    <label>Code from the app <input name="code" inputmode="numeric" maxlength="30" /></label>
+  </div>
+  <button>Confirm</button>
   <output></output>
 </form>
 <form id="shop-follow-up" autocomplete="off" hidden>
@@ -36,12 +81,18 @@
   ></label>
   <p id="shop-standing" class="hint"></p>
   <div>
-    <label
-      >Part or new price (optional) <input name="amount" inputmode="decimal" maxlength="30"
-    /></label>
+    <label>Part or new price (optional) <input name="amount" maxlength="30" /></label>
   </div>
+  <label
+    >Beyond what is held or paid
+    <select name="force">
+      <option value="">Refuse, as a merchant would</option>
+      <option value="yes">Force it</option>
+    </select></label
+  >
   <div class="choices" role="group" aria-label="What happens next">
     <button class="quiet" name="action" value="capture">Capture</button>
+    <button class="quiet" name="action" value="raise">Raise the hold</button>
     <button class="quiet" name="action" value="void">Void</button>
     <button class="quiet" name="action" value="refund">Refund</button>
     <button class="quiet" name="action" value="renew">Renew</button>

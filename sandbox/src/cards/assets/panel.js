@@ -1,8 +1,10 @@
-import { control, naira, onSubmit, watch } from '/assets/tools.js';
+import { control, naira, onSubmit, tell, watch } from '/assets/tools.js';
 
 const PURCHASES = '/control/shop/purchases';
+const ASK_AGAIN_MS = 500;
 const DONE = {
   capture: 'Captured.',
+  raise: 'The hold is raised.',
   void: 'Voided.',
   refund: 'Refunded.',
   renew: 'Renewed.',
@@ -10,10 +12,14 @@ const DONE = {
   close: 'The card is closed.',
 };
 
+const checkout = document.querySelector('#shop-checkout');
+const codeForm = document.querySelector('#shop-code');
 const followUp = document.querySelector('#shop-follow-up');
 const chosen = followUp.elements.authorisationId;
 const inWords = (reason) => reason.replaceAll('_', ' ');
 let purchases = [];
+/** The 3-D Secure challenge that the checkout is waiting on. */
+let awaitedId;
 
 function showStanding() {
   const purchase = purchases.find(({ authorisationId }) => authorisationId === chosen.value);
@@ -37,16 +43,40 @@ function showPurchases({ items }) {
   showStanding();
 }
 
-async function send(path, fields, success) {
-  const { approved, reason } = await control(path, fields);
+async function report({ approved, reason }, success) {
   showPurchases(await control(PURCHASES));
   if (!approved) throw new Error(`Declined: ${inWords(reason)}.`);
   return success;
 }
 
+/** Goes on with the payment once the holder has answered, unless another has been started. */
+async function resume(challengeId) {
+  if (challengeId !== awaitedId) return;
+  try {
+    const outcome = await control('/control/shop/resume', { challengeId });
+    if (outcome.challengeId) return void setTimeout(resume, ASK_AGAIN_MS, challengeId);
+    tell(checkout, await report(outcome, 'Approved.'));
+  } catch (error) {
+    tell(checkout, error.message, 'negative');
+  }
+  codeForm.hidden = true;
+}
+
 watch(PURCHASES, showPurchases);
 chosen.addEventListener('change', showStanding);
-onSubmit(document.querySelector('#shop-checkout'), (fields) =>
-  send('/control/shop/pay', fields, 'Approved.'),
+
+onSubmit(checkout, async (fields) => {
+  const outcome = await control('/control/shop/pay', fields);
+  awaitedId = outcome.challengeId;
+  codeForm.reset();
+  codeForm.hidden = !awaitedId || fields.secure !== 'code';
+  if (!awaitedId) return report(outcome, 'Approved.');
+  setTimeout(resume, ASK_AGAIN_MS, awaitedId);
+  return 'Waiting for you in the app.';
+});
+onSubmit(codeForm, async (fields) => {
+  await control(`/control/card/challenges/${awaitedId}`, fields);
+});
+onSubmit(followUp, async (fields) =>
+  report(await control('/control/shop/follow-up', fields), DONE[fields.action]),
 );
-onSubmit(followUp, (fields) => send('/control/shop/follow-up', fields, DONE[fields.action]));

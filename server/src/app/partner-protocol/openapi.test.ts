@@ -37,6 +37,7 @@ const BODIES = {
     expiresAt: QUERY.to,
   },
   '/issuer/cards/{id}/close': {},
+  '/issuer/challenge-answers': { challengeId: 'C1', cardId: id, approved: true },
   '/sms/messages': { id, phone, text: 'Hello', route: 'transactional' },
   '/push/messages': {
     id,

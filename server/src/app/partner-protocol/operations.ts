@@ -8,7 +8,12 @@ import {
   type OrderPartner,
   type PartnerName,
 } from '@money-transfer/core/partners/common';
-import { ClosureReply, SecretsReply } from '@money-transfer/core/partners/issuer';
+import {
+  ChallengeAnswer,
+  ChallengeReply,
+  ClosureReply,
+  SecretsReply,
+} from '@money-transfer/core/partners/issuer';
 import * as messaging from '@money-transfer/core/partners/messaging';
 import { FAILURE_REASONS, Order, Report } from '@money-transfer/core/partners/orders';
 import { Statement, StatementQuery } from '@money-transfer/core/partners/statements';
@@ -120,6 +125,14 @@ const OTHER_OPERATIONS: PartnerOperation[] = [
     summary: 'Close a card. Safe to repeat, and a `card_closure` notice follows',
     body: Done,
     reply: ClosureReply,
+  },
+  {
+    partner: 'issuer',
+    path: '/challenge-answers',
+    summary:
+      "The holder's answer to a `card_challenge` notice. Only a bridge that sends one needs it",
+    body: ChallengeAnswer,
+    reply: ChallengeReply,
   },
   {
     partner: 'sms',

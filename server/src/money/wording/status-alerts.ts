@@ -9,6 +9,8 @@ export interface StatusChange {
   transaction: TransactionRow;
   /** The wallet's afterwards, below zero if it owes, or the card's for a purchase or refund. */
   balanceKobo: number;
+  /** A closed card keeps nothing: its balance goes on to the wallet. */
+  isCardClosed?: boolean;
   /** Where a tap leads, if not to the receipt. */
   link?: AlertLink;
 }
@@ -17,8 +19,8 @@ export const alertStatusChanges = (db: Db, now: Date, changes: StatusChange[]): 
   recordAlerts(
     db,
     now,
-    changes.map(({ transaction, balanceKobo, link }) => ({
-      ...wordsFor(transaction, balanceKobo),
+    changes.map(({ transaction, balanceKobo, isCardClosed, link }) => ({
+      ...wordsFor(transaction, balanceKobo, isCardClosed),
       userId: transaction.userId,
       transactionId: transaction.id,
       status: transaction.status,

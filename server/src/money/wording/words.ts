@@ -29,6 +29,10 @@ interface OutcomeWords {
 export const movesCardOnly = ({ type }: TransactionRow): boolean =>
   type === 'card_spend' || type === 'card_refund';
 
+/** Money between wallet and card, where a bare balance would pass for the card's. */
+const isBesideCard = ({ type, detail }: TransactionRow): boolean =>
+  !!detail.cardId && ['card_create', 'card_fund', 'credit', 'recovery'].includes(type);
+
 function outcomeWordsOf(row: TransactionRow, subject: Subject): OutcomeWords {
   const { status, feeKobo, detail } = row;
   if (status === 'successful') {
@@ -71,7 +75,7 @@ function fitSegment(
 }
 
 /** `balanceKobo` is the wallet's, below zero if it owes, or the card's for a purchase or refund. */
-export function wordsFor(row: TransactionRow, balanceKobo: number): Words {
+export function wordsFor(row: TransactionRow, balanceKobo: number, isCardClosed = false): Words {
   const subject = subjectOf(row);
   const { title, verb, money, aside } = outcomeWordsOf(row, subject);
   const onCard = movesCardOnly(row);
@@ -87,8 +91,14 @@ export function wordsFor(row: TransactionRow, balanceKobo: number): Words {
       money,
     );
   const balanceAs = (word: string, owing: string): string => {
-    if (onCard) return sentences('Card', last4, word.toLowerCase(), `${balance}.`);
-    return balanceKobo < 0 ? `${owing} ${formatNairaShort(-balanceKobo)}.` : `${word} ${balance}.`;
+    const owed = `${formatNairaShort(-balanceKobo)}.`;
+    if (!onCard) {
+      if (balanceKobo < 0) return `${owing} ${owed}`;
+      return `${isBesideCard(row) ? `Wallet ${word.toLowerCase()}` : word} ${balance}.`;
+    }
+    if (balanceKobo < 0) return sentences('Card', last4, 'owes', owed);
+    if (isCardClosed && balanceKobo > 0) return `${balance} goes on to your wallet.`;
+    return sentences('Card', last4, word.toLowerCase(), `${balance}.`);
   };
   const { repaidKobo } = row.detail;
   const repaid = repaidKobo

@@ -47,7 +47,8 @@ export async function book(
 
   await addActivity(tx, now, card, { transactionId: transaction?.id, ...activity });
   if (transaction) {
-    await alertStatusChanges(tx, now, [{ transaction, balanceKobo: card.availableKobo }]);
+    const change = { transaction, balanceKobo: card.availableKobo };
+    await alertStatusChanges(tx, now, [{ ...change, isCardClosed: card.status === 'terminated' }]);
   }
 }
 

@@ -194,7 +194,7 @@ describe('the life of a card', () => {
     const [latest] = (await ok(user.api.get('/alerts'))).items;
     expect(latest).toMatchObject({
       transactionId: id,
-      body: expect.stringContaining('Balance ₦9,000.'),
+      body: expect.stringContaining('Wallet balance ₦9,000.'),
     });
   });
 

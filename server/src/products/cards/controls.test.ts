@@ -87,7 +87,12 @@ describe('declines', () => {
     expect(await alertsTitled(user, 'Card declined')).toEqual([
       {
         body: expect.stringMatching(/^₦700 short: add it\./),
-        link: { to: 'fund_card', cardId: card.id, amountKobo: naira(700) },
+        link: {
+          to: 'fund_card',
+          cardId: card.id,
+          amountKobo: naira(700),
+          targetKobo: naira(5_700),
+        },
       },
     ]);
     expect((await card.list('activity'))[0]).toMatchObject({ kind: 'decline', attempts: 4 });

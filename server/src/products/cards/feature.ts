@@ -1,5 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import type { MoneyFeature } from '../../money/deps';
+import { approvalExpiry, challenges, retryAnswers } from './approvals/challenges';
+import { approvalRoutes } from './approvals/routes';
+import { approvalMigrations } from './approvals/tables';
 import { authorisationRequests } from './authorise/authorise';
 import { clearings } from './clear/clearing';
 import { expireHolds } from './clear/holds';
@@ -12,14 +15,17 @@ import { warnOfShortCards } from './subscriptions/subscriptions';
 import { migrations } from './tables';
 
 export const cards: MoneyFeature = {
-  migrations,
+  migrations: { ...migrations, ...approvalMigrations },
   routes(api, deps) {
     readRoutes(api, deps);
     actionRoutes(api, deps);
+    approvalRoutes(api, deps);
   },
   paymentKinds: [cardCreation, cardFunding],
-  events: [authorisationRequests, clearings, closures],
+  events: [challenges, authorisationRequests, clearings, closures],
   jobs: [
+    approvalExpiry,
+    { name: 'card-approval-answers', everyMs: 15 * SECOND_MS, run: retryAnswers },
     { name: 'card-closures', everyMs: 15 * SECOND_MS, run: retryClosures },
     { name: 'card-subscriptions', everyMs: 15 * SECOND_MS, run: warnOfShortCards },
     { name: 'card-holds', everyMs: MINUTE_MS, run: expireHolds },

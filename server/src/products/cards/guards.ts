@@ -1,7 +1,7 @@
 import { isInUse } from '@money-transfer/core/cards/rules';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import type { Tx } from '../../platform/db/database';
-import { refused } from '../../platform/http/refusal';
+import { refused, type Refusal } from '../../platform/http/refusal';
 import { selectCardsOf, type Card, type Debt } from './store';
 
 /** `attempt` ends the sentence "…, so it cannot". */
@@ -17,6 +17,9 @@ export function requireNoDebt(debt: Debt | null, attempt: string): void {
   const owed = formatNairaShort(debt.owedKobo);
   throw refused('card_owing', `One of your cards owes ${owed}. Fund it before you ${attempt}.`);
 }
+
+export const pinRequired = (attempt: string): Refusal =>
+  refused('pin_required', `It takes your transaction PIN to ${attempt}.`, { field: 'pin' });
 
 /** What the user's cards need before their account can close. */
 export async function closingBlocker(tx: Tx, userId: string): Promise<string | undefined> {

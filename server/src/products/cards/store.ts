@@ -1,3 +1,4 @@
+import type { CardDebt, PendingFunding } from '@money-transfer/core/cards/api';
 import type { UserRow } from '../../identity/tables';
 import { lockOne, walletLock } from '../../money/ledger/lock';
 import type { Db, Tx } from '../../platform/db/database';
@@ -23,6 +24,12 @@ export interface LockedCard extends Card {
   debt: Debt | null;
 }
 
+/** With what its holder needs to work out a remedy. */
+export interface ShownCard extends Card {
+  pendingFunding: PendingFunding[] | null;
+  debt: CardDebt | null;
+}
+
 const CARDS = 'cards JOIN card_balances ON card_id = cards.id';
 const CARD = 'cards.*, available_kobo, held_kobo';
 
@@ -31,19 +38,37 @@ const debtOf = (userId: string): string => `(
   WHERE owing.user_id = ${userId} AND available_kobo < 0 ORDER BY available_kobo LIMIT 1
 )`;
 
-const selectOwn = statement<Card>(
-  `SELECT ${CARD} FROM ${CARDS} WHERE id = $1 AND cards.user_id = $2`,
+const fundingOnItsWayTo = (cardId: string): string => `
+  transactions WHERE transactions.user_id = cards.user_id AND transactions.status = 'pending'
+    AND type = 'card_fund' AND detail ->> 'cardId' = ${cardId}::text`;
+
+// One statement, so that funding which is settling counts exactly once.
+const SHOWN_CARD = `${CARD}, (
+    SELECT json_agg(json_build_object(
+      'transactionId', id, 'amountKobo', amount_kobo, 'createdAt', created_at
+    ) ORDER BY created_at DESC) FROM ${fundingOnItsWayTo('cards.id')}
+  ) AS pending_funding, (
+    SELECT json_build_object('cardId', card_id, 'owedKobo', -available_kobo, 'dueKobo', due_kobo)
+    FROM card_balances AS owing, LATERAL (
+      SELECT greatest(0, -owing.available_kobo - coalesce(sum(amount_kobo), 0)) AS due_kobo
+      FROM ${fundingOnItsWayTo('owing.card_id')}
+    ) AS due
+    WHERE owing.user_id = cards.user_id AND available_kobo < 0 ORDER BY due_kobo DESC LIMIT 1
+  ) AS debt`;
+
+const selectOwn = statement<ShownCard>(
+  `SELECT ${SHOWN_CARD} FROM ${CARDS} WHERE id = $1 AND cards.user_id = $2`,
 );
 
-export async function findOwnCard(db: Db, userId: string, cardId: string): Promise<Card> {
+export async function findOwnCard(db: Db, userId: string, cardId: string): Promise<ShownCard> {
   const [card] = await selectOwn(db, cardId, userId);
   if (!card) throw notFound('card');
   return card;
 }
 
 /** Open cards first, then terminated ones whose money is not yet settled. */
-export const selectCardsOf: (db: Db, userId: string) => Promise<Card[]> = statement(`
-  SELECT ${CARD} FROM ${CARDS} WHERE cards.user_id = $1
+export const selectCardsOf: (db: Db, userId: string) => Promise<ShownCard[]> = statement(`
+  SELECT ${SHOWN_CARD} FROM ${CARDS} WHERE cards.user_id = $1
   ORDER BY status = 'terminated', status = 'terminated' AND available_kobo = 0 AND held_kobo = 0,
     created_at DESC, id DESC
   LIMIT ${MAX_LISTED_CARDS}`);

@@ -74,6 +74,8 @@ declare module '../../platform/db/tables' {
   interface Tables {
     cards: CardRow;
     cardAuthorisations: AuthorisationRow;
+    /** The last time that each card was revealed with the PIN. */
+    cardReveals: { cardId: string; deviceId: string; revealedAt: Date };
     cardActivity: Omit<CardActivity, 'attempts' | 'createdAt'> & {
       cardId: string;
       attempts: Generated<number>;
@@ -183,4 +185,11 @@ export const migrations = {
   '210-raised-holds-and-card-switches': `
     ALTER TABLE card_authorisations ADD raised jsonb;
     UPDATE cards SET controls = controls || '{"blockBetting": false, "blockForeign": false}';`,
+
+  '212-card-reveals': `
+    CREATE TABLE card_reveals (
+      card_id uuid PRIMARY KEY,
+      device_id uuid NOT NULL,
+      revealed_at timestamptz NOT NULL
+    );`,
 };

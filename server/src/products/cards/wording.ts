@@ -1,5 +1,6 @@
 // The alerts of card events that are not transactions.
 import type { Decline } from '@money-transfer/core/cards/api';
+import type { CardApproval } from '@money-transfer/core/cards/approvals';
 import { adviseOn, declineLine } from '@money-transfer/core/cards/declines';
 import { cardTitle, WRONG_CODES_TO_FREEZE } from '@money-transfer/core/cards/rules';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
@@ -18,10 +19,27 @@ export const cardAlert = (card: Card, title: string, body: string): NewAlert => 
   link: { to: 'card', cardId: card.id },
 });
 
-export const withTopUp = (alert: NewAlert, cardId: string, amountKobo: number): NewAlert => ({
+/** The link names the balance to reach too, since the card may have moved on before it is tapped. */
+export const withTopUp = (
+  alert: NewAlert,
+  { id, availableKobo }: Pick<Card, 'id' | 'availableKobo'>,
+  amountKobo: number,
+): NewAlert => ({
   ...alert,
-  link: { to: 'fund_card', cardId, amountKobo },
+  link: { to: 'fund_card', cardId: id, amountKobo, targetKobo: availableKobo + amountKobo },
 });
+
+export function approvalAlert(
+  card: Card,
+  { id, merchant, amountKobo }: Pick<CardApproval, 'id' | 'merchant' | 'amountKobo'>,
+): NewAlert {
+  const wish = amountKobo > 0 ? `take ${formatNaira(amountKobo)} from` : 'check';
+  const body = `${quoted(merchant)} wants to ${wish} ${cardTitle(card)}. Answer in the app.`;
+  return {
+    ...cardAlert(card, 'Is this you?', body),
+    link: { to: 'card_approval', approvalId: id },
+  };
+}
 
 export const holdAlert = (card: Card, merchant: string, amountKobo: number): NewAlert =>
   cardAlert(
@@ -62,14 +80,15 @@ export const releaseAlert = (card: Card, merchant: string, amountKobo: number): 
   );
 
 export function declineAlert(card: Card, decline: Decline): NewAlert {
-  const { amountKobo, merchant, gapKobo = 0, owingCardId = card.id, lockedTo } = decline;
+  const { amountKobo, merchant, gapKobo = 0, owingCardId, lockedTo } = decline;
   const line = declineLine({ ...decline, lockedTo: lockedTo && quoted(lockedTo) });
   const alert = cardAlert(
     card,
     'Card declined',
     `${line}. ${formatNaira(amountKobo)} at ${quoted(merchant)} on ${cardTitle(card)}. Declines are free.`,
   );
-  return adviseOn(decline).remedy === 'fund' ? withTopUp(alert, owingCardId, gapKobo) : alert;
+  const short = owingCardId ? { id: owingCardId, availableKobo: -gapKobo } : card;
+  return adviseOn(decline).remedy === 'fund' ? withTopUp(alert, short, gapKobo) : alert;
 }
 
 export const guessingAlert = (card: Card): NewAlert =>
@@ -82,7 +101,7 @@ export const guessingAlert = (card: Card): NewAlert =>
 export function owingAlert(card: Card): NewAlert {
   const owedKobo = -card.availableKobo;
   const body = `${cardTitle(card)} was charged more than it had. Add ${formatNairaShort(owedKobo)} to use your cards again. Your wallet was not touched.`;
-  return withTopUp(cardAlert(card, 'Card owes money', body), card.id, owedKobo);
+  return withTopUp(cardAlert(card, 'Card owes money', body), card, owedKobo);
 }
 
 export function terminationAlert(card: Card): NewAlert {

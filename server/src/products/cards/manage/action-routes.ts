@@ -6,7 +6,7 @@ import { presentTransaction } from '../../../money/ledger/present';
 import { transact } from '../../../platform/db/contention';
 import type { Api } from '../../../platform/http/api';
 import { serve } from '../../../platform/http/serve';
-import { changeCard, findOwnCard, type Card } from '../store';
+import { changeCard, findOwnCard, type Card, type ShownCard } from '../store';
 import { forgetDecline } from '../usage';
 import {
   applyChange,
@@ -18,6 +18,7 @@ import {
 } from './actions';
 import { askIssuerToClose } from './closing';
 import { presentCard } from './lists';
+import { isLoosened, loosenerFor } from './loosening';
 import { reveal } from './reveal';
 import { withdraw } from './withdraw';
 
@@ -29,7 +30,7 @@ interface CardRequest {
 export function actionRoutes(api: Api, deps: MoneyDeps): void {
   const { db, clock } = deps;
 
-  const ownCard = ({ session, params }: CardRequest): Promise<Card> =>
+  const ownCard = ({ session, params }: CardRequest): Promise<ShownCard> =>
     findOwnCard(db, session.userId, params.id);
 
   /** Ownership comes first, so that another user's card is 404 whatever the PIN. */
@@ -40,18 +41,25 @@ export function actionRoutes(api: Api, deps: MoneyDeps): void {
   }
 
   async function act(card: Card, action: Action): Promise<VirtualCard> {
-    const changed = await transact(db, (tx) =>
+    await transact(db, (tx) =>
       changeCard(tx, card.id, (locked) => {
         action(locked, clock.now());
         forgetDecline(locked.usage);
       }),
     );
-    return presentCard(changed ?? card, clock.now());
+    return presentCard(await findOwnCard(db, card.userId, card.id), clock.now());
   }
 
-  serve(api, 'PATCH /cards/:id', async (request) =>
-    act(await ownCard(request), applyChange(request.body)),
-  );
+  serve(api, 'PATCH /cards/:id', async (request) => {
+    const { pin, ...change } = request.body;
+    const card = await ownCard(request);
+    const loosen = await loosenerFor(deps, request.session, pin);
+    return act(card, (locked, now) => {
+      const before = structuredClone(locked);
+      applyChange(change)(locked, now);
+      if (isLoosened(before, locked)) loosen();
+    });
+  });
 
   serve(api, 'POST /cards/:id/freeze', async (request) => act(await ownCard(request), freezeCard));
 
@@ -70,7 +78,7 @@ export function actionRoutes(api: Api, deps: MoneyDeps): void {
   });
 
   serve(api, 'POST /cards/:id/reveal', async (request) =>
-    reveal(deps, await unlockedCard(request)),
+    reveal(deps, request.session, await ownCard(request), request.body.pin),
   );
 
   serve(api, 'POST /cards/:id/withdraw', async (request) => {

@@ -57,7 +57,7 @@ function blockedAfter(
 }
 
 export const applyChange =
-  (change: CardChange): Action =>
+  (change: Omit<CardChange, 'pin'>): Action =>
   (card) => {
     requireInUse(card, 'be changed');
     const { name = card.name, colour = card.colour, block, unblock, ...settings } = change;

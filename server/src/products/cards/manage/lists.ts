@@ -4,24 +4,30 @@ import type { Db } from '../../../platform/db/database';
 import { readPage, wholeList } from '../../../platform/http/paging';
 import { isOpenOnce } from '../authorise/one-payment';
 import { designOf } from './kinds';
-import { selectCardsOf, type Card } from '../store';
+import { selectCardsOf, type ShownCard } from '../store';
 import { spentInMonth, spentOnDay } from '../usage';
 
 const ACTIVITY_PAGE_SIZE = 30;
 
-export function presentCard(card: Card, now: Date): VirtualCard {
-  const { usage, availableKobo, heldKobo, ...shown } = card;
+export function presentCard(card: ShownCard, now: Date): VirtualCard {
+  const { usage, availableKobo, heldKobo, pendingFunding, debt, ...shown } = card;
   const openUntil = isOpenOnce(card, now) ? card.openUntil : null;
   return {
     ...shown,
     currency: 'NGN',
     balance: availableKobo,
     held: heldKobo,
+    pendingFunding: pendingFunding?.map((funding) => ({
+      ...funding,
+      createdAt: new Date(funding.createdAt).toISOString(),
+    })),
+    debt: debt ?? undefined,
     status: openUntil ? 'active' : card.status,
     openUntil: openUntil?.toISOString() ?? null,
     spentTodayKobo: spentOnDay(usage, now),
     spentThisMonthKobo: spentInMonth(usage, now),
-    lastDecline: usage.lastDecline,
+    // Paying off another card does not touch this one's row.
+    lastDecline: usage.lastDecline?.reason === 'card_owing' && !debt ? null : usage.lastDecline,
     declinesInARow: usage.declinesInARow,
     createdAt: card.createdAt.toISOString(),
     terminatedAt: card.terminatedAt?.toISOString() ?? null,

@@ -82,7 +82,7 @@ function shortAlert(
   { merchant, amountKobo, nextDueAt, shortByKobo }: Subscription,
 ): NewAlert {
   const body = `${quoted(merchant)} will charge ${formatNairaShort(amountKobo)} around ${formatDay(nextDueAt)}. Add ${formatNairaShort(shortByKobo)} to ${cardTitle(card)} so that it goes through.`;
-  return withTopUp(cardAlert(card, 'Your card will be short', body), card.id, shortByKobo);
+  return withTopUp(cardAlert(card, 'Your card will be short', body), card, shortByKobo);
 }
 
 /** Warns once for each charge. A card that has enough is looked at again until the day comes. */
