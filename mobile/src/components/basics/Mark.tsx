@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HOUSE_SWATCH, markOf } from '../../theme/swatches';
+import { useRoom } from '../../theme/useRoom';
 import { useTheme } from '../../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -15,8 +16,12 @@ export interface MarkProps {
   size?: number;
 }
 
+export const useMarkSize = (): number => (useRoom().roomy ? 40 : 32);
+
 /** The patch that stands for a person, merchant or brand, the same on every screen. */
-export function Mark({ name, icon, corner, size = 40 }: MarkProps): ReactElement {
+export function Mark({ name, icon, corner, size: given }: MarkProps): ReactElement {
+  const usual = useMarkSize();
+  const size = given ?? usual;
   const { colours } = useTheme();
   const { fill, ink, initials } = name ? markOf(name) : { ...HOUSE_SWATCH, initials: '' };
   const patch = { width: size, height: size, borderRadius: size * 0.3, backgroundColor: fill };

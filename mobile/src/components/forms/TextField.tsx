@@ -36,8 +36,10 @@ export function TextField({
   const styles = useStyles();
   const { colours, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
+  // Bricolage's dots are too small to count, and its I and l look alike.
+  const systemFont = input.secureTextEntry !== undefined || needsSystemFont(input.value);
   const { lineHeight, ...font } = enlargeable(
-    lettering('input', undefined, needsSystemFont(input.value)),
+    lettering('input', undefined, systemFont),
     MAX_FIELD_SCALE,
   );
   return (

@@ -6,6 +6,7 @@ import { useRoom } from '../../theme/useRoom';
 import { Mark, type MarkProps } from '../basics/Mark';
 import { Tap } from '../basics/Tap';
 import { Text } from '../basics/Text';
+import { unbroken } from '../basics/unbroken';
 
 interface MoneyRowProps {
   spoken: string;
@@ -24,18 +25,15 @@ interface MoneyRowProps {
   onPress: () => void;
 }
 
-/** Keeps "am" or "pm" on its time's line. */
-export const unbroken = (text: string): string => text.replace(/ (?=[ap]m$)/, '\u00A0');
-
 /** Who and how much, over what and when. Large text stacks them. */
 export function MoneyRow(props: MoneyRowProps): ReactElement {
   const { spoken, mark, title, amount, amountColour, struck, facts, pill, problem } = props;
-  const { roomy, cramped } = useRoom();
+  const { cramped } = useRoom();
   const line = cramped ? styles.stacked : styles.line;
   const fill = !cramped && styles.fill;
   return (
     <Tap aria-label={spoken} onPress={props.onPress} style={styles.row}>
-      {!cramped && <Mark {...mark} size={roomy ? 40 : 32} />}
+      {!cramped && <Mark {...mark} />}
       <View style={styles.words}>
         <View style={line}>
           <Text variant="label" numberOfLines={cramped ? 3 : 2} style={fill}>

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import type { IconName } from '../../components/basics/Icon';
 import { IconBadge } from '../../components/basics/IconBadge';
 import { IconButton } from '../../components/basics/IconButton';
-import { Mark } from '../../components/basics/Mark';
+import { Mark, useMarkSize } from '../../components/basics/Mark';
 import { Tap } from '../../components/basics/Tap';
 import { Text } from '../../components/basics/Text';
-import { unbroken } from '../../components/money/MoneyRow';
+import { unbroken } from '../../components/basics/unbroken';
 import { partyOf } from '../../components/money/party';
 import type { SavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo } from '../../navigation/routes';
@@ -36,11 +36,11 @@ interface AlertProps {
 }
 
 export function AlertMark({ alert, book }: AlertProps): ReactElement | null {
-  const { roomy, cramped } = useRoom();
-  const size = roomy ? 40 : 32;
+  const { cramped } = useRoom();
+  const size = useMarkSize();
   if (cramped) return null;
   return alert.transaction ? (
-    <Mark {...partyOf(alert.transaction, book).mark} size={size} />
+    <Mark {...partyOf(alert.transaction, book).mark} />
   ) : (
     <IconBadge {...BADGES[alert.category]} size={size} />
   );

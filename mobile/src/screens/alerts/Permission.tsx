@@ -28,17 +28,17 @@ function Explainer({ onDismiss }: { onDismiss?: () => void }): ReactElement {
   const { cramped } = useRoom();
   return (
     <Panel>
-      <Stack row gap="md" style={styles.top}>
-        {!cramped && <Drawing name="drum" size={56} />}
-        <Stack gap="xs" style={styles.fill}>
-          <Text role="heading" aria-level={2} variant="label" weight={600}>
+      <Stack gap="xs">
+        <Stack row gap="sm">
+          {!cramped && <Drawing name="drum" size={48} />}
+          <Text role="heading" aria-level={2} variant="button" style={styles.fill}>
             Know the moment money moves
           </Text>
-          <Text colour="muted">
-            Allow notifications to hear of each payment, refund and new sign-in. No adverts. Until
-            then, alerts come by SMS.
-          </Text>
         </Stack>
+        <Text colour="muted">
+          Allow notifications to hear of each payment, refund and new sign-in. No adverts. Until
+          then, alerts come by SMS.
+        </Text>
       </Stack>
       <Stack row gap="sm" style={styles.buttons}>
         {onDismiss && <Button kind="quiet" compact label="Keep SMS" onPress={onDismiss} />}
@@ -89,7 +89,6 @@ export function PermissionAdvice(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
   fill: { flex: 1 },
   buttons: { flexWrap: 'wrap-reverse', justifyContent: 'center' },
   main: { flexGrow: 1, paddingHorizontal: SPACE.md },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { BalanceLine } from '../../components/money/BalanceLine';
 import { Callout } from '../../components/feedback/Callout';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Mark } from '../../components/basics/Mark';
 import { ListRow } from '../../components/layout/ListRow';
 import { notify } from '../../components/feedback/notices';
 import { Page } from '../../components/layout/Page';
@@ -45,7 +46,7 @@ export function GiftDenominations({
           {brand.products.map(({ id, name, minKobo: priceKobo }) => (
             <ListRow
               key={id}
-              icon="gift"
+              leading={<Mark name={brand.name} />}
               title={name}
               subtitle={`You pay ${formatNairaShort(priceKobo)}`}
               onPress={() =>

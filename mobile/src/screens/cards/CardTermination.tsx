@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
 import { Callout } from '../../components/feedback/Callout';
 import { DetailRows } from '../../components/layout/DetailRows';
+import { Mark } from '../../components/basics/Mark';
 import { ListRow } from '../../components/layout/ListRow';
 import { Page } from '../../components/layout/Page';
 import { Panel } from '../../components/layout/Panel';
@@ -64,7 +65,7 @@ export function CardTermination({ card }: CardProps): ReactElement {
               {items.map((item) => (
                 <ListRow
                   key={item.merchant}
-                  icon="repeat"
+                  leading={<Mark name={item.merchant} />}
                   title={item.merchant}
                   subtitle={priceOf(item)}
                 />

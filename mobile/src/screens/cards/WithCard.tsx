@@ -2,6 +2,7 @@ import type { VirtualCard } from '@money-transfer/core/cards/api';
 import { cardTitle } from '@money-transfer/core/cards/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { unbroken } from '../../components/basics/unbroken';
 import { ListRow } from '../../components/layout/ListRow';
 import { Page } from '../../components/layout/Page';
 import { Panel } from '../../components/layout/Panel';
@@ -62,7 +63,7 @@ export function CardLine({ card }: CardProps): ReactElement {
             <Cloth colour={card.colour} frozen={card.status !== 'active'} side={MINIATURE_HEIGHT} />
           </View>
         }
-        title={cardTitle(card)}
+        title={unbroken(cardTitle(card))}
         subtitle={`${figure(Math.abs(card.balance))} ${standing}`}
       />
     </Panel>

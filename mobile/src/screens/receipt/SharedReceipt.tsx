@@ -65,7 +65,7 @@ export function SharedReceipt({
 
 const useStyles = themedStyles(({ colours }) => ({
   paper: { overflow: 'hidden', backgroundColor: colours.surface },
-  sheet: { gap: SPACE.lg, padding: SPACE.lg },
+  sheet: { gap: SPACE.lg, paddingVertical: SPACE.lg, paddingHorizontal: SPACE.md },
   rows: {
     paddingHorizontal: SPACE.md,
     borderWidth: 1,
