@@ -147,7 +147,10 @@ function partyRows(transaction: Transaction): Draft[] {
     { label: 'Account number', value: party.accountNumber },
     { label: 'Phone number', value: phone !== name && phone },
     { label: 'Network', value: party.network && NETWORK_NAMES[party.network] },
-    { label: 'Provider', value: party.providerName !== name && party.providerName },
+    {
+      label: 'Provider',
+      value: !party.network && party.providerName !== name && party.providerName,
+    },
     { label: 'Smartcard', value: party.smartcardNumber },
     { label: 'Meter number', value: party.meterNumber },
     {

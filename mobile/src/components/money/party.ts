@@ -41,8 +41,8 @@ export function partyOf(
   const { type, counterparty, detail } = transaction;
   const { name, phone, network, providerName } = counterparty;
   const what = TYPE_LABELS[type];
-  // With the payee's name and mark in front, a refund would pass for money from them.
-  if (type === 'reversal')
+  // Behind the other party's name and mark, these would pass for money from or to them.
+  if (type === 'reversal' || type === 'recovery')
     return { name: transactionTitle(transaction), what: '', mark: { icon: 'rotate-ccw' } };
   if (phone && network)
     return {
