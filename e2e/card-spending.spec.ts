@@ -60,7 +60,7 @@ test('controls set in the app decide purchases', async ({ page, createUser, sand
   await row(page, /^Blocked merchants/).click();
   await field(page, 'Merchant to block').fill('bet king');
   await button(page, 'Block').click();
-  await expect(button(page, 'Unblock bet king')).toBeVisible();
+  await expect(button(page, 'Unblock BetKing')).toBeVisible();
   expect(await reasonAt('BetKing')).toBe('merchant_blocked');
   await button(page, 'Back').click();
 
@@ -93,7 +93,7 @@ test('controls set in the app decide purchases', async ({ page, createUser, sand
   await expect(shown(page, 'Frozen')).toBeVisible();
 });
 
-test('a subscription shows its next date, price rise and shortfall, and is blocked from the list', async ({
+test('a subscription shows its next date, price rise and shortfall, and is blocked from its page', async ({
   page,
   createUser,
   sandbox,
@@ -112,7 +112,10 @@ test('a subscription shows its next date, price rise and shortfall, and is block
   await expect(field(page, 'Amount')).toHaveValue('1,000');
   await button(page, 'Back').click();
 
-  await button(page, 'Block Showmax').click();
+  await row(page, /₦2,500 a month/).click();
+  await toggle(page, 'Block merchant').click();
+  await expect(toggle(page, 'Block merchant')).toBeChecked();
+  await button(page, 'Back').click();
   await expect(shown(page, '₦2,500 a month · Blocked')).toBeVisible();
   expect((await card.run('authorise', 100, { merchant: 'Showmax' })).reason).toBe(
     'merchant_blocked',

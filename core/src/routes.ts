@@ -2,7 +2,9 @@
 import { z } from 'zod';
 import { ALERT_ROUTES } from './alerts/routes';
 import { BILL_ROUTES } from './bills/routes';
+import { MERCHANT_ROUTES } from './cards/merchants/routes';
 import { CARD_ROUTES } from './cards/routes';
+import { SUBSCRIPTION_ROUTES } from './cards/subscriptions/routes';
 import { OutcomeRequest, RequestOutcome } from './common/idempotency';
 import type { Access, RouteTable } from './common/route';
 import { MONEY_ROUTES } from './money/routes';
@@ -34,6 +36,8 @@ export const ROUTES = {
   ...BILL_ROUTES,
   ...SWAP_ROUTES,
   ...CARD_ROUTES,
+  ...MERCHANT_ROUTES,
+  ...SUBSCRIPTION_ROUTES,
   ...ALERT_ROUTES,
   ...SUPPORT_ROUTES,
 } satisfies RouteTable;

@@ -2,11 +2,13 @@ import type { RouteName } from '@money-transfer/core/routes';
 import { ACCOUNT_CASES, FIRST_CASES } from './account';
 import { CARD_CASES } from './cards';
 import type { Cases } from './case';
+import { MERCHANT_CASES } from './merchants';
 import { TOP_UP_CASES } from './top-ups';
 import { WALLET_CASES } from './wallet';
 
 export const CASES: Cases = {
   ...FIRST_CASES,
+  ...MERCHANT_CASES,
   ...CARD_CASES,
   ...TOP_UP_CASES,
   ...WALLET_CASES,

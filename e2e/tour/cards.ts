@@ -29,6 +29,9 @@ export const cards: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await restart(page, user);
   await tab(page, 'Cards').click();
   await stop('cards', 'Household and school');
+  await press(page, 'All subscriptions');
+  await stop('subscriptions', 'Due next');
+  await press(page, 'Back');
   await openCard(page, card.last4);
   await stop('card', 'Bolt');
   await press(page, /^Bolt, /);
@@ -38,6 +41,11 @@ export const cards: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await press(page, 'Close');
   await tab(page, 'Subscriptions').click();
   await stop('card-subscriptions', /^The price rose/);
+  await press(page, /₦3,600 a month/);
+  await stop('subscription', 'Price guard');
+  await press(page, /^Showmax/);
+  await stop('merchant', 'On your statement');
+  await press(page, 'Back', 'Back');
   await tab(page, 'Spending').click();
   await stop('card-spending', /^Spent in/);
   await card.run('challenge', naira(800_000), { merchant: SHOP, withCode: true });

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { DECLINE_REASONS } from './declines';
 import { CARD_COLOURS, readCardName, readMerchant } from './design';
-import { CADENCES } from './rules';
 import { AmountKobo, Code, Id, Kobo, Moment, pageOf, Pin, typed } from '../common/api';
 import { Reference } from '../money/api/payments';
 
@@ -24,6 +23,8 @@ export const Decline = z.object({
   gapKobo: Kobo.optional().describe('What is missing, owed or over the limit.'),
   owingCardId: Id.optional(),
   lockedTo: z.string().optional(),
+  subscriptionId: Id.optional().describe('The one whose price guard declined it.'),
+  original: OriginalAmount.optional(),
 });
 export type Decline = z.infer<typeof Decline>;
 
@@ -34,6 +35,14 @@ const switches = {
   blockForeign: z.boolean().describe('Declines merchants outside Nigeria.'),
 };
 
+export const Trial = z.object({
+  endsAt: Moment,
+  remindAt: Moment.nullable().describe('Null once the holder has been reminded.'),
+  merchant: z.string().nullable().describe('The first that checked the card.'),
+  wasCharged: z.boolean().describe('A merchant has taken money, so only a check of zero passes.'),
+});
+export type Trial = z.infer<typeof Trial>;
+
 export const CardControls = z.object({
   ...limits,
   ...switches,
@@ -42,6 +51,7 @@ export const CardControls = z.object({
   singleUse: z.boolean(),
   usedOnce: z.boolean(),
   blockedMerchants: z.array(z.string()),
+  trial: Trial.nullish().describe('A free-trial card passes checks, and pays nothing.'),
 });
 export type CardControls = z.infer<typeof CardControls>;
 
@@ -166,17 +176,6 @@ export const CardActivity = z.object({
   createdAt: Moment,
 });
 export type CardActivity = z.infer<typeof CardActivity>;
-
-export const Subscription = z.object({
-  merchant: z.string(),
-  cadence: z.enum(CADENCES),
-  amountKobo: Kobo,
-  roseFromKobo: Kobo.nullable().describe('The price before, when the last charge was higher.'),
-  nextDueAt: Moment,
-  blocked: z.boolean(),
-  shortByKobo: Kobo.describe('What the card lacks for this charge and those due before it.'),
-});
-export type Subscription = z.infer<typeof Subscription>;
 
 export const MonthOfSpending = z.object({
   month: z.string().describe('YYYY-MM, in West Africa Time.'),

@@ -16,6 +16,8 @@ export const DECLINE_REASONS = [
   'foreign_blocked',
   'merchant_locked',
   'single_use',
+  'free_trial',
+  'price_rise',
   'purchase_limit',
   'daily_limit',
   'monthly_limit',
@@ -23,7 +25,16 @@ export const DECLINE_REASONS = [
 ] as const;
 
 export type Remedy =
-  'fund' | 'unfreeze' | 'unblock' | 'controls' | 'reveal' | 'support' | 'new_card' | 'retry';
+  | 'fund'
+  | 'unfreeze'
+  | 'unblock'
+  | 'controls'
+  | 'reveal'
+  | 'support'
+  | 'new_card'
+  | 'allow_price'
+  | 'agree'
+  | 'retry';
 
 export interface DeclineAdvice {
   /** "₦700 short". */
@@ -75,6 +86,14 @@ export function adviseOn({ reason, gapKobo = 0, lockedTo }: Decline): DeclineAdv
         cause: lockedTo ? `Its one use is kept for ${lockedTo}` : 'Already used once',
         cure: 'Allow another',
         remedy: 'controls',
+      };
+    case 'free_trial':
+      return { cause: 'Free-trial card', cure: 'Agree to pay', remedy: 'agree' };
+    case 'price_rise':
+      return {
+        cause: 'Costs more than last time',
+        cure: 'Review the new price',
+        remedy: 'allow_price',
       };
     case 'purchase_limit':
       return overLimit('the limit for one purchase');

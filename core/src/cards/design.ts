@@ -7,3 +7,4 @@ export const DEFAULT_CARD_NAME = 'Virtual card';
 
 export const readCardName = textReader({ label: 'card name', maxLength: 24 });
 export const readMerchant = textReader({ label: "merchant's name", maxLength: 200 });
+export const readMerchantName = textReader({ label: "merchant's name", maxLength: 40 });

@@ -10,7 +10,6 @@ import {
   MonthOfSpending,
   PinRequest,
   RevealRequest,
-  Subscription,
   VirtualCard,
   WithdrawalRequest,
 } from './api';
@@ -40,12 +39,6 @@ export const CARD_ROUTES = {
     summary: "A card's open holds",
     params: IdParams,
     reply: pageOf(CardHold),
-  },
-  'GET /cards/:id/subscriptions': {
-    access: 'unlocked',
-    summary: "A card's recurring charges",
-    params: IdParams,
-    reply: pageOf(Subscription),
   },
   'GET /cards/:id/spending': {
     access: 'unlocked',

@@ -13,16 +13,6 @@ export const SHORT_WARNING_DAYS = 3;
 export const CADENCES = ['weekly', 'monthly', 'yearly'] as const;
 export type Cadence = (typeof CADENCES)[number];
 
-/** "NETFLIX.COM" and "Netflix com" are one merchant. */
-export const merchantKey = (merchant: string): string =>
-  merchant
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s!-/:-@[-`{-~]/g, '') || merchant;
-
-export const includesMerchant = (merchants: string[], merchant: string): boolean =>
-  merchants.some((listed) => merchantKey(listed) === merchantKey(merchant));
-
 export const cardTitle = ({ name, last4 }: Pick<VirtualCard, 'name' | 'last4'>): string =>
   `${name} •••• ${last4}`;
 

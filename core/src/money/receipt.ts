@@ -1,4 +1,7 @@
 // How a transaction reads, wherever it is shown: lists, receipts, PDFs and the agents' console.
+import { CATEGORY_NAMES } from '../cards/merchants/categories';
+import { describeMerchant } from '../cards/merchants/merchant';
+import { formatOriginal } from '../cards/subscriptions/prices';
 import { formatMoment } from '../common/wat-format';
 import { formatPhone } from '../people/phone';
 import { NETWORK_NAMES } from '../top-ups/networks';
@@ -52,9 +55,23 @@ const TITLE_PREFIXES: Record<TransactionType, string> = {
   fee: 'Fee:',
 };
 
+export const isCardCharge = (type: TransactionType): boolean =>
+  type === 'card_spend' || type === 'card_refund';
+
+/** Who it was with. A merchant goes by its clean name. */
+export const partyName = ({ type, counterparty: { name }, detail }: Described): string =>
+  isCardCharge(type) ? (detail.merchantName ?? describeMerchant(name).name) : formatPhone(name);
+
+/** Of a card purchase or refund, when it is known. */
+export function categoryName({ type, counterparty, detail }: Described): string | undefined {
+  if (!isCardCharge(type)) return undefined;
+  const category = detail.category ?? describeMerchant(counterparty.name).category;
+  return category === 'other' ? undefined : CATEGORY_NAMES[category];
+}
+
 /** Our own words come first, so that a sender's name cannot pass for them. */
 export function transactionTitle({ type, counterparty, detail }: Described): string {
-  const title = `${TITLE_PREFIXES[detail.refundOf ?? type]} ${formatPhone(counterparty.name)}`;
+  const title = `${TITLE_PREFIXES[detail.refundOf ?? type]} ${partyName({ type, counterparty, detail })}`;
   return detail.refundOf && type === 'reversal' ? `Refund: ${title}` : title;
 }
 
@@ -133,7 +150,7 @@ function holderLabel(transaction: Transaction): string {
 
 function partyRows(transaction: Transaction): Draft[] {
   const { type, counterparty: party, detail } = transaction;
-  const name = formatPhone(party.name);
+  const name = partyName(transaction);
   const phone = party.phone && formatPhone(party.phone);
   return [
     {
@@ -143,6 +160,12 @@ function partyRows(transaction: Transaction): Draft[] {
       value: name !== detail.cardName && name,
       isUserText: true,
     },
+    {
+      label: 'On the statement',
+      value: isCardCharge(type) && party.name !== name && party.name,
+      isUserText: true,
+    },
+    { label: 'Category', value: categoryName(transaction) },
     { label: 'Bank', value: party.bankName },
     { label: 'Account number', value: party.accountNumber },
     { label: 'Phone number', value: phone !== name && phone },
@@ -165,6 +188,7 @@ function purchaseRows({ status, detail }: Transaction): Draft[] {
   const { airtimeKobo, rateBasisPoints } = detail;
   return [
     { label: 'Product', value: detail.productName },
+    { label: 'Price', value: detail.original && formatOriginal(detail.original) },
     { label: 'Units', value: detail.units },
     {
       label: status === 'successful' ? 'Airtime sent' : 'Airtime to swap',

@@ -47,6 +47,7 @@ export const AuthorisationRequest = z.object({
   merchant: Merchant,
   ...ChargeDetails.shape,
   codeCheck: z.enum(['right', 'wrong', 'absent']).describe('The issuer checks the security code.'),
+  recurring: z.boolean().optional().describe('The merchant marked it as a subscription.'),
   raiseId: Code.nullish().describe("Raises that authorisation's hold. The same on every repeat."),
   declinedFor: z
     .enum(ISSUER_DECLINES)

@@ -138,6 +138,7 @@ export const cardControl =
       return network.authorise(card, {
         ...sale,
         codeCheck: checkCode(card, command.securityCode),
+        recurring,
         raiseId: action === 'raise' ? (command.raiseId ?? `RAISE-${randomUUID()}`) : undefined,
         declinedFor: issuersObjection(card, command, challenges),
       });

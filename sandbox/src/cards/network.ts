@@ -24,7 +24,7 @@ export interface Purchase extends ChargeDetails {
 
 export type Ask = Pick<
   AuthorisationRequest,
-  'amountKobo' | 'merchant' | 'codeCheck' | 'raiseId' | 'declinedFor'
+  'recurring' | 'amountKobo' | 'merchant' | 'codeCheck' | 'raiseId' | 'declinedFor'
 > &
   ChargeDetails & {
     authorisationId?: string;

@@ -11,7 +11,8 @@ export interface ShownAlertRow extends AlertRow {
 export const TRANSACTION_OF_ALERT = `(
   SELECT json_strip_nulls(json_build_object(
     'type', type, 'direction', direction, 'amountKobo', amount_kobo, 'feeKobo', fee_kobo,
-    'counterparty', counterparty, 'detail', json_build_object('cardId', detail->'cardId')
+    'counterparty', counterparty || jsonb_strip_nulls(jsonb_build_object('name', detail->'merchantName')),
+    'detail', json_build_object('cardId', detail->'cardId')
   ))
   FROM transactions WHERE transactions.id = alerts.transaction_id
 )`;

@@ -1,4 +1,5 @@
 // Each release's data, opened by today's code. A kept dump never changes: add a migration instead.
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -43,11 +44,20 @@ const FILL_GAPS = `
     jsonb_build_object('to', 'swap', 'swapId', id)
   FROM swaps WHERE status = 'rejected';`;
 
+/** Nor has one a block, a lock or a price rise. These are written as every release stored them. */
+const FILL_CARD_GAPS = `
+  UPDATE cards SET controls = controls || '{"blockedMerchants": ["AMZN Mktp US*2K4LM81Q0", "bet king"],
+    "merchantLock": true, "lockedTo": "Films"}' WHERE status = 'active';
+  INSERT INTO card_spending SELECT card_id, month, 'filmsa81kd02', 'FILMS*A81KD02', 500, 0
+  FROM card_spending WHERE merchant = 'Films';
+  UPDATE card_billings SET rose_from_kobo = 90000 WHERE merchant = 'Films';`;
+
 /** Loads a dump, and says what it holds before any migration has touched it. */
 async function restore(location, dump) {
   const { db, close } = await openDatabase(location, pino({ level: 'silent' }));
   await sql.raw(dump).execute(db);
   await sql.raw(FILL_GAPS).execute(db);
+  await sql.raw(FILL_CARD_GAPS).execute(db);
 
   const emptyTables = [];
   for (const { name } of await db.introspection.getTables()) {
@@ -210,5 +220,32 @@ describe.each(RELEASES)('the data of release %s', (release) => {
       balanceKobo: facts.balanceKobo + payoutKobo,
     });
     expect(await audit(world.db)).toMatchObject({ faults: [] });
+  });
+
+  test("keeps a card's blocks, lock, spending and subscription, and applies them to new descriptors", async () => {
+    const { id: cardId } = facts.card;
+    const list = async (part) => (await ok(user.get(`/cards/${cardId}/${part}`))).items;
+    const reasonAt = async (merchant) => {
+      const request = { type: 'card_authorisation', authorisationId: randomUUID(), cardId };
+      const sale = { merchant, amountKobo: 100, codeCheck: 'absent' };
+      return (await ok(postNotice(world, 'issuer', { ...request, ...sale }))).reason;
+    };
+    expect(await reasonAt('AMZN Mktp US*7B1XC03R2')).toBe('merchant_blocked');
+    expect(await reasonAt('BETKING 88213345 LAGOS NG')).toBe('merchant_blocked');
+    expect(await reasonAt('Taxi')).toBe('merchant_locked');
+    expect(await reasonAt('FILMS*Q77PL19')).toBeNull();
+    expect((await list('spending')).at(-1).merchants[0]).toEqual({
+      name: 'Films',
+      spentKobo: 100_500,
+    });
+
+    const [plan] = await list('subscriptions');
+    expect(plan).toMatchObject({ merchantName: 'Films', cadence: 'monthly', roseFromKobo: 90_000 });
+    await world.advance(Date.parse(plan.nextDueAt) - world.clock.now());
+    await clear({ kind: 'capture', id: 'renewal', merchant: 'FILMS*Z90TT31', amountKobo: 100_000 });
+    user = await signIn(world, facts.phone);
+    expect(await list('subscriptions')).toMatchObject([
+      { id: plan.id, roseFromKobo: null, nextDueAt: expect.stringMatching(/^2027-05-10/) },
+    ]);
   });
 });

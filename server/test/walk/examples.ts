@@ -10,7 +10,8 @@ const FEES_KOBO = { transfer: transferFeeKobo(AMOUNT_KOBO), card_create: CARD_CR
 /** The fields that name one of a user's own records. */
 export const OWNED = {
   id: (owner, { url }) => owner.idOf(/([\w-]+)\/:id/.exec(url)?.[1] ?? 'transactions'),
-  transactionId: (owner) => owner.idOf('transactions'),
+  transactionId: (owner, { url }) =>
+    url === '/subscriptions' ? owner.cardPurchaseId() : owner.idOf('transactions'),
   cardId: (owner) => owner.idOf('cards'),
   swapId: (owner) => owner.idOf('swaps'),
   alertIds: async (owner) => [await owner.idOf('alerts')],

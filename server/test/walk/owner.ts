@@ -63,6 +63,20 @@ export async function newOwner(world) {
       await ok(postNotice(world, 'issuer', { ...challenge, ...sale, expiresAt }));
       return (await get('/card-approvals')).items[0];
     },
+    subscriptions: async () => {
+      const sale = { cardId: (await card()).id, merchant: 'Films', recurring: true };
+      const charge = { type: 'card_clearing', kind: 'capture', id: randomUUID(), amountKobo: 100 };
+      await ok(postNotice(world, 'issuer', { ...sale, ...charge, occurredAt: world.clock.now() }));
+      const plan = (await get('/subscriptions')).items.find(({ merchant }) => merchant === 'Films');
+      await ok(user.api.patch(`/subscriptions/${plan.id}`, { priceGuard: true }));
+      const rise = {
+        type: 'card_authorisation',
+        authorisationId: randomUUID(),
+        codeCheck: 'absent',
+      };
+      await ok(postNotice(world, 'issuer', { ...sale, ...rise, amountKobo: AMOUNT_KOBO }));
+      return plan;
+    },
     alerts: async () => (await get('/alerts')).items[0],
     beneficiaries: async () => post('/beneficiaries', { lookupId: await lookupId('transfer') }),
     tickets: () => post('/tickets', { subject: 'Help', message: 'Please.' }),
@@ -90,6 +104,10 @@ export async function newOwner(world) {
     lookupId,
     paid: payment,
     card,
+    async cardPurchaseId() {
+      await idOf('subscriptions');
+      return (await get('/transactions?type=card_spend')).items[0].id;
+    },
     swapPayoutKobo,
     idOf,
     kinds: Object.keys(makers),

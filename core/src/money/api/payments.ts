@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CARD_COLOURS, readCardName } from '../../cards/design';
+import { TrialDays } from '../../cards/trial-days';
 import { readNarration } from '../../common/fields';
 import { MAX_BATCH_LINES } from '../limits';
 import { AmountKobo, Id, NetworkId, Phone, Pin, Token, typed } from '../../common/api';
@@ -31,6 +32,7 @@ export const PURCHASES = {
     amountKobo: AmountKobo,
     name: typed(readCardName).optional(),
     colour: z.enum(CARD_COLOURS).optional(),
+    trialDays: TrialDays.optional().describe('Makes it a free-trial card.'),
   }),
   card_fund: z.object({ type: z.literal('card_fund'), amountKobo: AmountKobo, cardId: Id }),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CATEGORIES } from '../../cards/merchants/categories';
 import { Code, Day, Id, Kobo, Moment, NetworkId } from '../../common/api';
 import { ORDER_PARTNERS } from '../../partners/common';
 import { TRANSACTION_STATUSES, TRANSACTION_TYPES } from '../transaction';
@@ -48,6 +49,13 @@ export const Detail = z.object({
   cardName: text,
   cardColour: text,
   cardLast4: text,
+  trialDays: z.int().optional(),
+  merchantName: text.describe('The clean name. `counterparty.name` is the descriptor as it came.'),
+  category: z.enum(CATEGORIES).optional(),
+  original: z
+    .object({ currency: z.string(), amountMinor: z.int() })
+    .optional()
+    .describe('The price, when it was not in naira.'),
   failureCode: text,
   failureReason: text,
   reversalId: text.describe('The refund of this payment.'),

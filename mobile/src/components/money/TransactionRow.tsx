@@ -1,5 +1,10 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
-import { cardLabel, signedAmount, transactionTitle } from '@money-transfer/core/money/receipt';
+import {
+  cardLabel,
+  categoryName,
+  signedAmount,
+  transactionTitle,
+} from '@money-transfer/core/money/receipt';
 import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import { memo, type ReactElement } from 'react';
@@ -37,7 +42,7 @@ export const TransactionRow = memo(function TransactionRow({
       title={name}
       amount={amount}
       amountColour={direction === 'in' && status === 'successful' ? 'positive' : 'text'}
-      facts={[onCard ? `Card •••• ${onCard}` : what, when]}
+      facts={[onCard ? `${categoryName(transaction) ?? 'Card'} •••• ${onCard}` : what, when]}
       pill={status !== 'successful' && <StatusPill status={status} />}
       onPress={() => goTo('Receipt', { id, preview: transaction })}
     />

@@ -1,6 +1,6 @@
 // Who a transaction was with, as every list shows them.
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
-import { transactionTitle } from '@money-transfer/core/money/receipt';
+import { isCardCharge, partyName, transactionTitle } from '@money-transfer/core/money/receipt';
 import { TYPE_LABELS, type TransactionType } from '@money-transfer/core/money/transaction';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import type { Network } from '@money-transfer/core/top-ups/networks';
@@ -50,7 +50,11 @@ export function partyOf(
       what,
       mark: lineMark(book, { phone, network }, type),
     };
-  if (detail.cardId && type !== 'card_spend' && type !== 'card_refund') {
+  if (isCardCharge(type)) {
+    const merchant = partyName(transaction);
+    return { name: merchant, what, mark: { name: merchant } };
+  }
+  if (detail.cardId) {
     const mark = { icon: 'credit-card' } as const;
     return { name, what: type === 'credit' ? 'Card withdrawal' : what, mark };
   }

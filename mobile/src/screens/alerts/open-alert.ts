@@ -11,6 +11,8 @@ function follow(link: AlertLink): void {
       return goTo('FundCard', { cardId: link.cardId, targetKobo: link.targetKobo });
     case 'card_approval':
       return goTo('CardApproval', { approvalId: link.approvalId });
+    case 'subscription':
+      return goTo('Subscription', { id: link.subscriptionId });
     case 'buy_again':
       return goTo('BuyAgain', { transactionId: link.transactionId });
     case 'swap':

@@ -9,10 +9,11 @@ import { Panel } from '../../components/layout/Panel';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Sheet } from '../../components/layout/Sheet';
 import { useCardActivity, useCardPart } from '../../hooks/cards/useCards';
+import { merchantNotes, useMerchantOf } from '../../hooks/cards/useMerchants';
 import { useToday } from '../../hooks/common/useToday';
 import { goTo } from '../../navigation/routes';
 import { EventRow, type CardEvent } from './EventRow';
-import { activityEvent, holdEvent, pendingEvent } from './events';
+import { activityEvent, holdEvent, pendingEvent, withMerchant } from './events';
 import { remedyFor, type CardActions } from './remedies';
 import type { CardProps } from './WithCard';
 
@@ -20,11 +21,14 @@ export function ActivityList({ card, moves }: CardProps & { moves: CardActions }
   const holds = useCardPart(card.id, 'holds');
   const activity = useCardActivity(card.id);
   const today = useToday();
+  const merchantOf = useMerchantOf();
   const [shown, setShown] = useState<CardEvent>();
   const purchases = activity.data?.filter(({ kind }) => kind === 'purchase') ?? [];
   const wasPaidSince = ({ merchant }: Decline, declinedAt: string): boolean =>
     [...(holds.data ?? []), ...purchases].some(
-      (paid) => paid.createdAt > declinedAt && isSameMerchant(paid.merchant ?? '', merchant),
+      (paid) =>
+        paid.createdAt > declinedAt &&
+        isSameMerchant(paid.merchant ?? '', merchant, merchantNotes()),
     );
   const remedy =
     shown?.decline && !wasPaidSince(shown.decline, shown.createdAt)
@@ -42,10 +46,12 @@ export function ActivityList({ card, moves }: CardProps & { moves: CardActions }
             {[
               ...(card.pendingFunding ?? []).map(pendingEvent),
               ...(holds.data ?? []).map(holdEvent),
-              ...items.map(activityEvent),
-            ].map((event) => (
-              <EventRow key={event.key} event={event} today={today} onPress={() => open(event)} />
-            ))}
+              ...items.map((item) => activityEvent(item, merchantOf)),
+            ]
+              .map((event) => withMerchant(event, merchantOf))
+              .map((event) => (
+                <EventRow key={event.key} event={event} today={today} onPress={() => open(event)} />
+              ))}
           </Panel>
           <OlderButton label="Show older" query={activity} />
           <Sheet
@@ -68,6 +74,17 @@ export function ActivityList({ card, moves }: CardProps & { moves: CardActions }
               bare
               rows={[{ label: 'Card', value: cardTitle(card) }, ...(shown?.rows ?? [])]}
             />
+            {!!shown?.merchant && (
+              <Button
+                kind="quiet"
+                compact
+                label="Rename or correct merchant"
+                onPress={() => {
+                  setShown(undefined);
+                  goTo('Merchant', { merchant: shown.merchant ?? '' });
+                }}
+              />
+            )}
           </Sheet>
         </>
       )}

@@ -1,5 +1,5 @@
 import { readMerchant } from '@money-transfer/core/cards/design';
-import { includesMerchant } from '@money-transfer/core/cards/rules';
+import { groupByMerchant, includesMerchant } from '@money-transfer/core/cards/merchants/merchant';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../components/basics/Button';
 import { FormField } from '../../components/forms/FormField';
@@ -10,6 +10,7 @@ import { Panel } from '../../components/layout/Panel';
 import { Section } from '../../components/layout/Section';
 import { Stack } from '../../components/layout/Stack';
 import { showChanged, useCardActivity, useCardPart } from '../../hooks/cards/useCards';
+import { merchantNotes, useMerchantOf } from '../../hooks/cards/useMerchants';
 import { useFormRequest } from '../../hooks/common/useFormRequest';
 import { useOnline } from '../../hooks/common/useOnline';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
@@ -31,34 +32,43 @@ export function BlockedMerchants({ card }: CardProps): ReactElement {
 
   const holds = useCardPart(card.id, 'holds').data ?? [];
   const activity = useCardActivity(card.id).data ?? [];
-  const seen = new Set([...holds, ...activity].flatMap(({ merchant }) => merchant ?? []));
-  const recent = [...seen].filter((name) => !includesMerchant(blockedMerchants, name));
+  const merchantOf = useMerchantOf();
+  const notes = merchantNotes();
+  const seen = [...holds, ...activity].flatMap(({ merchant }) => (merchant ? { merchant } : []));
+  const recent = groupByMerchant(seen, notes)
+    .map(([{ merchant }]) => merchant)
+    .filter((merchant) => !includesMerchant(blockedMerchants, merchant, notes));
 
   const list = (title: string, merchants: string[], verb: 'Block' | 'Unblock'): ReactNode =>
     merchants.length > 0 && (
       <Section title={title}>
         <Panel ruled>
-          {merchants.map((name) => (
-            <ListRow
-              key={name}
-              leading={<Mark name={name} />}
-              title={name}
-              action={
-                <Button
-                  kind="quiet"
-                  compact
-                  label={verb}
-                  aria-label={`${verb} ${name}`}
-                  disabled={busy || !online}
-                  onPress={() =>
-                    send(() =>
-                      changeCard(card.id, verb === 'Block' ? { block: name } : { unblock: name }),
-                    )
-                  }
-                />
-              }
-            />
-          ))}
+          {merchants
+            .map((merchant) => ({ merchant, ...merchantOf(merchant) }))
+            .map(({ merchant, name }) => (
+              <ListRow
+                key={merchant}
+                leading={<Mark name={name} />}
+                title={name}
+                action={
+                  <Button
+                    kind="quiet"
+                    compact
+                    label={verb}
+                    aria-label={`${verb} ${name}`}
+                    disabled={busy || !online}
+                    onPress={() =>
+                      send(() =>
+                        changeCard(
+                          card.id,
+                          verb === 'Block' ? { block: merchant } : { unblock: merchant },
+                        ),
+                      )
+                    }
+                  />
+                }
+              />
+            ))}
         </Panel>
       </Section>
     );
@@ -70,7 +80,7 @@ export function BlockedMerchants({ card }: CardProps): ReactElement {
           control={form.control}
           name="block"
           label="Merchant to block"
-          hint="Its whole name, as your card's activity shows it."
+          hint="Its name, or what your statement calls it."
           error={adding.problem}
           maxLength={400}
           onSubmitEditing={adding.submit}

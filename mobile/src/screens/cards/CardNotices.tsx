@@ -1,9 +1,10 @@
-import { adviseOn } from '@money-transfer/core/cards/declines';
 import { isInUse, missingFor } from '@money-transfer/core/cards/rules';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import { formatClock, formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
+import { useMerchantOf } from '../../hooks/cards/useMerchants';
+import { causeOf } from './events';
 import { payOff, remedyFor, type CardActions } from './remedies';
 import type { CardProps } from './WithCard';
 
@@ -13,6 +14,7 @@ const RISKY_DECLINES = 3;
 /** Whatever about the card needs its holder's eye, with its remedy. */
 export function CardNotices({ card, moves }: CardProps & { moves: CardActions }): ReactElement {
   const { id: cardId, balance, debt, closing, openUntil, lastDecline, terminatedAt } = card;
+  const merchantOf = useMerchantOf();
   const isDue = missingFor(card, 0) > 0;
   return (
     <>
@@ -59,9 +61,9 @@ export function CardNotices({ card, moves }: CardProps & { moves: CardActions })
       {lastDecline && isInUse(card) && !debt && (
         <Callout
           tone="waiting"
-          title={`Declined: ${adviseOn(lastDecline).cause}`}
+          title={`Declined: ${causeOf(lastDecline, merchantOf)}`}
           message={
-            `${formatNaira(lastDecline.amountKobo)} at ${lastDecline.merchant}. You were not charged.` +
+            `${formatNaira(lastDecline.amountKobo)} at ${merchantOf(lastDecline.merchant).name}. You were not charged.` +
             (card.declinesInARow >= RISKY_DECLINES
               ? ' Many declines in a row can make the issuer close the card.'
               : '')

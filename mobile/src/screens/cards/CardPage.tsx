@@ -19,7 +19,8 @@ import { CardNotices } from './CardNotices';
 import type { CardActions } from './remedies';
 import { RevealedDetails } from './RevealedDetails';
 import { Spending } from './Spending';
-import { Subscriptions } from './Subscriptions';
+import { CardSubscriptions } from './subscriptions/SubscriptionList';
+import { AgreementSheet, TrialNotice } from './subscriptions/Trial';
 import { UnfreezeSheet } from './UnfreezeSheet';
 import { useCardTap } from './useCardTap';
 import { WaitingApprovals } from './WaitingApprovals';
@@ -38,10 +39,12 @@ export function CardPage({ card }: CardProps): ReactElement {
   const reveal = useCardReveal(cardId, useIsFocused() && isInUse(card));
   const { send, busy } = useCardTap();
   const [unfreezing, setUnfreezing] = useState(false);
+  const [agreeing, setAgreeing] = useState(false);
   const [part, setPart] = useState<(typeof PARTS)[number]['value']>('activity');
 
   const moves: CardActions = {
     reveal: reveal.ask,
+    agree: () => setAgreeing(true),
     unfreeze: () => setUnfreezing(true),
     change: (change) => send(() => changeCard(cardId, change)),
   };
@@ -88,11 +91,12 @@ export function CardPage({ card }: CardProps): ReactElement {
           />
         </Grid>
       )}
+      <TrialNotice card={card} onAgree={moves.agree} />
       <CardNotices card={card} moves={moves} />
       <Stack>
         <UnderlineTabs label="About this card" choices={PARTS} value={part} onChange={setPart} />
         {part === 'activity' && <ActivityList card={card} moves={moves} />}
-        {part === 'subscriptions' && <Subscriptions card={card} />}
+        {part === 'subscriptions' && <CardSubscriptions card={card} />}
         {part === 'spending' && <Spending card={card} />}
       </Stack>
       <TransactionPinSheet
@@ -102,6 +106,7 @@ export function CardPage({ card }: CardProps): ReactElement {
         onSubmit={reveal.submit}
         onClose={reveal.stopAsking}
       />
+      <AgreementSheet card={card} visible={agreeing} onClose={() => setAgreeing(false)} />
       <UnfreezeSheet card={card} visible={unfreezing} onClose={() => setUnfreezing(false)} />
     </Page>
   );

@@ -20,7 +20,7 @@ import { showChanged, useCardPart } from '../../hooks/cards/useCards';
 import { useOnline } from '../../hooks/common/useOnline';
 import { actOnCard } from '../../services/cards/cards';
 import { returnToCard } from './routes';
-import { priceOf } from './Subscriptions';
+import { costOf } from './subscriptions/words';
 import type { CardProps } from './WithCard';
 
 export function CardTermination({ card }: CardProps): ReactElement {
@@ -67,7 +67,7 @@ export function CardTermination({ card }: CardProps): ReactElement {
                   key={item.merchant}
                   leading={<Mark name={item.merchant} />}
                   title={item.merchant}
-                  subtitle={priceOf(item)}
+                  subtitle={costOf(item)}
                 />
               ))}
             </Panel>

@@ -62,6 +62,15 @@ export function CardsTab(): ReactElement {
             ) : (
               items.length === 0 && <NoCards />
             )}
+            {items.some(isOpen) && (
+              <Panel ruled>
+                <ListRow
+                  icon="repeat"
+                  title="All subscriptions"
+                  onPress={() => goTo('Subscriptions')}
+                />
+              </Panel>
+            )}
             <TerminatedCards cards={items.filter((card) => !isOpen(card))} />
           </>
         )}

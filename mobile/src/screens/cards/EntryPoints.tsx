@@ -8,10 +8,11 @@ import { useCard } from '../../hooks/cards/useCards';
 import { through, useEntrance } from '../../hooks/common/motion';
 import { goTo } from '../../navigation/routes';
 import { IssuedFace } from './CardFace';
+import { MerchantRows } from './merchants/MerchantRows';
 
 const DEALING_MS = 600;
 
-export function ViewCardRow({ transaction }: { transaction: Transaction }): ReactElement | null {
+function ViewCardRow({ transaction }: { transaction: Transaction }): ReactElement | null {
   const { type, status, detail } = transaction;
   const { cardId, cardLast4 } = detail;
   // Until the issuer has made it, a card has an id but no digits.
@@ -20,6 +21,15 @@ export function ViewCardRow({ transaction }: { transaction: Transaction }): Reac
     <Panel ruled>
       <ListRow icon="credit-card" title="View card" onPress={() => goTo('Card', { cardId })} />
     </Panel>
+  );
+}
+
+export function CardReceiptRows({ transaction }: { transaction: Transaction }): ReactElement {
+  return (
+    <>
+      <ViewCardRow transaction={transaction} />
+      <MerchantRows transaction={transaction} />
+    </>
   );
 }
 

@@ -14,6 +14,9 @@ export interface CardEvent {
   icon?: IconName;
   tone: Tone;
   title: string;
+  /** The descriptor, as it came. */
+  merchant?: string | null;
+  category?: string;
   /** What kind of event it is, or why it was declined. */
   note: string;
   amount: string;
@@ -31,7 +34,7 @@ interface EventRowProps {
 }
 
 export function EventRow({ event, today, onPress }: EventRowProps): ReactElement {
-  const { icon, tone, title, note, amount, decline, createdAt } = event;
+  const { icon, tone, title, note, amount, decline, category, createdAt } = event;
   const isHeld = tone === 'waiting';
   return (
     <MoneyRow
@@ -41,7 +44,10 @@ export function EventRow({ event, today, onPress }: EventRowProps): ReactElement
       amount={amount}
       amountColour={decline ? 'muted' : tone === 'positive' ? 'positive' : 'text'}
       struck={!!decline}
-      facts={[decline || isHeld ? undefined : note, whenOf(createdAt, today)]}
+      facts={[
+        decline || isHeld ? category : note === 'Purchase' ? (category ?? note) : note,
+        whenOf(createdAt, today),
+      ]}
       pill={isHeld && <Pill label={note} tone={tone} />}
       problem={decline ? note : undefined}
       onPress={onPress}

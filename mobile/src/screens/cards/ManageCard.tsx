@@ -6,9 +6,11 @@ import { Page } from '../../components/layout/Page';
 import { Panel } from '../../components/layout/Panel';
 import { Section } from '../../components/layout/Section';
 import { SwitchRow } from '../../components/forms/SwitchRow';
+import { useMerchantOf } from '../../hooks/cards/useMerchants';
 import { useOnline } from '../../hooks/common/useOnline';
 import { goTo } from '../../navigation/routes';
 import { changeCard } from '../../services/cards/cards';
+import { TrialRow } from './subscriptions/Trial';
 import { useCardTap } from './useCardTap';
 import { CardLine, type CardProps } from './WithCard';
 
@@ -25,6 +27,7 @@ function limitsOf({ controls }: VirtualCard): string {
 export function ManageCard({ card }: CardProps): ReactElement {
   const { id: cardId, controls } = card;
   const online = useOnline();
+  const merchantOf = useMerchantOf();
   const { send, busy } = useCardTap();
   const change = (settings: CardChange): void => send(() => changeCard(cardId, settings));
   const disabled = busy || !online;
@@ -45,7 +48,7 @@ export function ManageCard({ card }: CardProps): ReactElement {
             title="Lock to one merchant"
             subtitle={
               controls.lockedTo
-                ? `Locked to ${controls.lockedTo}.`
+                ? `Locked to ${merchantOf(controls.lockedTo).name}.`
                 : 'Only the first one you pay can charge it.'
             }
             value={controls.merchantLock}
@@ -90,6 +93,7 @@ export function ManageCard({ card }: CardProps): ReactElement {
             }
             onPress={() => goTo('BlockedMerchants', { cardId })}
           />
+          <TrialRow card={card} />
         </Panel>
       </Section>
       <Panel ruled>

@@ -23,6 +23,7 @@ import { goToTab } from '../../navigation/routes';
 import { CardFace } from './CardFace';
 import { ColourChoice } from './ColourChoice';
 import { FUNDING_CHIPS_KOBO, readFunding } from './funding';
+import { TrialChoice } from './subscriptions/Trial';
 
 const READERS = {
   name: (typed: string) => readCardName(typed.trim() || DEFAULT_CARD_NAME),
@@ -34,6 +35,7 @@ const FOREIGN_WARNING = 'This is a naira card. Some foreign merchants refuse nai
 export function NewCard(): ReactElement {
   const online = useOnline();
   const [colour, setColour] = useState<CardColour>('indigo');
+  const [trialDays, setTrialDays] = useState<number>();
   const { control, handleSubmit, setError, setValue } = useReaderForm(READERS);
   const typed = useWatch({ control });
   const amount = readFunding(typed.amountKobo ?? '');
@@ -48,10 +50,13 @@ export function NewCard(): ReactElement {
 
   const confirm = handleSubmit(({ name, amountKobo }) =>
     pay({
-      purchase: { type: 'card_create', amountKobo, name, colour },
+      purchase: { type: 'card_create', amountKobo, name, colour, trialDays },
       amountKobo,
       feeKobo: CARD_CREATION_FEE_KOBO,
-      rows: [{ label: 'New card', value: name }],
+      rows: [
+        { label: 'New card', value: name },
+        ...(trialDays ? [{ label: 'Free trial', value: `${trialDays} days` }] : []),
+      ],
       warnings: [FOREIGN_WARNING],
     }),
   );
@@ -96,6 +101,7 @@ export function NewCard(): ReactElement {
           chosenKobo={fundingKobo}
           onChoose={(kobo) => setValue('amountKobo', amountText(kobo), { shouldValidate: true })}
         />
+        <TrialChoice days={trialDays} onChange={setTrialDays} />
         <Callout message={FOREIGN_WARNING} />
       </Stack>
     </Page>

@@ -1,9 +1,16 @@
 // How holds and activity read, as rows and as receipts.
-import type { CardActivity, CardHold, PendingFunding } from '@money-transfer/core/cards/api';
+import type {
+  CardActivity,
+  CardHold,
+  Decline,
+  PendingFunding,
+} from '@money-transfer/core/cards/api';
 import { adviseOn } from '@money-transfer/core/cards/declines';
+import { CATEGORY_NAMES } from '@money-transfer/core/cards/merchants/categories';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import type { ReceiptRow } from '@money-transfer/core/money/receipt';
 import { formatDay, formatMoment } from '@money-transfer/core/common/wat-format';
+import type { MerchantOf } from '../../hooks/cards/useMerchants';
 import type { CardEvent } from './EventRow';
 
 type Look = Pick<CardEvent, 'icon' | 'tone' | 'note'> & { sign: string; title?: string };
@@ -37,33 +44,50 @@ const LOOKS: Record<CardActivity['kind'], Look> = {
   },
 };
 
-const receipt = (
-  merchant: string,
-  amountKobo: number,
-  createdAt: string,
-  more: ReceiptRow[],
-): ReceiptRow[] => [
-  { label: 'Merchant', value: merchant },
+const receipt = (amountKobo: number, createdAt: string, more: ReceiptRow[]): ReceiptRow[] => [
   { label: 'Amount', value: formatNaira(amountKobo) },
   ...more,
   { label: 'Date', value: `${formatMoment(createdAt)} WAT` },
 ];
 
-export function activityEvent(activity: CardActivity): CardEvent {
+export const causeOf = (decline: Decline, merchantOf: MerchantOf): string =>
+  adviseOn({ ...decline, lockedTo: decline.lockedTo && merchantOf(decline.lockedTo).name }).cause;
+
+/** Puts the clean name and the category in, and leaves the descriptor on the receipt. */
+export function withMerchant(event: CardEvent, merchantOf: MerchantOf): CardEvent {
+  const { merchant, rows } = event;
+  if (!merchant) return event;
+  const { name, category } = merchantOf(merchant);
+  const kind = category === 'other' ? undefined : CATEGORY_NAMES[category];
+  return {
+    ...event,
+    title: name,
+    category: kind,
+    rows: [
+      { label: 'Merchant', value: name },
+      ...(name === merchant ? [] : [{ label: 'On the statement', value: merchant }]),
+      ...(kind ? [{ label: 'Category', value: kind }] : []),
+      ...rows,
+    ],
+  };
+}
+
+export function activityEvent(activity: CardActivity, merchantOf: MerchantOf): CardEvent {
   const { id, kind, amountKobo, merchant, decline, attempts, createdAt, transactionId } = activity;
   const { sign, title = merchant ?? '', note, ...look } = LOOKS[kind];
   const status = attempts > 1 ? `${note} ${attempts} times` : note;
-  const cause = decline && adviseOn(decline).cause;
+  const cause = decline && causeOf(decline, merchantOf);
   return {
     ...look,
     key: id,
     title,
+    merchant,
     note: cause ? `${status}: ${cause}` : status,
     amount: sign + formatNaira(amountKobo),
     createdAt,
     transactionId,
     decline,
-    rows: receipt(title, amountKobo, createdAt, [
+    rows: receipt(amountKobo, createdAt, [
       { label: 'Status', value: status },
       ...(cause
         ? [
@@ -103,12 +127,13 @@ export const holdEvent = ({
   key: id,
   tone: 'waiting',
   title: merchant,
+  merchant,
   note: 'On hold',
   amount: formatNaira(heldKobo),
   createdAt,
   transactionId: null,
   decline: null,
-  rows: receipt(merchant, amountKobo, createdAt, [
+  rows: receipt(amountKobo, createdAt, [
     { label: 'Still on hold', value: formatNaira(heldKobo) },
     { label: 'Released by', value: `${formatDay(expiresAt)}, if not taken` },
     { label: 'Reference', value: id, copy: id },

@@ -8,18 +8,24 @@ import { CardPage } from './CardPage';
 import { CardsTab } from './CardsTab';
 import { CardTermination } from './CardTermination';
 import { CardWithdrawal } from './CardWithdrawal';
-import { NewCardRow, ViewCardRow } from './EntryPoints';
+import { CardReceiptRows, NewCardRow } from './EntryPoints';
 import { FundCard } from './FundCard';
 import { LooseningSheet } from './LooseningSheet';
 import { ManageCard } from './ManageCard';
 import { NewCard } from './NewCard';
 import { WaitingApprovals } from './WaitingApprovals';
 import { screenOfCard } from './WithCard';
+import { MerchantPage } from './merchants/MerchantPage';
+import { AllSubscriptions } from './subscriptions/SubscriptionList';
+import { SubscriptionPage } from './subscriptions/SubscriptionPage';
 
 export const cardsFeature: Feature = {
   screens: {
     NewCard,
     FundCard,
+    Merchant: MerchantPage,
+    Subscriptions: AllSubscriptions,
+    Subscription: SubscriptionPage,
     CardApproval: Approval,
     Card: screenOfCard('Card', CardPage),
     ManageCard: screenOfCard('Manage card', ManageCard),
@@ -34,5 +40,5 @@ export const cardsFeature: Feature = {
   HomeSection: WaitingApprovals,
   WhileSignedIn: LooseningSheet,
   ResultSection: NewCardRow,
-  ReceiptSection: ViewCardRow,
+  ReceiptSection: CardReceiptRows,
 };

@@ -1,6 +1,8 @@
 import type { CardChange, Decline, VirtualCard } from '@money-transfer/core/cards/api';
 import { adviseOn } from '@money-transfer/core/cards/declines';
-import { includesMerchant, isInUse, missingFor } from '@money-transfer/core/cards/rules';
+import { includesMerchant } from '@money-transfer/core/cards/merchants/merchant';
+import { isInUse, missingFor } from '@money-transfer/core/cards/rules';
+import { merchantNotes } from '../../hooks/cards/useMerchants';
 import { goTo } from '../../navigation/routes';
 
 export interface RemedyAction {
@@ -12,6 +14,7 @@ export interface RemedyAction {
 export interface CardActions {
   reveal: () => void;
   unfreeze: () => void;
+  agree: () => void;
   change: (change: CardChange) => void;
 }
 
@@ -68,7 +71,7 @@ export function remedyFor(
     case 'reveal':
       return offer(true, moves.reveal);
     case 'unblock':
-      return offer(includesMerchant(controls.blockedMerchants, merchant), () =>
+      return offer(includesMerchant(controls.blockedMerchants, merchant, merchantNotes()), () =>
         moves.change({ unblock: merchant }),
       );
     case 'controls':
@@ -80,6 +83,10 @@ export function remedyFor(
       );
     case 'retry':
       return undefined;
+    case 'agree':
+      return offer(!!controls.trial, moves.agree);
+    case 'allow_price':
+      return offer(true, () => goTo('Subscription', { id: decline.subscriptionId ?? '' }));
     case 'support':
       return { label, onPress: () => goTo('Support') };
     case 'new_card':

@@ -16,6 +16,9 @@ declare module '../../navigation/routes' {
     CardLimits: OfCard;
     BlockedMerchants: OfCard;
     CardLook: OfCard;
+    Merchant: { merchant: string };
+    Subscriptions: undefined;
+    Subscription: { id: string };
     CardWithdrawal: OfCard;
     CardTermination: OfCard;
   }

@@ -5,10 +5,10 @@ import type {
   CardList,
   CardSecrets,
   MonthOfSpending,
-  Subscription,
   VirtualCard,
   WithdrawalRequest,
 } from '@money-transfer/core/cards/api';
+import type { Subscription } from '@money-transfer/core/cards/subscriptions/api';
 import type { Page } from '@money-transfer/core/common/api';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { api } from '../client/client';

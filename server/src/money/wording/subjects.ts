@@ -1,3 +1,4 @@
+import { partyName } from '@money-transfer/core/money/receipt';
 import {
   recoveryReason,
   undoesCredit,
@@ -39,6 +40,11 @@ type Party = Pick<Subject, 'party' | 'isQuoted'>;
 
 const named = ({ counterparty }: TransactionRow): Party => ({
   party: plainName(counterparty.name),
+  isQuoted: true,
+});
+
+const merchant = (row: TransactionRow): Party => ({
+  party: plainName(partyName(row)),
   isQuoted: true,
 });
 
@@ -96,9 +102,10 @@ const SUBJECTS: Record<TransactionType, (row: TransactionRow) => Subject> = {
     ),
   card_fund: (row) => subject(['Card funding', 'Card funded'], 'funding of your', card(row)),
   card_create: (row) => subject(['New card', 'Card created'], 'funding of your new', card(row)),
-  card_spend: (row) => subject(['Card purchase', 'Card charged'], 'card purchase at', named(row)),
+  card_spend: (row) =>
+    subject(['Card purchase', 'Card charged'], 'card purchase at', merchant(row)),
   card_refund: (row) =>
-    subject(['Card refund', 'Card refunded'], 'card refund from', named(row), 'has arrived'),
+    subject(['Card refund', 'Card refunded'], 'card refund from', merchant(row), 'has arrived'),
   reversal: (row) => subject(['Refund', 'Money refunded'], 'refund for', named(row), ARRIVED),
   recovery: (row) =>
     undoesCredit(row.detail)

@@ -11,14 +11,26 @@ import { actionRoutes } from './manage/action-routes';
 import { closures, retryClosures } from './manage/closing';
 import { cardCreation, cardFunding } from './manage/kinds';
 import { readRoutes } from './manage/read-routes';
-import { warnOfShortCards } from './subscriptions/subscriptions';
+import { merchantRoutes } from './merchants/routes';
+import { merchantMigrations } from './merchants/tables';
+import { subscriptionRoutes } from './subscriptions/routes';
+import { warnOfShortCards } from './subscriptions/shortfalls';
+import { subscriptionMigrations } from './subscriptions/tables';
+import { remindOfTrials } from './subscriptions/trials';
 import { migrations } from './tables';
 
 export const cards: MoneyFeature = {
-  migrations: { ...migrations, ...approvalMigrations },
+  migrations: {
+    ...migrations,
+    ...merchantMigrations,
+    ...subscriptionMigrations,
+    ...approvalMigrations,
+  },
   routes(api, deps) {
     readRoutes(api, deps);
     actionRoutes(api, deps);
+    merchantRoutes(api, deps);
+    subscriptionRoutes(api, deps);
     approvalRoutes(api, deps);
   },
   paymentKinds: [cardCreation, cardFunding],
@@ -28,6 +40,7 @@ export const cards: MoneyFeature = {
     { name: 'card-approval-answers', everyMs: 15 * SECOND_MS, run: retryAnswers },
     { name: 'card-closures', everyMs: 15 * SECOND_MS, run: retryClosures },
     { name: 'card-subscriptions', everyMs: 15 * SECOND_MS, run: warnOfShortCards },
+    { name: 'card-trials', everyMs: MINUTE_MS, run: remindOfTrials },
     { name: 'card-holds', everyMs: MINUTE_MS, run: expireHolds },
   ],
   closingBlocker,

@@ -1,12 +1,16 @@
 import type { CardDebt, PendingFunding } from '@money-transfer/core/cards/api';
+import type { MerchantNote } from '@money-transfer/core/cards/merchants/api';
+import type { Cadence } from '@money-transfer/core/cards/rules';
 import type { UserRow } from '../../identity/tables';
 import { lockOne, walletLock } from '../../money/ledger/lock';
 import type { Db, Tx } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
 import { notFound } from '../../platform/http/refusal';
+import type { Billing } from './subscriptions/tables';
 import type { CardRow } from './tables';
 
 const MAX_LISTED_CARDS = 100;
+export const MAX_PLANS = 100;
 
 export interface Debt {
   cardId: string;
@@ -16,12 +20,24 @@ export interface Debt {
 export interface Card extends CardRow {
   availableKobo: number;
   heldKobo: number;
+  /** Its holder's. */
+  merchantNotes: MerchantNote[];
+}
+
+export interface GuardedPlan extends Pick<
+  Billing,
+  'id' | 'merchant' | 'amountKobo' | 'original' | 'allowed' | 'priceGuard'
+> {
+  cadence: Cadence;
+  nextDueAt: string;
 }
 
 export interface LockedCard extends Card {
   holderStatus: UserRow['status'];
   /** Of any of the holder's cards, when the lock was taken. */
   debt: Debt | null;
+  /** Its guarded plans and the latest others. Empty on a card with no price guard. */
+  plans: GuardedPlan[];
 }
 
 /** With what its holder needs to work out a remedy. */
@@ -31,7 +47,22 @@ export interface ShownCard extends Card {
 }
 
 const CARDS = 'cards JOIN card_balances ON card_id = cards.id';
-const CARD = 'cards.*, available_kobo, held_kobo';
+const CARD = `cards.*, available_kobo, held_kobo, coalesce(
+  (SELECT notes FROM merchant_notes WHERE merchant_notes.user_id = cards.user_id), '[]'
+) AS merchant_notes`;
+
+const PLANS = `coalesce((
+  SELECT json_agg(json_build_object(
+    'id', id, 'merchant', merchant, 'amountKobo', amount_kobo, 'original', original, 'allowed', allowed,
+    'priceGuard', price_guard, 'cadence', cadence, 'nextDueAt', next_due_at
+  )) FROM (
+    (SELECT * FROM card_billings WHERE card_id = cards.id AND price_guard)
+    UNION ALL (
+      SELECT * FROM card_billings WHERE card_id = cards.id AND next_due_at IS NOT NULL AND NOT price_guard
+      ORDER BY next_due_at DESC LIMIT ${MAX_PLANS}
+    )
+  ) AS plan WHERE EXISTS (SELECT FROM card_billings WHERE card_id = cards.id AND price_guard)
+), '[]')`;
 
 const debtOf = (userId: string): string => `(
   SELECT json_build_object('cardId', card_id, 'owedKobo', -available_kobo) FROM card_balances AS owing
@@ -83,7 +114,7 @@ export const lockHolders = walletLock('SELECT user_id FROM cards WHERE id = key:
 
 /** Call it once the holders' wallets are locked, which is what guards their cards. */
 export const selectLockedCards = statement<LockedCard>(`
-  SELECT ${CARD}, ${debtOf('cards.user_id')} AS debt,
+  SELECT ${CARD}, ${debtOf('cards.user_id')} AS debt, ${PLANS} AS plans,
     (SELECT status FROM users WHERE users.id = cards.user_id) AS holder_status
   FROM cards, LATERAL (SELECT * FROM card_balances WHERE card_id = cards.id LIMIT 1) AS balance
   WHERE cards.id = ANY ($1::uuid[])`);
@@ -103,7 +134,8 @@ const updateCards = statement(`
 
 export async function saveCards(tx: Tx, cards: Card[]): Promise<void> {
   const cardIds = cards.map(({ id }) => id);
-  await updateCards(tx, cardIds, JSON.stringify(cards));
+  const stored = cards.map((card) => ({ ...card, merchantNotes: undefined, plans: undefined }));
+  await updateCards(tx, cardIds, JSON.stringify(stored));
 }
 
 /** Runs `change` on a locked card and saves what it leaves. Undefined when there is no such card. */

@@ -4,7 +4,6 @@ import type {
   Decline,
   VirtualCard,
 } from '@money-transfer/core/cards/api';
-import type { Cadence } from '@money-transfer/core/cards/rules';
 import type { Generated } from 'kysely';
 
 /** Who has asked for a card's one payment. Nobody else may have it, even after a void. */
@@ -60,16 +59,6 @@ export interface AuthorisationRow {
   raised?: { firstKobo: number; at: string; thatDayKobo: number } | null;
 }
 
-/** The latest charge of one merchant. It is a subscription once it has a cadence. */
-export interface Billing {
-  merchant: string;
-  amountKobo: number;
-  chargedAt: Date;
-  cadence: Cadence | null;
-  roseFromKobo: number | null;
-  nextDueAt: Date | null;
-}
-
 declare module '../../platform/db/tables' {
   interface Tables {
     cards: CardRow;
@@ -82,12 +71,6 @@ declare module '../../platform/db/tables' {
       /** Declines with the same key are one row and one alert. */
       repeatKey: string | null;
       createdAt: Date;
-    };
-    cardBillings: Billing & {
-      cardId: string;
-      merchantKey: string;
-      /** When to look whether the card can pay the next charge. */
-      checkAt: Date | null;
     };
     cardSpending: {
       cardId: string;

@@ -2,14 +2,17 @@
 import type { Decline } from '@money-transfer/core/cards/api';
 import type { CardApproval } from '@money-transfer/core/cards/approvals';
 import { adviseOn, declineLine } from '@money-transfer/core/cards/declines';
+import { describeMerchant } from '@money-transfer/core/cards/merchants/merchant';
 import { cardTitle, WRONG_CODES_TO_FREEZE } from '@money-transfer/core/cards/rules';
+import { formatOriginal } from '@money-transfer/core/cards/subscriptions/prices';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import type { NewAlert } from '../../outbox/record';
 import { plainName } from '../../money/wording/subjects';
 import type { Card } from './store';
 
 /** A merchant chooses its own name, which must not pass for our words, an amount or a link. */
-export const quoted = (merchant: string): string => `“${plainName(merchant)}”`;
+export const quoted = (merchant: string, card?: Card): string =>
+  `“${plainName(describeMerchant(merchant, card?.merchantNotes).name)}”`;
 
 export const cardAlert = (card: Card, title: string, body: string): NewAlert => ({
   userId: card.userId,
@@ -34,32 +37,37 @@ export function approvalAlert(
   { id, merchant, amountKobo }: Pick<CardApproval, 'id' | 'merchant' | 'amountKobo'>,
 ): NewAlert {
   const wish = amountKobo > 0 ? `take ${formatNaira(amountKobo)} from` : 'check';
-  const body = `${quoted(merchant)} wants to ${wish} ${cardTitle(card)}. Answer in the app.`;
+  const body = `${quoted(merchant, card)} wants to ${wish} ${cardTitle(card)}. Answer in the app.`;
   return {
     ...cardAlert(card, 'Is this you?', body),
     link: { to: 'card_approval', approvalId: id },
   };
 }
 
+export const withSubscription = (alert: NewAlert, subscriptionId: string): NewAlert => ({
+  ...alert,
+  link: { to: 'subscription', subscriptionId },
+});
+
 export const holdAlert = (card: Card, merchant: string, amountKobo: number): NewAlert =>
   cardAlert(
     card,
     'Card purchase approved',
-    `${formatNaira(amountKobo)} is on hold for ${quoted(merchant)}. ${cardTitle(card)} has ${formatNaira(card.availableKobo)} left.`,
+    `${formatNaira(amountKobo)} is on hold for ${quoted(merchant, card)}. ${cardTitle(card)} has ${formatNaira(card.availableKobo)} left.`,
   );
 
 export const raiseAlert = (card: Card, merchant: string, totalKobo: number): NewAlert =>
   cardAlert(
     card,
     'Hold raised',
-    `${quoted(merchant)} raised its hold to ${formatNaira(totalKobo)}. ${cardTitle(card)} has ${formatNaira(card.availableKobo)} left.`,
+    `${quoted(merchant, card)} raised its hold to ${formatNaira(totalKobo)}. ${cardTitle(card)} has ${formatNaira(card.availableKobo)} left.`,
   );
 
 export const checkAlert = (card: Card, merchant: string): NewAlert =>
   cardAlert(
     card,
     'Card checked',
-    `${quoted(merchant)} checked that ${cardTitle(card)} works. Nothing was taken. If that was not you, freeze it.`,
+    `${quoted(merchant, card)} checked that ${cardTitle(card)} works. Nothing was taken. If that was not you, freeze it.`,
   );
 
 /** Where money that has just come back to the card ends up. */
@@ -76,17 +84,19 @@ export const releaseAlert = (card: Card, merchant: string, amountKobo: number): 
   cardAlert(
     card,
     'Hold released',
-    `${formatNaira(amountKobo)} held for ${quoted(merchant)} ${whereItWent(card, amountKobo)}.`,
+    `${formatNaira(amountKobo)} held for ${quoted(merchant, card)} ${whereItWent(card, amountKobo)}.`,
   );
 
 export function declineAlert(card: Card, decline: Decline): NewAlert {
   const { amountKobo, merchant, gapKobo = 0, owingCardId, lockedTo } = decline;
-  const line = declineLine({ ...decline, lockedTo: lockedTo && quoted(lockedTo) });
+  const inCurrency = decline.original ? ` (${formatOriginal(decline.original)})` : '';
+  const line = declineLine({ ...decline, lockedTo: lockedTo && quoted(lockedTo, card) });
   const alert = cardAlert(
     card,
     'Card declined',
-    `${line}. ${formatNaira(amountKobo)} at ${quoted(merchant)} on ${cardTitle(card)}. Declines are free.`,
+    `${line}. ${formatNaira(amountKobo)}${inCurrency} at ${quoted(merchant, card)} on ${cardTitle(card)}. Declines are free.`,
   );
+  if (decline.subscriptionId) return withSubscription(alert, decline.subscriptionId);
   const short = owingCardId ? { id: owingCardId, availableKobo: -gapKobo } : card;
   return adviseOn(decline).remedy === 'fund' ? withTopUp(alert, short, gapKobo) : alert;
 }

@@ -1,7 +1,7 @@
 // Declines and card checks move no money, and anyone who has the number can make any number of them.
 import type { Decline } from '@money-transfer/core/cards/api';
-import { describeMerchant } from '@money-transfer/core/cards/merchants/merchant';
-import { merchantKey } from '@money-transfer/core/cards/rules';
+import { readDescriptor } from '@money-transfer/core/cards/merchants/descriptor';
+import { standIn } from '@money-transfer/core/cards/merchants/merchant';
 import { watDay } from '@money-transfer/core/common/time';
 import type { NewAlert } from '../../../outbox/record';
 import type { Tx } from '../../../platform/db/database';
@@ -12,6 +12,7 @@ import { checkAlert, declineAlert } from '../wording';
 
 /** In a day, until a purchase, funding or a change shows that the holder is there. */
 const TEXTED_ATTEMPTS = 3;
+const KEY_LENGTH = 200;
 
 export interface Attempt {
   card: Card;
@@ -34,7 +35,7 @@ export function attemptOn(card: Card, merchant: string, now: Date, decline?: Dec
   const { id: cardId } = card;
   const kind = decline ? 'decline' : 'check';
   const amountKobo = decline?.amountKobo ?? 0;
-  const who = merchantKey(describeMerchant(merchant).name);
+  const who = readDescriptor(standIn(merchant, card.merchantNotes)).key.slice(0, KEY_LENGTH);
   const repeatKey = [cardId, roundOf(card, now), decline?.reason, amountKobo, who].join('/');
   return {
     card,

@@ -10,7 +10,9 @@ import { draftPostings, type Posting } from '../../../money/ledger/posting';
 import { recordAlerts, type NewAlert } from '../../../outbox/record';
 import { newId } from '../../../platform/ids';
 import { raiseHold, saveAuthorisations, selectAuthorisations, TOO_LATE } from '../clear/holds';
+import { meetMerchants } from '../merchants/directory';
 import { lockHolders, saveCards, selectLockedCards, type LockedCard } from '../store';
+import { noteAskedPrices } from '../subscriptions/price-guard';
 import type { AuthorisationRow } from '../tables';
 import { guessingAlert, holdAlert, raiseAlert } from '../wording';
 import { attemptOn, recordAttempts, type Attempt } from './attempts';
@@ -128,6 +130,8 @@ async function authoriseAll(
     wanted.map(({ request }) => request.cardId),
   );
 
+  await meetMerchants(tx, now, cards, ours);
+
   const unwritten: Unwritten = {
     authorisations: [],
     holdsByUser: new Map(),
@@ -149,6 +153,10 @@ async function authoriseAll(
   await postDrafts(tx, now, drafts);
   await saveAuthorisations(tx, unwritten.authorisations);
   const attemptAlerts = await recordAttempts(tx, now, unwritten.attempts);
+  await noteAskedPrices(
+    tx,
+    unwritten.attempts.flatMap(({ row }) => row.decline ?? []),
+  );
   await saveCards(tx, cards);
   await recordAlerts(tx, now, [...attemptAlerts, ...unwritten.alerts]);
   return answers;

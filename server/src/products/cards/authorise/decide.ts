@@ -1,9 +1,16 @@
 // Whether a purchase may go ahead, from the card as it stands. No I/O.
 import type { Decline } from '@money-transfer/core/cards/api';
-import { describeMerchant } from '@money-transfer/core/cards/merchants/merchant';
-import { includesMerchant, isInUse, WRONG_CODES_TO_FREEZE } from '@money-transfer/core/cards/rules';
+import {
+  describeMerchant,
+  includesMerchant,
+  isSameMerchant,
+} from '@money-transfer/core/cards/merchants/merchant';
+import { isInUse, WRONG_CODES_TO_FREEZE } from '@money-transfer/core/cards/rules';
+import { priceOf } from '@money-transfer/core/cards/subscriptions/prices';
 import type { AuthorisationRequest } from '@money-transfer/core/partners/issuer';
 import type { LockedCard } from '../store';
+import { guardAgainst } from '../subscriptions/price-guard';
+import { isCheck } from '../subscriptions/trials';
 import type { CardRow } from '../tables';
 import { countSpending, forgetDecline, spentInMonth, spentOnDay } from '../usage';
 import { claimOnePayment, isOpenOnce, keptFrom, raisesOpening, setOpening } from './one-payment';
@@ -28,32 +35,43 @@ function objectionTo(
   now: Date,
 ): Objection | undefined {
   const { amountKobo, merchant, codeCheck, declinedFor, raiseId } = request;
-  const { controls, usage, debt } = card;
+  const { controls, usage, debt, merchantNotes: notes } = card;
   if (!isInUse(card)) return { reason: 'terminated' };
   // Before the freeze, so that nobody is told to unfreeze for someone who is guessing.
   if (codeCheck === 'wrong') return { reason: 'wrong_security_code' };
   if (declinedFor) return { reason: declinedFor };
-  if (includesMerchant(controls.blockedMerchants, merchant)) return { reason: 'merchant_blocked' };
+  if (includesMerchant(controls.blockedMerchants, merchant, notes))
+    return { reason: 'merchant_blocked' };
   if (controls.blockBetting && describeMerchant(request).category === 'betting') {
     return { reason: 'betting_blocked' };
   }
   if (controls.blockForeign && isForeign(request)) return { reason: 'foreign_blocked' };
   if (card.status === 'frozen' && !raisesOpening(request, card, now)) {
     if (!isOpenOnce(card, now)) return { reason: 'frozen' };
-    const lockedTo = keptFrom(request, usage.opening);
+    const lockedTo = keptFrom(request, usage.opening, notes);
     if (lockedTo) return { reason: 'frozen', lockedTo };
   }
   if (card.holderStatus !== 'active') return { reason: 'account_locked' };
   if (debt) return { reason: 'card_owing', owingCardId: debt.cardId, gapKobo: debt.owedKobo };
-  if (controls.lockedTo !== null && !includesMerchant([controls.lockedTo], merchant)) {
+  if (controls.lockedTo !== null && !isSameMerchant(controls.lockedTo, merchant, notes)) {
     return { reason: 'merchant_locked', lockedTo: controls.lockedTo };
   }
   if (!raiseId) {
     if (controls.usedOnce) return { reason: 'single_use' };
-    const lockedTo = keptFrom(request, usage.singleUse);
+    const lockedTo = keptFrom(request, usage.singleUse, notes);
     if (lockedTo) return { reason: 'single_use', lockedTo };
   }
   if (extraKobo === 0) return undefined;
+  if (controls.trial && !isCheck(request, card, controls.trial, now))
+    return { reason: 'free_trial' };
+  const subscriptionId = guardAgainst(request, card, now)?.id;
+  if (subscriptionId) {
+    return {
+      reason: 'price_rise',
+      subscriptionId,
+      original: priceOf(request).original ?? undefined,
+    };
+  }
 
   const ceilings = [
     ['purchase_limit', controls.purchaseLimitKobo, amountKobo - extraKobo],
@@ -77,6 +95,7 @@ function approve(
   const { controls, usage } = card;
   claimOnePayment(card, request, now);
   if (controls.merchantLock && !request.raiseId) controls.lockedTo ??= request.merchant;
+  if (controls.trial) controls.trial.merchant ??= request.merchant;
   if (extraKobo === 0) return;
   card.availableKobo -= extraKobo;
   card.heldKobo += extraKobo;

@@ -1,4 +1,5 @@
 // "Single use" and "open for one payment". A check or a void leaves the payment to be made.
+import type { MerchantNote } from '@money-transfer/core/cards/merchants/api';
 import { isSameMerchant } from '@money-transfer/core/cards/merchants/merchant';
 import type { AuthorisationRequest } from '@money-transfer/core/partners/issuer';
 import type { AuthorisationRow, CardRow, Claim } from '../tables';
@@ -13,8 +14,12 @@ export function setOpening(card: CardRow, until: Date | null): void {
 }
 
 /** The merchant for whom the payment is kept, if that is not the one asking. */
-export const keptFrom = (request: AuthorisationRequest, claim?: Claim): string | undefined =>
-  claim && !isSameMerchant(claim, request) ? claim.merchant : undefined;
+export const keptFrom = (
+  request: AuthorisationRequest,
+  claim: Claim | undefined,
+  notes: MerchantNote[],
+): string | undefined =>
+  claim && !isSameMerchant(claim, request, notes) ? claim.merchant : undefined;
 
 /** The payment that a card was opened for may still grow, until the opening's time is up. */
 export const raisesOpening = (

@@ -10,8 +10,9 @@ import type { NewTransaction } from '../../../money/ledger/posting';
 import type { Tx } from '../../../platform/db/database';
 import { recountOnePayment } from '../authorise/one-payment';
 import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
+import { meetMerchants, merchantDetail } from '../merchants/directory';
 import { changeCard, lockHolders, type Card } from '../store';
-import { noteCharge } from '../subscriptions/subscriptions';
+import { noteCharge } from '../subscriptions/billings';
 import type { AuthorisationRow } from '../tables';
 import { countSpending } from '../usage';
 import { release, saveAuthorisations, selectAuthorisations, TOO_LATE } from './holds';
@@ -21,15 +22,15 @@ type Clearing = ClearingNotice & Pick<Admitted, 'postingId'>;
 
 const inHistory = (
   card: Card,
-  { id, amountKobo, merchant }: ClearingNotice,
+  notice: ClearingNotice,
   kind: Pick<NewTransaction, 'type' | 'direction'>,
 ): NewTransaction => ({
   ...kind,
   status: 'successful',
-  amountKobo,
-  partnerRef: id,
-  counterparty: { name: merchant },
-  detail: cardDetail(card),
+  amountKobo: notice.amountKobo,
+  partnerRef: notice.id,
+  counterparty: { name: notice.merchant },
+  detail: { ...cardDetail(card), ...merchantDetail(card, notice) },
 });
 
 async function capture(
@@ -119,6 +120,7 @@ async function clear(
   const notice = { ...event, postingId };
   if (!wallet) return bookUnknownCard(booking, notice);
   await changeCard(tx, notice.cardId, async (card) => {
+    await meetMerchants(tx, now, [card], [{ ...notice, cardId: card.id }]);
     await (notice.kind === 'refund' ? refund : clearHold)(tx, now, card, notice);
     await sweepIfTerminated(tx, now, card);
   });

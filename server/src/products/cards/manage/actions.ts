@@ -1,10 +1,7 @@
 // What a holder does to a card. Purchases are ours to decide, so none of it waits for the issuer.
-import type { CardChange, CardControls } from '@money-transfer/core/cards/api';
-import {
-  includesMerchant,
-  MAX_BLOCKED_MERCHANTS,
-  OPEN_ONCE_MINUTES,
-} from '@money-transfer/core/cards/rules';
+import type { CardChange } from '@money-transfer/core/cards/api';
+import { includesMerchant, isSameMerchant } from '@money-transfer/core/cards/merchants/merchant';
+import { MAX_BLOCKED_MERCHANTS, OPEN_ONCE_MINUTES } from '@money-transfer/core/cards/rules';
 import { after, MINUTE_MS } from '@money-transfer/core/common/time';
 import { refused } from '../../../platform/http/refusal';
 import { freeze } from '../authorise/decide';
@@ -44,11 +41,13 @@ export const startClosing: Action = (card, now) => {
 };
 
 function blockedAfter(
-  { blockedMerchants }: CardControls,
+  { controls: { blockedMerchants }, merchantNotes }: Card,
   { block, unblock }: CardChange,
 ): string[] {
-  const kept = blockedMerchants.filter((name) => !unblock || !includesMerchant([unblock], name));
-  if (!block || includesMerchant(kept, block)) return kept;
+  const kept = blockedMerchants.filter(
+    (name) => !unblock || !isSameMerchant(unblock, name, merchantNotes),
+  );
+  if (!block || includesMerchant(kept, block, merchantNotes)) return kept;
   if (kept.length >= MAX_BLOCKED_MERCHANTS) {
     const message = `A card can block ${MAX_BLOCKED_MERCHANTS} merchants. Unblock one first.`;
     throw refused('too_many_blocked', message, { field: 'block' });
@@ -69,6 +68,6 @@ export const applyChange =
       ...settings,
       ...(settings.merchantLock !== undefined && { lockedTo: null }),
       ...(settings.singleUse !== undefined && { usedOnce: false }),
-      blockedMerchants: blockedAfter(card.controls, { block, unblock }),
+      blockedMerchants: blockedAfter(card, { block, unblock }),
     };
   };

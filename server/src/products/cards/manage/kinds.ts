@@ -11,6 +11,7 @@ import { refused } from '../../../platform/http/refusal';
 import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
 import { requireInUse, requireNoDebt } from '../guards';
 import { changeCard, findOwnCard, lockCard, selectCardQuota } from '../store';
+import { newTrial } from '../subscriptions/trials';
 import { forgetDecline, newUsage } from '../usage';
 import { markTerminated } from './closing';
 
@@ -76,13 +77,18 @@ export const cardCreation: PaymentKind<'card_create'> = {
   lanes: [LANE],
 
   // The card takes its payment's id, so a resend after a restore names the card that the issuer made.
-  price(_deps, _payer, { amountKobo, name = DEFAULT_CARD_NAME, colour = DEFAULT_COLOUR }, id) {
+  price(
+    _deps,
+    _payer,
+    { amountKobo, name = DEFAULT_CARD_NAME, colour = DEFAULT_COLOUR, trialDays },
+    id,
+  ) {
     requireAmount(AMOUNT_RULES.cardFunding, amountKobo);
     return {
       amountKobo,
       feeKobo: CARD_CREATION_FEE_KOBO,
       counterparty: { name },
-      detail: { cardId: id, cardName: name, cardColour: colour },
+      detail: { cardId: id, cardName: name, cardColour: colour, trialDays },
       lane: LANE,
     };
   },
@@ -127,7 +133,10 @@ export const cardCreation: PaymentKind<'card_create'> = {
         last4: stored(detail.cardLast4),
         status: 'active',
         closing: false,
-        controls: NO_CONTROLS,
+        controls: {
+          ...NO_CONTROLS,
+          trial: detail.trialDays ? newTrial(now, detail.trialDays) : null,
+        },
         usage: newUsage(now),
         createdAt: now,
       })

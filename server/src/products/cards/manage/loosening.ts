@@ -22,6 +22,7 @@ const LOOSENED: { [Name in keyof CardControls]-?: Rule<CardControls[Name]> } = {
   lockedTo: (before, after) => before !== null && after !== before,
   singleUse: switchedOff,
   usedOnce: switchedOff,
+  trial: (before, after) => !!before && !after,
   blockedMerchants: (before, after) => before.some((merchant) => !after.includes(merchant)),
 };
 

@@ -6,7 +6,6 @@ import type { Deps } from '../../../platform/platform';
 import { listHolds } from '../clear/holds';
 import { listSpending } from '../clear/spending';
 import { findOwnCard, type Card } from '../store';
-import { listSubscriptions } from '../subscriptions/subscriptions';
 import { listActivity, listCards, presentCard } from './lists';
 
 export function readRoutes(api: Api, { db, clock }: Deps<'db' | 'clock'>): void {
@@ -33,12 +32,7 @@ export function readRoutes(api: Api, { db, clock }: Deps<'db' | 'clock'>): void 
   );
   serve(
     api,
-    'GET /cards/:id/subscriptions',
-    listOfCard((card) => listSubscriptions(db, clock.now(), card)),
-  );
-  serve(
-    api,
     'GET /cards/:id/spending',
-    listOfCard(({ id }) => listSpending(db, clock.now(), id)),
+    listOfCard((card) => listSpending(db, clock.now(), card)),
   );
 }

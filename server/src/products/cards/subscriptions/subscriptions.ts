@@ -1,133 +1,93 @@
-import type { Subscription } from '@money-transfer/core/cards/api';
-import {
-  cardTitle,
-  includesMerchant,
-  isInUse,
-  merchantKey,
-  SHORT_WARNING_DAYS,
-} from '@money-transfer/core/cards/rules';
-import { after, DAY_MS, HOUR_MS } from '@money-transfer/core/common/time';
-import { formatDay } from '@money-transfer/core/common/wat-format';
-import { formatNairaShort } from '@money-transfer/core/money/naira';
-import type { ClearingNotice } from '@money-transfer/core/partners/issuer';
-import type { NotNull } from 'kysely';
-import { recordAlerts, type NewAlert } from '../../../outbox/record';
-import { transactUnlessLocked } from '../../../platform/db/contention';
-import type { Db, Tx } from '../../../platform/db/database';
-import type { Deps } from '../../../platform/platform';
-import { changeCard, type Card } from '../store';
-import { cardAlert, quoted, withTopUp } from '../wording';
-import { billingAfter } from './recurring';
+import { describeMerchant, includesMerchant } from '@money-transfer/core/cards/merchants/merchant';
+import { isInUse, type Cadence } from '@money-transfer/core/cards/rules';
+import type {
+  Price,
+  Subscription,
+  SubscriptionList,
+} from '@money-transfer/core/cards/subscriptions/api';
+import { after, DAY_MS } from '@money-transfer/core/common/time';
+import { sumKobo } from '@money-transfer/core/money/naira';
+import type { Db } from '../../../platform/db/database';
+import { statement } from '../../../platform/db/statement';
+import { wholeList } from '../../../platform/http/paging';
+import { MAX_PLANS, selectCardsOf, type Card } from '../store';
+import { roseFrom, type Plan } from './recurring';
 
-const WARNING_MS = SHORT_WARNING_DAYS * DAY_MS;
 /** A subscription that is this long overdue has been cancelled. */
 const LAPSE_MS = 7 * DAY_MS;
-const MAX_LISTED = 100;
-const CHECKED_AT_ONCE = 1000;
+/** How much the naira may lose before a foreign price is next charged. */
+const RATE_MARGIN_PERCENT = 5;
+const CHARGES_A_YEAR: Record<Cadence, number> = { weekly: 52, monthly: 12, yearly: 1 };
 
-export async function noteCharge(
-  tx: Tx,
-  now: Date,
-  card: Card,
-  notice: ClearingNotice,
-): Promise<void> {
-  const { merchant, amountKobo, occurredAt, recurring: declared = false } = notice;
-  const key = { cardId: card.id, merchantKey: merchantKey(merchant) };
-  const last = await tx
-    .selectFrom('cardBillings')
-    .selectAll()
-    .where((where) => where.and(key))
-    .executeTakeFirst();
-  // A charge dated ahead would hide every later one from this merchant.
-  const chargedAt = new Date(Math.min(Date.parse(occurredAt), now.getTime()));
-  const billing = billingAfter(last, { merchant, amountKobo, chargedAt, declared });
-  if (!billing) return;
+const selectPlans = statement<Plan>(`
+  (SELECT * FROM card_billings WHERE card_id = $1 AND next_due_at > $2 AND NOT is_unmarked
+    ORDER BY next_due_at LIMIT ${MAX_PLANS})
+  UNION (SELECT * FROM card_billings WHERE card_id = $1 AND price_guard)
+  ORDER BY next_due_at, merchant, id`);
 
-  const row = { ...billing, checkAt: billing.nextDueAt && after(billing.nextDueAt, -WARNING_MS) };
-  await tx
-    .insertInto('cardBillings')
-    .values({ ...key, ...row })
-    .onConflict((conflict) => conflict.columns(['cardId', 'merchantKey']).doUpdateSet(row))
-    .execute();
-  if (billing.roseFromKobo === null) return;
-  const body = `${quoted(merchant)} charged ${formatNairaShort(amountKobo)} on ${cardTitle(card)}, up from ${formatNairaShort(billing.roseFromKobo)}.`;
-  await recordAlerts(tx, now, [cardAlert(card, 'A subscription costs more', body)]);
+/** The card's latest charge in each foreign currency, which is the freshest rate that we know. */
+const selectRates = statement<Price>(`
+  SELECT DISTINCT ON (original ->> 'currency') amount_kobo, original FROM card_billings
+  WHERE card_id = $1 AND original IS NOT NULL ORDER BY original ->> 'currency', charged_at DESC`);
+
+function expectedKoboOf({ amountKobo, original }: Price, rates: Price[]): number {
+  if (!original) return amountKobo;
+  const latest = rates.find((rate) => rate.original?.currency === original.currency);
+  const todayKobo = latest?.original
+    ? (original.amountMinor * latest.amountKobo) / latest.original.amountMinor
+    : 0;
+  const withMarginKobo = (Math.max(amountKobo, todayKobo) * (100 + RATE_MARGIN_PERCENT)) / 100;
+  return Math.ceil(withMarginKobo / 100) * 100;
 }
 
 /** Soonest first. */
 export async function listSubscriptions(db: Db, now: Date, card: Card): Promise<Subscription[]> {
   if (!isInUse(card)) return [];
-  const rows = await db
-    .selectFrom('cardBillings')
-    .select(['merchant', 'cadence', 'amountKobo', 'roseFromKobo', 'nextDueAt'])
-    .where('cardId', '=', card.id)
-    .where('nextDueAt', '>', after(now, -LAPSE_MS))
-    .orderBy('nextDueAt')
-    .orderBy('merchantKey')
-    .limit(MAX_LISTED)
-    .$narrowType<{ cadence: NotNull; nextDueAt: NotNull }>()
-    .execute();
+  const { controls, merchantNotes } = card;
+  const lapsedBy = after(now, -LAPSE_MS);
+  const plans = await selectPlans(db, card.id, lapsedBy);
+  const rates = plans.some(({ original }) => original) ? await selectRates(db, card.id) : [];
 
   let leftKobo = card.availableKobo;
-  return rows.map((row) => {
-    const blocked = includesMerchant(card.controls.blockedMerchants, row.merchant);
-    if (!blocked) leftKobo -= row.amountKobo;
-    const shortByKobo = blocked ? 0 : Math.max(0, -leftKobo);
-    return { ...row, nextDueAt: row.nextDueAt.toISOString(), blocked, shortByKobo };
+  return plans.map((plan) => {
+    const { name: merchantName, category } = describeMerchant(plan, merchantNotes);
+    const blocked = includesMerchant(controls.blockedMerchants, plan.merchant, merchantNotes);
+    const lapsed = plan.nextDueAt <= lapsedBy;
+    const expectedKobo = expectedKoboOf(plan.allowed ?? plan, rates);
+    const willCharge = !blocked && (!lapsed || !!plan.allowed);
+    if (willCharge) leftKobo -= expectedKobo;
+    const before = roseFrom(plan);
+    return {
+      ...plan,
+      cardId: card.id,
+      merchantName,
+      category,
+      roseFromKobo: before?.amountKobo ?? null,
+      roseFromOriginal: before?.original ?? null,
+      nextDueAt: plan.nextDueAt.toISOString(),
+      lapsed,
+      expectedKobo,
+      blocked,
+      shortByKobo: willCharge ? Math.max(0, -leftKobo) : 0,
+    };
   });
 }
 
-function shortAlert(
-  card: Card,
-  { merchant, amountKobo, nextDueAt, shortByKobo }: Subscription,
-): NewAlert {
-  const body = `${quoted(merchant)} will charge ${formatNairaShort(amountKobo)} around ${formatDay(nextDueAt)}. Add ${formatNairaShort(shortByKobo)} to ${cardTitle(card)} so that it goes through.`;
-  return withTopUp(cardAlert(card, 'Your card will be short', body), card, shortByKobo);
-}
-
-/** Warns once for each charge. A card that has enough is looked at again until the day comes. */
-async function checkCard(tx: Tx, now: Date, card: Card): Promise<void> {
-  const due = await tx
-    .updateTable('cardBillings')
-    .set({ checkAt: null })
-    .where('cardId', '=', card.id)
-    .where('checkAt', '<=', now)
-    .returning('merchant')
-    .execute();
-  const merchants = due.map(({ merchant }) => merchant);
-  const coming = (await listSubscriptions(tx, now, card)).filter(
-    ({ merchant, nextDueAt }) => merchants.includes(merchant) && new Date(nextDueAt) > now,
+export async function listAllSubscriptions(
+  db: Db,
+  now: Date,
+  userId: string,
+): Promise<SubscriptionList> {
+  const all: Subscription[] = [];
+  for (const card of await selectCardsOf(db, userId)) {
+    all.push(...(await listSubscriptions(db, now, card)));
+  }
+  const paying = all.filter(({ blocked, lapsed }) => !blocked && !lapsed);
+  const yearKobo = sumKobo(
+    paying.map(({ amountKobo, cadence }) => amountKobo * CHARGES_A_YEAR[cadence]),
   );
-
-  const covered = coming.filter(({ shortByKobo }) => shortByKobo === 0);
-  if (covered.length > 0) {
-    await tx
-      .updateTable('cardBillings')
-      .set({ checkAt: after(now, HOUR_MS) })
-      .where('cardId', '=', card.id)
-      .where(
-        'merchantKey',
-        'in',
-        covered.map(({ merchant }) => merchantKey(merchant)),
-      )
-      .execute();
-  }
-  const lastShort = coming.filter(({ shortByKobo }) => shortByKobo > 0).at(-1);
-  if (lastShort) await recordAlerts(tx, now, [shortAlert(card, lastShort)]);
-}
-
-export async function warnOfShortCards({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
-  const now = clock.now();
-  const due = await db
-    .selectFrom('cardBillings')
-    .select('cardId')
-    .where('checkAt', '<=', now)
-    .orderBy('checkAt')
-    .limit(CHECKED_AT_ONCE)
-    .execute();
-  for (const cardId of new Set(due.map((row) => row.cardId))) {
-    await transactUnlessLocked(db, (tx) =>
-      changeCard(tx, cardId, (card) => checkCard(tx, now, card)),
-    );
-  }
+  return {
+    ...wholeList(all.toSorted((one, other) => one.nextDueAt.localeCompare(other.nextDueAt))),
+    monthlyKobo: Math.round(yearKobo / 12),
+  };
 }
