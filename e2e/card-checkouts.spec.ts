@@ -1,6 +1,6 @@
 import { naira } from '@money-transfer/core/money/naira';
 import type { Page } from '@playwright/test';
-import { bell } from './support/alerts';
+import { bell, inboxRows } from './support/alerts';
 import { issueCard, openCard, openShop, pressWithPin } from './support/cards';
 import { expect, test } from './support/fixtures';
 import {
@@ -41,8 +41,8 @@ test('a single-use card passes a check and 3-D Secure, through the lock, and its
   await shopDoes('Pay', WAITING);
 
   await bell(page).click();
-  await row(page, /Is this you/)
-    .last()
+  await inboxRows(page, /Is this you/)
+    .first()
     .click();
   await expect(shown(page, 'Time left').locator('..')).toContainText(/\d+:\d\d/);
   await backgroundAndReturn(page);

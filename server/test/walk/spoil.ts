@@ -1,4 +1,5 @@
 // Spoils a good input. A `bad` result must be refused; an odd one may be taken, but not mishandled.
+import { ChargeDetails } from '@money-transfer/core/partners/issuer';
 import fc from 'fast-check';
 import { BODY_LIMIT_BYTES } from '../../src/platform/http/errors';
 import { fieldsOf, optionsOf, withField } from './calls';
@@ -54,10 +55,12 @@ function* spoiledValues(call, { path, schema, required, value }) {
   const types = typesOf(schema);
   const isJson = path[0] === 'body' && !isForm(call);
   const isFromPartner = call.credential === 'signature';
+  // What cannot be read of a charge's details is left out, so that it holds up no purchase.
+  const mayDrop = isFromPartner && path[1] in ChargeDetails.shape;
 
-  yield [undefined, required && path[0] !== 'params'];
+  yield [undefined, required && path[0] !== 'params' && !mayDrop];
   for (const [type, other] of Object.entries(OF_TYPE))
-    yield [other, isJson && !types.includes(type)];
+    yield [other, isJson && !types.includes(type) && !mayDrop];
   yield [nested(50), isJson];
   yield ['x'.repeat(BODY_LIMIT_BYTES), true];
   // A partner's words are tidied rather than refused, and a pasted message is only searched.

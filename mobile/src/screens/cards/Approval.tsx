@@ -130,10 +130,10 @@ function Question({ approval }: { approval: CardApproval }): ReactElement {
           {amount}
         </Text>
       </Stack>
+      {!!code && <DetailRows rows={[{ label: 'Code', value: code, copy: code, strong: true }]} />}
       {!isWaiting && <Callout {...endOf(approval)} />}
       <DetailRows
         rows={[
-          ...(code ? [{ label: 'Code', value: code, copy: code, strong: true }] : []),
           ...(isWaiting || code ? [{ label: 'Time left', value: clockOf(secondsLeft) }] : []),
           ...(card ? [{ label: 'Card', value: cardTitle(card) }] : []),
           ...(merchant === name ? [] : [{ label: 'Billed as', value: merchant }]),
