@@ -6,9 +6,9 @@ import { notify } from '../../../components/feedback/notices';
 import { PickerSheet } from '../../../components/forms/PickerSheet';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Panel } from '../../../components/layout/Panel';
-import { useSubscriptionTap } from '../../../hooks/cards/useSubscriptions';
 import { goTo } from '../../../navigation/routes';
 import { markSubscription } from '../../../services/cards/subscriptions';
+import { useSubscriptionTap } from '../subscriptions/useSubscriptionTap';
 import { PERIODS } from '../subscriptions/words';
 
 const RHYTHMS = CADENCES.map((value) => ({ value, label: `Every ${PERIODS[value]}` }));

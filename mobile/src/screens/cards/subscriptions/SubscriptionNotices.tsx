@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Callout } from '../../../components/feedback/Callout';
 import { Stack } from '../../../components/layout/Stack';
-import { useSubscriptionTap } from '../../../hooks/cards/useSubscriptions';
 import { goTo } from '../../../navigation/routes';
 import { changeSubscription } from '../../../services/cards/subscriptions';
 import type { CardProps } from '../WithCard';
+import { useSubscriptionTap } from './useSubscriptionTap';
 
 export interface SubscriptionProps extends CardProps {
   subscription: Subscription;

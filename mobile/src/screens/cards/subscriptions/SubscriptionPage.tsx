@@ -11,7 +11,7 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { Page } from '../../../components/layout/Page';
 import { Panel } from '../../../components/layout/Panel';
 import { useCard } from '../../../hooks/cards/useCards';
-import { useSubscriptions, useSubscriptionTap } from '../../../hooks/cards/useSubscriptions';
+import { useSubscriptions } from '../../../hooks/cards/useSubscriptions';
 import { useIfFocused } from '../../../hooks/common/useIfFocused';
 import { useOnline } from '../../../hooks/common/useOnline';
 import { goTo } from '../../../navigation/routes';
@@ -20,6 +20,7 @@ import { changeSubscription } from '../../../services/cards/subscriptions';
 import { leaveScreen } from '../routes';
 import { useCardTap } from '../useCardTap';
 import { SubscriptionNotices, type SubscriptionProps } from './SubscriptionNotices';
+import { useSubscriptionTap } from './useSubscriptionTap';
 import { costOf, standingOf } from './words';
 
 export function SubscriptionPage({ route }: { route: { params: { id: string } } }): ReactElement {

@@ -8,6 +8,7 @@ import { describeMerchant } from '@money-transfer/core/cards/merchants/merchant'
 import { withJoined, withName, withSeparated } from '@money-transfer/core/cards/merchants/notes';
 import type { MoneyDeps } from '../../../money/deps';
 import { lockWallet } from '../../../money/ledger/lock';
+import { renameMerchants } from '../../../money/ledger/merchant-names';
 import { transact } from '../../../platform/db/contention';
 import type { Tx } from '../../../platform/db/database';
 import { statement } from '../../../platform/db/statement';
@@ -25,21 +26,13 @@ const selectCharges = statement<{ id: string; merchant: string; name: string | n
     WHERE user_id = $1 AND type = wanted.type ORDER BY created_at DESC LIMIT ${RENAMED_OF_EACH_TYPE}
   ) AS latest`);
 
-const updateNames = statement(`
-  UPDATE transactions SET detail = detail || jsonb_build_object('merchantName', new.name)
-  FROM unnest($1::uuid[], $2::text[]) AS new (id, name) WHERE transactions.id = new.id`);
-
 /** Receipts, statements and alerts all take the name from the transaction. */
 async function renameInHistory(tx: Tx, userId: string, notes: MerchantNote[]): Promise<void> {
   const renamed = (await selectCharges(tx, userId)).flatMap(({ id, merchant, name: before }) => {
     const { name } = describeMerchant(merchant, notes);
     return name === before ? [] : { id, name };
   });
-  await updateNames(
-    tx,
-    renamed.map(({ id }) => id),
-    renamed.map(({ name }) => name),
-  );
+  await renameMerchants(tx, renamed);
 }
 
 function paired(notes: MerchantNote[], { merchant, other, same }: MerchantPairing): MerchantNote[] {
