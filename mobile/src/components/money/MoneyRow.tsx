@@ -39,7 +39,7 @@ export function MoneyRow(props: MoneyRowProps): ReactElement {
           <Text variant="label" numberOfLines={cramped ? 3 : 2} style={fill}>
             {title}
           </Text>
-          <Text weight={600} colour={amountColour} style={struck && styles.struck}>
+          <Text weight={600} colour={amountColour} style={[styles.amount, struck && styles.struck]}>
             {amount}
           </Text>
         </View>
@@ -70,7 +70,8 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.sm },
   stacked: { alignItems: 'flex-start' },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  amount: { flexShrink: 0 },
   facts: { paddingVertical: 2 },
   struck: { textDecorationLine: 'line-through' },
 });
