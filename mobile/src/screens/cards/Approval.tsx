@@ -1,7 +1,7 @@
 // 3-D Secure. Going back to the checkout locks the app, and this screen is still here afterwards.
 import type { CardApproval } from '@money-transfer/core/cards/approvals';
-import { describeMerchant } from '@money-transfer/core/cards/merchants/merchant';
 import { cardTitle, isInUse, missingFor } from '@money-transfer/core/cards/rules';
+import { formatOriginal } from '@money-transfer/core/cards/subscriptions/prices';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ComponentProps, type ReactElement } from 'react';
@@ -17,6 +17,7 @@ import { Stack } from '../../components/layout/Stack';
 import { TransactionPinSheet } from '../../components/money/TransactionPinSheet';
 import { sendAnswer, useApproval, useSecondsLeft } from '../../hooks/cards/useApprovals';
 import { useCard } from '../../hooks/cards/useCards';
+import { useMerchantOf } from '../../hooks/cards/useMerchants';
 import { useOnline } from '../../hooks/common/useOnline';
 import { goTo, type ScreenProps } from '../../navigation/routes';
 import { freezeCard } from '../../services/cards/cards';
@@ -69,7 +70,7 @@ export function Approval({ route }: ScreenProps<'CardApproval'>): ReactElement {
 }
 
 function Question({ approval }: { approval: CardApproval }): ReactElement {
-  const { id, cardId, merchant, amountKobo, status, code, secondsLeft } = approval;
+  const { id, cardId, merchant, amountKobo, original, status, code, secondsLeft } = approval;
   const card = useCard(cardId).data;
   const online = useOnline();
   const freezing = useCardTap();
@@ -78,7 +79,7 @@ function Question({ approval }: { approval: CardApproval }): ReactElement {
     mutationFn: () => sendAnswer(id, { approve: false }),
     onError: failureNotice('That did not go through'),
   });
-  const { name } = describeMerchant(merchant);
+  const { name } = useMerchantOf()(merchant);
   const amount = formatNaira(amountKobo);
   const isWaiting = status === 'waiting' && secondsLeft > 0;
   const missingKobo = card ? missingFor(card, amountKobo) : 0;
@@ -135,6 +136,7 @@ function Question({ approval }: { approval: CardApproval }): ReactElement {
       <DetailRows
         rows={[
           ...(isWaiting || code ? [{ label: 'Time left', value: clockOf(secondsLeft) }] : []),
+          ...(original ? [{ label: 'Price', value: formatOriginal(original) }] : []),
           ...(card ? [{ label: 'Card', value: cardTitle(card) }] : []),
           ...(merchant === name ? [] : [{ label: 'Billed as', value: merchant }]),
         ]}

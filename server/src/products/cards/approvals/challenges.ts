@@ -1,5 +1,6 @@
 // The issuer's side of 3-D Secure: hearing its challenge, and telling it the holder's answer.
 import { isInUse } from '@money-transfer/core/cards/rules';
+import { priceOf } from '@money-transfer/core/cards/subscriptions/prices';
 import { after, DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import {
   ChallengeNotice,
@@ -30,7 +31,8 @@ async function askHolder(
   { deps, tx, now }: Booking,
   { event }: Admitted<ChallengeNotice>,
 ): Promise<Outcome> {
-  const { type, challengeId, cardId, merchant, amountKobo, original = null, code } = event;
+  const { type, challengeId, cardId, merchant, amountKobo, code } = event;
+  const { original } = priceOf(event);
   const id = newId();
   const expiresAt = new Date(
     Math.min(Date.parse(event.expiresAt), now.getTime() + LONGEST_WAIT_MS),
