@@ -24,7 +24,8 @@ it('funding on its way counts against a debt on every card, whose decline goes o
   const funding = user.payment({ type: 'card_fund', amountKobo: naira(1_500), cardId: card.id });
   const { id: transactionId } = await ok(user.pay(funding));
   const debt = { cardId: card.id, owedKobo: naira(2_000), dueKobo: naira(500) };
-  expect((await ok(user.api.get('/cards'))).items).toMatchObject([
+  const { items } = await ok(user.api.get('/cards'));
+  expect([other, card].map(({ id }) => items.find((one) => one.id === id))).toMatchObject([
     { debt, lastDecline: { reason: 'card_owing' } },
     { debt, pendingFunding: [{ transactionId, amountKobo: naira(1_500) }] },
   ]);
