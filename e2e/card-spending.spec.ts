@@ -106,7 +106,7 @@ test('a subscription shows its next date, price rise and shortfall, and is block
   await openCard(page);
 
   await tab(page, 'Subscriptions').click();
-  await expect(shown(page, /^₦2,500 a month · Next on \d+ \w+ \d{4}$/)).toBeVisible();
+  await expect(shown(page, /^₦2,500 a month\sNext on \d+ \w+ \d{4}$/)).toBeVisible();
   await expect(shown(page, 'The price rose from ₦2,000.')).toBeVisible();
   await button(page, 'Add ₦1,000').click();
   await expect(field(page, 'Amount')).toHaveValue('1,000');
@@ -116,7 +116,7 @@ test('a subscription shows its next date, price rise and shortfall, and is block
   await toggle(page, 'Block merchant').click();
   await expect(toggle(page, 'Block merchant')).toBeChecked();
   await button(page, 'Back').click();
-  await expect(shown(page, '₦2,500 a month · Blocked')).toBeVisible();
+  await expect(shown(page, '₦2,500 a month Blocked')).toBeVisible();
   expect((await card.run('authorise', 100, { merchant: 'Showmax' })).reason).toBe(
     'merchant_blocked',
   );

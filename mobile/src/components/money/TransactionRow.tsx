@@ -35,6 +35,7 @@ export const TransactionRow = memo(function TransactionRow({
   const savedName = !title.includes(name) && name;
   const spoken = [title, amount, STATUS_LABELS[status], savedName, cardLabel(transaction)];
   const onCard = type === 'card_spend' && detail.cardLast4;
+  const category = onCard ? categoryName(transaction) : undefined;
   return (
     <MoneyRow
       spoken={[...spoken, formatMoment(createdAt)].filter(Boolean).join(', ')}
@@ -42,7 +43,7 @@ export const TransactionRow = memo(function TransactionRow({
       title={name}
       amount={amount}
       amountColour={direction === 'in' && status === 'successful' ? 'positive' : 'text'}
-      facts={[onCard ? `${categoryName(transaction) ?? 'Card'} •••• ${onCard}` : what, when]}
+      facts={[category, onCard ? `${category ? '' : 'Card '}•••• ${onCard}` : what, when]}
       pill={status !== 'successful' && <StatusPill status={status} />}
       onPress={() => goTo('Receipt', { id, preview: transaction })}
     />

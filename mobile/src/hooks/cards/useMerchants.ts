@@ -14,9 +14,7 @@ const MERCHANTS_KEY = [TRANSACTIONS_KEY, 'cards', 'merchants'];
 export const useMerchants = (): UseQueryResult<MerchantList> =>
   useQuery({ queryKey: MERCHANTS_KEY, queryFn: fetchMerchants });
 
-/** As the screen's own `useMerchants` last read them. */
-export const merchantNotes = (): MerchantNote[] =>
-  queryClient.getQueryData<MerchantList>(MERCHANTS_KEY)?.notes ?? [];
+export const useMerchantNotes = (): MerchantNote[] => useMerchants().data?.notes ?? [];
 
 export type MerchantOf = (descriptor: string) => KnownMerchant;
 

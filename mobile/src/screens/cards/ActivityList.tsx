@@ -9,7 +9,7 @@ import { Panel } from '../../components/layout/Panel';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Sheet } from '../../components/layout/Sheet';
 import { useCardActivity, useCardPart } from '../../hooks/cards/useCards';
-import { merchantNotes, useMerchantOf } from '../../hooks/cards/useMerchants';
+import { useMerchantNotes, useMerchantOf } from '../../hooks/cards/useMerchants';
 import { useToday } from '../../hooks/common/useToday';
 import { goTo } from '../../navigation/routes';
 import { EventRow, type CardEvent } from './EventRow';
@@ -21,18 +21,17 @@ export function ActivityList({ card, moves }: CardProps & { moves: CardActions }
   const holds = useCardPart(card.id, 'holds');
   const activity = useCardActivity(card.id);
   const today = useToday();
+  const notes = useMerchantNotes();
   const merchantOf = useMerchantOf();
   const [shown, setShown] = useState<CardEvent>();
   const purchases = activity.data?.filter(({ kind }) => kind === 'purchase') ?? [];
   const wasPaidSince = ({ merchant }: Decline, declinedAt: string): boolean =>
     [...(holds.data ?? []), ...purchases].some(
-      (paid) =>
-        paid.createdAt > declinedAt &&
-        isSameMerchant(paid.merchant ?? '', merchant, merchantNotes()),
+      (paid) => paid.createdAt > declinedAt && isSameMerchant(paid.merchant ?? '', merchant, notes),
     );
   const remedy =
     shown?.decline && !wasPaidSince(shown.decline, shown.createdAt)
-      ? remedyFor(card, shown.decline, moves)
+      ? remedyFor(card, shown.decline, moves, notes)
       : undefined;
 
   const open = (event: CardEvent): void =>

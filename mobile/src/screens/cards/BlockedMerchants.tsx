@@ -10,7 +10,7 @@ import { Panel } from '../../components/layout/Panel';
 import { Section } from '../../components/layout/Section';
 import { Stack } from '../../components/layout/Stack';
 import { showChanged, useCardActivity, useCardPart } from '../../hooks/cards/useCards';
-import { merchantNotes, useMerchantOf } from '../../hooks/cards/useMerchants';
+import { useMerchantNotes, useMerchantOf } from '../../hooks/cards/useMerchants';
 import { useFormRequest } from '../../hooks/common/useFormRequest';
 import { useOnline } from '../../hooks/common/useOnline';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
@@ -33,7 +33,7 @@ export function BlockedMerchants({ card }: CardProps): ReactElement {
   const holds = useCardPart(card.id, 'holds').data ?? [];
   const activity = useCardActivity(card.id).data ?? [];
   const merchantOf = useMerchantOf();
-  const notes = merchantNotes();
+  const notes = useMerchantNotes();
   const seen = [...holds, ...activity].flatMap(({ merchant }) => (merchant ? { merchant } : []));
   const recent = groupByMerchant(seen, notes)
     .map(([{ merchant }]) => merchant)

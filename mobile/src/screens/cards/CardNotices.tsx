@@ -3,7 +3,7 @@ import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira'
 import { formatClock, formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
-import { useMerchantOf } from '../../hooks/cards/useMerchants';
+import { useMerchantNotes, useMerchantOf } from '../../hooks/cards/useMerchants';
 import { causeOf } from './events';
 import { payOff, remedyFor, type CardActions } from './remedies';
 import type { CardProps } from './WithCard';
@@ -14,6 +14,7 @@ const RISKY_DECLINES = 3;
 /** Whatever about the card needs its holder's eye, with its remedy. */
 export function CardNotices({ card, moves }: CardProps & { moves: CardActions }): ReactElement {
   const { id: cardId, balance, debt, closing, openUntil, lastDecline, terminatedAt } = card;
+  const notes = useMerchantNotes();
   const merchantOf = useMerchantOf();
   const isDue = missingFor(card, 0) > 0;
   return (
@@ -68,7 +69,7 @@ export function CardNotices({ card, moves }: CardProps & { moves: CardActions })
               ? ' Many declines in a row can make the issuer close the card.'
               : '')
           }
-          action={remedyFor(card, lastDecline, moves)}
+          action={remedyFor(card, lastDecline, moves, notes)}
         />
       )}
     </>

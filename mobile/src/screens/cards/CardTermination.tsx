@@ -64,9 +64,9 @@ export function CardTermination({ card }: CardProps): ReactElement {
               {items.length === 0 && <ListRow title="None that we know of" />}
               {items.map((item) => (
                 <ListRow
-                  key={item.merchant}
-                  leading={<Mark name={item.merchant} />}
-                  title={item.merchant}
+                  key={item.id}
+                  leading={<Mark name={item.merchantName} />}
+                  title={item.merchantName}
                   subtitle={costOf(item)}
                 />
               ))}

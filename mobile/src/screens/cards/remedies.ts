@@ -1,8 +1,8 @@
 import type { CardChange, Decline, VirtualCard } from '@money-transfer/core/cards/api';
 import { adviseOn } from '@money-transfer/core/cards/declines';
+import type { MerchantNote } from '@money-transfer/core/cards/merchants/api';
 import { includesMerchant } from '@money-transfer/core/cards/merchants/merchant';
 import { isInUse, missingFor } from '@money-transfer/core/cards/rules';
-import { merchantNotes } from '../../hooks/cards/useMerchants';
 import { goTo } from '../../navigation/routes';
 
 export interface RemedyAction {
@@ -53,6 +53,7 @@ export function remedyFor(
   card: VirtualCard,
   decline: Decline,
   moves: CardActions,
+  notes: MerchantNote[],
 ): RemedyAction | undefined {
   const { cure: label, remedy } = adviseOn(decline);
   const { reason, merchant, amountKobo, lockedTo } = decline;
@@ -71,7 +72,7 @@ export function remedyFor(
     case 'reveal':
       return offer(true, moves.reveal);
     case 'unblock':
-      return offer(includesMerchant(controls.blockedMerchants, merchant, merchantNotes()), () =>
+      return offer(includesMerchant(controls.blockedMerchants, merchant, notes), () =>
         moves.change({ unblock: merchant }),
       );
     case 'controls':

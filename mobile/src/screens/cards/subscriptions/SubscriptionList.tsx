@@ -44,7 +44,7 @@ function Rows({ items, cards }: { items: Subscription[]; cards: VirtualCard[] })
                 />
               }
               title={item.merchantName}
-              subtitle={`${costOf(item)} · ${standingOf(item)}${onCard}`}
+              subtitle={`${costOf(item)}\n${standingOf(item)}${onCard}`}
               onPress={() => goTo('Subscription', { id: item.id })}
             />
             {card && <SubscriptionNotices card={card} subscription={item} style={styles.notices} />}
