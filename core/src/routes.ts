@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { ALERT_ROUTES } from './alerts/routes';
 import { BILL_ROUTES } from './bills/routes';
 import { MERCHANT_ROUTES } from './cards/merchants/routes';
+import { DISPUTE_ROUTES } from './cards/disputes/api';
+import { REPLACEMENT_ROUTES } from './cards/replacement/api';
 import { CARD_ROUTES } from './cards/routes';
 import { SUBSCRIPTION_ROUTES } from './cards/subscriptions/routes';
 import { OutcomeRequest, RequestOutcome } from './common/idempotency';
@@ -38,6 +40,8 @@ export const ROUTES = {
   ...CARD_ROUTES,
   ...MERCHANT_ROUTES,
   ...SUBSCRIPTION_ROUTES,
+  ...REPLACEMENT_ROUTES,
+  ...DISPUTE_ROUTES,
   ...ALERT_ROUTES,
   ...SUPPORT_ROUTES,
 } satisfies RouteTable;

@@ -1,4 +1,5 @@
-import type { CardSecrets, VirtualCard } from '@money-transfer/core/cards/api';
+import { randomUUID } from 'node:crypto';
+import type { CardList, CardSecrets, VirtualCard } from '@money-transfer/core/cards/api';
 import { naira } from '@money-transfer/core/money/naira';
 import type { CardOutcome } from '@money-transfer/sandbox/cards/control';
 import { expect } from '@playwright/test';
@@ -64,6 +65,29 @@ export const CARD_CASES: Cases = {
     await expect(button(page, 'Manage')).toBeVisible();
     await expect(shown(page, '₦4,000.00')).toBeVisible();
     expect(await user.balanceKobo()).toBe(naira(21_000));
+  },
+
+  async 'POST /card-purchases/:id/dispute'({ page, user, sandbox, cardId }) {
+    const pin = user.transactionPin;
+    const { number } = await user.api.post<CardSecrets>(`/cards/${cardId}/reveal`, { pin });
+    const clearingId = randomUUID();
+    const capture = { number, clearingId, amountKobo: naira(500), merchant: 'Kemi Gadgets' };
+    await sandbox.post('/control/card', { ...capture, action: 'capture' });
+    await press(page, /^Kemi Gadgets, /, /I don’t recognise this/, /Dispute this purchase/);
+    await press(page, /^What went wrong/);
+    await page.getByRole('dialog').getByText('I was charged twice').click();
+    await press(page, 'Send dispute');
+    await expect(shown(page, /^The card's issuer is taking it up/)).toBeVisible();
+    expect(await user.api.get('/disputes')).toMatchObject({ items: [{ reason: 'duplicate' }] });
+    await sandbox.post('/control/disputes/decide', { clearingId, status: 'won' });
+    await press(page, 'Back');
+  },
+
+  async 'POST /cards/:id/replace'({ page, user }) {
+    await press(page, /Replace the card/);
+    await pressWithPin(page, 'Replace card', user.transactionPin);
+    await press(page, 'View new card');
+    expect((await user.api.get<CardList>('/cards')).items).toHaveLength(2);
   },
 
   async 'POST /cards/:id/terminate'({ page, user }) {

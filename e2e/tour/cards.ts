@@ -84,4 +84,19 @@ export const cards: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('card-termination', 'Returns now');
   await press(page, 'Terminate card');
   await stop('card-termination-pin', 'Terminate for good');
+
+  await press(page, 'Close', 'Back', 'Back');
+  await tab(page, 'Activity').click();
+  await press(page, /^Ebeano /, /I don’t recognise this/);
+  await stop('card-unrecognised', 'Dispute this purchase');
+  await press(page, /Dispute this purchase/, /^What went wrong/);
+  await page.getByRole('dialog').getByText('I did not get what I paid for').click();
+  await stop('card-dispute-new', 'Send dispute');
+  await press(page, 'Send dispute');
+  await stop('card-dispute', 'View the purchase');
+  await press(page, 'Back', /Replace the card/);
+  await stop('card-replace', 'Moves over');
+  await press(page, 'Replace card');
+  await enterPin(page, user.transactionPin);
+  await stop('card-replacement', 'Give these the new number');
 };

@@ -9,6 +9,7 @@ import { credits } from './bank/credits';
 import { bankLookups } from './bank/lookups';
 import { bills } from './bills/module';
 import { cards } from './cards/module';
+import { disputes } from './disputes/module';
 import { serveCatalogue } from './catalogue';
 import { serveDatabaseFaults } from './database/module';
 import type { Relay } from './database/relay';
@@ -63,6 +64,7 @@ const MODULES: SandboxModule[] = [
   gateways,
   orderControls,
   cards,
+  disputes,
   topups,
   bills,
   swaps,

@@ -6,10 +6,11 @@ import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { setUserStatus } from '../src/operator/users';
 import { oldBridge } from './bridge-1.1.0';
-import { cardOrder } from './cards';
+import { cardOrder, dispute } from './cards';
 import { ok } from './harness';
-import { openFlags } from './notices';
-import { note, reconcileToday, world } from './worlds/operations';
+import { openFlags, postNotice } from './notices';
+import { TRANSACTION_PIN } from './users';
+import { end, flagOn, note, reconcileToday, world } from './worlds/operations';
 
 const bridges = {};
 
@@ -39,6 +40,45 @@ it('pays through bridges that were written for 1.1.0', async () => {
     balance: naira(350),
     brand: 'Verve',
   });
+});
+
+it('replaces a card, and ends disputes by hand, behind a bridge written for 1.1.0', async () => {
+  const user = await world.createUser({ balanceKobo: naira(1_500) });
+  const { cardId } = (await paid(user, cardOrder(user, naira(500)))).detail;
+  for (const amountKobo of [naira(300), naira(200)]) {
+    const capture = {
+      type: 'card_clearing',
+      kind: 'capture',
+      id: randomUUID(),
+      cardId,
+      amountKobo,
+    };
+    const notice = { ...capture, merchant: 'Shop', occurredAt: world.clock.now().toISOString() };
+    await ok(postNotice(world, 'issuer', notice));
+  }
+  const disputes = [];
+  for (const purchase of await user.history('?type=card_spend')) {
+    disputes.push(await ok(dispute(user, purchase)));
+  }
+  expect(disputes.map(({ status }) => status)).toEqual(['with_support', 'with_support']);
+
+  const request = { reference: randomUUID(), pin: TRANSACTION_PIN };
+  const { detail } = await ok(user.api.post(`/cards/${cardId}/replace`, request));
+  await world.idle();
+
+  const [won, lost] = await Promise.all(disputes.map(({ id }) => flagOn('dispute_waiting', id)));
+  await expect(end(won, { action: 'dismiss' })).rejects.toThrow('Once the issuer has decided');
+  await end(won, { action: 'refund' });
+  await end(lost, { action: 'settle' });
+  expect((await ok(user.api.get('/disputes'))).items).toMatchObject([
+    { status: 'lost', returnedKobo: 0 },
+    { status: 'won', returnedKobo: naira(200) },
+  ]);
+  expect(await ok(user.api.get(`/cards/${detail.cardId}`))).toMatchObject({
+    status: 'active',
+    balance: naira(200),
+  });
+  expect(await openFlags(world, 'dispute_waiting')).toEqual([]);
 });
 
 it('flags the lines of a statement that it cannot read, and books the rest', async () => {

@@ -14,6 +14,10 @@ export const cardOrder = (user, amountKobo, fields = {}) =>
 /** A funded card, with what its holder and a merchant can do to it. */
 export async function createCard(world, user, amountKobo, fields = {}) {
   const creation = await ok(user.pay(cardOrder(user, amountKobo, fields)));
+  return cardMadeBy(world, user, creation);
+}
+
+async function cardMadeBy(world, user, creation) {
   await world.idle();
   const id = creation.detail.cardId;
   const act = (action, body = {}) =>
@@ -34,6 +38,15 @@ export async function createCard(world, user, amountKobo, fields = {}) {
     list: async (name) => (await ok(user.api.get(`/cards/${id}/${name}`))).items,
     change: (change) => user.api.patch(`/cards/${id}`, { pin: TRANSACTION_PIN, ...change }),
     withdraw: (amountKobo, reference = randomUUID()) => act('withdraw', { amountKobo, reference }),
+    /** Gives the new card. */
+    replace: async () =>
+      cardMadeBy(world, user, await ok(act('replace', { reference: randomUUID() }))),
+    /** Authorises and captures, and gives the purchase as History has it. */
+    async buy(amountKobo, more = {}) {
+      const { authorisationId } = await card.authorise(amountKobo, more);
+      await card.capture(amountKobo, { ...more, authorisationId });
+      return { ...(await user.history('?type=card_spend'))[0], authorisationId };
+    },
     async fund(amountKobo) {
       const reply = await user.pay(user.payment({ type: 'card_fund', amountKobo, cardId: id }));
       await world.idle();
@@ -52,6 +65,9 @@ export async function createCard(world, user, amountKobo, fields = {}) {
   };
   return card;
 }
+
+export const dispute = (user, purchase, reason = 'fraudulent') =>
+  user.api.post(`/card-purchases/${purchase.id}/dispute`, { reason, note: 'Not mine.' });
 
 /** What the ledger's entries add up to, for one owner's accounts. */
 export async function enteredFor(world, ownerId) {

@@ -79,7 +79,7 @@ export const flag = new Command('flag')
   .addCommand(
     decisionCommand(
       'settle',
-      'mark its pending payment successful, or end its overdue swap or card closure',
+      'mark its pending payment successful, or end its overdue swap, card closure or lost dispute',
     )
       .option('--delivery <json>', 'the token, gift code or card, as in a report', readDelivery)
       .action((id: string, options: AuditedOptions & Pick<Report, 'delivery'>) =>
@@ -89,7 +89,7 @@ export const flag = new Command('flag')
   .addCommand(
     decisionCommand(
       'refund',
-      'refund its payment, or book suspense money as returned to its sender',
+      'refund its payment or won dispute, or book suspense money as returned to its sender',
     ).action((id: string, options: AuditedOptions) => end(id, { action: 'refund' }, options)),
   )
   .addCommand(

@@ -89,6 +89,8 @@ export const VirtualCard = z.object({
   createdAt: Moment,
   terminatedAt: Moment.nullable(),
   terminatedBy: z.enum(['user', 'issuer']).nullable(),
+  replacedBy: Id.nullable().describe('The newest card to have taken its place.'),
+  expiresSoon: z.boolean().describe('It is time to renew it, which is free.'),
 });
 export type VirtualCard = z.infer<typeof VirtualCard>;
 
@@ -166,6 +168,8 @@ export const CardActivity = z.object({
     'funding',
     'return',
     'reversal',
+    'moved_in',
+    'moved_out',
     'check',
   ]),
   amountKobo: Kobo,

@@ -1,6 +1,7 @@
 // Cards are made and funded by orders. Every message names a card by the `cardId` of its order.
 import { z } from 'zod';
 import { CardSecrets, OriginalAmount } from '../cards/api';
+import { DISPUTE_REASONS } from '../cards/disputes/rules';
 import { AmountKobo, Code, Id, Moment } from '../common/api';
 import { PartnerText } from './common';
 
@@ -105,3 +106,25 @@ export type ClearingNotice = z.infer<typeof ClearingNotice>;
 /** The issuer has closed a card, because we asked or by its own decision. */
 export const ClosureNotice = z.object({ type: z.literal('card_closure'), cardId: Id });
 export type ClosureNotice = z.infer<typeof ClosureNotice>;
+
+/** `POST /disputes`, which is optional and safe to repeat. It answers with a DisputeNotice. */
+export const DisputeRequest = z.object({
+  clearingId: Code.describe("The capture's id. A capture has one dispute at most."),
+  cardId: Id,
+  amountKobo: AmountKobo.describe('The capture, less what the merchant has refunded of it.'),
+  reason: z.enum(DISPUTE_REASONS),
+  note: z.string().describe("The cardholder's own words."),
+});
+export type DisputeRequest = z.infer<typeof DisputeRequest>;
+
+/** How a dispute stands. `won` carries the money: do not also send it as a refund. */
+export const DisputeNotice = z.object({
+  type: z.literal('card_dispute'),
+  clearingId: Code,
+  cardId: Id,
+  status: z.enum(['open', 'won', 'lost']),
+  amountKobo: AmountKobo.describe('What is disputed or, once it is won, what returns.'),
+  reason: detail(z.enum(DISPUTE_REASONS)),
+  note: detail(PartnerText).describe('Why it was decided so. The cardholder reads it.'),
+});
+export type DisputeNotice = z.infer<typeof DisputeNotice>;

@@ -26,6 +26,7 @@ export const CardCommand = z.object({
     'expire',
     'refund',
     'close',
+    'age',
   ]),
   number: CardNumber.optional().describe('Not needed with a known authorisation.'),
   amountKobo: AskedKobo.nullish().describe('By default, all that the authorisation has left.'),
@@ -112,6 +113,10 @@ export const cardControl =
     const done = { approved: true, reason: null, authorisationId: authorisationId ?? null };
     if (!card) return { ...done, approved: false, reason: 'unknown_card' };
 
+    if (action === 'age') {
+      issuer.age(card);
+      return done;
+    }
     if (action === 'close') {
       const closure = issuer.close(card);
       if (notify) await notices.deliver('issuer', closure);

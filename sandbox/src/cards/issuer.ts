@@ -1,12 +1,12 @@
 // The issuer's side of a card's life: making it, showing it and closing it.
 import { randomUUID } from 'node:crypto';
 import { IdParams } from '@money-transfer/core/common/api';
-import { SECOND_MS, watDay } from '@money-transfer/core/common/time';
+import { monthsAfter, SECOND_MS, watDay } from '@money-transfer/core/common/time';
 import type { ClosureNotice, ClosureReply } from '@money-transfer/core/partners/issuer';
 import { DELIVERED } from '@money-transfer/core/partners/orders';
 import { outage, Refusal } from '../http';
 import type { SandboxContext } from '../module';
-import { secretsOf } from './secrets';
+import { secretsOf, YEARS_VALID } from './secrets';
 
 const SLOW_CLOSURE_MS = 4 * SECOND_MS;
 
@@ -22,6 +22,8 @@ export interface Issuer {
   byNumber(number: string): IssuedCard | undefined;
   /** Gives the notice that would tell of it. */
   close(card: IssuedCard): ClosureNotice;
+  /** Backdates it, so that it expires at the end of this month. */
+  age(card: IssuedCard): void;
 }
 
 export function serveIssuer(context: SandboxContext): Issuer {
@@ -74,6 +76,10 @@ export function serveIssuer(context: SandboxContext): Issuer {
 
   return {
     close,
+    age(card) {
+      const issuedOn = watDay(monthsAfter(clock.now(), -12 * YEARS_VALID));
+      cards.set(card.cardId, { ...card, issuedOn });
+    },
     byId: (cardId) => cards.get(cardId),
     byNumber: (number) => cards.get(idsByNumber.get(number) ?? ''),
   };

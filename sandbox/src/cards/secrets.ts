@@ -3,7 +3,7 @@ import { numberFrom } from '../people';
 
 /** The prefix that payment processors use for test Visa cards. */
 const TEST_RANGE = '400000';
-const YEARS_VALID = 3;
+export const YEARS_VALID = 3;
 const BILLING_ADDRESS = '1 Sandbox Close, Victoria Island, Lagos 101241, Nigeria';
 
 const digitsFrom = (seed: string, count: number): string =>

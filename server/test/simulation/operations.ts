@@ -1,41 +1,13 @@
 // What people, merchants and partners do. Each gives true when it took effect.
 import { randomUUID } from 'node:crypto';
-import { HOLD_DAYS } from '@money-transfer/core/cards/rules';
-import { DAY_MS } from '@money-transfer/core/common/time';
 import { transferFeeKobo } from '@money-transfer/core/money/limits';
 import { applyRate, naira } from '@money-transfer/core/money/naira';
 import { NETWORKS } from '@money-transfer/core/top-ups/networks';
-import { cardOrder } from '../cards';
 import { postNotice } from '../notices';
 import { TRANSACTION_PIN as pin } from '../users';
+import { CARD_OPERATIONS } from './cards';
 import { recallCredit } from './operator';
-
-const RECENT_PAYMENTS = 50;
-
-/** A refusal is an ordinary answer. Our own fault never is. */
-async function attempt(pending) {
-  const { status, body } = await pending;
-  if (status === 200) return body;
-  if ([404, 409, 422, 429].includes(status) || body.code === 'partner_unavailable')
-    return undefined;
-  throw new Error(`Unexpected ${status}: ${JSON.stringify(body)}`);
-}
-
-/** Some requests go twice at once, as from a phone that retried too soon. */
-export async function pay({ user, dice, run }, body, path = '/payments') {
-  run.sinceBackup?.push({ user, body, path });
-  const copies = dice.chance(0.1) ? [body, body] : [body];
-  const replies = await Promise.all(copies.map((copy) => attempt(user.raw.post(path, copy))));
-  const payments = replies.flatMap((reply) => reply?.items ?? reply ?? []);
-  for (const { id, type, amountKobo, feeKobo, reference } of payments) {
-    // Money put on a card is still the user's.
-    const costKobo = type.startsWith('card') ? 0 : amountKobo;
-    // A resend after a restore finds the payment as the operator recovered it.
-    if (type !== 'recovery') run.payments.set(id, { user, type, reference, costKobo, feeKobo });
-    run.recent = [...run.recent.slice(1 - RECENT_PAYMENTS), id];
-  }
-  return payments[0];
-}
+import { attempt, pay } from './requests';
 
 async function payAfterLookup(step, query, bodyFor) {
   const found = await attempt(step.user.raw.get(`/lookups/${query}`));
@@ -59,18 +31,6 @@ const cheap = ({ run, dice }, category) =>
 
 const airtime = ({ user, dice }) =>
   user.airtime(naira(dice.between(50, 2_000)), { network: dice.pick(NETWORKS) });
-
-/** Gives the operation one of the user's cards, once the issuer has made it. */
-const onCard = (work) => async (step) => {
-  const card = step.dice.pick(step.user.cards.slice(-3));
-  if (!card) return false;
-  const act = (action, body = {}) =>
-    attempt(step.user.raw.post(`/cards/${card.id}/${action}`, { pin, ...body }));
-  card.number ??= (await act('reveal'))?.number;
-  const merchant = (action, fields) =>
-    step.run.world.control('card', { number: card.number, action, merchant: 'Shop', ...fields });
-  return card.number && work({ ...step, card, act, merchant });
-};
 
 const swapOf = (airtimeKobo) => ({
   reference: randomUUID(),
@@ -173,85 +133,7 @@ export const OPERATIONS = {
   ],
   catalogueChanges: [0.5, ({ run }) => run.world.control('bundles/filler', { count: 0 })],
 
-  newCard: [
-    2,
-    async (step) => {
-      const creation = await pay(
-        step,
-        cardOrder(step.user, naira(step.dice.between(1_000, 9_000))),
-      );
-      return creation && step.user.cards.push({ id: creation.detail.cardId, holds: [] });
-    },
-  ],
-  fundCard: [
-    4,
-    onCard((step) =>
-      pay(
-        step,
-        step.user.payment({
-          type: 'card_fund',
-          cardId: step.card.id,
-          amountKobo: step.dice.between(1, naira(9_000)),
-        }),
-      ),
-    ),
-  ],
-  authorise: [
-    10,
-    onCard(async ({ run, user, card, dice, merchant }) => {
-      const amountKobo = dice.between(1, naira(2_000));
-      const { approved, authorisationId } = await merchant('authorise', { amountKobo });
-      const hold = { authorisationId, amountKobo };
-      // Some merchants are silent for longer than a hold lasts.
-      if (approved && (run.silentHolds.length === 0 || dice.chance(0.1)))
-        return run.silentHolds.push({ ...hold, user, at: run.world.clock.now() });
-      return approved && card.holds.push(hold);
-    }),
-  ],
-  capture: [
-    7,
-    onCard(async ({ user, card, dice, merchant }) => {
-      const hold = card.holds.shift() ?? { amountKobo: naira(50) };
-      const amountKobo = dice.between(1, Math.ceil(hold.amountKobo * 1.1));
-      user.outsideKobo -= amountKobo;
-      return merchant('capture', { ...hold, amountKobo });
-    }),
-  ],
-  captureAfterExpiry: [
-    4,
-    ({ run }) => {
-      const [oldest] = run.silentHolds;
-      if (!oldest || run.world.clock.now() - oldest.at <= HOLD_DAYS * DAY_MS) return false;
-      const { user, authorisationId, amountKobo } = run.silentHolds.shift();
-      user.outsideKobo -= amountKobo;
-      return run.world.control('card', { action: 'capture', authorisationId, amountKobo });
-    },
-  ],
-  voidHold: [
-    2,
-    onCard(
-      ({ card, dice, merchant }) =>
-        card.holds.length > 0 && merchant(dice.pick(['void', 'expire']), card.holds.pop()),
-    ),
-  ],
-  cardRefund: [
-    2,
-    onCard(({ user, dice, merchant }) => {
-      const amountKobo = dice.between(1, naira(500));
-      user.outsideKobo += amountKobo;
-      return merchant('refund', { amountKobo });
-    }),
-  ],
-  withdraw: [
-    2,
-    onCard(({ act, dice }) =>
-      act('withdraw', { reference: randomUUID(), amountKobo: dice.between(1, naira(900)) }),
-    ),
-  ],
-  freeze: [1, onCard(({ act }) => act('freeze'))],
-  unfreeze: [2, onCard(({ act }) => act('unfreeze'))],
-  terminate: [1, onCard(({ act }) => act('terminate'))],
-  issuerCloses: [1, onCard(({ merchant }) => merchant('close'))],
+  ...CARD_OPERATIONS,
 
   partnerReverses: [
     2,

@@ -62,3 +62,12 @@ export async function endFalseFailures({ world, falseFailures }) {
     if (falseFailures.has(flag.subject)) await end(world, flag, { action: 'dismiss' });
   }
 }
+
+/** What a won dispute and a refund of the same purchase leave: the issuer's money, paid twice. */
+export async function returnSurpluses({ world, counts }) {
+  for (const flag of await openFlags(world, 'suspense')) {
+    if (flag.partner !== 'issuer') continue;
+    await end(world, flag, { action: 'refund' });
+    counts.surplusReturned += 1;
+  }
+}

@@ -5,8 +5,9 @@ import pMap from 'p-map';
 import { ok, startWorld } from '../harness';
 import { SIGN_IN_PIN } from '../users';
 import { diceFor } from './dice';
-import { OPERATIONS, pay } from './operations';
-import { endFalseFailures, reconcileToday, recoverForgotten } from './operator';
+import { OPERATIONS } from './operations';
+import { endFalseFailures, reconcileToday, recoverForgotten, returnSurpluses } from './operator';
+import { pay } from './requests';
 import { findFaults } from './verdict';
 
 /** Well past the life of a card's hold. */
@@ -139,6 +140,7 @@ async function finish(run, dice) {
   await reconcileToday(world);
   await recoverForgotten(run);
   await endFalseFailures(run);
+  await returnSurpluses(run);
   await world.advance(MINUTE_MS);
 }
 
@@ -146,7 +148,10 @@ async function finish(run, dice) {
 export async function simulate({ seed, operations, sabotage = undefined }) {
   const dice = diceFor(seed);
   const counts = Object.fromEntries(
-    [...Object.keys(OPERATIONS), 'hang', 'forgottenRecovered'].map((name) => [name, 0]),
+    [...Object.keys(OPERATIONS), 'hang', 'forgottenRecovered', 'surplusReturned'].map((name) => [
+      name,
+      0,
+    ]),
   );
   const run = {
     counts,
@@ -156,6 +161,7 @@ export async function simulate({ seed, operations, sabotage = undefined }) {
     undecided: new Set(),
     users: [],
     silentHolds: [],
+    disputes: [],
     falseFailures: new Set(),
     recalled: new Set(),
     dropped: {},

@@ -28,6 +28,7 @@ it(
     expect(faults.slice(0, 20)).toEqual([]);
     expect(Object.keys(OPERATIONS).filter((name) => counts[name] === 0)).toEqual([]);
     expect(Object.keys(dropped).filter((type) => dropped[type] === 0)).toEqual([]);
+    expect(counts.surplusReturned).toBeGreaterThan(0);
     // Only PostgreSQL is dumped and restored.
     expect(counts.forgottenRecovered > 0).toBe(Boolean(process.env.TEST_DATABASE_URL));
   },

@@ -59,6 +59,7 @@ const CONSTANTS = {
   smartcardNumber: '7012345678',
   meterNumber: '04123456789',
   seenCount: '1',
+  expectedFeeKobo: 0,
   limit: 10,
 };
 

@@ -3,6 +3,7 @@ import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
 import { naira } from '@money-transfer/core/money/naira';
 import { ok } from '../client';
 import { postNotice } from '../notices';
+import { TRANSACTION_PIN } from '../users';
 
 const LOOKUPS = {
   transfer: 'bank?bankCode=000013&accountNumber=0123456789',
@@ -52,6 +53,12 @@ export async function newOwner(world) {
       .executeTakeFirstOrThrow();
   });
 
+  const cardPurchase = once(async () => {
+    const { number } = await post(`/cards/${(await card()).id}/reveal`, { pin: TRANSACTION_PIN });
+    await world.control('card', { action: 'capture', number, amountKobo: AMOUNT_KOBO });
+    return (await get('/transactions?type=card_spend')).items[0];
+  });
+
   const makers = {
     transactions: payment,
     cards: card,
@@ -77,6 +84,9 @@ export async function newOwner(world) {
       await ok(postNotice(world, 'issuer', { ...sale, ...rise, amountKobo: AMOUNT_KOBO }));
       return plan;
     },
+    'card-purchases': cardPurchase,
+    disputes: async () =>
+      post(`/card-purchases/${(await cardPurchase()).id}/dispute`, { reason: 'fraudulent' }),
     alerts: async () => (await get('/alerts')).items[0],
     beneficiaries: async () => post('/beneficiaries', { lookupId: await lookupId('transfer') }),
     tickets: () => post('/tickets', { subject: 'Help', message: 'Please.' }),

@@ -14,6 +14,8 @@ export const AlertLink = z.discriminatedUnion('to', [
   }),
   z.object({ to: z.literal('card_approval'), approvalId: Id }),
   z.object({ to: z.literal('subscription'), subscriptionId: Id }),
+  z.object({ to: z.literal('replace_card'), cardId: Id }),
+  z.object({ to: z.literal('dispute'), disputeId: Id }),
   z.object({ to: z.literal('buy_again'), transactionId: Id }),
   z.object({ to: z.literal('swap'), swapId: Id }),
   z.object({ to: z.literal('ticket'), ticketId: Id }),

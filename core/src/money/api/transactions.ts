@@ -56,6 +56,11 @@ export const Detail = z.object({
     .object({ currency: z.string(), amountMinor: z.int() })
     .optional()
     .describe('The price, when it was not in naira.'),
+  authorisationId: text.describe("On a card purchase or refund: the issuer's id for its hold."),
+  disputeId: text.describe('On a card refund: the dispute that won it.'),
+  replacesCardId: text.describe('On a new card that replaces one. Its amount is then zero.'),
+  isRenewal: z.boolean().optional().describe('The card that it replaces was near its expiry.'),
+  orderedKobo: Kobo.optional().describe("The order's amount, where the wallet does not pay it."),
   failureCode: text,
   failureReason: text,
   reversalId: text.describe('The refund of this payment.'),

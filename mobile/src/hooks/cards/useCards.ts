@@ -14,7 +14,7 @@ import { useTabQuery } from '../common/useTabQuery';
 
 export const CARDS_KEY = [TRANSACTIONS_KEY, 'cards'];
 const LIST_KEY = [...CARDS_KEY, 'list'];
-const cardKey = (id: string, part = 'card'): string[] => [...CARDS_KEY, id, part];
+export const cardKey = (id: string, part = 'card'): string[] => [...CARDS_KEY, id, part];
 
 const WAITING_POLL_MS = 5_000;
 

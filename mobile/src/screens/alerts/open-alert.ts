@@ -13,6 +13,10 @@ function follow(link: AlertLink): void {
       return goTo('CardApproval', { approvalId: link.approvalId });
     case 'subscription':
       return goTo('Subscription', { id: link.subscriptionId });
+    case 'replace_card':
+      return goTo('ReplaceCard', { cardId: link.cardId });
+    case 'dispute':
+      return goTo('Dispute', { id: link.disputeId });
     case 'buy_again':
       return goTo('BuyAgain', { transactionId: link.transactionId });
     case 'swap':

@@ -77,6 +77,19 @@ export function ActivityList({ card, moves }: CardProps & { moves: CardActions }
               <Button
                 kind="quiet"
                 compact
+                label="I don’t recognise this"
+                onPress={() => {
+                  const { amount, createdAt } = shown;
+                  const merchant = shown.merchant ?? '';
+                  setShown(undefined);
+                  goTo('Unrecognised', { cardId: card.id, merchant, amount, createdAt });
+                }}
+              />
+            )}
+            {!!shown?.merchant && (
+              <Button
+                kind="quiet"
+                compact
                 label="Rename or correct merchant"
                 onPress={() => {
                   setShown(undefined);

@@ -87,7 +87,9 @@ export function statusOf({
   closing,
   openUntil,
   debt,
+  replacedBy,
 }: VirtualCard): CardFaceProps['status'] {
+  if (replacedBy) return { label: 'Replaced', icon: 'x-circle' };
   if (status === 'terminated') return { label: 'Terminated', icon: 'x-circle' };
   if (closing) return { label: 'Being terminated', icon: 'clock' };
   if (debt) return { label: 'Cannot spend', icon: 'alert-circle' };

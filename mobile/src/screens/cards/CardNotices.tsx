@@ -5,7 +5,9 @@ import type { ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
 import { useMerchantNotes, useMerchantOf } from '../../hooks/cards/useMerchants';
 import { causeOf } from './events';
+import { goTo } from '../../navigation/routes';
 import { payOff, remedyFor, type CardActions } from './remedies';
+import { showOnlyCard } from './routes';
 import type { CardProps } from './WithCard';
 
 /** Some issuers close a card after this many declines. */
@@ -17,8 +19,26 @@ export function CardNotices({ card, moves }: CardProps & { moves: CardActions })
   const notes = useMerchantNotes();
   const merchantOf = useMerchantOf();
   const isDue = missingFor(card, 0) > 0;
+  const { replacedBy } = card;
+  if (replacedBy) {
+    return (
+      <Callout
+        tone="neutral"
+        message="This card was replaced. Its money, holds and refunds go to the new one."
+        action={{ label: 'View new card', onPress: () => showOnlyCard(replacedBy) }}
+      />
+    );
+  }
   return (
     <>
+      {card.expiresSoon && (
+        <Callout
+          tone="waiting"
+          title="Time to renew this card"
+          message="It is at or near its expiry. Renewing is free, and keeps its money and controls."
+          action={{ label: 'Renew', onPress: () => goTo('ReplaceCard', { cardId }) }}
+        />
+      )}
       {balance < 0 && (
         <Callout
           tone="negative"

@@ -17,6 +17,7 @@ import { ActivityList } from './ActivityList';
 import { IssuedFace } from './CardFace';
 import { CardNotices } from './CardNotices';
 import type { CardActions } from './remedies';
+import { Handovers } from './replace/Handovers';
 import { RevealedDetails } from './RevealedDetails';
 import { Spending } from './Spending';
 import { CardSubscriptions } from './subscriptions/SubscriptionList';
@@ -93,6 +94,7 @@ export function CardPage({ card }: CardProps): ReactElement {
       )}
       <TrialNotice card={card} onAgree={moves.agree} />
       <CardNotices card={card} moves={moves} />
+      {isInUse(card) && <Handovers cardId={cardId} />}
       <Stack>
         <UnderlineTabs label="About this card" choices={PARTS} value={part} onChange={setPart} />
         {part === 'activity' && <ActivityList card={card} moves={moves} />}

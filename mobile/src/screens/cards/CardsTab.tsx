@@ -18,19 +18,21 @@ import { useBalanceFigure, useIsBalanceHidden } from '../../hooks/home/useHidden
 import { refreshCards, useCards } from '../../hooks/cards/useCards';
 import { goTo } from '../../navigation/routes';
 import { balanceWords, CardFace, IssuedFace, statusOf } from './CardFace';
+import { DisputeList } from './disputes/Disputes';
 import { NoCards } from './NoCards';
 import { WaitingApprovals } from './WaitingApprovals';
 
-const isOpen = ({ status }: VirtualCard): boolean => status !== 'terminated';
+const isOpen = ({ status, replacedBy }: VirtualCard): boolean =>
+  status !== 'terminated' && !replacedBy;
 
 function endOf(
-  { balance, held, terminatedAt, createdAt }: VirtualCard,
+  { balance, held, replacedBy, terminatedAt, createdAt }: VirtualCard,
   figure: (kobo: number) => string,
 ): string {
   if (balance < 0) return `Owes ${figure(-balance)}`;
   return held > 0
     ? `${figure(held)} on hold`
-    : `Terminated ${formatDay(terminatedAt ?? createdAt)}`;
+    : `${replacedBy ? 'Replaced' : 'Terminated'} ${formatDay(terminatedAt ?? createdAt)}`;
 }
 
 export function CardsTab(): ReactElement {
@@ -71,6 +73,7 @@ export function CardsTab(): ReactElement {
                 />
               </Panel>
             )}
+            <DisputeList />
             <TerminatedCards cards={items.filter((card) => !isOpen(card))} />
           </>
         )}

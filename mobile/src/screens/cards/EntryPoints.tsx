@@ -9,6 +9,7 @@ import { through, useEntrance } from '../../hooks/common/motion';
 import { goTo } from '../../navigation/routes';
 import { IssuedFace } from './CardFace';
 import { MerchantRows } from './merchants/MerchantRows';
+import { DisputeEntry } from './disputes/Disputes';
 
 const DEALING_MS = 600;
 
@@ -20,6 +21,7 @@ function ViewCardRow({ transaction }: { transaction: Transaction }): ReactElemen
   return (
     <Panel ruled>
       <ListRow icon="credit-card" title="View card" onPress={() => goTo('Card', { cardId })} />
+      {(type === 'card_spend' || !!detail.disputeId) && <DisputeEntry transaction={transaction} />}
     </Panel>
   );
 }

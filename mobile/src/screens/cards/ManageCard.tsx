@@ -108,6 +108,11 @@ export function ManageCard({ card }: CardProps): ReactElement {
           onPress={() => goTo('CardWithdrawal', { cardId })}
         />
         <ListRow
+          icon="refresh-cw"
+          title="Replace card"
+          onPress={() => goTo('ReplaceCard', { cardId })}
+        />
+        <ListRow
           destructive
           icon="trash-2"
           title="Terminate card"

@@ -35,6 +35,8 @@ const LOOKS: Record<CardActivity['kind'], Look> = {
     sign: '−',
     title: 'To your wallet',
   },
+  moved_in: { icon: 'repeat', tone: 'positive', note: 'Moved', sign: '+', title: 'Card replaced' },
+  moved_out: { icon: 'repeat', tone: 'brand', note: 'Moved', sign: '−', title: 'Card replaced' },
   reversal: {
     icon: 'rotate-ccw',
     tone: 'brand',

@@ -8,12 +8,16 @@ import { CardPage } from './CardPage';
 import { CardsTab } from './CardsTab';
 import { CardTermination } from './CardTermination';
 import { CardWithdrawal } from './CardWithdrawal';
+import { DisputePage } from './disputes/Disputes';
+import { NewDispute } from './disputes/NewDispute';
+import { Unrecognised } from './disputes/Unrecognised';
 import { CardReceiptRows, NewCardRow } from './EntryPoints';
 import { FundCard } from './FundCard';
 import { LooseningSheet } from './LooseningSheet';
 import { ManageCard } from './ManageCard';
 import { NewCard } from './NewCard';
 import { WaitingApprovals } from './WaitingApprovals';
+import { ReplaceCard } from './replace/ReplaceCard';
 import { screenOfCard } from './WithCard';
 import { MerchantPage } from './merchants/MerchantPage';
 import { AllSubscriptions } from './subscriptions/SubscriptionList';
@@ -34,6 +38,10 @@ export const cardsFeature: Feature = {
     CardLook: screenOfCard('Name and colour', CardLook),
     CardWithdrawal: screenOfCard('Withdraw to wallet', CardWithdrawal),
     CardTermination: screenOfCard('Terminate card', CardTermination),
+    ReplaceCard: screenOfCard('Replace card', ReplaceCard),
+    Unrecognised,
+    NewDispute,
+    Dispute: DisputePage,
   },
   tabs: { Cards: CardsTab },
   tiles: { Cards: () => goToTab('Cards') },

@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { navigationRef } from '../../navigation/routes';
+import { goTo, goToTab, navigationRef } from '../../navigation/routes';
 
 interface OfCard {
   cardId: string;
@@ -21,12 +21,28 @@ declare module '../../navigation/routes' {
     Subscription: { id: string };
     CardWithdrawal: OfCard;
     CardTermination: OfCard;
+    ReplaceCard: OfCard;
+    /** A hold, a check or a decline has no `transactionId`. */
+    Unrecognised: OfCard & {
+      merchant: string;
+      amount: string;
+      createdAt: string;
+      transactionId?: string;
+    };
+    NewDispute: { id: string; about: string };
+    Dispute: { id: string };
   }
 }
 
 /** Closes the screens above a card's own. */
 export function returnToCard(cardId: string): void {
   navigationRef.dispatch(StackActions.popTo('Card', { cardId }));
+}
+
+/** Leaves no screen of the card that it replaced to go back to. */
+export function showOnlyCard(cardId: string): void {
+  goToTab('Cards');
+  goTo('Card', { cardId });
 }
 
 export const leaveScreen = (): void => navigationRef.goBack();

@@ -9,6 +9,7 @@ import type {
   WithdrawalRequest,
 } from '@money-transfer/core/cards/api';
 import type { Subscription } from '@money-transfer/core/cards/subscriptions/api';
+import type { Handover } from '@money-transfer/core/cards/replacement/api';
 import type { Page } from '@money-transfer/core/common/api';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { api } from '../client/client';
@@ -16,6 +17,7 @@ import { withPinIfLoosening } from './loosening';
 
 export interface CardParts {
   holds: CardHold;
+  handovers: Handover;
   subscriptions: Subscription;
   spending: MonthOfSpending;
 }
@@ -32,6 +34,7 @@ export const fetchCardActivity = (id: string, cursor?: string): Promise<Page<Car
   api('GET /cards/:id/activity', { params: { id }, query: { cursor } });
 
 const CARD_PARTS: { [Part in keyof CardParts]: (id: string) => Promise<Page<CardParts[Part]>> } = {
+  handovers: (id) => api('GET /cards/:id/handovers', { params: { id } }),
   holds: (id) => api('GET /cards/:id/holds', { params: { id } }),
   subscriptions: (id) => api('GET /cards/:id/subscriptions', { params: { id } }),
   spending: (id) => api('GET /cards/:id/spending', { params: { id } }),

@@ -49,6 +49,8 @@ const NAMES: Partial<Record<RouteName, string>> = {
   'POST /merchants/pairs': 'correction to the merchant',
   'POST /subscriptions': 'subscription change',
   'PATCH /subscriptions/:id': 'subscription change',
+  'POST /cards/:id/replace': 'request to replace the card',
+  'POST /card-purchases/:id/dispute': 'dispute',
   'POST /swaps': 'request to start a swap',
   'POST /swaps/:id/sent': '“I have sent”',
   'POST /swaps/:id/cancel': 'request to cancel the swap',

@@ -38,6 +38,7 @@ const BODIES = {
   },
   '/issuer/cards/{id}/close': {},
   '/issuer/challenge-answers': { challengeId: 'C1', cardId: id, approved: true },
+  '/issuer/disputes': { clearingId: id, cardId: id, amountKobo, reason: 'duplicate', note: '' },
   '/sms/messages': { id, phone, text: 'Hello', route: 'transactional' },
   '/push/messages': {
     id,

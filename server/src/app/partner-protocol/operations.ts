@@ -12,6 +12,8 @@ import {
   ChallengeAnswer,
   ChallengeReply,
   ClosureReply,
+  DisputeNotice,
+  DisputeRequest,
   SecretsReply,
 } from '@money-transfer/core/partners/issuer';
 import * as messaging from '@money-transfer/core/partners/messaging';
@@ -133,6 +135,15 @@ const OTHER_OPERATIONS: PartnerOperation[] = [
       "The holder's answer to a `card_challenge` notice. Only a bridge that sends one needs it",
     body: ChallengeAnswer,
     reply: ChallengeReply,
+  },
+  {
+    partner: 'issuer',
+    path: '/disputes',
+    summary: 'Take a dispute, once for each capture, and say how it stands. Optional',
+    description: 'We repeat it daily until the dispute is decided.',
+    body: DisputeRequest,
+    reply: DisputeNotice,
+    statuses: { 404: 'Disputes are not taken here. We flag it for a person to raise.' },
   },
   {
     partner: 'sms',

@@ -15,6 +15,7 @@ export type FlagKind =
   | 'card_shortfall'
   | 'unknown_card'
   | 'closure_overdue'
+  | 'dispute_waiting'
   | 'unmatched_swap'
   | 'swap_overdue'
   | 'sms_budget_exhausted'

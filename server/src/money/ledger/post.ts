@@ -181,5 +181,5 @@ export const post = async (
 /** Moves money that belongs to no known user, between the operator's own accounts. */
 export async function postForOperator(tx: Tx, now: Date, id: string, moves: Move[]): Promise<void> {
   const rows = entriesOf(moves, null).map((entry) => ({ ...entry, postingId: id, createdAt: now }));
-  await tx.insertInto('entries').values(rows).execute();
+  if (rows.length > 0) await tx.insertInto('entries').values(rows).execute();
 }

@@ -29,7 +29,7 @@ export function nextStep(
   payment: TransactionRow,
   { partner, event: { report } }: Incoming<OrderNotice>,
 ): Step {
-  const { id, userId, status, amountKobo } = payment;
+  const { id, userId, status, amountKobo, detail } = payment;
   const { code } = report;
   const about = { subject: id, userId, transactionId: id };
   const flag = (kind: FlagKind): Step => {
@@ -43,7 +43,8 @@ export function nextStep(
     amountKobo,
     description: `order ${report.id}`,
   });
-  if (mismatch) return { action: 'flag', flag: mismatch };
+  // An amount that the wallet does not pay moves nothing, and may differ in a resend after a restore.
+  if (mismatch && detail.orderedKobo === undefined) return { action: 'flag', flag: mismatch };
 
   if (code === DELIVERED) {
     if (status === 'reversed') return flag('success_after_refund');

@@ -43,9 +43,10 @@ async function charge(
   return transaction;
 }
 
-function requireRecoverable({ detail, balanceAfterKobo }: TransactionRow): void {
+function requireRecoverable({ detail, amountKobo, balanceAfterKobo }: TransactionRow): void {
   if (detail.recoveryId) throw new Error('That money has been taken back already.');
-  if (balanceAfterKobo === null) throw new Error('That money never reached the wallet.');
+  if (balanceAfterKobo === null && amountKobo > 0)
+    throw new Error('That money never reached the wallet.');
 }
 
 /** Takes back all or part of money that came in. Read `credit` with its wallet locked. */

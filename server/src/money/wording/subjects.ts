@@ -69,6 +69,15 @@ const subject = (
   hint?: string,
 ): Subject => ({ noun, successTitle, what, ...party, success, hint });
 
+const replacement = (row: TransactionRow): Subject =>
+  subject(
+    ['Card replacement', 'Card replaced'],
+    'Your new',
+    card(row),
+    'is ready',
+    'It has the money, name and controls of the old one. Give subscriptions its number.',
+  );
+
 const SUBJECTS: Record<TransactionType, (row: TransactionRow) => Subject> = {
   credit: (row) =>
     row.detail.cardId
@@ -101,11 +110,16 @@ const SUBJECTS: Record<TransactionType, (row: TransactionRow) => Subject> = {
       'The code is on the receipt.',
     ),
   card_fund: (row) => subject(['Card funding', 'Card funded'], 'funding of your', card(row)),
-  card_create: (row) => subject(['New card', 'Card created'], 'funding of your new', card(row)),
+  card_create: (row) =>
+    row.detail.replacesCardId
+      ? replacement(row)
+      : subject(['New card', 'Card created'], 'funding of your new', card(row)),
   card_spend: (row) =>
     subject(['Card purchase', 'Card charged'], 'card purchase at', merchant(row)),
   card_refund: (row) =>
-    subject(['Card refund', 'Card refunded'], 'card refund from', merchant(row), 'has arrived'),
+    row.detail.disputeId
+      ? subject(['Dispute', 'Dispute won'], 'that you disputed at', merchant(row), 'is back')
+      : subject(['Card refund', 'Card refunded'], 'card refund from', merchant(row), 'has arrived'),
   reversal: (row) => subject(['Refund', 'Money refunded'], 'refund for', named(row), ARRIVED),
   recovery: (row) =>
     undoesCredit(row.detail)

@@ -54,7 +54,12 @@ function outcomeWordsOf(row: TransactionRow, subject: Subject): OutcomeWords {
       ? unsuccessful('declined')
       : unsuccessful('cancelled', `${total} is back.`);
   }
-  const money = status === 'reversed' ? `${total} is back in your wallet.` : undefined;
+  const isRefunded = status === 'reversed' && totalKobo(row) > 0;
+  const money = isRefunded ? `${total} is back in your wallet.` : undefined;
+  if (detail.replacesCardId && detail.failureCode !== 'reversed') {
+    const standing = 'The old card is frozen, and keeps its money.';
+    return { ...unsuccessful('failed', money), aside: sentences(aside, standing) };
+  }
   return unsuccessful(detail.failureCode === 'reversed' ? 'reversed' : 'failed', money);
 }
 
@@ -84,7 +89,7 @@ export function wordsFor(row: TransactionRow, balanceKobo: number, isCardClosed 
 
   const story = (party: string): string =>
     sentences(
-      formatNairaShort(row.amountKobo),
+      row.amountKobo > 0 ? formatNairaShort(row.amountKobo) : undefined,
       subject.what,
       subject.isQuoted ? `“${party}”` : party,
       `${verb}.`,

@@ -1,6 +1,6 @@
 // What the operator can do with each kind of flagged item. Their word enters as a partner's would.
 import { formatNaira } from '@money-transfer/core/money/naira';
-import type { ClosureNotice } from '@money-transfer/core/partners/issuer';
+import type { ClosureNotice, DisputeNotice } from '@money-transfer/core/partners/issuer';
 import { DELIVERED, type OrderNotice } from '@money-transfer/core/partners/orders';
 import type { SwapRejectionNotice } from '@money-transfer/core/partners/swaps';
 import type { Booking } from '../../money/deps';
@@ -14,6 +14,7 @@ import { latestCharge, partnerOf } from '../../money/payments/charges';
 import { needsDelivery } from '../../money/payments/recover';
 import { alertStatusChanges } from '../../money/wording/status-alerts';
 import { newId } from '../../platform/ids';
+import { findDispute } from '../../products/cards/disputes/store';
 import { lockCard } from '../../products/cards/store';
 import { findOpenSwap } from '../../products/swaps/queries';
 import { requireUser } from '../users';
@@ -70,10 +71,9 @@ async function assign(
 const resolveSuspense: Resolver = async (booking, flag, decision) => {
   const amountKobo = flag.amountKobo ?? 0;
   if (decision.action === 'refund') {
-    await postForOperator(booking.tx, booking.now, newId(), [
-      { from: 'suspense', to: 'bank', amountKobo },
-    ]);
-    return `${formatNaira(amountKobo)} is booked as returned through the bank.`;
+    const to = flag.partner === 'issuer' ? 'issuer' : 'bank';
+    await postForOperator(booking.tx, booking.now, newId(), [{ from: 'suspense', to, amountKobo }]);
+    return `${formatNaira(amountKobo)} is booked as returned through the ${to}.`;
   }
   if (decision.action !== 'assign')
     throw new Error('Money in suspense must be assigned or refunded.');
@@ -121,6 +121,20 @@ const resolveOverdueClosure: Resolver = async (booking, { subject: cardId }, { a
   return `Card ${cardId} is terminated.`;
 };
 
+/** The operator passes on the issuer's decision: a refund if it is won, and settled if it is lost. */
+const resolveDispute: Resolver = async (booking, { subject: id }, { action }) => {
+  const dispute = stored(await findDispute(booking.tx, { id }));
+  const { cardId, clearingId, amountKobo, decidedAt } = dispute;
+  if (decidedAt) return `The dispute was ${dispute.status} already. No money moved.`;
+  if (action !== 'refund' && action !== 'settle') {
+    throw new Error('Once the issuer has decided, refund a won dispute or settle a lost one.');
+  }
+  const status = action === 'refund' ? 'won' : 'lost';
+  const event: DisputeNotice = { type: 'card_dispute', clearingId, cardId, status, amountKobo };
+  await receiveFromOperator(booking, { partner: 'issuer', event });
+  return `Dispute ${id} is ${status}.`;
+};
+
 const OWN_RESOLVERS: Partial<Record<FlagKind, Resolver>> = {
   pending_too_long: resolveOverduePayment,
   success_after_refund: resolveWrongRefund,
@@ -129,6 +143,7 @@ const OWN_RESOLVERS: Partial<Record<FlagKind, Resolver>> = {
   unmatched_swap: resolveUnmatchedAirtime,
   swap_overdue: resolveOverdueSwap,
   closure_overdue: resolveOverdueClosure,
+  dispute_waiting: resolveDispute,
 };
 
 /** Any other flag is dismissed, or decides the transaction that it names. */

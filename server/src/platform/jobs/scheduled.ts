@@ -1,4 +1,5 @@
 import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import type { Db } from '../db/database';
 import { only, statement } from '../db/statement';
 import type { Platform } from '../platform';
 import { leaseFrom } from './lease';
@@ -25,7 +26,16 @@ const register = statement(`
   INSERT INTO scheduled_jobs (name, due_at) SELECT *, $2::timestamptz FROM unnest($1::text[])
   ON CONFLICT DO NOTHING`);
 
+const hasten = statement(`
+  UPDATE scheduled_jobs SET due_at = $2
+  WHERE name = (SELECT name FROM scheduled_jobs WHERE name = $1 FOR UPDATE SKIP LOCKED)`);
+
 const reschedule = statement('UPDATE scheduled_jobs SET due_at = $2 WHERE name = $1');
+
+/** For work that someone is waiting for. A run that is under way may leave it to the next. */
+export async function runSoon(db: Db, now: Date, name: string): Promise<void> {
+  await hasten(db, name, now);
+}
 
 const leaseJobs = leaseFrom<Job>({
   table: 'scheduled_jobs',

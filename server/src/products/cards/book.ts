@@ -25,7 +25,12 @@ export const cardDetail = (card: Card): Detail => ({
   cardLast4: card.last4,
 });
 
-async function addActivity(tx: Tx, now: Date, card: Card, activity: NewActivity): Promise<void> {
+export async function addActivity(
+  tx: Tx,
+  now: Date,
+  card: Card,
+  activity: NewActivity,
+): Promise<void> {
   await tx
     .insertInto('cardActivity')
     .values({ ...activity, id: newId(), cardId: card.id, createdAt: now })

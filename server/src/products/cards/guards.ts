@@ -7,7 +7,8 @@ import { selectCardsOf, type Card, type Debt } from './store';
 /** `attempt` ends the sentence "…, so it cannot". */
 export function requireInUse(card: Card, attempt: string): void {
   if (isInUse(card)) return;
-  const state = card.closing ? 'is being terminated' : 'is terminated';
+  const ending = card.closing ? 'is being terminated' : 'is terminated';
+  const state = card.replacedBy ? 'has been replaced' : ending;
   throw refused('card_terminated', `This card ${state}, so it cannot ${attempt}.`);
 }
 
@@ -30,5 +31,11 @@ export async function closingBlocker(tx: Tx, userId: string): Promise<string | u
   if (cards.some(({ heldKobo }) => heldKobo > 0)) {
     return 'A card still has money on hold. Wait until the merchant takes or releases it.';
   }
-  return undefined;
+  const undecided = await tx
+    .selectFrom('cardDisputes')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('decidedAt', 'is', null)
+    .executeTakeFirst();
+  return undecided && 'A card dispute is still open. Wait until the issuer decides it.';
 }

@@ -43,6 +43,11 @@ export interface CardRow extends Pick<VirtualCard, Shown | 'status' | 'closing' 
   usage: Usage;
   createdAt: Date;
   terminatedAt: Date | null;
+  replacedBy: string | null;
+  /** Null until the issuer has told us. */
+  expiresAt: Date | null;
+  /** When next to look whether it needs a warning of its expiry. */
+  reviewAt: Date | null;
 }
 
 export interface AuthorisationRow {

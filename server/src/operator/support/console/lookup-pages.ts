@@ -5,6 +5,7 @@ import { listTransactions } from '../../../money/wallet/history';
 import type { Api } from '../../../platform/http/api';
 import { notFound } from '../../../platform/http/refusal';
 import type { Deps } from '../../../platform/platform';
+import { findDispute, presentDispute } from '../../../products/cards/disputes/store';
 import { findTransaction, listTickets } from '../threads';
 import { auditView } from './audit';
 import { readField, showFormAgain } from './forms';
@@ -59,8 +60,11 @@ export function lookupPages(scope: Api, deps: Deps<'db' | 'clock'>): void {
       await auditView(deps, agent, 'transaction.view', id);
       const transaction = await findTransaction(db, id);
       if (!transaction) throw notFound('transaction');
+      const { disputeId } = transaction.detail;
+      const dispute = await findDispute(db, disputeId ? { id: disputeId } : { transactionId: id });
       return render(reply, 'transaction', {
         transaction,
+        dispute: dispute && presentDispute(dispute),
         customer: await readCustomer(db, transaction.userId),
         // A refund shares its payment's alert.
         alerts: await alertTrails(

@@ -9,6 +9,7 @@ import type { FastifyError } from 'fastify';
 import type { Api } from '../../../platform/http/api';
 import { notFound, Refusal } from '../../../platform/http/refusal';
 import type { Platform } from '../../../platform/platform';
+import { disputePages } from './dispute-pages';
 import { flagPages } from './flag-pages';
 import { lookupPages } from './lookup-pages';
 import { fillTemplate, HTML } from './render';
@@ -62,6 +63,7 @@ async function servePages(scope: Api, deps: Platform): Promise<void> {
     requireAgent(inside, deps);
     ticketPages(inside, deps);
     lookupPages(inside, deps);
+    disputePages(inside, deps);
     flagPages(inside, deps);
   });
 }

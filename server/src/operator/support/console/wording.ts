@@ -1,3 +1,8 @@
+import {
+  DISPUTE_LABELS,
+  disputeLine,
+  disputeRows,
+} from '@money-transfer/core/cards/disputes/rules';
 import { formatClock, formatDay, formatMoment } from '@money-transfer/core/common/wat-format';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import {
@@ -14,10 +19,16 @@ import { MESSAGE_MAX_LENGTH, TICKET_STATUS_LABELS } from '@money-transfer/core/s
 const inWords = (code: string): string =>
   code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ');
 
-const LABELS: Record<string, string> = { ...STATUS_LABELS, ...TICKET_STATUS_LABELS };
+const LABELS: Record<string, string> = {
+  ...STATUS_LABELS,
+  ...TICKET_STATUS_LABELS,
+  ...DISPUTE_LABELS,
+};
 
 /** What every template may call, so that agents read the same words as the customer. */
 export const WORDING = {
+  disputeLine,
+  disputeRows,
   formatNaira,
   formatPhone,
   formatMoment,

@@ -10,8 +10,11 @@ import type { NewTransaction } from '../../../money/ledger/posting';
 import type { Tx } from '../../../platform/db/database';
 import { recountOnePayment } from '../authorise/one-payment';
 import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
+import { netOfDisputes } from '../disputes/refunds';
 import { meetMerchants, merchantDetail } from '../merchants/directory';
-import { changeCard, lockHolders, type Card } from '../store';
+import { tickOff } from '../replace/handovers';
+import { changeCurrentCard } from '../replace/succession';
+import { lockHolders, type Card } from '../store';
 import { noteCharge } from '../subscriptions/billings';
 import type { AuthorisationRow } from '../tables';
 import { countSpending } from '../usage';
@@ -30,7 +33,11 @@ const inHistory = (
   amountKobo: notice.amountKobo,
   partnerRef: notice.id,
   counterparty: { name: notice.merchant },
-  detail: { ...cardDetail(card), ...merchantDetail(card, notice) },
+  detail: {
+    ...cardDetail(card),
+    ...merchantDetail(card, notice),
+    authorisationId: notice.authorisationId ?? undefined,
+  },
 });
 
 async function capture(
@@ -65,12 +72,15 @@ async function capture(
   );
   if (notice.final) await release(tx, now, card, hold);
   if (isFirstPart) await noteCharge(tx, now, card, notice);
+  await tickOff(tx, now, card, notice);
   if (beyondKobo > 0) await reportIfOwing(tx, now, card, notice.id);
 }
 
 /** By card, never by purchase: a refund may name the wrong one, or none. */
-async function refund(tx: Tx, now: Date, card: Card, notice: Clearing): Promise<void> {
+async function refund(tx: Tx, now: Date, card: Card, told: Clearing): Promise<void> {
+  const notice = { ...told, amountKobo: await netOfDisputes(tx, now, card, told) };
   const { amountKobo, merchant } = notice;
+  if (amountKobo === 0) return;
   await addToSpending(tx, now, card.id, merchant, { spentKobo: 0, refundedKobo: amountKobo });
   await book(
     tx,
@@ -86,7 +96,8 @@ async function refund(tx: Tx, now: Date, card: Card, notice: Clearing): Promise<
 }
 
 async function clearHold(tx: Tx, now: Date, card: Card, notice: Clearing): Promise<void> {
-  const { cardId, merchant, amountKobo } = notice;
+  const { id: cardId } = card;
+  const { merchant, amountKobo } = notice;
   const id = notice.authorisationId ?? `unauthorised/${notice.id}`;
   const [known] = await selectAuthorisations(tx, [id], [cardId]);
   const nothingHeld = { amountKobo: 0, heldKobo: 0, capturedKobo: 0 };
@@ -119,7 +130,7 @@ async function clear(
   const { tx, now } = booking;
   const notice = { ...event, postingId };
   if (!wallet) return bookUnknownCard(booking, notice);
-  await changeCard(tx, notice.cardId, async (card) => {
+  await changeCurrentCard(tx, notice.cardId, async (card) => {
     await meetMerchants(tx, now, [card], [{ ...notice, cardId: card.id }]);
     await (notice.kind === 'refund' ? refund : clearHold)(tx, now, card, notice);
     await sweepIfTerminated(tx, now, card);

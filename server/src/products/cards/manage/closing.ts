@@ -14,6 +14,7 @@ import type { CardRow } from '../tables';
 import { forgetDecline } from '../usage';
 import { terminationAlert } from '../wording';
 
+export const CLOSURES_JOB = 'card-closures';
 const CLOSE_TIMEOUT_MS = 5 * SECOND_MS;
 const RETRIED_AT_ONCE = 50;
 
@@ -33,7 +34,7 @@ export async function markTerminated(tx: Tx, now: Date, card: Card): Promise<voi
     'The card is terminated.',
   );
   await sweepIfTerminated(tx, now, card);
-  await recordAlerts(tx, now, [terminationAlert(card)]);
+  if (!card.replacedBy) await recordAlerts(tx, now, [terminationAlert(card)]);
 }
 
 async function bookClosure(

@@ -1,6 +1,7 @@
 import type { CardControls, PendingCard } from '@money-transfer/core/cards/api';
 import { CARD_COLOURS, DEFAULT_CARD_NAME } from '@money-transfer/core/cards/design';
 import { MAX_OPEN_CARDS } from '@money-transfer/core/cards/rules';
+import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { AMOUNT_RULES, CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
 import type { TransactionRow } from '../../../money/ledger/tables';
 import { openCardAccount } from '../../../money/ledger/wallets';
@@ -10,12 +11,14 @@ import { only } from '../../../platform/db/statement';
 import { refused } from '../../../platform/http/refusal';
 import { book, cardDetail, reportIfOwing, sweepIfTerminated } from '../book';
 import { requireInUse, requireNoDebt } from '../guards';
+import { changeCurrentCard } from '../replace/succession';
+import { takeOver } from '../replace/take-over';
 import { changeCard, findOwnCard, lockCard, selectCardQuota } from '../store';
 import { newTrial } from '../subscriptions/trials';
 import { forgetDecline, newUsage } from '../usage';
 import { markTerminated } from './closing';
 
-const LANE = 'issuer';
+export const LANE = 'issuer';
 const DEFAULT_COLOUR = 'indigo';
 
 const NO_CONTROLS: CardControls = {
@@ -38,7 +41,7 @@ export const designOf = ({ detail }: TransactionRow): Pick<PendingCard, 'name' |
 
 async function putOnCard(tx: Tx, now: Date, payment: TransactionRow): Promise<void> {
   const { id: transactionId, userId, amountKobo, detail } = payment;
-  const funded = await changeCard(tx, stored(detail.cardId), async (card) => {
+  const funded = await changeCurrentCard(tx, stored(detail.cardId), async (card) => {
     forgetDecline(card.usage);
     await book(
       tx,
@@ -56,7 +59,13 @@ async function putOnCard(tx: Tx, now: Date, payment: TransactionRow): Promise<vo
 
 async function takeOffCard(tx: Tx, now: Date, payment: TransactionRow): Promise<void> {
   const { id: transactionId, amountKobo, detail } = payment;
-  await changeCard(tx, stored(detail.cardId), async (card) => {
+  const cardId = stored(detail.cardId);
+  // A replacement put none of the wallet's money on its card, so there is only the card to end.
+  if (detail.replacesCardId) {
+    await changeCard(tx, cardId, (card) => markTerminated(tx, now, card));
+    return;
+  }
+  await changeCurrentCard(tx, cardId, async (card) => {
     await book(
       tx,
       now,
@@ -66,7 +75,8 @@ async function takeOffCard(tx: Tx, now: Date, payment: TransactionRow): Promise<
         moves: [{ from: { card: card.id }, to: 'issuer', amountKobo }],
       },
     );
-    if ((detail.recoveryOf ?? payment.type) === 'card_create') await markTerminated(tx, now, card);
+    const wasCreation = (detail.recoveryOf ?? payment.type) === 'card_create';
+    if (wasCreation && card.id === cardId) await markTerminated(tx, now, card);
     await reportIfOwing(tx, now, card, transactionId);
   });
 }
@@ -105,7 +115,7 @@ export const cardCreation: PaymentKind<'card_create'> = {
   order: ({ id, amountKobo, detail }) => ({
     type: 'card_create',
     id,
-    amountKobo,
+    amountKobo: detail.orderedKobo ?? amountKobo,
     cardId: stored(detail.cardId),
   }),
 
@@ -120,7 +130,8 @@ export const cardCreation: PaymentKind<'card_create'> = {
     const { partnerCardId, brand } = stored(delivery?.card);
     const id = stored(detail.cardId);
     // A creation that was reversed and then recovered has left its card, terminated.
-    if (await lockCard(tx, id)) return putOnCard(tx, now, payment);
+    const { replacesCardId } = detail;
+    if (await lockCard(tx, id)) return replacesCardId ? undefined : putOnCard(tx, now, payment);
     await openCardAccount(tx, userId, id);
     await tx
       .insertInto('cards')
@@ -139,9 +150,11 @@ export const cardCreation: PaymentKind<'card_create'> = {
         },
         usage: newUsage(now),
         createdAt: now,
+        // Its first reveal usually tells us its expiry before then.
+        reviewAt: after(now, DAY_MS),
       })
       .execute();
-    await putOnCard(tx, now, payment);
+    await (replacesCardId ? takeOver(tx, now, replacesCardId, id) : putOnCard(tx, now, payment));
   },
 
   undoDelivery: takeOffCard,

@@ -1,9 +1,11 @@
 import type { CardActivity, CardList, VirtualCard } from '@money-transfer/core/cards/api';
+import { isInUse } from '@money-transfer/core/cards/rules';
 import type { Page } from '@money-transfer/core/common/api';
 import type { Db } from '../../../platform/db/database';
 import { readPage, wholeList } from '../../../platform/http/paging';
 import { isOpenOnce } from '../authorise/one-payment';
 import { designOf } from './kinds';
+import { expiresSoon } from '../replace/expiry';
 import { selectCardsOf, type ShownCard } from '../store';
 import { spentInMonth, spentOnDay } from '../usage';
 
@@ -29,6 +31,7 @@ export function presentCard(card: ShownCard, now: Date): VirtualCard {
     // Paying off another card does not touch this one's row.
     lastDecline: usage.lastDecline?.reason === 'card_owing' && !debt ? null : usage.lastDecline,
     declinesInARow: usage.declinesInARow,
+    expiresSoon: isInUse(card) && expiresSoon(card, now),
     createdAt: card.createdAt.toISOString(),
     terminatedAt: card.terminatedAt?.toISOString() ?? null,
   };

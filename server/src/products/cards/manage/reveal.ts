@@ -1,13 +1,13 @@
 import type { CardSecrets } from '@money-transfer/core/cards/api';
 import { REVEAL_AGAIN_MINUTES } from '@money-transfer/core/cards/rules';
-import { after, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
-import { SecretsReply } from '@money-transfer/core/partners/issuer';
+import { after, MINUTE_MS } from '@money-transfer/core/common/time';
 import type { Session } from '../../../identity/auth/session';
 import { requireTransactionPin } from '../../../identity/auth/transaction-pin';
 import { partnerUnavailable } from '../../../platform/http/refusal';
 import type { Platform } from '../../../platform/platform';
 import { rateLimit } from '../../../platform/rate-limits';
 import { pinRequired, requireInUse } from '../guards';
+import { fetchSecrets } from '../replace/expiry';
 import type { Card } from '../store';
 
 const limitReveals = rateLimit({ name: 'card-reveal', max: 60, windowMs: 10 * MINUTE_MS });
@@ -52,13 +52,8 @@ export async function reveal(
   else await requireRecentReveal(deps, card.id, session.deviceId);
   requireInUse(card, 'be shown');
   await limitReveals(deps, card.userId);
-  const reply = await deps.partners.call({
-    partner: 'issuer',
-    path: `/cards/${card.id}/secrets`,
-    expect: SecretsReply,
-    timeoutMs: 10 * SECOND_MS,
-  });
-  if (reply.outcome !== 'answered') {
+  const secrets = await fetchSecrets(deps, card);
+  if (!secrets) {
     throw partnerUnavailable("We cannot reach the card's issuer. Try again in a moment.");
   }
   if (pin) await noteReveal(deps, card.id, session.deviceId);
@@ -67,5 +62,5 @@ export async function reveal(
     .select(['firstName', 'lastName'])
     .where('id', '=', card.userId)
     .executeTakeFirstOrThrow();
-  return { ...reply.body, nameOnCard: `${firstName} ${lastName}` };
+  return { ...secrets, nameOnCard: `${firstName} ${lastName}` };
 }

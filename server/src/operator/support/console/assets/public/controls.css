@@ -87,11 +87,11 @@ button,
   font-weight: 500;
   white-space: nowrap;
 }
-.pill:is(.successful, .answered) {
+.pill:is(.successful, .answered, .won) {
   background: light-dark(#e8f7ef, #12403a);
   color: light-dark(#166534, #6ee7b7);
 }
-.pill:is(.pending, .open) {
+.pill:is(.pending, .open, .with_support) {
   background: light-dark(#fff8e6, #45340f);
   color: light-dark(#92400e, #fcd34d);
 }
