@@ -43,7 +43,7 @@
     <label
       >Descriptor
       <select name="descriptor">
-        <option value="noisy">New on each charge</option>
+        <option value="noisy">Noisy</option>
         <option value="tidy">Just its name</option>
       </select></label
     >
@@ -58,8 +58,8 @@
     <label
       >3-D Secure
       <select name="secure">
-        <option value="approval">Approval in the app</option>
-        <option value="code">A code from the app</option>
+        <option value="approval">Approval</option>
+        <option value="code">Code</option>
         <option value="none">None</option>
       </select></label
     >
