@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { naira } from '@money-transfer/core/money/naira';
 import { afterEach, expect, it } from 'vitest';
 import { buyTopUps, pass, recover } from '../../../test/backlogs';
@@ -76,6 +76,22 @@ it('closes a quiet lane whose partner is dead, and opens it when the partner is 
   await world.control('traffic', { partner: 'bank', down: false });
   await world.advance(10 * SECOND_MS);
   expect((await user.pay(transfers[3])).status).toBe(200);
+});
+
+it('does not add a failure to those of hours before', async () => {
+  const user = await payer();
+  await world.control('switches', { payment: 'garble' });
+  const unanswered = await buyTopUps(user, 3);
+  await world.idle();
+  // They end by notice, so no answer tells the node that the lane is well again.
+  for (const { id } of unanswered)
+    await world.control('notice', { transactionId: id, outcome: 'failed' });
+  await world.advance(6 * HOUR_MS);
+
+  await world.control('switches', { payment: 'garble' });
+  await buyTopUps(user, 1);
+  await world.idle();
+  expect(await delays(user)).toEqual([]);
 });
 
 it('warns of a long Retry-After at once, on every lane of that partner', async () => {

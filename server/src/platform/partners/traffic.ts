@@ -13,6 +13,8 @@ const LANE_SHARE = 0.8;
 const FAILURES_TO_STALL = 3;
 /** With no call for this long, only a new one can tell whether a lane is still down. */
 const STALL_KNOWN_MS = MINUTE_MS;
+/** A pending order is asked about every ten minutes, so a longer gap parts one outage from the next. */
+const OUTAGE_GAP_MS = 12 * MINUTE_MS;
 const LOOK_AGAIN_MS = 20;
 
 export interface Purpose {
@@ -49,24 +51,35 @@ interface Flow {
   concurrency: Concurrency;
 }
 
+interface Lane extends Record<'sends' | 'queries', Flow> {
+  lastCallAtMs: number;
+  /** When its first call after a long gap was made. */
+  inUseSinceMs: number;
+}
+
 export function createTraffic(clock: Clock, maxOpen: number, timeoutMs: number): Traffic {
   const [pace, queryPace] = [createPace(), createPace()];
-  const lanes = new Map<string, Record<'sends' | 'queries', Flow>>();
+  const lanes = new Map<string, Lane>();
   let [open, waiting, sendsInARow] = [0, 0, 0];
   const nowMs = (): number => clock.now().getTime();
 
-  function flowsOf(lane: string): Record<'sends' | 'queries', Flow> {
+  function laneNamed(name: string): Lane {
     const newFlow = (): Flow => ({
       circuit: createCircuit(),
       concurrency: createConcurrency(timeoutMs),
     });
-    const flows = lanes.get(lane) ?? { sends: newFlow(), queries: newFlow() };
-    lanes.set(lane, flows);
-    return flows;
+    const lane = lanes.get(name) ?? {
+      sends: newFlow(),
+      queries: newFlow(),
+      lastCallAtMs: 0,
+      inUseSinceMs: 0,
+    };
+    lanes.set(name, lane);
+    return lane;
   }
 
   const flowOf = (lane: string, isQuery = false): Flow =>
-    flowsOf(lane)[isQuery ? 'queries' : 'sends'];
+    laneNamed(lane)[isQuery ? 'queries' : 'sends'];
 
   function roomFor({ lane, isQuery, running }: Want, free: number, atMs: number): number {
     const { circuit, concurrency } = flowOf(lane, isQuery);
@@ -116,7 +129,13 @@ export function createTraffic(clock: Clock, maxOpen: number, timeoutMs: number):
     return true;
   }
 
+  function noteCall(lane: Lane): void {
+    if (nowMs() - lane.lastCallAtMs > OUTAGE_GAP_MS) lane.inUseSinceMs = nowMs();
+    lane.lastCallAtMs = nowMs();
+  }
+
   function sendOnLane(lane: string, isQuery = false): (result: Exchanged<unknown>) => void {
+    noteCall(laneNamed(lane));
     const { circuit, concurrency } = flowOf(lane, isQuery);
     const [fail, end, startedMs] = [circuit.send(nowMs()), concurrency.send(), performance.now()];
     sendsInARow = isQuery ? 0 : sendsInARow + 1;
@@ -146,12 +165,12 @@ export function createTraffic(clock: Clock, maxOpen: number, timeoutMs: number):
   }
 
   function stallOf(lane: string): Stall {
-    const { sends, queries } = flowsOf(lane);
+    const { sends, queries, inUseSinceMs } = laneNamed(lane);
     const { count = 0, firstAtMs = 0, lastAtMs = 0 } = sends.circuit.failures ?? {};
     const knownAtMs = Math.max(lastAtMs, queries.circuit.failures?.lastAtMs ?? 0);
     const isDown = count >= FAILURES_TO_STALL && nowMs() - knownAtMs < STALL_KNOWN_MS;
     const pausedMs = Math.max(pausedForMs({}), sends.circuit.retryAtMs - nowMs());
-    return { downMs: isDown ? nowMs() - firstAtMs : 0, pausedMs };
+    return { downMs: isDown ? nowMs() - Math.max(firstAtMs, inUseSinceMs) : 0, pausedMs };
   }
 
   return { grant, pausedForMs, awaitTurn, send, stallOf };
