@@ -73,6 +73,9 @@ it.each([
   [{ ...OFFER, priceKobo: '1,500' }, 'priceKobo is "1,500"'],
   [{ ...OFFER, code: 'a\u0000b' }, 'code is "a\\u0000b"'],
   [{ ...OFFER, name: undefined }, 'name is missing'],
+  [{ ...OFFER, name: ' ' }, 'name is " "'],
+  [{ ...OFFER, provider: 'smile' }, 'provider is "smile"'],
+  [{ ...OFFER, category: 'airtime', provider: 'foreign-airtime' }, 'provider is "foreign-airtime"'],
 ])('skips %j', async (offer, words) => {
   const before = await listed('/products');
   await add('catalogue', [offer]);

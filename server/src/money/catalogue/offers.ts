@@ -1,8 +1,10 @@
 import { Offer } from '@money-transfer/core/partners/catalogue';
+import { NETWORKS } from '@money-transfer/core/top-ups/networks';
 import { lowered, trimmed, wholeNumber, type Fields, type PartnerList } from '../partner-lists';
 
 /** The user chooses how much of these to buy. */
 const UNPRICED: unknown[] = ['airtime', 'electricity'];
+const TOP_UPS: unknown[] = ['airtime', 'data'];
 
 /** A size or a validity only describes an offer, so it is rounded down, and zero is none. */
 function measure(value: unknown): unknown {
@@ -28,6 +30,9 @@ function tidy(listed: Fields): Fields {
   };
 }
 
+const isOnOurNetworks = ({ category, provider }: Offer): boolean =>
+  !TOP_UPS.includes(category) || NETWORKS.some((network) => network === provider);
+
 export const OFFERS: PartnerList<Offer> = {
   partner: 'biller',
   path: '/catalogue',
@@ -35,5 +40,8 @@ export const OFFERS: PartnerList<Offer> = {
   maxItems: 20_000,
   key: 'code',
   tidy,
-  item: Offer,
+  item: Offer.refine(({ name }) => name, { path: ['name'], error: 'It is empty.' }).refine(
+    isOnOurNetworks,
+    { path: ['provider'], error: 'We do not serve that network.' },
+  ),
 };
