@@ -1,7 +1,7 @@
 // One user's row is held from another session, as a stray psql would hold it. A bystander must be
 // served meanwhile, and no batch may queue for the lock, since everyone in it would wait too.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY_MS, MINUTE_MS } from '@money-transfer/core/common/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { acknowledge, inboxOf, registerToken } from './alerts';
@@ -241,6 +241,36 @@ test('a held user’s PIN reset holds up nobody else’s', async () => {
     .toEqual([{ userId: users[0].id }]);
   await release();
   await advancing;
+});
+
+test('a held inbox holds up nobody else’s bundle reminder, and gets its own later', async () => {
+  const users = [
+    await world.createUser({ balanceKobo: 5_000_000 }),
+    await world.createUser({ balanceKobo: 5_000_000 }),
+  ];
+  const { items } = await ok(users[0].api.get('/products?category=data&provider=mtn'));
+  const { id: productId, priceKobo } = items.find(({ validityHours }) => validityHours === 720);
+  for (const user of users) {
+    const purchase = { type: 'data', productId, phone: user.phone, expectedTotalKobo: priceKobo };
+    await ok(user.pay(user.payment(purchase)));
+  }
+  await world.idle();
+  const reminded = async () =>
+    (
+      await world.db
+        .selectFrom('alerts')
+        .select('userId')
+        .where('title', 'like', '% should end %')
+        .orderBy('createdAt')
+        .execute()
+    ).map(({ userId }) => userId);
+
+  const release = await hold('inboxes', users[0]);
+  await world.advance(30 * DAY_MS - 2 * HOUR_MS);
+  expect(await reminded()).toEqual([users[1].id]);
+  await release();
+  await world.advance(HOUR_MS);
+  expect(await reminded()).toEqual([users[1].id, users[0].id]);
 });
 
 test('a wait ends at its deadline with 503, and counts no guess', async () => {

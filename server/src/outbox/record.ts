@@ -3,7 +3,7 @@ import { SILENCE_MS, type AlertCategory } from '@money-transfer/core/alerts/rule
 import { after } from '@money-transfer/core/common/time';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { TransactionStatus } from '@money-transfer/core/money/transaction';
-import type { Db } from '../platform/db/database';
+import type { Db, Tx } from '../platform/db/database';
 import { statement } from '../platform/db/statement';
 import { newId } from '../platform/ids';
 import { plainSms } from './gsm';
@@ -82,6 +82,15 @@ const insertAlerts = statement<LowBalance>(`
     FROM placed WHERE sms IS NOT NULL
   )
   SELECT user_id, told_balance_kobo, low_balance_kobo FROM inbox WHERE just_fell_low`);
+
+const selectHeld = statement<{ userId: string }>(`
+  SELECT user_id FROM inboxes AS wanted WHERE user_id = ANY ($1::uuid[]) AND NOT EXISTS (
+    SELECT FROM inboxes WHERE user_id = wanted.user_id FOR NO KEY UPDATE SKIP LOCKED
+  )`);
+
+/** For a commit that alerts many users: locks their inboxes, and names those whose inbox is held. */
+export const lockFreeInboxes = async (tx: Tx, userIds: string[]): Promise<Set<string>> =>
+  new Set((await selectHeld(tx, userIds)).map(({ userId }) => userId));
 
 const lowBalanceWarning = ({ userId, toldBalanceKobo, lowBalanceKobo }: LowBalance): NewAlert => ({
   userId,

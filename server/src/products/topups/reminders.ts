@@ -11,7 +11,7 @@ import { formatPhone } from '@money-transfer/core/people/phone';
 import { formatAllowance } from '@money-transfer/core/top-ups/bundles';
 import type { TransactionRow } from '../../money/ledger/tables';
 import { stored } from '../../money/payment-kind';
-import { recordAlerts, type NewAlert } from '../../outbox/record';
+import { lockFreeInboxes, recordAlerts, type NewAlert } from '../../outbox/record';
 import { transact } from '../../platform/db/contention';
 import type { Tx } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
@@ -91,13 +91,22 @@ function reminderOf(bought: Due, now: Date): NewAlert {
 async function sendBatch(tx: Tx, now: Date): Promise<number> {
   const taken = await takeDue(tx, now, BATCH_SIZE);
   const later: { transactionId: string; dueAt: Date }[] = [];
-  const alerts: NewAlert[] = [];
+  const due: Due[] = [];
   for (const bought of taken) {
     const dueAt = bought.status === 'pending' ? after(now, HOUR_MS) : reminderTime(bought);
     if (dueAt > now) later.push({ transactionId: bought.id, dueAt });
     else if (bought.status === 'successful' && !bought.unwanted && endOf(bought) > now) {
-      alerts.push(reminderOf(bought, now));
+      due.push(bought);
     }
+  }
+  const held = await lockFreeInboxes(
+    tx,
+    due.map(({ userId }) => userId),
+  );
+  const alerts: NewAlert[] = [];
+  for (const bought of due) {
+    if (!held.has(bought.userId)) alerts.push(reminderOf(bought, now));
+    else later.push({ transactionId: bought.id, dueAt: after(now, MINUTE_MS) });
   }
   if (later.length > 0) await tx.insertInto('bundleReminders').values(later).execute();
   await recordAlerts(tx, now, alerts);
