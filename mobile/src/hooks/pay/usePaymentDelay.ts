@@ -6,15 +6,26 @@ import { draftPurchases, listDelays, type PaymentDraft } from '../../services/pa
 import { useKnownBundles } from '../topups/useTopUps';
 
 const POLL_MS = 15 * SECOND_MS;
+/** On a weak line the payment goes without its warning. The server still refuses a closed lane. */
+const PATIENCE_MS = 5 * SECOND_MS;
 
-/** The longest wait that any line of a draft would meet. Old news is dropped with its sheet. */
-export function usePaymentDelay(draft: PaymentDraft): Delay | undefined {
+interface PaymentDelay {
+  /** The longest wait that any line of the draft would meet. */
+  delay: Delay | undefined;
+  /** Waits for the first reading, and says whether it brings a delay that was not on screen. */
+  hasUnseenDelay: () => Promise<boolean>;
+}
+
+/** Old news is dropped with its sheet. */
+export function usePaymentDelay(draft: PaymentDraft): PaymentDelay {
   const purchases = draftPurchases(draft);
   const bundles = useKnownBundles(purchases.some(({ type }) => type === 'data'));
-  const { data: delays = [] } = useQuery({
+  const { data, isFetched, refetch } = useQuery({
     queryKey: ['payment-delays'],
     queryFn: listDelays,
     refetchInterval: POLL_MS,
+    // A PIN may be waiting for the first reading.
+    retry: false,
     gcTime: 0,
     meta: { sameForEveryone: true },
   });
@@ -25,9 +36,21 @@ export function usePaymentDelay(draft: PaymentDraft): Delay | undefined {
     return bundles?.find(({ id }) => id === purchase.productId)?.provider;
   }
 
-  return delays
-    .filter(({ type, network }) =>
-      purchases.some((purchase) => purchase.type === type && networkOf(purchase) === network),
-    )
-    .sort((one, other) => other.minutes - one.minutes)[0];
+  const longestOf = (delays: Delay[] = []): Delay | undefined =>
+    delays
+      .filter(({ type, network }) =>
+        purchases.some((purchase) => purchase.type === type && networkOf(purchase) === network),
+      )
+      .sort((one, other) => other.minutes - one.minutes)[0];
+
+  async function hasUnseenDelay(): Promise<boolean> {
+    if (isFetched) return false;
+    const reading = await Promise.race([
+      refetch({ cancelRefetch: false }),
+      new Promise<undefined>((giveUp) => setTimeout(giveUp, PATIENCE_MS)),
+    ]);
+    return longestOf(reading?.data) !== undefined;
+  }
+
+  return { delay: longestOf(data), hasUnseenDelay };
 }

@@ -35,7 +35,7 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
       ? overview.data && netBalanceKobo(overview.data.wallet)
       : undefined;
   const shortByKobo = refusal?.shortByKobo ?? totalKobo - (balanceKobo ?? totalKobo);
-  const delay = usePaymentDelay(draft);
+  const { delay, hasUnseenDelay } = usePaymentDelay(draft);
   const close = (): void => (sending ? undefined : showCheckout(null));
 
   // A list has too many recipients to pin, so it pins their count.
@@ -50,12 +50,18 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
         ]
       : draft.rows;
 
+  async function submit(pin: string): Promise<void> {
+    if (await hasUnseenDelay()) return;
+    // The sheet may have been closed meanwhile, and another opened.
+    if (useCheckoutStore.getState().checkout === checkout) await submitCheckout(pin);
+  }
+
   function footer(): ReactElement {
     if (delay?.refused && !sending)
       return <Callout tone="negative" message={describeDelay(delay)} />;
     if (change) return <PriceChange checkout={checkout} change={change} />;
     if (shortByKobo > 0) return <ShortfallCallout shortByKobo={shortByKobo} onLeave={close} />;
-    return <TransactionPinPad onComplete={submitCheckout} refusal={refusal} disabled={sending} />;
+    return <TransactionPinPad onComplete={submit} refusal={refusal} disabled={sending} />;
   }
 
   const summary = (
