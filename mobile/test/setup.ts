@@ -34,3 +34,7 @@ jest.mock('expo-crypto', () => {
 });
 jest.mock('expo-contacts/legacy', () => ({}));
 jest.mock('expo-notifications', () => ({}));
+// Nothing is laid out here, so a sheet would wait for ever to learn that its warnings fit.
+jest.mock('../src/components/layout/useMustRead', () => ({
+  useMustRead: () => ({ isMeasured: true }),
+}));

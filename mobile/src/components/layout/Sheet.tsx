@@ -37,7 +37,9 @@ export function Sheet(props: SheetProps): ReactElement {
 
 function SheetBody(props: SheetProps): ReactElement {
   const { title, onClose, summary, warnings, scroll = true, children } = props;
-  const { frame, scroller, words, check, step } = useMustRead();
+  const { frame, scroller, words, check, isMeasured, step } = useMustRead();
+  // It takes up its room meanwhile, since the warnings have to fit above it.
+  const isFooterHeld = !!warnings && !isMeasured;
   const footer =
     warnings && step ? (
       <Button label={step.isLast ? 'I understand' : 'Read on'} onPress={step.take} />
@@ -79,7 +81,11 @@ function SheetBody(props: SheetProps): ReactElement {
       ) : (
         children
       )}
-      {footer && <Pinned style={styles.footer}>{footer}</Pinned>}
+      {footer && (
+        <Pinned aria-hidden={isFooterHeld} style={[styles.footer, isFooterHeld && styles.held]}>
+          {footer}
+        </Pinned>
+      )}
     </Animated.View>
   );
 }
@@ -124,4 +130,5 @@ const useStyles = themedStyles(({ colours }) => ({
     borderTopWidth: 1,
     borderTopColor: colours.rule,
   },
+  held: { opacity: 0, pointerEvents: 'none' },
 }));

@@ -12,6 +12,8 @@ interface MustRead {
   words: RefObject<View | null>;
   /** Call it when either of the two changes size. */
   check: () => void;
+  /** Until it is true, nobody knows whether the words are in view. */
+  isMeasured: boolean;
   /** Set while some of the words have not been in view: shows more, or agrees to them. */
   step?: { isLast: boolean; take: () => void };
 }
@@ -32,6 +34,7 @@ export function useMustRead(): MustRead {
   const words = useRef<View>(null);
   const readHeight = useRef(0);
   const [reading, setReading] = useState<Reading>();
+  const [isMeasured, setIsMeasured] = useState(false);
 
   // Both are measured together: a sheet grows with its content, and reports the two sizes apart.
   async function check(): Promise<void> {
@@ -39,7 +42,10 @@ export function useMustRead(): MustRead {
       heightOf(words.current),
       heightOf(frame.current),
     ]);
-    if (wordsHeight <= readHeight.current) return setReading(undefined);
+    setIsMeasured(true);
+    // Words that have gone leave no credit for those that come later.
+    readHeight.current = Math.min(readHeight.current, wordsHeight);
+    if (wordsHeight === readHeight.current) return setReading(undefined);
     scroller.current?.scrollTo({ y: 0, animated: false });
     if (reading || wordsHeight > frameHeight) setReading({ wordsHeight, frameHeight, offset: 0 });
     else readHeight.current = wordsHeight;
@@ -60,5 +66,6 @@ export function useMustRead(): MustRead {
     setReading({ ...reading, offset });
   }
 
-  return { frame, scroller, words, check: () => void check(), step: reading && { isLast, take } };
+  const step = reading && { isLast, take };
+  return { frame, scroller, words, check: () => void check(), isMeasured, step };
 }
