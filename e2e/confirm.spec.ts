@@ -9,6 +9,7 @@ import {
   MONTHLY_2GB,
   MUM,
   payAndSee,
+  readThrough,
   resetTopUps,
   saveName,
 } from './support/top-ups';
@@ -81,4 +82,24 @@ test('warnings that fill the sheet are paged through before the pad', async ({
   while (await button(page, 'Read on').isVisible()) await press(page, 'Read on');
   await expect(button(page, 'I understand')).toBeVisible();
   await expect(last).toBeInViewport(WHOLE);
+});
+
+test('every number on a list is seen before the pad', async ({ page, createUser, snap }) => {
+  const user = await createUser(FUNDED);
+  await openApp(page, user);
+  await press(page, 'Airtime', 'More', /Several people at once/);
+  for (const phone of ['08035550111', '08035550222', '08035550333']) {
+    await press(page, 'Add airtime');
+    await field(page, 'Phone number').fill(phone);
+    await press(page, '₦500', 'Add to list');
+  }
+  await press(page, 'Continue with ₦1,500');
+
+  await expect(button(page, 'I understand')).toBeVisible();
+  for (const phone of ['0803 555 0111', '0803 555 0333'])
+    await expect(confirmSheet(page).getByText(phone)).toBeInViewport(WHOLE);
+  await expect(button(page, '7')).toHaveCount(0);
+  await snap('confirm-small-list');
+  await readThrough(page);
+  await payAndSee(page, user);
 });

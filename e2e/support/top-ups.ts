@@ -39,6 +39,12 @@ export const offerContact = (page: Page, name: string, numbers: string[]): Promi
     { name: [name], tel: numbers },
   );
 
+/** Pages through whatever Confirm must show before its pad. */
+export async function readThrough(page: Page) {
+  const next = confirmSheet(page).getByRole('button', { name: /^(Read on|I understand|7)$/ });
+  while ((await next.textContent()) !== '7') await next.click();
+}
+
 export async function payAndSee(page: Page, user: TestUser, outcome = 'Payment successful') {
   await expect(confirmSheet(page)).toBeVisible();
   await enterPin(page, user.transactionPin);

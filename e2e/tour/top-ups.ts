@@ -6,6 +6,7 @@ import {
   DAD,
   MUM,
   offerContact,
+  readThrough,
   saveName,
 } from '../support/top-ups';
 import { LONG_NAME, TOURIST, type Chapter } from './walk';
@@ -64,6 +65,7 @@ export const topUps: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await press(page, 'Cancel', /^Family/, /^Continue with/);
   await stop('confirm-several', 'Confirm payment');
   await sandbox.setSwitches({ payment: 'hang' });
+  await readThrough(page);
   await enterPin(page, user.transactionPin);
   await stop('result-several', 'Done');
   await press(page, 'Done', /^Buy again for Mama.*2 GB/);

@@ -38,17 +38,16 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
   const { delay, hasUnseenDelay } = usePaymentDelay(draft);
   const close = (): void => (sending ? undefined : showCheckout(null));
 
-  // A list has too many recipients to pin, so it pins their count.
-  const [recipient, ...rows] =
-    'lines' in draft
-      ? [
-          {
-            label: 'Recipients',
-            value: countOf(new Set(draft.lines.map(({ phone }) => phone)).size, 'number'),
-          },
-          ...draft.rows,
-        ]
-      : draft.rows;
+  // A list has too many recipients to pin. It pins their count, and each is read before the pad.
+  const isList = 'lines' in draft;
+  const [recipient, ...rows] = isList
+    ? [
+        {
+          label: 'Recipients',
+          value: countOf(new Set(draft.lines.map(({ phone }) => phone)).size, 'number'),
+        },
+      ]
+    : draft.rows;
 
   async function submit(pin: string): Promise<void> {
     if (await hasUnseenDelay()) return;
@@ -86,6 +85,7 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
         <Callout key={warning} tone="waiting" message={warning} />
       ))}
       <Slot name="ConfirmWarning" props={{ draft }} />
+      {isList && <DetailRows bare rows={draft.rows} />}
     </>
   );
 
