@@ -56,6 +56,7 @@ test('a recalled credit leaves a debt that the user sees, and pays off', async (
     await button(page, 'Show balance').click();
 
     await sandboxAt(demo.sandboxUrl).credit(user.accountNumber, naira(2_500));
+    await expect(page.getByRole('alert').filter({ hasText: /^\w*\+₦2,500From / })).toBeVisible();
     await expect(balance(page)).toHaveText('₦500.00');
     await expect(shown(page, /You owe ₦2,000.00 after/)).toBeHidden();
 

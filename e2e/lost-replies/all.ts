@@ -14,7 +14,7 @@ export const CASES: Cases = {
 };
 
 const ONLY_READS = 'It changes nothing that the user sees, and is asked again.';
-const NO_BIOMETRICS = 'A browser has no biometrics.';
+const NO_BIOMETRICS = 'A browser has no biometrics, so BiometricsRow.test.tsx loses this reply.';
 const BACKGROUND = 'No screen waits for it, and the next unlock sends it again.';
 
 /** Why a route other than GET has no case. */
@@ -26,7 +26,7 @@ export const WITHOUT_CASE: Partial<Record<RouteName, string>> = {
   'POST /cards/:id/reveal': ONLY_READS,
   'POST /auth/refresh': 'The last token stays good until the next is used.',
   'POST /auth/unlock': 'With no answer it is an offline unlock, which the lock’s tests cover.',
-  'POST /auth/unlock/biometric': NO_BIOMETRICS,
+  'POST /auth/unlock/biometric': 'A browser has no biometrics, and unlocking twice is harmless.',
   'PUT /devices/current/biometrics': NO_BIOMETRICS,
   'DELETE /devices/current/biometrics': NO_BIOMETRICS,
   'PUT /devices/current/push-token': BACKGROUND,
