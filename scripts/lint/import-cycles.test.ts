@@ -5,27 +5,36 @@ import { fileURLToPath } from 'node:url';
 import ts from 'typescript';
 import { expect, it } from 'vitest';
 
-const ROOT = fileURLToPath(new URL('../../server/src', import.meta.url));
+function circlesIn(folder) {
+  const root = fileURLToPath(new URL(`../../${folder}`, import.meta.url));
+  const importsOf = (file) =>
+    ts
+      .preProcessFile(readFileSync(join(root, file), 'utf8'))
+      .importedFiles.filter(({ fileName }) => fileName.startsWith('.'))
+      .map(({ fileName }) => `${join(dirname(file), fileName)}.ts`);
 
-const importsOf = (file) =>
-  ts
-    .preProcessFile(readFileSync(join(ROOT, file), 'utf8'))
-    .importedFiles.filter(({ fileName }) => fileName.startsWith('.'))
-    .map(({ fileName }) => `${join(dirname(file), fileName)}.ts`);
-
-it("none of the server's files import each other in a circle, types included", () => {
-  const files = readdirSync(ROOT, { recursive: true, encoding: 'utf8' }).filter((file) =>
+  const files = readdirSync(root, { recursive: true, encoding: 'utf8' }).filter((file) =>
     /(?<!\.test)\.ts$/.test(file),
   );
   const unvisited = new Set(files);
   const circles = [];
   function visit(file, path) {
-    if (path.includes(file)) circles.push([...path.slice(path.indexOf(file)), file].join(' > '));
+    if (path.includes(file)) circles.push([...path.slice(path.indexOf(file)), file]);
     if (!unvisited.delete(file)) return;
     for (const next of importsOf(file)) visit(next, [...path, file]);
   }
   for (const file of files) visit(file, []);
+  return { files, circles };
+}
 
+it("none of the server's files import each other in a circle, types included", () => {
+  const { files, circles } = circlesIn('server/src');
   expect(files).toContain(join('money', 'deps.ts'));
   expect(circles).toEqual([]);
+});
+
+it("nor do core's, but for the cards' rules, which take their types from the cards' API", () => {
+  const { files, circles } = circlesIn('core/src');
+  expect(files).toContain(join('money', 'naira.ts'));
+  expect(circles.filter((circle) => circle.some((file) => dirname(file) !== 'cards'))).toEqual([]);
 });

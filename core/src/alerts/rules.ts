@@ -1,5 +1,4 @@
 // What the server's push and the app's own notifications have in common.
-import type { Alert } from './api/alerts';
 import { accept, reject, type Reading } from '../common/reading';
 import { SECOND_MS } from '../common/time';
 import { FIGURE, HIDDEN_AMOUNT, withoutBalances } from '../money/hidden-balance';
@@ -57,7 +56,12 @@ const withoutAmounts = (text: string): string =>
 
 /** An alert as the phone's lock screen may show it. */
 export const notificationOf = (
-  { id, title, body, category }: Pick<Alert, 'id' | 'title' | 'body' | 'category'>,
+  {
+    id,
+    title,
+    body,
+    category,
+  }: { id: string; title: string; body: string; category: AlertCategory },
   hideAmounts: boolean,
   hideBalance = false,
 ): NotificationContent => ({

@@ -1,5 +1,3 @@
-import type { Transaction } from './api/transactions';
-
 export const TRANSACTION_TYPES = [
   'credit',
   'transfer',
@@ -43,7 +41,13 @@ export const TYPE_LABELS: Record<TransactionType, string> = {
 /** A refund is stored as successful, and that word would let it pass for proof of payment. */
 export type ShownStatus = TransactionStatus | 'refunded';
 
-export const shownStatus = ({ type, status }: Pick<Transaction, 'type' | 'status'>): ShownStatus =>
+export const shownStatus = ({
+  type,
+  status,
+}: {
+  type: TransactionType;
+  status: TransactionStatus;
+}): ShownStatus =>
   status === 'successful' && (type === 'reversal' || type === 'card_refund') ? 'refunded' : status;
 
 export const STATUS_LABELS: Record<ShownStatus, string> = {
@@ -54,14 +58,18 @@ export const STATUS_LABELS: Record<ShownStatus, string> = {
   refunded: 'Refunded',
 };
 
-export const totalKobo = (payment: Pick<Transaction, 'amountKobo' | 'feeKobo'>): number =>
+export const totalKobo = (payment: { amountKobo: number; feeKobo: number }): number =>
   payment.amountKobo + payment.feeKobo;
 
+interface RecoveryDetail {
+  recoveryOf?: TransactionType;
+}
+
 /** A recovery takes back either money that came in, or the price of something that was delivered. */
-export const undoesCredit = ({ recoveryOf }: Transaction['detail']): boolean =>
+export const undoesCredit = ({ recoveryOf }: RecoveryDetail): boolean =>
   recoveryOf === 'credit' || recoveryOf === 'swap';
 
-export const recoveryReason = (detail: Transaction['detail']): string =>
+export const recoveryReason = (detail: RecoveryDetail): string =>
   undoesCredit(detail)
     ? 'It was credited in error.'
     : 'It was delivered, and had not been paid for.';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_BATCH_LINES } from '../money/limits';
-import { readNickname } from './rules';
+import { readNickname } from './nickname';
 import { Id, Kobo, Moment, NetworkId, Phone, typed } from '../common/api';
 import { PURCHASES } from '../money/api/payments';
 import { Product } from '../money/api/products';

@@ -1,15 +1,11 @@
 import type { TopUp, TopUpPurchase } from './api';
 import type { Transaction } from '../money/api/transactions';
 import { bundleSize } from './bundles';
-import { textReader } from '../common/fields';
 import { formatNairaShort, naira } from '../money/naira';
 
-export const NICKNAME_MAX_LENGTH = 40;
 export const MAX_SAVED_NUMBERS = 1_000;
 export const MAX_SAVED_LISTS = 20;
 export const MAX_FAVOURITES = 100;
-
-export const readNickname = textReader({ label: 'name', maxLength: NICKNAME_MAX_LENGTH });
 
 export const purchaseOf = ({ phone, network, amountKobo, bundle }: TopUp): TopUpPurchase =>
   bundle

@@ -1,5 +1,5 @@
 import { formatPhone, readPhone } from '@money-transfer/core/people/phone';
-import { NICKNAME_MAX_LENGTH, readNickname } from '@money-transfer/core/top-ups/rules';
+import { NICKNAME_MAX_LENGTH, readNickname } from '@money-transfer/core/top-ups/nickname';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
 import { Callout } from '../../components/feedback/Callout';

@@ -1,5 +1,6 @@
 import type { TopUpPurchase } from '@money-transfer/core/top-ups/api';
-import { NICKNAME_MAX_LENGTH, purchaseKey, readNickname } from '@money-transfer/core/top-ups/rules';
+import { NICKNAME_MAX_LENGTH, readNickname } from '@money-transfer/core/top-ups/nickname';
+import { purchaseKey } from '@money-transfer/core/top-ups/rules';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/basics/Button';
