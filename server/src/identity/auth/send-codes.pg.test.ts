@@ -14,15 +14,16 @@ beforeEach(() => world.advance(HOUR_MS - (world.clock.now().getTime() % HOUR_MS)
 function holdAnswers(about) {
   const { partners } = world.server.services;
   const { call } = partners;
-  const answers = [];
+  let answer;
+  const released = new Promise((resolve) => (answer = resolve));
   partners.call = async (request) => {
     const reply = await call(request);
-    if (about.test(request.body?.text)) await new Promise((answer) => answers.push(answer));
+    if (about.test(request.body?.text)) await released;
     return reply;
   };
   const release = () => {
     partners.call = call;
-    for (const answer of answers) answer();
+    answer();
   };
   onTestFinished(release);
   return release;
