@@ -61,7 +61,7 @@ export const CARD_OPERATIONS = {
       const { approved, authorisationId } = await merchant('authorise', { amountKobo });
       const hold = { authorisationId, amountKobo };
       // Some merchants are silent for longer than a hold lasts.
-      if (approved && (run.silentHolds.length === 0 || dice.chance(0.1)))
+      if (approved && (run.silentHolds.length < 3 || dice.chance(0.1)))
         return run.silentHolds.push({ ...hold, user, at: run.world.clock.now() });
       return approved && card.holds.push(hold);
     }),

@@ -72,11 +72,9 @@ const decideOrders = ({ world, undecided }, dice, share) =>
       ),
   );
 
-async function playRound(run, dice, size) {
+async function playRound(run, dice, size, names = Object.keys(OPERATIONS)) {
   const { world, users, counts } = run;
-  const weights = Object.fromEntries(
-    Object.entries(OPERATIONS).map(([name, [weight]]) => [name, weight]),
-  );
+  const weights = Object.fromEntries(names.map((name) => [name, OPERATIONS[name][0]]));
   const steps = Array.from({ length: size }, () => ({
     run,
     name: dice.weighted(weights),
@@ -98,6 +96,14 @@ async function playRound(run, dice, size) {
     if (await OPERATIONS[step.name][1](step)) counts[step.name] += 1;
   };
   await pMap(steps, play, { concurrency: 250 });
+}
+
+/** A short run can miss a rare operation by chance. One that cannot take effect is still missed. */
+async function playMissed(run, dice) {
+  for (let round = 0; round < 4; round += 1) {
+    const missed = Object.keys(OPERATIONS).filter((name) => run.counts[name] === 0);
+    if (missed.length > 0) await playRound(run, dice, 10, missed);
+  }
 }
 
 async function calmDown(run) {
@@ -194,6 +200,7 @@ export async function simulate({ seed, operations, sabotage = undefined }) {
       if (round === Math.floor(rounds / 2)) await sabotage?.(run);
       if (round % 20 === 19) process.stderr.write(`${(round + 1) * roundSize} operations\n`);
     }
+    if (!sabotage) await playMissed(run, dice);
     await finish(run, dice);
     const kinds = world.server.services.eventHandlers.map(({ type }) => type);
     const dropped = Object.fromEntries(kinds.map((type) => [type, run.dropped[type] ?? 0]));
