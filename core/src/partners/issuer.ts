@@ -124,7 +124,7 @@ export const DisputeNotice = z.object({
   cardId: Id,
   status: z.enum(['open', 'won', 'lost']),
   amountKobo: AmountKobo.describe('What is disputed or, once it is won, what returns.'),
-  reason: detail(z.enum(DISPUTE_REASONS)),
-  note: detail(PartnerText).describe('Why it was decided so. The cardholder reads it.'),
+  reason: PartnerText.nullish().describe('As we sent it. Any other is ignored.'),
+  note: PartnerText.nullish().describe('Why it was decided so. The cardholder reads it.'),
 });
 export type DisputeNotice = z.infer<typeof DisputeNotice>;

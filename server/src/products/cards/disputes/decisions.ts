@@ -1,4 +1,5 @@
 // The issuer's word on a dispute. It names the capture, so even one that a restore forgot is booked.
+import { DISPUTE_REASONS } from '@money-transfer/core/cards/disputes/rules';
 import { describeMerchant } from '@money-transfer/core/cards/merchants/merchant';
 import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { formatNaira } from '@money-transfer/core/money/naira';
@@ -84,7 +85,8 @@ async function payOut(
 
 async function bookStanding(booking: Booking, admitted: Admitted<DisputeNotice>): Promise<Outcome> {
   const { tx, now } = booking;
-  const { cardId, clearingId, status, reason, note } = admitted.event;
+  const { cardId, clearingId, status, note } = admitted.event;
+  const reason = DISPUTE_REASONS.find((known) => known === admitted.event.reason);
   const purchase = only(await selectPurchaseByClearing(tx, cardId, clearingId));
   const about = { userId: purchase.userId, transactionId: purchase.id };
   const dispute =
