@@ -1,11 +1,12 @@
 // Makes every kind of record, through the API, the console and the sandbox.
 import { randomUUID } from 'node:crypto';
-import { naira } from '@money-transfer/core/money/naira';
 import { DAY_MS, HOUR_MS } from '@money-transfer/core/common/time';
+import { naira } from '@money-transfer/core/money/naira';
+import { openFlag } from '../../src/operator/flags/open';
 import { endFlag } from '../../src/operator/flags/resolve';
 import { setUserStatus } from '../../src/operator/users';
 import { consoleBrowser, signedInAgent } from '../agents';
-import { createCard } from '../cards';
+import { createCard, dispute } from '../cards';
 import { ok } from '../client';
 import { openFlags, postNotice } from '../notices';
 import { newPerson, PASSWORD, TRANSACTION_PIN } from '../users';
@@ -48,6 +49,7 @@ async function payBadly(world, owner) {
     world.control('notice', { transactionId: id, outcome: 'successful', ...fields });
 
   await notify(await payWhen('fail'));
+  await owner.bought(await owner.transfer(AMOUNT_KOBO));
   await notify(await payWhen('code:float_exhausted'), { outcome: 'failed', amountKobo: 1 });
   const pending = await payWhen('code:undecided');
   await world.control('switches/reset', {});
@@ -76,6 +78,34 @@ async function useCards(world, owner) {
   return card;
 }
 
+async function meetMerchants(world) {
+  const holder = await newOwner(world);
+  await holder.idOf('card-approvals');
+  await holder.idOf('subscriptions');
+  await ok(holder.api.post('/merchants/names', { merchant: 'Films', name: 'Film club' }));
+
+  const card = await createCard(world, holder, naira(5_000));
+  await ok(card.change({ block: 'AMZN Mktp US*2K4LM81Q0' }));
+  await card.authorise(0, { merchant: 'Songs' });
+  await ok(dispute(holder, await card.buy(AMOUNT_KOBO, { merchant: 'Songs', recurring: true })));
+  await card.replace();
+}
+
+async function leaveADebt(world) {
+  const debtor = await world.createUser({ balanceKobo: AMOUNT_KOBO });
+  const [credit] = await debtor.history();
+  const { id, amountKobo } = await ok(debtor.pay(debtor.airtime(naira(100))));
+  await world.idle();
+  await ok(
+    postNotice(world, 'biller', { type: 'order', report: { id, amountKobo, code: 'declined' } }),
+  );
+  const { services } = world.server;
+  await endFlag(services, await openFlag(services, credit.id, NOTE), { action: 'recover' }, NOTE);
+  // No statement will list this one.
+  const unlisted = { accountNumber: debtor.accountNumber, amountKobo: 1, partnerRef: 'unlisted' };
+  await ok(postNotice(world, 'bank', { type: 'credit', ...unlisted }));
+}
+
 async function swap(world, owner) {
   const terms = {
     network: 'mtn',
@@ -90,6 +120,9 @@ async function swap(world, owner) {
   await arrive();
   await arrive();
   await ok(owner.api.post(`/swaps/${(await start(owner)).id}/cancel`));
+  const { id: swapId } = await start(owner);
+  await ok(owner.api.post(`/swaps/${swapId}/sent`));
+  await world.control('swaps/reject', { swapId, reason: 'The line is barred.' });
   await start(owner);
   const sender = await world.createUser();
   await ok(sender.api.post(`/swaps/${(await start(sender)).id}/sent`));
@@ -122,6 +155,7 @@ async function leaveAccountsMidway(world) {
   await ok(world.api.post('/auth/recovery/reset', { ...pass, forgotten: 'bothPins', ...secrets }));
 
   await ok(world.api.post('/auth/signup', newPerson()));
+  await ok(world.api.post('/requests/outcome', { idempotencyKey: randomUUID() }));
 }
 
 /** Gives what a later release must still be able to read back. */
@@ -130,6 +164,7 @@ export async function makeRecords(world) {
   const { electricity, giftCard } = await buyEverything(owner);
   const pending = await payBadly(world, owner);
   const card = await useCards(world, owner);
+  await meetMerchants(world);
   await owner.idOf('beneficiaries');
   await owner.idOf('lists');
   await ok(owner.api.put('/top-ups/numbers/08051234567', { name: 'Mum', network: 'glo' }));
@@ -137,6 +172,7 @@ export async function makeRecords(world) {
   const [stray] = await openFlags(world, 'suspense');
   await endFlag(world.server.services, stray.id, { action: 'assign', phone: owner.phone }, NOTE);
   await swap(world, owner);
+  await leaveADebt(world);
 
   // A day without answers brings on the overdue flags, reconciliation and the bundle's reminder.
   const closing = await createCard(world, owner, AMOUNT_KOBO);
