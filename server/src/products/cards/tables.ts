@@ -170,8 +170,9 @@ export const migrations = {
       PRIMARY KEY (card_id, month, merchant_key)
     );`,
 
-  '210-raised-holds-and-card-switches': `
-    ALTER TABLE card_authorisations ADD raised jsonb;
+  '209-raised-holds': 'ALTER TABLE card_authorisations ADD raised jsonb;',
+
+  '210-card-switches': `
     UPDATE cards SET controls = controls || '{"blockBetting": false, "blockForeign": false}';`,
 
   '212-card-reveals': `

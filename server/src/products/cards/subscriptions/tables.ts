@@ -36,32 +36,47 @@ declare module '../../../platform/db/tables' {
 }
 
 export const subscriptionMigrations = {
+  // A column that arrives with a random default rewrites its table, so `id` gets its own afterwards.
   '201-plans': `
     ALTER TABLE card_billings
       DROP merchant_key,
-      ADD id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      ADD id uuid,
       ADD category text,
       ADD original jsonb,
       ADD declared boolean NOT NULL DEFAULT false,
-      ADD billing_day int,
+      ADD billing_day int NOT NULL DEFAULT 1,
       ADD is_settled boolean NOT NULL DEFAULT false,
       ADD is_unmarked boolean NOT NULL DEFAULT false,
       ADD previous jsonb,
       ADD price_guard boolean NOT NULL DEFAULT false,
       ADD asked jsonb,
       ADD allowed jsonb;
+    ALTER TABLE card_billings
+      ALTER id SET DEFAULT gen_random_uuid(),
+      ADD CHECK (id IS NOT NULL) NOT VALID,
+      ALTER billing_day DROP DEFAULT;
+    CREATE TRIGGER changed AFTER UPDATE OF price_guard, allowed, is_unmarked, cadence ON card_billings
+      FOR EACH ROW EXECUTE FUNCTION announce_card_change();`,
+
+  '202-plans-filled': `
     UPDATE card_billings SET
+      id = DEFAULT,
       billing_day = extract(day FROM charged_at AT TIME ZONE 'UTC' + interval '1 hour'),
       is_settled = coalesce(cadence <> 'monthly', false),
       previous = CASE WHEN rose_from_kobo IS NOT NULL
-        THEN jsonb_build_object('amountKobo', rose_from_kobo, 'original', NULL) END;
-    ALTER TABLE card_billings DROP rose_from_kobo, ALTER billing_day SET NOT NULL;
-    CREATE INDEX card_billings_latest ON card_billings (card_id, charged_at);
-    CREATE INDEX card_plans ON card_billings (card_id, next_due_at) WHERE next_due_at IS NOT NULL;
-    CREATE INDEX card_price_guards ON card_billings (card_id) WHERE price_guard;
-    CREATE TRIGGER changed AFTER UPDATE OF price_guard, allowed, is_unmarked, cadence ON card_billings
-      FOR EACH ROW EXECUTE FUNCTION announce_card_change();
+        THEN jsonb_build_object('amountKobo', rose_from_kobo, 'original', NULL) END;`,
 
-    CREATE INDEX card_trials_to_remind ON cards ((controls -> 'trial' ->> 'remindAt'))
+  '203-price-rises-moved': 'ALTER TABLE card_billings DROP rose_from_kobo;',
+  '204-billings-by-id':
+    'CREATE UNIQUE INDEX CONCURRENTLY card_billings_by_id ON card_billings (id);',
+  '205-latest-billings':
+    'CREATE INDEX CONCURRENTLY card_billings_latest ON card_billings (card_id, charged_at);',
+  '206-plans-by-card': `
+    CREATE INDEX CONCURRENTLY card_plans ON card_billings (card_id, next_due_at)
+      WHERE next_due_at IS NOT NULL;`,
+  '207-price-guards':
+    'CREATE INDEX CONCURRENTLY card_price_guards ON card_billings (card_id) WHERE price_guard;',
+  '208-trials-to-remind': `
+    CREATE INDEX CONCURRENTLY card_trials_to_remind ON cards ((controls -> 'trial' ->> 'remindAt'))
       WHERE controls -> 'trial' ->> 'remindAt' IS NOT NULL;`,
 };
