@@ -6,6 +6,7 @@ import pg from 'pg';
 import type { Db, Tx } from './database';
 
 export const LOCK_DEADLINE_MS = 8 * SECOND_MS;
+const JOB_LOCK_DEADLINE_MS = SECOND_MS;
 const FIRST_PAUSE_MS = 2;
 const LONGEST_PAUSE_MS = 100;
 
@@ -27,8 +28,9 @@ export const isContention = (error: unknown): boolean =>
 
 export async function retryWhileBusy<Result>(
   attempt: () => Promise<Result | Busy>,
+  withinMs: number = LOCK_DEADLINE_MS,
 ): Promise<Result> {
-  const deadlineMs = performance.now() + LOCK_DEADLINE_MS;
+  const deadlineMs = performance.now() + withinMs;
   for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs = Math.min(pauseMs * 2, LONGEST_PAUSE_MS)) {
     try {
       const result = await attempt();
@@ -48,12 +50,11 @@ export const transact = <Result>(
   work: (tx: Tx) => Promise<Result | Busy>,
 ): Promise<Result> => retryWhileBusy(() => db.transaction().execute(work));
 
-/** For a round of jobs, in which what is locked is left for the next round. */
+/** For a round of jobs. It outwaits a passing lock, and leaves one that stays for the next round. */
 export const transactUnlessLocked = (
   db: Db,
   work: (tx: Tx) => Promise<unknown>,
 ): Promise<unknown> =>
-  db
-    .transaction()
-    .execute(work)
-    .catch((error: unknown) => (isContention(error) ? undefined : Promise.reject(error)));
+  retryWhileBusy(() => db.transaction().execute(work), JOB_LOCK_DEADLINE_MS).catch(
+    (error: unknown) => (isContention(error) ? undefined : Promise.reject(error)),
+  );
