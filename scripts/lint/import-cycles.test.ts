@@ -33,8 +33,8 @@ it("none of the server's files import each other in a circle, types included", (
   expect(circles).toEqual([]);
 });
 
-it("nor do core's, but for the cards' rules, which take their types from the cards' API", () => {
+it("nor do core's", () => {
   const { files, circles } = circlesIn('core/src');
   expect(files).toContain(join('money', 'naira.ts'));
-  expect(circles.filter((circle) => circle.some((file) => dirname(file) !== 'cards'))).toEqual([]);
+  expect(circles).toEqual([]);
 });

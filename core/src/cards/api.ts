@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { DECLINE_REASONS } from './declines';
 import { CARD_COLOURS, readCardName, readMerchant } from './design';
 import { AmountKobo, Code, Id, Kobo, Moment, pageOf, Pin, typed } from '../common/api';
 import { Reference } from '../money/api/payments';
@@ -15,6 +14,28 @@ export const OriginalAmount = z.object({
   amountMinor: z.int().nonnegative().describe('In its smallest unit, such as cents.'),
 });
 export type OriginalAmount = z.infer<typeof OriginalAmount>;
+
+const DECLINE_REASONS = [
+  'terminated',
+  'wrong_security_code',
+  'wrong_expiry',
+  'not_approved',
+  'no_answer',
+  'frozen',
+  'account_locked',
+  'card_owing',
+  'merchant_blocked',
+  'betting_blocked',
+  'foreign_blocked',
+  'merchant_locked',
+  'single_use',
+  'free_trial',
+  'price_rise',
+  'purchase_limit',
+  'daily_limit',
+  'monthly_limit',
+  'insufficient_funds',
+] as const;
 
 export const Decline = z.object({
   reason: z.enum(DECLINE_REASONS),

@@ -2,28 +2,6 @@
 import type { Decline } from './api';
 import { formatNairaShort } from '../money/naira';
 
-export const DECLINE_REASONS = [
-  'terminated',
-  'wrong_security_code',
-  'wrong_expiry',
-  'not_approved',
-  'no_answer',
-  'frozen',
-  'account_locked',
-  'card_owing',
-  'merchant_blocked',
-  'betting_blocked',
-  'foreign_blocked',
-  'merchant_locked',
-  'single_use',
-  'free_trial',
-  'price_rise',
-  'purchase_limit',
-  'daily_limit',
-  'monthly_limit',
-  'insufficient_funds',
-] as const;
-
 export type Remedy =
   | 'fund'
   | 'unfreeze'

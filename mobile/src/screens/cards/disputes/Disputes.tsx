@@ -1,9 +1,6 @@
 import type { Dispute } from '@money-transfer/core/cards/disputes/api';
-import {
-  DISPUTE_LABELS,
-  disputeLine,
-  disputeRows,
-} from '@money-transfer/core/cards/disputes/rules';
+import { DISPUTE_LABELS } from '@money-transfer/core/cards/disputes/rules';
+import { disputeLine, disputeRows } from '@money-transfer/core/cards/disputes/wording';
 import { formatDay } from '@money-transfer/core/common/wat-format';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { formatNaira } from '@money-transfer/core/money/naira';

@@ -1,8 +1,5 @@
-import {
-  DISPUTE_LABELS,
-  disputeLine,
-  disputeRows,
-} from '@money-transfer/core/cards/disputes/rules';
+import { DISPUTE_LABELS } from '@money-transfer/core/cards/disputes/rules';
+import { disputeLine, disputeRows } from '@money-transfer/core/cards/disputes/wording';
 import { formatClock, formatDay, formatMoment } from '@money-transfer/core/common/wat-format';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import {

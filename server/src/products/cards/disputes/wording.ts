@@ -1,4 +1,5 @@
-import { DISPUTE_LABELS, disputeLine } from '@money-transfer/core/cards/disputes/rules';
+import { DISPUTE_LABELS } from '@money-transfer/core/cards/disputes/rules';
+import { disputeLine } from '@money-transfer/core/cards/disputes/wording';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import type { NewAlert } from '../../../outbox/record';
 import type { Card } from '../store';
