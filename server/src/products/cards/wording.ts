@@ -11,8 +11,8 @@ import { plainName } from '../../money/wording/subjects';
 import type { Card } from './store';
 
 /** A merchant chooses its own name, which must not pass for our words, an amount or a link. */
-export const quoted = (merchant: string, card?: Card): string =>
-  `“${plainName(describeMerchant(merchant, card?.merchantNotes).name)}”`;
+export const quoted = (merchant: string, { merchantNotes }: Pick<Card, 'merchantNotes'>): string =>
+  `“${plainName(describeMerchant(merchant, merchantNotes).name)}”`;
 
 export const cardAlert = (card: Card, title: string, body: string): NewAlert => ({
   userId: card.userId,

@@ -19,6 +19,7 @@ import { recordAlerts } from '../../../outbox/record';
 import { only } from '../../../platform/db/statement';
 import { book, cardDetail, sweepIfTerminated } from '../book';
 import { addToSpending } from '../clear/spending';
+import { readNotes } from '../merchants/directory';
 import { changeCurrentCard } from '../replace/succession';
 import { lockHolders } from '../store';
 import { draftDispute } from './open';
@@ -112,7 +113,9 @@ async function bookStanding(booking: Booking, admitted: Admitted<DisputeNotice>)
   const waiting = { kinds: ['dispute_waiting' as const], subjects: [dispute.id] };
   await clearFlags(tx, now, waiting, `The issuer has it as ${status}.`);
   // Money that returns has the alert of its own transaction.
-  if (dispute.returnedKobo === 0) await recordAlerts(tx, now, [standingAlert(dispute)]);
+  if (dispute.returnedKobo === 0) {
+    await recordAlerts(tx, now, [standingAlert(dispute, await readNotes(tx, dispute.userId))]);
+  }
   return { booked: true };
 }
 

@@ -59,6 +59,14 @@ it('returns money only when the issuer says that it is won, and once', async () 
   ]);
 });
 
+it("uses the holder's name for the merchant in its alerts", async () => {
+  const { user, open } = await buyer();
+  await ok(user.api.post('/merchants/names', { merchant: 'Lagos Books', name: 'School shop' }));
+  await open();
+  const [{ body }] = (await ok(user.api.get('/alerts'))).items;
+  expect(body).toContain('₦1,500.00 at “School shop”');
+});
+
 describe.each([
   ['in whole', naira(1_500), true],
   ['in part', naira(400), true],

@@ -11,6 +11,7 @@ import { stored } from '../../../money/payment-kind';
 import { recordAlerts } from '../../../outbox/record';
 import { transact } from '../../../platform/db/contention';
 import type { Db, Tx } from '../../../platform/db/database';
+import { readNotes } from '../merchants/directory';
 import { findDispute, refundedKobo, saveDispute } from './store';
 import type { DisputeRow } from './tables';
 import { standingAlert } from './wording';
@@ -62,7 +63,7 @@ async function schedule(tx: Tx, now: Date, sent: DisputeRow, isRefused: boolean)
   }
   if (trouble && dispute.status === 'opened') {
     dispute.status = 'with_support';
-    await recordAlerts(tx, now, [standingAlert(dispute)]);
+    await recordAlerts(tx, now, [standingAlert(dispute, await readNotes(tx, userId))]);
   }
   await saveDispute(tx, dispute);
 }

@@ -1,5 +1,6 @@
 import { DISPUTE_LABELS } from '@money-transfer/core/cards/disputes/rules';
 import { disputeLine } from '@money-transfer/core/cards/disputes/wording';
+import type { MerchantNote } from '@money-transfer/core/cards/merchants/api';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import type { NewAlert } from '../../../outbox/record';
 import type { Card } from '../store';
@@ -14,11 +15,11 @@ const disputeAlert = (dispute: DisputeRow, title: string, body: string): NewAler
   link: { to: 'dispute', disputeId: dispute.id },
 });
 
-export const standingAlert = (dispute: DisputeRow): NewAlert =>
+export const standingAlert = (dispute: DisputeRow, merchantNotes: MerchantNote[]): NewAlert =>
   disputeAlert(
     dispute,
     `Dispute ${DISPUTE_LABELS[dispute.status].toLowerCase()}`,
-    `${formatNaira(dispute.amountKobo)} at ${quoted(dispute.merchant)}. ${disputeLine(dispute)}`,
+    `${formatNaira(dispute.amountKobo)} at ${quoted(dispute.merchant, { merchantNotes })}. ${disputeLine(dispute)}`,
   );
 
 export const refundedAlreadyAlert = (
