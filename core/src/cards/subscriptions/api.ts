@@ -39,6 +39,7 @@ export type SubscriptionList = z.infer<typeof SubscriptionList>;
 export const SubscriptionMark = z.object({
   transactionId: Id.describe('A card purchase.'),
   cadence: z.enum(CADENCES),
+  pin: Pin.optional().describe('Needed when the card guards a price at that merchant.'),
 });
 export type SubscriptionMark = z.infer<typeof SubscriptionMark>;
 
@@ -55,6 +56,6 @@ export type SubscriptionChange = z.infer<typeof SubscriptionChange>;
 
 export const TrialChange = z.object({
   days: TrialDays.nullable().describe('How long the trial lasts from now. Null agrees to pay.'),
-  pin: Pin.optional().describe('Needed to agree.'),
+  pin: Pin.optional().describe('Needed to agree, or to restart a trial that has ended.'),
 });
 export type TrialChange = z.infer<typeof TrialChange>;

@@ -9,8 +9,8 @@ import { withPinIfLoosening } from './loosening';
 
 export const fetchSubscriptions = (): Promise<SubscriptionList> => api('GET /subscriptions');
 
-export const markSubscription = (body: SubscriptionMark): Promise<SubscriptionList> =>
-  api('POST /subscriptions', { body });
+export const markSubscription = (mark: SubscriptionMark): Promise<SubscriptionList> =>
+  withPinIfLoosening((pin) => api('POST /subscriptions', { body: { ...mark, pin } }));
 
 export const changeSubscription = (
   id: string,
@@ -20,6 +20,8 @@ export const changeSubscription = (
     api('PATCH /subscriptions/:id', { params: { id }, body: { ...change, pin } }),
   );
 
-/** Null days agree to pay. */
-export const setTrial = (id: string, days: number | null, pin?: string): Promise<VirtualCard> =>
-  api('PUT /cards/:id/trial', { params: { id }, body: { days, pin } });
+export const setTrial = (id: string, days: number): Promise<VirtualCard> =>
+  withPinIfLoosening((pin) => api('PUT /cards/:id/trial', { params: { id }, body: { days, pin } }));
+
+export const agreeToPay = (id: string, pin: string): Promise<VirtualCard> =>
+  api('PUT /cards/:id/trial', { params: { id }, body: { days: null, pin } });

@@ -69,9 +69,13 @@ const debtOf = (userId: string): string => `(
   WHERE owing.user_id = ${userId} AND available_kobo < 0 ORDER BY available_kobo LIMIT 1
 )`;
 
+/** Funding of a number that has been replaced lands on its successor. */
 const fundingOnItsWayTo = (cardId: string): string => `
   transactions WHERE transactions.user_id = cards.user_id AND transactions.status = 'pending'
-    AND type = 'card_fund' AND detail ->> 'cardId' = ${cardId}::text`;
+    AND type = 'card_fund' AND detail ->> 'cardId' IN (
+      SELECT funded.id::text FROM cards AS funded
+      WHERE funded.user_id = cards.user_id AND coalesce(funded.replaced_by, funded.id) = ${cardId}
+    )`;
 
 // One statement, so that funding which is settling counts exactly once.
 const SHOWN_CARD = `${CARD}, (

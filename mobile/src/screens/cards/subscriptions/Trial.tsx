@@ -11,7 +11,7 @@ import { TransactionPinSheet } from '../../../components/money/TransactionPinShe
 import { showChanged } from '../../../hooks/cards/useCards';
 import { useMerchantOf } from '../../../hooks/cards/useMerchants';
 import { useToday } from '../../../hooks/common/useToday';
-import { setTrial } from '../../../services/cards/subscriptions';
+import { agreeToPay, setTrial } from '../../../services/cards/subscriptions';
 import { useCardTap } from '../useCardTap';
 import type { CardProps } from '../WithCard';
 
@@ -108,7 +108,7 @@ export function AgreementSheet({
       {...sheet}
       title="Agree to pay"
       message="From now on it pays like any other card, from the money on it."
-      onSubmit={(pin) => showChanged(setTrial(card.id, null, pin))}
+      onSubmit={(pin) => showChanged(agreeToPay(card.id, pin))}
     />
   );
 }

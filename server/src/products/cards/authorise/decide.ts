@@ -15,7 +15,7 @@ import type { CardRow } from '../tables';
 import { countSpending, forgetDecline, spentInMonth, spentOnDay } from '../usage';
 import { claimOnePayment, isOpenOnce, keptFrom, raisesOpening, setOpening } from './one-payment';
 
-type Objection = Omit<Decline, 'merchant' | 'amountKobo'>;
+type Objection = Omit<Decline, 'merchant' | 'amountKobo'> & Partial<Pick<Decline, 'amountKobo'>>;
 
 const NIGERIA = /^(NG|NGA|566|NIGERIA)$/;
 
@@ -64,11 +64,13 @@ function objectionTo(
   if (extraKobo === 0) return undefined;
   if (controls.trial && !isCheck(request, card, controls.trial, now))
     return { reason: 'free_trial' };
-  const subscriptionId = guardAgainst(request, card, now)?.id;
+  const subscriptionId = guardAgainst(request, extraKobo, card, now)?.id;
   if (subscriptionId) {
     return {
       reason: 'price_rise',
       subscriptionId,
+      // The whole price is what the holder is asked to allow, even on a raise.
+      amountKobo,
       original: priceOf(request).original ?? undefined,
     };
   }
@@ -127,7 +129,7 @@ export function decide(
     return {};
   }
 
-  const decline = { ...objection, merchant: request.merchant, amountKobo: extraKobo };
+  const decline = { merchant: request.merchant, amountKobo: extraKobo, ...objection };
   usage.lastDecline = decline;
   usage.declinesInARow += 1;
   if (decline.reason !== 'wrong_security_code') return { decline };

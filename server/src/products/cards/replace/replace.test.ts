@@ -85,6 +85,38 @@ it('is one order however often it is asked for, and moves nothing until the issu
   expect(await world.orders(first.id)).toHaveLength(1);
 });
 
+it('keeps a single use spent when the rest of its hold is voided late', async () => {
+  const { card } = await holder();
+  await ok(card.change({ singleUse: true }));
+  const { authorisationId } = await card.authorise(naira(1_000));
+  await card.capture(naira(600), { authorisationId, final: true });
+  const next = await card.replace();
+  await card.void(naira(400), { authorisationId });
+  expect(await next.reasonFor(naira(100))).toBe('single_use');
+});
+
+it("shows the old number's pending funding on the new card, and counts it against a debt", async () => {
+  const { card } = await holder();
+  await world.control('switches', { payment: 'code:099' });
+  await ok(card.fund(naira(700)));
+  await world.control('switches/reset', {});
+  const next = await card.replace();
+  await card.capture(naira(5_400));
+  expect(await next.read()).toMatchObject({
+    pendingFunding: [{ amountKobo: naira(700) }],
+    debt: { cardId: next.id, owedKobo: naira(400), dueKobo: 0 },
+  });
+  expect((await card.read()).pendingFunding).toBeUndefined();
+});
+
+it("marks the old number's purchase as a subscription of the new card", async () => {
+  const { user, card } = await holder();
+  const purchase = await card.buy(naira(900), { merchant: 'Nimbushost' });
+  const next = await card.replace();
+  await ok(user.api.post('/subscriptions', { transactionId: purchase.id, cadence: 'monthly' }));
+  expect(await next.list('subscriptions')).toMatchObject([{ merchantName: 'Nimbushost' }]);
+});
+
 it('replaces an empty card of an empty wallet', async () => {
   const user = await world.createUser({ balanceKobo: naira(1_500) });
   const card = await createCard(world, user, naira(500));

@@ -26,7 +26,10 @@ async function moveMoney(tx: Tx, now: Date, old: Card, successor: Card): Promise
     .updateTable('cardAuthorisations')
     .set({ cardId: successor.id })
     .where('cardId', '=', old.id)
-    .where('heldKobo', '>', 0)
+    // A late void would give a single use back if it did not find what had been captured.
+    .where((row) =>
+      row('heldKobo', '>', 0).or('id', '=', old.usage.singleUse?.authorisationId ?? ''),
+    )
     .execute();
   await addActivity(tx, now, from, { kind: 'moved_out', amountKobo });
   await addActivity(tx, now, to, { kind: 'moved_in', amountKobo });

@@ -1,6 +1,7 @@
 // "Decline if it costs more than last time."
 import type { Decline } from '@money-transfer/core/cards/api';
 import { isSameMerchant } from '@money-transfer/core/cards/merchants/merchant';
+import type { Price } from '@money-transfer/core/cards/subscriptions/api';
 import { isSamePrice, priceOf, priceRatio } from '@money-transfer/core/cards/subscriptions/prices';
 import type { AuthorisationRequest } from '@money-transfer/core/partners/issuer';
 import type { Tx } from '../../../platform/db/database';
@@ -8,22 +9,32 @@ import type { GuardedPlan, LockedCard } from '../store';
 import { daysBetween } from './calendar';
 import { LIKELY_RATIO, nearestInPrice, SLACK_DAYS } from './recurring';
 
+const plansAt = (card: LockedCard, merchant: string): GuardedPlan[] =>
+  card.plans.filter((plan) => isSameMerchant(plan.merchant, merchant, card.merchantNotes));
+
+/** A guard goes by all of its merchant's plans, so a new one or a new rhythm can get round it. */
+export const isGuarded = (card: LockedCard, merchant: string): boolean =>
+  plansAt(card, merchant).some(({ priceGuard }) => priceGuard);
+
+const isPriceOfOne = (plans: GuardedPlan[], price: Price): boolean =>
+  plans.some((plan) => isSamePrice(price, plan) || isSamePrice(price, plan.allowed));
+
 /** The plan that this request would renew at more than its guard allows. No I/O. */
 export function guardAgainst(
   request: AuthorisationRequest,
+  extraKobo: number,
   card: LockedCard,
   now: Date,
 ): GuardedPlan | undefined {
-  const { merchant, codeCheck, recurring } = request;
-  if (request.raiseId) return undefined;
+  const { amountKobo, merchant, codeCheck, recurring, raiseId } = request;
   // With the security code typed, the holder is at the checkout and can see the price.
   if (!recurring && codeCheck === 'right') return undefined;
   const price = priceOf(request);
-  const plans = card.plans.filter((plan) =>
-    isSameMerchant(plan.merchant, merchant, card.merchantNotes),
-  );
-  if (plans.some((plan) => isSamePrice(price, plan) || isSamePrice(price, plan.allowed)))
-    return undefined;
+  const plans = plansAt(card, merchant);
+  if (isPriceOfOne(plans, price)) return undefined;
+  // A hold that did not stand at a plan's price is another purchase's, such as a ride's.
+  const held = priceOf({ amountKobo: amountKobo - extraKobo });
+  if (raiseId && !recurring && !isPriceOfOne(plans, held)) return undefined;
 
   const due = plans.filter(
     ({ nextDueAt, cadence }) => daysBetween(now, new Date(nextDueAt)) <= SLACK_DAYS[cadence],

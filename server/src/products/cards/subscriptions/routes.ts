@@ -8,12 +8,14 @@ import { serve } from '../../../platform/http/serve';
 import { requireInUse } from '../guards';
 import { presentCard } from '../manage/lists';
 import { loosenerFor } from '../manage/loosening';
+import { changeCurrentCard } from '../replace/succession';
 import { changeCard, findOwnCard } from '../store';
 import { forgetDecline } from '../usage';
 import { changePlan, loosens, markPurchase } from './changes';
+import { isGuarded } from './price-guard';
 import { listAllSubscriptions, listSubscriptions } from './subscriptions';
 import type { Billing } from './tables';
-import { newTrial } from './trials';
+import { hasEnded, newTrial } from './trials';
 
 async function findOwnPlan(
   db: Db,
@@ -44,7 +46,8 @@ export function subscriptionRoutes(api: Api, deps: MoneyDeps): void {
     return wholeList(await listSubscriptions(db, clock.now(), card));
   });
 
-  serve(api, 'POST /subscriptions', async ({ session: { userId }, body }) => {
+  serve(api, 'POST /subscriptions', async ({ session, body }) => {
+    const { userId } = session;
     const purchase = await db
       .selectFrom('transactions')
       .selectAll()
@@ -56,9 +59,11 @@ export function subscriptionRoutes(api: Api, deps: MoneyDeps): void {
     if (purchase.type !== 'card_spend' || !cardId) {
       throw refused('not_a_card_purchase', 'Only a card purchase can be a subscription.');
     }
+    const loosen = await loosenerFor(deps, session, body.pin);
     await transact(db, (tx) =>
-      changeCard(tx, cardId, (card) => {
+      changeCurrentCard(tx, cardId, (card) => {
         requireInUse(card, 'have a subscription');
+        if (isGuarded(card, purchase.counterparty.name)) loosen();
         return markPurchase(tx, clock.now(), card, purchase, body.cadence);
       }),
     );
@@ -85,8 +90,9 @@ export function subscriptionRoutes(api: Api, deps: MoneyDeps): void {
     await transact(db, (tx) =>
       changeCard(tx, found.id, (card) => {
         requireInUse(card, 'be changed');
-        if (days === null && card.controls.trial) loosen();
-        const { merchant = null, wasCharged = false } = card.controls.trial ?? {};
+        const { trial } = card.controls;
+        if (trial && (days === null || hasEnded(trial, clock.now()))) loosen();
+        const { merchant = null, wasCharged = false } = trial ?? {};
         card.controls.trial =
           days === null ? null : { ...newTrial(clock.now(), days), merchant, wasCharged };
         forgetDecline(card.usage);

@@ -91,6 +91,36 @@ describe('a price guard', () => {
     expect([await at(300), await at(450)]).toEqual(['price_rise', null]);
   });
 
+  it('cannot be got round by marking a dearer purchase without the PIN', async () => {
+    const { user, card } = await holder();
+    await card.capture(naira(200), renewal(merchant, 30));
+    const dearer = await card.buy(naira(900), { merchant });
+    await ok(change(user, (await all(user)).items[0], { priceGuard: true }));
+    const mark = (more = {}) =>
+      user.api.post('/subscriptions', { transactionId: dearer.id, cadence: 'monthly', ...more });
+
+    expect((await mark()).body.code).toBe('pin_required');
+    expect(await card.reasonFor(naira(900), { merchant })).toBe('price_rise');
+    await ok(mark({ pin }));
+    expect(await card.reasonFor(naira(900), { merchant })).toBeNull();
+  });
+
+  it("declines a raise of a renewal's hold, and not of another purchase's", async () => {
+    const { user, card } = await holder();
+    await card.capture(naira(200), renewal(merchant, 30));
+    const [plan] = (await all(user)).items;
+    await ok(change(user, plan, { priceGuard: true }));
+    const raiser = async (amount) => {
+      const { authorisationId } = await card.authorise(naira(amount), { merchant });
+      return async () => (await card.raise(naira(260), { merchant, authorisationId })).reason;
+    };
+    const [raiseRenewal, raiseOther] = [await raiser(200), await raiser(120)];
+
+    expect([await raiseRenewal(), await raiseOther()]).toEqual(['price_rise', null]);
+    await ok(change(user, plan, { allowKobo: naira(260), pin }));
+    expect(await raiseRenewal()).toBeNull();
+  });
+
   it('goes by dollars, and outlasts a merchant that waits', async () => {
     const { user, card } = await holder();
     await card.capture(naira(1_000), renewal(merchant, 0, dollars(99)));
@@ -135,6 +165,16 @@ describe('a free-trial card', () => {
     expect((await agree({})).body.code).toBe('pin_required');
     await ok(agree({ pin }));
     expect(await card.reasonFor(naira(2_000), { merchant })).toBeNull();
+  });
+
+  it('takes the PIN to pass small checks again once its trial has ended', async () => {
+    const { user, card } = await holder({ trialDays: 3 });
+    const restart = (more = {}) => user.api.put(`/cards/${card.id}/trial`, { days: 7, ...more });
+    await world.advance(4 * DAY_MS);
+    expect((await restart()).body.code).toBe('pin_required');
+    expect(await card.reasonFor(naira(50), { merchant })).toBe('free_trial');
+    await ok(restart({ pin }));
+    expect(await card.reasonFor(naira(50), { merchant })).toBeNull();
   });
 
   it('passes no more small checks once one has been taken', async () => {

@@ -28,6 +28,8 @@ export function newTrial(now: Date, days: number): Trial {
   };
 }
 
+export const hasEnded = ({ endsAt }: Trial, now: Date): boolean => new Date(endsAt) <= now;
+
 /** A small hold could be captured, so there is one at a time, and none after one that was. */
 export function isCheck(
   request: AuthorisationRequest,
@@ -37,7 +39,7 @@ export function isCheck(
 ): boolean {
   const { amountKobo, original } = priceOf(request);
   if (amountKobo === 0) return true;
-  if (request.recurring || card.heldKobo > 0 || trial.wasCharged || new Date(trial.endsAt) <= now)
+  if (request.recurring || card.heldKobo > 0 || trial.wasCharged || hasEnded(trial, now))
     return false;
   return original
     ? original.amountMinor <= SMALL_CHECK.foreignMinor && amountKobo <= SMALL_CHECK.foreignKobo
