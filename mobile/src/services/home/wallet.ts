@@ -9,21 +9,25 @@ export const TRANSACTIONS_KEY = 'transactions';
 
 let seeded: Overview | undefined;
 
-/** An unlock's reply carries the overview, which answers the fetch that the unlock sets off. */
+/** Replies can overtake each other, and an older balance must never replace a newer one. */
+function newest(fetched: Overview): Overview {
+  const held = queryClient.getQueryData<Overview>(OVERVIEW_KEY);
+  return held && held.wallet.ledgerVersion > fetched.wallet.ledgerVersion ? held : fetched;
+}
+
+/** An unlock's reply carries the overview. It shows at once, and answers the fetch that follows. */
 export function seedOverview(overview: Overview | undefined): void {
+  if (overview) queryClient.setQueryData(OVERVIEW_KEY, newest(overview));
   seeded = overview;
   // None is set off if one is under way already, and a later one is after a newer balance.
   setTimeout(() => (seeded = undefined));
 }
 
-/** Replies can overtake each other, and an older balance must never replace a newer one. */
 export async function fetchOverview(): Promise<Overview> {
   await untilUnlocked();
   const seed = seeded;
   seeded = undefined;
-  const fetched = seed ?? (await api('GET /overview'));
-  const held = queryClient.getQueryData<Overview>(OVERVIEW_KEY);
-  return held && held.wallet.ledgerVersion > fetched.wallet.ledgerVersion ? held : fetched;
+  return newest(seed ?? (await api('GET /overview')));
 }
 
 /** Call it when money has moved: the balance, History and any open Result or receipt follow. */
