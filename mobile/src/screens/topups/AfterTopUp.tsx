@@ -5,8 +5,8 @@ import { Button } from '../../components/basics/Button';
 import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo } from '../../navigation/routes';
 import { isPending } from '../../services/history/transactions';
-import { PersonSheet } from './PersonSheet';
-import { SaveListButton } from './SaveListButton';
+import { PersonSheet } from './people/PersonSheet';
+import { SaveListButton } from './lists/SaveListButton';
 
 /** Not while it is pending, when buying again would be the very mistake to avoid. */
 export function BuyAgainButton({ transaction }: { transaction: Transaction }): ReactElement | null {

@@ -9,11 +9,11 @@ import { AmountChips } from '../../components/money/AmountChips';
 import { AmountField } from '../../components/money/AmountField';
 import { Section } from '../../components/layout/Section';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
-import { useRecipient } from './useRecipient';
+import { useRecipient } from './people/useRecipient';
 import { useHabits } from '../../hooks/topups/useTopUps';
 import type { ScreenProps } from '../../navigation/routes';
-import { BuyAgainStrip } from './BuyAgainStrip';
-import { RecipientFields } from './RecipientFields';
+import { BuyAgainStrip } from './people/BuyAgainStrip';
+import { RecipientFields } from './people/RecipientFields';
 import { TopUpPage } from './TopUpPage';
 
 const READERS = { amountKobo: amountReader(AMOUNT_RULES.airtime) };

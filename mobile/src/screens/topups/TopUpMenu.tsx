@@ -4,7 +4,7 @@ import { ListRow } from '../../components/layout/ListRow';
 import { Panel } from '../../components/layout/Panel';
 import { Sheet } from '../../components/layout/Sheet';
 import { goTo } from '../../navigation/routes';
-import { RemindersRow } from './RemindersRow';
+import { RemindersRow } from './people/RemindersRow';
 
 export function TopUpMenu(): ReactElement {
   const [open, setOpen] = useState(false);

@@ -1,13 +1,13 @@
 import type { Feature } from '../../navigation/feature';
 import { goTo } from '../../navigation/routes';
 import { AfterTopUp, BuyAgainButton } from './AfterTopUp';
-import { BuyAgain } from './BuyAgain';
-import { HomeBuyAgain } from './BuyAgainStrip';
+import { BuyAgain } from './people/BuyAgain';
+import { HomeBuyAgain } from './people/BuyAgainStrip';
 import { BuyAirtime } from './BuyAirtime';
-import { BuyData } from './BuyData';
-import { RemindersRow } from './RemindersRow';
-import { SeveralPeople } from './SeveralPeople';
-import { Spending } from './Spending';
+import { BuyData } from './plans/BuyData';
+import { RemindersRow } from './people/RemindersRow';
+import { SeveralPeople } from './lists/SeveralPeople';
+import { Spending } from './people/Spending';
 import { TopUpWarnings } from './TopUpWarnings';
 
 /** With `forList`, the screen adds a line to the list for several people and pays nothing. */

@@ -1,15 +1,21 @@
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type { MoneyFeature } from '../../money/deps';
 import { airtimeKind, dataKind } from './kinds';
-import { remindOfEndingBundles } from './reminders';
-import { derivedRoutes, savedRoutes } from './routes';
+import { listRoutes } from './lists/routes';
+import { remindOfEndingBundles } from './people/reminders';
+import { peopleRoutes } from './people/routes';
+import { peopleMigrations } from './people/tables';
+import { planRoutes } from './plans/routes';
+import { topUpRoutes } from './routes';
 import { migrations } from './tables';
 
 export const topups: MoneyFeature = {
-  migrations,
+  migrations: { ...migrations, ...peopleMigrations },
   routes(api, deps) {
-    derivedRoutes(api, deps);
-    savedRoutes(api, deps);
+    topUpRoutes(api, deps);
+    planRoutes(api, deps);
+    listRoutes(api, deps);
+    peopleRoutes(api, deps);
   },
   paymentKinds: [airtimeKind, dataKind],
   jobs: [{ name: 'bundle-reminders', everyMs: 5 * MINUTE_MS, run: remindOfEndingBundles }],

@@ -4,7 +4,7 @@ import { formatPhone } from '@money-transfer/core/people/phone';
 import { NETWORK_NAMES, NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
 import { productOnSale } from '../../money/catalogue/products';
 import { requireAmount, stored, type PaymentKind } from '../../money/payment-kind';
-import { findReplacement, networkOf } from './bundles';
+import { findReplacement, networkOf } from './plans/bundles';
 
 const recipient = (phone: string, network: Network): Counterparty => ({
   name: formatPhone(phone),

@@ -1,13 +1,8 @@
-import type { SavedNumber, TopUpPurchase } from '@money-transfer/core/top-ups/api';
+import type { TopUpPurchase } from '@money-transfer/core/top-ups/api';
 import type { ColumnType } from 'kysely';
 
 declare module '../../platform/db/tables' {
   interface Tables {
-    topUpNumbers: SavedNumber & {
-      userId: string;
-      /** Purchases up to this moment are no longer suggested. */
-      removedAt: Date | null;
-    };
     topUpLists: {
       id: string;
       userId: string;
@@ -15,8 +10,6 @@ declare module '../../platform/db/tables' {
       lines: ColumnType<TopUpPurchase[], string, string>;
     };
     favouriteBundles: { userId: string; productId: string };
-    bundleReminderOptOuts: { userId: string };
-    bundleReminders: { transactionId: string; dueAt: Date };
   }
 }
 

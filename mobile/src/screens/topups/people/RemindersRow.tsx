@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { failureNotice } from '../../components/feedback/notices';
-import { SwitchRow } from '../../components/forms/SwitchRow';
-import { useSavedChange, useSavedTopUps } from '../../hooks/topups/useTopUps';
-import { setReminders } from '../../services/topups/top-ups';
+import { failureNotice } from '../../../components/feedback/notices';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { useSavedChange, useSavedTopUps } from '../../../hooks/topups/useTopUps';
+import { setReminders } from '../../../services/topups/top-ups';
 
 export function RemindersRow(): ReactElement {
   const saved = useSavedTopUps().data;

@@ -1,18 +1,18 @@
 import { NETWORKS } from '@money-transfer/core/top-ups/networks';
 import { useState, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
-import { FieldMessage } from '../../components/forms/FieldMessage';
-import { NetworkChoice } from '../../components/forms/NetworkChoice';
-import { IconButton } from '../../components/basics/IconButton';
-import { PickerSheet } from '../../components/forms/PickerSheet';
-import { Section } from '../../components/layout/Section';
-import { Stack } from '../../components/layout/Stack';
-import { Text } from '../../components/basics/Text';
-import { TextField } from '../../components/forms/TextField';
-import { useContactPicker } from '../../hooks/topups/useContactPicker';
-import { useRoom } from '../../theme/useRoom';
+import { FieldMessage } from '../../../components/forms/FieldMessage';
+import { NetworkChoice } from '../../../components/forms/NetworkChoice';
+import { IconButton } from '../../../components/basics/IconButton';
+import { PickerSheet } from '../../../components/forms/PickerSheet';
+import { Section } from '../../../components/layout/Section';
+import { Stack } from '../../../components/layout/Stack';
+import { Text } from '../../../components/basics/Text';
+import { TextField } from '../../../components/forms/TextField';
+import { useContactPicker } from '../../../hooks/topups/useContactPicker';
+import { useRoom } from '../../../theme/useRoom';
 import type { Recipient } from './useRecipient';
-import { NetworkTrouble } from './NetworkTrouble';
+import { NetworkTrouble } from '../NetworkTrouble';
 import { PeopleSheet } from './PeopleSheet';
 
 interface RecipientFieldsProps {

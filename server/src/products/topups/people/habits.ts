@@ -5,12 +5,12 @@ import {
   usualAmounts,
   type PastPurchase,
 } from '@money-transfer/core/top-ups/rules';
-import { stored } from '../../money/payment-kind';
-import type { Db } from '../../platform/db/database';
-import { only, statement } from '../../platform/db/statement';
-import { notFound } from '../../platform/http/refusal';
-import type { Deps } from '../../platform/platform';
-import { priceToday, quoteLines } from './bundles';
+import { stored } from '../../../money/payment-kind';
+import type { Db } from '../../../platform/db/database';
+import { only, statement } from '../../../platform/db/statement';
+import { notFound } from '../../../platform/http/refusal';
+import type { Deps } from '../../../platform/platform';
+import { priceToday, quoteLines } from '../plans/bundles';
 
 /** Of airtime and of data, each. Nothing is counted when a payment is made. */
 export const PURCHASES_READ = 100;

@@ -3,17 +3,17 @@ import { formatNairaShort, sumKobo } from '@money-transfer/core/money/naira';
 import { startOfWatDay } from '@money-transfer/core/common/time';
 import { formatDay } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
-import { BarChart } from '../../components/money/BarChart';
-import { CachedNote } from '../../components/feedback/CachedNote';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { Page } from '../../components/layout/Page';
-import { Panel } from '../../components/layout/Panel';
-import { QueryState } from '../../components/feedback/QueryState';
-import { Section } from '../../components/layout/Section';
-import { Stack } from '../../components/layout/Stack';
-import { Text } from '../../components/basics/Text';
-import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
-import { useSpending } from '../../hooks/topups/useTopUps';
+import { BarChart } from '../../../components/money/BarChart';
+import { CachedNote } from '../../../components/feedback/CachedNote';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Page } from '../../../components/layout/Page';
+import { Panel } from '../../../components/layout/Panel';
+import { QueryState } from '../../../components/feedback/QueryState';
+import { Section } from '../../../components/layout/Section';
+import { Stack } from '../../../components/layout/Stack';
+import { Text } from '../../../components/basics/Text';
+import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
+import { useSpending } from '../../../hooks/topups/useTopUps';
 
 /** "2027-01" is "Jan 2027". */
 const monthLabel = (month: string): string =>

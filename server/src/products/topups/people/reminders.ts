@@ -9,13 +9,13 @@ import {
 } from '@money-transfer/core/common/time';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { formatAllowance } from '@money-transfer/core/top-ups/bundles';
-import type { TransactionRow } from '../../money/ledger/tables';
-import { stored } from '../../money/payment-kind';
-import { lockFreeInboxes, recordAlerts, type NewAlert } from '../../outbox/record';
-import { transact } from '../../platform/db/contention';
-import type { Tx } from '../../platform/db/database';
-import { statement } from '../../platform/db/statement';
-import type { Deps } from '../../platform/platform';
+import type { TransactionRow } from '../../../money/ledger/tables';
+import { stored } from '../../../money/payment-kind';
+import { lockFreeInboxes, recordAlerts, type NewAlert } from '../../../outbox/record';
+import { transact } from '../../../platform/db/contention';
+import type { Tx } from '../../../platform/db/database';
+import { statement } from '../../../platform/db/statement';
+import type { Deps } from '../../../platform/platform';
 
 /** A shorter bundle would be "ending tomorrow" on the day it was bought. */
 const MIN_VALIDITY_HOURS = 48;

@@ -8,12 +8,12 @@ import {
 } from '@money-transfer/core/top-ups/bundles';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { memo, type ReactElement } from 'react';
-import { Icon } from '../../components/basics/Icon';
-import { Tap } from '../../components/basics/Tap';
-import { Text } from '../../components/basics/Text';
-import { chosenLook, unchosenLook } from '../../theme/choosable';
-import { RADIUS, SPACE } from '../../theme/metrics';
-import { themedStyles } from '../../theme/useTheme';
+import { Icon } from '../../../components/basics/Icon';
+import { Tap } from '../../../components/basics/Tap';
+import { Text } from '../../../components/basics/Text';
+import { chosenLook, unchosenLook } from '../../../theme/choosable';
+import { RADIUS, SPACE } from '../../../theme/metrics';
+import { themedStyles } from '../../../theme/useTheme';
 
 export const TILE_MARGIN = 5;
 

@@ -1,15 +1,15 @@
 import { formatPhone, readPhone } from '@money-transfer/core/people/phone';
 import { NICKNAME_MAX_LENGTH, readNickname } from '@money-transfer/core/top-ups/nickname';
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/basics/Button';
-import { Callout } from '../../components/feedback/Callout';
-import { ConfirmDialog } from '../../components/feedback/ConfirmDialog';
-import { FormField } from '../../components/forms/FormField';
-import { Sheet } from '../../components/layout/Sheet';
-import { useFormRequest } from '../../hooks/common/useFormRequest';
-import { useReaderForm } from '../../hooks/common/useReaderForm';
-import { refreshHabits, useSavedChange } from '../../hooks/topups/useTopUps';
-import { removeNumber, saveNumber } from '../../services/topups/top-ups';
+import { Button } from '../../../components/basics/Button';
+import { Callout } from '../../../components/feedback/Callout';
+import { ConfirmDialog } from '../../../components/feedback/ConfirmDialog';
+import { FormField } from '../../../components/forms/FormField';
+import { Sheet } from '../../../components/layout/Sheet';
+import { useFormRequest } from '../../../hooks/common/useFormRequest';
+import { useReaderForm } from '../../../hooks/common/useReaderForm';
+import { refreshHabits, useSavedChange } from '../../../hooks/topups/useTopUps';
+import { removeNumber, saveNumber } from '../../../services/topups/top-ups';
 
 const READERS = { phone: readPhone, name: readNickname };
 

@@ -3,17 +3,17 @@ import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { purchaseKey, purchaseOf, topUpLabel } from '@money-transfer/core/top-ups/rules';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Section } from '../../components/layout/Section';
-import { Tap } from '../../components/basics/Tap';
-import { Mark } from '../../components/basics/Mark';
-import { lineMark } from '../../components/money/party';
-import { Text } from '../../components/basics/Text';
-import { useBuyTopUp } from './useBuyTopUp';
-import { describeLine } from './useListCheckout';
-import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
-import { useHabits, useKnownBundles } from '../../hooks/topups/useTopUps';
-import { GUTTER, RADIUS, SPACE } from '../../theme/metrics';
-import { themedStyles } from '../../theme/useTheme';
+import { Section } from '../../../components/layout/Section';
+import { Tap } from '../../../components/basics/Tap';
+import { Mark } from '../../../components/basics/Mark';
+import { lineMark } from '../../../components/money/party';
+import { Text } from '../../../components/basics/Text';
+import { useBuyTopUp } from '../useBuyTopUp';
+import { describeLine } from '../lists/useListCheckout';
+import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
+import { useHabits, useKnownBundles } from '../../../hooks/topups/useTopUps';
+import { GUTTER, RADIUS, SPACE } from '../../../theme/metrics';
+import { themedStyles } from '../../../theme/useTheme';
 
 const MAX_CARDS = 6;
 

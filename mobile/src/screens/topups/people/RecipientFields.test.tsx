@@ -3,8 +3,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
 import { Platform } from 'react-native';
 import { useRecipient } from './useRecipient';
-import { isBehindSystemPrompt } from '../../platform/systemPrompt';
-import { queryClient } from '../../services/client/cache';
+import { isBehindSystemPrompt } from '../../../platform/systemPrompt';
+import { queryClient } from '../../../services/client/cache';
 import { RecipientFields } from './RecipientFields';
 
 jest.mock('expo-contacts/legacy', () => ({

@@ -3,12 +3,12 @@ import { describeBundle } from '@money-transfer/core/top-ups/bundles';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Callout } from '../../components/feedback/Callout';
-import { IconButton } from '../../components/basics/IconButton';
-import { withReplacement } from './useBuyTopUp';
-import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
-import { changeLines } from '../../stores/top-up-list';
-import { SPACE } from '../../theme/metrics';
+import { Callout } from '../../../components/feedback/Callout';
+import { IconButton } from '../../../components/basics/IconButton';
+import { withReplacement } from '../useBuyTopUp';
+import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
+import { changeLines } from '../../../stores/top-up-list';
+import { SPACE } from '../../../theme/metrics';
 import { LineRow } from './LineRow';
 
 export const isWithdrawn = ({ bundle }: TopUp): boolean => bundle?.active === false;

@@ -1,12 +1,12 @@
 import type { SavedList } from '@money-transfer/core/top-ups/api';
 import { useState, type ReactElement } from 'react';
-import { ListRow } from '../../components/layout/ListRow';
-import { Panel } from '../../components/layout/Panel';
-import { RemovalDialog, RemoveButton } from '../../components/forms/Removal';
-import { Section } from '../../components/layout/Section';
-import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
-import { useSavedChange } from '../../hooks/topups/useTopUps';
-import { removeList } from '../../services/topups/top-ups';
+import { ListRow } from '../../../components/layout/ListRow';
+import { Panel } from '../../../components/layout/Panel';
+import { RemovalDialog, RemoveButton } from '../../../components/forms/Removal';
+import { Section } from '../../../components/layout/Section';
+import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
+import { useSavedChange } from '../../../hooks/topups/useTopUps';
+import { removeList } from '../../../services/topups/top-ups';
 
 interface SavedListsProps {
   lists: SavedList[];

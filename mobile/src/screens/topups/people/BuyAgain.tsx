@@ -1,15 +1,15 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { BalanceLine } from '../../components/money/BalanceLine';
-import { Button } from '../../components/basics/Button';
-import { Callout } from '../../components/feedback/Callout';
-import { Page } from '../../components/layout/Page';
-import { Panel } from '../../components/layout/Panel';
-import { QueryState } from '../../components/feedback/QueryState';
-import { useBuyTopUp } from './useBuyTopUp';
-import { useOnline } from '../../hooks/common/useOnline';
-import { useQuoteAgain } from '../../hooks/topups/useTopUps';
-import type { ScreenProps } from '../../navigation/routes';
-import { LineRow } from './LineRow';
+import { BalanceLine } from '../../../components/money/BalanceLine';
+import { Button } from '../../../components/basics/Button';
+import { Callout } from '../../../components/feedback/Callout';
+import { Page } from '../../../components/layout/Page';
+import { Panel } from '../../../components/layout/Panel';
+import { QueryState } from '../../../components/feedback/QueryState';
+import { useBuyTopUp } from '../useBuyTopUp';
+import { useOnline } from '../../../hooks/common/useOnline';
+import { useQuoteAgain } from '../../../hooks/topups/useTopUps';
+import type { ScreenProps } from '../../../navigation/routes';
+import { LineRow } from '../lists/LineRow';
 
 /** Where a reminder or a receipt leads. Confirm opens by itself once today's price is known. */
 export function BuyAgain({ route }: ScreenProps<'BuyAgain'>): ReactElement {

@@ -1,15 +1,15 @@
 import { describeBundle, type Bundle } from '@money-transfer/core/top-ups/bundles';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
-import { Icon } from '../../components/basics/Icon';
-import { failureNotice } from '../../components/feedback/notices';
-import { Stack } from '../../components/layout/Stack';
-import { Tap } from '../../components/basics/Tap';
-import { Text } from '../../components/basics/Text';
-import { useSavedChange } from '../../hooks/topups/useTopUps';
-import { setFavourite } from '../../services/topups/top-ups';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
-import { themedStyles } from '../../theme/useTheme';
+import { Icon } from '../../../components/basics/Icon';
+import { failureNotice } from '../../../components/feedback/notices';
+import { Stack } from '../../../components/layout/Stack';
+import { Tap } from '../../../components/basics/Tap';
+import { Text } from '../../../components/basics/Text';
+import { useSavedChange } from '../../../hooks/topups/useTopUps';
+import { setFavourite } from '../../../services/topups/top-ups';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../../theme/metrics';
+import { themedStyles } from '../../../theme/useTheme';
 
 interface ChosenBundleProps {
   bundle: Bundle;

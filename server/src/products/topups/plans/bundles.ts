@@ -7,9 +7,9 @@ import {
   presentProduct,
   unknownProduct,
   type PricedProduct,
-} from '../../money/catalogue/products';
-import type { Db } from '../../platform/db/database';
-import { refused } from '../../platform/http/refusal';
+} from '../../../money/catalogue/products';
+import type { Db } from '../../../platform/db/database';
+import { refused } from '../../../platform/http/refusal';
 
 /** A bundle of a network that we do not serve would have no lane, and so is not sold. */
 export function networkOf({ provider }: PricedProduct): Network {

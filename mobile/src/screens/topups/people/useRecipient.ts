@@ -2,10 +2,10 @@ import { guessNetwork, NETWORK_NAMES, type Network } from '@money-transfer/core/
 import { formatPhone, readPhone } from '@money-transfer/core/people/phone';
 import { withoutSeparators } from '@money-transfer/core/common/reading';
 import { useState } from 'react';
-import { notify } from '../../components/feedback/notices';
-import { saveNumber } from '../../services/topups/top-ups';
-import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
-import { useHabits, useSavedChange } from '../../hooks/topups/useTopUps';
+import { notify } from '../../../components/feedback/notices';
+import { saveNumber } from '../../../services/topups/top-ups';
+import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
+import { useHabits, useSavedChange } from '../../../hooks/topups/useTopUps';
 
 export interface Recipient {
   text: string;

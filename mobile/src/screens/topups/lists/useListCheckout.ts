@@ -7,12 +7,12 @@ import { formatPhone } from '@money-transfer/core/people/phone';
 import { purchaseOf, topUpLabel } from '@money-transfer/core/top-ups/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { notify } from '../../components/feedback/notices';
-import { quoteLines } from '../../services/topups/top-ups';
-import { clearDraftList, useDraftList } from '../../stores/top-up-list';
-import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
-import { usePayment } from '../../hooks/pay/usePayment';
-import { refreshPrices } from '../../hooks/topups/useTopUps';
+import { notify } from '../../../components/feedback/notices';
+import { quoteLines } from '../../../services/topups/top-ups';
+import { clearDraftList, useDraftList } from '../../../stores/top-up-list';
+import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
+import { usePayment } from '../../../hooks/pay/usePayment';
+import { refreshPrices } from '../../../hooks/topups/useTopUps';
 
 export const describeLine = (line: TopUp): string =>
   `${NETWORK_NAMES[line.network]} ${line.bundle ? describeBundle(line.bundle) : topUpLabel(line)}`;

@@ -1,7 +1,7 @@
 import { monthsAfter, startOfWatDay, watMonth } from '@money-transfer/core/common/time';
 import type { TopUpSpending } from '@money-transfer/core/top-ups/api';
-import { statement } from '../../platform/db/statement';
-import type { Deps } from '../../platform/platform';
+import { statement } from '../../../platform/db/statement';
+import type { Deps } from '../../../platform/platform';
 
 const MONTHS_SHOWN = 6;
 const PEOPLE_SHOWN = 8;

@@ -3,15 +3,15 @@ import { NICKNAME_MAX_LENGTH, readNickname } from '@money-transfer/core/top-ups/
 import { purchaseKey } from '@money-transfer/core/top-ups/rules';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button } from '../../components/basics/Button';
-import { Callout } from '../../components/feedback/Callout';
-import { FormField } from '../../components/forms/FormField';
-import { Sheet } from '../../components/layout/Sheet';
-import { Text } from '../../components/basics/Text';
-import { useFormRequest } from '../../hooks/common/useFormRequest';
-import { useReaderForm } from '../../hooks/common/useReaderForm';
-import { useSavedChange, useSavedTopUps } from '../../hooks/topups/useTopUps';
-import { saveList } from '../../services/topups/top-ups';
+import { Button } from '../../../components/basics/Button';
+import { Callout } from '../../../components/feedback/Callout';
+import { FormField } from '../../../components/forms/FormField';
+import { Sheet } from '../../../components/layout/Sheet';
+import { Text } from '../../../components/basics/Text';
+import { useFormRequest } from '../../../hooks/common/useFormRequest';
+import { useReaderForm } from '../../../hooks/common/useReaderForm';
+import { useSavedChange, useSavedTopUps } from '../../../hooks/topups/useTopUps';
+import { saveList } from '../../../services/topups/top-ups';
 
 const READERS = { name: readNickname };
 

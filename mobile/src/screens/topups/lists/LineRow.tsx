@@ -2,12 +2,12 @@ import type { TopUp } from '@money-transfer/core/top-ups/api';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { purchaseOf } from '@money-transfer/core/top-ups/rules';
 import type { ReactElement, ReactNode } from 'react';
-import { ListRow } from '../../components/layout/ListRow';
-import { Mark } from '../../components/basics/Mark';
-import { lineMark } from '../../components/money/party';
-import { Text } from '../../components/basics/Text';
+import { ListRow } from '../../../components/layout/ListRow';
+import { Mark } from '../../../components/basics/Mark';
+import { lineMark } from '../../../components/money/party';
+import { Text } from '../../../components/basics/Text';
 import { describeLine } from './useListCheckout';
-import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
+import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
 
 export function LineRow({ line, action }: { line: TopUp; action?: ReactNode }): ReactElement {
   const book = useSavedNumbers();

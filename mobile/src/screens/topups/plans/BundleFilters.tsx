@@ -1,14 +1,14 @@
 import type { BundleOrder } from '@money-transfer/core/top-ups/bundles';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Choice } from '../../components/forms/choice';
-import { IconButton } from '../../components/basics/IconButton';
-import { PickerSheet } from '../../components/forms/PickerSheet';
-import { SearchField } from '../../components/forms/SearchField';
-import { Stack } from '../../components/layout/Stack';
-import { UnderlineTabs } from '../../components/layout/UnderlineTabs';
-import type { BundleList, BundleTab } from '../../hooks/topups/useBundleList';
-import { SPACE } from '../../theme/metrics';
+import type { Choice } from '../../../components/forms/choice';
+import { IconButton } from '../../../components/basics/IconButton';
+import { PickerSheet } from '../../../components/forms/PickerSheet';
+import { SearchField } from '../../../components/forms/SearchField';
+import { Stack } from '../../../components/layout/Stack';
+import { UnderlineTabs } from '../../../components/layout/UnderlineTabs';
+import type { BundleList, BundleTab } from '../../../hooks/topups/useBundleList';
+import { SPACE } from '../../../theme/metrics';
 
 const TAB_LABELS: Record<BundleTab, string> = {
   favourites: 'Favourites',

@@ -1,0 +1,31 @@
+import type { Api } from '../../../platform/http/api';
+import { serve } from '../../../platform/http/serve';
+import type { Deps } from '../../../platform/platform';
+import { editSaved } from '../saved';
+import { quoteAgain, readHabits } from './habits';
+import { removeNumber, saveNumber, switchReminders } from './numbers';
+import { readSpending } from './spending';
+
+export function peopleRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
+  const { db, clock } = deps;
+
+  serve(api, 'GET /top-ups/habits', ({ session }) => readHabits(deps, session.userId));
+
+  serve(api, 'GET /top-ups/again/:id', ({ session, params }) =>
+    quoteAgain(db, session.userId, params.id),
+  );
+
+  serve(api, 'GET /top-ups/spending', ({ session }) => readSpending(deps, session.userId));
+
+  serve(api, 'PUT /top-ups/numbers/:phone', ({ session, params, body }) =>
+    editSaved(db, session.userId, saveNumber(params.phone, body)),
+  );
+
+  serve(api, 'DELETE /top-ups/numbers/:phone', ({ session, params }) =>
+    editSaved(db, session.userId, removeNumber(params.phone, clock.now())),
+  );
+
+  serve(api, 'PUT /top-ups/reminders', ({ session, body }) =>
+    editSaved(db, session.userId, switchReminders(body.on)),
+  );
+}

@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { naira } from '@money-transfer/core/money/naira';
+import { NETWORKS } from '@money-transfer/core/top-ups/networks';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { describe, expect, it } from 'vitest';
+import { ok } from '../../../../test/harness';
+import {
+  bundle,
+  DAD,
+  data,
+  get,
+  MONTHLY_2GB,
+  MUM,
+  paid,
+  products,
+  richUser,
+  world,
+} from '../../../../test/worlds/top-ups';
+
+describe('the catalogue', () => {
+  it('has open-amount airtime and at least 25 sample bundles for each network', async () => {
+    const user = await world.createUser();
+    for (const network of NETWORKS) {
+      expect(await products(user, `category=airtime&provider=${network}`)).toMatchObject([
+        { priceKobo: null, minKobo: naira(50), maxKobo: naira(50_000) },
+      ]);
+      const bundles = await products(user, `category=data&provider=${network}`);
+      expect(bundles.length).toBeGreaterThanOrEqual(25);
+      expect(bundles.every((it) => it.sample && it.allowanceMb && it.validityHours)).toBe(true);
+      expect(bundles.flatMap((it) => it.restrictions)).toEqual(
+        expect.arrayContaining(['night', 'social']),
+      );
+    }
+  });
+
+  it('sells a bundle on its own network, whatever the prefix', async () => {
+    const user = await richUser();
+    const bought = await paid(user, data(user, await bundle(user), '0805 555 0202'));
+    expect(bought).toMatchObject({
+      status: 'successful',
+      amountKobo: naira(1_500),
+      detail: { productName: 'MTN 2 GB, 30 days', allowanceMb: 2048, validityHours: 720 },
+    });
+    expect(await world.orders(bought.id)).toMatchObject([
+      { type: 'data', phone: DAD, network: 'mtn', productCode: MONTHLY_2GB },
+    ]);
+  });
+
+  it('refuses a product that is unknown or is not a bundle', async () => {
+    const user = await richUser();
+    const [airtime] = await products(user, 'category=airtime');
+    for (const id of [randomUUID(), airtime.id]) {
+      expect(await user.pay(data(user, { id, priceKobo: naira(100) }))).toMatchObject({
+        status: 422,
+        body: { code: 'unknown_product', field: 'productId' },
+      });
+    }
+    expect(await user.balanceKobo()).toBe(naira(50_000));
+  });
+
+  it('asks again when a price has moved, and still answers a resend from before', async () => {
+    const user = await richUser();
+    const shown = await bundle(user);
+    const earlier = data(user, shown);
+    const { id } = await paid(user, earlier);
+    await world.control('bundles', { code: MONTHLY_2GB, price: '₦1,650' });
+
+    expect(await user.pay(data(user, shown))).toMatchObject({
+      status: 409,
+      body: { code: 'price_changed', totalKobo: naira(1_650) },
+    });
+    expect(await ok(user.pay(earlier))).toMatchObject({ id });
+    expect(await get(user, `again/${id}`)).toMatchObject({ phone: MUM, amountKobo: naira(1_650) });
+    expect(await user.balanceKobo()).toBe(naira(48_500));
+  });
+
+  it('offers the nearest bundle in place of a withdrawn one', async () => {
+    const user = await richUser();
+    const shown = await bundle(user);
+    const { id } = await paid(user, data(user, shown));
+    await world.control('bundles', { code: MONTHLY_2GB, withdrawn: true });
+    const nearest = await bundle(user, 'mtn-2765mb-720h');
+
+    expect(await bundle(user)).toBeUndefined();
+    expect(await user.pay(data(user, shown))).toMatchObject({
+      status: 422,
+      body: { code: 'product_withdrawn', replacementId: nearest.id },
+    });
+    expect(await get(user, `again/${id}`)).toMatchObject({
+      bundle: { active: false },
+      replacement: nearest,
+    });
+  });
+
+  it('follows, unannounced, an update that changes 38 bundles and removes 23', async () => {
+    const user = await richUser();
+    const before = await products(user, 'category=data');
+    for (const [index, { code, priceKobo }] of before.slice(0, 61).entries()) {
+      const change = index < 38 ? { priceKobo: priceKobo + 100 } : { withdrawn: true };
+      await world.control('bundles', { code, ...change, notify: false });
+    }
+    expect(await paid(user, data(user, before[0]))).toMatchObject({
+      status: 'reversed',
+      detail: { failureCode: 'product_unavailable' },
+    });
+
+    await world.advance(15 * MINUTE_MS);
+    const after = await products(user, 'category=data');
+    const formerKobo = new Map(before.map(({ id, priceKobo }) => [id, priceKobo]));
+    expect(after).toHaveLength(before.length - 23);
+    expect(after.filter((it) => it.priceKobo === formerKobo.get(it.id) + 100)).toHaveLength(38);
+  });
+
+  it('keeps favourite bundles', async () => {
+    const user = await world.createUser();
+    const path = `/top-ups/favourites/${(await bundle(user)).id}`;
+    await ok(user.api.put(path, {}));
+    expect((await ok(user.api.put(path, {}))).favouriteIds).toHaveLength(1);
+    expect((await ok(user.api.delete(path))).favouriteIds).toEqual([]);
+    expect((await user.api.put(`/top-ups/favourites/${randomUUID()}`, {})).status).toBe(422);
+  });
+});
