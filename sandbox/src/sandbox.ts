@@ -13,6 +13,7 @@ import { disputes } from './disputes/module';
 import { serveCatalogue } from './catalogue';
 import { serveDatabaseFaults } from './database/module';
 import type { Relay } from './database/relay';
+import { floats } from './floats';
 import { createApp, Refusal } from './http';
 import { gateways } from './messages/gateways';
 import type { SandboxContext, SandboxModule } from './module';
@@ -70,6 +71,7 @@ const MODULES: SandboxModule[] = [
   swaps,
   traffic,
   oddItems,
+  floats,
 ];
 
 export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {

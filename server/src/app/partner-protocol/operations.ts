@@ -1,5 +1,6 @@
 // Every call that we make to a partner, for the OpenAPI document.
 import { Done } from '@money-transfer/core/common/api';
+import { BalanceReply } from '@money-transfer/core/partners/balance';
 import * as bank from '@money-transfer/core/partners/bank';
 import { CustomerEnquiry, CustomerEnquiryReply } from '@money-transfer/core/partners/bills';
 import { Catalogue } from '@money-transfer/core/partners/catalogue';
@@ -70,6 +71,14 @@ const orderOperations = (partner: OrderPartner): PartnerOperation[] => [
     description: 'Each line has the shape of the notice that tells of its latest state.',
     query: StatementQuery,
     reply: Statement,
+  },
+  {
+    partner,
+    path: '/balance',
+    summary: 'Tell what is left of our float. Optional',
+    description: 'We ask every five minutes, and warn the operator before it runs out.',
+    reply: BalanceReply,
+    statuses: { 404: 'No balance is told here. We learn of an empty float from a failed order.' },
   },
 ];
 
