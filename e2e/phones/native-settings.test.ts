@@ -50,6 +50,7 @@ describe('Android', () => {
       'ACCESS_WIFI_STATE',
       'DETECT_SCREEN_CAPTURE',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'READ_CONTACTS',
       'RECEIVE_BOOT_COMPLETED',
@@ -97,6 +98,10 @@ describe('iOS', () => {
       NSFaceIDUsageDescription: 'Face ID unlocks your wallet.',
       NSPhotoLibraryAddUsageDescription: 'Save the picture of a receipt to your photos.',
     });
+  });
+
+  test('plays no sound in the background', () => {
+    expect(info().UIBackgroundModes ?? []).not.toContain('audio');
   });
 
   test('has a scene manifest, and an app delegate that serves its scene', () => {

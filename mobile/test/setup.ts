@@ -32,6 +32,12 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
+jest.mock('expo-audio', () => jest.requireActual('./audio').audio);
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock('expo-contacts/legacy', () => ({}));
 jest.mock('expo-notifications', () => ({}));
 // Nothing is laid out here, so a sheet would wait for ever to learn that its warnings fit.

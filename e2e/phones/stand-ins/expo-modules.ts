@@ -102,6 +102,16 @@ export function expoGlobal(device: Device, ExpoFetchModule: object) {
       FileSystemFile: class {},
     },
     ExpoCryptoAES: { EncryptionKey: class {}, SealedData: class {} },
+    ExpoAudio: {
+      setAudioModeAsync: done,
+      AudioPlayer: class {
+        seekTo = done;
+        play() {}
+      },
+      AudioRecorder: class {},
+    },
+    ExpoKeepAwake: { activate: done, deactivate: done },
+    ExpoSpeech: {},
     ExpoApplication: {},
     ExpoClipboard: {},
     ExpoContacts: {},

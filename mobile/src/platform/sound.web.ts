@@ -1,0 +1,6 @@
+import { Asset } from 'expo-asset';
+import { SOUNDS, type SoundName } from './soundFiles';
+
+/** A browser refuses until the page has been tapped. */
+export const playSound = (name: SoundName): Promise<void> =>
+  new Audio(Asset.fromModule(SOUNDS[name]).uri).play();
