@@ -1,5 +1,6 @@
 // Every route of the API. The server serves them, and the app takes its types from them.
 import { z } from 'zod';
+import { CREDIT_ROUTES } from './alerts/credits/api';
 import { ALERT_ROUTES } from './alerts/routes';
 import { BILL_ROUTES } from './bills/routes';
 import { MERCHANT_ROUTES } from './cards/merchants/routes';
@@ -43,6 +44,7 @@ export const ROUTES = {
   ...REPLACEMENT_ROUTES,
   ...DISPUTE_ROUTES,
   ...ALERT_ROUTES,
+  ...CREDIT_ROUTES,
   ...SUPPORT_ROUTES,
 } satisfies RouteTable;
 

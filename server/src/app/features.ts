@@ -1,3 +1,4 @@
+import { credits } from '../alerts/credits/feature';
 import { alerts } from '../alerts/feature';
 import { account } from '../identity/account/feature';
 import { auth } from '../identity/auth/feature';
@@ -29,6 +30,7 @@ export const FEATURES: AppFeature[] = [
   ledger,
   flags,
   alerts,
+  credits,
   wallet,
   payments,
   catalogue,

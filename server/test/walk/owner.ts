@@ -88,6 +88,7 @@ export async function newOwner(world) {
     disputes: async () =>
       post(`/card-purchases/${(await cardPurchase()).id}/dispute`, { reason: 'fraudulent' }),
     alerts: async () => (await get('/alerts')).items[0],
+    credits: async () => (await get('/credits')).items[0],
     beneficiaries: async () => post('/beneficiaries', { lookupId: await lookupId('transfer') }),
     tickets: () => post('/tickets', { subject: 'Help', message: 'Please.' }),
     swaps: async () =>

@@ -57,6 +57,8 @@ const NAMES: Partial<Record<RouteName, string>> = {
   'POST /tickets': 'ticket',
   'POST /tickets/:id/messages': 'message to support',
   'POST /alerts/test': 'request for a test alert',
+  'PUT /credits/:id/handover': '“Handed over”',
+  'DELETE /credits/:id/handover': 'request to undo “Handed over”',
 };
 
 /** Follows "your". It must never be mistaken for a payment that the user has since made. */
