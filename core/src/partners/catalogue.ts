@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AmountKobo, Code } from '../common/api';
-import { ProductCategory, Restriction } from '../money/api/products';
+import { EXTRA_TERMS, ProductCategory, Restriction } from '../money/api/products';
 import { PartnerText } from './common';
 
 export const Offer = z.object({
@@ -13,6 +13,8 @@ export const Offer = z.object({
   allowanceMb: z.int32().positive().optional(),
   validityHours: z.int32().positive().optional(),
   restrictions: z.array(Restriction).optional(),
+  ...EXTRA_TERMS,
+  speedMbps: z.int32().positive().optional().describe('Where the plan is sold at a set speed.'),
   sample: z.boolean().optional(),
 });
 export type Offer = z.infer<typeof Offer>;

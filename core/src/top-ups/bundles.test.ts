@@ -104,3 +104,54 @@ describe('a replacement', () => {
     expect(nearestBundle(others[0], SHELF).id).toBe('two');
   });
 });
+
+describe('real plans', () => {
+  const split = bundle('split', 1.1, 30, 1_000, { bonuses: [{ use: 'night', allowanceMb: 8192 }] });
+  const mifi = bundle('mifi', 60, 30, 1_600, { restrictions: ['router'] });
+  const endless = bundle('endless', null, 30, 30_000, { unlimited: true, speedMbps: 20 });
+  const shelf = [split, mifi, endless, SHELF[1], SHELF[3], SHELF[5]];
+
+  it.each([
+    [split, '1.1 GB + 8 GB at night, 30 days'],
+    [mifi, '60 GB, 30 days, router only'],
+    [endless, 'Unlimited at 20 Mbps, 30 days'],
+    [bundle('x', 100, 30, 1, { unlimited: true }), 'Unlimited (fair use 100 GB), 30 days'],
+    [bundle('x', 1_536, 365, 1), '1.5 TB, 365 days'],
+    [
+      bundle('x', 1, 1, 1, {
+        bonuses: [
+          { use: 'calls', minutes: 1.5 },
+          { use: 'youtube', allowanceMb: 200 },
+        ],
+      }),
+      '1 GB + 1.5 minutes of calls + 200 MB for youtube, 1 day',
+    ],
+  ])('show their parts (%#)', (plan, words) => {
+    expect(describeBundle(plan)).toBe(words);
+  });
+
+  it('are ranked by the data that a phone can use at any time', () => {
+    const sorted = (order) => ids(shelf.toSorted(BUNDLE_ORDERS[order]));
+    expect(sorted('size')).toEqual(['endless', 'twelve', 'two', 'split', 'night', 'mifi']);
+    expect(sorted('value')).toEqual(['twelve', 'two', 'split', 'endless', 'night', 'mifi']);
+    expect([...bestValueIds(shelf)]).toEqual(['twelve']);
+    expect(bestValueIds([mifi, endless]).size).toBe(0);
+    expect([split, endless].map(pricePerGbKobo)).toEqual([naira(909), undefined]);
+  });
+
+  it('never have a router plan as their substitute, even when they are one', () => {
+    const twin = { ...mifi, id: 'twin' };
+    expect(nearestBundle(bundle('x', 60, 30, 1_600), [mifi])).toBeUndefined();
+    expect(nearestBundle(mifi, [twin, SHELF[5]]).id).toBe('twelve');
+  });
+
+  it('have their nearest on the network that a number has moved to', () => {
+    const glo = shelf.map((plan) => ({ ...plan, id: `glo-${plan.id}`, provider: 'glo' }));
+    const moved = (plan) => nearestBundle(plan, [...shelf, ...glo], 'glo').id;
+    expect([SHELF[3], SHELF[1], endless].map(moved)).toEqual([
+      'glo-two',
+      'glo-night',
+      'glo-endless',
+    ]);
+  });
+});

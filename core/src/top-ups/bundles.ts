@@ -1,9 +1,10 @@
 // What a data bundle is worth, read from its fields and never guessed from its name.
-import type { Product } from '../money/api/products';
+import type { Bonus, Product, Restriction } from '../money/api/products';
 import { KOBO_PER_NAIRA } from '../money/naira';
 import { countOf } from '../common/words';
 
 export const MB_PER_GB = 1024;
+const GB_PER_TB = 1024;
 export const HOURS_PER_DAY = 24;
 
 export const VALIDITY_GROUPS = ['daily', 'weekly', 'monthly', 'other'] as const;
@@ -14,11 +15,13 @@ export type Bundle = Product & { priceKobo: number };
 export const isBundle = (product: Product): product is Bundle =>
   product.category === 'data' && product.priceKobo !== null;
 
-/** "500 MB" or "1.5 GB". */
-export const formatAllowance = (allowanceMb: number): string =>
-  allowanceMb < MB_PER_GB
-    ? `${allowanceMb} MB`
-    : `${Number((allowanceMb / MB_PER_GB).toFixed(2))} GB`;
+/** "500 MB", "1.5 GB" or "1.5 TB". */
+export function formatAllowance(allowanceMb: number): string {
+  const gb = allowanceMb / MB_PER_GB;
+  if (gb < 1) return `${allowanceMb} MB`;
+  const [count, unit] = gb < GB_PER_TB ? [gb, 'GB'] : [gb / GB_PER_TB, 'TB'];
+  return `${Number(count.toFixed(2))} ${unit}`;
+}
 
 /** "6 hours" or "30 days". */
 export function formatValidity(validityHours: number): string {
@@ -29,25 +32,64 @@ export function formatValidity(validityHours: number): string {
   return countOf(count, unit);
 }
 
-/** Its allowance, or its name when the partner states none. */
-export const bundleSize = ({ allowanceMb, name }: Pick<Bundle, 'allowanceMb' | 'name'>): string =>
-  allowanceMb ? formatAllowance(allowanceMb) : name;
+type Sized = Pick<Bundle, 'allowanceMb' | 'name' | 'unlimited'>;
 
-export const RESTRICTION_LABELS: Record<Bundle['restrictions'][number], string> = {
+/** Its own allowance, or its name when the partner states none. */
+export function bundleSize({ allowanceMb, name, unlimited }: Sized): string {
+  if (unlimited) return 'Unlimited';
+  return allowanceMb ? formatAllowance(allowanceMb) : name;
+}
+
+export const RESTRICTION_LABELS: Record<Restriction, string> = {
   night: 'Night only',
   social: 'Social only',
   weekend: 'Weekend only',
+  router: 'Router only',
 };
+
+const USES = new Map([
+  ['night', 'at night'],
+  ['weekend', 'at weekends'],
+  ['social', 'for social apps'],
+  ['calls', 'of calls'],
+]);
+
+/** "2 GB at night" or "5 minutes of calls". */
+export function describeBonus({ use, allowanceMb, minutes = 0 }: Bonus): string {
+  const size = allowanceMb ? formatAllowance(allowanceMb) : countOf(minutes, 'minute');
+  return `${size} ${USES.get(use) ?? `for ${use}`}`;
+}
+
+/** "5 GB + 2 GB at night" or "Unlimited at 20 Mbps". */
+function describeParts(bundle: Bundle): string {
+  const { allowanceMb, unlimited, speedMbps, bonuses = [] } = bundle;
+  const own = [
+    bundleSize(bundle),
+    speedMbps && `at ${speedMbps} Mbps`,
+    unlimited && allowanceMb && `(fair use ${formatAllowance(allowanceMb)})`,
+  ];
+  return [own.filter(Boolean).join(' '), ...bonuses.map(describeBonus)].join(' + ');
+}
 
 /** "2 GB, 30 days, night only". */
 export const describeBundle = (bundle: Bundle): string =>
   [
-    bundleSize(bundle),
+    describeParts(bundle),
     bundle.validityHours && formatValidity(bundle.validityHours),
     ...bundle.restrictions.map((restriction) => RESTRICTION_LABELS[restriction].toLowerCase()),
   ]
     .filter(Boolean)
     .join(', ');
+
+export const isForRouters = ({ restrictions }: Bundle): boolean => restrictions.includes('router');
+
+/** Infinite when unlimited, and zero when the partner states no size. */
+const ownMb = ({ allowanceMb, unlimited }: Bundle): number =>
+  unlimited ? Infinity : (allowanceMb ?? 0);
+
+/** What a phone can use at any hour in any app. Plans are compared on this alone. */
+export const anytimeMb = (bundle: Bundle): number =>
+  bundle.restrictions.length === 0 ? ownMb(bundle) : 0;
 
 export function validityGroup({ validityHours }: Bundle): ValidityGroup {
   const days = (validityHours ?? Infinity) / HOURS_PER_DAY;
@@ -56,26 +98,41 @@ export function validityGroup({ validityHours }: Bundle): ValidityGroup {
   return days <= 31 ? 'monthly' : 'other';
 }
 
-const koboPerMb = ({ priceKobo, allowanceMb }: Bundle): number =>
-  allowanceMb ? priceKobo / allowanceMb : Number.MAX_VALUE;
+/** An unlimited plan has no price per gigabyte, so it is never called the cheapest. */
+const koboPerMb = ({ priceKobo }: Bundle, mb: number): number =>
+  Number.isFinite(mb) ? priceKobo / mb : Infinity;
 
-/** To the nearest naira. */
-export const pricePerGbKobo = (bundle: Bundle): number | undefined =>
-  bundle.allowanceMb
-    ? Math.round((koboPerMb(bundle) * MB_PER_GB) / KOBO_PER_NAIRA) * KOBO_PER_NAIRA
-    : undefined;
+/** Of its own allowance, to the nearest naira. */
+export function pricePerGbKobo(bundle: Bundle): number | undefined {
+  const perGb = (koboPerMb(bundle, ownMb(bundle)) * MB_PER_GB) / KOBO_PER_NAIRA;
+  return Number.isFinite(perGb) ? Math.round(perGb) * KOBO_PER_NAIRA : undefined;
+}
+
+type Comparison = (a: Bundle, b: Bundle) => number;
+
+/** Lowest first, by the first of the figures that differs. */
+const by =
+  (...figures: ((bundle: Bundle) => number)[]): Comparison =>
+  (a, b) => {
+    const figure = figures.find((of) => of(a) !== of(b));
+    return figure ? Math.sign(figure(a) - figure(b)) : 0;
+  };
+
+const price = ({ priceKobo }: Bundle): number => priceKobo;
+const routersLast = (bundle: Bundle): number => Number(isForRouters(bundle));
+const mostAnytime = (bundle: Bundle): number => -anytimeMb(bundle);
 
 export const BUNDLE_ORDERS = {
-  price: (a, b) => a.priceKobo - b.priceKobo || (b.allowanceMb ?? 0) - (a.allowanceMb ?? 0),
-  size: (a, b) => (b.allowanceMb ?? 0) - (a.allowanceMb ?? 0) || a.priceKobo - b.priceKobo,
-  value: (a, b) => koboPerMb(a) - koboPerMb(b) || a.priceKobo - b.priceKobo,
-} satisfies Record<string, (a: Bundle, b: Bundle) => number>;
+  price: by(price, mostAnytime),
+  size: by(mostAnytime, routersLast, (bundle) => -ownMb(bundle), price),
+  value: by((bundle) => koboPerMb(bundle, anytimeMb(bundle)), mostAnytime, routersLast, price),
+} satisfies Record<string, Comparison>;
 export type BundleOrder = keyof typeof BUNDLE_ORDERS;
 
-/** The cheapest gigabyte of each validity group, among data that works at any hour in any app. */
+/** The cheapest anytime gigabyte of each validity group. */
 export function bestValueIds(bundles: Bundle[]): Set<string> {
   const ranked = bundles
-    .filter(({ allowanceMb, restrictions }) => allowanceMb && restrictions.length === 0)
+    .filter((bundle) => Number.isFinite(koboPerMb(bundle, anytimeMb(bundle))))
     .sort(BUNDLE_ORDERS.value);
   return new Set(
     VALIDITY_GROUPS.flatMap(
@@ -84,22 +141,31 @@ export function bestValueIds(bundles: Bundle[]): Set<string> {
   );
 }
 
-/** Half and double are equally far. */
-const ratioGap = (a: number | null, b: number | null): number =>
-  a && b ? Math.abs(Math.log(a / b)) : Number(a !== b);
+/** Half and double are equally far. A figure that only one of the two has counts as a tripling. */
+function ratioGap(a: number | null, b: number | null): number {
+  const gap = Math.abs(Math.log(Number(a) / Number(b)));
+  return Number.isFinite(gap) ? gap : Number(a !== b);
+}
 
-/** The closest in size, validity and price on the same network, with the same restrictions if any has them. */
-export function nearestBundle(withdrawn: Bundle, onSale: Bundle[]): Bundle | undefined {
+/**
+ * The substitute for a plan that was withdrawn, or whose number has moved to `network`: the closest in
+ * size, validity and price. It keeps the plan's restrictions or has none, and is never for routers.
+ */
+export function nearestBundle(
+  wanted: Bundle,
+  onSale: Bundle[],
+  network: string = wanted.provider,
+): Bundle | undefined {
   const terms = ({ restrictions }: Bundle): string => [...restrictions].sort().join();
   const distance = (bundle: Bundle): number =>
-    ratioGap(bundle.allowanceMb, withdrawn.allowanceMb) +
-    ratioGap(bundle.validityHours, withdrawn.validityHours) +
-    ratioGap(bundle.priceKobo, withdrawn.priceKobo);
+    ratioGap(ownMb(bundle), ownMb(wanted)) +
+    ratioGap(bundle.validityHours, wanted.validityHours) +
+    ratioGap(bundle.priceKobo, wanted.priceKobo);
 
   const others = onSale.filter(
-    ({ id, provider }) => provider === withdrawn.provider && id !== withdrawn.id,
+    (bundle) => bundle.provider === network && bundle.id !== wanted.id && !isForRouters(bundle),
   );
-  const alike = others.filter((bundle) => terms(bundle) === terms(withdrawn));
+  const alike = others.filter((bundle) => terms(bundle) === terms(wanted));
   const candidates = alike.length > 0 ? alike : others.filter((bundle) => terms(bundle) === '');
-  return candidates.sort((a, b) => distance(a) - distance(b) || a.priceKobo - b.priceKobo)[0];
+  return candidates.sort(by(distance, price))[0];
 }

@@ -55,6 +55,16 @@ it.each([
     { allowanceMb: null, validityHours: 720 },
   ],
   [{ restrictions: 'Night', colour: 'yellow', sample: null }, { restrictions: ['night'] }],
+  [
+    { restrictions: ['Router'], unlimited: 'true', speedMbps: '20' },
+    { restrictions: ['router'], unlimited: true, speedMbps: 20 },
+  ],
+  [
+    { bonuses: [{ use: ' Night', allowanceMb: 1.1 * 1024, minutes: null }, null, { use: 'sms' }] },
+    { bonuses: [{ use: 'night', allowanceMb: 1126 }], unlimited: false },
+  ],
+  [{ bonuses: { use: 'calls', minutes: '1.5' } }, { bonuses: [{ use: 'calls', minutes: 1.5 }] }],
+  [{ bonuses: '2GB at night' }, { bonuses: [] }],
   [{ code: 'disco', category: 'electricity', priceKobo: '0.00' }, { priceKobo: null }],
 ])('keeps an offer with %j', async (odd, read) => {
   const offer = { ...OFFER, name: 'Odd one', ...odd };

@@ -1,4 +1,6 @@
+import { Bonus, MAX_BONUSES } from '@money-transfer/core/money/api/products';
 import { Offer } from '@money-transfer/core/partners/catalogue';
+import { PartnerText } from '@money-transfer/core/partners/common';
 import { NETWORKS } from '@money-transfer/core/top-ups/networks';
 import { lowered, trimmed, wholeNumber, type Fields, type PartnerList } from '../partner-lists';
 
@@ -11,6 +13,21 @@ function measure(value: unknown): unknown {
   const number = wholeNumber(value);
   return typeof number === 'number' ? Math.floor(Math.max(number, 0)) || undefined : number;
 }
+
+/** A plan is ranked without its bonuses, so one that cannot be read is left out and the plan stays. */
+const readBonuses = (listed: unknown): Bonus[] =>
+  [listed]
+    .flat()
+    .flatMap((bonus) => {
+      const { use, allowanceMb, minutes } = { ...(bonus as Fields) };
+      const { data } = Bonus.safeParse({
+        use: PartnerText.safeParse(lowered(use)).data,
+        allowanceMb: measure(allowanceMb) ?? undefined,
+        minutes: wholeNumber(minutes) || undefined,
+      });
+      return data ?? [];
+    })
+    .slice(0, MAX_BONUSES);
 
 function tidy(listed: Fields): Fields {
   const filled = Object.entries(listed).filter(([, value]) => value !== null && value !== '');
@@ -26,6 +43,9 @@ function tidy(listed: Fields): Fields {
     allowanceMb: measure(offer.allowanceMb),
     validityHours: measure(offer.validityHours),
     restrictions: offer.restrictions && [offer.restrictions].flat().map(lowered),
+    bonuses: readBonuses(offer.bonuses),
+    unlimited: [true, 'true'].some((yes) => yes === lowered(offer.unlimited)),
+    speedMbps: measure(offer.speedMbps),
     sample: offer.sample === true,
   };
 }

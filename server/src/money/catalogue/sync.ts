@@ -11,22 +11,25 @@ const replaceProducts = statement(`
   WITH offered AS (
     SELECT * FROM json_to_recordset($1) AS offer (
       code text, category text, provider text, "providerName" text, name text, "priceKobo" bigint,
-      "allowanceMb" int, "validityHours" int, restrictions text[], sample boolean
+      "allowanceMb" int, "validityHours" int, restrictions text[], sample boolean,
+      bonuses jsonb, unlimited boolean, "speedMbps" int
     )
   ), withdrawn AS (
     UPDATE products SET active = false WHERE active AND code NOT IN (SELECT code FROM offered)
   )
   INSERT INTO products (
     code, category, provider, provider_name, name, price_kobo, allowance_mb, validity_hours,
-    restrictions, sample, active
+    restrictions, sample, bonuses, unlimited, speed_mbps, active
   )
   SELECT code, category, lower(provider), "providerName", name, "priceKobo", "allowanceMb",
-    "validityHours", coalesce(restrictions, '{}'), coalesce(sample, false), true
+    "validityHours", coalesce(restrictions, '{}'), coalesce(sample, false),
+    coalesce(bonuses, '[]'), coalesce(unlimited, false), "speedMbps", true
   FROM offered
   ON CONFLICT (code) DO UPDATE SET provider_name = excluded.provider_name, name = excluded.name,
     price_kobo = excluded.price_kobo, allowance_mb = excluded.allowance_mb,
     validity_hours = excluded.validity_hours, restrictions = excluded.restrictions,
-    sample = excluded.sample, active = true`);
+    sample = excluded.sample, bonuses = excluded.bonuses, unlimited = excluded.unlimited,
+    speed_mbps = excluded.speed_mbps, active = true`);
 
 export async function syncCatalogue(deps: Deps<'db' | 'clock' | 'partners'>): Promise<void> {
   const offers = await fetchList(deps, OFFERS);

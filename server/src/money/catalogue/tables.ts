@@ -25,4 +25,9 @@ export const migrations = {
       active boolean NOT NULL
     );
     CREATE INDEX products_on_sale ON products (category, provider) WHERE active;`,
+  '270-plan-terms': `
+    ALTER TABLE products
+      ADD COLUMN bonuses jsonb NOT NULL DEFAULT '[]',
+      ADD COLUMN unlimited boolean NOT NULL DEFAULT false,
+      ADD COLUMN speed_mbps int;`,
 };

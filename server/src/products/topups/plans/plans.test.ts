@@ -26,9 +26,11 @@ describe('the catalogue', () => {
       ]);
       const bundles = await products(user, `category=data&provider=${network}`);
       expect(bundles.length).toBeGreaterThanOrEqual(25);
-      expect(bundles.every((it) => it.sample && it.allowanceMb && it.validityHours)).toBe(true);
+      expect(bundles.every((it) => it.sample && it.validityHours)).toBe(true);
+      expect(bundles.every((it) => it.allowanceMb || it.unlimited)).toBe(true);
+      expect(bundles.some((it) => it.bonuses.length > 0)).toBe(true);
       expect(bundles.flatMap((it) => it.restrictions)).toEqual(
-        expect.arrayContaining(['night', 'social']),
+        expect.arrayContaining(['night', 'social', 'router']),
       );
     }
   });
