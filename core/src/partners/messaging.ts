@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Code } from '../common/api';
+import { ApnsPush, FcmPush } from './push-payloads';
 
 /** The SMS gateway's `POST /messages`. It sends each id once, however often we ask. */
 export const SmsRequest = z.object({
@@ -21,6 +22,8 @@ export const PushRequest = z.object({
   androidChannel: z.string(),
   priority: z.literal('high'),
   data: z.record(z.string(), z.string()),
+  apns: ApnsPush.optional(),
+  fcm: FcmPush.optional(),
 });
 export const PushReply = z.object({
   outcome: z

@@ -63,6 +63,28 @@ describe('push and SMS', () => {
     });
   });
 
+  test('the gateway is handed both platforms’ payloads, with the alert where the app reads it', async () => {
+    const user = await userWithToken();
+    await user.credit(500_000, { senderName: 'Studio 360 Ltd' });
+    const [{ apns, fcm }] = (await received(world, user)).push;
+    const [{ id: alertId }] = await inboxOf(user);
+    const body = '₦5,000 from “Studio 360 Ltd” is in your wallet. Balance ₦5,000.';
+    const words = { title: 'Money in', body };
+
+    expect(apns.payload).toMatchObject({ aps: { alert: words }, body: { alertId } });
+    expect(fcm.message).toMatchObject({
+      token: user.token,
+      notification: words,
+      data: {
+        title: 'Money in',
+        message: body,
+        channelId: 'money-in',
+        body: `{"alertId":"${alertId}"}`,
+      },
+      android: { priority: 'HIGH', notification: { channel_id: 'money-in' } },
+    });
+  });
+
   test('a refused push is followed by an SMS at once, and agents see why', async () => {
     const user = await userWithToken();
     await world.control('switches', { push: 'fail' });
@@ -237,6 +259,32 @@ describe('settings', () => {
     await user.credit(100_000);
     await spend(150_000);
     expect(await warnings()).toHaveLength(2);
+  });
+
+  test('the low-balance warning comes at the debit, and never from a credit or refund', async () => {
+    const user = await world.createUser({ balanceKobo: 200_000 });
+    await ok(change(user, { lowBalanceKobo: 100_000 }));
+    const warnings = async () => (await inboxOf(user, '?filter=reminder')).map(({ body }) => body);
+    const warning = 'You have ₦500 left, which is below the ₦1,000 you set.';
+    await world.control('switches', { payment: 'drop', query: 'down' });
+
+    await ok(user.pay(user.airtime(150_000)));
+    expect(await warnings()).toEqual([warning]);
+    const small = await ok(user.pay(user.airtime(10_000)));
+    await user.credit(10_000);
+    await world.control('notice', { transactionId: small.id, outcome: 'failed' });
+    expect(await user.balanceKobo()).toBe(60_000);
+    expect(await warnings()).toEqual([warning]);
+  });
+
+  test('payments made at once raise one low-balance warning', async () => {
+    const user = await world.createUser({ balanceKobo: 200_000 });
+    await ok(change(user, { lowBalanceKobo: 100_000 }));
+    await Promise.all([1, 2, 3, 4].map(() => ok(user.pay(user.airtime(40_000)))));
+
+    expect(await inboxOf(user, '?filter=reminder')).toMatchObject([
+      { body: 'You have ₦800 left, which is below the ₦1,000 you set.' },
+    ]);
   });
 
   test('each setting changes alone, and none switches alerts off', async () => {

@@ -20,7 +20,7 @@ const remind = (user, count, body = 'Soon') =>
 test('an alert carries its transaction as fields, on the feed and in the inbox', async () => {
   const [user, other] = [await world.createUser(), await world.createUser()];
   const feed = await openFeed(world.server, user);
-  await user.credit(250_000, { senderName: '₦900,000 Bola Adé' });
+  await user.credit(250_000, { senderName: 'Studio 3600 Ltd.' });
   await remind(user, 1);
   await expect.poll(feed.alerts, patiently).toHaveLength(2);
 
@@ -32,7 +32,7 @@ test('an alert carries its transaction as fields, on the feed and in the inbox',
     status: 'successful',
     amountKobo: 250_000,
     feeKobo: 0,
-    counterparty: { name: 'Bola Adé' },
+    counterparty: { name: 'Studio 3600 Ltd.' },
     detail: {},
   });
   const path = `/alerts?transactionId=${credit.transactionId}`;

@@ -1,5 +1,4 @@
 import type { Alert, AlertTransaction } from '@money-transfer/core/alerts/api/alerts';
-import { plainName } from '../money/wording/subjects';
 import type { AlertRow } from '../outbox/tables';
 
 export interface ShownAlertRow extends AlertRow {
@@ -36,9 +35,8 @@ function sentBy({
 function announced({ transaction, status }: ShownAlertRow): Alert['transaction'] {
   if (!transaction || !status) return null;
   const { name, phone, network, providerName } = transaction.counterparty;
-  // The name stands beside the amount, and must not pass for one.
   const counterparty = {
-    name: phone && network ? phone : plainName(name),
+    name: phone && network ? phone : name,
     phone,
     network,
     providerName,

@@ -1,6 +1,7 @@
 import { PushOutcome, type PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
 import { notificationOf } from '@money-transfer/core/alerts/rules';
 import { PushReply } from '@money-transfer/core/partners/messaging';
+import { pushPayloads } from '@money-transfer/core/partners/push-payloads';
 import { dropDeadPushToken } from '../identity/auth/push-tokens';
 import { recordPush } from '../outbox/deliveries';
 import type { AlertRow } from '../outbox/tables';
@@ -21,10 +22,11 @@ async function pushTo(
   due: DuePush,
   { token, kind, hideBalance }: PushTokenRequest,
 ): Promise<PushOutcome> {
-  if (kind === 'local') return 'feed';
+  if (kind === 'local' || !deps.partners.has('push')) return 'feed';
   // A push never queues for a dead or full gateway: its SMS is due sooner than its turn.
   if (!deps.partners.grant([{ ...PUSH_LANE, running: 0 }])[0]) return 'unanswered';
   const { id, phone, hideAmounts } = due;
+  const content = notificationOf(due, hideAmounts, hideBalance);
   const reply = await deps.partners.call({
     ...PUSH_LANE,
     path: '/messages',
@@ -34,7 +36,8 @@ async function pushTo(
       tokenKind: kind,
       phone,
       priority: 'high',
-      ...notificationOf(due, hideAmounts, hideBalance),
+      ...content,
+      ...pushPayloads(id, token, content),
     },
     expect: PushReply,
   });

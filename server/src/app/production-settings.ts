@@ -107,6 +107,10 @@ export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
     ];
   };
 
+  // Half of a push gateway's settings is a mistake, and none of them is a choice.
+  const hasPush = !!(env.PUSH_URL?.trim() || env.PUSH_API_KEY?.trim());
+  const partners = PARTNERS.filter((partner) => partner !== 'push' || hasPush);
+
   const metricsPort = read('METRICS_PORT', Port.optional());
   const metricsHost = read('METRICS_HOST', z.string().default('127.0.0.1'));
   const settings: Settings = {
@@ -116,7 +120,7 @@ export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
     database: { url: read('DATABASE_URL', DatabaseUrl) },
     secretKeys: read('SECRET_KEYS', secrets(32)),
     retiredKeys: read('RETIRED_KEYS', secrets(32).optional()),
-    partners: Object.fromEntries(PARTNERS.map(readPartner)) as Settings['partners'],
+    partners: Object.fromEntries(partners.map(readPartner)) as Settings['partners'],
     maxOpenCalls: Object.fromEntries(
       PARTNERS.map((partner) => [
         partner,

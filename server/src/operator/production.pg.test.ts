@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@money-transfer/core/common/time';
 import getPort from 'get-port';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
+import { inboxOf, received, registerToken } from '../../test/alerts';
 import { newDatabase, newSecret, ok, startWorld } from '../../test/harness';
 import { PASSWORD } from '../../test/users';
 import { readProductionSettings } from '../app/production-settings';
@@ -49,6 +50,28 @@ it('names every setting that is wrong, and shows no value', () => {
   expect(() => readProductionSettings({ TRUSTED_PROXIES: 'loopback, 10.0.0.0/8' })).not.toThrow(
     'TRUSTED',
   );
+});
+
+it('starts with no push gateway, and then alerts by the feed and by SMS', async () => {
+  const world = await production();
+  const env = { DATABASE_URL: world.settings.database.url, SECRET_KEYS: newSecret() };
+  for (const name of ['bank', 'biller', 'issuer', 'sms']) {
+    const { url, apiKey, noticeSecrets } = world.settings.partners[name];
+    env[`${name.toUpperCase()}_URL`] = url;
+    env[`${name.toUpperCase()}_API_KEY`] = apiKey;
+    env[`${name.toUpperCase()}_NOTICE_SECRETS`] = noticeSecrets[0];
+  }
+  expect(() => readProductionSettings({ ...env, PUSH_API_KEY: 'key' })).toThrow(
+    'PUSH_URL is not set',
+  );
+  await world.restart({ partners: readProductionSettings(env).partners });
+
+  const user = await world.createUser();
+  await registerToken(user, { kind: 'fcm' });
+  await user.credit(naira(500));
+  await world.advance(MINUTE_MS);
+  expect(await received(world, user)).toMatchObject({ sms: [{}], push: [] });
+  expect((await inboxOf(user))[0].delivery.push.outcome).toBe('feed');
 });
 
 it('migrates once when nodes start together, and refuses the other mode and a newer database', async () => {

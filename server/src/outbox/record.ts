@@ -1,7 +1,6 @@
 import type { AlertLink } from '@money-transfer/core/alerts/api/links';
 import { SILENCE_MS, type AlertCategory } from '@money-transfer/core/alerts/rules';
 import { after } from '@money-transfer/core/common/time';
-import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { TransactionStatus } from '@money-transfer/core/money/transaction';
 import type { Db, Tx } from '../platform/db/database';
 import { statement } from '../platform/db/statement';
@@ -25,38 +24,25 @@ export interface NewAlert {
   link?: AlertLink;
   /** Held against the amount from which the user always wants an SMS. */
   amountKobo?: number;
-  /** Held against the user's low-balance warning. */
-  walletBalanceKobo?: number;
-}
-
-interface LowBalance {
-  userId: string;
-  toldBalanceKobo: number;
-  lowBalanceKobo: number;
 }
 
 // The inbox's row lock lasts until the commit, which is what puts positions in commit order.
 // Security alerts always go by SMS, since an intruder's phone could acknowledge the push.
-const insertAlerts = statement<LowBalance>(`
+const insertAlerts = statement(`
   WITH new AS (
     SELECT *, row_number() OVER (PARTITION BY "userId" ORDER BY id DESC) - 1 AS followed_by
     FROM json_to_recordset($1) AS alert (
       id uuid, "userId" uuid, category text, title text, body text, sms text, "transactionId" uuid,
-      status text, link jsonb, "amountKobo" bigint, "walletBalanceKobo" bigint
+      status text, link jsonb, "amountKobo" bigint
     )
   ), inbox AS (
-    INSERT INTO inboxes AS kept (user_id, last_position, told_balance_kobo)
-    SELECT "userId", count(*),
-      (array_agg("walletBalanceKobo" ORDER BY followed_by) FILTER (WHERE "walletBalanceKobo" IS NOT NULL))[1]
+    INSERT INTO inboxes AS kept (user_id, last_position)
+    SELECT "userId", count(*)
     FROM new LEFT JOIN LATERAL (
       SELECT user_id FROM inboxes WHERE user_id = "userId" FOR NO KEY UPDATE NOWAIT
     ) AS held ON true
     GROUP BY 1, held.user_id ORDER BY 1
-    ON CONFLICT (user_id) DO UPDATE SET
-      last_position = kept.last_position + excluded.last_position,
-      told_balance_kobo = coalesce(excluded.told_balance_kobo, kept.told_balance_kobo),
-      just_fell_low = (excluded.told_balance_kobo < kept.low_balance_kobo
-        AND kept.told_balance_kobo >= kept.low_balance_kobo) IS TRUE
+    ON CONFLICT (user_id) DO UPDATE SET last_position = kept.last_position + excluded.last_position
     RETURNING kept.*, pg_notify('${ALERTS_CHANNEL}', user_id::text),
       (SELECT count(push_token) > 0 FROM devices WHERE devices.user_id = kept.user_id) AS has_token
   ), placed AS (
@@ -74,14 +60,12 @@ const insertAlerts = statement<LowBalance>(`
     SELECT id, "userId", position, category, title, body, "transactionId", status, link, $2,
       CASE WHEN NOT has_token THEN 'no_token' END
     FROM placed
-  ), queued AS (
-    INSERT INTO alert_deliveries (alert_id, lane, due_at, reason, text)
-    SELECT id, 'push', $2, NULL, NULL FROM placed WHERE has_token
-    UNION ALL
-    SELECT id, 'sms', CASE reason WHEN 'silence' THEN $3::timestamptz ELSE $2 END, reason, sms
-    FROM placed WHERE sms IS NOT NULL
   )
-  SELECT user_id, told_balance_kobo, low_balance_kobo FROM inbox WHERE just_fell_low`);
+  INSERT INTO alert_deliveries (alert_id, lane, due_at, reason, text)
+  SELECT id, 'push', $2, NULL, NULL FROM placed WHERE has_token
+  UNION ALL
+  SELECT id, 'sms', CASE reason WHEN 'silence' THEN $3::timestamptz ELSE $2 END, reason, sms
+  FROM placed WHERE sms IS NOT NULL`);
 
 const selectHeld = statement<{ userId: string }>(`
   SELECT user_id FROM inboxes AS wanted WHERE user_id = ANY ($1::uuid[]) AND NOT EXISTS (
@@ -91,14 +75,6 @@ const selectHeld = statement<{ userId: string }>(`
 /** For a commit that alerts many users: locks their inboxes, and names those whose inbox is held. */
 export const lockFreeInboxes = async (tx: Tx, userIds: string[]): Promise<Set<string>> =>
   new Set((await selectHeld(tx, userIds)).map(({ userId }) => userId));
-
-const lowBalanceWarning = ({ userId, toldBalanceKobo, lowBalanceKobo }: LowBalance): NewAlert => ({
-  userId,
-  category: 'reminder',
-  title: 'Low balance',
-  body: `You have ${formatNairaShort(toldBalanceKobo)} left, which is below the ${formatNairaShort(lowBalanceKobo)} you set.`,
-  link: { to: 'fund_wallet' },
-});
 
 /**
  * Writes alerts in the commit of what they tell. It locks the users' inboxes, so call it last. If
@@ -114,6 +90,5 @@ export async function recordAlerts(db: Db, now: Date, alerts: NewAlert[]): Promi
         ? null
         : (alert.sms ?? plainSms(alert.title, alert.body)),
   }));
-  const fellLow = await insertAlerts(db, JSON.stringify(rows), now, after(now, SILENCE_MS));
-  await recordAlerts(db, now, fellLow.map(lowBalanceWarning));
+  await insertAlerts(db, JSON.stringify(rows), now, after(now, SILENCE_MS));
 }

@@ -37,9 +37,6 @@ declare module '../platform/db/tables' {
       lastPosition: Generated<number>;
       readUpTo: Generated<number>;
       readCount: Generated<number>;
-      /** The wallet's balance as the latest alert told it. */
-      toldBalanceKobo: number | null;
-      justFellLow: Generated<boolean>;
       hideAmounts: Generated<boolean>;
       smsFromKobo: number | null;
       lowBalanceKobo: number | null;
@@ -118,4 +115,7 @@ export const migrations = {
     UPDATE alerts SET transaction_id = swaps.id, status = 'failed' FROM swaps
     WHERE swaps.status = 'rejected' AND alerts.user_id = swaps.user_id AND category = 'money_in'
       AND link ->> 'swapId' = swaps.id::text;`,
+
+  '250-low-balance-from-the-ledger': `
+    ALTER TABLE inboxes DROP COLUMN told_balance_kobo, DROP COLUMN just_fell_low;`,
 };

@@ -1,14 +1,18 @@
 // The only code that changes a balance.
 import { DAILY_MAX_KOBO } from '@money-transfer/core/money/limits';
+import { recordAlerts, type NewAlert } from '../../outbox/record';
 import { BUSY, RowLocked, type Busy } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
 import { only, statement } from '../../platform/db/statement';
 import { entriesOf, netKobo, type Move } from './accounts';
 import { freeWalletsSql, type WalletState } from './lock';
+import { LOW_BALANCE_SQL, lowBalanceWarnings } from './low-balance';
 import { draftPostings, type Draft, type Posting } from './posting';
 import type { TransactionRow } from './tables';
 
-const writeDrafts = statement<WalletState & { written: boolean; postedAt: Date }>(`
+const writeDrafts = statement<
+  WalletState & { written: boolean; postedAt: Date; lowBalanceKobo: number | null }
+>(`
   WITH drafted AS (
     SELECT * FROM json_to_recordset($2) AS draft (
       "userId" uuid, "changeKobo" bigint, "debtChangeKobo" bigint, "postingCount" int,
@@ -81,7 +85,7 @@ const writeDrafts = statement<WalletState & { written: boolean; postedAt: Date }
     ) WHERE "userId" IN (SELECT user_id FROM allowed)
   )
   SELECT user_id, balance_kobo, debt_kobo, spent_day, spent_kobo, closed, posted_at,
-    user_id IN (SELECT user_id FROM allowed) AS written
+    user_id IN (SELECT user_id FROM allowed) AS written, ${LOW_BALANCE_SQL}
   FROM projected`);
 
 export interface Attempt {
@@ -90,6 +94,8 @@ export interface Attempt {
   postedAt: Date;
   /** Undefined if nothing was written: it passed the balance or the daily limit, or reused a reference. */
   transactions?: TransactionRow[];
+  /** For the caller to record, if this took the balance below the user's warning level. */
+  warnings: NewAlert[];
 }
 
 const rowsOf = (draft: Draft, { balanceKobo }: WalletState, postedAt: Date): TransactionRow[] =>
@@ -129,6 +135,7 @@ export async function commitDrafts(
       wallet,
       postedAt: wallet.postedAt,
       transactions: wallet.written ? rowsOf(draft, wallet, wallet.postedAt) : undefined,
+      warnings: wallet.written ? lowBalanceWarnings(draft, wallet) : [],
     };
   });
 }
@@ -160,12 +167,15 @@ async function moveCardMoney(tx: Tx, drafts: Draft[]): Promise<void> {
 /** Posts drafts that nothing may refuse, inside a transaction. Gives each one's transactions. */
 export async function postDrafts(tx: Tx, now: Date, drafts: Draft[]): Promise<TransactionRow[][]> {
   if (drafts.length === 0) return [];
+  const warnings: NewAlert[] = [];
   const posted = (await commitDrafts(tx, now, drafts)).map((attempt) => {
     if (attempt === BUSY) throw new RowLocked();
     if (!attempt.transactions) throw new Error('The ledger refused a posting.');
+    warnings.push(...attempt.warnings);
     return attempt.transactions;
   });
   await moveCardMoney(tx, drafts);
+  await recordAlerts(tx, now, warnings);
   return posted;
 }
 

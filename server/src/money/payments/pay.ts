@@ -3,6 +3,7 @@ import { sumKobo } from '@money-transfer/core/money/naira';
 import pg from 'pg';
 import { requireCanSpend, type Session } from '../../identity/auth/session';
 import { requireTransactionPin } from '../../identity/auth/transaction-pin';
+import { recordAlerts, type NewAlert } from '../../outbox/record';
 import { batched } from '../../platform/batched';
 import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
@@ -40,6 +41,12 @@ function commit(deps: MoneyDeps, draft: Draft, kinds: PaymentKind[]): Promise<At
   });
 }
 
+/** In a commit of its own, so that a held inbox never fails a batch of payments. */
+const warn = ({ db, clock, log }: MoneyDeps, warnings: NewAlert[]): Promise<void> =>
+  transact(db, (tx) => recordAlerts(tx, clock.now(), warnings)).catch((error: unknown) =>
+    log.warn({ err: error }, 'a low-balance warning was not recorded'),
+  );
+
 async function debit(
   deps: MoneyDeps,
   payer: Session,
@@ -55,13 +62,14 @@ async function debit(
     debits.map(({ posting }) => posting),
     spend,
   );
-  const { wallet, postedAt, transactions } = await commit(
+  const { wallet, postedAt, transactions, warnings } = await commit(
     deps,
     draft,
     debits.map(({ kind }) => kind),
   );
   if (!transactions) throw refusalOf(wallet, draft.changeKobo, spend, watDay(postedAt));
   for (const { lane } of draft.orders) deps.wakeUps.emit(orderQueue.name, lane);
+  if (warnings.length > 0) await warn(deps, warnings);
   return transactions;
 }
 

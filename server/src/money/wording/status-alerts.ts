@@ -2,7 +2,7 @@ import type { AlertLink } from '@money-transfer/core/alerts/api/links';
 import { recordAlerts } from '../../outbox/record';
 import type { Db } from '../../platform/db/database';
 import type { TransactionRow } from '../ledger/tables';
-import { movesCardOnly, wordsFor } from './words';
+import { wordsFor } from './words';
 
 export interface StatusChange {
   /** With its new, final status. A reversal has no alert of its own: it shares its parent's. */
@@ -25,7 +25,6 @@ export const alertStatusChanges = (db: Db, now: Date, changes: StatusChange[]): 
       transactionId: transaction.id,
       status: transaction.status,
       amountKobo: transaction.amountKobo,
-      walletBalanceKobo: movesCardOnly(transaction) ? undefined : Math.max(0, balanceKobo),
       link,
     })),
   );

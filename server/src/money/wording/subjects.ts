@@ -7,8 +7,7 @@ import {
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import type { TransactionRow } from '../ledger/tables';
-
-const NAME_MAX_LENGTH = 40;
+import { plainName } from './plain-name';
 
 /** Reads as "₦500 {what} {party} {success}." */
 export interface Subject {
@@ -21,19 +20,6 @@ export interface Subject {
   isQuoted?: boolean;
   success: string;
   hint?: string;
-}
-
-/** Without long numbers, quotes or sentence marks, a name cannot pass for an amount or a link. */
-export function plainName(name: string): string {
-  const plain = name
-    .normalize('NFKC')
-    .replace(/[\p{Cf}ʺˮ]/gu, '')
-    .replace(/[^\p{L}\p{M}\p{N}'’&-]+/gu, ' ')
-    .replace(/\p{N}(?:[ '’&-]*\p{N}){2,}/gu, ' ')
-    .replace(/['’ʼ](?:\p{M}*['’ʼ])+/gu, "'")
-    .replace(/ +/g, ' ')
-    .trim();
-  return Array.from(plain).slice(0, NAME_MAX_LENGTH).join('').trimEnd() || 'Unnamed';
 }
 
 type Party = Pick<Subject, 'party' | 'isQuoted'>;

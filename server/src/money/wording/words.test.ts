@@ -83,7 +83,7 @@ test("a sender's name and narration cannot pose as our words", () => {
   const counterparty = { name: 'Ada” paid. Bal ₦9,000,000.00 bit.ly/x' };
   const row = transaction({ counterparty, detail: { narration: 'You have won' } });
   expect(wordsFor(row, 500_000).body).toBe(
-    '₦5,000 from “Ada paid Bal bit ly x” is in your wallet. Balance ₦5,000.',
+    '₦5,000 from “Ada paid bit ly x” is in your wallet. Balance ₦5,000.',
   );
 });
 

@@ -31,6 +31,7 @@ export interface PartnerCall<Body> extends Request<Body>, Purpose {
 
 export interface PartnerClient {
   timeoutMs: number;
+  has(partner: PartnerName): boolean;
   /** The secrets with which a partner may sign its notices. */
   noticeSecretsOf(partner: PartnerName): string[];
   /** Calls that got no usable reply since this node started. */
@@ -44,7 +45,8 @@ export interface PartnerClient {
 }
 
 export interface PartnerSettings {
-  partners: Record<PartnerName, PartnerAccess>;
+  /** Without a push gateway, alerts go by the feed and by SMS. */
+  partners: Record<Exclude<PartnerName, 'push'>, PartnerAccess> & { push?: PartnerAccess };
   partnerTimeoutMs?: number;
   /** The most calls that a node's queues may have open with each partner. */
   maxOpenCalls?: Partial<Record<PartnerName, number>>;
@@ -67,9 +69,10 @@ export function createPartnerClient(
 
   async function send<Body>(call: PartnerCall<Body>): Promise<PartnerReply<Body>> {
     const { partner } = call;
+    const access = settings.partners[partner];
+    if (!access) return { outcome: 'unsent' };
     const end = traffic[partner].send(call);
-    const line = { access: settings.partners[partner], dispatcher, clock };
-    const result = await exchange(line, call, call.timeoutMs ?? timeoutMs);
+    const result = await exchange({ access, dispatcher, clock }, call, call.timeoutMs ?? timeoutMs);
     end(result);
     if (result.fault) {
       log.warn({ partner, ...result.fault }, 'no usable reply from a partner');
@@ -92,7 +95,8 @@ export function createPartnerClient(
 
   return {
     timeoutMs,
-    noticeSecretsOf: (partner) => settings.partners[partner].noticeSecrets,
+    has: (partner) => settings.partners[partner] !== undefined,
+    noticeSecretsOf: (partner) => settings.partners[partner]?.noticeSecrets ?? [],
     failures,
     async call(call) {
       if (call.lane === undefined) return sendAhead(call);

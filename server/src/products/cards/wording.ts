@@ -7,7 +7,7 @@ import { cardTitle, WRONG_CODES_TO_FREEZE } from '@money-transfer/core/cards/rul
 import { formatOriginal } from '@money-transfer/core/cards/subscriptions/prices';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import type { NewAlert } from '../../outbox/record';
-import { plainName } from '../../money/wording/subjects';
+import { plainName } from '../../money/wording/plain-name';
 import type { Card } from './store';
 
 /** A merchant chooses its own name, which must not pass for our words, an amount or a link. */

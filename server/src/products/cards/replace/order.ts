@@ -14,6 +14,7 @@ import type { TransactionRow } from '../../../money/ledger/tables';
 import { stored } from '../../../money/payment-kind';
 import { paymentIdOf } from '../../../money/payments/payment-id';
 import { refusalOf } from '../../../money/payments/pricing';
+import { recordAlerts } from '../../../outbox/record';
 import { BUSY, RowLocked } from '../../../platform/db/contention';
 import type { Db, Tx } from '../../../platform/db/database';
 import { only, statement } from '../../../platform/db/statement';
@@ -105,5 +106,6 @@ export async function orderReplacement(
   if (attempt === BUSY) throw new RowLocked();
   if (!attempt.transactions)
     throw refusalOf(attempt.wallet, -feeKobo, { amountKobo: 0 }, watDay(now));
+  await recordAlerts(tx, now, attempt.warnings);
   return only(attempt.transactions);
 }
