@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { CREDIT_ROUTES } from './alerts/credits/api';
 import { ALERT_ROUTES } from './alerts/routes';
 import { BILL_ROUTES } from './bills/routes';
+import { BUSINESS_ROUTES } from './business/api';
 import { MERCHANT_ROUTES } from './cards/merchants/routes';
 import { DISPUTE_ROUTES } from './cards/disputes/api';
 import { REPLACEMENT_ROUTES } from './cards/replacement/api';
@@ -31,6 +32,7 @@ export const ROUTES = {
     reply: RequestOutcome,
     keyless: true,
   },
+  ...BUSINESS_ROUTES,
   ...AUTH_ROUTES,
   ...ACCOUNT_ROUTES,
   ...MONEY_ROUTES,

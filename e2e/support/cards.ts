@@ -1,5 +1,5 @@
 import type { CardList, CardSecrets } from '@money-transfer/core/cards/api';
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
+import { DEFAULT_BUSINESS } from '@money-transfer/core/business/terms';
 import type { CardCommand, CardOutcome } from '@money-transfer/sandbox/cards/control';
 import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { expect, type Page } from '@playwright/test';
@@ -15,7 +15,7 @@ export async function issueCard(
   amountKobo: number,
   design: { name?: string; colour?: string } = {},
 ) {
-  const expectedTotalKobo = amountKobo + CARD_CREATION_FEE_KOBO;
+  const expectedTotalKobo = amountKobo + DEFAULT_BUSINESS.fees.cardCreationKobo;
   const { detail } = await user.pay({
     type: 'card_create',
     amountKobo,

@@ -1,5 +1,5 @@
 // Two cards and a wallet, as sums. Each card starts with one purchase that may be disputed.
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
+import { DEFAULT_BUSINESS } from '@money-transfer/core/business/terms';
 import { naira } from '@money-transfer/core/money/naira';
 
 export const OPENING_KOBO = naira(100_000);
@@ -16,7 +16,8 @@ export function newModel(seen) {
     won: 0,
     refunded: 0,
   }));
-  const walletKobo = OPENING_KOBO - cards.length * (FUNDING_KOBO + CARD_CREATION_FEE_KOBO);
+  const walletKobo =
+    OPENING_KOBO - cards.length * (FUNDING_KOBO + DEFAULT_BUSINESS.fees.cardCreationKobo);
   const spentKobo = cards.length * DISPUTED_KOBO;
   return { cards, walletKobo, spentKobo, replacements: 0, booked: new Set(), seen };
 }
@@ -88,7 +89,7 @@ export function step(model, { id, kind, card: index, purchase, amountKobo, final
     case 'replace':
       if (!isClear) break;
       model.booked.add(id);
-      if ((model.replacements += 1) > 3) model.walletKobo -= CARD_CREATION_FEE_KOBO;
+      if ((model.replacements += 1) > 3) model.walletKobo -= DEFAULT_BUSINESS.fees.cardCreationKobo;
       card.sales = new Map([...card.sales].filter(([, { held }]) => held > 0));
       Object.assign(card, { status: 'active', number: card.number + 1 });
       if (card.sales.size > 0) model.seen.add('a replacement with holds');

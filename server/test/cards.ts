@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
+import { DEFAULT_BUSINESS } from '@money-transfer/core/business/terms';
 import { ok } from './client';
 import { TRANSACTION_PIN } from './users';
 
@@ -7,7 +7,7 @@ export const cardOrder = (user, amountKobo, fields = {}) =>
   user.payment({
     type: 'card_create',
     amountKobo,
-    expectedTotalKobo: amountKobo + CARD_CREATION_FEE_KOBO,
+    expectedTotalKobo: amountKobo + DEFAULT_BUSINESS.fees.cardCreationKobo,
     ...fields,
   });
 

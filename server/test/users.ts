@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { transferFeeKobo } from '@money-transfer/core/money/limits';
+import { DEFAULT_BUSINESS, transferCharges } from '@money-transfer/core/business/terms';
 import { jsonClient, ok } from './client';
 
 export const PASSWORD = 'correct horse battery';
@@ -90,7 +90,7 @@ export async function createUser(world, { balanceKobo = 0, ...profile } = {}) {
       const { lookupId } = await ok(
         user.api.get('/lookups/bank?bankCode=000013&accountNumber=0123456789'),
       );
-      const expectedTotalKobo = amountKobo + transferFeeKobo(amountKobo);
+      const expectedTotalKobo = amountKobo + transferCharges(DEFAULT_BUSINESS, amountKobo).feeKobo;
       return payment({ type: 'transfer', amountKobo, lookupId, expectedTotalKobo, ...fields });
     },
     pay: async (body) => user.api.post('/payments', await body),

@@ -51,6 +51,8 @@ export const Problem = z.object({
   minutesLeft: z.int().optional(),
   retryAfterSeconds: z.int().optional(),
   totalKobo: Kobo.optional().describe("With `price_changed`: today's total."),
+  feeKobo: Kobo.optional().describe('With `price_changed`: the part of that total which is fees.'),
+  stampDutyKobo: Kobo.optional().describe('With `price_changed`: the stamp duty in those fees.'),
   shortByKobo: Kobo.optional().describe('With `insufficient_funds`: what is missing.'),
   replacementId: Id.optional().describe('With `product_withdrawn`: the nearest product on sale.'),
 });

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { amountProblem, AMOUNT_RULES, transferFeeKobo } from './limits';
 import { applyRate, formatNaira, formatNairaShort, MAX_AMOUNT_KOBO, readAmount } from './naira';
 
 describe('formatNaira', () => {
@@ -74,25 +73,4 @@ describe('readAmount', () => {
 it('applies a rate in integers, rounding down', () => {
   expect(applyRate(163_900, 7_000)).toBe(114_730);
   expect(applyRate(100_001, 8_000)).toBe(80_000);
-});
-
-it.each([
-  [500_000, 1_000],
-  [500_001, 2_500],
-  [5_000_000, 2_500],
-  [5_000_001, 5_000],
-])('charges a transfer of %i kobo a fee of %i', (amountKobo, feeKobo) => {
-  expect(transferFeeKobo(amountKobo)).toBe(feeKobo);
-});
-
-it('includes both ends of a limit', () => {
-  const problems = [9_999, 10_000, 100_000_000, 100_000_001].map((kobo) =>
-    amountProblem(AMOUNT_RULES.transfer, kobo),
-  );
-  expect(problems).toEqual([
-    'A transfer must be at least ₦100.',
-    undefined,
-    undefined,
-    'A transfer can be at most ₦1,000,000.',
-  ]);
 });

@@ -15,6 +15,7 @@ import {
   TYPE_LABELS,
   type TransactionType,
 } from './transaction';
+import { chargeLines } from '../business/terms';
 
 export interface ReceiptRow {
   label: string;
@@ -206,19 +207,19 @@ function purchaseRows({ status, detail }: Transaction): Draft[] {
 
 function moneyRows(transaction: Transaction): Draft[] {
   const { type, direction, amountKobo, feeKobo, detail } = transaction;
-  const rows = (figures: Record<string, number>): Draft[] =>
-    Object.entries(figures).map(([label, kobo]) => ({ label, value: formatNaira(kobo) }));
+  const { refundedFeeKobo = 0, stampDutyKobo } = detail;
+  const rows = (figures: [string, number][], ending = ''): Draft[] =>
+    figures.map(([label, kobo]) => ({ label: label + ending, value: formatNaira(kobo) }));
   if (type === 'reversal') {
-    const { refundedFeeKobo = 0 } = detail;
-    return rows({
-      'Amount refunded': amountKobo - refundedFeeKobo,
-      'Fee refunded': refundedFeeKobo,
-      'Total refunded': amountKobo,
-    });
+    const charges = chargeLines({ feeKobo: refundedFeeKobo, stampDutyKobo });
+    return rows(
+      [['Amount', amountKobo - refundedFeeKobo], ...charges, ['Total', amountKobo]],
+      ' refunded',
+    );
   }
-  return direction === 'in'
-    ? rows({ Amount: amountKobo })
-    : rows({ Amount: amountKobo, Fee: feeKobo, Total: totalKobo(transaction) });
+  if (direction === 'in') return rows([['Amount', amountKobo]]);
+  const charges = chargeLines({ feeKobo, stampDutyKobo });
+  return rows([['Amount', amountKobo], ...charges, ['Total', totalKobo(transaction)]]);
 }
 
 /** How it changed what the wallet owes. Like the balance, these are not for sharing. */

@@ -1,7 +1,5 @@
 import { LIGHT } from './palette';
 
-export const APP_NAME = 'Money Transfer';
-
 /** The mark: a naira sign whose two bars are on their way somewhere. `assets/mark.png` is its picture. */
 export const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64">
 <rect width="64" height="64" rx="16" fill="${LIGHT.hero}"/>

@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { DEFAULT_BUSINESS } from '@money-transfer/core/business/terms';
 import { systemClock, type Clock } from '@money-transfer/core/common/time';
 import { destination, pino, type DestinationStream } from 'pino';
 import type { IdentityDeps } from '../identity/deps';
@@ -64,6 +65,7 @@ export async function openServices(
     eventHandlers: features.flatMap(({ events = [] }) => events),
     closingBlockers: features.flatMap(({ closingBlocker }) => closingBlocker ?? []),
     mode: settings.mode,
+    business: settings.business ?? DEFAULT_BUSINESS,
     db: database.db,
     patientDb,
     listen: database.listen,

@@ -1,3 +1,4 @@
+import type { Business } from '@money-transfer/core/business/api';
 import type { LevelWithSilent } from 'pino';
 import type { DatabaseLocation } from '../platform/db/open';
 import type { Mode } from '../platform/db/schema';
@@ -5,6 +6,7 @@ import type { PartnerSettings } from '../platform/partners/client';
 
 export interface Settings extends PartnerSettings {
   mode: Mode;
+  business?: Business;
   host: string;
   port: number;
   database: DatabaseLocation;

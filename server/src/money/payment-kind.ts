@@ -1,12 +1,18 @@
+import {
+  amountRule,
+  isOnSale,
+  type AmountName,
+  type ProductLine,
+} from '@money-transfer/core/business/terms';
 import type { PaymentType, Purchase } from '@money-transfer/core/money/api/payments';
 import type { Counterparty, Detail, Voucher } from '@money-transfer/core/money/api/transactions';
-import { amountProblem, type AmountRule } from '@money-transfer/core/money/limits';
+import { amountProblem } from '@money-transfer/core/money/limits';
 import type { OrderPartner } from '@money-transfer/core/partners/common';
 import type { Order, Report } from '@money-transfer/core/partners/orders';
 import type { Session } from '../identity/auth/session';
 import type { Tx } from '../platform/db/database';
 import { refused } from '../platform/http/refusal';
-import type { Platform } from '../platform/platform';
+import type { Deps, Platform } from '../platform/platform';
 import type { TransactionRow } from './ledger/tables';
 
 export interface Quote {
@@ -26,6 +32,8 @@ export interface Delivery {
 /** All that is particular to one kind of payment. The pipeline does the rest. */
 export interface PaymentKind<Type extends PaymentType = PaymentType> {
   type: Type;
+  /** The product that the operator can switch off. Without one, it is always taken. */
+  soldAs?: ProductLine;
   partner: OrderPartner;
   /** Orders in one lane can wait on each other, and never on another lane's. */
   lanes: readonly string[];
@@ -55,9 +63,22 @@ export const findKind = (
   type: string,
 ): PaymentKind | undefined => paymentKinds.find((kind) => kind.type === type);
 
-export function requireAmount(rule: AmountRule, amountKobo: number): void {
-  const problem = amountProblem(rule, amountKobo);
-  if (problem) throw refused('amount_not_allowed', problem, { field: 'amountKobo' });
+export function requireAmount(
+  { business }: Deps<'business'>,
+  name: AmountName,
+  amountKobo: number,
+  field = 'amountKobo',
+): void {
+  const problem = amountProblem(amountRule(business, name), amountKobo);
+  if (problem) throw refused('amount_not_allowed', problem, { field });
+}
+
+export function requireOnSale({ business }: Deps<'business'>, line: ProductLine): void {
+  if (isOnSale(business, line)) return;
+  throw refused(
+    'not_offered',
+    'We do not sell this at the moment. Nothing was paid, and the rest of your wallet works as usual.',
+  );
 }
 
 /** A field that `price` always sets, read back from the stored payment. */

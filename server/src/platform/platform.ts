@@ -1,4 +1,5 @@
 import type { EventEmitter } from 'node:events';
+import type { Business } from '@money-transfer/core/business/api';
 import type { Clock } from '@money-transfer/core/common/time';
 import type { Logger } from 'pino';
 import type { Db } from './db/database';
@@ -10,6 +11,7 @@ import type { PartnerClient } from './partners/client';
 /** A node's connections to the outside, passed in so that tests can steer time. */
 export interface Platform {
   mode: Mode;
+  business: Business;
   db: Db;
   /** For work that reads whole tables. Its statements may run for hours, on connections of their own. */
   patientDb: Db;

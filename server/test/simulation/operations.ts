@@ -1,6 +1,6 @@
 // What people, merchants and partners do. Each gives true when it took effect.
 import { randomUUID } from 'node:crypto';
-import { transferFeeKobo } from '@money-transfer/core/money/limits';
+import { DEFAULT_BUSINESS, transferCharges } from '@money-transfer/core/business/terms';
 import { applyRate, naira } from '@money-transfer/core/money/naira';
 import { NETWORKS } from '@money-transfer/core/top-ups/networks';
 import { postNotice } from '../notices';
@@ -79,7 +79,7 @@ export const OPERATIONS = {
     6,
     (step) => {
       const amountKobo = step.dice.between(naira(100), naira(9_000));
-      const expectedTotalKobo = amountKobo + transferFeeKobo(amountKobo);
+      const expectedTotalKobo = amountKobo + transferCharges(DEFAULT_BUSINESS, amountKobo).feeKobo;
       return payAfterLookup(step, 'bank?bankCode=000013&accountNumber=0123456789', () =>
         step.user.payment({ type: 'transfer', amountKobo, expectedTotalKobo }),
       );

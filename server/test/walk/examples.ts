@@ -1,11 +1,14 @@
 // A good input for each call. Bad ones differ from it in one place, so they get as far as they can.
 import { randomUUID } from 'node:crypto';
-import { CARD_CREATION_FEE_KOBO, transferFeeKobo } from '@money-transfer/core/money/limits';
+import { DEFAULT_BUSINESS, transferCharges } from '@money-transfer/core/business/terms';
 import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN } from '../users';
 import { optionsOf } from './calls';
 import { AMOUNT_KOBO } from './owner';
 
-const FEES_KOBO = { transfer: transferFeeKobo(AMOUNT_KOBO), card_create: CARD_CREATION_FEE_KOBO };
+const FEES_KOBO = {
+  transfer: transferCharges(DEFAULT_BUSINESS, AMOUNT_KOBO).feeKobo,
+  card_create: DEFAULT_BUSINESS.fees.cardCreationKobo,
+};
 
 /** The fields that name one of a user's own records. */
 export const OWNED = {

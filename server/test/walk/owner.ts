@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
+import { DEFAULT_BUSINESS } from '@money-transfer/core/business/terms';
 import { naira } from '@money-transfer/core/money/naira';
 import { ok } from '../client';
 import { postNotice } from '../notices';
@@ -44,7 +44,7 @@ export async function newOwner(world) {
   });
   const card = once(async () => {
     const fields = { type: 'card_create', amountKobo: 5 * AMOUNT_KOBO };
-    const expectedTotalKobo = fields.amountKobo + CARD_CREATION_FEE_KOBO;
+    const expectedTotalKobo = fields.amountKobo + DEFAULT_BUSINESS.fees.cardCreationKobo;
     const { detail } = await bought(user.payment({ ...fields, expectedTotalKobo }));
     return world.db
       .selectFrom('cards')

@@ -75,6 +75,9 @@ export const Detail = z.object({
     'On a recovery: the part that the wallet lacked, and so owes.',
   ),
   repaidKobo: Kobo.optional().describe('The part of this money in that paid what the wallet owed.'),
+  stampDutyKobo: Kobo.optional().describe(
+    'How much of the fee, or of the refunded fee, is stamp duty.',
+  ),
   refundedFeeKobo: Kobo.optional().describe('On a reversal: how much of its amount was the fee.'),
 });
 export type Detail = z.infer<typeof Detail>;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 import MARK from '../../../assets/mark.png';
-import { APP_NAME } from '../../theme/logo';
+import { useBusiness } from '../../stores/business';
 import { Stack } from '../layout/Stack';
 import { Text } from './Text';
 
@@ -11,8 +11,9 @@ interface WordmarkProps {
 }
 
 export function Wordmark({ size = 32, markOnly }: WordmarkProps): ReactElement {
+  const name = useBusiness((business) => business.name);
   return (
-    <Stack row gap="sm" accessible role="img" aria-label={APP_NAME}>
+    <Stack row gap="sm" accessible role="img" aria-label={name}>
       <Image source={MARK} aria-hidden fadeDuration={0} style={{ width: size, height: size }} />
       {!markOnly && (
         <Text
@@ -21,7 +22,7 @@ export function Wordmark({ size = 32, markOnly }: WordmarkProps): ReactElement {
           colour="brand"
           maxFontSizeMultiplier={1.2}
         >
-          {APP_NAME}
+          {name}
         </Text>
       )}
     </Stack>

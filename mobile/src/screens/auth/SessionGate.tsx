@@ -16,6 +16,7 @@ import { ConfirmPins } from './ConfirmPins';
 import { Lock } from './Lock';
 import { SetPins } from './SetPins';
 import { SignedOut } from './SignedOut';
+import { useFreshBusiness } from '../../hooks/home/useBusinessTerms';
 
 /** Shows its children, the signed-in app, only to someone who has unlocked it. */
 export function SessionGate({ children }: { children: ReactNode }): ReactElement {
@@ -24,6 +25,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
   const isNewSignIn = useSessionStore((session) => session.isNewSignIn);
   const isInFront = useAutoLock();
   useIdleLock();
+  useFreshBusiness(isInFront);
   const isLocked = useIsLocked();
   const isCovered = isLocked || isNewSignIn;
 

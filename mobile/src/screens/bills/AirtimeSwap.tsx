@@ -1,5 +1,4 @@
 import type { SwapRequest } from '@money-transfer/core/swaps/api';
-import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
 import { applyRate, formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import { guessNetwork, type Network } from '@money-transfer/core/top-ups/networks';
 import { formatPhone } from '@money-transfer/core/people/phone';
@@ -26,9 +25,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { startSwap } from '../../services/bills/swaps';
 import { RecentSwaps } from './RecentSwaps';
 import { swapTitle } from './swap-words';
-
-const { minKobo, maxKobo } = AMOUNT_RULES.swap;
-const READERS = { airtimeKobo: amountReader(AMOUNT_RULES.swap) };
+import { useAmountRule } from '../../hooks/home/useBusinessTerms';
 
 /** A retry of the same swap keeps its reference. */
 function referenceFor(
@@ -48,9 +45,12 @@ export function AirtimeSwap({ navigation }: ScreenProps<'AirtimeSwap'>): ReactEl
   const swaps = useRecentSwaps().data ?? [];
   const starting = useSwapChange(startSwap);
   const [chosenNetwork, setChosenNetwork] = useState<Network>();
-  const { control, handleSubmit } = useReaderForm(READERS);
+  const rule = useAmountRule('swap');
+  const { minKobo, maxKobo } = rule;
+  const readers = { airtimeKobo: amountReader(rule) };
+  const { control, handleSubmit } = useReaderForm(readers);
 
-  const amount = READERS.airtimeKobo(useWatch({ control, name: 'airtimeKobo' }));
+  const amount = readers.airtimeKobo(useWatch({ control, name: 'airtimeKobo' }));
   const rate = rates.data?.find(
     ({ network }) => network === (chosenNetwork ?? guessNetwork(phone)),
   );

@@ -1,5 +1,4 @@
 import { readMeterNumber, type MeterType } from '@money-transfer/core/bills/rules';
-import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
 import { formatNairaShort, naira } from '@money-transfer/core/money/naira';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -19,11 +18,7 @@ import { lookUpMeter } from '../../services/bills/bills';
 import { CustomerField } from './CustomerField';
 import { OnSale } from './OnSale';
 import { PayFooter } from './PayFooter';
-
-const READERS = {
-  meterNumber: readMeterNumber,
-  amountKobo: amountReader(AMOUNT_RULES.electricity),
-};
+import { useAmountRule } from '../../hooks/home/useBusinessTerms';
 
 const METER_CHOICES: Choice<MeterType>[] = [
   { value: 'prepaid', label: 'Prepaid' },
@@ -42,11 +37,13 @@ export function MeterPayment(): ReactElement {
   const [companyId, setCompanyId] = useState<string>();
   const [meterType, setMeterType] = useState<MeterType>('prepaid');
   const [triedToVerify, setTriedToVerify] = useState(false);
-  const { control, handleSubmit, setError, setValue, trigger } = useReaderForm(READERS);
+  const rule = useAmountRule('electricity');
+  const readers = { meterNumber: readMeterNumber, amountKobo: amountReader(rule) };
+  const { control, handleSubmit, setError, setValue, trigger } = useReaderForm(readers);
 
   const typed = useWatch({ control });
-  const number = READERS.meterNumber(typed.meterNumber ?? '');
-  const amount = READERS.amountKobo(typed.amountKobo ?? '');
+  const number = readers.meterNumber(typed.meterNumber ?? '');
+  const amount = readers.amountKobo(typed.amountKobo ?? '');
   const company = companies.data?.find(({ id }) => id === companyId);
   const check = useCustomerCheck(
     lookUpMeter,
@@ -118,7 +115,7 @@ export function MeterPayment(): ReactElement {
               <AmountField
                 control={control}
                 name="amountKobo"
-                hint={`At least ${formatNairaShort(AMOUNT_RULES.electricity.minKobo)}. No fee.`}
+                hint={`At least ${formatNairaShort(rule.minKobo)}. No fee.`}
               />
               <AmountChips
                 amountsKobo={USUAL_AMOUNTS_KOBO}

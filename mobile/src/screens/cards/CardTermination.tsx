@@ -1,5 +1,4 @@
 import { cardTitle } from '@money-transfer/core/cards/rules';
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
@@ -22,8 +21,10 @@ import { actOnCard } from '../../services/cards/cards';
 import { returnToCard } from './routes';
 import { costOf } from './subscriptions/words';
 import type { CardProps } from './WithCard';
+import { useCreationFeeKobo } from './funding';
 
 export function CardTermination({ card }: CardProps): ReactElement {
+  const newCardKobo = useCreationFeeKobo();
   const ifFocused = useIfFocused();
   const online = useOnline();
   const subscriptions = useCardPart(card.id, 'subscriptions');
@@ -76,7 +77,7 @@ export function CardTermination({ card }: CardProps): ReactElement {
       </Section>
       <Callout
         tone="waiting"
-        message={`This cannot be undone, and a new card costs ${formatNairaShort(CARD_CREATION_FEE_KOBO)}. To pause this one, freeze it instead.`}
+        message={`This cannot be undone, and a new card costs ${formatNairaShort(newCardKobo)}. To pause this one, freeze it instead.`}
       />
       <TransactionPinSheet
         visible={asking}

@@ -14,10 +14,8 @@ import { useOnline } from '../../hooks/common/useOnline';
 import { usePayment } from '../../hooks/pay/usePayment';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { FUNDING_CHIPS_KOBO, readFunding } from './funding';
+import { FUNDING_CHIPS_KOBO, useFundingReader } from './funding';
 import { CardLine, WithCard, type CardProps } from './WithCard';
-
-const READERS = { amountKobo: readFunding };
 
 export function FundCard({ route, navigation }: ScreenProps<'FundCard'>): ReactElement {
   const { cardId, targetKobo } = route.params;
@@ -43,7 +41,9 @@ interface FundingFormProps extends CardProps {
 function FundingForm({ card, suggestedKobo, onSent }: FundingFormProps): ReactElement {
   const online = useOnline();
   const suggestion = suggestedKobo ? amountText(suggestedKobo) : '';
-  const { control, handleSubmit, setError, setValue } = useReaderForm(READERS, {
+  const readFunding = useFundingReader();
+  const readers = { amountKobo: readFunding };
+  const { control, handleSubmit, setError, setValue } = useReaderForm(readers, {
     amountKobo: suggestion,
   });
   // The card may have come from the cache, and what it lacks may change while this is open.

@@ -3,7 +3,6 @@ import {
   readCardName,
   type CardColour,
 } from '@money-transfer/core/cards/design';
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -22,13 +21,11 @@ import { useReaderForm } from '../../hooks/common/useReaderForm';
 import { goToTab } from '../../navigation/routes';
 import { CardFace } from './CardFace';
 import { ColourChoice } from './ColourChoice';
-import { FUNDING_CHIPS_KOBO, readFunding } from './funding';
+import { FUNDING_CHIPS_KOBO, useCreationFeeKobo, useFundingReader } from './funding';
 import { TrialChoice } from './subscriptions/Trial';
+import type { Reader } from '@money-transfer/core/common/reading';
 
-const READERS = {
-  name: (typed: string) => readCardName(typed.trim() || DEFAULT_CARD_NAME),
-  amountKobo: readFunding,
-};
+const readName: Reader<string> = (typed) => readCardName(typed.trim() || DEFAULT_CARD_NAME);
 
 const FOREIGN_WARNING = 'This is a naira card. Some foreign merchants refuse naira cards.';
 
@@ -36,7 +33,12 @@ export function NewCard(): ReactElement {
   const online = useOnline();
   const [colour, setColour] = useState<CardColour>('indigo');
   const [trialDays, setTrialDays] = useState<number>();
-  const { control, handleSubmit, setError, setValue } = useReaderForm(READERS);
+  const feeKobo = useCreationFeeKobo();
+  const readFunding = useFundingReader();
+  const { control, handleSubmit, setError, setValue } = useReaderForm({
+    name: readName,
+    amountKobo: readFunding,
+  });
   const typed = useWatch({ control });
   const amount = readFunding(typed.amountKobo ?? '');
   const fundingKobo = amount.ok ? amount.value : 0;
@@ -52,7 +54,7 @@ export function NewCard(): ReactElement {
     pay({
       purchase: { type: 'card_create', amountKobo, name, colour, trialDays },
       amountKobo,
-      feeKobo: CARD_CREATION_FEE_KOBO,
+      feeKobo,
       rows: [
         { label: 'New card', value: name },
         ...(trialDays ? [{ label: 'Free trial', value: `${trialDays} days` }] : []),
@@ -61,8 +63,8 @@ export function NewCard(): ReactElement {
     }),
   );
 
-  const fee = `${formatNairaShort(CARD_CREATION_FEE_KOBO)} fee`;
-  const total = formatNairaShort(fundingKobo + CARD_CREATION_FEE_KOBO);
+  const fee = `${formatNairaShort(feeKobo)} fee`;
+  const total = formatNairaShort(fundingKobo + feeKobo);
   const footer = (
     <>
       <BalanceLine />

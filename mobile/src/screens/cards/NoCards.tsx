@@ -1,5 +1,4 @@
 import type { CardColour } from '@money-transfer/core/cards/design';
-import { CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,6 +10,7 @@ import { FACE_RATIO } from '../../theme/card-faces';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 import { Cloth } from './Cloth';
+import { useCreationFeeKobo } from './funding';
 
 const WIDTH = 170;
 
@@ -22,6 +22,7 @@ const FANNED: [CardColour, left: number, turn: string][] = [
 
 export function NoCards(): ReactElement {
   const styles = useStyles();
+  const feeKobo = useCreationFeeKobo();
   return (
     <Stack gap="xl">
       <View aria-hidden style={styles.fan}>
@@ -43,7 +44,7 @@ export function NoCards(): ReactElement {
       <Panel ruled>
         <ListRow
           icon="tag"
-          title={`${formatNairaShort(CARD_CREATION_FEE_KOBO)}, once`}
+          title={`${formatNairaShort(feeKobo)}, once`}
           subtitle="No monthly fee, and declines are free."
         />
         <ListRow

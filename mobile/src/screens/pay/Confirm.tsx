@@ -1,4 +1,5 @@
 import { netBalanceKobo } from '@money-transfer/core/money/wallet';
+import { chargeLines } from '@money-transfer/core/business/terms';
 import { countOf } from '@money-transfer/core/common/words';
 import { describeDelay } from '@money-transfer/core/money/delays';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
@@ -70,7 +71,9 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
       </Text>
       {!!draft.feeKobo && (
         <Text variant="caption" colour="muted" align="center">
-          Includes a {formatNairaShort(draft.feeKobo)} fee
+          {draft.stampDutyKobo
+            ? `Includes ${formatNairaShort(draft.feeKobo)} in fee and stamp duty`
+            : `Includes a ${formatNairaShort(draft.feeKobo)} fee`}
         </Text>
       )}
       {recipient && <DetailRows bare rows={[recipient]} />}
@@ -103,7 +106,10 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
         rows={[
           ...rows,
           { label: 'Amount', value: formatNaira(draft.amountKobo) },
-          { label: 'Fee', value: formatNaira(draft.feeKobo ?? 0) },
+          ...chargeLines({ feeKobo: 0, ...draft }).map(([label, kobo]) => ({
+            label,
+            value: formatNaira(kobo),
+          })),
           { label: 'Total', value: formatNaira(totalKobo), strong: true },
         ]}
       />

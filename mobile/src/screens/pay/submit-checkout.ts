@@ -8,6 +8,7 @@ import { RequestFailure } from '../../services/client/failure';
 import { draftTotalKobo, sendPayment } from '../../services/pay/payments';
 import { forgetAttempt, rememberAttempt } from '../../services/pay/unansweredPayments';
 import { showCheckout, useCheckoutStore, type Checkout } from '../../stores/checkout';
+import { refreshBusiness } from '../../services/home/business';
 
 const NOT_STORED: Problem = {
   code: 'not_stored',
@@ -16,6 +17,9 @@ const NOT_STORED: Problem = {
 
 /** Refusals that Confirm deals with itself, even when they name a field. */
 const CONFIRM_CODES = ['wrong_pin', 'payments_locked', 'insufficient_funds'];
+
+/** Refusals that may mean that the operator's terms have changed. */
+const STALE_TERMS_CODES = ['price_changed', 'amount_not_allowed', 'not_offered'];
 
 const belongsToForm = ({ code, field, replacementId }: Problem): boolean =>
   !CONFIRM_CODES.includes(code) && (code === 'lookup_expired' || !!field || !!replacementId);
@@ -35,14 +39,16 @@ function openResult({ attempt, options }: Checkout, accepted?: Transaction[]): v
 function showRefusal(checkout: Checkout, refusal: Problem): void {
   const { attempt, options } = checkout;
   haptics.error();
+  if (STALE_TERMS_CODES.includes(refusal.code)) refreshBusiness(0);
   if (refusal.code === 'price_changed' && refusal.totalKobo !== undefined) {
-    const amountKobo = refusal.totalKobo - (attempt.draft.feeKobo ?? 0);
+    const { totalKobo, feeKobo = 0, stampDutyKobo } = refusal;
+    const price = { amountKobo: totalKobo - feeKobo, feeKobo, stampDutyKobo };
     showCheckout({
       ...checkout,
-      attempt: { ...attempt, draft: { ...attempt.draft, amountKobo } },
+      attempt: { ...attempt, draft: { ...attempt.draft, ...price } },
       change: {
         title: 'The price has changed',
-        message: `It was ${formatNaira(draftTotalKobo(attempt.draft))} and is now ${formatNaira(refusal.totalKobo)}. Nothing was paid.`,
+        message: `It was ${formatNaira(draftTotalKobo(attempt.draft))} and is now ${formatNaira(totalKobo)}. Nothing was paid.`,
       },
       refusal: undefined,
     });

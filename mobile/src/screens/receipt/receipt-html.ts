@@ -3,8 +3,9 @@ import { formatNaira } from '@money-transfer/core/money/naira';
 import { receiptCaution, receiptRows, tokenRows } from '@money-transfer/core/money/receipt';
 import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { STATUS_TONES } from '../../components/money/StatusPill';
-import { APP_NAME, LOGO_SVG } from '../../theme/logo';
+import { LOGO_SVG } from '../../theme/logo';
 import { LIGHT, LIGHT_TONES } from '../../theme/palette';
+import { useBusiness } from '../../stores/business';
 
 const asText = (text: string): string =>
   text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
@@ -43,7 +44,7 @@ export function receiptHtml(transaction: Transaction, holderName?: string): stri
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width">
 <title>${asText(receiptName(transaction))}</title><style>${STYLE}</style></head>
-<body><header>${LOGO_SVG}${APP_NAME}<span>Transaction receipt</span></header>
+<body><header>${LOGO_SVG}${asText(useBusiness.getState().name)}<span>Transaction receipt</span></header>
 <h1>${formatNaira(transaction.amountKobo)}</h1>
 <p class="status" style="background: ${fill}; color: ${ink}">${STATUS_LABELS[status]}</p>
 ${caution ? `<p class="caution">${caution}</p>` : ''}

@@ -3,7 +3,7 @@ import {
   readAccountNumber,
   readNarration,
 } from '@money-transfer/core/common/fields';
-import { AMOUNT_RULES, transferFeeKobo } from '@money-transfer/core/money/limits';
+import { amountRule, chargeLines, transferCharges } from '@money-transfer/core/business/terms';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { searchBanks } from '@money-transfer/core/transfers/bank-search';
 import { useState, type ReactElement } from 'react';
@@ -24,21 +24,22 @@ import { useReaderForm } from '../../hooks/common/useReaderForm';
 import { useAccountLookup, useBanks } from '../../hooks/send/useTransfers';
 import { AccountName } from './AccountName';
 import { Beneficiaries } from './Beneficiaries';
-
-const READERS = {
-  accountNumber: readAccountNumber,
-  amountKobo: amountReader(AMOUNT_RULES.transfer),
-  narration: readNarration,
-};
+import { useBusiness } from '../../stores/business';
 
 export function Send(): ReactElement {
   const online = useOnline();
   const banks = useBanks();
   const [bankCode, setBankCode] = useState<string>();
-  const { control, handleSubmit, reset, setError, setValue } = useReaderForm(READERS);
+  const business = useBusiness();
+  const readers = {
+    accountNumber: readAccountNumber,
+    amountKobo: amountReader(amountRule(business, 'transfer')),
+    narration: readNarration,
+  };
+  const { control, handleSubmit, reset, setError, setValue } = useReaderForm(readers);
   const typed = useWatch({ control });
-  const number = READERS.accountNumber(typed.accountNumber ?? '');
-  const amount = READERS.amountKobo(typed.amountKobo ?? '');
+  const number = readers.accountNumber(typed.accountNumber ?? '');
+  const amount = readers.amountKobo(typed.amountKobo ?? '');
   const account = bankCode && number.ok ? { bankCode, accountNumber: number.value } : undefined;
   const lookup = useAccountLookup(account);
 
@@ -65,7 +66,7 @@ export function Send(): ReactElement {
         narration: narration || undefined,
       },
       amountKobo,
-      feeKobo: transferFeeKobo(amountKobo),
+      ...transferCharges(business, amountKobo),
       rows: [
         { label: 'Recipient', value: lookup.data.accountName },
         { label: 'Account', value: [accountNumber, bank?.name].filter(Boolean).join(' · ') },
@@ -119,7 +120,11 @@ export function Send(): ReactElement {
               control={control}
               name="amountKobo"
               hint={
-                amount.ok ? `Fee: ${formatNairaShort(transferFeeKobo(amount.value))}` : undefined
+                amount.ok
+                  ? chargeLines(transferCharges(business, amount.value))
+                      .map(([label, kobo]) => `${label}: ${formatNairaShort(kobo)}`)
+                      .join(' · ')
+                  : undefined
               }
             />
             <FormField

@@ -1,4 +1,3 @@
-import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { usualAmounts } from '@money-transfer/core/top-ups/rules';
 import { useRef, type ReactElement } from 'react';
@@ -15,17 +14,18 @@ import type { ScreenProps } from '../../navigation/routes';
 import { BuyAgainStrip } from './people/BuyAgainStrip';
 import { RecipientFields } from './people/RecipientFields';
 import { TopUpPage } from './TopUpPage';
-
-const READERS = { amountKobo: amountReader(AMOUNT_RULES.airtime) };
-const { minKobo, maxKobo } = AMOUNT_RULES.airtime;
+import { useAmountRule } from '../../hooks/home/useBusinessTerms';
 
 export function BuyAirtime({ route }: ScreenProps<'Airtime'>): ReactElement {
   const forList = route.params?.forList ?? false;
   const recipient = useRecipient({ startBlank: forList });
   const phoneInput = useRef<TextInput>(null);
   const usualKobo = useHabits().data?.usualAmountsKobo ?? usualAmounts([]);
-  const { control, handleSubmit, setValue } = useReaderForm(READERS);
-  const amount = READERS.amountKobo(useWatch({ control, name: 'amountKobo' }));
+  const rule = useAmountRule('airtime');
+  const { minKobo, maxKobo } = rule;
+  const readers = { amountKobo: amountReader(rule) };
+  const { control, handleSubmit, setValue } = useReaderForm(readers);
+  const amount = readers.amountKobo(useWatch({ control, name: 'amountKobo' }));
   const priceKobo = amount.ok ? amount.value : undefined;
 
   return (

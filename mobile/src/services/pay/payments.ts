@@ -11,6 +11,8 @@ export type PaymentDraft = {
   rows: ReceiptRow[];
   amountKobo: number;
   feeKobo?: number;
+  /** The part of the fee that is stamp duty. */
+  stampDutyKobo?: number;
   warnings?: string[];
 } & ({ purchase: Purchase } | { lines: Purchase<'airtime' | 'data'>[] });
 

@@ -85,6 +85,7 @@ export async function buildApi(services: Services): Promise<Api> {
   honourIdempotencyKeys(api, services);
   await serveReference(api);
   serve(api, 'GET /health', () => checkHealth(services));
+  serve(api, 'GET /business', async () => services.business);
 
   const gates = createGates();
   await api.register(async (open: Api) => {

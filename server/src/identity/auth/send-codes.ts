@@ -13,13 +13,14 @@ import type { IdentityDeps } from '../deps';
 import type { ChallengeRow } from '../tables';
 import { spendSignUpSms } from './sign-up-budget';
 import { codeMacOf, sealRequest, type CodeRequest, type StartedChallenge } from './sms-codes';
+import { toGsm } from '../../outbox/gsm';
 
 export const RESEND_MS = SMS_RESEND_SECONDS * SECOND_MS;
 
 const CODES_PER_NUMBER: RateLimit = { name: 'sms-codes', max: 10, windowMs: HOUR_MS };
 const PURPOSE_WORDS = { sign_up: 'sign-up', sign_in: 'sign-in', recovery: 'reset' };
 
-export type CodeDeps = Deps<'db' | 'keys' | 'clock' | 'partners'> &
+export type CodeDeps = Deps<'db' | 'business' | 'keys' | 'clock' | 'partners'> &
   Pick<IdentityDeps, 'signUpBudget'>;
 
 export interface CodeSms {
@@ -109,7 +110,7 @@ export async function textCode(
     if (purpose === 'sign_up') counts.push(await spendSignUpSms(deps));
 
     const warning = perNumber.left === 0 ? ' It is the last that we can send this hour.' : '';
-    const text = `${code} is your Money Transfer ${PURPOSE_WORDS[purpose]} code. It lasts 5 minutes. We will never ask you for it.${warning}`;
+    const text = `${code} is your ${toGsm(deps.business.name)} ${PURPOSE_WORDS[purpose]} code. It lasts 5 minutes. We will never ask you for it.${warning}`;
     if (!(await sendSms(deps.partners, { id, phone, text: textInstead ?? text }))) {
       throw partnerUnavailable('We could not send the code. Try again in a moment.');
     }

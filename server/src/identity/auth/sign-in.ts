@@ -22,6 +22,7 @@ import { queueRecoveryCode } from './recovery-codes';
 import { sendCode, type CodeDeps } from './send-codes';
 import { findResendable, redeemCode, type CodeRequest } from './sms-codes';
 import { refreshTokenFor } from './tokens';
+import { toGsm } from '../../outbox/gsm';
 
 type PendingSignUp = Omit<SignUpRequest, 'password'> & { passwordHash: string };
 
@@ -63,7 +64,7 @@ export async function signUp(
   const attempt = await limitTries(deps, `sign_up:${phone}`);
   const passwordHash = await hashSecret(deps.keys, 'password', password);
   const textInstead = (await findUserByPhone(deps.db, phone))
-    ? 'This number already has a Money Transfer wallet. Sign in to use it. If you did not just try to sign up, ignore this.'
+    ? `This number already has a ${toGsm(deps.business.name)} wallet. Sign in to use it. If you did not just try to sign up, ignore this.`
     : undefined;
   const context: PendingSignUp = { ...profile, passwordHash };
   return sendFirstCode(deps, attempt, { phone, purpose: 'sign_up', context, textInstead });

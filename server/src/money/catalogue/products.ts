@@ -3,16 +3,32 @@ import type {
   ProductCategory,
   ProductQuery,
 } from '@money-transfer/core/money/api/products';
-import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
+import { isOnSale } from '@money-transfer/core/business/terms';
 import type { Db } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
 import { refused, type Refusal } from '../../platform/http/refusal';
 import type { ProductRow } from './tables';
+import { MAX_AMOUNT_KOBO } from '@money-transfer/core/money/naira';
+import type { Business } from '@money-transfer/core/business/api';
 
-export function presentProduct(row: ProductRow): Product {
-  const rule = row.category === 'airtime' ? AMOUNT_RULES.airtime : AMOUNT_RULES.electricity;
-  return { ...row, minKobo: row.priceKobo ?? rule.minKobo, maxKobo: row.priceKobo ?? rule.maxKobo };
-}
+export const presentProduct = (row: ProductRow): Product => ({
+  ...row,
+  minKobo: row.priceKobo ?? 1,
+  maxKobo: row.priceKobo ?? MAX_AMOUNT_KOBO,
+});
+
+/** Leaves out what the operator does not sell, and holds open amounts to the operator's limits. */
+export const asSoldBy = (business: Business, products: Product[]): Product[] =>
+  products
+    .filter(({ category }) => isOnSale(business, category))
+    .map((product) =>
+      product.priceKobo === null
+        ? {
+            ...product,
+            ...business.limits[product.category === 'airtime' ? 'airtime' : 'electricity'],
+          }
+        : product,
+    );
 
 export async function listProducts(
   db: Db,

@@ -1,7 +1,7 @@
 import type { OrderPartner } from '@money-transfer/core/partners/common';
 
 /** The operator's accounts have entries but no balance row, so no payment waits on them. */
-type OperatorAccount = OrderPartner | 'fees' | 'suspense';
+type OperatorAccount = OrderPartner | 'fees' | 'stamp_duty' | 'suspense';
 
 /** Of the posting's user. `debt` is below zero by what they owe. */
 type UserAccount = 'wallet' | 'debt';
@@ -41,6 +41,12 @@ export const entriesOf = (moves: Move[], userId: string | null): Entry[] =>
     }
     return amountKobo ? [entryIn(from, userId, -amountKobo), entryIn(to, userId, amountKobo)] : [];
   });
+
+/** Where a payment's charges go. Stamp duty is held apart, since it is the government's. */
+export const chargeMoves = (feeKobo: number, stampDutyKobo = 0): Move[] => [
+  { from: 'wallet', to: 'fees', amountKobo: feeKobo - stampDutyKobo },
+  { from: 'wallet', to: 'stamp_duty', amountKobo: stampDutyKobo },
+];
 
 export const netKobo = (entries: Entry[], account: AccountKind): number =>
   entries.reduce((net, entry) => (entry.account === account ? net + entry.amountKobo : net), 0);

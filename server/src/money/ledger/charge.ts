@@ -1,7 +1,7 @@
 import { totalKobo } from '@money-transfer/core/money/transaction';
 import type { Tx } from '../../platform/db/database';
 import { only } from '../../platform/db/statement';
-import type { Account } from './accounts';
+import { chargeMoves, type Account } from './accounts';
 import { lockWallet } from './lock';
 import { postDrafts } from './post';
 import { draftPostings, type NewTransaction } from './posting';
@@ -10,7 +10,7 @@ import type { TransactionRow } from './tables';
 export interface Charge {
   id: string;
   userId: string;
-  /** Where the amount goes. Any fee goes to `fees`. */
+  /** Where the amount goes, without its fee. */
   to: Account;
   transaction: Omit<NewTransaction, 'direction' | 'status'>;
 }
@@ -31,7 +31,7 @@ export async function chargeWallet(
       moves: [
         { from: 'debt', to: 'wallet', amountKobo: owedKobo },
         { from: 'wallet', to, amountKobo },
-        { from: 'wallet', to: 'fees', amountKobo: feeKobo },
+        ...chargeMoves(feeKobo, transaction.detail?.stampDutyKobo),
       ],
       transaction: {
         ...transaction,

@@ -1,5 +1,4 @@
 // The only code that changes a balance.
-import { DAILY_MAX_KOBO } from '@money-transfer/core/money/limits';
 import { recordAlerts, type NewAlert } from '../../outbox/record';
 import { BUSY, RowLocked, type Busy } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
@@ -16,7 +15,7 @@ const writeDrafts = statement<
   WITH drafted AS (
     SELECT * FROM json_to_recordset($2) AS draft (
       "userId" uuid, "changeKobo" bigint, "debtChangeKobo" bigint, "postingCount" int,
-      "transactionCount" int, "refundedDay" date, "amountKobo" bigint
+      "transactionCount" int, "refundedDay" date, "amountKobo" bigint, "dailyMaxKobo" bigint
     )
   ), new_transactions AS (
     SELECT * FROM json_to_recordset($3) AS new (
@@ -57,7 +56,7 @@ const writeDrafts = statement<
     ) AS original WHERE new.fingerprint IS NOT NULL
   ), allowed AS (
     SELECT * FROM projected WHERE balance_kobo + "changeKobo" >= 0
-      AND ("amountKobo" > 0 AND spent_after_kobo > ${DAILY_MAX_KOBO}) IS NOT TRUE
+      AND (spent_after_kobo > "dailyMaxKobo") IS NOT TRUE
       AND user_id NOT IN (SELECT * FROM resent)
   ), moved AS (
     UPDATE wallets SET balance_kobo = allowed.balance_kobo + "changeKobo",

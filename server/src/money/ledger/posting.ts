@@ -20,6 +20,8 @@ export interface Posting {
 /** Adds to the total of the West Africa Time day on which it is posted. */
 export interface Spend {
   amountKobo: number;
+  /** A payment is refused if the day's total would pass this. */
+  dailyMaxKobo?: number;
   /** A refund is negative, and frees only the day of its payment. */
   refundedDay?: string;
 }

@@ -56,7 +56,10 @@ async function debit(
   const debits = await Promise.all(lines.map((line) => priceLine(deps, payer, line)));
   requireExpectedTotal(debits, expectedTotalKobo);
 
-  const spend = { amountKobo: sumKobo(debits.map(({ amountKobo }) => amountKobo)) };
+  const spend = {
+    amountKobo: sumKobo(debits.map(({ amountKobo }) => amountKobo)),
+    dailyMaxKobo: deps.business.limits.dailyMaxKobo,
+  };
   const draft = draftPostings(
     payer.userId,
     debits.map(({ posting }) => posting),

@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 import type { Purchase } from '@money-transfer/core/money/api/payments';
-import { AMOUNT_RULES, DAILY_MAX_KOBO } from '@money-transfer/core/money/limits';
 import { formatNaira, sumKobo } from '@money-transfer/core/money/naira';
 import { netBalanceKobo } from '@money-transfer/core/money/wallet';
 import type { Session } from '../../identity/auth/session';
@@ -8,9 +7,10 @@ import { referenceReused, Refusal, refused } from '../../platform/http/refusal';
 import type { MoneyDeps } from '../deps';
 import type { WalletState } from '../ledger/lock';
 import type { Posting, Spend } from '../ledger/posting';
-import { findKind, requireAmount, type PaymentKind } from '../payment-kind';
+import { findKind, requireAmount, requireOnSale, type PaymentKind } from '../payment-kind';
 import { requireOpenLane } from './backlog';
 import { paymentIdOf } from './payment-id';
+import { chargeMoves } from '../ledger/accounts';
 
 export interface Line {
   reference: string;
@@ -31,7 +31,8 @@ export interface Debit {
   kind: PaymentKind;
   posting: Posting;
   amountKobo: number;
-  totalKobo: number;
+  feeKobo: number;
+  stampDutyKobo: number;
 }
 
 export async function priceLine(deps: MoneyDeps, payer: Session, line: Line): Promise<Debit> {
@@ -39,10 +40,11 @@ export async function priceLine(deps: MoneyDeps, payer: Session, line: Line): Pr
   try {
     const kind = findKind(deps, purchase.type);
     if (!kind) throw refused('not_offered', 'We do not offer that payment.', { field: 'type' });
+    if (kind.soldAs) requireOnSale(deps, kind.soldAs);
     const id = paymentIdOf(payer.userId, reference);
     const quote = await kind.price(deps, payer, purchase, id);
     const { amountKobo, feeKobo = 0, counterparty, detail, lane } = quote;
-    requireAmount(AMOUNT_RULES.anyPayment, amountKobo);
+    requireAmount(deps, 'payment', amountKobo);
     requireOpenLane(deps, lane);
 
     const posting: Posting = {
@@ -50,7 +52,7 @@ export async function priceLine(deps: MoneyDeps, payer: Session, line: Line): Pr
       lane,
       moves: [
         { from: 'wallet', to: kind.partner, amountKobo },
-        { from: 'wallet', to: 'fees', amountKobo: feeKobo },
+        ...chargeMoves(feeKobo, detail?.stampDutyKobo),
       ],
       transaction: {
         type: purchase.type,
@@ -64,7 +66,7 @@ export async function priceLine(deps: MoneyDeps, payer: Session, line: Line): Pr
         detail,
       },
     };
-    return { kind, posting, amountKobo, totalKobo: amountKobo + feeKobo };
+    return { kind, posting, amountKobo, feeKobo, stampDutyKobo: detail?.stampDutyKobo ?? 0 };
   } catch (error) {
     if (error instanceof Refusal && path) {
       error.problem.field = [path, error.problem.field].filter(Boolean).join('.');
@@ -74,17 +76,23 @@ export async function priceLine(deps: MoneyDeps, payer: Session, line: Line): Pr
 }
 
 export function requireExpectedTotal(debits: Debit[], expectedTotalKobo: number): void {
-  const totalKobo = sumKobo(debits.map((debit) => debit.totalKobo));
+  const sumOf = (part: 'amountKobo' | 'feeKobo' | 'stampDutyKobo'): number =>
+    sumKobo(debits.map((debit) => debit[part]));
+  const totalKobo = sumOf('amountKobo') + sumOf('feeKobo');
   if (totalKobo === expectedTotalKobo) return;
   const message = `The total is now ${formatNaira(totalKobo)}. Confirm it to go on.`;
-  throw new Refusal(409, 'price_changed', message, { totalKobo });
+  throw new Refusal(409, 'price_changed', message, {
+    totalKobo,
+    feeKobo: sumOf('feeKobo'),
+    stampDutyKobo: sumOf('stampDutyKobo'),
+  });
 }
 
 /** Puts into words why the ledger turned a draft down. */
 export function refusalOf(
   wallet: WalletState,
   changeKobo: number,
-  spend: Spend,
+  { amountKobo, dailyMaxKobo = Infinity }: Spend,
   day: string,
 ): Refusal {
   const shortByKobo = -changeKobo - netBalanceKobo(wallet);
@@ -97,10 +105,10 @@ export function refusalOf(
     );
   }
   const isNewDay = wallet.spentDay === null || wallet.spentDay < day;
-  const leftTodayKobo = DAILY_MAX_KOBO - (isNewDay ? 0 : wallet.spentKobo);
-  if (spend.amountKobo <= leftTodayKobo) return referenceReused('payment');
+  const leftTodayKobo = Math.max(0, dailyMaxKobo - (isNewDay ? 0 : wallet.spentKobo));
+  if (amountKobo <= leftTodayKobo) return referenceReused('payment');
   return refused(
     'daily_limit',
-    `The daily limit is ${formatNaira(DAILY_MAX_KOBO)}. You can pay ${formatNaira(leftTodayKobo)} more today.`,
+    `The daily limit is ${formatNaira(dailyMaxKobo)}. You can pay ${formatNaira(leftTodayKobo)} more today.`,
   );
 }

@@ -7,6 +7,7 @@ import type { TransactionRow } from '../ledger/tables';
 import { stored } from '../payment-kind';
 import type { StatusChange } from '../wording/status-alerts';
 import { kindOf, partnerOf } from './charges';
+import { chargeMoves } from '../ledger/accounts';
 
 /** Gives back the amount and the fee in one reversal, and returns the payment as reversed. */
 export async function refund(
@@ -28,7 +29,10 @@ export async function refund(
       userId,
       sources: [
         { from: partner, amountKobo },
-        { from: 'fees', amountKobo: feeKobo },
+        ...chargeMoves(feeKobo, detail.stampDutyKobo).map(({ to, amountKobo }) => ({
+          from: to,
+          amountKobo,
+        })),
       ],
       transaction: {
         type: 'reversal',

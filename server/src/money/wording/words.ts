@@ -36,7 +36,8 @@ const isBesideCard = ({ type, detail }: TransactionRow): boolean =>
 function outcomeWordsOf(row: TransactionRow, subject: Subject): OutcomeWords {
   const { status, feeKobo, detail } = row;
   if (status === 'successful') {
-    const money = feeKobo > 0 ? `Fee ${formatNairaShort(feeKobo)}.` : undefined;
+    const charged = detail.stampDutyKobo ? 'Fee and stamp duty' : 'Fee';
+    const money = feeKobo > 0 ? `${charged} ${formatNairaShort(feeKobo)}.` : undefined;
     return { title: subject.successTitle, verb: subject.success, money, aside: subject.hint };
   }
 

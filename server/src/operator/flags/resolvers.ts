@@ -54,7 +54,7 @@ const resolveOverduePayment: Resolver = async (booking, flag, decision) => {
 };
 
 async function assign(
-  { tx, now }: Booking,
+  { deps, tx, now }: Booking,
   phone: string,
   source: Omit<Move, 'to'>,
 ): Promise<string> {
@@ -62,7 +62,7 @@ async function assign(
   const credited = await creditWallet(tx, now, {
     userId: user.id,
     sources: [source],
-    transaction: { type: 'credit', counterparty: { name: 'Money Transfer support' } },
+    transaction: { type: 'credit', counterparty: { name: `${deps.business.name} support` } },
   });
   await alertStatusChanges(tx, now, [credited]);
   return `${formatNaira(source.amountKobo)} went to ${user.phone}.`;

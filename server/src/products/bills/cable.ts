@@ -24,6 +24,7 @@ export async function lookUpSmartcard(
 
 export const cableKind: PaymentKind<'cable'> = {
   type: 'cable',
+  soldAs: 'cable',
   partner: 'biller',
   lanes: ['cable'],
 

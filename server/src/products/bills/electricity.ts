@@ -1,6 +1,5 @@
 import type { MeterLookup, MeterLookupQuery } from '@money-transfer/core/bills/api';
 import type { Counterparty } from '@money-transfer/core/money/api/transactions';
-import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
 import { requireAmount, stored, type PaymentKind } from '../../money/payment-kind';
 import { lookupSeal } from '../../money/payments/lookups';
 import type { Platform } from '../../platform/platform';
@@ -24,11 +23,12 @@ export async function lookUpMeter(
 
 export const electricityKind: PaymentKind<'electricity'> = {
   type: 'electricity',
+  soldAs: 'electricity',
   partner: 'biller',
   lanes: ['electricity'],
 
   price(deps, { userId }, { amountKobo, lookupId }) {
-    requireAmount(AMOUNT_RULES.electricity, amountKobo);
+    requireAmount(deps, 'electricity', amountKobo);
     const counterparty = meterLookups.open(deps, userId, lookupId);
     return { amountKobo, counterparty, lane: 'electricity' };
   },

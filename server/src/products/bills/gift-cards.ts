@@ -3,6 +3,7 @@ import { stored, type PaymentKind } from '../../money/payment-kind';
 
 export const giftCardKind: PaymentKind<'giftcard'> = {
   type: 'giftcard',
+  soldAs: 'giftcard',
   partner: 'biller',
   lanes: ['giftcard'],
 

@@ -1,4 +1,3 @@
-import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
 import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import { creditWallet } from '../../money/ledger/credit';
@@ -11,22 +10,30 @@ import type { Deps } from '../../platform/platform';
 import { nextRow, recordUnpaid } from './history';
 import { findOpenSwap, lockSwappers } from './queries';
 import type { SwapRow } from './tables';
+import type { Business } from '@money-transfer/core/business/api';
 
 /** Airtime beyond the quote is paid at the same rate, up to the limit of one swap. */
-export const payableKobo = ({ receivedKobo }: SwapRow): number =>
-  Math.min(receivedKobo, AMOUNT_RULES.swap.maxKobo);
+export const payableKobo = ({ limits }: Business, { receivedKobo, airtimeKobo }: SwapRow): number =>
+  Math.min(receivedKobo, Math.max(airtimeKobo, limits.swap.maxKobo));
 
-const payoutOf = (swap: SwapRow): number => applyRate(payableKobo(swap), swap.rateBasisPoints);
+const payoutOf = (business: Business, swap: SwapRow): number =>
+  applyRate(payableKobo(business, swap), swap.rateBasisPoints);
 
 /** The swap's one payout, for the airtime that arrived. Its wallet must be locked. */
-export async function payOut(tx: Tx, now: Date, swap: SwapRow, reason?: string): Promise<void> {
+export async function payOut(
+  tx: Tx,
+  now: Date,
+  business: Business,
+  swap: SwapRow,
+  reason?: string,
+): Promise<void> {
   const { id, userId } = swap;
-  const payoutKobo = payoutOf(swap);
+  const payoutKobo = payoutOf(business, swap);
   const credited = await creditWallet(tx, now, {
     id,
     userId,
     sources: [{ from: 'biller', amountKobo: payoutKobo }],
-    transaction: await nextRow(tx, swap, payableKobo(swap)),
+    transaction: await nextRow(tx, swap, payableKobo(business, swap)),
   });
   await tx
     .updateTable('swaps')
@@ -70,15 +77,23 @@ async function reject(
 }
 
 /** Ends a swap short of its amount, paying for what arrived. False if it had ended already. */
-export async function endWithin(tx: Tx, now: Date, id: string, end: EarlyEnd): Promise<boolean> {
+export async function endWithin(
+  tx: Tx,
+  now: Date,
+  business: Business,
+  id: string,
+  end: EarlyEnd,
+): Promise<boolean> {
   const swap = (await lockOne(tx, lockSwappers, id)) && (await findOpenSwap(tx, { id }));
   if (!swap) return false;
-  await (payoutOf(swap) > 0 ? payOut(tx, now, swap, end.reason) : reject(tx, now, swap, end));
+  await (payoutOf(business, swap) > 0
+    ? payOut(tx, now, business, swap, end.reason)
+    : reject(tx, now, swap, end));
   return true;
 }
 
 export const endEarly = (
-  { db, clock }: Deps<'db' | 'clock'>,
+  { db, clock, business }: Deps<'db' | 'clock' | 'business'>,
   id: string,
   end: EarlyEnd,
-): Promise<boolean> => transact(db, (tx) => endWithin(tx, clock.now(), id, end));
+): Promise<boolean> => transact(db, (tx) => endWithin(tx, clock.now(), business, id, end));

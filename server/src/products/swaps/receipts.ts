@@ -25,7 +25,7 @@ async function flagUnmatched(tx: Tx, now: Date, receipt: SwapReceiptNotice): Pro
 
 /** Adds a receipt to its sender's open swap, which pays once all of its airtime has arrived. */
 async function countReceipt(
-  { tx, now }: Booking,
+  { deps, tx, now }: Booking,
   { event: receipt, wallet }: Admitted<SwapReceiptNotice>,
 ): Promise<Outcome> {
   const { amountKobo, network, senderPhone } = receipt;
@@ -38,9 +38,9 @@ async function countReceipt(
     .where('id', '=', open.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  const surplusKobo = swap.receivedKobo - payableKobo(swap);
+  const surplusKobo = swap.receivedKobo - payableKobo(deps.business, swap);
   if (surplusKobo > 0) await flagUnmatched(tx, now, { ...receipt, amountKobo: surplusKobo });
-  if (swap.receivedKobo >= swap.airtimeKobo) await payOut(tx, now, swap);
+  if (swap.receivedKobo >= swap.airtimeKobo) await payOut(tx, now, deps.business, swap);
   return { booked: true };
 }
 

@@ -21,8 +21,8 @@ export const swapRejections: MoneyEvent<SwapRejectionNotice> = {
     return true;
   },
 
-  book: oneByOne(async ({ tx, now }, { event: { swapId, reason } }) => ({
-    booked: await endWithin(tx, now, swapId, {
+  book: oneByOne(async ({ deps, tx, now }, { event: { swapId, reason } }) => ({
+    booked: await endWithin(tx, now, deps.business, swapId, {
       reason: reason || 'Our airtime partner turned it down.',
     }),
   })),

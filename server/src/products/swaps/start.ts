@@ -1,6 +1,5 @@
 import { Done } from '@money-transfer/core/common/api';
 import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
-import { AMOUNT_RULES, amountProblem } from '@money-transfer/core/money/limits';
 import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
 import { SwapTerms, type ExpectedSwap } from '@money-transfer/core/partners/swaps';
 import type { SwapRequest } from '@money-transfer/core/swaps/api';
@@ -17,6 +16,7 @@ import type { Platform } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
 import { findOpenSwap, findSwap } from './queries';
 import type { SwapRow } from './tables';
+import { requireAmount, requireOnSale } from '../../money/payment-kind';
 
 const SWAP_LIFE_MS = HOUR_MS;
 
@@ -66,8 +66,8 @@ async function findOriginal(
 
 async function quote(deps: Platform, sender: Session, request: SwapRequest): Promise<SwapRow> {
   const { reference, network, airtimeKobo, expectedPayoutKobo } = request;
-  const problem = amountProblem(AMOUNT_RULES.swap, airtimeKobo);
-  if (problem) throw refused('amount_not_allowed', problem, { field: 'airtimeKobo' });
+  requireOnSale(deps, 'swap');
+  requireAmount(deps, 'swap', airtimeKobo, 'airtimeKobo');
 
   const offered = await fetchTerms(deps, sender.userId);
   const terms = offered.find((candidate) => candidate.network === network);

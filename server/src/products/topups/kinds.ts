@@ -1,5 +1,4 @@
 import type { Counterparty } from '@money-transfer/core/money/api/transactions';
-import { AMOUNT_RULES } from '@money-transfer/core/money/limits';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { NETWORK_NAMES, NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
 import { productOnSale } from '../../money/catalogue/products';
@@ -15,11 +14,12 @@ const recipient = (phone: string, network: Network): Counterparty => ({
 
 export const airtimeKind: PaymentKind<'airtime'> = {
   type: 'airtime',
+  soldAs: 'airtime',
   partner: 'biller',
   lanes: NETWORKS,
 
-  price(_deps, _payer, { amountKobo, phone, network }) {
-    requireAmount(AMOUNT_RULES.airtime, amountKobo);
+  price(deps, _payer, { amountKobo, phone, network }) {
+    requireAmount(deps, 'airtime', amountKobo);
     return { amountKobo, counterparty: recipient(phone, network), lane: network };
   },
 
@@ -34,6 +34,7 @@ export const airtimeKind: PaymentKind<'airtime'> = {
 
 export const dataKind: PaymentKind<'data'> = {
   type: 'data',
+  soldAs: 'data',
   partner: 'biller',
   lanes: NETWORKS,
 

@@ -3,13 +3,16 @@ import { wholeList } from '../../platform/http/paging';
 import { serve } from '../../platform/http/serve';
 import type { Platform } from '../../platform/platform';
 import { healthReader } from './health';
-import { quoteLines } from './plans/bundles';
+import { quoteLines, requireAirtimeAmounts } from './plans/bundles';
 import { readSaved } from './saved';
 
 export function topUpRoutes(api: Api, deps: Platform): void {
   const { db } = deps;
 
-  serve(api, 'POST /top-ups/quote', ({ body }) => quoteLines(db, body.lines).then(wholeList));
+  serve(api, 'POST /top-ups/quote', ({ body }) => {
+    requireAirtimeAmounts(deps, body.lines);
+    return quoteLines(db, body.lines).then(wholeList);
+  });
 
   serve(api, 'GET /top-ups/health', healthReader(deps));
 

@@ -1,21 +1,23 @@
-import { AMOUNT_RULES, transferFeeKobo } from '@money-transfer/core/money/limits';
+import { transferCharges } from '@money-transfer/core/business/terms';
 import { requireAmount, stored, type PaymentKind } from '../../money/payment-kind';
 import { bankLookups } from './banks';
 
 export const transferKind: PaymentKind<'transfer'> = {
   type: 'transfer',
+  soldAs: 'transfer',
   partner: 'bank',
   lanes: ['bank'],
 
   price(deps, { userId }, { amountKobo, lookupId, narration }) {
-    requireAmount(AMOUNT_RULES.transfer, amountKobo);
+    requireAmount(deps, 'transfer', amountKobo);
     const { account, lookupRef } = bankLookups.open(deps, userId, lookupId);
     const { accountName, ...where } = account;
+    const { feeKobo, stampDutyKobo } = transferCharges(deps.business, amountKobo);
     return {
       amountKobo,
-      feeKobo: transferFeeKobo(amountKobo),
+      feeKobo,
       counterparty: { name: accountName, ...where },
-      detail: { lookupRef, narration: narration || undefined },
+      detail: { lookupRef, narration: narration || undefined, stampDutyKobo },
       lane: 'bank',
     };
   },

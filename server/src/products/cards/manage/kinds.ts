@@ -2,7 +2,6 @@ import type { CardControls, PendingCard } from '@money-transfer/core/cards/api';
 import { CARD_COLOURS, DEFAULT_CARD_NAME } from '@money-transfer/core/cards/design';
 import { MAX_OPEN_CARDS } from '@money-transfer/core/cards/rules';
 import { after, DAY_MS } from '@money-transfer/core/common/time';
-import { AMOUNT_RULES, CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
 import type { TransactionRow } from '../../../money/ledger/tables';
 import { openCardAccount } from '../../../money/ledger/wallets';
 import { requireAmount, stored, type PaymentKind } from '../../../money/payment-kind';
@@ -83,20 +82,21 @@ async function takeOffCard(tx: Tx, now: Date, payment: TransactionRow): Promise<
 
 export const cardCreation: PaymentKind<'card_create'> = {
   type: 'card_create',
+  soldAs: 'cards',
   partner: 'issuer',
   lanes: [LANE],
 
   // The card takes its payment's id, so a resend after a restore names the card that the issuer made.
   price(
-    _deps,
+    deps,
     _payer,
     { amountKobo, name = DEFAULT_CARD_NAME, colour = DEFAULT_COLOUR, trialDays },
     id,
   ) {
-    requireAmount(AMOUNT_RULES.cardFunding, amountKobo);
+    requireAmount(deps, 'cardFunding', amountKobo);
     return {
       amountKobo,
-      feeKobo: CARD_CREATION_FEE_KOBO,
+      feeKobo: deps.business.fees.cardCreationKobo,
       counterparty: { name },
       detail: { cardId: id, cardName: name, cardColour: colour, trialDays },
       lane: LANE,
@@ -165,9 +165,9 @@ export const cardFunding: PaymentKind<'card_fund'> = {
   partner: 'issuer',
   lanes: [LANE],
 
-  async price({ db }, { userId }, { amountKobo, cardId }) {
-    const card = await findOwnCard(db, userId, cardId);
-    requireAmount(AMOUNT_RULES.cardFunding, amountKobo);
+  async price(deps, { userId }, { amountKobo, cardId }) {
+    const card = await findOwnCard(deps.db, userId, cardId);
+    requireAmount(deps, 'cardFunding', amountKobo);
     // A debt outlives its card, and this is the only way to pay it.
     if (card.availableKobo >= 0) requireInUse(card, 'be funded');
     return { amountKobo, counterparty: { name: card.name }, detail: cardDetail(card), lane: LANE };

@@ -5,7 +5,6 @@ import type {
 } from '@money-transfer/core/cards/replacement/api';
 import { FREE_REPLACEMENTS_A_YEAR } from '@money-transfer/core/cards/replacement/rules';
 import { after, DAY_MS, watDay } from '@money-transfer/core/common/time';
-import { AMOUNT_RULES, CARD_CREATION_FEE_KOBO } from '@money-transfer/core/money/limits';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import { requireCanSpend } from '../../../identity/auth/session';
 import { commitDrafts } from '../../../money/ledger/post';
@@ -24,6 +23,7 @@ import { requireInUse, requireNoDebt } from '../guards';
 import { LANE } from '../manage/kinds';
 import { lockCard, saveCards, type Card } from '../store';
 import { expiresSoon } from './expiry';
+import type { Business } from '@money-transfer/core/business/api';
 
 const YEAR_MS = 365 * DAY_MS;
 
@@ -33,13 +33,18 @@ const selectReplacements = statement<{ usedCount: number; pendingId: string | nu
   FROM transactions
   WHERE user_id = $1 AND type = 'card_create' AND status <> 'reversed' AND detail ? 'replacesCardId'`);
 
-export async function termsOf(db: Db, now: Date, card: Card): Promise<ReplacementTerms> {
+export async function termsOf(
+  db: Db,
+  now: Date,
+  { fees }: Business,
+  card: Card,
+): Promise<ReplacementTerms> {
   const { usedCount, pendingId } = only(
     await selectReplacements(db, card.userId, card.id, after(now, -YEAR_MS)),
   );
   const freeLeft = Math.max(0, FREE_REPLACEMENTS_A_YEAR - usedCount);
   const isRenewal = expiresSoon(card, now);
-  const feeKobo = isRenewal || freeLeft > 0 ? 0 : CARD_CREATION_FEE_KOBO;
+  const feeKobo = isRenewal || freeLeft > 0 ? 0 : fees.cardCreationKobo;
   return { feeKobo, isRenewal, freeLeft, pendingId };
 }
 
@@ -47,6 +52,7 @@ export async function termsOf(db: Db, now: Date, card: Card): Promise<Replacemen
 export async function orderReplacement(
   tx: Tx,
   now: Date,
+  business: Business,
   cardId: string,
   { reference, expectedFeeKobo }: ReplacementRequest,
 ): Promise<TransactionRow> {
@@ -69,7 +75,7 @@ export async function orderReplacement(
   requireCanSpend({ status: card.holderStatus });
   requireInUse(card, 'be replaced');
   requireNoDebt(card.debt, 'replace one');
-  const { feeKobo, isRenewal, pendingId } = await termsOf(tx, now, card);
+  const { feeKobo, isRenewal, pendingId } = await termsOf(tx, now, business, card);
   if (pendingId) throw refused('being_replaced', 'A new number for this card is on its way.');
   if (feeKobo !== (expectedFeeKobo ?? feeKobo)) {
     const message = `The fee is now ${formatNaira(feeKobo)}. Confirm it to go on.`;
@@ -98,7 +104,7 @@ export async function orderReplacement(
         replacesCardId: cardId,
         isRenewal: isRenewal || undefined,
         // An order cannot be for nothing.
-        orderedKobo: Math.min(Math.max(1, card.availableKobo), AMOUNT_RULES.anyPayment.maxKobo),
+        orderedKobo: Math.min(Math.max(1, card.availableKobo), business.limits.payment.maxKobo),
       },
     },
   };

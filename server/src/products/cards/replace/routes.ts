@@ -15,13 +15,15 @@ export function replacementRoutes(api: Api, deps: MoneyDeps): void {
   const { db, clock } = deps;
 
   serve(api, 'GET /cards/:id/replacement', async ({ session, params }) =>
-    termsOf(db, clock.now(), await findOwnCard(db, session.userId, params.id)),
+    termsOf(db, clock.now(), deps.business, await findOwnCard(db, session.userId, params.id)),
   );
 
   serve(api, 'POST /cards/:id/replace', async ({ session, params, body }) => {
     const { id } = await findOwnCard(db, session.userId, params.id);
     await requireTransactionPin(deps, session, body.pin);
-    const payment = await transact(db, (tx) => orderReplacement(tx, clock.now(), id, body));
+    const payment = await transact(db, (tx) =>
+      orderReplacement(tx, clock.now(), deps.business, id, body),
+    );
     deps.wakeUps.emit(orderQueue.name, LANE);
     return presentTransaction(payment);
   });

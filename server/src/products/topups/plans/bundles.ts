@@ -1,6 +1,5 @@
 import type { TopUp, TopUpPurchase } from '@money-transfer/core/top-ups/api';
 import { isBundle, nearestBundle, type Bundle } from '@money-transfer/core/top-ups/bundles';
-import { AMOUNT_RULES, amountProblem } from '@money-transfer/core/money/limits';
 import { NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
 import {
   listProducts,
@@ -9,7 +8,8 @@ import {
   type PricedProduct,
 } from '../../../money/catalogue/products';
 import type { Db } from '../../../platform/db/database';
-import { refused } from '../../../platform/http/refusal';
+import { requireAmount } from '../../../money/payment-kind';
+import type { Deps } from '../../../platform/platform';
 
 /** A bundle of a network that we do not serve would have no lane, and so is not sold. */
 export function networkOf({ provider }: PricedProduct): Network {
@@ -59,12 +59,17 @@ export async function priceToday(db: Db, lines: TopUpPurchase[]): Promise<(TopUp
   });
 }
 
-/** Like `priceToday`, but a line that could never be paid is refused at its field. */
+/** Like `priceToday`, but a line whose plan we never knew is refused at its field. */
 export async function quoteLines(db: Db, lines: TopUpPurchase[]): Promise<TopUp[]> {
   return (await priceToday(db, lines)).map((topUp, index) => {
     if (!topUp) throw unknownProduct(`lines.${index}.productId`);
-    const problem = !topUp.bundle && amountProblem(AMOUNT_RULES.airtime, topUp.amountKobo);
-    if (!problem) return topUp;
-    throw refused('amount_not_allowed', problem, { field: `lines.${index}.amountKobo` });
+    return topUp;
+  });
+}
+
+export function requireAirtimeAmounts(deps: Deps<'business'>, lines: TopUpPurchase[]): void {
+  lines.forEach((line, index) => {
+    if (line.type !== 'airtime') return;
+    requireAmount(deps, 'airtime', line.amountKobo, `lines.${index}.amountKobo`);
   });
 }

@@ -1,0 +1,78 @@
+// What an operator may set, and what follows from it for a payment.
+import type { AmountRule } from '../money/limits';
+import { naira } from '../money/naira';
+import type { Business } from './api';
+
+export const PRODUCT_LINES = [
+  'transfer',
+  'airtime',
+  'data',
+  'cable',
+  'electricity',
+  'swap',
+  'giftcard',
+  'cards',
+] as const;
+export type ProductLine = (typeof PRODUCT_LINES)[number];
+
+const PAYMENT_MAX_KOBO = naira(1_000_000);
+
+export const DEFAULT_BUSINESS: Business = {
+  name: 'Money Transfer',
+  support: { phone: null, email: null },
+  onSale: [...PRODUCT_LINES],
+  fees: {
+    transfer: [
+      { upToKobo: naira(5_000), feeKobo: naira(10) },
+      { upToKobo: naira(50_000), feeKobo: naira(25) },
+      { upToKobo: null, feeKobo: naira(50) },
+    ],
+    cardCreationKobo: naira(1_000),
+    stampDuty: null,
+  },
+  limits: {
+    dailyMaxKobo: naira(2_000_000),
+    payment: { minKobo: 1, maxKobo: PAYMENT_MAX_KOBO },
+    transfer: { minKobo: naira(100), maxKobo: PAYMENT_MAX_KOBO },
+    airtime: { minKobo: naira(50), maxKobo: naira(50_000) },
+    electricity: { minKobo: naira(1_000), maxKobo: PAYMENT_MAX_KOBO },
+    cardFunding: { minKobo: 1, maxKobo: PAYMENT_MAX_KOBO },
+    swap: { minKobo: naira(1_000), maxKobo: naira(20_000) },
+  },
+};
+
+const AMOUNTS = {
+  payment: { subject: 'A payment' },
+  transfer: { subject: 'A transfer' },
+  airtime: { subject: 'Airtime', wholeNaira: true },
+  electricity: { subject: 'Electricity' },
+  cardFunding: { subject: 'Card funding' },
+  swap: { subject: 'A swap', wholeNaira: true },
+};
+export type AmountName = keyof typeof AMOUNTS;
+
+export const amountRule = ({ limits }: Business, name: AmountName): AmountRule => ({
+  ...AMOUNTS[name],
+  ...limits[name],
+});
+
+export interface Charges {
+  /** All that is paid beside the amount, any stamp duty included. */
+  feeKobo: number;
+  stampDutyKobo?: number;
+}
+
+export function transferCharges({ fees }: Business, amountKobo: number): Charges {
+  const band = fees.transfer.find(({ upToKobo }) => amountKobo <= (upToKobo ?? Infinity));
+  const duty = fees.stampDuty;
+  const stampDutyKobo = duty && amountKobo >= duty.fromKobo ? duty.amountKobo : undefined;
+  return { feeKobo: (band?.feeKobo ?? 0) + (stampDutyKobo ?? 0), stampDutyKobo };
+}
+
+/** The fee and any stamp duty, each under its own name. */
+export const chargeLines = ({ feeKobo, stampDutyKobo = 0 }: Charges): [string, number][] => [
+  ['Fee', feeKobo - stampDutyKobo],
+  ...(stampDutyKobo > 0 ? [['Stamp duty', stampDutyKobo] as [string, number]] : []),
+];
+
+export const isOnSale = ({ onSale }: Business, line: ProductLine): boolean => onSale.includes(line);

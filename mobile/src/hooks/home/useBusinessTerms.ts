@@ -1,0 +1,16 @@
+import { amountRule, type AmountName } from '@money-transfer/core/business/terms';
+import type { AmountRule } from '@money-transfer/core/money/limits';
+import { useEffect } from 'react';
+import { refreshBusiness } from '../../services/home/business';
+import { useBusiness } from '../../stores/business';
+import { useOnline } from '../common/useOnline';
+
+/** Asks at launch, and when the app or its connection comes back. */
+export function useFreshBusiness(isInFront: boolean): void {
+  const online = useOnline();
+  useEffect(() => {
+    if (isInFront && online) refreshBusiness();
+  }, [isInFront, online]);
+}
+
+export const useAmountRule = (name: AmountName): AmountRule => amountRule(useBusiness(), name);
