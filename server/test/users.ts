@@ -40,10 +40,14 @@ function clientOf(world, device, node) {
   return { raw, api };
 }
 
-async function openDevice(world, phone, challenge) {
+async function finishSignIn(world, phone, challenge) {
   const { refreshToken, deviceToken } = await verifyByPhone(world, phone, challenge);
   const pins = { refreshToken, signInPin: SIGN_IN_PIN, transactionPin: TRANSACTION_PIN };
-  const device = { deviceToken, ...(await ok(world.api.post('/auth/pins', pins))) };
+  return { deviceToken, ...(await ok(world.api.post('/auth/pins', pins))) };
+}
+
+async function openDevice(world, phone, challenge) {
+  const device = await finishSignIn(world, phone, challenge);
   return Object.assign(
     device,
     clientOf(world, device, () => world.server),
@@ -94,6 +98,12 @@ export async function createUser(world, { balanceKobo = 0, ...profile } = {}) {
       return payment({ type: 'transfer', amountKobo, lookupId, expectedTotalKobo, ...fields });
     },
     pay: async (body) => user.api.post('/payments', await body),
+    /** On the same device, after it was signed out. */
+    async signInAgain() {
+      const { phone, password, deviceToken } = user;
+      const challenge = await ok(world.api.post('/auth/signin', { phone, password, deviceToken }));
+      Object.assign(user, await finishSignIn(world, phone, challenge));
+    },
     async addDevice() {
       const challenge = await ok(world.api.post('/auth/signin', person));
       return openDevice(world, person.phone, challenge);

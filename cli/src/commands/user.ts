@@ -3,6 +3,7 @@ import { readPhone } from '@money-transfer/core/people/phone';
 import {
   restoreAccess,
   setUserStatus,
+  unfreezeUser,
   type Restoration,
 } from '@money-transfer/server/operator/users';
 import { Command } from 'commander';
@@ -25,6 +26,11 @@ const setStatus =
     if (refunded > 0) console.log(`Refunded ${countOf(refunded, 'unsent order')}.`);
   };
 
+async function unfreeze(phone: string, options: AuditedOptions): Promise<void> {
+  await withServices(options, (services) => unfreezeUser(services, phone, auditNoteOf(options)));
+  console.log(`${phone} is no longer frozen.`);
+}
+
 async function restore(phone: string, options: AuditedOptions & Restoration): Promise<void> {
   const password = await withServices(options, (services) =>
     restoreAccess(services, phone, options, auditNoteOf(options)),
@@ -34,13 +40,14 @@ async function restore(phone: string, options: AuditedOptions & Restoration): Pr
 }
 
 export const user = new Command('user')
-  .description('lock, unlock or restore an account')
+  .description('lock, unlock, unfreeze or restore an account')
   .addCommand(
     onUser('lock', 'stop it spending, and refund its unsent orders; it is still credited').action(
       setStatus('locked'),
     ),
   )
   .addCommand(onUser('unlock', 'let it spend again').action(setStatus('active')))
+  .addCommand(onUser('unfreeze', 'lift the freeze that its user made').action(unfreeze))
   .addCommand(
     onUser('restore', 'give access back after a lost SIM or forgotten secrets')
       .option('--new-phone <phone>', 'move the account to this number', typedArgument(readPhone))

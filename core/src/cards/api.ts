@@ -46,6 +46,7 @@ export const Decline = z.object({
   lockedTo: z.string().optional(),
   subscriptionId: Id.optional().describe('The one whose price guard declined it.'),
   original: OriginalAmount.optional(),
+  walletFrozen: z.boolean().optional().describe('With `account_locked`: its holder froze it.'),
 });
 export type Decline = z.infer<typeof Decline>;
 

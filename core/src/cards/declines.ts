@@ -22,7 +22,8 @@ export interface DeclineAdvice {
   remedy: Remedy;
 }
 
-export function adviseOn({ reason, gapKobo = 0, lockedTo }: Decline): DeclineAdvice {
+export function adviseOn(decline: Decline): DeclineAdvice {
+  const { reason, gapKobo = 0, lockedTo, walletFrozen } = decline;
   const gap = formatNairaShort(gapKobo);
   const overLimit = (limit: string): DeclineAdvice => ({
     cause: `${gap} over ${limit}`,
@@ -80,6 +81,8 @@ export function adviseOn({ reason, gapKobo = 0, lockedTo }: Decline): DeclineAdv
     case 'monthly_limit':
       return overLimit('the monthly limit');
     case 'account_locked':
+      if (walletFrozen)
+        return { cause: 'Your wallet was frozen', cure: 'If it was you, pay again', remedy: 'retry' };
       return { cause: 'Account locked', cure: 'Contact support', remedy: 'support' };
     case 'terminated':
       return { cause: 'Card terminated', cure: 'Create a new card', remedy: 'new_card' };

@@ -18,6 +18,7 @@ import {
   PinsRequest,
   PinUnlockRequest,
   SessionRequest,
+  SessionStart,
   SignInRequest,
   SignUpRequest,
   Tokens,
@@ -25,6 +26,7 @@ import {
   Verified,
   VerifyRequest,
 } from './api/auth';
+import { FreezeRequest, SecurityActivity } from './api/security';
 
 export const AUTH_ROUTES = {
   'POST /auth/signup': {
@@ -48,7 +50,7 @@ export const AUTH_ROUTES = {
   'POST /auth/verify': {
     access: 'public',
     summary: 'Trade the code for a locked session',
-    body: VerifyRequest,
+    body: SessionStart,
     reply: Verified,
   },
   'POST /auth/pins': {
@@ -127,6 +129,23 @@ export const ACCOUNT_ROUTES = {
     access: 'unlocked',
     summary: 'Close the account for good',
     body: ClosingRequest,
+    reply: Done,
+  },
+  'GET /account/security': {
+    access: 'unlocked',
+    summary: 'This device, and recent sign-ins and changes',
+    reply: SecurityActivity,
+  },
+  'POST /account/freeze': {
+    access: 'unlocked',
+    summary: 'Freeze the wallet and its cards, and sign every device out',
+    reply: Done,
+  },
+  'POST /auth/freeze': {
+    access: 'public',
+    summary: 'Freeze the wallet and its cards with the password alone, after a lost phone',
+    description: 'Every device is signed out. A full sign-in with both PINs lifts the freeze.',
+    body: FreezeRequest,
     reply: Done,
   },
   'POST /auth/recovery': {

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type { FastifyRequest } from 'fastify';
-import { signedOut } from '../identity/auth/devices';
+import { sessionEnded, signedOut } from '../identity/auth/sign-out';
 import { bearerOf, readFeedToken } from '../identity/auth/tokens';
 import { CHANGES_CHANNEL } from '../outbox/changes';
 import { acknowledgeAlerts } from '../outbox/deliveries';
@@ -38,8 +38,9 @@ async function requireFeedSession(
   { headers }: FastifyRequest,
 ): Promise<FeedSession> {
   const sessionId = readFeedToken(deps.keys, bearerOf(headers.authorization));
-  const session = sessionId && (await findFeedSession(deps, sessionId));
-  if (!session) throw signedOut();
+  if (!sessionId) throw signedOut();
+  const session = await findFeedSession(deps, sessionId);
+  if (!session) throw await sessionEnded(deps.db, sessionId);
   await limitFeed(deps, sessionId);
   return session;
 }

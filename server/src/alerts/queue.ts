@@ -29,7 +29,7 @@ export function deliveryQueue<Due>({
       SELECT lane, alert.id, alert.category, owner.phone, ${select}
       FROM leased,
         LATERAL (SELECT * FROM alerts WHERE id = alert_id LIMIT 1) AS alert,
-        LATERAL (SELECT phone, status FROM users WHERE id = alert.user_id LIMIT 1) AS owner`),
+        LATERAL (SELECT phone, status, frozen_at FROM users WHERE id = alert.user_id LIMIT 1) AS owner`),
     run,
   };
 }

@@ -2,6 +2,7 @@ import type { SmsReason } from '@money-transfer/core/alerts/api/alerts';
 import { after, DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import type { UserRow } from '../identity/tables';
 import { recordSmsAttempt, type SmsAttempt } from '../outbox/deliveries';
+import { withoutSmsAmounts } from '../outbox/gsm';
 import type { AlertRow } from '../outbox/tables';
 import { sendSms, type Sms } from '../platform/partners/sms';
 import type { Deps } from '../platform/platform';
@@ -18,6 +19,7 @@ interface DueSms
   reason: SmsReason;
   attempts: number;
   userStatus: UserRow['status'];
+  frozenAt: Date | null;
 }
 
 function isNeeded(due: DueSms): boolean {
@@ -26,11 +28,20 @@ function isNeeded(due: DueSms): boolean {
   return due.reason !== 'silence' || !wasDelivered(due);
 }
 
+/** A frozen wallet's SIM may be a thief's. Decided at sending, to cover what was queued before. */
+function textOf({ text, category, frozenAt }: DueSms): string {
+  if (!frozenAt) return text;
+  return category === 'security'
+    ? withoutSmsAmounts(text)
+    : 'Money Transfer: your frozen wallet has a new alert. Sign in to read it.';
+}
+
 async function attemptSms(
   deps: Deps<'clock' | 'partners'>,
   due: DueSms,
 ): Promise<Pick<SmsAttempt, 'outcome' | 'retryAt'>> {
-  const { id, phone, text, createdAt, attempts } = due;
+  const { id, phone, createdAt, attempts } = due;
+  const text = textOf(due);
   if (!isNeeded(due)) return { outcome: null };
   // The alert's own id: however many nodes or retries send it, the gateway makes one message.
   if (await sendSms(deps.partners, { id, phone, text }, SMS_LANE.lane)) return { outcome: 'sent' };
@@ -45,7 +56,7 @@ export const smsQueue = deliveryQueue<DueSms>({
   lane: 'sms',
   laneCapacity: { partnerLane: () => SMS_LANE },
   select:
-    'text, reason, attempts, created_at, acknowledged_at, push_outcome, owner.status AS user_status',
+    'text, reason, attempts, created_at, acknowledged_at, push_outcome, owner.status AS user_status, frozen_at',
   async run(deps, due) {
     const { id, reason } = due;
     const attempt = await attemptSms(deps, due);

@@ -56,14 +56,14 @@ export async function openServices(
   }
   const partners = createPartnerClient(settings, clock, log);
 
-  return {
+  const services: Omit<Services, 'wallets'> = {
     settings,
     features,
     signUpBudget: signUpBudgetOf({ db: database.db, clock }, settings.signUpSmsPerHour ?? Infinity),
-    wallets: walletHooks({ db: database.db, partners }),
     paymentKinds: features.flatMap(({ paymentKinds = [] }) => paymentKinds),
     eventHandlers: features.flatMap(({ events = [] }) => events),
     closingBlockers: features.flatMap(({ closingBlocker }) => closingBlocker ?? []),
+    freezeHooks: features.flatMap(({ onFreeze }) => onFreeze ?? []),
     mode: settings.mode,
     business: settings.business ?? DEFAULT_BUSINESS,
     db: database.db,
@@ -79,4 +79,5 @@ export async function openServices(
       await database.close();
     },
   };
+  return Object.assign(services, { wallets: walletHooks(services) });
 }

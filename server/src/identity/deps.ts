@@ -3,10 +3,12 @@ import type { Tx } from '../platform/db/database';
 import type { Platform } from '../platform/platform';
 import type { UserRow } from './tables';
 
-/** What signing up and unlocking need of the money layer, which lies above this one. */
+/** What identity needs of the money layer, which lies above this one. */
 export interface WalletHooks {
   /** Runs in the commit that creates the user. */
   open(tx: Tx, user: UserRow): Promise<void>;
+  /** Runs first in the commit of a freeze, and leaves the wallet locked. */
+  freeze(tx: Tx, userId: string): Promise<void>;
   requestAccountNumber(user: UserRow): Promise<void>;
   readOverview(userId: string): Promise<Overview>;
 }

@@ -4,10 +4,17 @@ import type { Tables } from '../platform/db/tables';
 
 export type SecretKind = 'password' | 'sign_in_pin' | 'transaction_pin';
 export type CodePurpose = 'sign_up' | 'sign_in' | 'recovery';
+/** Why a device was signed out from elsewhere. */
+export type SignOutReason =
+  'other_device' | 'frozen' | 'secret_replaced' | 'restored' | 'closed' | 'unused';
 
 declare module '../platform/db/tables' {
   interface Tables {
-    users: Omit<User, 'createdAt'> & { createdAt: Date };
+    users: Omit<User, 'createdAt'> & {
+      /** The user's own freeze, which is apart from the operator's lock in `status`. */
+      frozenAt: Date | null;
+      createdAt: Date;
+    };
     credentials: {
       userId: string;
       kind: SecretKind;
@@ -22,6 +29,14 @@ declare module '../platform/db/tables' {
       known: Generated<boolean>;
       /** Null while signed out. Every token of a sign-in names it, so clearing it ends them all. */
       sessionId: string | null;
+      /** Its session has had the password and the SMS code, and no PIN yet. */
+      signingIn: Generated<boolean>;
+      /** The account was made on it, so it is never a new device. */
+      signedUp: Generated<boolean>;
+      name: string | null;
+      /** Its last session that was ended from elsewhere, whose tokens are told why. */
+      endedSessionId: string | null;
+      endedReason: SignOutReason | null;
       unlocked: Generated<boolean>;
       unlockCount: Generated<number>;
       refreshCount: Generated<number>;
@@ -31,6 +46,14 @@ declare module '../platform/db/tables' {
       pushKind: 'local' | 'fcm' | 'apns' | null;
       pushHidesBalance: Generated<boolean>;
       lastSeen: Date;
+      createdAt: Date;
+    };
+    securityEvents: {
+      id: string;
+      userId: string;
+      title: string;
+      /** Null when no signed-in device did it. */
+      deviceId: string | null;
       createdAt: Date;
     };
     smsChallenges: {
@@ -117,4 +140,26 @@ export const migrations = {
 
   '146-push-hides-balance':
     'ALTER TABLE devices ADD push_hides_balance boolean NOT NULL DEFAULT false;',
+
+  '280-freezes': 'ALTER TABLE users ADD frozen_at timestamptz;',
+
+  '281-one-device': `
+    ALTER TABLE devices ADD signing_in boolean NOT NULL DEFAULT false,
+      ADD signed_up boolean NOT NULL DEFAULT false, ADD name text,
+      ADD ended_session_id uuid, ADD ended_reason text;`,
+
+  '282-ended-sessions': `
+    CREATE INDEX CONCURRENTLY devices_ended_session ON devices (ended_session_id)
+      WHERE ended_session_id IS NOT NULL;`,
+
+  '283-security-events': `
+    CREATE TABLE security_events (
+      id uuid PRIMARY KEY,
+      user_id uuid NOT NULL,
+      device_id uuid,
+      created_at timestamptz NOT NULL,
+      title text NOT NULL
+    );
+    CREATE INDEX security_events_latest ON security_events (user_id, created_at, id);
+    CREATE INDEX security_events_age ON security_events (created_at);`,
 };

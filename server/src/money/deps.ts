@@ -87,14 +87,19 @@ export type EventHandler = MoneyEvent | Prompt;
 /** Why this user cannot close their account yet. Runs with their wallet locked. */
 export type ClosingBlocker = (tx: Tx, userId: string) => Promise<string | undefined>;
 
+/** Acts in the commit that freezes this user's wallet, with the wallet locked. Safe repeated. */
+export type FreezeHook = (booking: Booking, userId: string) => Promise<unknown>;
+
 export interface MoneyDeps extends Platform {
   paymentKinds: PaymentKind[];
   eventHandlers: EventHandler[];
   closingBlockers: ClosingBlocker[];
+  freezeHooks: FreezeHook[];
 }
 
 export interface MoneyFeature extends Feature<MoneyDeps> {
   paymentKinds?: PaymentKind[];
   events?: EventHandler[];
   closingBlocker?: ClosingBlocker;
+  onFreeze?: FreezeHook;
 }

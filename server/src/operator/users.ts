@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import {
+  liftFreeze,
   resetCredentials,
   revokeAccess,
   revokeSmsCodes,
@@ -7,10 +8,10 @@ import {
 } from '../identity/account/users';
 import { hashSecret } from '../identity/auth/hashing';
 import { findUserByPhone } from '../identity/auth/sign-in';
+import { recordSecurityEvent } from '../identity/security-events';
 import type { UserRow } from '../identity/tables';
 import type { MoneyDeps } from '../money/deps';
 import { cancelUnsentOrders } from '../money/payments/cancel';
-import { recordAlerts } from '../outbox/record';
 import { transact } from '../platform/db/contention';
 import type { Db } from '../platform/db/database';
 import type { Deps } from '../platform/platform';
@@ -26,9 +27,9 @@ export async function requireUser(db: Db, phone: string): Promise<UserRow> {
 const LOCK_ALERTS = {
   locked: {
     title: 'Account locked',
-    body: 'Your wallet can receive money but cannot spend it. Contact support.',
+    alert: 'Your wallet can receive money but cannot spend it. Contact support.',
   },
-  active: { title: 'Account unlocked', body: 'Your wallet can make payments again.' },
+  active: { title: 'Account unlocked', alert: 'Your wallet can make payments again.' },
 };
 
 /** Gives how many unsent orders were refunded. */
@@ -41,15 +42,31 @@ export const setUserStatus = (
   transact(deps.db, async (tx) => {
     const now = deps.clock.now();
     const user = await requireUser(tx, phone);
-    if (user.status === status) throw new Error(`That account is ${status} already.`);
+    if (user.status === status) {
+      const hint = status === 'active' && user.frozenAt ? ' Its user froze it: see `user unfreeze`.' : '';
+      throw new Error(`That account is ${status} already.${hint}`);
+    }
     await updateUser(tx, user.id, { status });
-    const refunded = status === 'locked' ? await cancelUnsentOrders({ deps, tx, now }, user.id) : 0;
+    const refunded = status === 'locked' ? await cancelUnsentOrders({ deps, tx, now }, user.id, status) : 0;
     const action = status === 'locked' ? 'user.lock' : 'user.unlock';
     await recordAudit(tx, now, { actor, action, subject: user.id, detail: { reason } });
-    await recordAlerts(tx, now, [
-      { userId: user.id, category: 'security', ...LOCK_ALERTS[status] },
-    ]);
+    await recordSecurityEvent(tx, now, { userId: user.id, ...LOCK_ALERTS[status] });
     return refunded;
+  });
+
+/** Lifts a user's own freeze. The operator's lock, if there is one, stays. */
+export const unfreezeUser = (
+  { db, clock }: Deps<'db' | 'clock'>,
+  phone: string,
+  { actor, reason }: AuditNote,
+): Promise<void> =>
+  transact(db, async (tx) => {
+    const now = clock.now();
+    const { id: userId } = await requireUser(tx, phone);
+    if (!(await liftFreeze(tx, userId))) throw new Error('That wallet is not frozen.');
+    await recordAudit(tx, now, { actor, action: 'user.unfreeze', subject: userId, detail: { reason } });
+    const alert = 'Support lifted the freeze on your wallet. If you did not ask for this, contact us now.';
+    await recordSecurityEvent(tx, now, { userId, title: 'Freeze lifted', alert });
   });
 
 export interface Restoration {
@@ -71,7 +88,8 @@ export async function restoreAccess(
 
   await transact(db, async (tx) => {
     const { id: userId } = await requireUser(tx, phone);
-    await revokeAccess(tx, userId);
+    await revokeAccess(tx, userId, 'restored');
+    await liftFreeze(tx, userId);
     await revokeSmsCodes(tx, phone);
     if (newPhone) {
       if (await findUserByPhone(tx, newPhone))
@@ -82,11 +100,9 @@ export async function restoreAccess(
 
     const detail = { reason, oldPhone: phone, newPhone, resetSecrets };
     await recordAudit(tx, clock.now(), { actor, action: 'user.restore', subject: userId, detail });
-    const body =
+    const alert =
       'Support restored your access and signed out every device. If you did not ask for this, contact us now.';
-    await recordAlerts(tx, clock.now(), [
-      { userId, category: 'security', title: 'Access restored', body },
-    ]);
+    await recordSecurityEvent(tx, clock.now(), { userId, title: 'Access restored', alert });
   });
   return password;
 }

@@ -22,3 +22,6 @@ export const clip = (text: string, maxLength: number): string =>
 /** The SMS of an alert that is not about a transaction's status. */
 export const plainSms = (title: string, body: string): string =>
   clip(toGsm(`${title}: ${body}`), SEGMENT_LENGTH);
+
+export const withoutSmsAmounts = (text: string): string =>
+  text.replace(/NGN\d+(?:[,.]\d+)*/g, '***');

@@ -41,8 +41,16 @@ export async function recover({ phone }) {
     world.api.post('/auth/recovery/reset', { ...pass, ...KNOWN, forgotten, ...fields });
 }
 
+export const NOTE = { actor: 'operator:test', reason: 'Lost SIM.' };
+
 export const restore = ({ phone }, restoration) =>
-  restoreAccess(world.server.services, phone, restoration, {
-    actor: 'operator:test',
-    reason: 'Lost SIM.',
-  });
+  restoreAccess(world.server.services, phone, restoration, NOTE);
+
+export const freeze = ({ phone }, password = PASSWORD) =>
+  world.api.post('/auth/freeze', { phone, password });
+
+/** What the SIM has received, newest first. */
+export async function texts({ phone }) {
+  await world.idle();
+  return (await world.messages(phone)).flatMap(({ channel, text }) => (channel === 'sms' ? text : []));
+}

@@ -9,6 +9,7 @@ import {
 } from '../../common/fields';
 import { Id, Phone, Pin, Token, typed } from '../../common/api';
 import { Overview } from '../../money/api/overview';
+import { readDeviceName } from '../devices';
 
 export const SignUpRequest = z.object({
   phone: Phone,
@@ -31,6 +32,11 @@ export type Challenge = z.infer<typeof Challenge>;
 
 export const VerifyRequest = Challenge.extend({ code: typed(readSmsCode) });
 export type VerifyRequest = z.infer<typeof VerifyRequest>;
+
+export const SessionStart = VerifyRequest.extend({
+  deviceName: typed(readDeviceName).optional().describe('Such as its model, for security activity.'),
+});
+export type SessionStart = z.infer<typeof SessionStart>;
 
 export const Verified = z.object({
   refreshToken: z.string(),

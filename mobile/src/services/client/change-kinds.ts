@@ -31,6 +31,8 @@ const NAMES: Partial<Record<RouteName, string>> = {
   'POST /auth/recovery': 'request for a code',
   'POST /auth/verify': 'SMS code',
   'POST /auth/recovery/verify': 'SMS code',
+  'POST /auth/freeze': 'request to freeze the wallet',
+  'POST /account/freeze': 'request to freeze the wallet',
   'POST /auth/pins': 'sign-in',
   'POST /auth/recovery/reset': 'reset',
   'POST /auth/recovery/cancel': 'request to cancel the reset',

@@ -6,10 +6,10 @@ import { refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
 import { findHash } from '../auth/credentials';
-import { signedOut } from '../auth/devices';
 import { secretMatches } from '../auth/hashing';
 import type { Session } from '../auth/session';
 import { samePins } from '../auth/set-pins';
+import { signedOut } from '../auth/sign-out';
 import { signInPinRefusal } from '../auth/unlock';
 import { replaceSecret, requireSecret } from './secrets';
 

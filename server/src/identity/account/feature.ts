@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type { Feature } from '../../platform/feature';
+import type { IdentityDeps } from '../deps';
 import { finishDueResets } from './pin-resets';
 import { accountRoutes, recoveryRoutes } from './routes';
 import { migrations } from './tables';
 
-export const account: Feature = {
+export const account: Feature<IdentityDeps> = {
   migrations,
   routes: accountRoutes,
   openRoutes: recoveryRoutes,

@@ -3,11 +3,12 @@ import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { PendingReset, PinName } from '@money-transfer/core/people/api/account';
 import pLimit from 'p-limit';
-import { recordAlerts } from '../../outbox/record';
 import type { Db, Tx } from '../../platform/db/database';
 import { transactInTurn } from '../../platform/db/in-turn';
 import type { Deps } from '../../platform/platform';
 import { hashSecret } from '../auth/hashing';
+import { recordSecurityEvent } from '../security-events';
+import { requireNotFrozen } from './freeze';
 import { replaceSecrets, type Replacement } from './secrets';
 
 const WAIT_MS = DAY_MS;
@@ -28,20 +29,19 @@ export async function schedulePinReset(
     effectiveAt: after(now, WAIT_MS),
   };
   await transactInTurn(db, userId, async (tx) => {
+    await requireNotFrozen(tx, userId);
     await tx
       .insertInto('pinResets')
       .values({ userId, ...reset })
       .onConflict((conflict) => conflict.column('userId').doUpdateSet(reset))
       .execute();
-    await recordAlerts(tx, now, [
-      {
-        userId,
-        category: 'security',
-        title: 'PIN reset requested',
-        body: `Both PINs change on ${formatMoment(reset.effectiveAt)}. Not you? Cancel it in the app and change your password.`,
-        link: { to: 'settings' },
-      },
-    ]);
+    await recordSecurityEvent(tx, now, {
+      userId,
+      deviceId,
+      title: 'PIN reset requested',
+      alert: `Both PINs change on ${formatMoment(reset.effectiveAt)}. Not you? Cancel it in the app and change your password.`,
+      link: { to: 'settings' },
+    });
   });
   return { effectiveAt: reset.effectiveAt.toISOString() };
 }
@@ -57,7 +57,7 @@ export async function findPinReset(db: Db, userId: string): Promise<PendingReset
 
 export async function cancelPinReset(
   { db, clock }: Deps<'db' | 'clock'>,
-  userId: string,
+  { userId, deviceId }: Pick<Replacement, 'userId' | 'deviceId'>,
 ): Promise<void> {
   await transactInTurn(db, userId, async (tx) => {
     const { numDeletedRows } = await tx
@@ -65,10 +65,8 @@ export async function cancelPinReset(
       .where('userId', '=', userId)
       .executeTakeFirst();
     if (!numDeletedRows) return;
-    const body = 'Your PINs stay as they are. If you did not ask for it, change your password.';
-    await recordAlerts(tx, clock.now(), [
-      { userId, category: 'security', title: 'PIN reset cancelled', body },
-    ]);
+    const alert = 'Your PINs stay as they are. If you did not ask for it, change your password.';
+    await recordSecurityEvent(tx, clock.now(), { userId, deviceId, title: 'PIN reset cancelled', alert });
   });
 }
 

@@ -17,6 +17,7 @@ import { samePins } from '../auth/set-pins';
 import { findUserByPhone } from '../auth/sign-in';
 import { redeemCode } from '../auth/sms-codes';
 import { readRefreshToken } from '../auth/tokens';
+import { RECOVERY_IS_OFF, requireNotFrozen } from './freeze';
 import { schedulePinReset } from './pin-resets';
 import { replaceSecret, requireSecret, type SecretName } from './secrets';
 
@@ -55,7 +56,8 @@ export async function startRecovery(
   phone: string,
 ): Promise<Challenge> {
   const user = await findUserByPhone(deps.db, phone);
-  return queueRecoveryCode(deps, { phone, purpose: 'recovery', context: user?.id });
+  const textInstead = user?.frozenAt ? RECOVERY_IS_OFF : undefined;
+  return queueRecoveryCode(deps, { phone, purpose: 'recovery', context: user?.id, textInstead });
 }
 
 export async function verifyRecoveryCode(
@@ -106,6 +108,8 @@ export async function resetForgotten(
 ): Promise<PendingReset> {
   const { forgotten } = request;
   const userId = await userIdFromToken(deps, request.recoveryToken);
+  // Before any guess, so that whoever has the SIM cannot lock the owner's secrets.
+  await requireNotFrozen(deps.db, userId);
   if (request.signInPin === request.transactionPin) {
     throw samePins(forgotten === 'signInPin' ? 'signInPin' : 'transactionPin');
   }

@@ -1,16 +1,18 @@
 // Proving and replacing a user's password and PINs.
 import { countOf } from '@money-transfer/core/common/words';
 import type { PinName } from '@money-transfer/core/people/api/account';
-import { recordAlerts } from '../../outbox/record';
 import type { Tx } from '../../platform/db/database';
 import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import { checkCredential, storeCredential, type Guess } from '../auth/credentials';
-import { signOutDevices, updateDevice } from '../auth/devices';
+import { updateDevice } from '../auth/devices';
 import { hashSecret } from '../auth/hashing';
+import { signOutDevices } from '../auth/sign-out';
 import { requireTransactionPin } from '../auth/transaction-pin';
+import { recordSecurityEvent } from '../security-events';
 import type { SecretKind } from '../tables';
+import { requireNotFrozen } from './freeze';
 
 export type SecretName = PinName | 'password';
 
@@ -62,6 +64,7 @@ export interface Replacement {
 /** Whoever knew the old secret loses their sessions, and any sign-in or reset under way. */
 export async function replaceSecrets(tx: Tx, now: Date, replacement: Replacement): Promise<void> {
   const { userId, deviceId, hashes, change } = replacement;
+  await requireNotFrozen(tx, userId);
   await tx.deleteFrom('pinResets').where('userId', '=', userId).execute();
   await tx
     .deleteFrom('smsChallenges')
@@ -69,17 +72,15 @@ export async function replaceSecrets(tx: Tx, now: Date, replacement: Replacement
     .where('phone', '=', tx.selectFrom('users').select('phone').where('id', '=', userId))
     .execute();
   // Devices before credentials, the order in which an unlock locks them.
-  await signOutDevices(tx, userId, deviceId);
+  await signOutDevices(tx, userId, 'secret_replaced', deviceId);
   if (deviceId) await updateDevice(tx, deviceId, { pinFailures: 0 });
   for (const hashed of hashes) await storeCredential(tx, { userId, ...hashed });
-  await recordAlerts(tx, now, [
-    {
-      userId,
-      category: 'security',
-      title: `Your ${change}`,
-      body: 'Other devices were signed out. If this was not you, contact support now.',
-    },
-  ]);
+  await recordSecurityEvent(tx, now, {
+    userId,
+    deviceId,
+    title: `Your ${change}`,
+    alert: 'Other devices were signed out. If this was not you, contact support now.',
+  });
 }
 
 export async function replaceSecret(

@@ -1,8 +1,8 @@
 // Changes to a user that the layers above decide on, each in its caller's commit.
 import type { Tx } from '../../platform/db/database';
 import { storeCredential } from '../auth/credentials';
-import { signOutDevices } from '../auth/devices';
-import type { UserRow } from '../tables';
+import { signOutDevices } from '../auth/sign-out';
+import type { SignOutReason, UserRow } from '../tables';
 
 /** A closed account never changes again. */
 export async function updateUser(
@@ -19,15 +19,29 @@ export async function updateUser(
 }
 
 /** Ends every way in that is open or under way. The password and PINs stay. */
-export async function revokeAccess(tx: Tx, userId: string): Promise<void> {
+export async function revokeAccess(tx: Tx, userId: string, reason: SignOutReason): Promise<void> {
   // A reset that a thief left waiting would otherwise replace the owner's new PINs.
   await tx.deleteFrom('pinResets').where('userId', '=', userId).execute();
-  await signOutDevices(tx, userId);
+  await signOutDevices(tx, userId, reason);
 }
 
 /** Whoever holds a lost SIM may have a code that is still good. */
 export async function revokeSmsCodes(tx: Tx, phone: string): Promise<void> {
   await tx.deleteFrom('smsChallenges').where('phone', '=', phone).execute();
+}
+
+/** Says whether the wallet was frozen. */
+export async function liftFreeze(tx: Tx, userId: string): Promise<boolean> {
+  const user = await tx
+    .updateTable('users')
+    .set({ frozenAt: null })
+    .where('id', '=', userId)
+    .where('frozenAt', 'is not', null)
+    .returning('phone')
+    .executeTakeFirst();
+  // Sent again, a reset's SMS would still say that the wallet is frozen.
+  if (user) await revokeSmsCodes(tx, user.phone);
+  return user !== undefined;
 }
 
 async function eraseCredentials(tx: Tx, userId: string): Promise<void> {
@@ -47,6 +61,6 @@ export async function resetCredentials(
 /** The user's secrets go, and their number can sign up afresh. */
 export async function closeUser(tx: Tx, userId: string): Promise<void> {
   await updateUser(tx, userId, { status: 'closed' });
-  await revokeAccess(tx, userId);
+  await revokeAccess(tx, userId, 'closed');
   await eraseCredentials(tx, userId);
 }

@@ -4,20 +4,8 @@ import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import type { DeviceRow } from '../tables';
+import { endSessions, sessionEnded, signedOut, unusedSince } from './sign-out';
 import { readRefreshToken } from './tokens';
-
-/** A device's columns once it is signed out. It stays known, so it returns to the Lock screen. */
-export const SIGNED_OUT = {
-  sessionId: null,
-  unlocked: false,
-  pinFailures: 0,
-  biometricHash: null,
-  pushToken: null,
-  pushKind: null,
-};
-
-export const signedOut = (message = 'You are signed out. Sign in again.'): Refusal =>
-  new Refusal(401, 'signed_out', message);
 
 export const deviceLocked = (): Refusal =>
   new Refusal(403, 'device_locked', 'Unlock the app to continue.');
@@ -47,23 +35,13 @@ export const updateDevice = (tx: Tx, id: string, change: Partial<DeviceRow>): Pr
 export const changeDevice = (db: Db, id: string, change: Partial<DeviceRow>): Promise<DeviceRow> =>
   transactInTurn(db, id, (tx) => updateDevice(tx, id, change));
 
-/** Signs out all of a user's devices but the one named, and has them confirm both PINs again. */
-export async function signOutDevices(db: Db, userId: string, exceptId?: string): Promise<void> {
-  await db
-    .updateTable('devices')
-    .set({ ...SIGNED_OUT, known: false })
-    .where('userId', '=', userId)
-    .where('id', 'is distinct from', exceptId ?? null)
-    .execute();
-}
-
 /**
  * Runs `work` with the refresh token's device locked. `nextRefreshCount` makes the next token; the
  * one before it stays good until that is used, so a lost reply signs nobody out. A refusal that
  * `work` returns is thrown after the commit, which keeps a wrong PIN counted.
  */
 export async function withDevice<Result>(
-  { db, keys }: Deps<'db' | 'keys'>,
+  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
   refreshToken: string,
   work: (tx: Tx, device: DeviceRow, nextRefreshCount: number) => Promise<Result | Refusal>,
 ): Promise<Result> {
@@ -77,7 +55,12 @@ export async function withDevice<Result>(
       .where('sessionId', '=', token.sessionId)
       .forUpdate()
       .executeTakeFirst();
-    if (!device || token.refreshCount < device.refreshCount - 1) throw signedOut();
+    if (!device) return sessionEnded(tx, token.sessionId);
+    if (device.lastSeen <= unusedSince(clock.now())) {
+      await endSessions(tx, 'unused', (row) => row('id', '=', device.id));
+      return sessionEnded(tx, token.sessionId);
+    }
+    if (token.refreshCount < device.refreshCount - 1) return signedOut();
     return work(tx, device, token.refreshCount + 1);
   });
   if (result instanceof Refusal) throw result;

@@ -54,7 +54,7 @@ async function attempt(deps: CodeDeps, row: ChallengeRow): Promise<Partial<Chall
   if (!request || !sms || clock.now() > after(row.requestedAt, RESEND_MS)) return ended;
   try {
     await textCode(deps, request, sms);
-    return { ...ended, codeMac: codeMacOf(keys, row.id, sms.code) };
+    return { ...ended, codeMac: codeMacOf(keys, row.id, request.textInstead ?? sms.code) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return error.status === 503 ? { dueAt: after(clock.now(), RETRY_MS) } : ended;

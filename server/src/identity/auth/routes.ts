@@ -2,9 +2,10 @@ import type { Api } from '../../platform/http/api';
 import { serve } from '../../platform/http/serve';
 import type { IdentityDeps } from '../deps';
 import { touchedAt } from './activity';
-import { changeDevice, SIGNED_OUT, updateDevice, withDevice } from './devices';
+import { changeDevice, updateDevice, withDevice } from './devices';
 import { setOrConfirmPins } from './set-pins';
 import { resendCode, signIn, signUp, verifyCode } from './sign-in';
+import { SIGNED_OUT } from './sign-out';
 import { enrolBiometrics, refresh, unlockWithBiometrics, unlockWithPin } from './unlock';
 
 export function signInRoutes(api: Api, deps: IdentityDeps): void {
@@ -36,7 +37,7 @@ export function signInRoutes(api: Api, deps: IdentityDeps): void {
 
 export function deviceRoutes(api: Api, deps: IdentityDeps): void {
   serve(api, 'PUT /devices/current/biometrics', async ({ session }) => ({
-    biometricSecret: await enrolBiometrics(deps, session.deviceId),
+    biometricSecret: await enrolBiometrics(deps, session),
   }));
   serve(api, 'DELETE /devices/current/biometrics', async ({ session }) => {
     await changeDevice(deps.db, session.deviceId, { biometricHash: null });

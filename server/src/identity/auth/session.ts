@@ -3,13 +3,14 @@ import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { batched } from '../../platform/batched';
 import { statement } from '../../platform/db/statement';
 import type { Api } from '../../platform/http/api';
-import { Refusal, refused } from '../../platform/http/refusal';
+import { Refusal } from '../../platform/http/refusal';
 import { nextIdleTurn } from '../../platform/jobs/idle-turn';
 import type { Deps } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
 import type { DeviceRow, UserRow } from '../tables';
 import { noteActivity, touchedAt } from './activity';
-import { deviceLocked, isOpen, signedOut } from './devices';
+import { deviceLocked, isOpen } from './devices';
+import { sessionEnded, signedOut } from './sign-out';
 import { bearerOf, readAccessToken } from './tokens';
 
 export interface Session {
@@ -50,7 +51,7 @@ async function authenticate(
   if (!token) throw signedOut();
   await nextIdleTurn();
   const row = await findSession(deps, token.sessionId);
-  if (!row) throw signedOut();
+  if (!row) throw await sessionEnded(deps.db, token.sessionId);
 
   const now = deps.clock.now();
   if (!isOpen(row, now)) throw deviceLocked();
@@ -71,11 +72,4 @@ export function requireSession(scope: Api, deps: Deps<'db' | 'keys' | 'clock'>):
   scope.addHook('onRequest', async (request) => {
     request.session = await authenticate(deps, request.headers);
   });
-}
-
-/** A locked user still signs in, reads and is credited, but cannot spend. */
-export function requireCanSpend({ status }: Pick<Session, 'status'>): void {
-  if (status !== 'active') {
-    throw refused('account_locked', 'Your account is locked, so it cannot pay. Contact support.');
-  }
 }

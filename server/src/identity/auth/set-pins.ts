@@ -1,5 +1,4 @@
 import type { PinsRequest, Tokens } from '@money-transfer/core/people/api/auth';
-import { recordAlerts } from '../../outbox/record';
 import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import type { DeviceRow } from '../tables';
@@ -44,7 +43,7 @@ export async function setOrConfirmPins(
         .onConflict((conflict) => conflict.doNothing())
         .executeTakeFirst();
       if (!numInsertedOrUpdatedRows) {
-        throw new Refusal(409, 'pins_already_set', 'Your PINs were just set on another device.');
+        throw new Refusal(409, 'pins_already_set', 'Your PINs were just set on another device. Enter those.');
       }
       return openDevice(deps, tx, device, count);
     },
@@ -52,17 +51,5 @@ export async function setOrConfirmPins(
   if ('accessToken' in first) return first;
 
   await requireTransactionPin(deps, first, transactionPin, 'transactionPin');
-  return withDevice(deps, refreshToken, async (tx, device, refreshCount) => {
-    if (!device.known) {
-      await recordAlerts(tx, deps.clock.now(), [
-        {
-          userId: device.userId,
-          category: 'security',
-          title: 'New device signed in',
-          body: 'Your wallet was opened on a new device. If this was not you, change your password and PINs now.',
-        },
-      ]);
-    }
-    return openDevice(deps, tx, device, refreshCount);
-  });
+  return withDevice(deps, refreshToken, (tx, device, count) => openDevice(deps, tx, device, count));
 }

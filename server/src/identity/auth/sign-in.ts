@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type {
   Challenge,
+  SessionStart,
   SignInRequest,
   SignUpRequest,
   Verified,
-  VerifyRequest,
 } from '@money-transfer/core/people/api/auth';
+import type { FreezeRequest } from '@money-transfer/core/people/api/security';
 import { transact } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
 import { transactInTurn } from '../../platform/db/in-turn';
@@ -16,10 +17,11 @@ import { rateLimit, type Counted } from '../../platform/rate-limits';
 import type { IdentityDeps } from '../deps';
 import type { UserRow } from '../tables';
 import { checkCredential, LOCKOUTS, storeCredential } from './credentials';
-import { hasPins, SIGNED_OUT } from './devices';
+import { hasPins } from './devices';
 import { hashSecret } from './hashing';
 import { queueRecoveryCode } from './recovery-codes';
 import { sendCode, type CodeDeps } from './send-codes';
+import { SIGNED_OUT } from './sign-out';
 import { findResendable, redeemCode, type CodeRequest } from './sms-codes';
 import { refreshTokenFor } from './tokens';
 import { toGsm } from '../../outbox/gsm';
@@ -29,6 +31,7 @@ type PendingSignUp = Omit<SignUpRequest, 'password'> & { passwordHash: string };
 interface SignIn {
   userId: string;
   deviceId?: string;
+  signedUp?: boolean;
 }
 
 // Checked before any password is hashed, which is the costly part.
@@ -70,26 +73,22 @@ export async function signUp(
   return sendFirstCode(deps, attempt, { phone, purpose: 'sign_up', context, textInstead });
 }
 
-export async function signIn(
-  deps: CodeDeps,
-  { phone, password, deviceToken = '' }: SignInRequest,
-): Promise<Challenge> {
-  const { db, keys } = deps;
-  const attempt = await limitTries(deps, `sign_in:${phone}`);
-  const user = await findUserByPhone(db, phone);
+/** Counts a wrong password. An unknown number and a lockout are refused in the same way. */
+export async function requirePassword(
+  deps: Deps<'db' | 'keys' | 'clock'>,
+  purpose: 'sign_in' | 'freeze',
+  { phone, password }: FreezeRequest,
+): Promise<{ userId: string; attempt: Counted }> {
+  const attempt = await limitTries(deps, `${purpose}:${phone}`);
+  const user = await findUserByPhone(deps.db, phone);
 
   if (user) {
     const guess = { userId: user.id, secret: password };
-    if ((await checkCredential(deps, 'password', guess)).outcome === 'right') {
-      const context: SignIn = {
-        userId: user.id,
-        deviceId: keys.verify('device', deviceToken)?.[0],
-      };
-      return sendFirstCode(deps, attempt, { phone, purpose: 'sign_in', context });
-    }
+    const { outcome } = await checkCredential(deps, 'password', guess);
+    if (outcome === 'right') return { userId: user.id, attempt };
   } else {
     // Takes as long as a real check, so timing does not show who is registered either.
-    await hashSecret(keys, 'password', password);
+    await hashSecret(deps.keys, 'password', password);
   }
   const { attempts, lockMs } = LOCKOUTS.password;
   throw refused(
@@ -97,6 +96,13 @@ export async function signIn(
     `The phone number or password is not right. After ${attempts} wrong tries, wait ${lockMs / MINUTE_MS} minutes.`,
     { field: 'password' },
   );
+}
+
+export async function signIn(deps: CodeDeps, request: SignInRequest): Promise<Challenge> {
+  const { phone, deviceToken = '' } = request;
+  const { userId, attempt } = await requirePassword(deps, 'sign_in', request);
+  const context: SignIn = { userId, deviceId: deps.keys.verify('device', deviceToken)?.[0] };
+  return sendFirstCode(deps, attempt, { phone, purpose: 'sign_in', context });
 }
 
 export async function resendCode(
@@ -125,16 +131,17 @@ async function register(
     return created;
   });
   await deps.wallets.requestAccountNumber(user);
-  return { userId: user.id };
+  return { userId: user.id, signedUp: true };
 }
 
 /** Starts a locked session: the password and the code alone open nothing. */
 async function startSession(
   { keys, clock }: Deps<'keys' | 'clock'>,
   tx: Tx,
-  { userId, deviceId }: SignIn,
+  { userId, deviceId, signedUp }: SignIn,
+  name: string | undefined,
 ): Promise<Verified> {
-  const session = { ...SIGNED_OUT, sessionId: randomUUID(), lastSeen: clock.now() };
+  const session = { ...SIGNED_OUT, sessionId: randomUUID(), signingIn: true, name, lastSeen: clock.now() };
   const seenBefore =
     deviceId &&
     (await tx
@@ -148,7 +155,7 @@ async function startSession(
     seenBefore ||
     (await tx
       .insertInto('devices')
-      .values({ ...session, id: randomUUID(), userId, createdAt: session.lastSeen })
+      .values({ ...session, id: randomUUID(), userId, signedUp, createdAt: session.lastSeen })
       .returningAll()
       .executeTakeFirstOrThrow());
 
@@ -160,12 +167,12 @@ async function startSession(
   };
 }
 
-export async function verifyCode(deps: IdentityDeps, request: VerifyRequest): Promise<Verified> {
+export async function verifyCode(deps: IdentityDeps, request: SessionStart): Promise<Verified> {
   const { context } = await redeemCode<PendingSignUp | SignIn>(
     deps,
     ['sign_up', 'sign_in'],
     request,
   );
   const signedIn = 'userId' in context ? context : await register(deps, context);
-  return transactInTurn(deps.db, signedIn.userId, (tx) => startSession(deps, tx, signedIn));
+  return transactInTurn(deps.db, signedIn.userId, (tx) => startSession(deps, tx, signedIn, request.deviceName));
 }

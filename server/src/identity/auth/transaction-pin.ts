@@ -1,14 +1,14 @@
 import { countOf } from '@money-transfer/core/common/words';
-import { recordAlerts } from '../../outbox/record';
 import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
+import { recordSecurityEvent } from '../security-events';
 import { checkCredential } from './credentials';
 
 /** The one counter behind every route that takes the transaction PIN. Call outside a transaction. */
 export async function requireTransactionPin(
   deps: Deps<'db' | 'keys' | 'clock'>,
-  { userId, pinHash }: { userId: string; pinHash?: string },
+  { userId, deviceId, pinHash }: { userId: string; deviceId?: string; pinHash?: string },
   pin: string,
   field = 'pin',
 ): Promise<void> {
@@ -27,11 +27,9 @@ export async function requireTransactionPin(
   const { minutesLeft, byThisGuess } = result;
   const message = `Too many wrong PINs. Payments are locked for ${countOf(minutesLeft, 'minute')}.`;
   if (byThisGuess) {
-    const body = `${message} If this was not you, change your password and PINs.`;
+    const alert = `${message} If this was not you, change your password and PINs.`;
     await transactInTurn(deps.db, userId, (tx) =>
-      recordAlerts(tx, deps.clock.now(), [
-        { userId, category: 'security', title: 'Payments locked', body },
-      ]),
+      recordSecurityEvent(tx, deps.clock.now(), { userId, deviceId, title: 'Payments locked', alert }),
     );
   }
   throw new Refusal(423, 'payments_locked', message, {

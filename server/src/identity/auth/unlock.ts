@@ -3,21 +3,18 @@ import { countOf } from '@money-transfer/core/common/words';
 import { PIN_ATTEMPTS } from '@money-transfer/core/money/limits';
 import type { Tokens, Unlocked } from '@money-transfer/core/people/api/auth';
 import type { Tx } from '../../platform/db/database';
+import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import type { IdentityDeps } from '../deps';
+import { recordSecurityEvent } from '../security-events';
 import type { DeviceRow } from '../tables';
 import { checkCredential } from './credentials';
-import {
-  changeDevice,
-  deviceLocked,
-  isOpen,
-  SIGNED_OUT,
-  signedOut,
-  updateDevice,
-  withDevice,
-} from './devices';
+import { deviceLocked, isOpen, updateDevice, withDevice } from './devices';
+import { finishSignIn } from './finish-sign-in';
 import { guessCounter, type GuessResult } from './guesses';
+import type { Session } from './session';
+import { SIGNED_OUT, signedOut } from './sign-out';
 import { tokensFor } from './tokens';
 
 const countOnDevice = guessCounter({
@@ -37,7 +34,8 @@ export async function openDevice(
   refreshCount: number,
 ): Promise<Tokens> {
   const now = clock.now();
-  const change = { known: true, unlocked: true, pinFailures: 0, refreshCount, lastSeen: now };
+  if (device.signingIn || !device.known) await finishSignIn(tx, now, device);
+  const change = { known: true, signingIn: false, unlocked: true, pinFailures: 0, refreshCount, lastSeen: now };
   // Access tokens from before a lock stay dead after it.
   const unlockCount = device.unlockCount + (isOpen(device, now) ? 0 : 1);
   return tokensFor(keys, await updateDevice(tx, device.id, { ...change, unlockCount }), now);
@@ -66,7 +64,7 @@ export async function signInPinRefusal(
   const attemptsLeft = Math.min(attemptsLeftAfter(result), attemptsLeftAfter(onDevice));
   if (attemptsLeft === 0) {
     await updateDevice(tx, device.id, SIGNED_OUT);
-    return signedOut('Too many wrong PINs, so this device was signed out.');
+    return signedOut('Too many wrong PINs, so this device was signed out. Sign in again.');
   }
   const message = `Wrong sign-in PIN. ${countOf(attemptsLeft, 'attempt')} left.`;
   return refused('wrong_pin', message, { field, attemptsLeft });
@@ -117,9 +115,12 @@ export const refresh = (
   });
 
 /** The phone keeps this secret behind its fingerprint or face check. */
-export async function enrolBiometrics({ db }: Deps<'db'>, deviceId: string): Promise<string> {
+export async function enrolBiometrics({ db, clock }: Deps<'db' | 'clock'>, { userId, deviceId }: Session): Promise<string> {
   const secret = randomBytes(32).toString('base64url');
-  await changeDevice(db, deviceId, { biometricHash: hash('sha256', secret) });
+  await transactInTurn(db, deviceId, async (tx) => {
+    await updateDevice(tx, deviceId, { biometricHash: hash('sha256', secret) });
+    await recordSecurityEvent(tx, clock.now(), { userId, deviceId, title: 'Biometrics turned on' });
+  });
   return secret;
 }
 

@@ -1,5 +1,5 @@
 // A pending payment's order: the work of getting its outcome from the partner.
-import type { UserRow } from '../../identity/tables';
+import { STANDING, type Standing } from '../../identity/standing';
 import type { Db } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
 import { leaseFrom } from '../../platform/jobs/lease';
@@ -17,7 +17,7 @@ export interface DueOrder extends TransactionRow {
   attempts: number;
   /** Until this lease, the partner surely had not had it. */
   isFirstSend: boolean;
-  payerStatus: UserRow['status'];
+  payerStatus: Standing;
 }
 
 // It counts as sent from here, since a node can die between its call and any later write.
@@ -28,7 +28,7 @@ export const leaseOrders = leaseFrom<DueOrder>({
   select: `
     SELECT payment.*, attempts, leased.sent_at = $4 AS is_first_send,
       lane || CASE WHEN attempts > 1 THEN '${QUERY_SUFFIX}' ELSE '' END AS lane,
-      (SELECT status FROM users WHERE id = payment.user_id) AS payer_status
+      (SELECT ${STANDING} FROM users WHERE id = payment.user_id) AS payer_status
     FROM leased, LATERAL (SELECT * FROM transactions WHERE id = transaction_id LIMIT 1) AS payment`,
 });
 

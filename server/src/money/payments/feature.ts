@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import type { MoneyFeature } from '../deps';
+import { cancelUnsentOrders } from './cancel';
 import { orderQueue } from './dispatch';
 import { flagOverduePayments } from './overdue';
 import { paymentRoutes } from './routes';
@@ -10,6 +11,7 @@ export const payments: MoneyFeature = {
   events: [orderReports],
   queues: [orderQueue],
   jobs: [{ name: 'overdue-payments', everyMs: MINUTE_MS, run: flagOverduePayments }],
+  onFreeze: (booking, userId) => cancelUnsentOrders(booking, userId, 'frozen'),
 
   async closingBlocker(tx, userId) {
     const pending = await tx

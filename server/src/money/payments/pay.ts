@@ -1,9 +1,10 @@
 import { watDay } from '@money-transfer/core/common/time';
 import { sumKobo } from '@money-transfer/core/money/naira';
 import pg from 'pg';
-import { requireCanSpend, type Session } from '../../identity/auth/session';
+import type { Session } from '../../identity/auth/session';
 import { requireTransactionPin } from '../../identity/auth/transaction-pin';
 import { recordAlerts, type NewAlert } from '../../outbox/record';
+import { requireCanSpend } from '../../identity/standing';
 import { batched } from '../../platform/batched';
 import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';

@@ -1,11 +1,17 @@
 import type { WalletHooks } from '../../identity/deps';
-import type { Deps } from '../../platform/platform';
+import type { MoneyDeps } from '../deps';
+import { lockWallet } from '../ledger/lock';
 import { openWallet } from '../ledger/wallets';
 import { requestAccountNumber } from './account-numbers';
 import { readOverview } from './overview';
 
-export const walletHooks = (deps: Deps<'db' | 'partners'>): WalletHooks => ({
+export const walletHooks = (deps: MoneyDeps): WalletHooks => ({
   open: (tx, { id, firstName, lastName }) => openWallet(tx, id, `${firstName} ${lastName}`),
+  async freeze(tx, userId) {
+    await lockWallet(tx, userId);
+    const booking = { deps, tx, now: deps.clock.now() };
+    for (const hook of deps.freezeHooks) await hook(booking, userId);
+  },
   requestAccountNumber: (user) => requestAccountNumber(deps, user),
   readOverview: (userId) => readOverview(deps.db, userId),
 });

@@ -1,7 +1,7 @@
 import type { CardDebt, PendingFunding } from '@money-transfer/core/cards/api';
 import type { MerchantNote } from '@money-transfer/core/cards/merchants/api';
 import type { Cadence } from '@money-transfer/core/cards/rules';
-import type { UserRow } from '../../identity/tables';
+import { STANDING, type Standing } from '../../identity/standing';
 import { lockOne, walletLock } from '../../money/ledger/lock';
 import type { Db, Tx } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
@@ -33,7 +33,7 @@ export interface GuardedPlan extends Pick<
 }
 
 export interface LockedCard extends Card {
-  holderStatus: UserRow['status'];
+  holderStatus: Standing;
   /** Of any of the holder's cards, when the lock was taken. */
   debt: Debt | null;
   /** Its guarded plans and the latest others. Empty on a card with no price guard. */
@@ -119,7 +119,7 @@ export const lockHolders = walletLock('SELECT user_id FROM cards WHERE id = key:
 /** Call it once the holders' wallets are locked, which is what guards their cards. */
 export const selectLockedCards = statement<LockedCard>(`
   SELECT ${CARD}, ${debtOf('cards.user_id')} AS debt, ${PLANS} AS plans,
-    (SELECT status FROM users WHERE users.id = cards.user_id) AS holder_status
+    (SELECT ${STANDING} FROM users WHERE users.id = cards.user_id) AS holder_status
   FROM cards, LATERAL (SELECT * FROM card_balances WHERE card_id = cards.id LIMIT 1) AS balance
   WHERE cards.id = ANY ($1::uuid[])`);
 

@@ -4,7 +4,7 @@ import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
 import { SwapTerms, type ExpectedSwap } from '@money-transfer/core/partners/swaps';
 import type { SwapRequest } from '@money-transfer/core/swaps/api';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
-import { signedOut } from '../../identity/auth/devices';
+import { signedOut } from '../../identity/auth/sign-out';
 import type { Session } from '../../identity/auth/session';
 import { lockWallet } from '../../money/ledger/lock';
 import { fetchList, lowered, wholeNumber, type PartnerList } from '../../money/partner-lists';

@@ -51,6 +51,7 @@ function objectionTo(
     const lockedTo = keptFrom(request, usage.opening, notes);
     if (lockedTo) return { reason: 'frozen', lockedTo };
   }
+  if (card.holderStatus === 'frozen') return { reason: 'account_locked', walletFrozen: true };
   if (card.holderStatus !== 'active') return { reason: 'account_locked' };
   if (debt) return { reason: 'card_owing', owingCardId: debt.cardId, gapKobo: debt.owedKobo };
   if (controls.lockedTo !== null && !isSameMerchant(controls.lockedTo, merchant, notes)) {
