@@ -82,7 +82,11 @@ export function adviseOn(decline: Decline): DeclineAdvice {
       return overLimit('the monthly limit');
     case 'account_locked':
       if (walletFrozen)
-        return { cause: 'Your wallet was frozen', cure: 'If it was you, pay again', remedy: 'retry' };
+        return {
+          cause: 'Your wallet was frozen',
+          cure: 'If it was you, pay again',
+          remedy: 'retry',
+        };
       return { cause: 'Account locked', cure: 'Contact support', remedy: 'support' };
     case 'terminated':
       return { cause: 'Card terminated', cure: 'Create a new card', remedy: 'new_card' };

@@ -43,11 +43,13 @@ export const setUserStatus = (
     const now = deps.clock.now();
     const user = await requireUser(tx, phone);
     if (user.status === status) {
-      const hint = status === 'active' && user.frozenAt ? ' Its user froze it: see `user unfreeze`.' : '';
+      const hint =
+        status === 'active' && user.frozenAt ? ' Its user froze it: see `user unfreeze`.' : '';
       throw new Error(`That account is ${status} already.${hint}`);
     }
     await updateUser(tx, user.id, { status });
-    const refunded = status === 'locked' ? await cancelUnsentOrders({ deps, tx, now }, user.id, status) : 0;
+    const refunded =
+      status === 'locked' ? await cancelUnsentOrders({ deps, tx, now }, user.id, status) : 0;
     const action = status === 'locked' ? 'user.lock' : 'user.unlock';
     await recordAudit(tx, now, { actor, action, subject: user.id, detail: { reason } });
     await recordSecurityEvent(tx, now, { userId: user.id, ...LOCK_ALERTS[status] });
@@ -64,8 +66,14 @@ export const unfreezeUser = (
     const now = clock.now();
     const { id: userId } = await requireUser(tx, phone);
     if (!(await liftFreeze(tx, userId))) throw new Error('That wallet is not frozen.');
-    await recordAudit(tx, now, { actor, action: 'user.unfreeze', subject: userId, detail: { reason } });
-    const alert = 'Support lifted the freeze on your wallet. If you did not ask for this, contact us now.';
+    await recordAudit(tx, now, {
+      actor,
+      action: 'user.unfreeze',
+      subject: userId,
+      detail: { reason },
+    });
+    const alert =
+      'Support lifted the freeze on your wallet. If you did not ask for this, contact us now.';
     await recordSecurityEvent(tx, now, { userId, title: 'Freeze lifted', alert });
   });
 

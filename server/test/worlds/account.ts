@@ -52,5 +52,7 @@ export const freeze = ({ phone }, password = PASSWORD) =>
 /** What the SIM has received, newest first. */
 export async function texts({ phone }) {
   await world.idle();
-  return (await world.messages(phone)).flatMap(({ channel, text }) => (channel === 'sms' ? text : []));
+  return (await world.messages(phone)).flatMap(({ channel, text }) =>
+    channel === 'sms' ? text : [],
+  );
 }

@@ -34,7 +34,9 @@ export const VerifyRequest = Challenge.extend({ code: typed(readSmsCode) });
 export type VerifyRequest = z.infer<typeof VerifyRequest>;
 
 export const SessionStart = VerifyRequest.extend({
-  deviceName: typed(readDeviceName).optional().describe('Such as its model, for security activity.'),
+  deviceName: typed(readDeviceName)
+    .optional()
+    .describe('Such as its model, for security activity.'),
 });
 export type SessionStart = z.infer<typeof SessionStart>;
 

@@ -66,7 +66,12 @@ export async function cancelPinReset(
       .executeTakeFirst();
     if (!numDeletedRows) return;
     const alert = 'Your PINs stay as they are. If you did not ask for it, change your password.';
-    await recordSecurityEvent(tx, clock.now(), { userId, deviceId, title: 'PIN reset cancelled', alert });
+    await recordSecurityEvent(tx, clock.now(), {
+      userId,
+      deviceId,
+      title: 'PIN reset cancelled',
+      alert,
+    });
   });
 }
 

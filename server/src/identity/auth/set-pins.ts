@@ -43,7 +43,11 @@ export async function setOrConfirmPins(
         .onConflict((conflict) => conflict.doNothing())
         .executeTakeFirst();
       if (!numInsertedOrUpdatedRows) {
-        throw new Refusal(409, 'pins_already_set', 'Your PINs were just set on another device. Enter those.');
+        throw new Refusal(
+          409,
+          'pins_already_set',
+          'Your PINs were just set on another device. Enter those.',
+        );
       }
       return openDevice(deps, tx, device, count);
     },

@@ -141,7 +141,13 @@ async function startSession(
   { userId, deviceId, signedUp }: SignIn,
   name: string | undefined,
 ): Promise<Verified> {
-  const session = { ...SIGNED_OUT, sessionId: randomUUID(), signingIn: true, name, lastSeen: clock.now() };
+  const session = {
+    ...SIGNED_OUT,
+    sessionId: randomUUID(),
+    signingIn: true,
+    name,
+    lastSeen: clock.now(),
+  };
   const seenBefore =
     deviceId &&
     (await tx
@@ -174,5 +180,7 @@ export async function verifyCode(deps: IdentityDeps, request: SessionStart): Pro
     request,
   );
   const signedIn = 'userId' in context ? context : await register(deps, context);
-  return transactInTurn(deps.db, signedIn.userId, (tx) => startSession(deps, tx, signedIn, request.deviceName));
+  return transactInTurn(deps.db, signedIn.userId, (tx) =>
+    startSession(deps, tx, signedIn, request.deviceName),
+  );
 }

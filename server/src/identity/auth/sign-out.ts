@@ -94,7 +94,7 @@ export const unusedDevices: ScheduledJob = {
       .limit(SIGNED_OUT_AT_ONCE)
       .forUpdate()
       .skipLocked();
-    for (let ended = SIGNED_OUT_AT_ONCE; ended === SIGNED_OUT_AT_ONCE; ) {
+    for (let ended = SIGNED_OUT_AT_ONCE; ended === SIGNED_OUT_AT_ONCE;) {
       ended = await endSessions(patientDb, 'unused', (device) => device('id', 'in', some));
     }
   },

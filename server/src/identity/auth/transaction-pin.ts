@@ -29,7 +29,12 @@ export async function requireTransactionPin(
   if (byThisGuess) {
     const alert = `${message} If this was not you, change your password and PINs.`;
     await transactInTurn(deps.db, userId, (tx) =>
-      recordSecurityEvent(tx, deps.clock.now(), { userId, deviceId, title: 'Payments locked', alert }),
+      recordSecurityEvent(tx, deps.clock.now(), {
+        userId,
+        deviceId,
+        title: 'Payments locked',
+        alert,
+      }),
     );
   }
   throw new Refusal(423, 'payments_locked', message, {

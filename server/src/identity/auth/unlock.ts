@@ -35,7 +35,14 @@ export async function openDevice(
 ): Promise<Tokens> {
   const now = clock.now();
   if (device.signingIn || !device.known) await finishSignIn(tx, now, device);
-  const change = { known: true, signingIn: false, unlocked: true, pinFailures: 0, refreshCount, lastSeen: now };
+  const change = {
+    known: true,
+    signingIn: false,
+    unlocked: true,
+    pinFailures: 0,
+    refreshCount,
+    lastSeen: now,
+  };
   // Access tokens from before a lock stay dead after it.
   const unlockCount = device.unlockCount + (isOpen(device, now) ? 0 : 1);
   return tokensFor(keys, await updateDevice(tx, device.id, { ...change, unlockCount }), now);
@@ -115,7 +122,10 @@ export const refresh = (
   });
 
 /** The phone keeps this secret behind its fingerprint or face check. */
-export async function enrolBiometrics({ db, clock }: Deps<'db' | 'clock'>, { userId, deviceId }: Session): Promise<string> {
+export async function enrolBiometrics(
+  { db, clock }: Deps<'db' | 'clock'>,
+  { userId, deviceId }: Session,
+): Promise<string> {
   const secret = randomBytes(32).toString('base64url');
   await transactInTurn(db, deviceId, async (tx) => {
     await updateDevice(tx, deviceId, { biometricHash: hash('sha256', secret) });

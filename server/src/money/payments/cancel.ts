@@ -24,7 +24,11 @@ export const cancellationOf = (
 });
 
 /** Gives how many there were. The dispatcher does the same for any that it meets later. */
-export async function cancelUnsentOrders(booking: Booking, userId: string, standing: Standing): Promise<number> {
+export async function cancelUnsentOrders(
+  booking: Booking,
+  userId: string,
+  standing: Standing,
+): Promise<number> {
   await lockWallet(booking.tx, userId);
   const unsent = await lockUnsentOrders(booking.tx, userId);
   for (const payment of unsent)

@@ -31,7 +31,8 @@ async function exchange(deps: MoneyDeps, order: DueOrder): Promise<Exchange> {
   const kind = findKind(deps, order.type);
   if (!kind) throw new Error(`No payment kind handles ${order.type}.`);
   const maySend = payerStatus === 'active';
-  if (isFirstSend && !maySend) return { incoming: cancellationOf(deps, order, payerStatus), untaken: 'unsent' };
+  if (isFirstSend && !maySend)
+    return { incoming: cancellationOf(deps, order, payerStatus), untaken: 'unsent' };
 
   const call = { ...partnerLaneOf(deps, order.lane), expect: Report };
   const asked =
