@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import {
-  liftFreeze,
   resetCredentials,
   revokeAccess,
   revokeSmsCodes,
@@ -8,7 +7,8 @@ import {
 } from '../identity/account/users';
 import { hashSecret } from '../identity/auth/hashing';
 import { findUserByPhone } from '../identity/auth/sign-in';
-import { recordSecurityEvent } from '../identity/security-events';
+import { recordSecurityEvent } from '../identity/auth/security-events';
+import { liftFreeze } from '../identity/auth/standing';
 import type { UserRow } from '../identity/tables';
 import type { MoneyDeps } from '../money/deps';
 import { cancelUnsentOrders } from '../money/payments/cancel';

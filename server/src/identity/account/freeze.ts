@@ -5,7 +5,7 @@ import { transactInTurn } from '../../platform/db/in-turn';
 import { refused } from '../../platform/http/refusal';
 import { requirePassword } from '../auth/sign-in';
 import type { IdentityDeps } from '../deps';
-import { recordSecurityEvent } from '../security-events';
+import { recordSecurityEvent } from '../auth/security-events';
 import { revokeAccess, revokeSmsCodes } from './users';
 
 export const RECOVERY_IS_OFF =

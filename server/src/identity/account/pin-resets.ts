@@ -7,7 +7,7 @@ import type { Db, Tx } from '../../platform/db/database';
 import { transactInTurn } from '../../platform/db/in-turn';
 import type { Deps } from '../../platform/platform';
 import { hashSecret } from '../auth/hashing';
-import { recordSecurityEvent } from '../security-events';
+import { recordSecurityEvent } from '../auth/security-events';
 import { requireNotFrozen } from './freeze';
 import { replaceSecrets, type Replacement } from './secrets';
 

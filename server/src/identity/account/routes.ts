@@ -2,7 +2,7 @@ import type { Api } from '../../platform/http/api';
 import { serve } from '../../platform/http/serve';
 import { withDevice } from '../auth/devices';
 import type { IdentityDeps } from '../deps';
-import { readSecurityActivity } from '../security-events';
+import { readSecurityActivity } from '../auth/security-events';
 import { changePassword, changePin } from './changes';
 import { freezeByPassword, freezeWallet } from './freeze';
 import { cancelPinReset, findPinReset } from './pin-resets';

@@ -10,7 +10,7 @@ import { updateDevice } from '../auth/devices';
 import { hashSecret } from '../auth/hashing';
 import { signOutDevices } from '../auth/sign-out';
 import { requireTransactionPin } from '../auth/transaction-pin';
-import { recordSecurityEvent } from '../security-events';
+import { recordSecurityEvent } from '../auth/security-events';
 import type { SecretKind } from '../tables';
 import { requireNotFrozen } from './freeze';
 

@@ -30,20 +30,6 @@ export async function revokeSmsCodes(tx: Tx, phone: string): Promise<void> {
   await tx.deleteFrom('smsChallenges').where('phone', '=', phone).execute();
 }
 
-/** Says whether the wallet was frozen. */
-export async function liftFreeze(tx: Tx, userId: string): Promise<boolean> {
-  const user = await tx
-    .updateTable('users')
-    .set({ frozenAt: null })
-    .where('id', '=', userId)
-    .where('frozenAt', 'is not', null)
-    .returning('phone')
-    .executeTakeFirst();
-  // Sent again, a reset's SMS would still say that the wallet is frozen.
-  if (user) await revokeSmsCodes(tx, user.phone);
-  return user !== undefined;
-}
-
 async function eraseCredentials(tx: Tx, userId: string): Promise<void> {
   await tx.deleteFrom('credentials').where('userId', '=', userId).execute();
 }

@@ -1,6 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import type { IdentityDeps } from '../deps';
-import { securityEventExpiry } from '../security-events';
+import { securityEventExpiry } from './security-events';
 import { migrations } from '../tables';
 import { activityQueue } from './activity';
 import { recoveryCodeQueue } from './recovery-codes';

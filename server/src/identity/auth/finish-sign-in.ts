@@ -1,8 +1,8 @@
 // What follows from the first right PIN of a session.
 import type { Tx } from '../../platform/db/database';
-import { liftFreeze } from '../account/users';
-import { recordSecurityEvent, type NewSecurityEvent } from '../security-events';
 import type { DeviceRow } from '../tables';
+import { recordSecurityEvent, type NewSecurityEvent } from './security-events';
+import { liftFreeze } from './standing';
 
 function newsOf(isNew: boolean, wasFrozen: boolean): Pick<NewSecurityEvent, 'title' | 'alert'> {
   const advice = 'If this was not you, freeze it now with “I lost my phone”.';

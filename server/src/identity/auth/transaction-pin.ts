@@ -2,7 +2,7 @@ import { countOf } from '@money-transfer/core/common/words';
 import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
-import { recordSecurityEvent } from '../security-events';
+import { recordSecurityEvent } from './security-events';
 import { checkCredential } from './credentials';
 
 /** The one counter behind every route that takes the transaction PIN. Call outside a transaction. */

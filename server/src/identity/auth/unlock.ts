@@ -7,7 +7,7 @@ import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import type { IdentityDeps } from '../deps';
-import { recordSecurityEvent } from '../security-events';
+import { recordSecurityEvent } from './security-events';
 import type { DeviceRow } from '../tables';
 import { checkCredential } from './credentials';
 import { deviceLocked, isOpen, updateDevice, withDevice } from './devices';

@@ -1,5 +1,5 @@
 // A pending payment's order: the work of getting its outcome from the partner.
-import { STANDING, type Standing } from '../../identity/standing';
+import { STANDING, type Standing } from '../../identity/auth/standing';
 import type { Db } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
 import { leaseFrom } from '../../platform/jobs/lease';

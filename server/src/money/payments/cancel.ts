@@ -1,6 +1,6 @@
 // A locked or frozen user's orders that no partner has had are refunded, and never sent.
 import type { OrderNotice } from '@money-transfer/core/partners/orders';
-import type { Standing } from '../../identity/standing';
+import type { Standing } from '../../identity/auth/standing';
 import type { Booking, Incoming, MoneyDeps } from '../deps';
 import { receiveFromOperator } from '../events/receive';
 import { lockWallet } from '../ledger/lock';

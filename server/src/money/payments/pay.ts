@@ -4,7 +4,7 @@ import pg from 'pg';
 import type { Session } from '../../identity/auth/session';
 import { requireTransactionPin } from '../../identity/auth/transaction-pin';
 import { recordAlerts, type NewAlert } from '../../outbox/record';
-import { requireCanSpend } from '../../identity/standing';
+import { requireCanSpend } from '../../identity/auth/standing';
 import { batched } from '../../platform/batched';
 import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';

@@ -1,7 +1,7 @@
 import type { CardDebt, PendingFunding } from '@money-transfer/core/cards/api';
 import type { MerchantNote } from '@money-transfer/core/cards/merchants/api';
 import type { Cadence } from '@money-transfer/core/cards/rules';
-import { STANDING, type Standing } from '../../identity/standing';
+import { STANDING, type Standing } from '../../identity/auth/standing';
 import { lockOne, walletLock } from '../../money/ledger/lock';
 import type { Db, Tx } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';

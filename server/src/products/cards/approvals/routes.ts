@@ -2,7 +2,7 @@ import type { CardApproval } from '@money-transfer/core/cards/approvals';
 import { SECOND_MS } from '@money-transfer/core/common/time';
 import type { Session } from '../../../identity/auth/session';
 import { requireTransactionPin } from '../../../identity/auth/transaction-pin';
-import { requireCanSpend } from '../../../identity/standing';
+import { requireCanSpend } from '../../../identity/auth/standing';
 import type { Api } from '../../../platform/http/api';
 import { wholeList } from '../../../platform/http/paging';
 import { notFound, Refusal, refused } from '../../../platform/http/refusal';

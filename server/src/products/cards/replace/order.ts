@@ -6,7 +6,7 @@ import type {
 import { FREE_REPLACEMENTS_A_YEAR } from '@money-transfer/core/cards/replacement/rules';
 import { after, DAY_MS, watDay } from '@money-transfer/core/common/time';
 import { formatNaira } from '@money-transfer/core/money/naira';
-import { requireCanSpend } from '../../../identity/standing';
+import { requireCanSpend } from '../../../identity/auth/standing';
 import { commitDrafts } from '../../../money/ledger/post';
 import { draftPostings, type Posting } from '../../../money/ledger/posting';
 import type { TransactionRow } from '../../../money/ledger/tables';

@@ -1,6 +1,7 @@
 // Whether a user may spend. The operator's lock and the user's own freeze each stop it.
-import { refused } from '../platform/http/refusal';
-import type { UserRow } from './tables';
+import type { Tx } from '../../platform/db/database';
+import { refused } from '../../platform/http/refusal';
+import type { UserRow } from '../tables';
 
 export type Standing = UserRow['status'] | 'frozen';
 
@@ -16,4 +17,18 @@ export function requireCanSpend({ status }: { status: Standing }): void {
   if (status !== 'active') {
     throw refused('account_locked', 'Your account is locked, so it cannot pay. Contact support.');
   }
+}
+
+/** Says whether the wallet was frozen. */
+export async function liftFreeze(tx: Tx, userId: string): Promise<boolean> {
+  const user = await tx
+    .updateTable('users')
+    .set({ frozenAt: null })
+    .where('id', '=', userId)
+    .where('frozenAt', 'is not', null)
+    .returning('phone')
+    .executeTakeFirst();
+  // Sent again, a reset's SMS would still say that the wallet is frozen.
+  if (user) await tx.deleteFrom('smsChallenges').where('phone', '=', user.phone).execute();
+  return user !== undefined;
 }

@@ -2,10 +2,10 @@
 import type { AlertLink } from '@money-transfer/core/alerts/api/links';
 import { DAY_MS } from '@money-transfer/core/common/time';
 import type { SecurityActivity } from '@money-transfer/core/people/api/security';
-import { recordAlerts } from '../outbox/record';
-import type { Db, Tx } from '../platform/db/database';
-import { newId } from '../platform/ids';
-import { expiry } from '../platform/jobs/expiry';
+import { recordAlerts } from '../../outbox/record';
+import type { Db, Tx } from '../../platform/db/database';
+import { newId } from '../../platform/ids';
+import { expiry } from '../../platform/jobs/expiry';
 
 const LISTED_EVENTS = 50;
 
