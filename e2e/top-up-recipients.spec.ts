@@ -137,7 +137,7 @@ test('Confirm warns of a repeat and of a slipped digit, and lets the user go on'
   await press(page, 'Airtime', '₦500');
   await field(page, 'Phone number').fill(MUM);
   await button(page, 'Continue').click();
-  await expect(confirmSheet(page)).toContainText('You bought ₦500 airtime for 0803 555 0101');
+  await expect(confirmSheet(page)).toContainText('You bought ₦500 airtime for Mum');
   await button(page, 'Close').click();
 
   await field(page, 'Phone number').fill('0803 555 0107');

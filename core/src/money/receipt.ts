@@ -71,13 +71,16 @@ export function categoryName({ type, counterparty, detail }: Described): string 
 }
 
 /** Our own words come first, so that a sender's name cannot pass for them. */
-export function transactionTitle({ type, counterparty, detail }: Described): string {
+export function transactionTitle(
+  { type, counterparty, detail }: Described,
+  nickname?: string,
+): string {
   const prefix = detail.replacesCardId
     ? 'Replacement card:'
     : detail.disputeId
       ? 'Dispute won:'
       : TITLE_PREFIXES[detail.refundOf ?? type];
-  const title = `${prefix} ${partyName({ type, counterparty, detail })}`;
+  const title = `${prefix} ${nickname ?? partyName({ type, counterparty, detail })}`;
   return detail.refundOf && type === 'reversal' ? `Refund: ${title}` : title;
 }
 

@@ -21,6 +21,9 @@ export const TopUp = z.object({
   amountKobo: Kobo.describe("For data, the bundle's price today."),
   bundle: Bundle.optional().describe('Absent for airtime. Not `active` once withdrawn.'),
   replacement: Bundle.optional().describe('For a withdrawn bundle: the nearest on sale.'),
+  movedFrom: NetworkId.optional().describe(
+    'It was asked for on this network, and the number is now on another. A bundle is then the nearest there or, with none, not `active`.',
+  ),
 });
 export type TopUp = z.infer<typeof TopUp>;
 
@@ -28,6 +31,9 @@ export const RecentTopUp = TopUp.extend({
   boughtAt: Moment,
   pending: z.boolean(),
   removed: z.boolean().describe('The user has since removed the number, so do not suggest it.'),
+  moved: TopUp.optional().describe(
+    'What to buy instead, when the number is now on another network.',
+  ),
 });
 export type RecentTopUp = z.infer<typeof RecentTopUp>;
 
@@ -66,7 +72,11 @@ export type SavedTopUps = z.infer<typeof SavedTopUps>;
 export const PhoneParams = z.object({ phone: Phone });
 
 export const NumberChange = z
-  .object({ name: typed(readNickname).optional(), network: NetworkId.optional() })
+  .object({
+    name: typed(readNickname).optional(),
+    network: NetworkId.optional(),
+    everyNumber: z.boolean().optional().describe('Also renames the numbers that shared its name.'),
+  })
   .refine(({ name, network }) => name ?? network, 'Give a name or a network.');
 export type NumberChange = z.infer<typeof NumberChange>;
 
@@ -75,6 +85,15 @@ export const QuoteRequest = z.object({
     .array(TopUpPurchase)
     .min(1, 'Add at least one line.')
     .max(MAX_BATCH_LINES, `A list can hold at most ${MAX_BATCH_LINES} lines.`),
+});
+
+export const QuoteOptions = z.object({
+  keepNetworks: z
+    .boolean()
+    .optional()
+    .describe(
+      "For lines whose networks the user has just chosen. Others follow each number's own.",
+    ),
 });
 
 export const SaveListRequest = QuoteRequest.extend({ name: typed(readNickname) });

@@ -4,6 +4,7 @@ import {
   NetworkHealth,
   NumberChange,
   PhoneParams,
+  QuoteOptions,
   QuoteRequest,
   RemindersChange,
   SavedTopUps,
@@ -28,7 +29,7 @@ export const TOP_UP_ROUTES = {
   'POST /top-ups/quote': {
     access: 'unlocked',
     summary: "Lines at today's prices",
-    body: QuoteRequest,
+    body: QuoteRequest.extend(QuoteOptions.shape),
     reply: pageOf(TopUp),
     keyless: true,
   },

@@ -40,7 +40,7 @@ describe('the mistake guard', () => {
 
   it('warns of the same purchase for ten minutes', () => {
     expect(warn([airtime(MUM)], [bought(10 * MINUTE_MS)])).toEqual([
-      'You bought ₦500 airtime for 0803 555 0101 10 minutes ago.',
+      'You bought ₦500 airtime for Mum 10 minutes ago.',
     ]);
     expect(warn([airtime(MUM)], [bought(10 * MINUTE_MS + 1)])).toEqual([]);
     expect(warn([airtime(MUM, 200)], [bought(0)])).toEqual([]);

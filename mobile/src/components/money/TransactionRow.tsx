@@ -1,17 +1,12 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
-import {
-  cardLabel,
-  categoryName,
-  signedAmount,
-  transactionTitle,
-} from '@money-transfer/core/money/receipt';
+import { cardLabel, categoryName, signedAmount } from '@money-transfer/core/money/receipt';
 import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import { memo, type ReactElement } from 'react';
 import type { SavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo } from '../../navigation/routes';
 import { MoneyRow } from './MoneyRow';
-import { partyOf } from './party';
+import { partyOf, titleOf } from './party';
 import { StatusPill } from './StatusPill';
 
 interface TransactionRowProps {
@@ -31,7 +26,7 @@ export const TransactionRow = memo(function TransactionRow({
   const { name, what, mark } = partyOf(transaction, book);
   const status = shownStatus(transaction);
   const amount = signedAmount(transaction);
-  const title = transactionTitle(transaction);
+  const title = titleOf(transaction, book);
   const savedName = !title.includes(name) && name;
   const spoken = [title, amount, STATUS_LABELS[status], savedName, cardLabel(transaction)];
   const onCard = type === 'card_spend' && detail.cardLast4;

@@ -15,6 +15,8 @@ export interface Party {
   mark: MarkProps;
 }
 
+type Described = Pick<Transaction, 'type' | 'counterparty' | 'detail'>;
+
 const ICONS: Partial<Record<TransactionType, IconName>> = {
   airtime: 'phone',
   data: 'wifi',
@@ -34,16 +36,20 @@ export function lineMark(
   return name ? { name, corner: carrier } : carrier;
 }
 
-export function partyOf(
-  transaction: Pick<Transaction, 'type' | 'counterparty' | 'detail'>,
-  book?: SavedNumbers,
-): Party {
+/** Its title, with a saved person's name in place of their number. */
+export const titleOf = (transaction: Described, book?: SavedNumbers): string =>
+  transactionTitle(
+    transaction,
+    book?.saved.get(transaction.counterparty.phone ?? '')?.name ?? undefined,
+  );
+
+export function partyOf(transaction: Described, book?: SavedNumbers): Party {
   const { type, counterparty, detail } = transaction;
   const { name, phone, network, providerName } = counterparty;
   const what = TYPE_LABELS[type];
   // Behind the other party's name and mark, these would pass for money from or to them.
   if (type === 'reversal' || type === 'recovery')
-    return { name: transactionTitle(transaction), what: '', mark: { icon: 'rotate-ccw' } };
+    return { name: titleOf(transaction, book), what: '', mark: { icon: 'rotate-ccw' } };
   if (phone && network)
     return {
       name: book?.labelOf(phone) ?? formatPhone(phone),

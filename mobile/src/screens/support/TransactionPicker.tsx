@@ -1,11 +1,13 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
-import { signedAmount, transactionTitle } from '@money-transfer/core/money/receipt';
+import { signedAmount } from '@money-transfer/core/money/receipt';
 import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import type { ReactElement } from 'react';
 import type { Choice } from '../../components/forms/choice';
 import { PickerField } from '../../components/forms/PickerField';
 import { useTransactionList } from '../../hooks/history/useTransactionList';
+import { titleOf } from '../../components/money/party';
+import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 
 const EVERYTHING = {};
 const NONE: Choice<string> = { value: '', label: 'None' };
@@ -30,10 +32,11 @@ export function TransactionPicker({
   onChange,
 }: TransactionPickerProps): ReactElement {
   const { rows, more } = useTransactionList(EVERYTHING);
+  const book = useSavedNumbers();
   const transactions = about ? [about, ...rows.filter(({ id }) => id !== about.id)] : rows;
   const choices = transactions.map((transaction) => ({
     value: transaction.id,
-    label: transactionTitle(transaction),
+    label: titleOf(transaction, book),
     detail: figuresOf(transaction),
   }));
   const olderHint = more === 'none' ? undefined : 'For an older one, tap Get help on its receipt.';

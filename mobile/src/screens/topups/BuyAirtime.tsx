@@ -37,7 +37,6 @@ export function BuyAirtime({ route }: ScreenProps<'Airtime'>): ReactElement {
         const to = recipient.check();
         return handleSubmit(({ amountKobo }) => {
           if (!to) return phoneInput.current?.focus();
-          recipient.remember();
           proceed({ ...to, amountKobo });
         })();
       }}

@@ -1,7 +1,7 @@
 import type { TopUpPurchase } from '@money-transfer/core/top-ups/api';
 import { NETWORKS } from '@money-transfer/core/top-ups/networks';
 import { after } from '@money-transfer/core/common/time';
-import { mistakeWarnings } from '@money-transfer/core/top-ups/guard';
+import { mistakeWarnings, networkWarning } from '@money-transfer/core/top-ups/guard';
 import { useState, type ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
 import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
@@ -34,9 +34,13 @@ function Warnings({ purchases }: { purchases: TopUpPurchase[] }): ReactElement {
       ? purchase.network
       : bundles?.find(({ id }) => id === purchase.productId)?.provider,
   );
+  const astray = purchases.flatMap(({ phone }, index) => {
+    const network = NETWORKS.find((candidate) => candidate === providers[index]);
+    return networkWarning(saved.get(phone), network) ?? [];
+  });
   return (
     <>
-      {warnings.map((warning) => (
+      {[...new Set(astray), ...warnings].map((warning) => (
         <Callout key={warning} tone="waiting" message={warning} />
       ))}
       <NetworkTrouble networks={NETWORKS.filter((network) => providers.includes(network))} />

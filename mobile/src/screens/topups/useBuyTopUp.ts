@@ -1,6 +1,7 @@
 import type { Problem } from '@money-transfer/core/common/api';
 import type { TopUp } from '@money-transfer/core/top-ups/api';
 import { describeBundle } from '@money-transfer/core/top-ups/bundles';
+import { moveNote } from '@money-transfer/core/top-ups/guard';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { purchaseOf } from '@money-transfer/core/top-ups/rules';
@@ -44,6 +45,9 @@ export function useBuyTopUp(): (topUp: TopUp) => void {
   }
 
   function buy(topUp: TopUp): void {
+    const moved = moveNote(topUp);
+    if (moved && topUp.bundle?.active === false) return notify.warning('Nothing was paid', moved);
+    if (moved) return confirm(topUp, { title: 'The network has changed', message: moved });
     if (!topUp.bundle || topUp.bundle.active) return confirm(topUp);
     const gone = `${topUp.bundle.name} is no longer on sale.`;
     const nearest = withReplacement(topUp);
@@ -58,7 +62,7 @@ export function useBuyTopUp(): (topUp: TopUp) => void {
     refreshPrices();
     const [today] =
       code === 'product_withdrawn' && confirming.current
-        ? await quoteLines([purchaseOf(confirming.current)]).catch(() => [])
+        ? await quoteLines([purchaseOf(confirming.current)], { keepNetworks: true }).catch(() => [])
         : [];
     if (today) buy(today);
     else notify.warning('Nothing was paid', message);

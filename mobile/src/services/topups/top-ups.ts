@@ -25,8 +25,10 @@ export const fetchSpending = (): Promise<TopUpSpending> => api('GET /top-ups/spe
 export const quoteAgain = (transactionId: string): Promise<TopUp> =>
   api('GET /top-ups/again/:id', { params: { id: transactionId } });
 
-export const quoteLines = async (lines: TopUpPurchase[]): Promise<TopUp[]> =>
-  (await api('POST /top-ups/quote', { body: { lines } })).items;
+export const quoteLines = async (
+  lines: TopUpPurchase[],
+  { keepNetworks = false } = {},
+): Promise<TopUp[]> => (await api('POST /top-ups/quote', { body: { lines, keepNetworks } })).items;
 
 export const fetchSaved = (): Promise<SavedTopUps> => api('GET /top-ups/saved');
 

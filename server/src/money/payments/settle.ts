@@ -46,6 +46,19 @@ async function deliver(
   return { transaction, balanceKobo: netBalanceKobo(await lockWallet(tx, payment.userId)) };
 }
 
+/** Lets each kind see its decided payments together, and name their recipients. */
+async function noteOutcomes({ deps, tx }: Booking, changes: StatusChange[]): Promise<void> {
+  for (const kind of deps.paymentKinds) {
+    const own = changes.filter(({ transaction }) => transaction.type === kind.type);
+    if (!kind.noteOutcomes || own.length === 0) continue;
+    const names = await kind.noteOutcomes(
+      tx,
+      own.map(({ transaction }) => transaction),
+    );
+    for (const change of own) change.nickname = names.get(change.transaction.id);
+  }
+}
+
 /** The flags that this report shows to be over. */
 function outdatedFlags(
   { source, event: { report } }: Admitted<OrderNotice>,
@@ -112,6 +125,7 @@ async function settle(booking: Booking, events: Admitted<OrderNotice>[]): Promis
     now,
     changes.map(({ transaction }) => transaction),
   );
+  await noteOutcomes(booking, changes);
   await alertStatusChanges(tx, now, changes);
   return outcomes;
 }

@@ -11,6 +11,8 @@ export interface StatusChange {
   balanceKobo: number;
   /** A closed card keeps nothing: its balance goes on to the wallet. */
   isCardClosed?: boolean;
+  /** What the user calls the other party. */
+  nickname?: string;
   /** Where a tap leads, if not to the receipt. */
   link?: AlertLink;
 }
@@ -19,8 +21,8 @@ export const alertStatusChanges = (db: Db, now: Date, changes: StatusChange[]): 
   recordAlerts(
     db,
     now,
-    changes.map(({ transaction, balanceKobo, isCardClosed, link }) => ({
-      ...wordsFor(transaction, balanceKobo, isCardClosed),
+    changes.map(({ transaction, balanceKobo, isCardClosed, nickname, link }) => ({
+      ...wordsFor(transaction, balanceKobo, isCardClosed, nickname),
       userId: transaction.userId,
       transactionId: transaction.id,
       status: transaction.status,

@@ -126,4 +126,8 @@ const SUBJECTS: Record<TransactionType, (row: TransactionRow) => Subject> = {
   fee: (row) => subject(['Fee', 'Fee charged'], 'fee for', named(row), 'was charged'),
 };
 
-export const subjectOf = (row: TransactionRow): Subject => SUBJECTS[row.type](row);
+export function subjectOf(row: TransactionRow, nickname = ''): Subject {
+  const usual = SUBJECTS[row.type](row);
+  // A name with no letter would say less than the number does.
+  return /\p{L}/u.test(nickname) ? { ...usual, party: plainName(nickname), isQuoted: true } : usual;
+}

@@ -81,8 +81,13 @@ function fitSegment(
 }
 
 /** `balanceKobo` is the wallet's, below zero if it owes, or the card's for a purchase or refund. */
-export function wordsFor(row: TransactionRow, balanceKobo: number, isCardClosed = false): Words {
-  const subject = subjectOf(row);
+export function wordsFor(
+  row: TransactionRow,
+  balanceKobo: number,
+  isCardClosed = false,
+  nickname?: string,
+): Words {
+  const subject = subjectOf(row, nickname);
   const { title, verb, money, aside } = outcomeWordsOf(row, subject);
   const onCard = movesCardOnly(row);
   const balance = formatNairaShort(balanceKobo);

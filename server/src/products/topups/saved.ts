@@ -14,7 +14,8 @@ const selectSaved = statement<SavedTopUps>(`
   SELECT
     to_json(ARRAY (
       SELECT json_build_object('phone', phone, 'name', name, 'network', network) FROM top_up_numbers
-      WHERE user_id = $1 AND coalesce(name, network) IS NOT NULL ORDER BY lower(name), phone
+      WHERE user_id = $1 AND (name IS NOT NULL OR network IS NOT NULL AND NOT as_guessed)
+      ORDER BY lower(name), network_set_at DESC NULLS LAST, phone LIMIT ${2 * MAX_SAVED_NUMBERS}
     )) AS numbers,
     to_json(ARRAY (
       SELECT json_build_object('id', id, 'name', name, 'lines', lines) FROM top_up_lists
@@ -39,7 +40,7 @@ export const editSaved = (db: Db, userId: string, edit: Edit): Promise<SavedTopU
     await lockWallet(tx, userId);
     await edit(tx, userId);
     const saved = await readSaved(tx, userId);
-    requireRoom(saved.numbers.length, MAX_SAVED_NUMBERS, 'numbers');
+    requireRoom(saved.numbers.filter(({ name }) => name).length, MAX_SAVED_NUMBERS, 'numbers');
     requireRoom(saved.lists.length, MAX_SAVED_LISTS, 'lists');
     requireRoom(saved.favouriteIds.length, MAX_FAVOURITES, 'favourites');
     return saved;

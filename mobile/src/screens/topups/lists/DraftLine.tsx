@@ -1,6 +1,7 @@
 import type { TopUp } from '@money-transfer/core/top-ups/api';
 import { describeBundle } from '@money-transfer/core/top-ups/bundles';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
+import { moveNote } from '@money-transfer/core/top-ups/guard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Callout } from '../../../components/feedback/Callout';
@@ -24,7 +25,8 @@ export function DraftLine({ line, problem }: { line: TopUp; problem?: string }):
     label: `Use ${describeBundle(nearest.bundle)} for ${formatNairaShort(nearest.amountKobo)}`,
     onPress: () => replaceWith(nearest),
   };
-  const message = isWithdrawn(line) ? 'This bundle is no longer on sale.' : problem;
+  const message =
+    problem ?? moveNote(line) ?? (isWithdrawn(line) && 'This bundle is no longer on sale.');
   const remove = (
     <View style={styles.remove}>
       <IconButton

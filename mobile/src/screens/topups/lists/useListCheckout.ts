@@ -35,14 +35,15 @@ export function useListCheckout(): ListCheckout {
   const totalKobo = sumKobo(lines.map(({ amountKobo }) => amountKobo));
 
   const quote = useMutation({
-    mutationFn: (list: Omit<SavedList, 'id'>) => quoteLines(list.lines),
+    mutationFn: (list: Omit<SavedList, 'id'> & { keepNetworks?: boolean }) =>
+      quoteLines(list.lines, list),
     onSuccess: (quoted, list) => useDraftList.setState({ lines: quoted, name: list.name }),
     onError: ({ message }) => notify.error("We could not get today's prices", message),
   });
 
   function requote(): void {
     refreshPrices();
-    quote.mutate({ name, lines: lines.map(purchaseOf) });
+    quote.mutate({ name, lines: lines.map(purchaseOf), keepNetworks: true });
   }
 
   function showRefusal({ code, field, message }: Problem): void {

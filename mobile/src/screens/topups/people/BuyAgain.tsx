@@ -1,3 +1,4 @@
+import { moveNote } from '@money-transfer/core/top-ups/guard';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { BalanceLine } from '../../../components/money/BalanceLine';
 import { Button } from '../../../components/basics/Button';
@@ -35,7 +36,10 @@ export function BuyAgain({ route }: ScreenProps<'BuyAgain'>): ReactElement {
               <LineRow line={line} />
             </Panel>
             {line.bundle?.active === false && (
-              <Callout tone="waiting" message="This bundle has been withdrawn." />
+              <Callout
+                tone="waiting"
+                message={moveNote(line) ?? 'This bundle has been withdrawn.'}
+              />
             )}
           </>
         )}

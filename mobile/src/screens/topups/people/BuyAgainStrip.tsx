@@ -27,8 +27,12 @@ export function BuyAgainStrip({ only }: { only?: 'airtime' | 'data' }): ReactEle
   const styles = useStyles();
   const book = useSavedNumbers();
   const buy = useBuyTopUp();
-  const recent = (useHabits().data?.recent ?? [])
+  const offered = (useHabits().data?.recent ?? [])
     .filter((topUp) => !topUp.removed && (!only || purchaseOf(topUp).type === only))
+    .map((topUp) => topUp.moved ?? topUp);
+  const keys = offered.map((topUp) => purchaseKey(purchaseOf(topUp)));
+  const recent = offered
+    .filter((_, index) => keys.indexOf(keys[index] ?? '') === index)
     .slice(0, MAX_CARDS);
   if (recent.length === 0) return null;
 

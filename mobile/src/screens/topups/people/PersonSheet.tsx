@@ -1,6 +1,8 @@
 import { formatPhone, readPhone } from '@money-transfer/core/people/phone';
 import { NICKNAME_MAX_LENGTH, readNickname } from '@money-transfer/core/top-ups/nickname';
+import { guessNetwork, NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Button } from '../../../components/basics/Button';
 import { Callout } from '../../../components/feedback/Callout';
 import { ConfirmDialog } from '../../../components/feedback/ConfirmDialog';
@@ -10,6 +12,8 @@ import { useFormRequest } from '../../../hooks/common/useFormRequest';
 import { useReaderForm } from '../../../hooks/common/useReaderForm';
 import { refreshHabits, useSavedChange } from '../../../hooks/topups/useTopUps';
 import { removeNumber, saveNumber } from '../../../services/topups/top-ups';
+import { NetworkChoice } from '../../../components/forms/NetworkChoice';
+import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
 
 const READERS = { phone: readPhone, name: readNickname };
 
@@ -22,19 +26,34 @@ export interface Person {
 interface PersonSheetProps {
   person: Person;
   removable?: boolean;
+  /** A new name goes to their other numbers too. */
+  everyNumber?: boolean;
   onClose: () => void;
 }
 
-/** Adds, names, renames or removes one person. */
-export function PersonSheet({ person, removable, onClose }: PersonSheetProps): ReactElement {
+/** Adds, names, corrects or removes one number. Numbers with the same name are one person's. */
+export function PersonSheet({
+  person,
+  removable,
+  everyNumber,
+  onClose,
+}: PersonSheetProps): ReactElement {
   const { phone = '', name = '' } = person;
   const form = useReaderForm(READERS, { phone: formatPhone(phone), name });
+  const { saved } = useSavedNumbers();
+  const [chosen, setChosen] = useState<Network>();
+  const typed = readPhone(useWatch({ control: form.control, name: 'phone' }));
+  const known = typed.ok
+    ? (saved.get(typed.value)?.network ?? guessNetwork(typed.value))
+    : undefined;
   const saving = useSavedChange(saveNumber);
   const removal = useSavedChange(removeNumber);
-  const request = useFormRequest(form, (values) => saving.mutateAsync(values).then(onClose));
+  const request = useFormRequest(form, (values) =>
+    saving.mutateAsync({ ...values, network: chosen, everyNumber }).then(done),
+  );
   const [removing, setRemoving] = useState(false);
 
-  function afterRemoval(): void {
+  function done(): void {
     refreshHabits();
     onClose();
   }
@@ -48,7 +67,7 @@ export function PersonSheet({ person, removable, onClose }: PersonSheetProps): R
         message="It leaves your people and Buy again. Its receipts stay in History."
         confirmLabel="Remove"
         busy={removal.isPending}
-        onConfirm={() => removal.mutate(phone, { onSuccess: afterRemoval })}
+        onConfirm={() => removal.mutate(phone, { onSuccess: done })}
         onCancel={() => setRemoving(false)}
       >
         {removal.error && <Callout tone="negative" message={removal.error.message} />}
@@ -91,6 +110,7 @@ export function PersonSheet({ person, removable, onClose }: PersonSheetProps): R
           onSubmitEditing={request.submit}
         />
       )}
+      <NetworkChoice networks={NETWORKS} value={chosen ?? known} onChange={setChosen} />
       {!!request.problem && <Callout tone="negative" message={request.problem} />}
     </Sheet>
   );

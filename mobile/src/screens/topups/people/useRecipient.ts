@@ -1,11 +1,9 @@
 import { guessNetwork, NETWORK_NAMES, type Network } from '@money-transfer/core/top-ups/networks';
 import { formatPhone, readPhone } from '@money-transfer/core/people/phone';
 import { withoutSeparators } from '@money-transfer/core/common/reading';
+import { digitsApart } from '@money-transfer/core/top-ups/guard';
 import { useState } from 'react';
-import { notify } from '../../../components/feedback/notices';
-import { saveNumber } from '../../../services/topups/top-ups';
 import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
-import { useHabits, useSavedChange } from '../../../hooks/topups/useTopUps';
 
 export interface Recipient {
   text: string;
@@ -19,46 +17,65 @@ export interface Recipient {
   chooseNetwork(network: Network): void;
   /** Shows what is wrong, if anything is, and otherwise gives the recipient. */
   check(): { phone: string; network: Network } | undefined;
-  /** Stores a corrected network. Call it when the user goes on, since tiles are also for browsing. */
-  remember(): void;
 }
 
 interface Entry {
   /** Undefined until the user replaces their own number. */
   text?: string;
   contactName?: string;
-  chosen?: Network;
+  /** With the number that it was made for, unless that was still being typed. */
+  choice?: { network: Network; phone?: string };
   checked?: boolean;
 }
 
 /** Long enough to be a whole number in any of the forms that people type. */
 const LONGEST_NUMBER_DIGITS = 15;
+/** A number that differs by no more than this is the same one, with a slip put right. */
+const SLIPPED_DIGITS = 2;
 
-/** The number and network of a top-up. */
-export function useRecipient({ startBlank = false } = {}): Recipient {
+interface Start {
+  startBlank?: boolean;
+  /** In place of the user's own number. */
+  startWith?: string;
+}
+
+/** The number and network of a top-up. A choice of network is kept only by its delivery. */
+export function useRecipient({ startBlank, startWith }: Start = {}): Recipient {
   const book = useSavedNumbers();
-  const recent = useHabits().data?.recent;
-  const correction = useSavedChange(saveNumber);
   const [entry, setEntry] = useState<Entry>(startBlank ? { text: '' } : {});
 
-  const text = entry.text ?? formatPhone(book.ownPhone ?? '');
+  const text = entry.text ?? formatPhone(startWith ?? book.ownPhone ?? '');
   const reading = readPhone(text);
   const phone = reading.ok ? reading.value : undefined;
   const digits = withoutSeparators(text);
   const byPrefix = guessNetwork(phone ?? digits.replace(/^(\+?234)?0?/, '0'));
-  const known =
-    book.saved.get(phone ?? '')?.network ??
-    recent?.find((topUp) => topUp.phone === phone && !topUp.pending && !topUp.removed)?.network ??
-    byPrefix;
-  const network = entry.chosen ?? known;
+  const kept = book.saved.get(phone ?? '')?.network;
+  const known = kept ?? byPrefix;
+
+  function standingChoice(): Entry['choice'] {
+    const { choice } = entry;
+    if (!choice || choice.phone === phone) return choice;
+    // What is known of this number outranks a tap that was not made for it.
+    if (kept) return undefined;
+    if (!choice.phone) return choice;
+    const isSameNumber = phone
+      ? digitsApart(choice.phone, phone) <= SLIPPED_DIGITS
+      : !byPrefix || byPrefix === guessNetwork(choice.phone);
+    return isSameNumber ? choice : undefined;
+  }
+  const choice = standingChoice();
+  const network = choice?.network ?? known;
   const isMistake = entry.checked || digits.length > LONGEST_NUMBER_DIGITS;
 
   function networkHint(): string | undefined {
     if (!phone) return undefined;
     if (!network) return 'We do not know this prefix. Choose its network.';
+    const name = NETWORK_NAMES[network];
+    if (kept && network !== kept)
+      return `It is saved on ${NETWORK_NAMES[kept]}. If ${name} delivers, we will remember that.`;
     if (!byPrefix || network === byPrefix) return undefined;
-    const memory = network === known ? 'You set it to' : 'If you go on, we will remember it as';
-    return `This looks like a number from ${NETWORK_NAMES[byPrefix]}. ${memory} ${NETWORK_NAMES[network]}.`;
+    const memory = kept ? `It is saved on ${name}.` : `If ${name} delivers, we will remember that.`;
+    return `This looks like a number from ${NETWORK_NAMES[byPrefix]}. ${memory}`;
   }
 
   return {
@@ -75,21 +92,13 @@ export function useRecipient({ startBlank = false } = {}): Recipient {
       setEntry({
         text: next.ok ? formatPhone(next.value) : typed,
         contactName,
-        // A choice belongs to the number that it was made for, or to the one still being typed.
-        chosen: !phone || (next.ok && next.value === phone) ? entry.chosen : undefined,
+        choice: choice && { ...choice, phone: choice.phone ?? phone },
       });
     },
-    chooseNetwork: (chosen) => setEntry({ ...entry, chosen }),
+    chooseNetwork: (chosen) => setEntry({ ...entry, choice: { network: chosen, phone } }),
     check() {
       setEntry((current) => ({ ...current, checked: true }));
       return phone && network ? { phone, network } : undefined;
-    },
-    remember() {
-      if (!phone || !network || network === known) return;
-      correction.mutate(
-        { phone, network },
-        { onError: ({ message }) => notify.warning('The network was not remembered', message) },
-      );
     },
   };
 }

@@ -130,7 +130,6 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
         }
         setAsked(!chosen);
         if (!chosen) return;
-        recipient.remember();
         proceed({ ...to, amountKobo: chosen.priceKobo, bundle: chosen });
       }}
     >

@@ -10,7 +10,8 @@ import type { Db } from '../../../platform/db/database';
 import { only, statement } from '../../../platform/db/statement';
 import { notFound } from '../../../platform/http/refusal';
 import type { Deps } from '../../../platform/platform';
-import { priceToday, quoteLines } from '../plans/bundles';
+import { priceToday } from '../plans/bundles';
+import { followNetworks, quoteFor } from './networks';
 
 /** Of airtime and of data, each. Nothing is counted when a payment is made. */
 export const PURCHASES_READ = 100;
@@ -43,13 +44,17 @@ export async function readHabits(
   }
   const distinct = [...newestOfEach.values()].slice(0, MAX_RECENT);
   const priced = await priceToday(db, distinct.map(purchaseFrom));
+  const recent = distinct.flatMap(({ createdAt, pending, removed }, index) => {
+    const topUp = priced[index];
+    return topUp ? { ...topUp, boughtAt: createdAt.toISOString(), pending, removed } : [];
+  });
+  const today = await followNetworks(db, userId, recent);
 
   return {
     asOf: clock.now().toISOString(),
-    recent: distinct.flatMap(({ createdAt, pending, removed }, index) => {
-      const topUp = priced[index];
-      return topUp ? { ...topUp, boughtAt: createdAt.toISOString(), pending, removed } : [];
-    }),
+    recent: recent.map((topUp, index) =>
+      today[index]?.movedFrom ? { ...topUp, moved: today[index] } : topUp,
+    ),
     usualAmountsKobo: usualAmounts(
       latest.filter(({ type }) => type === 'airtime').map(({ amountKobo }) => amountKobo),
     ),
@@ -66,5 +71,5 @@ export async function quoteAgain(db: Db, userId: string, transactionId: string):
     .where('type', 'in', ['airtime', 'data'])
     .executeTakeFirst();
   if (!bought) throw notFound('top-up');
-  return only(await quoteLines(db, [purchaseFrom(bought)]));
+  return only(await quoteFor(db, userId, [purchaseFrom(bought)]));
 }

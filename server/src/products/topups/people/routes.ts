@@ -18,7 +18,7 @@ export function peopleRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
   serve(api, 'GET /top-ups/spending', ({ session }) => readSpending(deps, session.userId));
 
   serve(api, 'PUT /top-ups/numbers/:phone', ({ session, params, body }) =>
-    editSaved(db, session.userId, saveNumber(params.phone, body)),
+    editSaved(db, session.userId, saveNumber(params.phone, body, clock.now())),
   );
 
   serve(api, 'DELETE /top-ups/numbers/:phone', ({ session, params }) =>

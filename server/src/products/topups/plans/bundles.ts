@@ -18,7 +18,7 @@ export function networkOf({ provider }: PricedProduct): Network {
   return network;
 }
 
-const bundlesOnSale = async (db: Db, provider?: string): Promise<Bundle[]> =>
+export const bundlesOnSale = async (db: Db, provider?: string): Promise<Bundle[]> =>
   (await listProducts(db, { category: 'data', provider })).filter(isBundle);
 
 export const findReplacement = async (db: Db, row: PricedProduct): Promise<Bundle | undefined> =>
