@@ -1,5 +1,5 @@
 import type { Overview } from '@money-transfer/core/money/api/overview';
-import type { Tx } from '../platform/db/database';
+import type { Db, Tx } from '../platform/db/database';
 import type { Platform } from '../platform/platform';
 import type { UserRow } from './tables';
 
@@ -9,6 +9,10 @@ export interface WalletHooks {
   open(tx: Tx, user: UserRow): Promise<void>;
   /** Runs first in the commit of a freeze, and leaves the wallet locked. */
   freeze(tx: Tx, userId: string): Promise<void>;
+  lock(tx: Tx, userId: string): Promise<unknown>;
+  /** Whether any transaction was ever made in it. */
+  hasHistory(db: Db, userId: string): Promise<boolean>;
+  closeWithUser(tx: Tx, userId: string): Promise<void>;
   requestAccountNumber(user: UserRow): Promise<void>;
   readOverview(userId: string): Promise<Overview>;
 }

@@ -1,3 +1,4 @@
+import { weakPinProblem } from '@money-transfer/core/people/weak-secrets';
 import { useState } from 'react';
 import { RequestFailure, wasNotJudged } from '../../services/client/failure';
 
@@ -5,7 +6,7 @@ export interface PinPrompt<Name extends string> {
   name: Name;
   title: string;
   message: string;
-  /** Makes this a new PIN, which is typed twice. */
+  /** Makes this a new PIN, which is typed twice and may not be weak. */
   repeatTitle?: string;
   /** Refuses a PIN that an earlier prompt was given, with these words. */
   mustDiffer?: string;
@@ -55,7 +56,10 @@ export function usePinSequence<Name extends string>(
     if (prompt.mustDiffer && firstEntry === undefined && pins.includes(pin)) {
       return moveTo({ pins, error: prompt.mustDiffer });
     }
-    if (prompt.repeatTitle && firstEntry === undefined) return moveTo({ pins, firstEntry: pin });
+    if (prompt.repeatTitle && firstEntry === undefined) {
+      const weakness = weakPinProblem(pin);
+      return moveTo(weakness ? { pins, error: weakness } : { pins, firstEntry: pin });
+    }
     if (prompt.repeatTitle && firstEntry !== pin) return moveTo({ pins, error: MISMATCH });
     const answers = [...pins, pin];
     return answers.length < prompts.length ? moveTo({ pins: answers }) : send(answers);

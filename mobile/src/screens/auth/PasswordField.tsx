@@ -15,7 +15,11 @@ export function PasswordField<Typed extends FieldValues, Read>({
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete={isNew ? 'new-password' : 'current-password'}
-      hint={isNew ? `At least ${PASSWORD_MIN_LENGTH} characters.` : undefined}
+      hint={
+        isNew
+          ? `At least ${PASSWORD_MIN_LENGTH} characters. A few unrelated words work well.`
+          : undefined
+      }
       trailing={
         <IconButton
           icon={isShown ? 'eye-off' : 'eye'}

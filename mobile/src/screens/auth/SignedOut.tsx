@@ -30,6 +30,7 @@ export function SignedOut(): ReactElement {
             <Recovery
               suggested="password"
               typedPhone={route.params.typedPhone}
+              onSignUp={() => navigation.replace('SignUp')}
               onClose={navigation.goBack}
             />
           )}

@@ -96,14 +96,14 @@ describe('changing a secret', () => {
 
   it('counts a wrong transaction PIN on the counter that payments use', async () => {
     const user = await world.createUser({ balanceKobo: naira(100) });
-    await changePin(user, 'transactionPin', '0000', '1111');
+    await changePin(user, 'transactionPin', '0000', '8052');
     expect((await payWith(user, '0000')).body.attemptsLeft).toBe(3);
   });
 
   it('evaluates five of twenty parallel wrong sign-in PINs, then signs the device out', async () => {
     const user = await world.createUser();
     await Promise.all(
-      Array.from({ length: 20 }, () => changePin(user, 'signInPin', '0000', '1111')),
+      Array.from({ length: 20 }, () => changePin(user, 'signInPin', '0000', '8052')),
     );
     const { failures } = await world.db
       .selectFrom('credentials')

@@ -11,6 +11,7 @@ import type { Session } from '../auth/session';
 import { samePins } from '../auth/set-pins';
 import { signedOut } from '../auth/sign-out';
 import { signInPinRefusal } from '../auth/unlock';
+import { refuseWeakPassword, refuseWeakPin } from '../auth/weak-secrets';
 import { replaceSecret, requireSecret } from './secrets';
 
 // "The PINs must differ" tells someone who knows one PIN whether they have guessed the other.
@@ -46,6 +47,7 @@ export async function changePin(
   if (newPin === currentPin) {
     throw refused('unchanged', 'Choose a PIN that is new.', { field: 'newPin' });
   }
+  refuseWeakPin(newPin, 'newPin');
   await (name === 'signInPin'
     ? requireSignInPin(deps, deviceId, currentPin)
     : requireSecret(deps, name, { userId, secret: currentPin }, 'currentPin'));
@@ -67,6 +69,7 @@ export async function changePassword(
   if (newPassword === currentPassword) {
     throw refused('unchanged', 'Choose a password that is new.', { field: 'newPassword' });
   }
+  refuseWeakPassword(newPassword, 'newPassword');
   await limitPasswordChanges(deps, userId);
   await requireSecret(deps, 'password', { userId, secret: currentPassword }, 'currentPassword');
   await replaceSecret(deps, session, {

@@ -12,12 +12,16 @@ import type { Db } from '../../platform/db/database';
 import { refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
+import { hasPins } from '../auth/devices';
 import { queueRecoveryCode } from '../auth/recovery-codes';
 import { samePins } from '../auth/set-pins';
 import { findUserByPhone } from '../auth/sign-in';
 import { redeemCode } from '../auth/sms-codes';
 import { readRefreshToken } from '../auth/tokens';
 import { RECOVERY_IS_OFF, requireNotFrozen } from './freeze';
+import { noPinsRefusal } from '../auth/unfinished';
+import { refuseWeakPassword, refuseWeakPin } from '../auth/weak-secrets';
+import type { IdentityDeps } from '../deps';
 import { schedulePinReset } from './pin-resets';
 import { replaceSecret, requireSecret, type SecretName } from './secrets';
 
@@ -61,10 +65,11 @@ export async function startRecovery(
 }
 
 export async function verifyRecoveryCode(
-  deps: Deps<'db' | 'keys' | 'clock'>,
+  deps: IdentityDeps,
   answer: VerifyRequest,
 ): Promise<RecoveryToken> {
   const { context: userId } = await redeemCode<string>(deps, ['recovery'], answer);
+  if (!(await hasPins(deps.db, userId))) throw await noPinsRefusal(deps.db, deps.wallets, userId);
   const grant: RecoveryGrant = {
     userId,
     expiresAtMs: deps.clock.now().getTime() + GRANT_LIFE_MS,
@@ -112,6 +117,10 @@ export async function resetForgotten(
   await requireNotFrozen(deps.db, userId);
   if (request.signInPin === request.transactionPin) {
     throw samePins(forgotten === 'signInPin' ? 'signInPin' : 'transactionPin');
+  }
+  if (forgotten === 'password') refuseWeakPassword(request.password, 'password');
+  for (const name of ['signInPin', 'transactionPin'] as const) {
+    if (!PROOFS[forgotten].includes(name)) refuseWeakPin(request[name], name);
   }
   await limitResets(deps, userId);
   for (const name of PROOFS[forgotten]) {

@@ -6,6 +6,7 @@ import { hasPins, withDevice } from './devices';
 import { hashSecret } from './hashing';
 import { requireTransactionPin } from './transaction-pin';
 import { openDevice, signInPinRefusal } from './unlock';
+import { refuseWeakPin } from './weak-secrets';
 
 export const samePins = (field: string): Refusal =>
   refused('same_pins', 'The sign-in PIN and the transaction PIN must differ.', { field });
@@ -26,6 +27,8 @@ export async function setOrConfirmPins(
       if (await hasPins(tx, userId)) {
         return (await signInPinRefusal(deps, tx, device, signInPin, 'signInPin')) ?? device;
       }
+      refuseWeakPin(signInPin, 'signInPin');
+      refuseWeakPin(transactionPin, 'transactionPin');
       const pins = [
         ['sign_in_pin', signInPin],
         ['transaction_pin', transactionPin],

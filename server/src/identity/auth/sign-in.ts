@@ -24,6 +24,8 @@ import { sendCode, type CodeDeps } from './send-codes';
 import { SIGNED_OUT } from './sign-out';
 import { findResendable, redeemCode, type CodeRequest } from './sms-codes';
 import { refreshTokenFor } from './tokens';
+import { discardUnfinished, mayStartAgain } from './unfinished';
+import { refuseWeakPassword } from './weak-secrets';
 import { toGsm } from '../../outbox/gsm';
 
 type PendingSignUp = Omit<SignUpRequest, 'password'> & { passwordHash: string };
@@ -60,13 +62,16 @@ async function sendFirstCode(
 }
 
 export async function signUp(
-  deps: CodeDeps,
+  deps: IdentityDeps,
   { password, ...profile }: SignUpRequest,
 ): Promise<Challenge> {
   const { phone } = profile;
+  refuseWeakPassword(password, 'password');
   const attempt = await limitTries(deps, `sign_up:${phone}`);
   const passwordHash = await hashSecret(deps.keys, 'password', password);
-  const textInstead = (await findUserByPhone(deps.db, phone))
+  const holder = await findUserByPhone(deps.db, phone);
+  const isTaken = holder && !(await mayStartAgain(deps.db, deps.wallets, holder.id));
+  const textInstead = isTaken
     ? `This number already has a ${toGsm(deps.business.name)} wallet. Sign in to use it. If you did not just try to sign up, ignore this.`
     : undefined;
   const context: PendingSignUp = { ...profile, passwordHash };
@@ -119,6 +124,8 @@ async function register(
   { passwordHash, ...profile }: PendingSignUp,
 ): Promise<SignIn> {
   const user = await transact(deps.db, async (tx) => {
+    const holder = await findUserByPhone(tx, profile.phone);
+    if (holder) await discardUnfinished(tx, deps.wallets, holder.id);
     const created = await tx
       .insertInto('users')
       .values({ ...profile, id: randomUUID(), status: 'active', createdAt: deps.clock.now() })

@@ -26,14 +26,18 @@ export async function listBlockers(
 }
 
 /** The books keep the account's history. */
+export async function closeWithUser(tx: Tx, userId: string): Promise<void> {
+  await closeWallet(tx, userId);
+  await closeUser(tx, userId);
+}
+
 export function closeAccount(deps: MoneyDeps, session: Session): Promise<void> {
   const { userId } = session;
   return transact(deps.db, async (tx) => {
     const [blocker] = await listBlockers(deps, tx, session);
     if (blocker) throw refused('cannot_close', blocker);
 
-    await closeWallet(tx, userId);
-    await closeUser(tx, userId);
+    await closeWithUser(tx, userId);
     const body = 'Do not send money to its account number. If this was not you, contact support.';
     await recordAlerts(tx, deps.clock.now(), [
       { userId, category: 'security', title: 'Your wallet is closed', body },

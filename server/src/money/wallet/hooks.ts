@@ -3,6 +3,7 @@ import type { MoneyDeps } from '../deps';
 import { lockWallet } from '../ledger/lock';
 import { openWallet } from '../ledger/wallets';
 import { requestAccountNumber } from './account-numbers';
+import { closeWithUser } from './closing';
 import { readOverview } from './overview';
 
 export const walletHooks = (deps: MoneyDeps): WalletHooks => ({
@@ -12,6 +13,12 @@ export const walletHooks = (deps: MoneyDeps): WalletHooks => ({
     const booking = { deps, tx, now: deps.clock.now() };
     for (const hook of deps.freezeHooks) await hook(booking, userId);
   },
+  lock: lockWallet,
+  async hasHistory(db, userId) {
+    const any = db.selectFrom('transactions').select('id').where('userId', '=', userId).limit(1);
+    return (await any.executeTakeFirst()) !== undefined;
+  },
+  closeWithUser,
   requestAccountNumber: (user) => requestAccountNumber(deps, user),
   readOverview: (userId) => readOverview(deps.db, userId),
 });
