@@ -54,7 +54,7 @@ export default defineConfig(
   },
   {
     // A promise that nobody awaits is a payment step that nobody checks.
-    files: ['{server,sandbox,cli}/src/**/*.ts'],
+    files: ['{server,bridge,sandbox,cli}/src/**/*.ts'],
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

@@ -11,7 +11,7 @@ interface Part {
 }
 
 const DIST = join(ROOT, 'dist');
-const BUNDLED_WORKSPACES = ['core', 'server', 'sandbox', 'cli'];
+const BUNDLED_WORKSPACES = ['core', 'server', 'bridge', 'sandbox', 'cli'];
 const NOT_SOURCES = ['**/node_modules', '**/*.test.*', 'mobile/{dist,test,android,ios}'];
 
 function exportApp(): void {

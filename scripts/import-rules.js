@@ -1,5 +1,5 @@
 // Which folder may import which, as ESLint configuration.
-const WORKSPACES = ['core', 'server', 'sandbox', 'cli', 'mobile', 'e2e', 'bench'];
+const WORKSPACES = ['core', 'server', 'bridge', 'sandbox', 'cli', 'mobile', 'e2e', 'bench'];
 
 const restrict = (files, ...patterns) => ({
   files,
@@ -43,10 +43,11 @@ const layer = (name, ...patterns) => ({
 
 export const importRules = [
   restrict(['core/**'], onlyWorkspaces('core')),
-  restrict(['sandbox/**'], onlyWorkspaces('sandbox', 'core')),
+  restrict(['bridge/**'], onlyWorkspaces('bridge', 'core')),
+  restrict(['sandbox/**'], onlyWorkspaces('sandbox', 'core', 'bridge')),
   restrict(['server/**'], onlyWorkspaces('server', 'core')),
   restrict(['server/test/**', 'server/**/*.test.ts'], onlyWorkspaces('server', 'core', 'sandbox')),
-  restrict(['cli/**'], onlyWorkspaces('cli', 'core', 'server', 'sandbox')),
+  restrict(['cli/**'], onlyWorkspaces('cli', 'core', 'server', 'bridge', 'sandbox')),
   restrict(['e2e/**'], { ...onlyWorkspaces('e2e', 'core'), allowTypeImports: true }),
   restrict(['mobile/**'], ...APP),
   layer('screens', NO_CLIENT),

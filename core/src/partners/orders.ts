@@ -3,7 +3,7 @@
 import { z } from 'zod';
 import { METER_TYPES } from '../bills/rules';
 import { AmountKobo, Code, Id, NetworkId } from '../common/api';
-import { PartnerText } from './common';
+import { PartnerText, type OrderPartner } from './common';
 
 const base = z.object({ id: Id.describe("The transaction's id."), amountKobo: AmountKobo });
 
@@ -39,6 +39,17 @@ export const Order = z.discriminatedUnion('type', [
   base.extend({ type: z.literal('card_fund'), cardId: Id }),
 ]);
 export type Order = z.infer<typeof Order>;
+
+export const ORDER_TYPES = {
+  bank: ['transfer'],
+  biller: ['airtime', 'data', 'cable', 'electricity', 'giftcard'],
+  issuer: ['card_create', 'card_fund'],
+} as const satisfies Record<OrderPartner, Order['type'][]>;
+
+export function ordersFor(partner: OrderPartner): z.ZodType<Order> {
+  const types: readonly string[] = ORDER_TYPES[partner];
+  return z.union(Order.options.filter(({ shape }) => types.includes(shape.type.value)));
+}
 
 export const DELIVERED = 'delivered';
 export const PROCESSING = 'processing';

@@ -3,45 +3,19 @@ import {
   type PartnerAccess,
   type PartnerName,
 } from '@money-transfer/core/partners/common';
+import {
+  ApiKey,
+  environmentReader,
+  list,
+  PartnerUrl,
+  Port,
+  Required,
+  secrets,
+} from '@money-transfer/core/partners/environment';
 import Fastify from 'fastify';
 import { z } from 'zod';
 import { readHosts } from '../platform/db/hosts';
 import type { Settings } from './settings';
-
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
-
-const list = (text: string): string[] =>
-  text
-    .split(',')
-    .map((item) => item.trim())
-    .filter(Boolean);
-
-const Required = z.string('is not set');
-
-const secrets = (minBytes: number): z.ZodType<string[], string> =>
-  Required.transform(list).refine(
-    (keys) =>
-      keys.length > 0 &&
-      keys.every(
-        (key) => z.base64().safeParse(key).success && Buffer.byteLength(key, 'base64') >= minBytes,
-      ),
-    `must be base64 of at least ${minBytes} bytes, or several with commas between (try: openssl rand -base64 32)`,
-  );
-
-const Port = z.coerce
-  .number('must be a port number')
-  .int('must be a port number')
-  .min(0, 'must be a port number')
-  .max(65_535, 'must be a port number');
-
-const PartnerUrl = Required.refine((text) => {
-  const url = URL.parse(text);
-  return url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.test(url.hostname));
-}, 'must be an https address, or http on this machine')
-  .regex(/^[^?#]*$/, 'must have no ? or #, since paths are added to its end')
-  .transform((url) => url.replace(/\/+$/, ''));
-
-const ApiKey = Required.regex(/^[ -~]+$/, 'must be plain ASCII, on one line');
 
 /** The library that will use a setting has the last word on it. */
 const takenBy =
@@ -82,14 +56,7 @@ const LogLevel = z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info
 
 /** Reads production's settings from the environment, or throws one error that names every fault. */
 export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
-  const faults: string[] = [];
-
-  function read<Value>(name: string, schema: z.ZodType<Value>): Value {
-    const { data, error } = schema.safeParse(env[name]?.trim() || undefined);
-    // The value is never shown, since it may be a secret.
-    if (error) faults.push(`  ${name} ${error.issues[0]?.message}`);
-    return data as Value;
-  }
+  const { read, finish } = environmentReader(env);
 
   const readPartner = (partner: PartnerName): [PartnerName, PartnerAccess] => {
     const prefix = partner.toUpperCase();
@@ -132,6 +99,6 @@ export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
     signUpSmsPerHour: read('SIGN_UP_SMS_PER_HOUR', Count.default(5_000)),
     metrics: metricsPort === undefined ? undefined : { host: metricsHost, port: metricsPort },
   };
-  if (faults.length > 0) throw new Error(`These settings need fixing:\n${faults.join('\n')}`);
+  finish();
   return settings;
 }

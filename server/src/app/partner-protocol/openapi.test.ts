@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe } from 'node:diagnostics_channel';
 import { PARTNERS } from '@money-transfer/core/partners/common';
+import { ORDER_TYPES } from '@money-transfer/core/partners/orders';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { jsonClient } from '../../../test/client';
 import { ok, sharedWorld } from '../../../test/harness';
 import { postNotice } from '../../../test/notices';
+import { FEATURES } from '../features';
 
 const served = [];
 subscribe('fastify.initialization', ({ fastify }) =>
@@ -76,6 +78,14 @@ test('the sandbox answers every documented call as it is documented', async () =
 
     expect(reply.status, path).toBe(200);
     expect(schemaOf(responses[200]).safeParse(reply.body).error, path).toBeUndefined();
+  }
+});
+
+test('each kind of payment is documented under the partner that takes its order', () => {
+  const kinds = FEATURES.flatMap(({ paymentKinds = [] }) => paymentKinds);
+  for (const [partner, types] of Object.entries(ORDER_TYPES)) {
+    for (const type of types)
+      expect(kinds.find((kind) => kind.type === type).partner).toBe(partner);
   }
 });
 

@@ -2,6 +2,7 @@
 import { EventEmitter } from 'node:events';
 import type { Clock } from '@money-transfer/core/common/time';
 import type { PartnerAccess } from '@money-transfer/core/partners/common';
+import { neverConnected } from '@money-transfer/core/partners/connection';
 import { request, type Dispatcher } from 'undici';
 import type { z } from 'zod';
 import { retryAfterMs } from './retry-after';
@@ -33,14 +34,6 @@ export interface Line {
   access: PartnerAccess;
   dispatcher: Dispatcher;
   clock: Clock;
-}
-
-/** Judged by the system call, since a code such as EHOSTUNREACH can also end an open connection. */
-function neverConnected(error: unknown): boolean {
-  // A host with several addresses fails once for each.
-  if (error instanceof AggregateError) return error.errors.every(neverConnected);
-  const { syscall, code } = error as NodeJS.ErrnoException;
-  return syscall === 'connect' || syscall === 'getaddrinfo' || code === 'UND_ERR_CONNECT_TIMEOUT';
 }
 
 /** Never throws. */
