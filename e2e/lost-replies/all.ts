@@ -26,6 +26,8 @@ export const WITHOUT_CASE: Partial<Record<RouteName, string>> = {
   'POST /top-ups/quote': ONLY_READS,
   'POST /alerts/check': ONLY_READS,
   'POST /cards/:id/reveal': ONLY_READS,
+  'POST /wallet/identity':
+    'It needs a wallet with no account, so identity.spec.ts loses this reply.',
   'POST /auth/refresh': 'The last token stays good until the next is used.',
   'POST /auth/unlock': 'With no answer it is an offline unlock, which the lock’s tests cover.',
   'POST /auth/unlock/biometric': 'A browser has no biometrics, and unlocking twice is harmless.',

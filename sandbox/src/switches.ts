@@ -17,7 +17,7 @@ const Positions = z.object({
   payment: Behaviour,
   query: z.enum(['ok', 'down', 'not_found']),
   lookup: z.enum(['ok', 'fail', 'down']),
-  account: z.enum(['ok', 'slow', 'fail']),
+  account: z.enum(['ok', 'slow', 'fail', 'identity', 'slow_identity']),
   push: z.enum(['ok', 'fail', 'silent', 'dead']),
   sms: z.enum(['ok', 'fail']),
 });

@@ -41,6 +41,7 @@ const LAYERS = {
     'keys',
     'users',
     'sign-up-budget',
+    'partners-in-use',
     'flags',
     'reconciliation',
     'metrics',

@@ -1,6 +1,7 @@
 // What an operator may set, and what follows from it for a payment.
 import type { AmountRule } from '../money/limits';
 import { naira } from '../money/naira';
+import type { PartnerName } from '../partners/common';
 import type { Business } from './api';
 
 export const PRODUCT_LINES = [
@@ -74,5 +75,12 @@ export const chargeLines = ({ feeKobo, stampDutyKobo = 0 }: Charges): [string, n
   ['Fee', feeKobo - stampDutyKobo],
   ...(stampDutyKobo > 0 ? [['Stamp duty', stampDutyKobo] as [string, number]] : []),
 ];
+
+/** The bank funds wallets and SMS carry codes, whatever is sold. */
+export function needsPartner({ onSale }: Business, partner: PartnerName): boolean {
+  if (partner === 'issuer') return onSale.includes('cards');
+  if (partner === 'biller') return onSale.some((line) => line !== 'cards' && line !== 'transfer');
+  return partner !== 'push';
+}
 
 export const isOnSale = ({ onSale }: Business, line: ProductLine): boolean => onSale.includes(line);

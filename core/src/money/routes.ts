@@ -5,12 +5,20 @@ import { Overview } from './api/overview';
 import { BatchRequest, PaymentRequest } from './api/payments';
 import { Product, ProductQuery } from './api/products';
 import { HistoryQuery, Transaction } from './api/transactions';
-import { Wallet } from './api/wallet';
+import { IdentityAnswer, Wallet } from './api/wallet';
 
 export const MONEY_ROUTES = {
   'GET /wallet': {
     access: 'unlocked',
     summary: 'The balance and account number',
+    reply: Wallet,
+  },
+  'POST /wallet/identity': {
+    access: 'unlocked',
+    summary: 'Pass on the BVN or NIN that the bank asked for',
+    description:
+      'It is not stored. A refusal by the bank is in the reply, as `identityRequest.refusal`.',
+    body: IdentityAnswer,
     reply: Wallet,
   },
   'GET /overview': {

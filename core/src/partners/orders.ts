@@ -7,6 +7,16 @@ import { PartnerText, type OrderPartner } from './common';
 
 const base = z.object({ id: Id.describe("The transaction's id."), amountKobo: AmountKobo });
 
+export const Customer = z.object({
+  customerId: Id.describe('As in `POST /accounts`.'),
+  firstName: z.string(),
+  lastName: z.string(),
+  phone: z.string(),
+  email: z.string(),
+  accountNumber: z.string().nullable().describe("Their wallet's."),
+});
+export type Customer = z.infer<typeof Customer>;
+
 export const Order = z.discriminatedUnion('type', [
   base.extend({
     type: z.literal('transfer'),
@@ -14,6 +24,7 @@ export const Order = z.discriminatedUnion('type', [
     accountNumber: z.string(),
     lookupRef: z.string(),
     narration: z.string(),
+    sender: Customer.optional(),
   }),
   base.extend({ type: z.literal('airtime'), phone: z.string(), network: NetworkId }),
   base.extend({
@@ -35,7 +46,7 @@ export const Order = z.discriminatedUnion('type', [
     meterNumber: z.string(),
   }),
   base.extend({ type: z.literal('giftcard'), provider: z.string(), productCode: z.string() }),
-  base.extend({ type: z.literal('card_create'), cardId: Id }),
+  base.extend({ type: z.literal('card_create'), cardId: Id, holder: Customer.optional() }),
   base.extend({ type: z.literal('card_fund'), cardId: Id }),
 ]);
 export type Order = z.infer<typeof Order>;

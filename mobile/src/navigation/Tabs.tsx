@@ -11,6 +11,8 @@ import { Send } from '../screens/send/Send';
 import { useFeatures } from './feature';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
+import { useIsOnSale } from '../hooks/home/useBusinessTerms';
+import { useHasCards } from '../hooks/cards/useCards';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -29,6 +31,10 @@ export function Tabs(): ReactElement {
   const supplied = useFeatures().map((feature) => feature.tabs);
   const cards = supplied.find((tabs) => tabs?.Cards)?.Cards;
   const settings = supplied.find((tabs) => tabs?.Settings)?.Settings;
+  const sellsTransfers = useIsOnSale('transfer');
+  const sellsCards = useIsOnSale('cards');
+  // Whoever has a card keeps the way to its money, after cards go off sale.
+  const hasCards = useHasCards(!sellsCards);
   return (
     <Tab.Navigator
       screenLayout={(scene) => <Scene name={scene.route.name}>{withFirstFrame(scene)}</Scene>}
@@ -36,8 +42,8 @@ export function Tabs(): ReactElement {
       tabBar={(bar) => <TabBar {...bar} />}
     >
       <Tab.Screen name="Home" component={Home} />
-      {cards && <Tab.Screen name="Cards" component={cards} />}
-      <Tab.Screen name="Send" component={Send} />
+      {cards && (sellsCards || hasCards) && <Tab.Screen name="Cards" component={cards} />}
+      {sellsTransfers && <Tab.Screen name="Send" component={Send} />}
       <Tab.Screen name="History" component={History} />
       {settings && <Tab.Screen name="Settings" component={settings} />}
     </Tab.Navigator>

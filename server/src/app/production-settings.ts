@@ -1,3 +1,4 @@
+import { DEFAULT_BUSINESS, needsPartner } from '@money-transfer/core/business/terms';
 import {
   PARTNERS,
   type PartnerAccess,
@@ -15,6 +16,7 @@ import {
 import Fastify from 'fastify';
 import { z } from 'zod';
 import { readHosts } from '../platform/db/hosts';
+import { readBusiness } from './business-file';
 import type { Settings } from './settings';
 
 /** The library that will use a setting has the last word on it. */
@@ -74,14 +76,19 @@ export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
     ];
   };
 
-  // Half of a push gateway's settings is a mistake, and none of them is a choice.
-  const hasPush = !!(env.PUSH_URL?.trim() || env.PUSH_API_KEY?.trim());
-  const partners = PARTNERS.filter((partner) => partner !== 'push' || hasPush);
+  const business = readBusiness(env) ?? DEFAULT_BUSINESS;
+  // Half of a partner's settings is a mistake, and none of them may be a choice.
+  const isGiven = (prefix: string): boolean =>
+    !!(env[`${prefix}_URL`]?.trim() || env[`${prefix}_API_KEY`]?.trim());
+  const partners = PARTNERS.filter(
+    (partner) => needsPartner(business, partner) || isGiven(partner.toUpperCase()),
+  );
 
   const metricsPort = read('METRICS_PORT', Port.optional());
   const metricsHost = read('METRICS_HOST', z.string().default('127.0.0.1'));
   const settings: Settings = {
     mode: 'production',
+    business,
     host: read('HOST', z.string().default('127.0.0.1')),
     port: read('PORT', Port.default(4000)),
     database: { url: read('DATABASE_URL', DatabaseUrl) },

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { requirePartnersInUse } from '../operator/partners-in-use';
 import type { Api } from '../platform/http/api';
 import { startWorker } from '../platform/jobs/queue';
 import { startSchedule } from '../platform/jobs/scheduled';
@@ -24,6 +25,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const services = await openServices('node', settings, FEATURES, overrides);
   try {
+    await requirePartnersInUse(services);
     const schedule = await startSchedule(
       services,
       FEATURES.flatMap(({ jobs = [] }) => jobs),

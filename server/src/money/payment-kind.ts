@@ -8,7 +8,7 @@ import type { PaymentType, Purchase } from '@money-transfer/core/money/api/payme
 import type { Counterparty, Detail, Voucher } from '@money-transfer/core/money/api/transactions';
 import { amountProblem } from '@money-transfer/core/money/limits';
 import type { OrderPartner } from '@money-transfer/core/partners/common';
-import type { Order, Report } from '@money-transfer/core/partners/orders';
+import type { Customer, Order, Report } from '@money-transfer/core/partners/orders';
 import type { Session } from '../identity/auth/session';
 import type { Tx } from '../platform/db/database';
 import { refused } from '../platform/http/refusal';
@@ -46,7 +46,7 @@ export interface PaymentKind<Type extends PaymentType = PaymentType> {
   ): Quote | Promise<Quote>;
   /** Refuses by a rule that parallel payments could slip past. Runs with the wallet locked. */
   check?(tx: Tx, userId: string): Promise<void>;
-  order(payment: TransactionRow): Order;
+  order(payment: TransactionRow, readPayer: () => Promise<Customer>): Order | Promise<Order>;
   /** What a delivered order brought. Undefined keeps it pending until the rest arrives. */
   readDelivery?(
     payment: Pick<TransactionRow, 'id' | 'counterparty' | 'detail'>,

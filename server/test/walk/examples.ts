@@ -61,6 +61,7 @@ const CONSTANTS = {
   bankCode: '000013',
   smartcardNumber: '7012345678',
   meterNumber: '04123456789',
+  number: '22212345678',
   seenCount: '1',
   expectedFeeKobo: 0,
   limit: 10,

@@ -1,5 +1,26 @@
 import { z } from 'zod';
-import { Id, Kobo, Moment } from '../../common/api';
+import { Id, Kobo, Moment, typed } from '../../common/api';
+import {
+  IDENTITY_KINDS,
+  IDENTITY_REFUSALS,
+  readIdentityNumber,
+  type IdentityRefusal,
+} from '../../people/identity';
+
+export const IdentityRequest = z.object({
+  kinds: z.array(z.enum(IDENTITY_KINDS)).describe('Any one of them will do.'),
+  refusal: z
+    .enum(Object.keys(IDENTITY_REFUSALS) as IdentityRefusal[])
+    .optional()
+    .describe('Why the bank refused the last one.'),
+});
+export type IdentityRequest = z.infer<typeof IdentityRequest>;
+
+export const IdentityAnswer = z.object({
+  kind: z.enum(IDENTITY_KINDS),
+  number: typed(readIdentityNumber),
+});
+export type IdentityAnswer = z.infer<typeof IdentityAnswer>;
 
 export const Wallet = z.object({
   userId: Id,
@@ -9,6 +30,9 @@ export const Wallet = z.object({
   virtualAccountNumber: z.string().nullable().describe('Null while the bank prepares it.'),
   virtualBankName: z.string().nullable(),
   accountName: z.string(),
+  identityRequest: IdentityRequest.nullable().describe(
+    'What the bank needs before it gives an account number.',
+  ),
 });
 export type Wallet = z.infer<typeof Wallet>;
 

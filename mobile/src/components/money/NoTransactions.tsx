@@ -1,3 +1,4 @@
+import { identityNames } from '@money-transfer/core/people/identity';
 import type { ReactElement } from 'react';
 import { useOverview } from '../../hooks/home/useOverview';
 import { goTo } from '../../navigation/routes';
@@ -5,6 +6,17 @@ import { EmptyState } from '../feedback/EmptyState';
 
 export function NoTransactions(): ReactElement {
   const wallet = useOverview().data?.wallet;
+  if (wallet?.identityRequest) {
+    const names = identityNames(wallet.identityRequest.kinds);
+    return (
+      <EmptyState
+        drawing="calabash"
+        title="Fund your wallet to get started"
+        message={`First, the bank needs your ${names} to give you an account number.`}
+        action={{ label: `Give your ${names}`, onPress: () => goTo('FundWallet') }}
+      />
+    );
+  }
   return (
     <EmptyState
       drawing="calabash"

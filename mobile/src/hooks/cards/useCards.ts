@@ -24,10 +24,14 @@ const isChanging = ({ closing, openUntil }: VirtualCard): boolean => closing || 
 export const refreshCards = (): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: CARDS_KEY });
 
-/** From what is cached, and at no cost in data. */
-export const useHasCards = (): boolean =>
-  !!useQuery({ queryKey: LIST_KEY, queryFn: fetchCards, meta: { persist: true }, enabled: false })
-    .data?.items.length;
+/** Unless `mayFetch`, it comes from what is cached, at no cost in data. */
+export const useHasCards = (mayFetch = false): boolean =>
+  !!useQuery({
+    queryKey: LIST_KEY,
+    queryFn: fetchCards,
+    meta: { persist: true },
+    enabled: mayFetch,
+  }).data?.items.length;
 
 /** Names, balances and last four digits, kept for offline use. */
 export const useCards = (): UseQueryResult<CardList> =>

@@ -1,4 +1,9 @@
-import { amountRule, type AmountName } from '@money-transfer/core/business/terms';
+import {
+  amountRule,
+  isOnSale,
+  type AmountName,
+  type ProductLine,
+} from '@money-transfer/core/business/terms';
 import type { AmountRule } from '@money-transfer/core/money/limits';
 import { useEffect } from 'react';
 import { refreshBusiness } from '../../services/home/business';
@@ -14,3 +19,6 @@ export function useFreshBusiness(isInFront: boolean): void {
 }
 
 export const useAmountRule = (name: AmountName): AmountRule => amountRule(useBusiness(), name);
+
+export const useIsOnSale = (line: ProductLine): boolean =>
+  useBusiness((business) => isOnSale(business, line));

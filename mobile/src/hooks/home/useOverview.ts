@@ -13,7 +13,7 @@ export function useOverview(): UseQueryResult<Overview> {
     queryFn: fetchOverview,
     meta: { persist: true },
     refetchInterval: ({ state: { data, dataUpdateCount } }) => {
-      if (data?.wallet.virtualAccountNumber === null) {
+      if (data?.wallet.virtualAccountNumber === null && !data.wallet.identityRequest) {
         return Math.min(ACCOUNT_POLL_MS * dataUpdateCount, PENDING_POLL_MS);
       }
       return data?.recent.some(isPending) ? PENDING_POLL_MS : false;

@@ -9,6 +9,7 @@ import { Stack } from '../../components/layout/Stack';
 import { useCodeResend } from '../../hooks/auth/useCodeResend';
 import { wasNotJudged } from '../../services/client/failure';
 import { Intro } from './Intro';
+import { SupportContacts } from '../../components/feedback/SupportContacts';
 
 interface CodeStepProps {
   challengeId: string;
@@ -56,6 +57,7 @@ export function CodeStep({ challengeId, message, onSubmit, onBack }: CodeStepPro
         />
         <FieldMessage error={renewal.problem} align="center" />
       </Stack>
+      <SupportContacts />
     </Page>
   );
 }

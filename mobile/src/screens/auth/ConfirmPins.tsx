@@ -5,6 +5,7 @@ import { existingPin } from './pinPrompts';
 import { PinSteps } from './PinSteps';
 import { Recovery } from './Recovery';
 import { SignOutDialog } from './SignOutDialog';
+import { SupportContacts } from '../../components/feedback/SupportContacts';
 
 const PROMPTS = [existingPin('signInPin'), existingPin('transactionPin')];
 
@@ -20,6 +21,7 @@ export function ConfirmPins(): ReactElement {
       onLeave={() => setDetour('sign_out')}
     >
       <Button label="Forgot a PIN?" kind="quiet" compact onPress={() => setDetour('recovery')} />
+      <SupportContacts />
       <SignOutDialog visible={detour === 'sign_out'} onCancel={resume} />
     </PinSteps>
   );

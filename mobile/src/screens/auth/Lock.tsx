@@ -18,6 +18,7 @@ import { PendingResetWarning } from './PendingResetWarning';
 import { PinLayout } from './PinLayout';
 import { Recovery } from './Recovery';
 import { SignOutDialog } from './SignOutDialog';
+import { SupportContacts } from '../../components/feedback/SupportContacts';
 
 const describeAttempts = (left: number): string =>
   left === 1 ? '1 attempt left before you are signed out' : `${left} attempts left`;
@@ -81,6 +82,7 @@ function LockPad({
           <Button label="Forgot PIN?" kind="quiet" compact onPress={onForgot} />
           <Button label="Not you?" kind="quiet" compact onPress={() => setIsLeaving(true)} />
         </Stack>
+        <SupportContacts />
       </PinLayout>
       <SignOutDialog visible={isLeaving} onCancel={() => setIsLeaving(false)} />
     </Page>

@@ -12,6 +12,7 @@ import { useSessionStore } from '../../stores/session';
 import { OWN_PHONE_FIELD } from './fields';
 import { Intro } from './Intro';
 import { SubmitBar } from './SubmitBar';
+import { SupportContacts } from '../../components/feedback/SupportContacts';
 
 const CHOICES: Choice<Forgotten>[] = [
   { value: 'password', label: 'Password' },
@@ -69,6 +70,7 @@ export function RecoveryChoice({
         onSubmitEditing={request.submit}
       />
       <Callout message={NEEDS[forgotten]} />
+      <SupportContacts />
     </Page>
   );
 }

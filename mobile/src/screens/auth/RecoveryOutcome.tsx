@@ -5,6 +5,7 @@ import { Button } from '../../components/basics/Button';
 import { Page } from '../../components/layout/Page';
 import { Announcement } from './Announcement';
 import { PIN_TITLES } from './pinPrompts';
+import { SupportContacts } from '../../components/feedback/SupportContacts';
 
 const NAMES: Record<Forgotten, string> = { ...PIN_TITLES, password: 'password', bothPins: 'PINs' };
 
@@ -32,6 +33,7 @@ export function RecoveryOutcome({ forgotten, reset, onClose }: RecoveryOutcomePr
           message="Use the new one from now on. Any other phone has been signed out."
         />
       )}
+      <SupportContacts />
     </Page>
   );
 }

@@ -12,6 +12,7 @@ import { Intro } from './Intro';
 import { PasswordField } from './PasswordField';
 import { chosenPin, existingPin } from './pinPrompts';
 import { PinSteps } from './PinSteps';
+import { SupportContacts } from '../../components/feedback/SupportContacts';
 
 const PROMPTS: Record<Forgotten, PinPrompt<PinName>[]> = {
   password: [existingPin('signInPin'), existingPin('transactionPin')],
@@ -75,6 +76,7 @@ export function RecoveryProof({
         autoFocus
         onSubmitEditing={() => void goOn()}
       />
+      <SupportContacts />
     </Page>
   );
 }

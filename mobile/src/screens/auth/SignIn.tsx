@@ -17,6 +17,7 @@ import { Intro } from './Intro';
 import { PasswordField } from './PasswordField';
 import type { SignedOutProps } from './routes';
 import { SubmitBar } from './SubmitBar';
+import { SupportContacts } from '../../components/feedback/SupportContacts';
 
 export function SignIn({ navigation }: SignedOutProps<'SignIn'>): ReactElement {
   const ifFocused = useIfFocused();
@@ -52,6 +53,7 @@ export function SignIn({ navigation }: SignedOutProps<'SignIn'>): ReactElement {
           onPress={() => navigation.navigate('Recover', { typedPhone: form.getValues('phone') })}
         />
       </Stack>
+      <SupportContacts />
     </Page>
   );
 }

@@ -20,6 +20,7 @@ import { Intro } from './Intro';
 import { PasswordField } from './PasswordField';
 import type { SignedOutProps } from './routes';
 import { SubmitBar } from './SubmitBar';
+import { SupportContacts } from '../../components/feedback/SupportContacts';
 
 const READERS = {
   phone: readPhone,
@@ -85,6 +86,7 @@ export function SignUp({ navigation }: SignedOutProps<'SignUp'>): ReactElement {
           onSubmitEditing={request.submit}
         />
       </Stack>
+      <SupportContacts />
     </Page>
   );
 }

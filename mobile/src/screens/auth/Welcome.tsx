@@ -10,6 +10,7 @@ import type { DrawingName } from '../../theme/drawings';
 import { RADIUS, SPACE, WIDE_GUTTER } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 import type { SignedOutProps } from './routes';
+import { SupportContacts } from '../../components/feedback/SupportContacts';
 
 const PROMISES: { drawing: DrawingName; title: string; subtitle: string }[] = [
   { drawing: 'send', title: 'Send to any bank', subtitle: 'See the name before you pay.' },
@@ -37,7 +38,6 @@ export function Welcome({ navigation }: SignedOutProps<'Welcome'>): ReactElement
           <Drawing name="welcome" style={styles.cloth} />
         </View>
         <View style={styles.words}>
-          {' '}
           <Text role="heading" variant="amount" colour="onHero">
             Your naira, where you can see it.
           </Text>
@@ -49,6 +49,7 @@ export function Welcome({ navigation }: SignedOutProps<'Welcome'>): ReactElement
           <ListRow key={drawing} leading={<Drawing name={drawing} size={40} />} {...words} />
         ))}
       </View>
+      <SupportContacts />
     </Page>
   );
 }

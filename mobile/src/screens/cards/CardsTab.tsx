@@ -21,6 +21,7 @@ import { balanceWords, CardFace, IssuedFace, statusOf } from './CardFace';
 import { DisputeList } from './disputes/Disputes';
 import { NoCards } from './NoCards';
 import { WaitingApprovals } from './WaitingApprovals';
+import { useIsOnSale } from '../../hooks/home/useBusinessTerms';
 
 const isOpen = ({ status, replacedBy }: VirtualCard): boolean =>
   status !== 'terminated' && !replacedBy;
@@ -41,7 +42,7 @@ export function CardsTab(): ReactElement {
   const { items = [], pending = [] } = cards.data ?? {};
   const isFull = items.filter(isOpen).length + pending.length >= MAX_OPEN_CARDS;
 
-  const footer = (
+  const footer = useIsOnSale('cards') && (
     <>
       {isFull && (
         <Text variant="caption" colour="muted" align="center">

@@ -13,6 +13,7 @@ import { Text } from '../../components/basics/Text';
 import { CopyableCodes } from '../../components/money/CopyableCodes';
 import { useOverview } from '../../hooks/home/useOverview';
 import { shareText } from '../../platform/shareText';
+import { IdentityForm } from './IdentityForm';
 
 async function share({
   accountName,
@@ -59,6 +60,7 @@ function AccountDetails({ wallet }: { wallet: Wallet }): ReactElement {
 export function FundWallet(): ReactElement {
   const overview = useOverview();
   const wallet = overview.data?.wallet;
+  if (wallet?.identityRequest) return <IdentityForm request={wallet.identityRequest} />;
   const footer = wallet?.virtualAccountNumber && (
     <>
       <BalanceLine />

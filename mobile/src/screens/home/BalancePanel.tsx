@@ -1,5 +1,6 @@
 import { HIDDEN_BALANCE } from '@money-transfer/core/money/hidden-balance';
 import { formatNaira } from '@money-transfer/core/money/naira';
+import { identityNames } from '@money-transfer/core/people/identity';
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { CachedNote } from '../../components/feedback/CachedNote';
@@ -76,7 +77,9 @@ export function BalancePanel(): ReactElement {
       {wallet && (
         <Stack row gap="sm" style={styles.account}>
           <Text variant="caption" colour="muted" maxFontSizeMultiplier={1.4} style={styles.bank}>
-            {wallet.virtualBankName ?? 'Preparing your account number…'}
+            {wallet.identityRequest
+              ? `Tap Fund wallet to give the bank your ${identityNames(wallet.identityRequest.kinds)}.`
+              : (wallet.virtualBankName ?? 'Preparing your account number…')}
           </Text>
           {wallet.virtualAccountNumber && (
             <View style={styles.number}>

@@ -39,6 +39,7 @@ const NAMES: Partial<Record<RouteName, string>> = {
   'PUT /account/pins/:name': 'PIN change',
   'PUT /account/password': 'password change',
   'POST /account/close': 'request to close the account',
+  'POST /wallet/identity': 'BVN or NIN',
   'POST /card-approvals/:id': 'answer about the card payment',
   'PATCH /cards/:id': 'card change',
   'POST /cards/:id/freeze': 'request to freeze the card',

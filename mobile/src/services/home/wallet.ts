@@ -1,4 +1,5 @@
 import type { Overview } from '@money-transfer/core/money/api/overview';
+import type { IdentityAnswer } from '@money-transfer/core/money/api/wallet';
 import { queryClient } from '../client/cache';
 import { api } from '../client/client';
 import { untilUnlocked } from '../auth/lock';
@@ -28,6 +29,11 @@ export async function fetchOverview(): Promise<Overview> {
   const seed = seeded;
   seeded = undefined;
   return newest(seed ?? (await api('GET /overview')));
+}
+
+export async function passOnIdentity(body: IdentityAnswer): Promise<void> {
+  const wallet = await api('POST /wallet/identity', { body });
+  queryClient.setQueryData<Overview>(OVERVIEW_KEY, (held) => held && newest({ ...held, wallet }));
 }
 
 /** Call it when money has moved: the balance, History and any open Result or receipt follow. */

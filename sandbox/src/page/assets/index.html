@@ -135,6 +135,8 @@
                     <option value="ok">Open at once</option>
                     <option value="slow">Open slowly</option>
                     <option value="fail">Are down</option>
+                    <option value="identity">Need a BVN or NIN</option>
+                    <option value="slow_identity">Need one, checked slowly</option>
                   </select></label
                 >
                 <button class="quiet">Reset switches</button>

@@ -32,6 +32,7 @@ const replaceProducts = statement(`
     speed_mbps = excluded.speed_mbps, active = true`);
 
 export async function syncCatalogue(deps: Deps<'db' | 'clock' | 'partners'>): Promise<void> {
+  if (!deps.partners.has('biller')) return;
   const offers = await fetchList(deps, OFFERS);
   // An empty list is taken for a fault, and not for the withdrawal of everything.
   if (!offers?.length) throw partnerUnavailable('The biller gave no catalogue.');

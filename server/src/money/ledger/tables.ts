@@ -1,4 +1,5 @@
 import type { Detail, Transaction } from '@money-transfer/core/money/api/transactions';
+import type { IdentityRequest } from '@money-transfer/core/money/api/wallet';
 import type { Generated, Selectable } from 'kysely';
 import type { Tables } from '../../platform/db/tables';
 import type { AccountKind } from './accounts';
@@ -33,6 +34,7 @@ declare module '../../platform/db/tables' {
       accountName: string;
       virtualAccountNumber: string | null;
       virtualBankName: string | null;
+      identityRequest: IdentityRequest | null;
     };
     cardBalances: {
       cardId: string;
@@ -203,4 +205,6 @@ export const migrations = {
     WHERE status = 'verifying' OR ended_at IS NOT NULL;`,
 
   '190-vouchers': 'ALTER TABLE transactions RENAME sealed_valuables TO sealed_voucher;',
+
+  '310-identity-requests': 'ALTER TABLE wallets ADD identity_request jsonb;',
 };

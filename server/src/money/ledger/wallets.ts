@@ -19,10 +19,12 @@ export async function closeWallet(tx: Tx, userId: string): Promise<void> {
     .execute();
 }
 
-export async function setAccountNumber(
+/** What the bank last said of the account. Once it has a number, that never changes. */
+export async function setAccount(
   db: Db,
   userId: string,
-  account: Pick<WalletRow, 'virtualAccountNumber' | 'virtualBankName' | 'accountName'>,
+  account: Pick<WalletRow, 'identityRequest'> &
+    Partial<Pick<WalletRow, 'virtualAccountNumber' | 'virtualBankName' | 'accountName'>>,
 ): Promise<void> {
   await db
     .updateTable('wallets')

@@ -15,6 +15,7 @@ import {
 import { findKind } from '../payment-kind';
 import { measureBacklog } from './backlog';
 import { cancellationOf } from './cancel';
+import { readCustomer } from './customers';
 import { lanesOf, partnerLaneOf } from './lanes';
 import { nextCheckAt } from './schedule';
 
@@ -43,7 +44,11 @@ async function exchange(deps: MoneyDeps, order: DueOrder): Promise<Exchange> {
   const isDue = !asked || (asked.outcome === 'not_found' && maySend);
   // Always under the same id, so a partner that does have it cannot deliver it twice.
   const reply = isDue
-    ? await deps.partners.call({ ...call, path: '/orders', body: kind.order(order) })
+    ? await deps.partners.call({
+        ...call,
+        path: '/orders',
+        body: await kind.order(order, () => readCustomer(deps, order.userId)),
+      })
     : asked;
 
   if (reply.outcome === 'unsent' || reply.outcome === 'throttled') {

@@ -1,30 +1,82 @@
+import { DAY_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import type { IdentityAnswer } from '@money-transfer/core/money/api/wallet';
 import { AccountReply } from '@money-transfer/core/partners/bank';
+import { identityNames, identityRefusalOf } from '@money-transfer/core/people/identity';
 import type { UserRow } from '../../identity/tables';
+import { partnerUnavailable, refused } from '../../platform/http/refusal';
+import type { PartnerReply } from '../../platform/partners/client';
 import type { Deps, Platform } from '../../platform/platform';
-import { setAccountNumber } from '../ledger/wallets';
+import { countRequest } from '../../platform/rate-limits';
+import { setAccount } from '../ledger/wallets';
 
 const RETRIED_AT_ONCE = 50;
+/** Sign-up is waiting, and can go on without it. */
+const SIGN_UP_PATIENCE_MS = 3 * SECOND_MS;
+/** Banks charge for each check, and a wallet is no place to try out other people's numbers. */
+const IDENTITY_TRIES = { name: 'identity', max: 5, windowMs: DAY_MS };
 
 /** Asks the bank for the user's account. If it is not ready, the wallet shows "preparing". */
 export async function requestAccountNumber(
   { db, partners }: Deps<'db' | 'partners'>,
-  user: UserRow,
-): Promise<void> {
+  { id, firstName, lastName, phone, email }: UserRow,
+  identity?: IdentityAnswer,
+): Promise<PartnerReply<unknown>['outcome']> {
+  const name = `${firstName} ${lastName}`;
   const reply = await partners.call({
     partner: 'bank',
     path: '/accounts',
-    body: { customerId: user.id, name: `${user.firstName} ${user.lastName}`, phone: user.phone },
+    body: { customerId: id, name, phone, firstName, lastName, email, identity },
     expect: AccountReply,
-    // Sign-up is waiting, and can go on without it.
-    timeoutMs: 3_000,
+    timeoutMs: identity ? undefined : SIGN_UP_PATIENCE_MS,
   });
-  const account = reply.outcome === 'answered' && reply.body.account;
-  if (!account) return;
-  await setAccountNumber(db, user.id, {
-    virtualAccountNumber: account.accountNumber,
-    virtualBankName: account.bankName,
-    accountName: account.accountName,
-  });
+  const { account, needs, refusal } = reply.outcome === 'answered' ? reply.body : {};
+  if (account) {
+    await setAccount(db, id, {
+      virtualAccountNumber: account.accountNumber,
+      virtualBankName: account.bankName,
+      accountName: account.accountName,
+      identityRequest: null,
+    });
+  } else if (needs?.length) {
+    const kinds = [...new Set(needs)];
+    await setAccount(db, id, {
+      identityRequest: { kinds, refusal: refusal ? identityRefusalOf(refusal) : undefined },
+    });
+  } else if (identity && reply.outcome !== 'unsent') {
+    // The bank may be checking the number. We have no copy, so the job below asks how that ended.
+    await setAccount(db, id, { identityRequest: null });
+  }
+  return reply.outcome;
+}
+
+export async function passOnIdentity(
+  deps: Platform,
+  userId: string,
+  identity: IdentityAnswer,
+): Promise<void> {
+  const { identityRequest: request, ...user } = await deps.db
+    .selectFrom('users')
+    .innerJoin('wallets', 'wallets.userId', 'users.id')
+    .selectAll('users')
+    .select('identityRequest')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!request) return;
+  if (!request.kinds.includes(identity.kind)) {
+    const message = `The bank takes only your ${identityNames(request.kinds)}.`;
+    throw refused('identity_not_taken', message, { field: 'kind' });
+  }
+
+  const attempt = await countRequest(deps, IDENTITY_TRIES, userId);
+  if (attempt.left < 0) {
+    const message = `You can try ${IDENTITY_TRIES.max} numbers a day. Try again tomorrow, or contact support.`;
+    throw refused('too_many_tries', message);
+  }
+  if ((await requestAccountNumber(deps, user, identity)) !== 'unsent') return;
+  await attempt.undo();
+  throw partnerUnavailable(
+    'We could not reach the bank, so nothing was sent. Try again in a moment.',
+  );
 }
 
 export async function requestMissingAccountNumbers(deps: Platform): Promise<void> {
@@ -33,6 +85,7 @@ export async function requestMissingAccountNumbers(deps: Platform): Promise<void
     .innerJoin('users', 'users.id', 'wallets.userId')
     .selectAll('users')
     .where('virtualAccountNumber', 'is', null)
+    .where('identityRequest', 'is', null)
     .where('closed', '=', false)
     // At random, so that a few accounts which always fail cannot starve the rest.
     .orderBy(({ fn }) => fn('random'))

@@ -19,6 +19,6 @@ export const walletHooks = (deps: MoneyDeps): WalletHooks => ({
     return (await any.executeTakeFirst()) !== undefined;
   },
   closeWithUser,
-  requestAccountNumber: (user) => requestAccountNumber(deps, user),
+  requestAccountNumber: async (user) => void (await requestAccountNumber(deps, user)),
   readOverview: (userId) => readOverview(deps.db, userId),
 });

@@ -3,6 +3,7 @@ import { transact } from '../../platform/db/contention';
 import type { Api } from '../../platform/http/api';
 import { serve } from '../../platform/http/serve';
 import type { MoneyDeps } from '../deps';
+import { passOnIdentity } from './account-numbers';
 import { closeAccount, listBlockers } from './closing';
 import { listTransactions, readTransaction } from './history';
 import { readOverview, readWallet } from './overview';
@@ -11,6 +12,11 @@ export function walletRoutes(api: Api, deps: MoneyDeps): void {
   const { db } = deps;
 
   serve(api, 'GET /wallet', ({ session }) => readWallet(db, session.userId));
+
+  serve(api, 'POST /wallet/identity', async ({ session, body }) => {
+    await passOnIdentity(deps, session.userId, body);
+    return readWallet(db, session.userId);
+  });
 
   serve(api, 'GET /overview', ({ session }) => readOverview(db, session.userId));
 

@@ -65,7 +65,9 @@ async function reconcilePartner(
 /** Compares our records with each partner's statements, up to a West Africa Time day. */
 export async function reconcile(deps: MoneyDeps, lastDay: string): Promise<Reconciliation[]> {
   // Side by side, so that one partner's outage leaves the others reconciled.
-  const runs = ORDER_PARTNERS.map((partner) => reconcilePartner(deps, partner, lastDay));
+  const runs = ORDER_PARTNERS.filter(deps.partners.has).map((partner) =>
+    reconcilePartner(deps, partner, lastDay),
+  );
   await Promise.allSettled(runs);
   return (await Promise.all(runs)).flat();
 }

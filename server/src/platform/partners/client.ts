@@ -45,8 +45,8 @@ export interface PartnerClient {
 }
 
 export interface PartnerSettings {
-  /** Without a push gateway, alerts go by the feed and by SMS. */
-  partners: Record<Exclude<PartnerName, 'push'>, PartnerAccess> & { push?: PartnerAccess };
+  /** Without a push gateway, alerts go by the feed and by SMS. A product that is off needs no partner. */
+  partners: Partial<Record<PartnerName, PartnerAccess>> & Record<'bank' | 'sms', PartnerAccess>;
   partnerTimeoutMs?: number;
   /** The most calls that a node's queues may have open with each partner. */
   maxOpenCalls?: Partial<Record<PartnerName, number>>;

@@ -22,7 +22,7 @@ export const transferKind: PaymentKind<'transfer'> = {
     };
   },
 
-  order: ({ id, amountKobo, counterparty, detail }) => ({
+  order: async ({ id, amountKobo, counterparty, detail }, readPayer) => ({
     type: 'transfer',
     id,
     amountKobo,
@@ -30,5 +30,6 @@ export const transferKind: PaymentKind<'transfer'> = {
     accountNumber: stored(counterparty.accountNumber),
     lookupRef: stored(detail.lookupRef),
     narration: detail.narration ?? '',
+    sender: await readPayer(),
   }),
 };

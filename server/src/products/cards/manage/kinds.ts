@@ -112,11 +112,12 @@ export const cardCreation: PaymentKind<'card_create'> = {
     }
   },
 
-  order: ({ id, amountKobo, detail }) => ({
+  order: async ({ id, amountKobo, detail }, readPayer) => ({
     type: 'card_create',
     id,
     amountKobo: detail.orderedKobo ?? amountKobo,
     cardId: stored(detail.cardId),
+    holder: await readPayer(),
   }),
 
   readDelivery({ id, detail }, { delivery }) {
