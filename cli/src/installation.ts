@@ -8,6 +8,7 @@ import type { Settings } from '@money-transfer/server/app/settings';
 import type { Db } from '@money-transfer/server/platform/db/database';
 import type { Role } from '@money-transfer/server/platform/db/link';
 import { openDatabase, type DatabaseLocation } from '@money-transfer/server/platform/db/open';
+import { requireMigrated, stampOf } from '@money-transfer/server/platform/db/schema';
 import { Command } from 'commander';
 import { pino } from 'pino';
 import { DEFAULT_DATA_FOLDER, openDemoData } from './demo/data-folder';
@@ -64,3 +65,15 @@ export async function withDatabase<Result>(
   const { database, release } = await openDemoData(existingDemoFolder(data));
   return workAt(database).finally(release);
 }
+
+/** Reads this release's books, which may be on a standby. */
+export const withBooks = <Result>(
+  options: OperatorOptions,
+  read: (db: Db) => Promise<Result>,
+): Promise<Result> =>
+  withDatabase(options, 'reader', async (db) => {
+    const mode = await stampOf(db);
+    if (!mode) throw new Error('That database holds no books of ours.');
+    await requireMigrated(db, FEATURES, mode);
+    return read(db);
+  });

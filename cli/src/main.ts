@@ -8,6 +8,7 @@ import { flag } from './commands/flag';
 import { keys } from './commands/keys';
 import { migrate } from './commands/migrate';
 import { reconcile } from './commands/reconcile';
+import { report } from './commands/report';
 import { serve } from './commands/serve';
 import { user } from './commands/user';
 
@@ -19,6 +20,7 @@ const program = new Command(manifest.name)
   .addCommand(migrate)
   .addCommand(audit)
   .addCommand(reconcile)
+  .addCommand(report)
   .addCommand(flag)
   .addCommand(user)
   .addCommand(agent)

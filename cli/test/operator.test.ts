@@ -16,6 +16,7 @@ const REASON = ['--reason', 'Checked with the partner.'];
 const NEW_PHONE = '+2348099990000';
 let user;
 let creditReference;
+let creditedAt;
 let whileRunning;
 
 const run = (...args) => runCommand(...args, '--data', data);
@@ -34,7 +35,8 @@ async function change(statement) {
 beforeAll(() =>
   withDemo(async ({ signUp, control }) => {
     user = await signUp(10_000);
-    creditReference = (await user.read('/transactions')).items[0].reference;
+    const { items } = await user.read('/transactions');
+    [{ reference: creditReference, createdAt: creditedAt }] = items;
     await control('credit', { accountNumber: user.accountNumber, amountKobo: 700, notify: false });
     await control('credit', { accountNumber: '0000000001', amountKobo: 30 });
     await control('swaps/airtime', {
@@ -65,6 +67,16 @@ it('starts nothing without its settings, its folder, or the folder to itself', a
   );
   expect(await run('reconcile', '--day', '2999-01-01')).toEqual(saying(1, 'has not begun'));
   expect(whileRunning).toEqual(saying(1, 'Another process is using'));
+});
+
+it('reports the day in words and as JSON', async () => {
+  const day = watDay(new Date(creditedAt));
+  const { output } = await run('report', '--day', day, '--json');
+  const { products, feesKobo, owedToCustomersKobo } = JSON.parse(output);
+  expect(products).toContainEqual(expect.objectContaining({ product: 'credit', count: 1 }));
+  expect([feesKobo, owedToCustomersKobo]).toEqual([0, 5_000]);
+  expect((await run('report')).output).toMatch(/^Owed to customers +₦50\.00$/m);
+  expect(await run('report', '--day', '31/01/2027')).toEqual(saying(1, 'like 2027-01-31'));
 });
 
 it(

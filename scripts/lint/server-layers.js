@@ -37,6 +37,7 @@ const LAYERS = {
   products: [['topups', 'cards', 'transfers', 'bills', 'swaps']],
   operator: [
     'tables',
+    'reports',
     'audit',
     'keys',
     'users',

@@ -1,14 +1,9 @@
 import { countOf } from '@money-transfer/core/common/words';
-import { FEATURES } from '@money-transfer/server/app/features';
 import { audit as checkBooks, type AuditReport } from '@money-transfer/server/operator/audit/audit';
 import type { Db } from '@money-transfer/server/platform/db/database';
-import { requireMigrated, stampOf } from '@money-transfer/server/platform/db/schema';
-import { operatorCommand, withDatabase, type OperatorOptions } from '../installation';
+import { operatorCommand, withBooks, type OperatorOptions } from '../installation';
 
-async function auditBooks(db: Db): Promise<AuditReport> {
-  const mode = await stampOf(db);
-  if (!mode) throw new Error('That database holds no books of ours.');
-  await requireMigrated(db, FEATURES, mode);
+function auditBooks(db: Db): Promise<AuditReport> {
   const startedMs = performance.now();
   return checkBooks(db, (step, steps, claim) => {
     const seconds = ((performance.now() - startedMs) / 1000).toFixed(1);
@@ -19,7 +14,7 @@ async function auditBooks(db: Db): Promise<AuditReport> {
 export const audit = operatorCommand('audit')
   .description('check the books, in DATABASE_URL or a stopped demo; exits 1 if anything is off')
   .action(async (options: OperatorOptions) => {
-    const { wallets, transactions, faults } = await withDatabase(options, 'reader', auditBooks);
+    const { wallets, transactions, faults } = await withBooks(options, auditBooks);
     for (const { claim, count, examples } of faults) {
       console.log(`\nNot true, in ${countOf(count, 'case')}: ${claim}.`);
       for (const example of examples) console.log(`  ${example}`);

@@ -1,23 +1,18 @@
-import { Day } from '@money-transfer/core/common/api';
-import { watDay } from '@money-transfer/core/common/time';
 import { countOf } from '@money-transfer/core/common/words';
 import {
   reconcile as compare,
   yesterday,
 } from '@money-transfer/server/operator/reconciliation/reconcile';
-import { InvalidArgumentError } from 'commander';
 import { operatorCommand, withServices, type OperatorOptions } from '../installation';
-
-function readDay(text: string): string {
-  if (!Day.safeParse(text).success)
-    throw new InvalidArgumentError('Write the day like 2027-01-31.');
-  if (text > watDay(new Date())) throw new InvalidArgumentError('That day has not begun.');
-  return text;
-}
+import { pastDayArgument } from '../typed-argument';
 
 export const reconcile = operatorCommand('reconcile')
   .description("compare our records with each partner's statement; exits 1 on a difference")
-  .option('--day <day>', 'the last West Africa Time day to compare (default: yesterday)', readDay)
+  .option(
+    '--day <day>',
+    'the last West Africa Time day to compare (default: yesterday)',
+    pastDayArgument,
+  )
   .action(async (options: OperatorOptions & { day?: string }) => {
     const results = await withServices(options, (services) =>
       compare(services, options.day ?? yesterday(services)),

@@ -9,6 +9,7 @@ import { ledger } from '../money/ledger/feature';
 import { payments } from '../money/payments/feature';
 import { wallet } from '../money/wallet/feature';
 import { operations } from '../operator/feature';
+import { reports } from '../operator/reports/feature';
 import { support } from '../operator/support/feature';
 import { idempotency } from '../platform/idempotency';
 import { migrations as scheduleMigrations } from '../platform/jobs/scheduled';
@@ -42,4 +43,5 @@ export const FEATURES: AppFeature[] = [
   support,
   account,
   operations,
+  reports,
 ];

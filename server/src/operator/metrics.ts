@@ -1,3 +1,4 @@
+import { watDay } from '@money-transfer/core/common/time';
 import Fastify from 'fastify';
 import { sql, type RawBuilder } from 'kysely';
 import { collectDefaultMetrics, Counter, Gauge, Registry } from 'prom-client';
@@ -60,6 +61,12 @@ function buildRegistry(deps: IdentityDeps & MoneyDeps): Registry {
     'Flagged items that wait for the operator.',
     'kind',
     () => sql`SELECT kind, count(*) FROM flags WHERE resolved_at IS NULL GROUP BY 1`,
+  );
+  gauge(
+    'float_kobo',
+    'The balance that each partner last told today.',
+    'partner',
+    (now) => sql`SELECT partner, balance_kobo FROM floats WHERE day = ${watDay(now)}`,
   );
 
   new Gauge({

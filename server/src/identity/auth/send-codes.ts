@@ -118,6 +118,7 @@ export async function textCode(
     await Promise.all(counts.map(({ undo }) => undo()));
     throw error;
   }
+  await deps.db.insertInto('sentCodes').values({ sentAt: deps.clock.now() }).execute();
 }
 
 /** The number's earlier code works until this one has gone out. A resend passes its `challenge`. */

@@ -10,6 +10,7 @@ export type FlagKind =
   | 'forgotten_payment'
   | 'manual_review'
   | 'unknown_order'
+  | 'float_low'
   | 'float_exhausted'
   | 'suspense'
   | 'card_shortfall'

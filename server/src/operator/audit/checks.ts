@@ -1,3 +1,5 @@
+import { ENTRY_DAY } from '../reports/day-totals';
+
 export interface Check {
   claim: string;
   /** Selects one sentence, as `finding`, for each record that breaks the claim. */
@@ -77,6 +79,16 @@ export const CHECKS: Check[] = [
       FROM (SELECT id FROM transactions WHERE status = 'pending' AND direction = 'out') AS pending
       FULL JOIN orders ON transaction_id = id
       WHERE id IS NULL OR transaction_id IS NULL`,
+  },
+  {
+    claim: "Each finished day's totals equal its entries",
+    findFaults: `
+      SELECT format('%s moved by %s kobo on %s, but its entries come to %s',
+        account, coalesce(change_kobo, 0), day, coalesce(kobo, 0)) AS finding
+      FROM day_totals FULL JOIN (
+        SELECT ${ENTRY_DAY} AS day, account, sum(amount_kobo) AS kobo FROM entries GROUP BY 1, 2
+      ) AS entered USING (day, account)
+      WHERE day <= (SELECT max(day) FROM day_totals) AND coalesce(change_kobo, 0) <> coalesce(kobo, 0)`,
   },
   {
     claim: 'All the money in suspense is flagged',

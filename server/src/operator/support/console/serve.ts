@@ -13,6 +13,7 @@ import { disputePages } from './dispute-pages';
 import { flagPages } from './flag-pages';
 import { lookupPages } from './lookup-pages';
 import { fillTemplate, HTML } from './render';
+import { reportPages } from './report-pages';
 import { cookieOptions, requireAgent, signInPages } from './sign-in-pages';
 import { ticketPages } from './ticket-pages';
 
@@ -65,6 +66,7 @@ async function servePages(scope: Api, deps: Platform): Promise<void> {
     lookupPages(inside, deps);
     disputePages(inside, deps);
     flagPages(inside, deps);
+    reportPages(inside, deps);
   });
 }
 

@@ -26,6 +26,7 @@ const LABELS: Record<string, string> = {
 export const WORDING = {
   disputeLine,
   disputeRows,
+  formatDay,
   formatNaira,
   formatPhone,
   formatMoment,

@@ -76,7 +76,8 @@ main.narrow {
   max-width: 440px;
   padding-top: 10vh;
 }
-.heading:has(.chips) {
+.heading:has(.chips),
+.spread {
   justify-content: space-between;
 }
 .columns {
@@ -223,11 +224,13 @@ h3 {
   }
   .tabs {
     order: 1;
+    gap: 0;
     width: 100%;
   }
   .tabs a {
-    flex: 1;
+    flex: auto;
     min-height: 44px;
+    padding: 0 2px;
   }
   .columns {
     grid-template-columns: minmax(0, 1fr);
