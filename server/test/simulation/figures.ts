@@ -46,7 +46,7 @@ export async function reportFaults({ world: { db, clock } }) {
   compare(
     'what partners hold',
     totalOf(now.partners, 'positionKobo') + now.owedByCustomersKobo,
-    now.owedToCustomersKobo + now.inSuspenseKobo + now.feesToDateKobo,
+    now.owedToCustomersKobo + now.inSuspenseKobo + now.feesToDateKobo + now.stampDutyToDateKobo,
   );
   return faults;
 }

@@ -31,6 +31,9 @@ export interface DayReport {
   /** Charged that day, less those refunded and losses written off that day. */
   feesKobo: number;
   feesToDateKobo: number;
+  /** Collected for the government, and so no part of the fees. */
+  stampDutyKobo: number;
+  stampDutyToDateKobo: number;
   smsSent: SmsSent;
   /** In wallets, and on cards with their holds. */
   owedToCustomersKobo: number;
@@ -81,6 +84,8 @@ async function compile(db: Db, day: string): Promise<DayReport> {
     hours: await tallyHours(db, start),
     feesKobo: account('fees').changeKobo,
     feesToDateKobo: account('fees').balanceKobo,
+    stampDutyKobo: account('stamp_duty').changeKobo,
+    stampDutyToDateKobo: account('stamp_duty').balanceKobo,
     smsSent: await countSms(db, start),
     owedToCustomersKobo: inWalletsKobo + onCardsKobo,
     inWalletsKobo,

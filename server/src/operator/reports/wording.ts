@@ -62,6 +62,8 @@ export function moneyTable(report: DayReport): Table {
     rows: [
       row('Fees this day', report.feesKobo),
       row('Fees to date', report.feesToDateKobo),
+      row('Stamp duty this day', report.stampDutyKobo),
+      row('Stamp duty to date', report.stampDutyToDateKobo),
       row('Owed to customers', report.owedToCustomersKobo),
       row('In wallets', report.inWalletsKobo, true),
       row('On cards', report.onCardsKobo, true),
