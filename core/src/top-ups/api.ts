@@ -29,6 +29,7 @@ export type TopUp = z.infer<typeof TopUp>;
 
 export const RecentTopUp = TopUp.extend({
   boughtAt: Moment,
+  paidKobo: Kobo.optional().describe('What it cost then.'),
   pending: z.boolean(),
   removed: z.boolean().describe('The user has since removed the number, so do not suggest it.'),
   moved: TopUp.optional().describe(
@@ -100,6 +101,20 @@ export const SaveListRequest = QuoteRequest.extend({ name: typed(readNickname) }
 export type SaveListRequest = z.infer<typeof SaveListRequest>;
 
 export const RemindersChange = z.object({ on: z.boolean() });
+
+/** One plan that would have cost less than a number's latest small ones. */
+export const Saving = z.object({
+  phone: z.string(),
+  network: NetworkId,
+  bundle: Bundle.describe("The one plan, at today's price."),
+  count: z.int().describe('How many bundles it would have replaced.'),
+  since: Moment.describe('When the first of them was bought.'),
+  allowanceMb: z.int().describe('Their anytime data, added up.'),
+  paidKobo: Kobo,
+  savedKobo: Kobo,
+  hadBonuses: z.boolean().describe('Some had bonuses, which the comparison leaves out.'),
+});
+export type Saving = z.infer<typeof Saving>;
 
 export const NetworkCondition = z.enum(['ok', 'slow', 'failing']);
 export type NetworkCondition = z.infer<typeof NetworkCondition>;

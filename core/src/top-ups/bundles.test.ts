@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { searchBundles } from './bundle-search';
+import { cheaperPlan } from './bundle-advice';
+import { readSearch, searchBundles } from './bundle-search';
 import {
   bestValueIds,
   BUNDLE_ORDERS,
@@ -78,15 +79,54 @@ describe('the search', () => {
     ['2gb 30 days', ['two']],
     ['3.2', ['two-day']],
     ['256mb', ['small']],
-    ['1500', ['two']],
-    ['₦1,500.00', ['two']],
-    ['N1500', ['two']],
-    ['1500 naira', ['two']],
     ['night', ['night']],
     ['unlim', ['router']],
     ['.*', []],
+    ['1500', ['two-day', 'two', 'small', 'night']],
+    ['250', ['small', 'night']],
+    ['3000 monthly', ['three', 'two']],
+    ['What does ₦2,000 buy for a month?', ['three', 'two']],
+    ['₦20', []],
   ])('reads %j', (typed, found) => {
-    expect(ids(searchBundles(SHELF, typed))).toEqual(found);
+    expect(ids(searchBundles(SHELF, readSearch(typed)))).toEqual(found);
+  });
+
+  it.each([
+    '3000',
+    '3,000',
+    '3 000',
+    '₦3,000.00',
+    'N 3000',
+    '#3000',
+    '3000 naira',
+    '3k',
+    'under 3K',
+  ])('takes %j for an amount to spend', (typed) =>
+    expect(readSearch(typed)).toEqual({ words: [], budgetKobo: naira(3_000) }),
+  );
+
+  it('keeps sizes and prices apart', () => {
+    expect(readSearch('3000 500 mb')).toEqual({ words: ['500mb'], budgetKobo: naira(3_000) });
+    const split = bundle('split', 5, 30, 500, {
+      name: 'N2000 5GB + 2GB Night',
+      bonuses: [{ use: 'video', allowanceMb: 2048 }],
+    });
+    const finds = (typed) => searchBundles([split], readSearch(typed)).length === 1;
+    expect(['5gb', 'video', 'night', '2gb', '500mb'].filter(finds)).toEqual([
+      '5gb',
+      'video',
+      'night',
+    ]);
+  });
+
+  it('names what is unclear in an amount', () => {
+    expect(readSearch('100,50').problem).toMatch(/comma in 100,50 is unclear/);
+  });
+
+  it('spends a budget on a router plan only when asked to', () => {
+    const shelf = [SHELF[3], bundle('mifi', 60, 30, 1_600, { restrictions: ['router'] })];
+    expect(ids(searchBundles(shelf, readSearch('2000')))).toEqual(['two']);
+    expect(ids(searchBundles(shelf, readSearch('2000 router')))).toEqual(['mifi']);
   });
 });
 
@@ -153,5 +193,51 @@ describe('real plans', () => {
       'glo-night',
       'glo-endless',
     ]);
+  });
+});
+
+describe('a cheaper plan', () => {
+  const weekly = (day) => ({
+    boughtAt: new Date(Date.UTC(2027, 0, day)),
+    paidKobo: naira(800),
+    todayKobo: naira(800),
+    allowanceMb: 1024,
+    validityHours: 7 * 24,
+    hasBonuses: false,
+  });
+  const month = [22, 15, 8].map(weekly);
+
+  it('comes with the sum', () => {
+    expect(cheaperPlan(month, SHELF)).toMatchObject({
+      bundle: { id: 'three' },
+      count: 3,
+      since: '2027-01-08T00:00:00.000Z',
+      allowanceMb: 3072,
+      paidKobo: naira(2_400),
+      savedKobo: naira(400),
+    });
+  });
+
+  it('replaces only as many of the latest as it outlasts', () => {
+    expect(cheaperPlan([31, 25, 1].map(weekly), SHELF)).toMatchObject({
+      bundle: { id: 'two' },
+      count: 2,
+      savedKobo: naira(100),
+    });
+  });
+
+  const plan = (gb, days, price, more) => [bundle('x', gb, days, price, more)];
+  const bonuses = [{ use: 'night', allowanceMb: 9999 }];
+  it.each([
+    ['there was one purchase', [weekly(1)], plan(9, 30, 100)],
+    ['it has less data', month, plan(1.9, 30, 100)],
+    ['only its bonus makes up the data', month, plan(1, 30, 100, { bonuses })],
+    ['it ends sooner', month, plan(9, 13, 100)],
+    ['it costs the same', month, plan(9, 30, 2_400)],
+    ['it is for routers', month, plan(9, 30, 100, { restrictions: ['router'] })],
+    ['it works only at night', month, plan(9, 30, 100, { restrictions: ['night'] })],
+    ['the small ones cost less now', month.map((it) => ({ ...it, todayKobo: naira(600) })), SHELF],
+  ])('is not advised when %s', (_why, bought, onSale) => {
+    expect(cheaperPlan(bought, onSale)).toBeUndefined();
   });
 });

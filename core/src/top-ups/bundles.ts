@@ -60,6 +60,10 @@ export function describeBonus({ use, allowanceMb, minutes = 0 }: Bonus): string 
   return `${size} ${USES.get(use) ?? `for ${use}`}`;
 }
 
+/** "+2 GB night" or "+5 mins", where there is little room. */
+export const bonusLabel = ({ use, allowanceMb, minutes = 0 }: Bonus): string =>
+  `+${allowanceMb ? `${formatAllowance(allowanceMb)} ${use}` : countOf(minutes, 'min')}`;
+
 /** "5 GB + 2 GB at night" or "Unlimited at 20 Mbps". */
 function describeParts(bundle: Bundle): string {
   const { allowanceMb, unlimited, speedMbps, bonuses = [] } = bundle;
@@ -97,6 +101,11 @@ export function validityGroup({ validityHours }: Bundle): ValidityGroup {
   if (days < 28) return 'weekly';
   return days <= 31 ? 'monthly' : 'other';
 }
+
+/** Whether it is in this group or a longer one. With no stated validity, it counts only as daily. */
+export const lastsAtLeast = (bundle: Bundle, group: ValidityGroup): boolean =>
+  VALIDITY_GROUPS.indexOf(bundle.validityHours ? validityGroup(bundle) : 'daily') >=
+  VALIDITY_GROUPS.indexOf(group);
 
 /** An unlimited plan has no price per gigabyte, so it is never called the cheapest. */
 const koboPerMb = ({ priceKobo }: Bundle, mb: number): number =>

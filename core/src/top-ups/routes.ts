@@ -9,6 +9,7 @@ import {
   RemindersChange,
   SavedTopUps,
   SaveListRequest,
+  Saving,
   TopUp,
   TopUpHabits,
   TopUpSpending,
@@ -32,6 +33,11 @@ export const TOP_UP_ROUTES = {
     body: QuoteRequest.extend(QuoteOptions.shape),
     reply: pageOf(TopUp),
     keyless: true,
+  },
+  'GET /top-ups/savings': {
+    access: 'unlocked',
+    summary: 'Where one plan would have cost less than several small ones',
+    reply: pageOf(Saving),
   },
   'GET /top-ups/health': {
     access: 'unlocked',

@@ -8,6 +8,8 @@ interface SearchFieldProps {
   placeholder?: string;
   value: string;
   onChange: (text: string) => void;
+  autoFocus?: boolean;
+  onFocus?: () => void;
 }
 
 export function SearchField({
@@ -15,6 +17,7 @@ export function SearchField({
   placeholder = label,
   value,
   onChange,
+  ...focusing
 }: SearchFieldProps): ReactElement {
   return (
     <TextField
@@ -23,6 +26,7 @@ export function SearchField({
       placeholder={placeholder}
       value={value}
       onChangeText={onChange}
+      {...focusing}
       maxLength={60}
       autoCorrect={false}
       autoCapitalize="none"

@@ -1,7 +1,8 @@
-import { searchBundles } from '@money-transfer/core/top-ups/bundle-search';
+import { readSearch, searchBundles, type Search } from '@money-transfer/core/top-ups/bundle-search';
 import {
   bestValueIds,
   BUNDLE_ORDERS,
+  lastsAtLeast,
   VALIDITY_GROUPS,
   validityGroup,
   type Bundle,
@@ -24,18 +25,27 @@ export interface BundleList {
   tabs: BundleTab[];
   tab: BundleTab | undefined;
   search: string;
+  /** How the search was read. Undefined while there is none. */
+  sought: Search | undefined;
+  /** The least time that a budget's plans must last. */
+  lasting: ValidityGroup;
   order: BundleOrder;
   setTab(tab: BundleTab | undefined): void;
   setSearch(search: string): void;
   setOrder(order: BundleOrder): void;
 }
 
-export function useBundleList(catalogue: Bundle[] | undefined, network?: Network): BundleList {
-  const [chosenTab, setTab] = useState<BundleTab>();
+export function useBundleList(
+  catalogue: Bundle[] | undefined,
+  network?: Network,
+  firstTab?: BundleTab,
+): BundleList {
+  const [chosenTab, setTab] = useState(firstTab);
   const [order, setOrder] = useState<BundleOrder>('price');
   const [search, setSearch] = useState('');
   // Typing stays ahead of the list on a slow phone.
-  const sought = useDeferredValue(search.trim());
+  const typed = useDeferredValue(search.trim());
+  const sought = useMemo(() => (typed ? readSearch(typed) : undefined), [typed]);
   const savedIds = useSavedTopUps().data?.favouriteIds;
   const lastBought = useHabits().data?.recent.find(
     (topUp) => topUp.network === network && topUp.bundle,
@@ -66,10 +76,14 @@ export function useBundleList(catalogue: Bundle[] | undefined, network?: Network
     lastBought && validityGroup(lastBought),
     tabs[0],
   ].find((candidate) => candidate && byTab.has(candidate));
-  const shown = useMemo(
-    () => (sought ? searchBundles(onSale, sought) : ((tab && byTab.get(tab)) ?? [])),
-    [byTab, sought, onSale, tab],
-  );
+  // Someone who has chosen Monthly, and then types an amount, wants it to last a month.
+  const lasting = VALIDITY_GROUPS.find((group) => group === chosenTab) ?? 'daily';
+
+  const shown = useMemo(() => {
+    if (!sought) return (tab && byTab.get(tab)) ?? [];
+    const found = searchBundles(onSale, sought);
+    return sought.budgetKobo ? found.filter((bundle) => lastsAtLeast(bundle, lasting)) : found;
+  }, [byTab, sought, onSale, tab, lasting]);
 
   return {
     onSale,
@@ -79,6 +93,8 @@ export function useBundleList(catalogue: Bundle[] | undefined, network?: Network
     tabs,
     tab,
     search,
+    sought,
+    lasting,
     order,
     setTab,
     setSearch,

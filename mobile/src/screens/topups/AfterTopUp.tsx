@@ -6,6 +6,7 @@ import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo } from '../../navigation/routes';
 import { isPending } from '../../services/history/transactions';
 import { PersonSheet } from './people/PersonSheet';
+import { CheaperPlanNote } from './plans/CheaperPlan';
 import { SaveListButton } from './lists/SaveListButton';
 
 /** Not while it is pending, when buying again would be the very mistake to avoid. */
@@ -46,7 +47,10 @@ export function AfterTopUp({ transactions }: { transactions: Transaction[] }): R
   if (!first || !line) return null;
   if (lines.length > 1) return <SaveListButton lines={lines} />;
   return first.status === 'successful' ? (
-    <SaveNumberButton phone={line.phone} />
+    <>
+      {line.type === 'data' && <CheaperPlanNote {...first.counterparty} />}
+      <SaveNumberButton phone={line.phone} />
+    </>
   ) : (
     <BuyAgainButton transaction={first} />
   );

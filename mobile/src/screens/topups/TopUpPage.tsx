@@ -2,6 +2,8 @@ import type { TopUp } from '@money-transfer/core/top-ups/api';
 import { MAX_BATCH_LINES } from '@money-transfer/core/money/limits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Stack } from '../../components/layout/Stack';
 import { BalanceLine } from '../../components/money/BalanceLine';
 import { Button } from '../../components/basics/Button';
 import { Page } from '../../components/layout/Page';
@@ -13,6 +15,8 @@ import { TopUpMenu } from './TopUpMenu';
 
 interface TopUpPageProps {
   title: 'Airtime' | 'Data';
+  /** Whom it is for, where the form does not say. */
+  whose?: string;
   forList: boolean;
   /** What it would cost as the form stands. */
   priceKobo: number | undefined;
@@ -20,6 +24,10 @@ interface TopUpPageProps {
   onSubmit: (proceed: (topUp: TopUp) => void) => unknown;
   /** Pinned above the button. */
   summary?: ReactNode;
+  /** Beside More, in the header. */
+  action?: ReactNode;
+  /** Puts the balance beside the button, to leave room above. */
+  compact?: boolean;
   scroll?: boolean;
   children: ReactNode;
 }
@@ -27,6 +35,9 @@ interface TopUpPageProps {
 /** The frame that Airtime and Data share, whether they pay at once or add a line to a list. */
 export function TopUpPage({
   title,
+  whose,
+  action,
+  compact,
   forList,
   priceKobo,
   onSubmit,
@@ -45,18 +56,31 @@ export function TopUpPage({
   }
 
   const footer = forList ? (
-    <Button label="Add to list" onPress={() => onSubmit(addToList)} />
+    <Button label="Add to list" compact={compact} onPress={() => onSubmit(addToList)} />
   ) : (
     <>
       <Shortfall priceKobo={priceKobo} />
-      <BalanceLine />
-      <Button label="Continue" disabled={!online} onPress={() => onSubmit(buy)} />
+      <Stack row={compact} gap="sm" style={compact && styles.wrapping}>
+        <BalanceLine />
+        <Button
+          label="Continue"
+          compact={compact}
+          disabled={!online}
+          onPress={() => onSubmit(buy)}
+          style={compact && styles.beside}
+        />
+      </Stack>
     </>
   );
   return (
     <Page
-      title={forList ? `Add ${title.toLowerCase()}` : title}
-      action={!forList && <TopUpMenu />}
+      title={[forList ? `Add ${title.toLowerCase()}` : title, whose].filter(Boolean).join(' for ')}
+      action={
+        <>
+          {action}
+          {!forList && <TopUpMenu />}
+        </>
+      }
       footer={
         <>
           {summary}
@@ -67,3 +91,5 @@ export function TopUpPage({
     />
   );
 }
+
+const styles = StyleSheet.create({ wrapping: { flexWrap: 'wrap' }, beside: { flexGrow: 1 } });

@@ -1,6 +1,8 @@
 import type { TopUpPurchase } from '@money-transfer/core/top-ups/api';
+import type { Bundle } from '@money-transfer/core/top-ups/bundles';
 import { NETWORKS } from '@money-transfer/core/top-ups/networks';
 import { after } from '@money-transfer/core/common/time';
+import { bundleWarnings } from '@money-transfer/core/top-ups/bundle-advice';
 import { mistakeWarnings, networkWarning } from '@money-transfer/core/top-ups/guard';
 import { useState, type ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
@@ -27,12 +29,19 @@ function Warnings({ purchases }: { purchases: TopUpPurchase[] }): ReactElement {
   for (const { phone, name } of saved.values()) if (name) names.set(phone, name);
   // The phone's clock only measures how old the answer is, so a wrong one misleads nobody.
   const now = after(new Date(habits?.asOf ?? 0), Math.max(0, openedAtMs - dataUpdatedAt));
-  const warnings = mistakeWarnings(purchases, { recent: habits?.recent ?? [], names, now });
+  const recent = habits?.recent ?? [];
+  const bundleOf = (purchase: TopUpPurchase): Bundle | undefined =>
+    purchase.type === 'data' ? bundles?.find(({ id }) => id === purchase.productId) : undefined;
+  const warnings = [
+    ...purchases.flatMap((purchase) => {
+      const bundle = bundleOf(purchase);
+      return bundle ? bundleWarnings(bundle, purchase.phone, recent) : [];
+    }),
+    ...mistakeWarnings(purchases, { recent, names, now }),
+  ];
 
   const providers = purchases.map((purchase) =>
-    purchase.type === 'airtime'
-      ? purchase.network
-      : bundles?.find(({ id }) => id === purchase.productId)?.provider,
+    purchase.type === 'airtime' ? purchase.network : bundleOf(purchase)?.provider,
   );
   const astray = purchases.flatMap(({ phone }, index) => {
     const network = NETWORKS.find((candidate) => candidate === providers[index]);
@@ -40,7 +49,7 @@ function Warnings({ purchases }: { purchases: TopUpPurchase[] }): ReactElement {
   });
   return (
     <>
-      {[...new Set(astray), ...warnings].map((warning) => (
+      {[...new Set([...astray, ...warnings])].map((warning) => (
         <Callout key={warning} tone="waiting" message={warning} />
       ))}
       <NetworkTrouble networks={NETWORKS.filter((network) => providers.includes(network))} />

@@ -3,6 +3,7 @@ import type {
   NumberChange,
   SavedTopUps,
   SaveListRequest,
+  Saving,
   TopUp,
   TopUpHabits,
   TopUpPurchase,
@@ -17,6 +18,9 @@ export const listBundles = async (): Promise<Bundle[]> =>
   (await listProducts('data')).filter(isBundle);
 
 export const fetchHabits = (): Promise<TopUpHabits> => api('GET /top-ups/habits');
+
+export const fetchSavings = async (): Promise<Saving[]> =>
+  (await api('GET /top-ups/savings')).items;
 
 export const fetchHealth = (): Promise<NetworkHealth> => api('GET /top-ups/health');
 

@@ -1,6 +1,6 @@
 import { NETWORKS } from '@money-transfer/core/top-ups/networks';
-import { useState, type ReactElement, type Ref } from 'react';
-import type { TextInput } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { NetworkChoice } from '../../../components/forms/NetworkChoice';
 import { IconButton } from '../../../components/basics/IconButton';
@@ -10,6 +10,7 @@ import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/basics/Text';
 import { TextField } from '../../../components/forms/TextField';
 import { useContactPicker } from '../../../hooks/topups/useContactPicker';
+import { SPACE } from '../../../theme/metrics';
 import { useRoom } from '../../../theme/useRoom';
 import type { Recipient } from './useRecipient';
 import { NetworkTrouble } from '../NetworkTrouble';
@@ -18,70 +19,86 @@ import { PeopleSheet } from './PeopleSheet';
 interface RecipientFieldsProps {
   recipient: Recipient;
   ref?: Ref<TextInput>;
+  /** Leaves room for what follows: no heading and no name, and People is a button in the field. */
+  compact?: boolean;
+  /** Stands in the field in place of the network tiles. */
+  folded?: ReactNode;
 }
 
-export function RecipientFields({ recipient, ref }: RecipientFieldsProps): ReactElement {
+export function RecipientFields({
+  recipient,
+  ref,
+  compact,
+  folded,
+}: RecipientFieldsProps): ReactElement {
   const { text, name, network, setText } = recipient;
   const [peopleOpen, setPeopleOpen] = useState(false);
   const { cramped } = useRoom();
   const contacts = useContactPicker(setText);
 
-  return (
-    <Stack>
-      <Section
-        title="Phone number"
-        action={{ label: 'People', onPress: () => setPeopleOpen(true) }}
-      >
-        <TextField
-          ref={ref}
-          label="Phone number"
-          labelHidden
-          placeholder="0803 123 4567"
-          inputMode="tel"
-          autoComplete="off"
-          maxLength={40}
-          selectTextOnFocus
-          value={text}
-          onChangeText={(typed) => {
-            contacts.dismiss();
-            setText(typed);
-          }}
-          onBlur={() => text !== '' && recipient.check()}
-          error={recipient.phoneError}
-          trailing={
-            <>
-              {!!name && !cramped && (
-                <Text
-                  variant="caption"
-                  colour="muted"
-                  numberOfLines={1}
-                  style={{ maxWidth: '30%' }}
-                >
-                  {name}
-                </Text>
-              )}
-              <IconButton
-                icon="book"
-                colour="brand"
-                label="Choose from contacts"
-                onPress={contacts.open}
-              />
-            </>
-          }
-        />
-        {!!name && cramped && (
-          <Text variant="caption" colour="muted">
-            {name}
-          </Text>
-        )}
-        <FieldMessage hint={contacts.note} />
-      </Section>
+  const people = { label: 'People', onPress: () => setPeopleOpen(true) };
+  const whose = !compact && !!name && (
+    <Text variant="caption" colour="muted" numberOfLines={1} style={!cramped && styles.inField}>
+      {name}
+    </Text>
+  );
 
-      <Stack gap="md">
+  const field = (
+    <>
+      <TextField
+        ref={ref}
+        label="Phone number"
+        labelHidden
+        placeholder="0803 123 4567"
+        inputMode="tel"
+        autoComplete="off"
+        maxLength={40}
+        selectTextOnFocus
+        value={text}
+        onChangeText={(typed) => {
+          contacts.dismiss();
+          setText(typed);
+        }}
+        onBlur={() => text !== '' && recipient.check()}
+        error={recipient.phoneError}
+        style={compact && styles.tight}
+        leading={folded}
+        trailing={
+          <>
+            {!cramped && whose}
+            {compact && (
+              <View style={styles.people}>
+                <IconButton icon="users" colour="brand" {...people} />
+              </View>
+            )}
+            <IconButton
+              icon="book"
+              colour="brand"
+              label="Choose from contacts"
+              onPress={contacts.open}
+            />
+          </>
+        }
+      />
+      {cramped && whose}
+      <FieldMessage hint={contacts.note} />
+    </>
+  );
+
+  return (
+    <Stack gap={compact ? 'sm' : 'md'}>
+      {compact ? (
+        field
+      ) : (
+        <Section title="Phone number" action={people}>
+          {field}
+        </Section>
+      )}
+      {!folded && (
         <NetworkChoice networks={NETWORKS} value={network} onChange={recipient.chooseNetwork} />
-        <FieldMessage error={recipient.networkError} hint={recipient.networkHint} />
-        <NetworkTrouble networks={network ? [network] : []} />
-      </Stack>
+      )}
+      <FieldMessage error={recipient.networkError} hint={recipient.networkHint} />
+      <NetworkTrouble networks={network ? [network] : []} />
 
       {peopleOpen && <PeopleSheet onChoose={setText} onClose={() => setPeopleOpen(false)} />}
       {contacts.several && (
@@ -97,3 +114,9 @@ export function RecipientFields({ recipient, ref }: RecipientFieldsProps): React
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  inField: { maxWidth: '30%' },
+  tight: { paddingRight: 0 },
+  people: { marginHorizontal: -SPACE.sm },
+});

@@ -7,6 +7,8 @@ import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
 
 export interface Recipient {
   text: string;
+  /** Once the text is a whole number. */
+  phone?: string;
   /** Whose number it is, when we know. */
   name?: string;
   network?: Network;
@@ -80,6 +82,7 @@ export function useRecipient({ startBlank, startWith }: Start = {}): Recipient {
 
   return {
     text,
+    phone,
     network,
     name: phone && (book.nameOf(phone) ?? entry.contactName),
     phoneError: isMistake && !reading.ok ? reading.message : undefined,

@@ -1,21 +1,26 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { formerPriceKobo } from '@money-transfer/core/top-ups/bundle-advice';
 import type { Bundle } from '@money-transfer/core/top-ups/bundles';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { CachedNote } from '../../../components/feedback/CachedNote';
-import { EmptyState } from '../../../components/feedback/EmptyState';
+import { IconButton } from '../../../components/basics/IconButton';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { Stack } from '../../../components/layout/Stack';
 import { Text } from '../../../components/basics/Text';
-import { useBundleList, type BundleList } from '../../../hooks/topups/useBundleList';
+import { useBundleList } from '../../../hooks/topups/useBundleList';
 import { useRoom } from '../../../theme/useRoom';
 import { useRecipient } from '../people/useRecipient';
-import { useBundles } from '../../../hooks/topups/useTopUps';
+import { useBundles, useHabits } from '../../../hooks/topups/useTopUps';
 import type { ScreenProps } from '../../../navigation/routes';
 import { GUTTER, SPACE } from '../../../theme/metrics';
 import { BundleTile, TILE_MARGIN } from './BundleTile';
 import { BuyAgainStrip } from '../people/BuyAgainStrip';
+import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
+import { CheaperPlanCard } from './CheaperPlan';
+import { NetworkBadge } from './NetworkBadge';
+import { NoBundles } from './NoBundles';
 import { ChosenBundle } from './ChosenBundle';
 import { RecipientFields } from '../people/RecipientFields';
 import { BundleFilters } from './BundleFilters';
@@ -23,35 +28,23 @@ import { TopUpPage } from '../TopUpPage';
 
 const NO_ANCHORING = { disabled: true };
 
-function NoBundles({
-  bundleList,
-  hasNetwork,
-}: {
-  bundleList: BundleList;
-  hasNetwork: boolean;
-}): ReactElement {
-  if (!hasNetwork)
-    return <EmptyState drawing="stall" title="Choose a network to see its bundles" />;
-  return bundleList.onSale.length === 0 ? (
-    <EmptyState drawing="stall" title="No bundles on sale" message="Try later, or buy airtime." />
-  ) : (
-    <EmptyState
-      drawing="lens"
-      title="No bundle matches"
-      message="Try a size or price, like 2gb or 1500."
-    />
-  );
-}
+/** Below this height, the search waits behind a button and the footer is lower. */
+const SHORT_SCREEN = 700;
 
 export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
   const forList = route.params?.forList ?? false;
   const { height } = useWindowDimensions();
+  const isShort = height < SHORT_SCREEN;
   const { cramped } = useRoom();
   const recipient = useRecipient({ startBlank: forList });
   const catalogue = useBundles();
   const bundleList = useBundleList(catalogue.data, recipient.network);
-  const { bestIds, favouriteIds, tab, setTab } = bundleList;
+  const { bestIds, favouriteIds, sought, tab, setTab } = bundleList;
   const [chosenId, setChosenId] = useState<string>();
+  const recent = useHabits().data?.recent;
+  const { ownPhone } = useSavedNumbers();
+  const [searching, setSearching] = useState(false);
+  const [choosingNetwork, setChoosingNetwork] = useState(false);
   const [asked, setAsked] = useState(false);
   const chosen = bundleList.onSale.find(({ id }) => id === chosenId);
   const list = useRef<FlashListRef<Bundle>>(null);
@@ -62,9 +55,9 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
     (id: string) => {
       setChosenId(id);
       // Holds the tab, which would otherwise jump to Favourites when the first one is starred.
-      setTab(tab);
+      if (!sought) setTab(tab);
     },
-    [setTab, tab],
+    [setTab, sought, tab],
   );
   const renderTile = useCallback(
     ({ item }: { item: Bundle }) => (
@@ -73,27 +66,56 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
         chosen={item.id === chosenId}
         best={bestIds.has(item.id)}
         favourite={favouriteIds.has(item.id)}
+        wasKobo={formerPriceKobo(item, recent ?? [])}
         onChoose={choose}
       />
     ),
-    [bestIds, choose, chosenId, favouriteIds],
+    [bestIds, choose, chosenId, favouriteIds, recent],
   );
+
+  const { phone, name, network } = recipient;
+  // A new number's network is a guess, so its tiles stay wherever there is room for them.
+  const isFolded = phone && network && !choosingNetwork && !cramped && (isShort || !!name);
+  const hasSearch = !isShort || searching;
+  const whose = phone === ownPhone ? 'you' : name;
 
   const header = (
     <View style={styles.header}>
       <Stack
-        gap="xl"
+        gap="sm"
         style={styles.recipient}
         onLayout={({ nativeEvent }) => setRecipientHeight(nativeEvent.layout.height)}
       >
-        {!forList && <BuyAgainStrip only="data" />}
-        <RecipientFields ref={phoneInput} recipient={recipient} />
+        <RecipientFields
+          ref={phoneInput}
+          compact={!cramped}
+          folded={
+            isFolded && <NetworkBadge network={network} onPress={() => setChoosingNetwork(true)} />
+          }
+          recipient={{
+            ...recipient,
+            chooseNetwork(picked) {
+              recipient.chooseNetwork(picked);
+              setChoosingNetwork(false);
+            },
+          }}
+        />
+        {!forList && (
+          <BuyAgainStrip
+            only="data"
+            compact
+            first={<CheaperPlanCard phone={phone} network={network} />}
+          />
+        )}
       </Stack>
       {bundleList.onSale.length > 0 && (
         <BundleFilters
           bundleList={bundleList}
+          searchField={
+            hasSearch ? { autoFocus: searching, onFocus: () => setSearching(true) } : undefined
+          }
           // Lifts the results clear of the keyboard.
-          onSearch={() => list.current?.scrollToOffset({ offset: recipientHeight })}
+          onSearch={() => list.current?.scrollToOffset({ offset: recipientHeight - SPACE.sm })}
         />
       )}
     </View>
@@ -112,6 +134,13 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
   return (
     <TopUpPage
       title="Data"
+      whose={phone && !cramped ? whose : undefined}
+      action={
+        !hasSearch && (
+          <IconButton icon="search" label="Open search" onPress={() => setSearching(true)} />
+        )
+      }
+      compact={isShort}
       scroll={false}
       forList={forList}
       priceKobo={chosen?.priceKobo}
@@ -157,7 +186,7 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER - TILE_MARGIN },
-  header: { paddingHorizontal: TILE_MARGIN, paddingBottom: SPACE.sm },
-  recipient: { paddingTop: SPACE.lg, paddingBottom: SPACE.md },
+  header: { paddingHorizontal: TILE_MARGIN, paddingBottom: SPACE.xs },
+  recipient: { paddingVertical: SPACE.sm },
   footer: { padding: SPACE.md },
 });

@@ -44,10 +44,14 @@ export async function readHabits(
   }
   const distinct = [...newestOfEach.values()].slice(0, MAX_RECENT);
   const priced = await priceToday(db, distinct.map(purchaseFrom));
-  const recent = distinct.flatMap(({ createdAt, pending, removed }, index) => {
-    const topUp = priced[index];
-    return topUp ? { ...topUp, boughtAt: createdAt.toISOString(), pending, removed } : [];
-  });
+  const recent = distinct.flatMap(
+    ({ createdAt, amountKobo: paidKobo, pending, removed }, index) => {
+      const topUp = priced[index];
+      return topUp
+        ? { ...topUp, boughtAt: createdAt.toISOString(), paidKobo, pending, removed }
+        : [];
+    },
+  );
   const today = await followNetworks(db, userId, recent);
 
   return {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { naira } from '@money-transfer/core/money/naira';
 import { NETWORKS } from '@money-transfer/core/top-ups/networks';
-import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { DAY_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { describe, expect, it } from 'vitest';
 import { ok } from '../../../../test/harness';
 import {
@@ -120,5 +120,39 @@ describe('the catalogue', () => {
     expect((await ok(user.api.put(path, {}))).favouriteIds).toHaveLength(1);
     expect((await ok(user.api.delete(path))).favouriteIds).toEqual([]);
     expect((await user.api.put(`/top-ups/favourites/${randomUUID()}`, {})).status).toBe(422);
+  });
+});
+
+describe('advice', () => {
+  it('sums what was delivered to each number in the last 30 days, and marks what it cost', async () => {
+    const user = await richUser();
+    const weekly = await bundle(user, 'mtn-1024mb-168h');
+    await paid(user, data(user, weekly));
+    await paid(user, data(user, weekly, DAD));
+    await paid(user, data(user, await bundle(user, 'mtn-470mb-168h-social')));
+    await world.control('top-ups', { mtn: 'failing' });
+    await paid(user, data(user, weekly));
+    await world.control('top-ups', { mtn: 'ok' });
+    expect((await get(user, 'savings')).items).toEqual([]);
+
+    await world.advance(7 * DAY_MS);
+    await paid(user, data(user, weekly));
+    await world.control('bundles', { code: weekly.code, priceKobo: naira(900) });
+    expect((await get(user, 'savings')).items).toMatchObject([
+      {
+        phone: MUM,
+        bundle: { code: MONTHLY_2GB },
+        count: 2,
+        paidKobo: naira(1_600),
+        savedKobo: naira(100),
+      },
+    ]);
+    expect((await get(user, 'habits')).recent[0]).toMatchObject({
+      amountKobo: naira(900),
+      paidKobo: naira(800),
+    });
+
+    await world.advance(24 * DAY_MS);
+    expect((await get(user, 'savings')).items).toEqual([]);
   });
 });

@@ -1,10 +1,18 @@
 import type { Api } from '../../../platform/http/api';
+import { wholeList } from '../../../platform/http/paging';
 import { serve } from '../../../platform/http/serve';
 import type { Deps } from '../../../platform/platform';
 import { editSaved } from '../saved';
 import { addFavourite, removeFavourite } from './favourites';
+import { readSavings } from './savings';
 
-export function planRoutes(api: Api, { db }: Deps<'db'>): void {
+export function planRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
+  const { db } = deps;
+
+  serve(api, 'GET /top-ups/savings', ({ session }) =>
+    readSavings(deps, session.userId).then(wholeList),
+  );
+
   serve(api, 'PUT /top-ups/favourites/:id', ({ session, params }) =>
     editSaved(db, session.userId, addFavourite(params.id)),
   );
