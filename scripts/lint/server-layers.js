@@ -27,6 +27,7 @@ const LAYERS = {
     'wording',
     'payment-kind',
     'deps',
+    'closing',
     'events',
     'partner-lists',
     'catalogue',

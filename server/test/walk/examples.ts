@@ -64,6 +64,7 @@ const CONSTANTS = {
   number: '22212345678',
   seenCount: '1',
   expectedFeeKobo: 0,
+  closesAccount: false,
   limit: 10,
 };
 

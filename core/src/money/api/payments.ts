@@ -12,6 +12,12 @@ export const PURCHASES = {
     amountKobo: AmountKobo,
     lookupId: Token,
     narration: typed(readNarration).optional(),
+    closesAccount: z
+      .boolean()
+      .optional()
+      .describe(
+        'Sends the whole balance, free and with no minimum. The account closes once it has succeeded.',
+      ),
   }),
   airtime: z.object({
     type: z.literal('airtime'),

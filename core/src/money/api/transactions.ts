@@ -35,6 +35,7 @@ export const Detail = z.object({
   narration: text,
   sessionId: text.describe("The banking network's id for a transfer."),
   lookupRef: text.describe("The partner's id for the name lookup behind a payment."),
+  closesAccount: z.boolean().optional().describe('On a transfer of all that was left.'),
   productId: text,
   productCode: text,
   productName: text,

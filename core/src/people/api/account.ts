@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { readNewPassword, readPassword } from '../../common/fields';
-import { Moment, Phone, Pin, Token, typed } from '../../common/api';
+import { Kobo, Moment, Phone, Pin, Token, typed } from '../../common/api';
 
 export const PinName = z.enum(['signInPin', 'transactionPin']);
 export type PinName = z.infer<typeof PinName>;
@@ -42,6 +42,9 @@ export type PendingReset = z.infer<typeof PendingReset>;
 
 export const ClosingCheck = z.object({
   blockers: z.array(z.string()).describe('What the user must do first. Empty when it can close.'),
+  remainderKobo: Kobo.optional().describe(
+    'When only the balance is in the way: what a transfer with `closesAccount` must send.',
+  ),
 });
 export type ClosingCheck = z.infer<typeof ClosingCheck>;
 

@@ -5,7 +5,6 @@ import {
 } from '@money-transfer/core/common/fields';
 import { amountRule, chargeLines, transferCharges } from '@money-transfer/core/business/terms';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
-import { searchBanks } from '@money-transfer/core/transfers/bank-search';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { amountReader } from '../../components/money/amount-text';
@@ -15,7 +14,6 @@ import { Button } from '../../components/basics/Button';
 import { FormField } from '../../components/forms/FormField';
 import { notify } from '../../components/feedback/notices';
 import { Page } from '../../components/layout/Page';
-import { PickerField } from '../../components/forms/PickerField';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Stack } from '../../components/layout/Stack';
 import { useOnline } from '../../hooks/common/useOnline';
@@ -23,6 +21,7 @@ import { usePayment } from '../../hooks/pay/usePayment';
 import { useReaderForm } from '../../hooks/common/useReaderForm';
 import { useAccountLookup, useBanks } from '../../hooks/send/useTransfers';
 import { AccountName } from './AccountName';
+import { ACCOUNT_NUMBER_FIELD, BankPicker, recipientRows } from './BankPicker';
 import { Beneficiaries } from './Beneficiaries';
 import { useBusiness } from '../../stores/business';
 
@@ -55,9 +54,8 @@ export function Send(): ReactElement {
     },
   });
 
-  const confirm = handleSubmit(({ accountNumber, amountKobo, narration }) => {
-    if (!lookup.isSuccess) return;
-    const bank = banks.data?.find(({ code }) => code === bankCode);
+  const confirm = handleSubmit(({ amountKobo, narration }) => {
+    if (!account || !lookup.isSuccess) return;
     pay({
       purchase: {
         type: 'transfer',
@@ -68,8 +66,7 @@ export function Send(): ReactElement {
       amountKobo,
       ...transferCharges(business, amountKobo),
       rows: [
-        { label: 'Recipient', value: lookup.data.accountName },
-        { label: 'Account', value: [accountNumber, bank?.name].filter(Boolean).join(' · ') },
+        ...recipientRows(lookup.data, account, banks.data),
         ...(narration ? [{ label: 'Narration', value: narration }] : []),
       ],
     });
@@ -93,28 +90,13 @@ export function Send(): ReactElement {
       <QueryState query={banks}>
         {(list) => (
           <Stack>
-            <PickerField
-              label="Bank"
-              placeholder="Choose a bank"
-              search={{ label: 'Search banks', find: searchBanks }}
-              choices={list.map(({ code, name }) => ({ value: code, label: name }))}
+            <BankPicker
+              banks={list}
               value={bankCode}
               onChange={setBankCode}
-              error={
-                number.ok && !bankCode
-                  ? 'Choose the bank, so that we can check the name.'
-                  : undefined
-              }
+              isAwaited={number.ok}
             />
-            <FormField
-              control={control}
-              name="accountNumber"
-              label="Account number"
-              placeholder="10 digits"
-              inputMode="numeric"
-              autoComplete="off"
-              maxLength={24}
-            />
+            <FormField control={control} name="accountNumber" {...ACCOUNT_NUMBER_FIELD} />
             {account && <AccountName account={account} lookup={lookup} />}
             <AmountField
               control={control}

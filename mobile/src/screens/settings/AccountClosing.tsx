@@ -1,3 +1,4 @@
+import { formatNaira } from '@money-transfer/core/money/naira';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
 import { Callout } from '../../components/feedback/Callout';
@@ -9,6 +10,7 @@ import { Section } from '../../components/layout/Section';
 import { TransactionPinSheet } from '../../components/money/TransactionPinSheet';
 import { useClosingCheck } from '../../hooks/settings/useClosingCheck';
 import { useOnline } from '../../hooks/common/useOnline';
+import { goTo } from '../../navigation/routes';
 import { closeAccount } from '../../services/settings/account';
 
 export function AccountClosing(): ReactElement {
@@ -17,7 +19,16 @@ export function AccountClosing(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const canClose = check.data?.blockers.length === 0;
 
-  const footer = (
+  const remainderKobo = check.data?.remainderKobo;
+
+  const footer = remainderKobo ? (
+    <Button
+      label="Send what is left and close"
+      kind="danger"
+      disabled={!online}
+      onPress={() => goTo('LastTransfer')}
+    />
+  ) : (
     <Button
       label="Close my account"
       kind="danger"
@@ -31,6 +42,10 @@ export function AccountClosing(): ReactElement {
         {({ blockers }) =>
           canClose ? (
             <Callout tone="positive" message="Your wallet is empty and nothing is pending." />
+          ) : remainderKobo ? (
+            <Callout
+              message={`You have ${formatNaira(remainderKobo)} left. We send it to your bank, free, and close your account once it has arrived.`}
+            />
           ) : (
             <Section title="Before you can close it">
               {blockers.map((blocker) => (

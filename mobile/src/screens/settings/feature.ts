@@ -2,6 +2,7 @@ import type { PinName } from '@money-transfer/core/people/api/account';
 import type { Feature } from '../../navigation/feature';
 import { PendingResetWarning } from '../auth/PendingResetWarning';
 import { AccountClosing } from './AccountClosing';
+import { LastTransfer } from './LastTransfer';
 import { ForgottenSecret } from './ForgottenSecret';
 import { NewPassword } from './NewPassword';
 import { PinReplacement } from './PinReplacement';
@@ -15,11 +16,12 @@ declare module '../../navigation/routes' {
     NewPassword: undefined;
     ForgottenSecret: { name: PinName } | undefined;
     AccountClosing: undefined;
+    LastTransfer: undefined;
   }
 }
 
 export const settingsFeature: Feature = {
-  screens: { Profile, PinReplacement, NewPassword, ForgottenSecret, AccountClosing },
+  screens: { Profile, PinReplacement, NewPassword, ForgottenSecret, AccountClosing, LastTransfer },
   tabs: { Settings },
   HomeSection: PendingResetWarning,
 };

@@ -133,7 +133,9 @@ describe('closing the account', () => {
 
   it('is refused while there is money, or a payment that may yet be refunded', async () => {
     const user = await world.createUser({ balanceKobo: naira(50) });
-    expect(await blockers(user)).toEqual(['Send out or spend the ₦50.00 in your wallet.']);
+    expect(await blockers(user)).toEqual([
+      'Send out or spend the ₦50.00 in your wallet. Closing can send it to your bank, free.',
+    ]);
     expect(await close(user)).toMatchObject(refusal(422, 'cannot_close'));
 
     await world.control('switches', { payment: 'hang' });

@@ -10,6 +10,7 @@ import { transact } from '../../platform/db/contention';
 import type { Db } from '../../platform/db/database';
 import { only } from '../../platform/db/statement';
 import { malformed, referenceReused, Refusal } from '../../platform/http/refusal';
+import { closesAccount, requireReadyToClose } from '../closing';
 import type { MoneyDeps } from '../deps';
 import { lockWallet } from '../ledger/lock';
 import { commitDrafts, type Attempt } from '../ledger/post';
@@ -34,9 +35,11 @@ const commitInBatch = batched<Draft, Attempt>(
 
 /** One statement, shared with other users' payments, unless a kind has a rule of its own to check. */
 function commit(deps: MoneyDeps, draft: Draft, kinds: PaymentKind[]): Promise<Attempt> {
-  if (!kinds.some((kind) => kind.check)) return commitInBatch(deps, draft);
+  const closing = draft.transactions.find(closesAccount);
+  if (!closing && !kinds.some((kind) => kind.check)) return commitInBatch(deps, draft);
   return transact(deps.db, async (tx) => {
     await lockWallet(tx, draft.userId);
+    if (closing) await requireReadyToClose(deps, tx, draft.userId, closing.amountKobo);
     for (const kind of kinds) await kind.check?.(tx, draft.userId);
     return only(await commitDrafts(tx, deps.clock.now(), [draft]));
   });
@@ -73,7 +76,7 @@ async function debit(
   );
   if (!transactions) throw refusalOf(wallet, draft.changeKobo, spend, watDay(postedAt));
   for (const { lane } of draft.orders) deps.wakeUps.emit(orderQueue.name, lane);
-  if (warnings.length > 0) await warn(deps, warnings);
+  if (warnings.length > 0 && !transactions.some(closesAccount)) await warn(deps, warnings);
   return transactions;
 }
 

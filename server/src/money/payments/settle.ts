@@ -4,6 +4,7 @@ import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
 import { OrderNotice, type Report } from '@money-transfer/core/partners/orders';
 import { RowLocked } from '../../platform/db/contention';
 import { statement } from '../../platform/db/statement';
+import { closesAccount, finishClosing } from '../closing';
 import type { Admitted, Booking, MoneyEvent, Outcome } from '../deps';
 import { clearFlags } from '../flags/raise';
 import type { FlagKind } from '../flags/tables';
@@ -127,6 +128,9 @@ async function settle(booking: Booking, events: Admitted<OrderNotice>[]): Promis
   );
   await noteOutcomes(booking, changes);
   await alertStatusChanges(tx, now, changes);
+  for (const { transaction } of changes) {
+    if (closesAccount(transaction)) await finishClosing(booking, transaction);
+  }
   return outcomes;
 }
 

@@ -1,9 +1,9 @@
 import type { WalletHooks } from '../../identity/deps';
+import { closeWithUser } from '../closing';
 import type { MoneyDeps } from '../deps';
 import { lockWallet } from '../ledger/lock';
 import { openWallet } from '../ledger/wallets';
 import { requestAccountNumber } from './account-numbers';
-import { closeWithUser } from './closing';
 import { readOverview } from './overview';
 
 export const walletHooks = (deps: MoneyDeps): WalletHooks => ({

@@ -2,9 +2,9 @@ import { requireTransactionPin } from '../../identity/auth/transaction-pin';
 import { transact } from '../../platform/db/contention';
 import type { Api } from '../../platform/http/api';
 import { serve } from '../../platform/http/serve';
+import { checkClosing, closeAccount } from '../closing';
 import type { MoneyDeps } from '../deps';
 import { passOnIdentity } from './account-numbers';
-import { closeAccount, listBlockers } from './closing';
 import { listTransactions, readTransaction } from './history';
 import { readOverview, readWallet } from './overview';
 
@@ -28,13 +28,13 @@ export function walletRoutes(api: Api, deps: MoneyDeps): void {
     readTransaction(deps, session.userId, params.id),
   );
 
-  serve(api, 'GET /account/closing', async ({ session }) => ({
-    blockers: await transact(db, (tx) => listBlockers(deps, tx, session)),
-  }));
+  serve(api, 'GET /account/closing', ({ session }) =>
+    transact(db, (tx) => checkClosing(deps, tx, session.userId)),
+  );
 
   serve(api, 'POST /account/close', async ({ session, body }) => {
     await requireTransactionPin(deps, session, body.pin);
-    await closeAccount(deps, session);
+    await closeAccount(deps, session.userId);
     return {};
   });
 }

@@ -8,16 +8,24 @@ export const transferKind: PaymentKind<'transfer'> = {
   partner: 'bank',
   lanes: ['bank'],
 
-  price(deps, { userId }, { amountKobo, lookupId, narration }) {
-    requireAmount(deps, 'transfer', amountKobo);
+  price(deps, { userId }, { amountKobo, lookupId, narration, closesAccount }) {
+    // The pipeline holds a closing transfer to the whole balance, which may be below the minimum.
+    if (!closesAccount) requireAmount(deps, 'transfer', amountKobo);
     const { account, lookupRef } = bankLookups.open(deps, userId, lookupId);
     const { accountName, ...where } = account;
-    const { feeKobo, stampDutyKobo } = transferCharges(deps.business, amountKobo);
+    const { feeKobo, stampDutyKobo } = closesAccount
+      ? {}
+      : transferCharges(deps.business, amountKobo);
     return {
       amountKobo,
       feeKobo,
       counterparty: { name: accountName, ...where },
-      detail: { lookupRef, narration: narration || undefined, stampDutyKobo },
+      detail: {
+        lookupRef,
+        narration: narration || undefined,
+        stampDutyKobo,
+        closesAccount: closesAccount || undefined,
+      },
       lane: 'bank',
     };
   },
