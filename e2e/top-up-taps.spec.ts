@@ -51,6 +51,25 @@ test.describe('taps from Home', () => {
     expect(await user.balanceKobo()).toBe(naira(18_500));
   });
 
+  test('a saved list takes two', async ({ page, createUser, snap }) => {
+    const user = await createUser(FUNDED);
+    const lines = ['01', '22', '33', '44'].map((end) => ({
+      type: 'airtime',
+      phone: `080355501${end}`,
+      network: 'mtn',
+      amountKobo: naira(500),
+    }));
+    await user.api.post('/top-ups/lists', { name: 'Family', lines });
+    await openApp(page, user);
+    const taps = await countTaps(page);
+    await expect(button(page, 'Open the list Family')).toBeInViewport();
+    await snap('home-saved-list');
+    await press(page, 'Open the list Family', 'Continue with ₦2,000');
+    await payAndSee(page, user);
+    expect((await taps()) - PIN_TAPS).toBe(2);
+    expect(await user.balanceKobo()).toBe(naira(18_000));
+  });
+
   test('a repeat takes one, or two from either screen', async ({ page, createUser, snap }) => {
     const user = await createUser(FUNDED);
     await saveName(user, MUM, 'Mum');

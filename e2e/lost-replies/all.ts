@@ -24,6 +24,7 @@ export const WITHOUT_CASE: Partial<Record<RouteName, string>> = {
   'POST /requests/outcome': ONLY_READS,
   'POST /auth/recovery/pending': ONLY_READS,
   'POST /top-ups/quote': ONLY_READS,
+  'POST /top-ups/recheck/:id': 'Asking the biller twice is harmless, and the screen can ask again.',
   'POST /alerts/check': ONLY_READS,
   'POST /cards/:id/reveal': ONLY_READS,
   'POST /wallet/identity':

@@ -56,6 +56,15 @@ export const TOP_UP_CASES: Cases = {
     expect((await savedOf(scene)).lists).toMatchObject([{ name: 'Family' }]);
   },
 
+  async 'PUT /top-ups/lists/:id'(scene) {
+    const { page } = scene;
+    await press(page, 'Rename');
+    await field(page, 'List name').fill('Family at home');
+    await press(page, 'Save');
+    await expect(shown(page, 'Saved as Family at home')).toBeVisible();
+    expect((await savedOf(scene)).lists).toMatchObject([{ name: 'Family at home' }]);
+  },
+
   async 'POST /payments/batch'({ page, user }) {
     const before = await user.balanceKobo();
     await press(page, 'Continue with ₦1,000');
@@ -66,7 +75,7 @@ export const TOP_UP_CASES: Cases = {
 
   async 'DELETE /top-ups/lists/:id'(scene) {
     const { page } = scene;
-    await press(page, 'Airtime', 'More', /Several people at once/, 'Remove Family', 'Remove');
+    await press(page, 'Airtime', 'More', /Several people at once/, /^Remove Family/, 'Remove');
     await expect(shown(page, 'Top up everyone with one PIN')).toBeVisible();
     await expect(row(page, /^Family/)).toBeHidden();
     expect((await savedOf(scene)).lists).toEqual([]);

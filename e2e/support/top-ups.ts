@@ -32,6 +32,24 @@ export async function chooseMonthly2Gb(page: Page): Promise<void> {
   await radio(page, /^2 GB, 30 days/).click();
 }
 
+export const bundleTiles = (page: Page): Locator =>
+  page.getByTestId('bundles').getByRole('radio', { name: /₦/ });
+
+/** The list recycles its tiles, so their order on screen is not their order in the document. */
+export const tileNames = (page: Page) => () =>
+  bundleTiles(page).evaluateAll((tiles) =>
+    tiles
+      .map((tile) => ({ name: tile.ariaLabel!, box: tile.getBoundingClientRect() }))
+      .sort((a, b) => a.box.top - b.box.top || a.box.left - b.box.left)
+      .map(({ name }) => name.split(', ₦')[0]),
+  );
+
+/** On the Data screen, where a known number's tiles are folded away. */
+export async function changeNetwork(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name: 'Change network' }).click();
+  await radio(page, name).click();
+}
+
 /** Stands in for the picker that only some phones' browsers have. */
 export const offerContact = (page: Page, name: string, numbers: string[]): Promise<void> =>
   page.evaluate(

@@ -24,10 +24,17 @@ export const topUps: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('data', '2 GB, 30 days');
   await press(page, 'Sort bundles');
   await stop('data-sorting', 'Most data');
-  await press(page, 'Close', 'Continue');
+  await press(page, 'Close');
+  await field(page, 'Search bundles').fill('3000');
+  await stop('data-budget', /^What ₦3,000 buys/);
+  await press(page, 'Clear search', 'Continue');
   await stop('confirm-data', /^You bought/);
   await enterPin(page, user.transactionPin);
   await stop('result-data', 'Payment successful');
+
+  await press(page, 'View receipt', "It didn't arrive");
+  await stop('not-arrived', 'The network says that it was delivered');
+  await press(page, 'Back', 'Back');
 
   await press(page, 'Done', 'Airtime', '₦500');
   await stop('airtime', 'Buy again');
@@ -47,6 +54,9 @@ export const topUps: Chapter = async ({ page, sandbox, createUser, stop }) => {
 
   await press(page, 'Back', 'More', /Several people at once/);
   await stop('several-empty', 'Add airtime');
+  await press(page, 'One amount for several');
+  await stop('several-same-amount', 'Tick who gets it');
+  await press(page, 'Close');
   for (const phone of [MUM, DAD]) {
     await press(page, 'Add airtime');
     await field(page, 'Phone number').fill(phone);

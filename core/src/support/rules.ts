@@ -1,4 +1,7 @@
 import { textReader } from '../common/fields';
+import type { Transaction } from '../money/api/transactions';
+import { formatNaira } from '../money/naira';
+import { totalKobo } from '../money/transaction';
 
 export const TICKET_STATUSES = ['open', 'answered', 'closed'] as const;
 export type TicketStatus = (typeof TICKET_STATUSES)[number];
@@ -18,3 +21,9 @@ export const readMessage = textReader({
   maxLength: MESSAGE_MAX_LENGTH,
   multiline: true,
 });
+
+/** What a ticket says once its payment has been refunded, whenever and however that came about. */
+export function refundNote(payment: Transaction | null): string | undefined {
+  if (!payment?.detail.reversalId || payment.detail.recoveryId) return undefined;
+  return `This payment was reversed, and ${formatNaira(totalKobo(payment))} went back to the wallet.`;
+}

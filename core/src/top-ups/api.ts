@@ -3,6 +3,7 @@ import { MAX_BATCH_LINES } from '../money/limits';
 import { readNickname } from './nickname';
 import { Id, Kobo, Moment, NetworkId, Phone, typed } from '../common/api';
 import { PURCHASES } from '../money/api/payments';
+import { Transaction } from '../money/api/transactions';
 import { Product } from '../money/api/products';
 
 export const TopUpPurchase = z.discriminatedUnion(
@@ -115,6 +116,18 @@ export const Saving = z.object({
   hadBonuses: z.boolean().describe('Some had bonuses, which the comparison leaves out.'),
 });
 export type Saving = z.infer<typeof Saving>;
+
+export const Recheck = z.object({
+  answer: z
+    .enum(['delivered', 'reversed', 'doubtful', 'unanswered'])
+    .describe(
+      'What the biller says now. Only `reversed` is refunded. `doubtful` is any other answer than `delivered`.',
+    ),
+  partnerRef: z.string().nullable().describe('The reference to quote to the network.'),
+  askedAt: Moment,
+  transaction: Transaction,
+});
+export type Recheck = z.infer<typeof Recheck>;
 
 export const NetworkCondition = z.enum(['ok', 'slow', 'failing']);
 export type NetworkCondition = z.infer<typeof NetworkCondition>;

@@ -6,6 +6,7 @@ import {
   PhoneParams,
   QuoteOptions,
   QuoteRequest,
+  Recheck,
   RemindersChange,
   SavedTopUps,
   SaveListRequest,
@@ -32,6 +33,13 @@ export const TOP_UP_ROUTES = {
     summary: "Lines at today's prices",
     body: QuoteRequest.extend(QuoteOptions.shape),
     reply: pageOf(TopUp),
+    keyless: true,
+  },
+  'POST /top-ups/recheck/:id': {
+    access: 'unlocked',
+    summary: 'Ask the biller again about a delivered top-up',
+    params: IdParams,
+    reply: Recheck,
     keyless: true,
   },
   'GET /top-ups/savings': {
@@ -70,6 +78,13 @@ export const TOP_UP_ROUTES = {
   'POST /top-ups/lists': {
     access: 'unlocked',
     summary: 'Save a list, replacing any of that name',
+    body: SaveListRequest,
+    reply: SavedTopUps,
+  },
+  'PUT /top-ups/lists/:id': {
+    access: 'unlocked',
+    summary: "Change a saved list's name and lines",
+    params: IdParams,
     body: SaveListRequest,
     reply: SavedTopUps,
   },

@@ -102,6 +102,7 @@ export async function newOwner(world) {
       return (await post('/top-ups/lists', { name: 'Family', lines: [line] })).lists[0];
     },
     again: payment,
+    recheck: payment,
     customers: async () => user,
   };
   const idOf = once(async (kind) => {

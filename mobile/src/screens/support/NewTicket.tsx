@@ -20,14 +20,15 @@ const READERS = { subject: readSubject, message: readMessage, transactionId: rea
 
 export function NewTicket({ route, navigation }: ScreenProps<'NewTicket'>): ReactElement {
   const ifFocused = useIfFocused();
-  const about = route.params?.about;
+  const { about, words } = route.params ?? {};
   const blank = {
     subject: about ? `Help with: ${TYPE_LABELS[about.type]}` : '',
     message: '',
+    ...words,
     transactionId: about?.id ?? '',
   };
   const { form, ...request } = useDraftForm(
-    `new-ticket:${blank.transactionId}`,
+    `${words ? 'filled' : 'new'}-ticket:${blank.transactionId}`,
     READERS,
     blank,
     async (ticket) => {

@@ -1,8 +1,9 @@
 import type { TicketThread } from '@money-transfer/core/support/api';
-import type { TicketStatus } from '@money-transfer/core/support/rules';
+import { refundNote, type TicketStatus } from '@money-transfer/core/support/rules';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CachedNote } from '../../components/feedback/CachedNote';
+import { Callout } from '../../components/feedback/Callout';
 import { Page } from '../../components/layout/Page';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Stack } from '../../components/layout/Stack';
@@ -22,6 +23,7 @@ const WHAT_NEXT: Record<TicketStatus, string> = {
 };
 
 function Thread({ subject, status, transaction, messages }: TicketThread): ReactElement {
+  const refund = refundNote(transaction);
   return (
     <>
       <Stack row gap="md" style={styles.head}>
@@ -34,6 +36,7 @@ function Thread({ subject, status, transaction, messages }: TicketThread): React
       {messages.map((message) => (
         <Bubble key={message.id} {...message} />
       ))}
+      {refund && <Callout tone="positive" title="Refunded" message={refund} />}
       <Text variant="caption" colour="muted" align="center" aria-live="polite">
         {WHAT_NEXT[status]}
       </Text>

@@ -8,7 +8,7 @@ import { Ticket } from './Ticket';
 declare module '../../navigation/routes' {
   interface StackParams {
     Support: undefined;
-    NewTicket: { about: Transaction } | undefined;
+    NewTicket: { about: Transaction; words?: { subject: string; message: string } } | undefined;
     Ticket: { ticketId: string };
   }
 }

@@ -7,10 +7,12 @@ import { goTo } from '../../navigation/routes';
 import { isPending } from '../../services/history/transactions';
 import { PersonSheet } from './people/PersonSheet';
 import { CheaperPlanNote } from './plans/CheaperPlan';
+import { NotArrivedButton } from './missing/NotArrived';
+import { RetryFailed } from './lists/RetryFailed';
 import { SaveListButton } from './lists/SaveListButton';
 
 /** Not while it is pending, when buying again would be the very mistake to avoid. */
-export function BuyAgainButton({ transaction }: { transaction: Transaction }): ReactElement | null {
+function BuyAgainButton({ transaction }: { transaction: Transaction }): ReactElement | null {
   if (!purchaseIn(transaction) || isPending(transaction)) return null;
   return (
     <Button
@@ -22,6 +24,13 @@ export function BuyAgainButton({ transaction }: { transaction: Transaction }): R
     />
   );
 }
+
+export const ReceiptActions = (props: { transaction: Transaction }): ReactElement => (
+  <>
+    <BuyAgainButton {...props} />
+    <NotArrivedButton {...props} />
+  </>
+);
 
 function SaveNumberButton({ phone }: { phone: string }): ReactElement | null {
   const [saving, setSaving] = useState(false);
@@ -45,7 +54,14 @@ export function AfterTopUp({ transactions }: { transactions: Transaction[] }): R
   const lines = transactions.flatMap((transaction) => purchaseIn(transaction) ?? []);
   const [[first], [line]] = [transactions, lines];
   if (!first || !line) return null;
-  if (lines.length > 1) return <SaveListButton lines={lines} />;
+  if (lines.length > 1) {
+    return (
+      <>
+        <RetryFailed transactions={transactions} />
+        <SaveListButton lines={lines} />
+      </>
+    );
+  }
   return first.status === 'successful' ? (
     <>
       {line.type === 'data' && <CheaperPlanNote {...first.counterparty} />}

@@ -18,13 +18,16 @@ import { useAmountRule } from '../../hooks/home/useBusinessTerms';
 
 export function BuyAirtime({ route }: ScreenProps<'Airtime'>): ReactElement {
   const forList = route.params?.forList ?? false;
-  const recipient = useRecipient({ startBlank: forList });
+  const editing = route.params?.editing;
+  const recipient = useRecipient({ editing, startBlank: forList });
   const phoneInput = useRef<TextInput>(null);
   const usualKobo = useHabits().data?.usualAmountsKobo ?? usualAmounts([]);
   const rule = useAmountRule('airtime');
   const { minKobo, maxKobo } = rule;
   const readers = { amountKobo: amountReader(rule) };
-  const { control, handleSubmit, setValue } = useReaderForm(readers);
+  const { control, handleSubmit, setValue } = useReaderForm(readers, {
+    amountKobo: editing ? amountText(editing.amountKobo) : '',
+  });
   const amount = readers.amountKobo(useWatch({ control, name: 'amountKobo' }));
   const priceKobo = amount.ok ? amount.value : undefined;
 
@@ -32,6 +35,7 @@ export function BuyAirtime({ route }: ScreenProps<'Airtime'>): ReactElement {
     <TopUpPage
       title="Airtime"
       forList={forList}
+      editing={editing}
       priceKobo={priceKobo}
       onSubmit={(proceed) => {
         const to = recipient.check();

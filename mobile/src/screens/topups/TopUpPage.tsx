@@ -1,5 +1,4 @@
 import type { TopUp } from '@money-transfer/core/top-ups/api';
-import { MAX_BATCH_LINES } from '@money-transfer/core/money/limits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +8,7 @@ import { Button } from '../../components/basics/Button';
 import { Page } from '../../components/layout/Page';
 import { useBuyTopUp } from './useBuyTopUp';
 import { useOnline } from '../../hooks/common/useOnline';
-import { changeLines } from '../../stores/top-up-list';
+import { changeLines, replaceLine } from '../../stores/top-up-list';
 import { Shortfall } from './Shortfall';
 import { TopUpMenu } from './TopUpMenu';
 
@@ -18,6 +17,8 @@ interface TopUpPageProps {
   /** Whom it is for, where the form does not say. */
   whose?: string;
   forList: boolean;
+  /** The line of the list that it replaces. */
+  editing?: TopUp;
   /** What it would cost as the form stands. */
   priceKobo: number | undefined;
   /** Checks the form, and hands over its top-up if all is well. */
@@ -39,6 +40,7 @@ export function TopUpPage({
   action,
   compact,
   forList,
+  editing,
   priceKobo,
   onSubmit,
   summary,
@@ -51,12 +53,17 @@ export function TopUpPage({
   function addToList(topUp: TopUp): void {
     // A second tap can land while the screen is sliding away.
     if (!navigation.isFocused()) return;
-    changeLines((lines) => [...lines, topUp].slice(0, MAX_BATCH_LINES));
+    if (editing) replaceLine(editing, topUp);
+    else changeLines((lines) => [...lines, topUp]);
     navigation.goBack();
   }
 
   const footer = forList ? (
-    <Button label="Add to list" compact={compact} onPress={() => onSubmit(addToList)} />
+    <Button
+      label={editing ? 'Change line' : 'Add to list'}
+      compact={compact}
+      onPress={() => onSubmit(addToList)}
+    />
   ) : (
     <>
       <Shortfall priceKobo={priceKobo} />
@@ -74,7 +81,9 @@ export function TopUpPage({
   );
   return (
     <Page
-      title={[forList ? `Add ${title.toLowerCase()}` : title, whose].filter(Boolean).join(' for ')}
+      title={[forList ? `${editing ? 'Change' : 'Add'} ${title.toLowerCase()}` : title, whose]
+        .filter(Boolean)
+        .join(' for ')}
       action={
         <>
           {action}

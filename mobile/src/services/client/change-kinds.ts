@@ -14,6 +14,7 @@ const KEYLESS: Record<KeylessRoute, true> = {
   'POST /payments': true,
   'POST /payments/batch': true,
   'POST /top-ups/quote': true,
+  'POST /top-ups/recheck/:id': true,
   'POST /cards/:id/reveal': true,
   'POST /alerts/:id/read': true,
   'POST /alerts/check': true,

@@ -1,6 +1,7 @@
 import type {
   NetworkHealth,
   NumberChange,
+  Recheck,
   SavedTopUps,
   SaveListRequest,
   Saving,
@@ -34,6 +35,9 @@ export const quoteLines = async (
   { keepNetworks = false } = {},
 ): Promise<TopUp[]> => (await api('POST /top-ups/quote', { body: { lines, keepNetworks } })).items;
 
+export const recheckTopUp = (id: string): Promise<Recheck> =>
+  api('POST /top-ups/recheck/:id', { params: { id } });
+
 export const fetchSaved = (): Promise<SavedTopUps> => api('GET /top-ups/saved');
 
 export const saveNumber = ({
@@ -45,8 +49,14 @@ export const saveNumber = ({
 export const removeNumber = (phone: string): Promise<SavedTopUps> =>
   api('DELETE /top-ups/numbers/:phone', { params: { phone: nationalPhone(phone) } });
 
-export const saveList = (list: SaveListRequest): Promise<SavedTopUps> =>
-  api('POST /top-ups/lists', { body: list });
+/** With an `id`, that list is changed. */
+export const saveList = ({
+  id,
+  ...list
+}: SaveListRequest & { id?: string }): Promise<SavedTopUps> =>
+  id
+    ? api('PUT /top-ups/lists/:id', { params: { id }, body: list })
+    : api('POST /top-ups/lists', { body: list });
 
 export const removeList = (id: string): Promise<SavedTopUps> =>
   api('DELETE /top-ups/lists/:id', { params: { id } });

@@ -79,6 +79,25 @@ describe('several lines', () => {
     expect((await ok(user.api.delete(`/top-ups/lists/${lists[0].id}`))).lists).toEqual([]);
   });
 
+  it('are renamed and changed in their list, which no other list or user can take', async () => {
+    const [user, other] = [await world.createUser(), await world.createUser()];
+    const lines = [airtimeLine(MUM, 100)];
+    await ok(user.api.post('/top-ups/lists', { name: 'Work', lines }));
+    const { lists } = await ok(user.api.post('/top-ups/lists', { name: 'Family', lines }));
+    const change = (who, body) => who.api.put(`/top-ups/lists/${lists[0].id}`, body);
+
+    const village = { name: 'Village', lines: [airtimeLine(DAD, 500), ...lines] };
+    await ok(change(user, village));
+    expect((await change(other, { name: 'Mine', lines })).status).toBe(404);
+    expect((await change(user, { name: 'Work', lines })).body).toMatchObject({
+      code: 'name_taken',
+      field: 'name',
+    });
+    const tooLow = await change(user, { name: 'Low', lines: [airtimeLine(MUM, 20)] });
+    expect(tooLow.body.field).toBe('lines.0.amountKobo');
+    expect((await get(user, 'saved')).lists).toEqual([{ id: lists[0].id, ...village }, lists[1]]);
+  });
+
   it('are not saved when one could never be paid, or beyond twenty lists', async () => {
     const user = await world.createUser();
     const save = (name, line) => user.api.post('/top-ups/lists', { name, lines: [line] });

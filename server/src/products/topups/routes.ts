@@ -1,13 +1,14 @@
+import type { MoneyDeps } from '../../money/deps';
 import type { Api } from '../../platform/http/api';
 import { wholeList } from '../../platform/http/paging';
 import { serve } from '../../platform/http/serve';
-import type { Platform } from '../../platform/platform';
 import { healthReader } from './health';
 import { quoteFor } from './people/networks';
 import { quoteLines, requireAirtimeAmounts } from './plans/bundles';
+import { recheck } from './recheck';
 import { readSaved } from './saved';
 
-export function topUpRoutes(api: Api, deps: Platform): void {
+export function topUpRoutes(api: Api, deps: MoneyDeps): void {
   const { db } = deps;
 
   serve(api, 'POST /top-ups/quote', async ({ session, body: { lines, keepNetworks } }) => {
@@ -16,6 +17,10 @@ export function topUpRoutes(api: Api, deps: Platform): void {
       await (keepNetworks ? quoteLines(db, lines) : quoteFor(db, session.userId, lines)),
     );
   });
+
+  serve(api, 'POST /top-ups/recheck/:id', ({ session, params }) =>
+    recheck(deps, session.userId, params.id),
+  );
 
   serve(api, 'GET /top-ups/health', healthReader(deps));
 

@@ -8,7 +8,8 @@ import { Callout } from '../../../components/feedback/Callout';
 import { IconButton } from '../../../components/basics/IconButton';
 import { withReplacement } from '../useBuyTopUp';
 import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
-import { changeLines } from '../../../stores/top-up-list';
+import { replaceLine } from '../../../stores/top-up-list';
+import { goTo } from '../../../navigation/routes';
 import { SPACE } from '../../../theme/metrics';
 import { LineRow } from './LineRow';
 
@@ -17,13 +18,11 @@ export const isWithdrawn = ({ bundle }: TopUp): boolean => bundle?.active === fa
 /** One line of the list, with anything that stands in the way of paying it. */
 export function DraftLine({ line, problem }: { line: TopUp; problem?: string }): ReactElement {
   const { labelOf } = useSavedNumbers();
-  const replaceWith = (...others: TopUp[]): void =>
-    changeLines((lines) => lines.flatMap((held) => (held === line ? others : held)));
 
   const nearest = withReplacement(line);
   const remedy = nearest?.bundle && {
     label: `Use ${describeBundle(nearest.bundle)} for ${formatNairaShort(nearest.amountKobo)}`,
-    onPress: () => replaceWith(nearest),
+    onPress: () => replaceLine(line, nearest),
   };
   const message =
     problem ?? moveNote(line) ?? (isWithdrawn(line) && 'This bundle is no longer on sale.');
@@ -34,13 +33,17 @@ export function DraftLine({ line, problem }: { line: TopUp; problem?: string }):
         size={18}
         colour="muted"
         label={`Remove ${labelOf(line.phone)}`}
-        onPress={() => replaceWith()}
+        onPress={() => replaceLine(line)}
       />
     </View>
   );
   return (
     <View style={!!message && styles.flagged}>
-      <LineRow line={line} action={remove} />
+      <LineRow
+        line={line}
+        action={remove}
+        onPress={() => goTo(line.bundle ? 'Data' : 'Airtime', { forList: true, editing: line })}
+      />
       {!!message && <Callout tone="waiting" message={message} action={remedy} />}
     </View>
   );

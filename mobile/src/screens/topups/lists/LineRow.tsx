@@ -9,7 +9,13 @@ import { Text } from '../../../components/basics/Text';
 import { describeLine } from './useListCheckout';
 import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
 
-export function LineRow({ line, action }: { line: TopUp; action?: ReactNode }): ReactElement {
+interface LineRowProps {
+  line: TopUp;
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+export function LineRow({ line, action, onPress }: LineRowProps): ReactElement {
   const book = useSavedNumbers();
   return (
     <ListRow
@@ -18,6 +24,7 @@ export function LineRow({ line, action }: { line: TopUp; action?: ReactNode }): 
       subtitle={describeLine(line)}
       value={<Text weight={600}>{formatNairaShort(line.amountKobo)}</Text>}
       action={action}
+      onPress={onPress}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { TopUpPurchase } from '@money-transfer/core/top-ups/api';
+import type { SavedList, TopUpPurchase } from '@money-transfer/core/top-ups/api';
 import { NICKNAME_MAX_LENGTH, readNickname } from '@money-transfer/core/top-ups/nickname';
 import { purchaseKey } from '@money-transfer/core/top-ups/rules';
 import { useState, type ReactElement } from 'react';
@@ -17,64 +17,79 @@ const READERS = { name: readNickname };
 
 const contentsOf = (lines: TopUpPurchase[]): string => lines.map(purchaseKey).join();
 
-interface SaveListButtonProps {
+interface SaveListProps {
   lines: TopUpPurchase[];
-  name?: string;
+  /** The saved list that these lines came from. Saving changes it, and makes no second one. */
+  list?: SavedList;
+  onSaved?: (list: SavedList | undefined) => void;
 }
 
-export function SaveListButton({ lines, name = '' }: SaveListButtonProps): ReactElement {
-  const [open, setOpen] = useState(false);
+function SaveListSheet(
+  props: SaveListProps & { title: string; onClose: () => void },
+): ReactElement {
+  const { lines, list, title, onSaved, onClose } = props;
   const lists = useSavedTopUps().data?.lists ?? [];
-  const form = useReaderForm(READERS, { name });
+  const form = useReaderForm(READERS, { name: list?.name ?? '' });
   const typedName = useWatch({ control: form.control, name: 'name' }).trim();
   const change = useSavedChange(saveList);
-  const request = useFormRequest(form, async (values) => {
-    await change.mutateAsync({ ...values, lines });
-    setOpen(false);
+  const request = useFormRequest(form, async ({ name }) => {
+    const saved = await change.mutateAsync({ id: list?.id, name, lines });
+    onSaved?.(saved.lists.find((kept) => kept.name === name));
+    onClose();
   });
+  const replaces = !list && lists.some(({ name }) => name === typedName);
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          label={replaces ? 'Replace' : 'Save'}
+          busy={request.busy}
+          onPress={request.submit}
+        />
+      }
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label="List name"
+        placeholder="Family"
+        hint={replaces ? 'This replaces your list of the same name.' : undefined}
+        maxLength={2 * NICKNAME_MAX_LENGTH}
+        autoFocus
+        onSubmitEditing={request.submit}
+      />
+      {!!request.problem && <Callout tone="negative" message={request.problem} />}
+    </Sheet>
+  );
+}
 
-  const savedAs = lists.find((list) => contentsOf(list.lines) === contentsOf(lines));
-  if (savedAs) {
-    return (
-      <Text colour="muted" align="center">
-        Saved as {savedAs.name}
-      </Text>
-    );
-  }
-  const replaces = lists.some((list) => list.name === typedName);
+export function SaveListButton(props: SaveListProps): ReactElement {
+  const { lines, list } = props;
+  const [title, setTitle] = useState<string>();
+  const lists = useSavedTopUps().data?.lists ?? [];
+  const savedAs = (list ? [list] : lists).find((it) => contentsOf(it.lines) === contentsOf(lines));
+  const saving = list ? 'Save changes' : 'Save this list';
+  const label = savedAs ? 'Rename' : saving;
   return (
     <>
-      <Button
-        kind="quiet"
-        compact
-        icon="bookmark"
-        label="Save this list"
-        onPress={() => setOpen(true)}
-      />
-      <Sheet
-        visible={open}
-        title="Save this list"
-        onClose={() => setOpen(false)}
-        footer={
-          <Button
-            label={replaces ? 'Replace' : 'Save'}
-            busy={request.busy}
-            onPress={request.submit}
-          />
-        }
-      >
-        <FormField
-          control={form.control}
-          name="name"
-          label="List name"
-          placeholder="Family"
-          hint={replaces ? 'This replaces your list of the same name.' : undefined}
-          maxLength={2 * NICKNAME_MAX_LENGTH}
-          autoFocus
-          onSubmitEditing={request.submit}
+      {savedAs && (
+        <Text colour="muted" align="center">
+          Saved as {savedAs.name}
+        </Text>
+      )}
+      {(list || !savedAs) && (
+        <Button
+          kind="quiet"
+          compact
+          icon={savedAs ? 'edit-2' : 'bookmark'}
+          label={label}
+          onPress={() => setTitle(label)}
         />
-        {!!request.problem && <Callout tone="negative" message={request.problem} />}
-      </Sheet>
+      )}
+      {title && <SaveListSheet {...props} title={title} onClose={() => setTitle(undefined)} />}
     </>
   );
 }

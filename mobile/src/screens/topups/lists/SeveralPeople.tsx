@@ -1,7 +1,7 @@
 import { MAX_BATCH_LINES } from '@money-transfer/core/money/limits';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import { purchaseOf } from '@money-transfer/core/top-ups/rules';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { BalanceLine } from '../../../components/money/BalanceLine';
 import { Button } from '../../../components/basics/Button';
 import { ConfirmDialog } from '../../../components/feedback/ConfirmDialog';
@@ -17,17 +17,20 @@ import { Stack } from '../../../components/layout/Stack';
 import { useListCheckout } from './useListCheckout';
 import { useOnline } from '../../../hooks/common/useOnline';
 import { useSavedTopUps } from '../../../hooks/topups/useTopUps';
-import { goTo } from '../../../navigation/routes';
+import { goTo, type ScreenProps } from '../../../navigation/routes';
 import { clearDraftList, useDraftList } from '../../../stores/top-up-list';
 import { DraftLine, isWithdrawn } from './DraftLine';
 import { NetworkTrouble } from '../NetworkTrouble';
+import { SameAmountSheet } from './SameAmountSheet';
 import { SavedLists } from './SavedLists';
 import { SaveListButton } from './SaveListButton';
 import { Shortfall } from '../Shortfall';
 
 const TITLE = 'Several people';
 
-function AddButtons({ full = false }: { full?: boolean }): ReactElement {
+function AddButtons({ room }: { room: number }): ReactElement {
+  const [choosing, setChoosing] = useState(false);
+  const full = room <= 0;
   return (
     <Stack gap="sm">
       <Grid columns={2} crampedColumns={1}>
@@ -43,6 +46,15 @@ function AddButtons({ full = false }: { full?: boolean }): ReactElement {
           />
         ))}
       </Grid>
+      <Button
+        kind="secondary"
+        compact
+        icon="users"
+        label="One amount for several"
+        disabled={full}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && <SameAmountSheet room={room} onClose={() => setChoosing(false)} />}
       <FieldMessage
         hint={full ? `A list holds at most ${MAX_BATCH_LINES} lines.` : undefined}
         align="center"
@@ -51,12 +63,27 @@ function AddButtons({ full = false }: { full?: boolean }): ReactElement {
   );
 }
 
-export function SeveralPeople(): ReactElement {
+export function SeveralPeople({ route, navigation }: ScreenProps<'SeveralPeople'>): ReactElement {
+  const wanted = route.params;
   const online = useOnline();
   const saved = useSavedTopUps();
-  const name = useDraftList((draft) => draft.name);
+  const listId = useDraftList((draft) => draft.listId);
+  const list = saved.data?.lists.find(({ id }) => id === listId);
   const { lines, totalKobo, quoting, problemOf, load, confirm } = useListCheckout();
   const [clearing, setClearing] = useState(false);
+  // Lines that are saved nowhere give way to another list only when the user says so.
+  const [isInTheWay, setInTheWay] = useState(
+    () => !!wanted && lines.length > 0 && useDraftList.getState().edited,
+  );
+
+  const open = useEffectEvent(() => {
+    if (!wanted || isInTheWay) return;
+    clearDraftList();
+    load(wanted);
+  });
+  useEffect(() => open(), [wanted, isInTheWay]);
+  // Next time it is priced afresh, and follows any number that has changed its network.
+  useEffect(() => () => void (useDraftList.getState().edited || clearDraftList()), []);
 
   if (quoting) {
     return (
@@ -73,7 +100,7 @@ export function SeveralPeople(): ReactElement {
           title="Top up everyone with one PIN"
           message="Add up to ten lines of airtime or data. Each gets its own receipt, and its own refund if it fails."
         />
-        <AddButtons />
+        <AddButtons room={MAX_BATCH_LINES} />
         <QueryState query={saved}>
           {({ lists }) => <SavedLists lists={lists} onChoose={load} />}
         </QueryState>
@@ -93,9 +120,9 @@ export function SeveralPeople(): ReactElement {
     </>
   );
   return (
-    <Page title={TITLE} footer={footer}>
+    <Page title={list?.name ?? TITLE} footer={footer}>
       <Section
-        title={`${lines.length} of ${MAX_BATCH_LINES} lines`}
+        title={`${lines.length} of ${MAX_BATCH_LINES} lines. Tap one to change it.`}
         action={{ label: 'Clear', onPress: () => setClearing(true) }}
       >
         <Panel ruled>
@@ -103,8 +130,12 @@ export function SeveralPeople(): ReactElement {
             <DraftLine key={index} line={line} problem={problemOf(line)} />
           ))}
         </Panel>
-        <AddButtons full={lines.length >= MAX_BATCH_LINES} />
-        <SaveListButton lines={lines.map(purchaseOf)} name={name} />
+        <AddButtons room={MAX_BATCH_LINES - lines.length} />
+        <SaveListButton
+          lines={lines.map(purchaseOf)}
+          list={list}
+          onSaved={(kept) => useDraftList.setState({ listId: kept?.id, edited: false })}
+        />
       </Section>
       <NetworkTrouble networks={lines.map(({ network }) => network)} />
       <ConfirmDialog
@@ -117,6 +148,15 @@ export function SeveralPeople(): ReactElement {
           clearDraftList();
         }}
         onCancel={() => setClearing(false)}
+      />
+      <ConfirmDialog
+        visible={isInTheWay}
+        title="Drop these lines?"
+        message="You changed them and did not save them, so they will be lost."
+        confirmLabel="Drop them"
+        cancelLabel="Keep them"
+        onConfirm={() => setInTheWay(false)}
+        onCancel={() => navigation.replace('SeveralPeople')}
       />
     </Page>
   );

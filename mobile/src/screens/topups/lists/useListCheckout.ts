@@ -1,5 +1,5 @@
 import type { Problem } from '@money-transfer/core/common/api';
-import type { SavedList, TopUp } from '@money-transfer/core/top-ups/api';
+import type { TopUp, TopUpPurchase } from '@money-transfer/core/top-ups/api';
 import { describeBundle } from '@money-transfer/core/top-ups/bundles';
 import { sumKobo } from '@money-transfer/core/money/naira';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
@@ -17,6 +17,13 @@ import { refreshPrices } from '../../../hooks/topups/useTopUps';
 export const describeLine = (line: TopUp): string =>
   `${NETWORK_NAMES[line.network]} ${line.bundle ? describeBundle(line.bundle) : topUpLabel(line)}`;
 
+/** Lines to open at today's prices. */
+export interface ListToOpen {
+  /** Given when they are a saved list. */
+  id?: string;
+  lines: TopUpPurchase[];
+}
+
 export interface ListCheckout {
   lines: TopUp[];
   totalKobo: number;
@@ -24,26 +31,27 @@ export interface ListCheckout {
   quoting: boolean;
   problemOf(line: TopUp): string | undefined;
   /** Replaces the draft with these lines at today's prices. */
-  load(list: Omit<SavedList, 'id'>): void;
+  load(list: ListToOpen): void;
   confirm(): void;
 }
 
 export function useListCheckout(): ListCheckout {
-  const { lines, name } = useDraftList();
+  const { lines } = useDraftList();
   const { nameOf } = useSavedNumbers();
   const [refused, setRefused] = useState<{ line: TopUp; message: string }>();
   const totalKobo = sumKobo(lines.map(({ amountKobo }) => amountKobo));
 
   const quote = useMutation({
-    mutationFn: (list: Omit<SavedList, 'id'> & { keepNetworks?: boolean }) =>
-      quoteLines(list.lines, list),
-    onSuccess: (quoted, list) => useDraftList.setState({ lines: quoted, name: list.name }),
+    mutationFn: (list: ListToOpen & { keepNetworks?: boolean }) => quoteLines(list.lines, list),
     onError: ({ message }) => notify.error("We could not get today's prices", message),
   });
 
   function requote(): void {
     refreshPrices();
-    quote.mutate({ name, lines: lines.map(purchaseOf), keepNetworks: true });
+    quote.mutate(
+      { lines: lines.map(purchaseOf), keepNetworks: true },
+      { onSuccess: (quoted) => useDraftList.setState({ lines: quoted }) },
+    );
   }
 
   function showRefusal({ code, field, message }: Problem): void {
@@ -60,7 +68,11 @@ export function useListCheckout(): ListCheckout {
     totalKobo,
     quoting: quote.isPending,
     problemOf: (line) => (refused?.line === line ? refused.message : undefined),
-    load: quote.mutate,
+    load: (list) =>
+      quote.mutate(list, {
+        onSuccess: (quoted) =>
+          useDraftList.setState({ lines: quoted, listId: list.id, edited: false }),
+      }),
     confirm: () =>
       pay({
         lines: lines.map(purchaseOf),

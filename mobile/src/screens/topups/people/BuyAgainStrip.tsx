@@ -8,6 +8,7 @@ import { lineMark } from '../../../components/money/party';
 import { CardStrip, StripCard } from '../../../components/layout/CardStrip';
 import { Icon } from '../../../components/basics/Icon';
 import { useBuyTopUp } from '../useBuyTopUp';
+import { SavedListsStrip } from '../lists/SavedLists';
 import { describeLine } from '../lists/useListCheckout';
 import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
 import { useHabits, useKnownBundles } from '../../../hooks/topups/useTopUps';
@@ -68,5 +69,10 @@ export function BuyAgainStrip({ only, compact, first }: BuyAgainStripProps): Rea
 /** Home also fetches the catalogue, so that it can be browsed offline before Data was ever opened. */
 export function HomeBuyAgain(): ReactElement {
   useKnownBundles();
-  return <BuyAgainStrip />;
+  return (
+    <>
+      <BuyAgainStrip />
+      <SavedListsStrip />
+    </>
+  );
 }

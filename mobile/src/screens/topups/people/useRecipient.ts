@@ -39,12 +39,17 @@ interface Start {
   startBlank?: boolean;
   /** In place of the user's own number. */
   startWith?: string;
+  /** A line that is being changed, whose network stands as a choice. */
+  editing?: { phone: string; network: Network };
 }
 
 /** The number and network of a top-up. A choice of network is kept only by its delivery. */
-export function useRecipient({ startBlank, startWith }: Start = {}): Recipient {
+export function useRecipient({ startBlank, startWith, editing }: Start = {}): Recipient {
   const book = useSavedNumbers();
-  const [entry, setEntry] = useState<Entry>(startBlank ? { text: '' } : {});
+  const [entry, setEntry] = useState<Entry>(() => {
+    if (editing) return { text: formatPhone(editing.phone), choice: editing };
+    return startBlank ? { text: '' } : {};
+  });
 
   const text = entry.text ?? formatPhone(startWith ?? book.ownPhone ?? '');
   const reading = readPhone(text);

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { formerPriceKobo } from '@money-transfer/core/top-ups/bundle-advice';
-import type { Bundle } from '@money-transfer/core/top-ups/bundles';
+import { validityGroup, type Bundle } from '@money-transfer/core/top-ups/bundles';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { CachedNote } from '../../../components/feedback/CachedNote';
@@ -33,14 +33,19 @@ const SHORT_SCREEN = 700;
 
 export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
   const forList = route.params?.forList ?? false;
+  const editing = route.params?.editing;
   const { height } = useWindowDimensions();
   const isShort = height < SHORT_SCREEN;
   const { cramped } = useRoom();
-  const recipient = useRecipient({ startBlank: forList });
+  const recipient = useRecipient({ editing, startBlank: forList });
   const catalogue = useBundles();
-  const bundleList = useBundleList(catalogue.data, recipient.network);
+  const bundleList = useBundleList(
+    catalogue.data,
+    recipient.network,
+    editing?.bundle && validityGroup(editing.bundle),
+  );
   const { bestIds, favouriteIds, sought, tab, setTab } = bundleList;
-  const [chosenId, setChosenId] = useState<string>();
+  const [chosenId, setChosenId] = useState(editing?.bundle?.id);
   const recent = useHabits().data?.recent;
   const { ownPhone } = useSavedNumbers();
   const [searching, setSearching] = useState(false);
@@ -143,6 +148,7 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
       compact={isShort}
       scroll={false}
       forList={forList}
+      editing={editing}
       priceKobo={chosen?.priceKobo}
       summary={
         chosen ? (

@@ -10,7 +10,11 @@ import {
 } from '@money-transfer/core/money/receipt';
 import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { formatPhone } from '@money-transfer/core/people/phone';
-import { MESSAGE_MAX_LENGTH, TICKET_STATUS_LABELS } from '@money-transfer/core/support/rules';
+import {
+  MESSAGE_MAX_LENGTH,
+  refundNote,
+  TICKET_STATUS_LABELS,
+} from '@money-transfer/core/support/rules';
 
 /** "pending_too_long" is "Pending too long". */
 const inWords = (code: string): string =>
@@ -36,6 +40,7 @@ export const WORDING = {
   inWords,
   linkedTransaction,
   receiptRows,
+  refundNote,
   shownStatus,
   signedAmount,
   transactionTitle,

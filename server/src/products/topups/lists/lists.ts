@@ -1,5 +1,5 @@
 import type { SaveListRequest } from '@money-transfer/core/top-ups/api';
-import { notFound } from '../../../platform/http/refusal';
+import { notFound, refused } from '../../../platform/http/refusal';
 import { newId } from '../../../platform/ids';
 import { quoteLines } from '../plans/bundles';
 import type { Edit } from '../saved';
@@ -14,6 +14,26 @@ export const saveList =
       .insertInto('topUpLists')
       .values({ id: newId(), userId, name: list.name, lines })
       .onConflict((conflict) => conflict.columns(['userId', 'name']).doUpdateSet({ lines }))
+      .execute();
+  };
+
+export const changeList =
+  (id: string, { name, lines }: SaveListRequest): Edit =>
+  async (tx, userId) => {
+    const own = await tx
+      .selectFrom('topUpLists')
+      .select(['id', 'name'])
+      .where('userId', '=', userId)
+      .execute();
+    if (!own.some((list) => list.id === id)) throw notFound('list');
+    if (own.some((list) => list.id !== id && list.name === name)) {
+      throw refused('name_taken', 'Another of your lists has that name.', { field: 'name' });
+    }
+    await quoteLines(tx, lines);
+    await tx
+      .updateTable('topUpLists')
+      .set({ name, lines: JSON.stringify(lines) })
+      .where('id', '=', id)
       .execute();
   };
 
