@@ -27,7 +27,7 @@ test('with permission denied, Settings says so and the test goes by SMS', async 
   await radio(page, /^Tecno/).click();
   await expect(page.getByRole('list', { name: 'Steps' })).toContainText('Phone Master');
   await button(page, 'Send a test alert').click();
-  await expect(shown(page, 'It went by SMS')).toBeVisible();
+  await expect(shown(page, 'A closed app is reached by SMS only')).toBeVisible();
   expect(await channelsAbout(sandbox, user, 'Test alert')()).toEqual(['sms']);
 });
 
@@ -72,6 +72,6 @@ test('settings add an SMS for large amounts and a low-balance warning', async ({
   await expect(row(page, 'Low-balance warning')).toContainText('Off');
   await row(page, 'Alert check-up').click();
   await button(page, 'Send a test alert').click();
-  await expect(shown(page, 'It arrived as a notification')).toBeVisible();
+  await expect(shown(page, 'A closed app is reached by push')).toBeVisible();
   await snap('alerts-check-up');
 });

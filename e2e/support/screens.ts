@@ -71,6 +71,10 @@ export async function backgroundAndReturn(page: Page): Promise<void> {
 export async function startSignUp(page: Page, person: Person): Promise<void> {
   await page.goto('/app/');
   await button(page, 'Create account').click();
+  await fillSignUp(page, person);
+}
+
+export async function fillSignUp(page: Page, person: Person): Promise<void> {
   await field(page, 'Phone number').fill(person.phone);
   await field(page, 'First name').fill(person.firstName);
   await field(page, 'Last name').fill(person.lastName);

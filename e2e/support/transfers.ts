@@ -21,6 +21,10 @@ export const transactionRows = (page: Page, label: RegExp = /₦/): Locator =>
 
 export async function enterAccount(page: Page, accountNumber: string): Promise<void> {
   await tab(page, 'Send').click();
+  await chooseAccount(page, accountNumber);
+}
+
+export async function chooseAccount(page: Page, accountNumber: string): Promise<void> {
   await page.getByRole('button', { name: /^Bank: / }).click();
   await field(page, 'Search banks').fill('zenith');
   await page

@@ -56,8 +56,10 @@ export const settings: Chapter = async ({ page, sandbox, createUser, stop }) => 
   await press(page, 'Back', /Change password/);
   await stop('change-password', 'Save password');
   await press(page, 'Back', /Close account/);
-  await stop('close-account', /^Send out or spend/);
-  await press(page, 'Back', /Forgot a PIN/);
+  await stop('close-account', 'Send what is left and close');
+  await press(page, 'Send what is left and close');
+  await stop('last-transfer', 'Your bank account');
+  await press(page, 'Back', 'Back', /Forgot a PIN/);
   await page.getByRole('radio', { name: 'Both PINs' }).click();
   await stop('recovery', 'Send code');
   await press(page, 'Send code');

@@ -14,7 +14,10 @@ export const alerts: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await page.getByRole('radio', { name: 'Cards' }).click();
   await stop('inbox-empty', 'No alerts of this kind');
   await page.getByRole('radio', { name: 'All' }).click();
-  await press(page, /Money in\. ₦50,000/);
+  await press(page, 'Search alerts');
+  await field(page, 'Search alerts').fill('50k');
+  await stop('inbox-search', '+₦50,000');
+  await press(page, 'Cancel', /Money in\. ₦50,000/);
   await stop('receipt-credit', 'Share image');
   await press(page, /Alert delivery/);
   await stop('alert-delivery', 'Made');
@@ -30,7 +33,8 @@ export const alerts: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await press(page, /Low-balance warning/);
   await stop('alert-threshold', 'Save');
   await press(page, 'Close', /Alert check-up/);
-  await stop('alert-check-up', 'Send a test alert');
+  await press(page, 'Send a test alert');
+  await stop('alert-check-up', /^A closed app/);
 };
 
 export const moneyIn: Chapter = async ({ page, sandbox, createUser, stop }) => {

@@ -53,7 +53,7 @@ export const ALERT_ROUTES = {
   },
   'POST /alerts/test': {
     access: 'unlocked',
-    summary: 'Send a test alert the way a real one goes',
+    summary: 'Send a test alert by the feed, push and SMS at once',
     reply: Alert,
   },
   'GET /alerts/settings': {

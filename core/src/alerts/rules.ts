@@ -43,6 +43,10 @@ const ANDROID_CHANNELS: Record<AlertCategory, AndroidChannel> = {
   test: 'money-in',
 };
 
+/** A file that the app bundles. Undefined is the phone's usual sound. */
+export const soundOf = (channel: AndroidChannel): string | undefined =>
+  channel === 'money-in' ? 'money_in.wav' : undefined;
+
 export interface NotificationContent {
   title: string;
   body: string;

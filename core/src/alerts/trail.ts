@@ -33,6 +33,7 @@ const SMS_NOTES: Record<SmsReason, string> = {
   silence: 'No phone confirmed it within 30 seconds.',
   amount: 'SMS is switched on for amounts this large.',
   security: 'Security alerts always go by SMS too.',
+  test: 'A test goes every way at once.',
 };
 
 /** Oldest first. */

@@ -1,6 +1,6 @@
 // A push as Apple and Google take it, with each field where expo-notifications looks for it.
 import { z } from 'zod';
-import type { NotificationContent } from '../alerts/rules';
+import { soundOf, type NotificationContent } from '../alerts/rules';
 
 const Texts = z.record(z.string(), z.string());
 const Words = z.object({ title: z.string(), body: z.string() });
@@ -35,7 +35,10 @@ export function pushPayloads(
   return {
     apns: {
       headers: { 'apns-push-type': 'alert', 'apns-priority': '10', 'apns-collapse-id': alertId },
-      payload: { aps: { alert: { title, body }, sound: 'default' }, body: data },
+      payload: {
+        aps: { alert: { title, body }, sound: soundOf(androidChannel) ?? 'default' },
+        body: data,
+      },
     },
     fcm: {
       message: {

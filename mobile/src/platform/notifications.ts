@@ -1,4 +1,8 @@
-import type { AndroidChannel, NotificationContent } from '@money-transfer/core/alerts/rules';
+import {
+  soundOf,
+  type AndroidChannel,
+  type NotificationContent,
+} from '@money-transfer/core/alerts/rules';
 import type { PushTokenRequest } from '@money-transfer/core/alerts/api/alerts';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -22,8 +26,11 @@ async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
   const { AndroidImportance, AndroidNotificationVisibility } = Notifications;
   for (const [id, words] of Object.entries(CHANNELS)) {
+    const sound = soundOf(id as AndroidChannel);
     await Notifications.setNotificationChannelAsync(id, {
       ...words,
+      // A `sound` that is present and empty would silence the channel.
+      ...(sound && { sound }),
       importance: id === 'updates' ? AndroidImportance.DEFAULT : AndroidImportance.HIGH,
       lockscreenVisibility: AndroidNotificationVisibility.PRIVATE,
     });
@@ -46,17 +53,17 @@ async function isMuted(channelId: AndroidChannel): Promise<boolean> {
   return channel?.importance === Notifications.AndroidImportance.NONE;
 }
 
-/** False when the user would not see it. */
-export async function showNotification({
-  androidChannel,
-  ...content
-}: NotificationContent): Promise<boolean> {
+/** False when the user would not see it. `hasSound` is asked only of one that is shown. */
+export async function showNotification(
+  { androidChannel, ...content }: NotificationContent,
+  hasSound: () => boolean,
+): Promise<boolean> {
   const { granted } = await Notifications.getPermissionsAsync();
   if (!granted || (await isMuted(androidChannel))) return false;
   await Notifications.scheduleNotificationAsync({
     // A second notification under one identifier replaces the first.
     identifier: content.data.alertId ?? 'summary',
-    content: { ...content, sound: true },
+    content: { ...content, sound: hasSound() && (soundOf(androidChannel) ?? true) },
     trigger: Platform.OS === 'android' ? { channelId: androidChannel } : null,
   });
   return true;

@@ -301,6 +301,21 @@ describe('settings', () => {
     });
   });
 
+  test('a test alert tries the SMS too, though the open app has shown it', async () => {
+    const user = await userWithToken({ kind: 'local' });
+    await world.control('switches', { sms: 'fail' });
+    const { id } = await ok(user.api.post('/alerts/test'));
+    await ok(acknowledge(world.server, user, [{ id }]));
+    await world.idle();
+    await world.control('switches', { sms: 'ok' });
+    await world.advance(MINUTE_MS);
+
+    expect((await ok(user.api.get(`/alerts/${id}`))).delivery.sms).toMatchObject({
+      outcome: 'sent',
+      reason: 'test',
+    });
+  });
+
   test('a test alert goes the way a real one would, five times an hour', async () => {
     const user = await world.createUser();
     const replies = [];

@@ -120,6 +120,26 @@ describe('the inbox', () => {
     expect((await user.api.get('/alerts?cursor=first')).status).toBe(400);
   });
 
+  test('is searched by name and amount, a thousand alerts at a time, and only by its owner', async () => {
+    const user = await world.createUser();
+    await user.credit(500_000, { senderName: 'Ṣadé Ọlá' });
+    await remind(user, 1_000);
+    for (const senderName of ['Sade Ola', 'Bola', 'SADE OLA LTD'])
+      await user.credit(500_000, { senderName });
+    const search = (query, who = user) => ok(who.api.get(`/alerts?search=ola+sade+5k${query}`));
+
+    const first = await search('&limit=1');
+    const second = await search(`&cursor=${first.nextCursor}`);
+    const third = await search(`&cursor=${second.nextCursor}`);
+    expect([first, second, third].map(({ items }) => positions(items))).toEqual([
+      [1_004],
+      [1_002],
+      [1],
+    ]);
+    expect(third.nextCursor).toBeNull();
+    expect((await search('', await world.createUser())).items).toEqual([]);
+  });
+
   test('marks read only what the user saw, and only their own', async () => {
     const user = await world.createUser();
     await remind(user, 5);

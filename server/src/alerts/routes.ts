@@ -13,6 +13,7 @@ import { checkMessage } from './check';
 import { findAlert, listAlerts } from './inbox';
 
 const limitChecks = rateLimit({ name: 'alert-check', max: 60, windowMs: MINUTE_MS });
+const limitSearches = rateLimit({ name: 'alert-search', max: 120, windowMs: MINUTE_MS });
 // Each may cost an SMS.
 const limitTests = rateLimit({ name: 'alert-test', max: 5, windowMs: HOUR_MS });
 
@@ -31,7 +32,10 @@ async function sendTestAlert(deps: Deps<'db' | 'clock'>, userId: string): Promis
 export function inboxRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
   const { db } = deps;
 
-  serve(api, 'GET /alerts', ({ session, query }) => listAlerts(db, session.userId, query));
+  serve(api, 'GET /alerts', async ({ session: { userId }, query }) => {
+    if (query.search) await limitSearches(deps, userId);
+    return listAlerts(db, userId, query);
+  });
 
   serve(api, 'GET /alerts/:id', ({ session, params }) => findAlert(db, session.userId, params.id));
 

@@ -28,6 +28,7 @@ export interface NewAlert {
 
 // The inbox's row lock lasts until the commit, which is what puts positions in commit order.
 // Security alerts always go by SMS, since an intruder's phone could acknowledge the push.
+// So does a test, which is to show whether a closed app would be reached.
 const insertAlerts = statement(`
   WITH new AS (
     SELECT *, row_number() OVER (PARTITION BY "userId" ORDER BY id DESC) - 1 AS followed_by
@@ -48,7 +49,7 @@ const insertAlerts = statement(`
   ), placed AS (
     SELECT new.*, last_position - followed_by AS position, has_token, CASE
         WHEN NOT has_token THEN 'no_token'
-        WHEN category = 'security' THEN 'security'
+        WHEN category IN ('security', 'test') THEN category
         WHEN "amountKobo" >= sms_from_kobo THEN 'amount'
         ELSE 'silence'
       END AS reason

@@ -4,6 +4,8 @@ import { AlertLink } from './links';
 import { AmountKobo, Id, Kobo, Moment, Token, typed } from '../../common/api';
 import { Counterparty, Detail, Transaction } from '../../money/api/transactions';
 
+const SEARCH_MAX_LENGTH = 60;
+
 const Position = z.int().min(0);
 const PositionText = z.coerce.number().pipe(Position);
 
@@ -12,7 +14,7 @@ export const PushOutcome = z
   .describe('The best outcome among the devices. `feed`: left to the app’s own notifications.');
 export type PushOutcome = z.infer<typeof PushOutcome>;
 
-export const SmsReason = z.enum(['no_token', 'refused', 'silence', 'amount', 'security']);
+export const SmsReason = z.enum(['no_token', 'refused', 'silence', 'amount', 'security', 'test']);
 export type SmsReason = z.infer<typeof SmsReason>;
 
 export const SmsOutcome = z.enum(['sent', 'retrying', 'abandoned']);
@@ -64,10 +66,18 @@ export type InboxFilter = z.infer<typeof InboxFilter>;
 export const InboxQuery = z.object({
   filter: InboxFilter.optional(),
   transactionId: Id.optional().describe('Only the alerts about this transaction.'),
+  search: z
+    .string()
+    .max(SEARCH_MAX_LENGTH, `Search for at most ${SEARCH_MAX_LENGTH} characters.`)
+    .optional()
+    .describe(
+      'Names, amounts, numbers or words. A page may be short or empty and still have a `nextCursor`.',
+    ),
   cursor: z
     .string()
     .regex(/^\d{1,15}$/, 'That page marker is not one of ours.')
-    .optional(),
+    .optional()
+    .describe('Only alerts whose `position` is lower.'),
   limit: z.coerce.number().int().min(1).max(100).default(30),
 });
 export type InboxQuery = z.infer<typeof InboxQuery>;

@@ -4,9 +4,18 @@ import { fetchAlert } from '../../services/alerts/alerts';
 import { useBalanceWords } from '../home/useHiddenBalance';
 
 const POLL_MS = 1_000;
-const MAX_POLLS = 60;
+const SLOW_POLL_MS = 5_000;
+const QUICK_POLLS = 60;
 
-/** An alert, kept up to date for the minute in which its delivery may still change. */
+function nextPollMs({ category, delivered, delivery }: Alert, polls: number): number | false {
+  const { push, sms, acknowledgedAt } = delivery;
+  // An SMS is retried for days, so it is followed for as long as anyone looks.
+  if (polls >= QUICK_POLLS) return sms?.outcome === 'retrying' && SLOW_POLL_MS;
+  const hasEnded = category === 'test' ? push && sms && acknowledgedAt : sms || delivered;
+  return (!hasEnded || sms?.outcome === 'retrying') && POLL_MS;
+}
+
+/** An alert, kept up to date until each way of its delivery has ended. */
 export function useFollowedAlert(alert: Alert): Alert {
   const discreet = useBalanceWords();
   const { data: latest } = useQuery({
@@ -15,9 +24,7 @@ export function useFollowedAlert(alert: Alert): Alert {
     initialData: alert,
     gcTime: 0,
     refetchInterval: ({ state: { data, dataUpdateCount } }) =>
-      data && !data.delivery.sms && !data.delivered && dataUpdateCount < MAX_POLLS
-        ? POLL_MS
-        : false,
+      !!data && nextPollMs(data, dataUpdateCount),
   });
   return { ...latest, body: discreet(latest.body) };
 }

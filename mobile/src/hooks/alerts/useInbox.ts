@@ -1,14 +1,19 @@
-import type { Alert, InboxFilter } from '@money-transfer/core/alerts/api/alerts';
+import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import {
   useInfiniteQuery,
   useQueryClient,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
-import { INBOX_KEY, inboxQuery, type InboxPages } from '../../services/alerts/alerts';
+import {
+  INBOX_KEY,
+  inboxQuery,
+  type InboxPages,
+  type InboxView,
+} from '../../services/alerts/inbox';
 import { useBalanceWords } from '../home/useHiddenBalance';
 
-export function useInbox(filter?: InboxFilter): UseInfiniteQueryResult<Alert[]> {
+export function useInbox(view?: InboxView): UseInfiniteQueryResult<Alert[]> {
   const discreet = useBalanceWords();
   const select = useCallback(
     ({ pages }: InboxPages) =>
@@ -17,7 +22,7 @@ export function useInbox(filter?: InboxFilter): UseInfiniteQueryResult<Alert[]> 
         .map((alert) => ({ ...alert, body: discreet(alert.body) })),
     [discreet],
   );
-  return useInfiniteQuery({ ...inboxQuery(filter), select });
+  return useInfiniteQuery({ ...inboxQuery(view), select });
 }
 
 /** Lets older pages go when the inbox closes, so that a later alert costs one request. */

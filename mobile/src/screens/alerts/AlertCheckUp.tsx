@@ -2,10 +2,12 @@ import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import { useMutation } from '@tanstack/react-query';
 import { manufacturer } from 'expo-device';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
+import { Icon } from '../../components/basics/Icon';
 import { Callout } from '../../components/feedback/Callout';
 import { FilterChips } from '../../components/forms/FilterChips';
+import { ListRow } from '../../components/layout/ListRow';
 import { Page } from '../../components/layout/Page';
 import { Panel } from '../../components/layout/Panel';
 import { Section } from '../../components/layout/Section';
@@ -15,22 +17,30 @@ import { useFollowedAlert } from '../../hooks/alerts/useFollowedAlert';
 import { useOnline } from '../../hooks/common/useOnline';
 import { openNotificationSettings } from '../../platform/notifications';
 import { sendTestAlert } from '../../services/alerts/alerts';
-import { Trail } from './AlertTrail';
-import { diagnose, makeOf, PHONE_MAKES } from './check-up-words';
+import { useAlertsStore } from '../../stores/alerts';
+import { diagnose } from './check-up-ways';
+import { makeOf, PHONE_MAKES } from './phone-makes';
 import { PermissionAdvice } from './Permission';
 
-const ON_ITS_WAY = {
-  icon: 'clock',
-  title: 'On its way',
-  message: 'If your phone does not confirm it in 30 seconds, an SMS follows.',
+const MARKS = {
+  arrived: { name: 'check-circle', colour: 'positive' },
+  awaited: { name: 'clock', colour: 'waiting' },
+  failed: { name: 'minus-circle', colour: 'muted' },
 } as const;
 
 function TestResult({ sent }: { sent: Alert }): ReactElement {
-  const alert = useFollowedAlert(sent);
+  const wasPushSeen = useAlertsStore(({ pushedIds }) => pushedIds.includes(sent.id));
+  const { verdict, ways } = diagnose(useFollowedAlert(sent), wasPushSeen);
   return (
     <Stack gap="md" aria-live="polite">
-      <Callout {...(diagnose(alert) ?? ON_ITS_WAY)} />
-      <Trail alert={alert} />
+      <Callout {...verdict} />
+      <Panel ruled role="list" aria-label="Ways">
+        {ways.map(({ name, state, note }) => (
+          <View key={name} role="listitem">
+            <ListRow title={name} subtitle={note} leading={<Icon size={18} {...MARKS[state]} />} />
+          </View>
+        ))}
+      </Panel>
     </Stack>
   );
 }
@@ -86,7 +96,8 @@ export function AlertCheckUp(): ReactElement {
         <TestResult key={sent.id} sent={sent} />
       ) : (
         <Text colour="muted">
-          A test travels the same way as a real alert, and shows you how it arrived.
+          A test goes every way that a real alert can, and shows whether you would be reached with
+          the app closed.
         </Text>
       )}
       <PermissionAdvice />

@@ -79,7 +79,7 @@ function Words({ alert, book }: AlertProps): ReactElement {
         >
           {amountOf(transaction)}
         </Text>
-        <Text weight={read ? 400 : 600} numberOfLines={2} style={styles.name}>
+        <Text weight={read ? 400 : 600} style={styles.name}>
           {partyOf(transaction, book).name}
         </Text>
       </View>

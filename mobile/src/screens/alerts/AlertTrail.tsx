@@ -16,7 +16,7 @@ import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo, goToTab, type ScreenProps } from '../../navigation/routes';
 import { AlertMark } from './AlertRow';
 
-export function Trail({ alert }: { alert: Alert }): ReactElement {
+function Trail({ alert }: { alert: Alert }): ReactElement {
   return (
     <Panel ruled role="list" aria-label="Delivery">
       {trailOf(alert).map(({ label, note, at, wentWell }) => (

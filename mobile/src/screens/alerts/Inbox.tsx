@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { FilterChips } from '../../components/forms/FilterChips';
+import { SearchField } from '../../components/forms/SearchField';
 import { IconButton } from '../../components/basics/IconButton';
 import { failureNotice } from '../../components/feedback/notices';
 import { Page } from '../../components/layout/Page';
@@ -12,7 +13,7 @@ import { Text } from '../../components/basics/Text';
 import { useInbox, useInboxTrimming } from '../../hooks/alerts/useInbox';
 import { useOnline } from '../../hooks/common/useOnline';
 import { goTo } from '../../navigation/routes';
-import { markAllRead } from '../../services/alerts/alerts';
+import { markAllRead } from '../../services/alerts/inbox';
 import { useAlertsStore } from '../../stores/alerts';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { InboxList } from './InboxList';
@@ -55,6 +56,8 @@ function UnreadLine(): ReactElement | null {
 
 export function Inbox(): ReactElement {
   const [filter, setFilter] = useState<InboxFilter | 'all'>('all');
+  /** Undefined while the search is closed. */
+  const [search, setSearch] = useState<string>();
   useInboxTrimming();
   return (
     <Page
@@ -77,23 +80,46 @@ export function Inbox(): ReactElement {
         />
       }
     >
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.filters}
-        >
-          <FilterChips label="Show" choices={FILTERS} value={filter} onChange={setFilter} />
-        </ScrollView>
-      </View>
-      <UnreadLine />
-      <InboxList key={filter} filter={filter === 'all' ? undefined : filter} />
+      {search === undefined ? (
+        <>
+          <Stack row gap="xs" style={styles.tools}>
+            <IconButton icon="search" label="Search alerts" onPress={() => setSearch('')} />
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={styles.filters}
+            >
+              <FilterChips label="Show" choices={FILTERS} value={filter} onChange={setFilter} />
+            </ScrollView>
+          </Stack>
+          <UnreadLine />
+          <InboxList key={filter} filter={filter === 'all' ? undefined : filter} />
+        </>
+      ) : (
+        <>
+          <Stack row gap="xs" style={styles.search}>
+            <View style={styles.fill}>
+              <SearchField
+                label="Search alerts"
+                placeholder="Name or amount"
+                autoFocus
+                value={search}
+                onChange={setSearch}
+              />
+            </View>
+            <Button kind="quiet" compact label="Cancel" onPress={() => setSearch(undefined)} />
+          </Stack>
+          <InboxList search={search.trim() || undefined} />
+        </>
+      )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: GUTTER, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  tools: { paddingLeft: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  filters: { paddingRight: GUTTER },
+  search: { paddingLeft: GUTTER, paddingRight: SPACE.xs, paddingTop: SPACE.sm },
   unread: { paddingLeft: GUTTER, paddingRight: SPACE.xs },
   fill: { flex: 1 },
 });

@@ -1,18 +1,16 @@
-import type { Alert, InboxFilter } from '@money-transfer/core/alerts/api/alerts';
+import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CachedNote } from '../../components/feedback/CachedNote';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { DayList } from '../../components/layout/DayList';
 import type { Day } from '../../components/layout/days';
-import type { More } from '../../components/layout/PagedList';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Text } from '../../components/basics/Text';
-import { useInbox } from '../../hooks/alerts/useInbox';
-import { useOnline } from '../../hooks/common/useOnline';
+import { useInboxRows } from '../../hooks/alerts/useInboxRows';
 import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
+import type { InboxView } from '../../services/alerts/inbox';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { movedKobo, undoneIn } from './alert-money';
 import { AlertRow } from './AlertRow';
@@ -42,10 +40,15 @@ function DaySums({
   );
 }
 
-const fits = (filter: InboxFilter) => (alert: Alert) =>
-  filter === 'unread' ? !alert.read : alert.category === filter;
-
-function Empty({ filter }: { filter: InboxFilter | undefined }): ReactElement {
+function Empty({ filter, search }: InboxView): ReactElement {
+  if (search)
+    return (
+      <EmptyState
+        drawing="lens"
+        title="No alert matches"
+        message="Try part of a name, or the exact amount."
+      />
+    );
   if (filter === 'unread') return <EmptyState drawing="drum" title="You have read everything" />;
   if (filter) return <EmptyState drawing="lens" title="No alerts of this kind" />;
   return (
@@ -57,43 +60,28 @@ function Empty({ filter }: { filter: InboxFilter | undefined }): ReactElement {
   );
 }
 
-function moreOf(query: UseInfiniteQueryResult): More {
-  if (!query.hasNextPage) return 'none';
-  if (query.isFetchingNextPage) return 'coming';
-  // The end may have been reached offline, or a refresh may have cut the fetch short.
-  return query.isFetchNextPageError ? 'failed' : 'unasked';
-}
-
-export function InboxList({ filter }: { filter: InboxFilter | undefined }): ReactElement {
-  const online = useOnline();
-  const everything = useInbox();
-  const filtered = useInbox(filter);
-  // Offline, a filter works on the stored copy.
-  const query = !online && !filtered.data ? everything : filtered;
-
+export function InboxList(view: InboxView): ReactElement {
+  const { query, rows, more, loadMore } = useInboxRows(view);
   const book = useSavedNumbers();
   const undone = undoneIn(query.data ?? []);
   // Only a whole day is summed. Positions count from 1, so the very first alert ends the last day.
   const sumsOf = ({ items, isOldest }: Day<Alert>): ReactElement | false =>
     (!isOldest || items.at(-1)?.position === 1) && <DaySums alerts={items} undone={undone} />;
 
-  function loadMore(): void {
-    if (online && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <>
       <CachedNote query={query} style={styles.note} />
       <QueryState query={query}>
-        {(alerts) => (
+        {() => (
           <DayList
             testID="inbox-list"
-            items={filter ? alerts.filter(fits(filter)) : alerts}
+            items={rows}
             rowOf={(alert) => <AlertRow alert={alert} book={book} />}
-            summaryOf={filter ? undefined : sumsOf}
-            ListEmptyComponent={<Empty filter={filter} />}
+            summaryOf={view.filter || view.search ? undefined : sumsOf}
+            ListEmptyComponent={more === 'none' ? <Empty {...view} /> : null}
+            keyboardShouldPersistTaps="handled"
             of="alerts"
-            more={moreOf(query)}
+            more={more}
             loadMore={loadMore}
             refresh={query.refetch}
           />

@@ -6,12 +6,15 @@ import { AppState, Platform } from 'react-native';
 import { fakeServer } from '../../../test/fakeServer';
 import { notifications as system, tray } from '../../../test/notifications';
 import { goTo } from '../../navigation/routes';
+import { playSound } from '../../platform/sound';
+import { claimCreditSound } from '../../services/alerts/creditSound';
 import { gatewayChannel, localChannel } from '../../services/alerts/alertChannel';
 import { askPermission } from '../../services/alerts/alertPermission';
-import { inboxQuery, markAllRead, markRead } from '../../services/alerts/alerts';
+import { inboxQuery, markAllRead, markRead } from '../../services/alerts/inbox';
 import { queryClient } from '../../services/client/cache';
 import { endSession } from '../../services/auth/session';
 import { OVERVIEW_KEY } from '../../services/home/wallet';
+import { useAlertsStore } from '../../stores/alerts';
 import { useSessionStore } from '../../stores/session';
 import { AlertListener, UnlockedAlertWork } from './Listeners';
 
@@ -21,6 +24,7 @@ jest.mock(
 );
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 jest.mock('../../navigation/routes');
+jest.mock('../../platform/sound', () => ({ playSound: jest.fn(async () => {}) }));
 
 const PUT_TOKEN = 'PUT /devices/current/push-token';
 const DELETE_TOKEN = 'DELETE /devices/current/push-token';
@@ -124,6 +128,30 @@ describe.each([
     ]);
   });
 
+  test('gives money in its own banner and sound in view, and the same sound behind the lock', async () => {
+    const paid = (position) => ({
+      ...credit(position),
+      transactionId: `${_name}-${position}`,
+      transaction: { status: 'successful' },
+    });
+    stop = channel.onAlert(handler);
+    await send([paid(1)]);
+    await waitFor(() => expect(acknowledged()).toEqual(['a1']));
+    expect(handler).toHaveBeenLastCalledWith(
+      expect.objectContaining({ kind: 'banner', alert: paid(1) }),
+    );
+    expect(shown()).toEqual([]);
+
+    useSessionStore.setState({ phase: 'locked' });
+    // Another screen has sounded the third already.
+    claimCreditSound(paid(3).transactionId);
+    await send([paid(2), paid(3)]);
+    await waitFor(() =>
+      expect(shown().map(({ content }) => content.sound)).toEqual(['money_in.wav', false]),
+    );
+    expect(playSound.mock.calls).toEqual([['moneyIn', false]]);
+  });
+
   test('without permission, acknowledges only what its own banner showed', async () => {
     allow(false);
     useSessionStore.setState({ phase: 'locked' });
@@ -160,6 +188,7 @@ test('the gateway channel shows an alert once, whichever of push and feed is fir
   await waitFor(() => expect(acknowledged()).toEqual(['a1', 'a3']));
 
   expect(await pushArrives('a3')).toBe(false);
+  expect(useAlertsStore.getState().pushedIds).toEqual(['a3', 'a1']);
   expect(shown().map(({ identifier }) => identifier)).toEqual(['a3']);
 });
 
@@ -192,6 +221,12 @@ test('Android has its channels before it asks, and a refusal is remembered', asy
   expect(await askPermission()).toBe('denied');
   expect(channelsAtPrompt).toEqual(
     isAndroid ? ['money-in', 'money-out', 'security', 'updates'] : [],
+  );
+  const withSound = system.setNotificationChannelAsync.mock.calls.filter(
+    ([, channel]) => 'sound' in channel,
+  );
+  expect(new Set(withSound.map(([id, { sound }]) => `${id} ${sound}`))).toEqual(
+    new Set(isAndroid ? ['money-in money_in.wav'] : []),
   );
 });
 

@@ -6,7 +6,7 @@ import { useOnline } from '../../hooks/common/useOnline';
 import { useIsBalanceHidden } from '../../hooks/home/useHiddenBalance';
 import { goTo, navigationRef, type Routes } from '../../navigation/routes';
 import { clearNotifications, onNotificationTap, setBadge } from '../../platform/notifications';
-import type { Banner } from '../../services/alerts/alertAnnouncer';
+import { isMoneyIn, type Banner } from '../../services/alerts/alertAnnouncer';
 import { alertChannel } from '../../services/alerts/alertChannel';
 import { refreshPermission } from '../../services/alerts/alertPermission';
 import { fetchAlert } from '../../services/alerts/alerts';
@@ -33,8 +33,8 @@ function isOnScreen(transactionId: string | null | undefined): boolean {
 function showBanner({ title, body, alert }: Banner): void {
   if (isOnScreen(alert?.transactionId)) return;
   const onPress = (): void => (alert ? openAlert(alert) : openInbox());
-  const credit = alert?.category === 'money_in' ? alert.transaction : null;
-  if (credit?.status === 'successful') {
+  const credit = alert && isMoneyIn(alert) && alert.transaction;
+  if (credit) {
     const sender = partyOf(credit).mark;
     notify.moneyIn({ title: amountOf(credit), message: transactionTitle(credit), sender, onPress });
   } else {

@@ -1,7 +1,7 @@
 import type { AlertLink } from '@money-transfer/core/alerts/api/links';
 import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import { goTo, goToTab } from '../../navigation/routes';
-import { markRead } from '../../services/alerts/alerts';
+import { markRead } from '../../services/alerts/inbox';
 
 function follow(link: AlertLink): void {
   switch (link.to) {

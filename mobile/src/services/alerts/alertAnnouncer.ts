@@ -4,11 +4,13 @@ import {
   type NotificationContent,
 } from '@money-transfer/core/alerts/rules';
 import type { Alert } from '@money-transfer/core/alerts/api/alerts';
+import { AppState } from 'react-native';
 import { showNotification } from '../../platform/notifications';
 import { useSessionStore } from '../../stores/session';
 import { useAppearanceStore } from '../../theme/appearance';
 import { acknowledge } from './alertFeed';
 import type { AlertBatch } from './alertBatches';
+import { claimCreditSound, soundCredit } from './creditSound';
 
 const BURST_SIZE = 3;
 
@@ -18,6 +20,11 @@ export interface Banner {
   body: string;
   alert?: Alert;
 }
+
+export const isMoneyIn = ({ category, transaction }: Alert): boolean =>
+  category === 'money_in' && transaction?.status === 'successful';
+
+const isUnlocked = (): boolean => useSessionStore.getState().phase === 'unlocked';
 
 const COUNTED: [AlertCategory[], one: string, many: string][] = [
   [['security'], 'security alert', 'security alerts'],
@@ -59,10 +66,15 @@ export async function announce(
         }));
 
   for (const { covers, content, alert } of announcements) {
-    if (!(await showNotification(content).catch(() => false))) {
-      if (useSessionStore.getState().phase !== 'unlocked') continue;
+    const creditId = covers.findLast(isMoneyIn)?.transactionId;
+    // In view, money in has the app's own banner, which no other app's notification can imitate.
+    const isOwn = !!creditId && isUnlocked() && AppState.currentState === 'active';
+    const hasSound = (): boolean => !creditId || claimCreditSound(creditId);
+    if (isOwn || !(await showNotification(content, hasSound).catch(() => false))) {
+      if (!isUnlocked()) continue;
       const { title, body } = alert ?? content;
       showBanner({ title, body, alert });
+      if (creditId) soundCredit(creditId);
     }
     void acknowledge(covers.map(({ id }) => id));
   }

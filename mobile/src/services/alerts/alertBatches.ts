@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useAlertsStore } from '../../stores/alerts';
 import { useSessionStore } from '../../stores/session';
 import { followFeed } from './alertFeed';
-import { copyToInbox } from './alerts';
+import { followInInbox } from './inbox';
 
 const CURSOR_KEY = 'alert-feed';
 
@@ -22,6 +22,7 @@ export interface AlertBatch {
 export function followAlerts(onAlerts: (news: AlertBatch) => void): () => void {
   const { feedToken } = useSessionStore.getState();
   let stopFeed: (() => void) | undefined;
+  let stopCounting: (() => void) | undefined;
   let stopped = false;
   let backlog: Alert[] = [];
 
@@ -31,6 +32,16 @@ export function followAlerts(onAlerts: (news: AlertBatch) => void): () => void {
       stored === null ? { unreadCount: 0 } : (JSON.parse(stored) as FeedCursor);
     useAlertsStore.setState({ unreadCount: cursor.unreadCount });
 
+    function save(change: Partial<FeedCursor>): void {
+      if (useSessionStore.getState().feedToken !== feedToken) return;
+      cursor = { ...cursor, ...change };
+      void AsyncStorage.setItem(CURSOR_KEY, JSON.stringify(cursor));
+    }
+    // Reading changes the count too, and the feed may be between connections then.
+    stopCounting = useAlertsStore.subscribe(({ unreadCount }) => {
+      if (unreadCount !== cursor.unreadCount) save({ unreadCount });
+    });
+
     stopFeed = followFeed(
       feedToken,
       cursor.position,
@@ -38,12 +49,10 @@ export function followAlerts(onAlerts: (news: AlertBatch) => void): () => void {
         backlog.push(...alerts);
         if (hasMore || useSessionStore.getState().feedToken !== feedToken) return;
         // With no news too, since an update of the app discards the offline copy.
-        copyToInbox(backlog);
+        followInInbox({ alerts: backlog, position, unreadCount });
         if (backlog.length > 0 || changed) onAlerts({ alerts: backlog, hideAmounts });
         backlog = [];
-        cursor = { position, unreadCount };
-        useAlertsStore.setState({ unreadCount });
-        void AsyncStorage.setItem(CURSOR_KEY, JSON.stringify(cursor));
+        save({ position });
       },
     );
   });
@@ -51,5 +60,6 @@ export function followAlerts(onAlerts: (news: AlertBatch) => void): () => void {
   return () => {
     stopped = true;
     stopFeed?.();
+    stopCounting?.();
   };
 }

@@ -5,6 +5,7 @@ import { AppState, Platform } from 'react-native';
 import { BUILD_SETTINGS } from '../../platform/buildSettings';
 import { LOCAL_TOKEN_KIND, showInFront } from '../../platform/notifications';
 import { onPushTokenChange, readPushToken, revokePushToken } from '../../platform/pushToken';
+import { useAlertsStore } from '../../stores/alerts';
 import { useAppearanceStore } from '../../theme/appearance';
 import { announce, type Banner } from './alertAnnouncer';
 import { acknowledge } from './alertFeed';
@@ -13,6 +14,7 @@ import { refreshPermission } from './alertPermission';
 import { removePushToken, savePushToken } from './alerts';
 import { DEVICE_KEY_PREFIX } from '../auth/vault';
 
+const REMEMBERED_PUSHES = 20;
 const LOCAL_TOKEN_KEY = `${DEVICE_KEY_PREFIX}alert-token`;
 
 /** `news` means that screens are out of date. `banner` is an alert that only the app can show. */
@@ -77,6 +79,9 @@ export const gatewayChannel: AlertChannel = {
       // Behind the lock this is refused, and the next unlock registers the token instead.
       onPushTokenChange((token) => void saveToken(token).catch(() => undefined)),
       showInFront((alertId) => {
+        useAlertsStore.setState(({ pushedIds }) => ({
+          pushedIds: [alertId, ...pushedIds].slice(0, REMEMBERED_PUSHES),
+        }));
         if (!isFirstSight(alertId)) return false;
         handler({ kind: 'news' });
         void acknowledge([alertId]);
