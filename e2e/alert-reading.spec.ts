@@ -74,12 +74,14 @@ test('money in has its banner and sound, and the inbox shows seven, whole, and i
 });
 
 test('offline, the unread count and the rows agree', async ({ page, openWallet, sandbox }) => {
-  const user = await openWallet();
-  await expect(bell(page)).toHaveAccessibleName('Alerts, 1 unread');
-  for (let count = 1; count <= 59; count += 1)
+  const user = await openWallet({ balanceKobo: 10_000 });
+  await expect(bell(page)).toHaveAccessibleName(/unread/);
+  await user.api.post('/alerts/read', { upToPosition: 99 });
+  await expect(bell(page)).toHaveAccessibleName('Alerts');
+  for (let count = 1; count <= 60; count += 1)
     await sandbox.credit(user.accountNumber, count * 100);
   await expect(bell(page)).toHaveAccessibleName('Alerts, 60 unread');
-  await expect.poll(storedCopy(page)).toContain('₦59 from');
+  await expect.poll(storedCopy(page)).toContain('₦60 from');
 
   await cutOffServer(page);
   await restart(page, user);
