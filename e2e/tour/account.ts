@@ -7,7 +7,7 @@ import {
   press,
   signInInApp,
 } from '../support/screens';
-import { tab } from '../support/transfers';
+import { chooseAccount, tab } from '../support/transfers';
 import { newPerson } from '../support/users';
 import { TOURIST, type Chapter } from './walk';
 
@@ -56,10 +56,8 @@ export const settings: Chapter = async ({ page, sandbox, createUser, stop }) => 
   await press(page, 'Back', /Change password/);
   await stop('change-password', 'Save password');
   await press(page, 'Back', /Close account/);
-  await stop('close-account', 'Send what is left and close');
-  await press(page, 'Send what is left and close');
-  await stop('last-transfer', 'Your bank account');
-  await press(page, 'Back', 'Back', /Forgot a PIN/);
+  await stop('close-account', /^Send out or spend/);
+  await press(page, 'Back', /Forgot a PIN/);
   await page.getByRole('radio', { name: 'Both PINs' }).click();
   await stop('recovery', 'Send code');
   await press(page, 'Send code');
@@ -71,4 +69,13 @@ export const settings: Chapter = async ({ page, sandbox, createUser, stop }) => 
   await stop('recovery-outcome', 'Your new PINs are waiting');
   await page.reload();
   await stop('lock-with-reset', 'Cancel the reset');
+};
+
+export const closing: Chapter = async ({ page, createUser, stop }) => {
+  await openApp(page, await createUser({ ...TOURIST, balanceKobo: 3_300 }));
+  await openSetting(page, 'Close account');
+  await stop('close-with-remainder', 'Send what is left and close');
+  await press(page, 'Send what is left and close');
+  await chooseAccount(page, '0123456789');
+  await stop('last-transfer', 'Your bank account');
 };
