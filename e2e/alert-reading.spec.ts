@@ -51,8 +51,8 @@ test('money in has its banner and sound, and the inbox shows seven, whole, and i
   await expect.poll(() => sounds).toEqual([expect.stringContaining('money_in')]);
 
   await bell(page).click();
-  await expect(inboxRows(page, /Studio/)).toContainText('+₦5,000Studio 360 Ltd');
-  await expect(inboxRows(page, /247/)).toContainText('+₦2247');
+  await expect(inboxRows(page, /Studio/)).toContainText('+₦5,000from Studio 360 Ltd');
+  await expect(inboxRows(page, /247/)).toContainText('+₦2from 247');
   await expect(shown(page, LONG_NAME)).toBeVisible();
   await expect(inboxRows(page, /./).nth(6)).toBeInViewport({ ratio: 1 });
   await snap('alerts-seven');

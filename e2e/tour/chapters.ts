@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { shown } from '../support/transfers';
-import { settings, signingIn } from './account';
+import { closing, settings, signingIn } from './account';
 import { alerts, moneyIn, support } from './alerts';
 import { bills } from './bills';
 import { cards } from './cards';
@@ -20,6 +20,7 @@ const CHAPTERS: Record<string, Chapter> = {
   bills,
   support,
   settings,
+  closing,
 };
 
 /** Declares a test for each chapter of a walk past every screen and sheet of the app. */

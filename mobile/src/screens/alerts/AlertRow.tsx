@@ -68,6 +68,9 @@ function Words({ alert, book }: AlertProps): ReactElement {
       </View>
     );
   }
+  const { name } = partyOf(transaction, book);
+  // A sender chooses their own name, and its figures must not run on from the amount.
+  const needsFrom = transaction.type === 'credit' && /[\p{N}\p{Sc}]/u.test(name);
   const went = transaction.status === 'successful';
   return (
     <View style={styles.words}>
@@ -80,7 +83,7 @@ function Words({ alert, book }: AlertProps): ReactElement {
           {amountOf(transaction)}
         </Text>
         <Text weight={read ? 400 : 600} style={styles.name}>
-          {partyOf(transaction, book).name}
+          {needsFrom ? `from ${name}` : name}
         </Text>
       </View>
       <Text variant="caption" colour={went ? 'muted' : 'negative'}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
+import { SupportContacts } from '../../components/feedback/SupportContacts';
 import { Page } from '../../components/layout/Page';
 import { Intro } from './Intro';
 
@@ -18,6 +19,7 @@ export function NothingToReset({ message, onSignUp, onClose }: NothingToResetPro
   return (
     <Page wide onBack={onClose} footer={footer}>
       <Intro title={onSignUp ? 'Start again' : 'No PINs yet'} message={message} />
+      <SupportContacts />
     </Page>
   );
 }
