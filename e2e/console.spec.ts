@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { link, openConsole } from './support/console';
+import { link, lookUp, openConsole } from './support/console';
 import { expect, test } from './support/fixtures';
 import { button, field } from './support/screens';
 
@@ -40,11 +40,6 @@ test('every console page is accessible, in both themes and on a phone', async ({
       await snap(`console-${name}-${colorScheme}`, desk);
     }
   }
-  async function lookUp(text) {
-    await link(desk, 'Lookup').click();
-    await field(desk, 'Phone number or reference').fill(text);
-    await button(desk, 'Look up').click();
-  }
 
   await check('queue', 'Tickets');
   await link(desk, words.subject).click();
@@ -53,15 +48,24 @@ test('every console page is accessible, in both themes and on a phone', async ({
   await button(desk, 'Send reply').click();
   await expect(field(desk, 'Your reply')).toHaveAccessibleDescription('Enter the message.');
   await check('ticket', words.subject);
-  await lookUp(user.phone.replace('+234', '0'));
+  await lookUp(desk, user.phone.replace('+234', '0'));
   await check('customer', 'Olúwaṣeun Adéyẹmí');
-  await lookUp(reference);
+  await lookUp(desk, reference);
   await check('lookup', 'Lookup');
   await link(desk, '−₦500.00').click();
   await check('transaction', /^Airtime for/);
   await link(desk, 'Flags').click();
   await expect(desk.getByRole('listitem').filter({ hasText: '₦2,500.00' })).toBeVisible();
   await check('flags', 'Flags');
+  await link(desk, 'Report').click();
+  await expect(desk.getByRole('img', { name: 'Payments by the hour' })).toBeVisible();
+  await expect(desk.getByRole('row', { name: /^In suspense/ })).not.toContainText('₦0.00');
+  await check('report', 'Report');
+  await desk.getByLabel('Day', { exact: true }).fill('2020-01-02');
+  await button(desk, 'Show').click();
+  await button(desk, 'Day before').click();
+  await expect(desk.getByText('1 Jan 2020, West Africa Time')).toBeVisible();
+  await expect(desk.getByText('No transactions on this day.')).toBeVisible();
   await desk.goto('/console/nowhere');
   await check('problem', 'That did not work');
   await link(desk, 'Back to the tickets').click();

@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { giveCodeUntilTaken, givePassword } from './support/console';
 import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1366, height: 800 } });
@@ -86,11 +87,11 @@ test('the agent that the page shows can sign in to the console', async ({ page, 
   await expect(agent).toBeVisible();
   const [email, password] = await agent.getByRole('definition').allTextContents();
 
-  await page.goto(await agent.getByRole('link', { name: 'console' }).getAttribute('href'));
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password').fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  const desk = await page.context().newPage();
+  await desk.goto(await agent.getByRole('link', { name: 'console' }).getAttribute('href'));
+  await givePassword(desk, { email, password });
+  await giveCodeUntilTaken(desk, () => agent.getByRole('definition').last().innerText());
+  await expect(desk.getByRole('heading', { name: 'Tickets' })).toBeVisible();
 });
 
 test('the page rations a partner, and untidies its catalogue', async ({

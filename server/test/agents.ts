@@ -1,4 +1,5 @@
 import { createAgent } from '../src/operator/support/agents';
+import { codeAt } from '../src/operator/support/authenticators';
 
 export const AGENT_PASSWORD = 'a long generated password';
 
@@ -8,6 +9,9 @@ const hiddenFields = (html) =>
       match.slice(1),
     ),
   );
+
+/** The key that an enrolment page shows. */
+export const keyOn = ({ html }) => /<code>([A-Z2-7 ]+)<\/code>/.exec(html)?.[1].replaceAll(' ', '');
 
 /** Keeps cookies and fills in forms as a browser would, but follows no redirect. */
 export function consoleBrowser(world, node = () => world.server) {
@@ -45,6 +49,14 @@ export function consoleBrowser(world, node = () => world.server) {
     post: send,
     signIn: async (email, password = AGENT_PASSWORD) =>
       (await send('/console/sign-in')).submit({ email, password }),
+    /** After the password: sets up an authenticator, and gives its key. */
+    async enrol() {
+      const page = await send('/console/code');
+      const key = keyOn(page);
+      const { status } = await page.submit({ code: codeAt(key, world.clock.now()) });
+      if (status !== 303) throw new Error(`Enrolling answered ${status}.`);
+      return key;
+    },
   };
 }
 
@@ -65,6 +77,7 @@ export async function signedInAgent(world) {
   return {
     ...browser,
     email,
+    key: await browser.enrol(),
     answer: async (ticketId, message, intent = 'reply') =>
       (await browser.open(`/console/tickets/${ticketId}`)).submit({ message, intent }),
   };

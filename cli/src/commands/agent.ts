@@ -1,6 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { readEmail, readFirstName } from '@money-transfer/core/common/fields';
-import { createAgent, disableAgent } from '@money-transfer/server/operator/support/agents';
+import {
+  createAgent,
+  disableAgent,
+  resetAuthenticator,
+} from '@money-transfer/server/operator/support/agents';
 import { Command } from 'commander';
 import { withServices } from '../installation';
 import { actorOf, signedCommand, type SignedOptions } from '../audit-note';
@@ -27,7 +31,17 @@ const disable = agentCommand('disable')
     console.log(`${email} is disabled and signed out.`);
   });
 
+const reset = agentCommand('reset')
+  .description("forget an agent's authenticator, and sign them out everywhere")
+  .action(async (email: string, options: SignedOptions) => {
+    await withServices(options, (services) =>
+      resetAuthenticator(services, actorOf(options), email),
+    );
+    console.log(`${email} is signed out, and sets up a new authenticator at their next sign-in.`);
+  });
+
 export const agent = new Command('agent')
   .description("manage the support console's agents")
   .addCommand(create)
+  .addCommand(reset)
   .addCommand(disable);

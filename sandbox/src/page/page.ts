@@ -15,6 +15,9 @@ export interface Panel {
 export interface AgentSignIn {
   email: string;
   password: string;
+  totpSecret: string;
+  /** The page stands in for the agent's authenticator app. */
+  currentCode: () => string;
 }
 
 export interface ControlPage {
@@ -38,7 +41,7 @@ export function servePage(app: App): ControlPage {
 
   const root = [new URL('public', ASSETS), BRAND_ASSETS].map((folder) => fileURLToPath(folder));
   app.register(files, { root, prefix: '/assets/' });
-  app.get('/control/demo', () => demo);
+  app.get('/control/demo', () => ({ ...demo, agentCode: demo.agent?.currentCode() }));
 
   app.get('/', ({ hostname, port }, reply) => {
     // A frame from another site gets storage of its own, and the app would forget its user.

@@ -9,7 +9,7 @@ import { pino } from 'pino';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import manifest from '../../../package.json' with { type: 'json' };
 import { audit } from '../../src/operator/audit/audit';
-import { transactionsWithReference } from '../../src/operator/support/console/records';
+import { findMatches } from '../../src/operator/support/console/matches';
 import { openDatabase } from '../../src/platform/db/open';
 import { jsonClient } from '../client';
 import { newDatabase, ok, startWorld } from '../harness';
@@ -168,8 +168,9 @@ describe.each(RELEASES)('the data of release %s', (release) => {
       .selectAll()
       .where('id', 'in', held.sentSwapIds)
       .execute();
+    const lookUp = (reference) => findMatches(world.db, { references: [reference], codes: [] });
     for (const { id, reference } of sent)
-      expect(await transactionsWithReference(world.db, reference)).toMatchObject([
+      expect((await lookUp(reference))[0].transactions).toMatchObject([
         { id, type: 'swap', counterparty: { name: expect.stringMatching(/^0\d{3} \d{3} \d{4}$/) } },
       ]);
   });

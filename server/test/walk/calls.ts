@@ -20,8 +20,9 @@ const FEED_ROUTES = ['/alerts/feed', '/alerts/acknowledgements'];
 
 /** What a route must ask for. A new one needs an unlocked session unless it is named here. */
 function credentialOf(url) {
-  if (/^\/(auth\/|requests\/outcome$|health$|business$|docs|console\/static\/)/.test(url)) return 'none';
-  if (/^\/console\/sign-(in|out)$/.test(url)) return 'form';
+  if (/^\/(auth\/|requests\/outcome$|health$|business$|docs|console\/static\/)/.test(url))
+    return 'none';
+  if (/^\/console\/(sign-in|code|sign-out)$/.test(url)) return 'form';
   if (url.startsWith('/console')) return 'agent';
   if (url.startsWith('/notices/')) return 'signature';
   return FEED_ROUTES.includes(url) ? 'feed' : 'session';

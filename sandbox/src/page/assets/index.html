@@ -75,6 +75,8 @@
               <dd id="agent-email"></dd>
               <dt>Password</dt>
               <dd id="agent-password"></dd>
+              <dt>Code</dt>
+              <dd id="agent-code"></dd>
             </dl>
           </section>
         </div>

@@ -3,6 +3,7 @@ import { resealNotice, type SealedNotice } from '../../money/events/reseal';
 import { resealVoucher } from '../../money/ledger/reseal';
 import type { Db } from '../../platform/db/database';
 import type { Keyring } from '../../platform/keyring';
+import { resealAuthenticators } from '../support/authenticators';
 
 const RESEALED_AT_ONCE = 1_000;
 
@@ -52,5 +53,5 @@ export async function reseal(db: Db, keys: Keyring): Promise<number> {
         .execute(),
     (row) => resealNotice(db, keys, row),
   );
-  return vouchers + notices;
+  return vouchers + notices + (await resealAuthenticators(db, keys));
 }

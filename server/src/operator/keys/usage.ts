@@ -17,6 +17,8 @@ export async function countKeyUse(db: Db): Promise<KeyUse[]> {
       SELECT split_part(hash, '$', 1), true FROM credentials
       UNION ALL SELECT split_part(sign_in_pin_hash, '$', 1), true FROM pin_resets
       UNION ALL SELECT split_part(password_hash, '$', 1), true FROM agents WHERE disabled_at IS NULL
+      UNION ALL SELECT split_part(sealed_totp_secret, '.', 1), false FROM agents
+        WHERE sealed_totp_secret IS NOT NULL
       UNION ALL SELECT split_part(sealed_body, '.', 1), false FROM notices
       UNION ALL SELECT split_part(sealed_voucher, '.', 1), false FROM transactions
         WHERE sealed_voucher IS NOT NULL

@@ -2,14 +2,12 @@ import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { countOf } from '@money-transfer/core/common/words';
 import { guessCounter } from '../../identity/auth/guesses';
 import { hashSecret, secretMatches, usesOldKey } from '../../identity/auth/hashing';
-import { transact } from '../../platform/db/contention';
 import { statement } from '../../platform/db/statement';
 import { Refusal, refused } from '../../platform/http/refusal';
-import { newId } from '../../platform/ids';
 import { expiry } from '../../platform/jobs/expiry';
+import type { Keyring } from '../../platform/keyring';
 import type { Deps } from '../../platform/platform';
-import { recordAudit } from '../audit/log';
-import { actorOf, type Agent } from './agents';
+import type { Agent } from './agents';
 
 const LOCK_MS = 15 * MINUTE_MS;
 const IDLE_MS = HOUR_MS;
@@ -60,13 +58,12 @@ async function findByPassword(
   return agent;
 }
 
-/** Gives the token that the agent's cookie holds. */
-export async function signIn(
+export async function checkPassword(
   deps: Deps<'db' | 'keys' | 'clock'>,
   email: string,
   password: string,
-): Promise<string> {
-  const { db, keys, clock } = deps;
+): Promise<Agent> {
+  const { db, clock } = deps;
   const agent = await findByPassword(deps, email, password);
   const now = clock.now();
   await rememberAddress(db, email, now, after(now, LOCK_MS));
@@ -75,21 +72,16 @@ export async function signIn(
   if (!agent || !result) {
     throw refused('wrong_password', 'That email address and password do not match.');
   }
-
-  const id = newId();
-  await transact(db, async (tx) => {
-    await tx
-      .insertInto('agentSessions')
-      .values({ id, agentId: agent.id, lastSeen: now, createdAt: now })
-      .execute();
-    await recordAudit(tx, now, { actor: actorOf(agent), action: 'agent.sign_in', subject: email });
-  });
-  return keys.sign(PURPOSE, id);
+  return agent;
 }
+
+/** What the agent's cookie holds. */
+export const sessionToken = (keys: Keyring, sessionId: string): string =>
+  keys.sign(PURPOSE, sessionId);
 
 const touchSession = statement<Agent>(`
   UPDATE agent_sessions AS session SET last_seen = $2 FROM agents
-  WHERE session.id = $1 AND agents.id = agent_id AND disabled_at IS NULL
+  WHERE session.id = $1 AND agents.id = agent_id AND disabled_at IS NULL AND NOT awaits_code
     AND last_seen > $3 AND session.created_at > $4
   RETURNING agents.id, email, name`);
 

@@ -1,9 +1,10 @@
 import { hashSecret } from '../../identity/auth/hashing';
 import { transact } from '../../platform/db/contention';
-import type { Tx } from '../../platform/db/database';
+import type { Db, Tx } from '../../platform/db/database';
 import { newId } from '../../platform/ids';
 import type { Deps } from '../../platform/platform';
-import { recordAudit } from '../audit/log';
+import { recordAudit, type AuditEntry } from '../audit/log';
+import { codeAt, newTotpSecret, NOT_ENROLLED, sealTotpSecret } from './authenticators';
 import type { AgentRow } from './tables';
 
 export type Agent = Pick<AgentRow, 'id' | 'email' | 'name'>;
@@ -49,34 +50,62 @@ export async function createAgent(
   });
 }
 
+/** Forgets the agent's authenticator and ends their sign-ins, beside any other change. */
+const revoke = (
+  db: Db,
+  now: Date,
+  entry: AuditEntry,
+  change: Partial<AgentRow> = {},
+): Promise<void> =>
+  transact(db, async (tx) => {
+    const agent = await tx
+      .updateTable('agents')
+      .set({ ...NOT_ENROLLED, ...change })
+      .where('email', '=', entry.subject)
+      .returning('id')
+      .executeTakeFirst();
+    if (!agent) throw new Error(`No agent has the address ${entry.subject}.`);
+    await endSignIns(tx, agent.id);
+    await recordAudit(tx, now, entry);
+  });
+
 export const disableAgent = (
   { db, clock }: Deps<'db' | 'clock'>,
   actor: string,
   email: string,
 ): Promise<void> =>
-  transact(db, async (tx) => {
-    const agent = await tx
-      .updateTable('agents')
-      .set({ disabledAt: clock.now() })
-      .where('email', '=', email)
-      .returning('id')
-      .executeTakeFirst();
-    if (!agent) throw new Error(`No agent has the address ${email}.`);
-    await endSignIns(tx, agent.id);
-    await recordAudit(tx, clock.now(), { actor, action: 'agent.disable', subject: email });
-  });
+  revoke(
+    db,
+    clock.now(),
+    { actor, action: 'agent.disable', subject: email },
+    { disabledAt: clock.now() },
+  );
 
-/** Makes the demo's one agent, or gives it this run's password. */
+/** The agent sets up a new one at their next sign-in. */
+export const resetAuthenticator = (
+  { db, clock }: Deps<'db' | 'clock'>,
+  actor: string,
+  email: string,
+): Promise<void> => revoke(db, clock.now(), { actor, action: 'agent.reset', subject: email });
+
+/** Makes the demo's one agent, or gives it this run's password and authenticator. */
 export async function keepDemoAgent(
   { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
   password: string,
-): Promise<Omit<NewAgent, 'name'>> {
+): Promise<Omit<NewAgent, 'name'> & { totpSecret: string; currentCode: () => string }> {
   const email = 'agent@example.com';
   const passwordHash = await hashSecret(keys, 'password', password);
-  await db
+  const { id } = await db
     .insertInto('agents')
     .values({ id: newId(), email, name: 'Ngozi', passwordHash, createdAt: clock.now() })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ passwordHash }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const totpSecret = newTotpSecret();
+  await db
+    .updateTable('agents')
+    .set({ ...NOT_ENROLLED, sealedTotpSecret: sealTotpSecret(keys, id, totpSecret) })
+    .where('id', '=', id)
     .execute();
-  return { email, password };
+  return { email, password, totpSecret, currentCode: () => codeAt(totpSecret, clock.now()) };
 }

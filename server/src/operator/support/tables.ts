@@ -9,10 +9,23 @@ declare module '../../platform/db/tables' {
       email: string;
       name: string;
       passwordHash: string;
+      /** Null until the agent has proved an authenticator with one of its codes. */
+      sealedTotpSecret: string | null;
+      /** The time step of the last code that was taken. */
+      totpStep: number | null;
+      codeFailures: Generated<number>;
+      lockedUntil: Date | null;
       disabledAt: Date | null;
       createdAt: Date;
     };
-    agentSessions: { id: string; agentId: string; lastSeen: Date; createdAt: Date };
+    agentSessions: {
+      id: string;
+      agentId: string;
+      /** Only the password has been given, so it opens no page. */
+      awaitsCode: boolean;
+      lastSeen: Date;
+      createdAt: Date;
+    };
     /** Kept for every address that is tried, so a lockout says nothing about who is an agent. */
     agentSignInTries: { email: string; tries: number; lockedUntil: Date | null; forgottenAt: Date };
     tickets: {
@@ -97,4 +110,9 @@ export const migrations = {
   '110-agent-lockouts': `
     ALTER TABLE agent_sign_in_tries ADD locked_until timestamptz;
     UPDATE agent_sign_in_tries SET tries = 0, locked_until = forgotten_at WHERE tries >= 5;`,
+
+  '294-authenticators': `
+    ALTER TABLE agents ADD sealed_totp_secret text, ADD totp_step bigint,
+      ADD code_failures int NOT NULL DEFAULT 0, ADD locked_until timestamptz;
+    ALTER TABLE agent_sessions ADD awaits_code boolean NOT NULL DEFAULT false;`,
 };

@@ -16,7 +16,7 @@ const span = (className, text) => element('span', { className }, text);
 const localPhone = (phone) => phone.replace(/^\+234(\d{3})(\d{3})(\d{4})$/, '0$1 $2 $3');
 const TIME = new Intl.DateTimeFormat('en-NG', { timeStyle: 'medium' });
 
-watch('/control/demo', ({ serverUrl, agent }) => {
+watch('/control/demo', ({ serverUrl, agent, agentCode }) => {
   if (!serverUrl) return;
   find('#app').src ||= `${serverUrl}/app/`;
   for (const link of document.querySelectorAll('[data-path]')) {
@@ -25,6 +25,7 @@ watch('/control/demo', ({ serverUrl, agent }) => {
   find('#agent').hidden = !agent;
   find('#agent-email').textContent = agent?.email;
   find('#agent-password').textContent = agent?.password;
+  find('#agent-code').textContent = agentCode;
 });
 
 showList(find('#messages'), '/control/messages', ({ channel, phone, receivedAt, text }) =>

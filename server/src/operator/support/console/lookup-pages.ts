@@ -9,7 +9,8 @@ import { findDispute, presentDispute } from '../../../products/cards/disputes/st
 import { findTransaction, listTickets } from '../threads';
 import { auditView } from './audit';
 import { readField, showFormAgain } from './forms';
-import { readCustomer, transactionsWithReference, usersWithPhone } from './records';
+import { findMatches, soleCustomer } from './matches';
+import { readCustomer } from './records';
 import { render } from './render';
 import { readSearch } from './search';
 
@@ -24,16 +25,12 @@ export function lookupPages(scope: Api, deps: Deps<'db' | 'clock'>): void {
     const { agent, query } = request;
     if (query.q === undefined) return render(reply, 'lookup', { q: '' });
     try {
-      const { phone, reference = '' } = readField('q', readSearch(query.q));
-      if (phone) {
-        await auditView(deps, agent, 'lookup.phone', phone);
-        const users = await usersWithPhone(db, phone);
-        if (users.length === 1) return reply.redirect(`/console/customers/${users[0]?.id}`, 303);
-        return render(reply, 'lookup', { ...query, users });
-      }
-      await auditView(deps, agent, 'lookup.reference', reference);
-      const transactions = await transactionsWithReference(db, reference);
-      return render(reply, 'lookup', { ...query, transactions });
+      const search = readField('q', readSearch(query.q));
+      await auditView(deps, agent, `lookup.${search.kind}`, search.subject);
+      const found = await findMatches(db, search);
+      const customerId = soleCustomer(search, found);
+      if (customerId) return reply.redirect(`/console/customers/${customerId}`, 303);
+      return render(reply, 'lookup', { ...query, found });
     } catch (error) {
       return showFormAgain(reply, error, 'lookup', query);
     }

@@ -151,6 +151,11 @@ dd {
 code {
   user-select: all;
 }
+.qr {
+  justify-self: center;
+  width: 220px;
+  shape-rendering: crispEdges;
+}
 
 .thread {
   display: grid;

@@ -45,7 +45,7 @@ thead th,
 :is(rect, .legend li).failed {
   --series: light-dark(#e5484d, #f87171);
 }
-rect {
+:is(.hours, .bars) rect {
   fill: var(--series);
 }
 .legend {
