@@ -1,5 +1,6 @@
 // Every route of the API. The server serves them, and the app takes its types from them.
 import { z } from 'zod';
+import { CHECK_ROUTES } from './alerts/check/api';
 import { CREDIT_ROUTES } from './alerts/credits/api';
 import { ALERT_ROUTES } from './alerts/routes';
 import { BILL_ROUTES } from './bills/routes';
@@ -46,6 +47,7 @@ export const ROUTES = {
   ...REPLACEMENT_ROUTES,
   ...DISPUTE_ROUTES,
   ...ALERT_ROUTES,
+  ...CHECK_ROUTES,
   ...CREDIT_ROUTES,
   ...SUPPORT_ROUTES,
 } satisfies RouteTable;

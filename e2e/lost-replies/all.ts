@@ -2,6 +2,7 @@ import type { RouteName } from '@money-transfer/core/routes';
 import { ACCOUNT_CASES, FIRST_CASES } from './account';
 import { CARD_CASES } from './cards';
 import type { Cases } from './case';
+import { HANDOVER_CASES } from './handovers';
 import { MERCHANT_CASES } from './merchants';
 import { TOP_UP_CASES } from './top-ups';
 import { WALLET_CASES } from './wallet';
@@ -12,6 +13,7 @@ export const CASES: Cases = {
   ...CARD_CASES,
   ...TOP_UP_CASES,
   ...WALLET_CASES,
+  ...HANDOVER_CASES,
   ...ACCOUNT_CASES,
 };
 

@@ -21,11 +21,6 @@ export const alerts: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('receipt-credit', 'Share image');
   await press(page, /Alert delivery/);
   await stop('alert-delivery', 'Made');
-  await press(page, 'Back', 'Back', 'Check an alert');
-  await field(page, 'Message or reference').fill('Credit NGN80,000 from MUSA. Ref 0a1b2c3d');
-  await stop('alert-check', 'Check');
-  await press(page, 'Check');
-  await stop('alert-verdict', /No such payment/);
   await restart(page, user);
   await tab(page, 'Settings').click();
   await press(page, /Notifications/);

@@ -5,6 +5,7 @@ import { closing, settings, signingIn } from './account';
 import { alerts, moneyIn, support } from './alerts';
 import { bills } from './bills';
 import { cards } from './cards';
+import { hasItLanded } from './check';
 import { topUps } from './top-ups';
 import { atRest, type Chapter } from './walk';
 import { paymentTrouble, wallet } from './wallet';
@@ -17,6 +18,7 @@ const CHAPTERS: Record<string, Chapter> = {
   cards,
   alerts,
   'money in': moneyIn,
+  'has it landed': hasItLanded,
   bills,
   support,
   settings,

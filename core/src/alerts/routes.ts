@@ -4,8 +4,6 @@ import {
   Acknowledgement,
   Alert,
   AlertSettings,
-  CheckRequest,
-  CheckResult,
   FeedEvent,
   FeedHeaders,
   FeedQuery,
@@ -43,13 +41,6 @@ export const ALERT_ROUTES = {
     summary: 'Mark all read',
     body: ReadAllRequest,
     reply: Unread,
-  },
-  'POST /alerts/check': {
-    access: 'unlocked',
-    summary: 'Hold a message or reference against the ledger',
-    body: CheckRequest,
-    reply: CheckResult,
-    keyless: true,
   },
   'POST /alerts/test': {
     access: 'unlocked',

@@ -1,5 +1,4 @@
 // What the server's push and the app's own notifications have in common.
-import { accept, reject, type Reading } from '../common/reading';
 import { SECOND_MS } from '../common/time';
 import { FIGURE, HIDDEN_AMOUNT, withoutBalances } from '../money/hidden-balance';
 
@@ -16,19 +15,6 @@ export type AlertCategory = (typeof ALERT_CATEGORIES)[number];
 
 /** How long a phone has to confirm an alert before an SMS goes out. */
 export const SILENCE_MS = 30 * SECOND_MS;
-
-const CHECKED_TEXT_MAX_LENGTH = 1_000;
-
-export function readCheckedText(typed: string): Reading<string> {
-  const text = typed.trim();
-  if (text === '') return reject('Paste the message, or type its reference.');
-  if (text.length > CHECKED_TEXT_MAX_LENGTH)
-    return reject('That is too long. Paste one message only.');
-  // "No such payment" would be a false answer to half a reference.
-  if (/^[\da-f-]{1,7}$/i.test(text))
-    return reject('Type at least the first 8 characters of the reference.');
-  return accept(text);
-}
 
 export type AndroidChannel = 'money-in' | 'money-out' | 'security' | 'updates';
 

@@ -1,5 +1,6 @@
 // Dates as people read them, always in West Africa Time, wherever the phone or server may be.
-import { wallClock } from './time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, wallClock } from './time';
+import { countOf } from './words';
 
 type Moment = Date | string | number;
 
@@ -25,3 +26,11 @@ export function formatClock(moment: Moment, { seconds = false } = {}): string {
 /** "6 Jan 2027, 7:05 am". */
 export const formatMoment = (moment: Moment): string =>
   `${formatDay(moment)}, ${formatClock(moment)}`;
+
+/** "just now", "3 minutes ago", "2 hours ago" or "4 days ago". */
+export function formatAgo(moment: Moment, now: Moment): string {
+  const ageMs = new Date(now).getTime() - new Date(moment).getTime();
+  const units = Object.entries({ day: DAY_MS, hour: HOUR_MS, minute: MINUTE_MS });
+  const [unit, unitMs] = units.find(([, lengthMs]) => ageMs >= lengthMs) ?? [];
+  return unit && unitMs ? `${countOf(Math.floor(ageMs / unitMs), unit)} ago` : 'just now';
+}

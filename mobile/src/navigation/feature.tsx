@@ -9,6 +9,8 @@ interface SlotProps {
   HomeAction: object;
   /** Between Home's tiles and its recent transactions. */
   HomeSection: object;
+  /** On "Has it landed?", beneath the latest money in, while its box is empty. */
+  CheckSection: object;
   /** Above the rows of Confirm; usually a `Callout`, or null. */
   ConfirmWarning: { draft: PaymentDraft };
   /** Beneath a Result's timeline, once the server has the payment. One transaction a line. */

@@ -1,6 +1,7 @@
 import { alertsFeature } from '../screens/alerts/feature';
 import { billsFeature } from '../screens/bills/feature';
 import { cardsFeature } from '../screens/cards/feature';
+import { checkFeature } from '../screens/check/feature';
 import { FundWallet } from '../screens/fund/FundWallet';
 import { PaymentRecovery } from '../screens/pay/PaymentRecovery';
 import { Result } from '../screens/pay/Result';
@@ -21,6 +22,7 @@ const walletFeature: Feature = {
 export const FEATURES: readonly Feature[] = [
   walletFeature,
   alertsFeature,
+  checkFeature,
   topupsFeature,
   cardsFeature,
   billsFeature,

@@ -9,10 +9,8 @@ import { serve } from '../platform/http/serve';
 import { newId } from '../platform/ids';
 import type { Deps } from '../platform/platform';
 import { rateLimit } from '../platform/rate-limits';
-import { checkMessage } from './check';
 import { findAlert, listAlerts } from './inbox';
 
-const limitChecks = rateLimit({ name: 'alert-check', max: 60, windowMs: MINUTE_MS });
 const limitSearches = rateLimit({ name: 'alert-search', max: 120, windowMs: MINUTE_MS });
 // Each may cost an SMS.
 const limitTests = rateLimit({ name: 'alert-test', max: 5, windowMs: HOUR_MS });
@@ -47,11 +45,6 @@ export function inboxRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
   serve(api, 'POST /alerts/read', ({ session, body }) =>
     markAllRead(db, session.userId, body.upToPosition),
   );
-
-  serve(api, 'POST /alerts/check', async ({ session: { userId }, body }) => {
-    await limitChecks(deps, userId);
-    return checkMessage(deps, userId, body.text);
-  });
 
   serve(api, 'POST /alerts/test', ({ session }) => sendTestAlert(deps, session.userId));
 }

@@ -1,3 +1,4 @@
+import { check } from '../alerts/check/feature';
 import { credits } from '../alerts/credits/feature';
 import { alerts } from '../alerts/feature';
 import { account } from '../identity/account/feature';
@@ -32,6 +33,7 @@ export const FEATURES: AppFeature[] = [
   flags,
   alerts,
   credits,
+  check,
   wallet,
   payments,
   catalogue,

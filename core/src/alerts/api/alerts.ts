@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { ALERT_CATEGORIES, readCheckedText } from '../rules';
+import { ALERT_CATEGORIES } from '../rules';
 import { AlertLink } from './links';
-import { AmountKobo, Id, Kobo, Moment, Token, typed } from '../../common/api';
+import { AmountKobo, Id, Moment, Token } from '../../common/api';
 import { Counterparty, Detail, Transaction } from '../../money/api/transactions';
 
 const SEARCH_MAX_LENGTH = 60;
@@ -122,18 +122,3 @@ export const AlertSettings = z.object({
   lowBalanceKobo: AmountKobo.nullable().describe('Warns when the balance falls below it.'),
 });
 export type AlertSettings = z.infer<typeof AlertSettings>;
-
-export const CheckRequest = z.object({ text: typed(readCheckedText) });
-
-export const CheckResult = z.object({
-  verdict: z
-    .enum(['genuine', 'altered', 'not_received', 'not_found'])
-    .describe('`not_received`: the reference is the user’s, but it put nothing in the wallet.'),
-  claimedKobo: Kobo.nullable().describe('The amount that the message states.'),
-  transaction: Transaction.nullable(),
-  similar: z
-    .array(Transaction)
-    .describe('With `not_found`: the last day’s credits of that amount.'),
-  checkedAt: Moment,
-});
-export type CheckResult = z.infer<typeof CheckResult>;

@@ -1,6 +1,5 @@
 import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import type { Feature } from '../../navigation/feature';
-import { AlertCheck } from './AlertCheck';
 import { AlertCheckUp } from './AlertCheckUp';
 import { AlertPreferences } from './AlertPreferences';
 import { AlertTrail } from './AlertTrail';
@@ -13,14 +12,13 @@ declare module '../../navigation/routes' {
   interface StackParams {
     Inbox: undefined;
     AlertTrail: { alert: Alert; fromReceipt?: boolean };
-    AlertCheck: undefined;
     AlertPreferences: undefined;
     AlertCheckUp: undefined;
   }
 }
 
 export const alertsFeature: Feature = {
-  screens: { Inbox, AlertTrail, AlertCheck, AlertPreferences, AlertCheckUp },
+  screens: { Inbox, AlertTrail, AlertPreferences, AlertCheckUp },
   HomeAction: Bell,
   HomeSection: HomeExplainer,
   ReceiptSection: DeliveryRow,

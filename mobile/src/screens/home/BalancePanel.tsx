@@ -66,12 +66,19 @@ export function BalancePanel(): ReactElement {
           </Text>
         </Animated.View>
         <CachedNote query={overview} colour="onHeroMuted" align="center" />
-        <Tap aria-label="Fund wallet" onPress={() => goTo('FundWallet')} style={styles.fund}>
-          <Icon name="plus" size={16} colour="hero" />
-          <Text weight={600} colour="hero" maxFontSizeMultiplier={1.5}>
-            Fund wallet
-          </Text>
-        </Tap>
+        <View style={styles.actions}>
+          <Tap aria-label="Fund wallet" onPress={() => goTo('FundWallet')} style={styles.fund}>
+            <Icon name="plus" size={16} colour="hero" />
+            <Text weight={600} colour="hero" maxFontSizeMultiplier={1.5}>
+              Fund wallet
+            </Text>
+          </Tap>
+          <Tap onPress={() => goTo('AlertCheck')} style={[styles.fund, styles.check]}>
+            <Text weight={600} colour="onHero" maxFontSizeMultiplier={1.5}>
+              Has it landed?
+            </Text>
+          </Tap>
+        </View>
       </View>
       <Hem />
       {wallet && (
@@ -121,10 +128,17 @@ const useStyles = themedStyles(({ colours }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
-    marginTop: SPACE.md,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.round,
     backgroundColor: colours.onHero,
+  },
+  check: { borderWidth: 1, borderColor: colours.onHeroMuted, backgroundColor: colours.hero },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    marginTop: SPACE.md,
   },
   account: { minHeight: 52, paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
   bank: { flex: 1, paddingVertical: SPACE.sm },

@@ -1,7 +1,6 @@
 import type {
   Alert,
   AlertSettings,
-  CheckResult,
   PushTokenRequest,
 } from '@money-transfer/core/alerts/api/alerts';
 import { api } from '../client/client';
@@ -13,10 +12,6 @@ export const fetchLatestAlertAbout = async (transactionId: string): Promise<Aler
   (await api('GET /alerts', { query: { transactionId, limit: 1 } })).items[0];
 
 export const sendTestAlert = (): Promise<Alert> => api('POST /alerts/test');
-
-/** A POST, so that nothing between here and the ledger can answer from a cache. */
-export const checkAlert = (text: string): Promise<CheckResult> =>
-  api('POST /alerts/check', { body: { text } });
 
 export const fetchAlertSettings = (): Promise<AlertSettings> => api('GET /alerts/settings');
 

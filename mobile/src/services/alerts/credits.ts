@@ -9,8 +9,8 @@ export const CREDITS_KEY = 'credits';
 export const fetchCredits = (query: Partial<CreditsQuery>): Promise<Page<Credit>> =>
   api('GET /credits', { query });
 
-async function showChanged(credit: Credit): Promise<Credit> {
-  await queryClient.invalidateQueries({ queryKey: [CREDITS_KEY] });
+function showChanged(credit: Credit): Credit {
+  void queryClient.invalidateQueries({ queryKey: [CREDITS_KEY] });
   return credit;
 }
 
