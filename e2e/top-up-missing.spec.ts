@@ -24,7 +24,7 @@ test('a missing bundle is asked about, becomes a ticket, and is refunded on its 
   const transactionId = await openLatest(page, user);
   await button(page, "It didn't arrive").click();
   await expect(shown(page, 'The network says that it was delivered')).toBeVisible();
-  expect(await copied(page, 'Balance code')).toBe('*323#');
+  expect(await copied(page, 'balance code')).toBe('*323#');
   await snap('not-arrived');
 
   await button(page, 'Still missing? Tell support').click();
