@@ -98,7 +98,7 @@ test('a changed price is marked, and one cheaper plan is offered with the sum', 
   await field(page, 'Phone number').fill(MUM);
   await expect(offer).toBeVisible();
   await snap('data-advice');
-  await field(page, 'Phone number').fill('0803 555 0999');
+  await field(page, 'Phone number').fill(user.phone);
   await expect(offer).toBeHidden();
   await field(page, 'Phone number').fill(MUM);
   await offer.click();

@@ -14,11 +14,14 @@ import { LONG_NAME, TOURIST, type Chapter } from './walk';
 export const topUps: Chapter = async ({ page, sandbox, createUser, stop }) => {
   const user = await createUser(TOURIST);
   await saveName(user, MUM, 'Mama Chukwuemeka in Onitsha');
+  for (let count = 0; count < 2; count += 1) await buyData(user, user.phone, 'mtn-1024mb-168h');
   await buyData(user, MUM);
   await buyAirtime(user, DAD, 50_000, 'glo');
   await openApp(page, user);
 
-  await press(page, 'Data');
+  await press(page, 'Data', /with one plan$/);
+  await stop('data-cheaper-plan', 'One plan would cost less');
+  await press(page, 'Close');
   await field(page, 'Phone number').fill(MUM);
   await chooseMonthly2Gb(page);
   await stop('data', '2 GB, 30 days');

@@ -75,7 +75,7 @@ export function BundleFilters(props: BundleFiltersProps): ReactElement {
         <View style={styles.row}>
           <View style={styles.grow}>
             {sought ? (
-              <Text variant="caption" colour="muted" aria-live="polite">
+              <Text variant="caption" colour="muted" aria-live="polite" style={styles.count}>
                 {countOf(bundleList.shown.length, 'bundle')}
               </Text>
             ) : (
@@ -109,6 +109,7 @@ export function BundleFilters(props: BundleFiltersProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACE.md },
+  count: { marginLeft: SPACE.md },
   grow: { flex: 1 },
 });

@@ -79,8 +79,9 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
   );
 
   const { phone, name, network } = recipient;
-  // A new number's network is a guess, so its tiles stay wherever there is room for them.
-  const isFolded = phone && network && !choosingNetwork && !cramped && (isShort || !!name);
+  const isKnown = !!name || !!recent?.some((topUp) => topUp.phone === phone);
+  // A new number's network is a guess, so where there is room its tiles take Buy again's place.
+  const isFolded = phone && network && !choosingNetwork && !cramped && (isShort || isKnown);
   const hasSearch = !isShort || searching;
   const whose = phone === ownPhone ? 'you' : name;
 
@@ -105,7 +106,7 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
             },
           }}
         />
-        {!forList && (
+        {!forList && (isFolded || isKnown) && (
           <BuyAgainStrip
             only="data"
             compact
