@@ -1,4 +1,5 @@
 import { naira } from '@money-transfer/core/money/naira';
+import type { SavedTopUps } from '@money-transfer/core/top-ups/api';
 import { expect, test } from './support/fixtures';
 import { button, field, openApp, press, restart } from './support/screens';
 import {
@@ -47,21 +48,35 @@ test.describe('the number', () => {
     await expect(confirmSheet(page)).toContainText('0999 555 0202ProductAirtel airtime');
   });
 
-  test('keeps a corrected network, for that number alone', async ({ page, openWallet }) => {
+  test('keeps a chosen network through a retyped digit, and for good once it delivers', async ({
+    page,
+    openWallet,
+  }) => {
     const user = await openWallet(FUNDED);
+    const number = field(page, 'Phone number');
+    const saved = async () => (await user.api.get<SavedTopUps>('/top-ups/saved')).numbers;
     await button(page, 'Airtime').click();
-    await field(page, 'Phone number').fill(MUM);
+    await number.fill('0803 555 0107');
     await radio(page, '9mobile').click();
-    await press(page, '₦100', 'Continue');
-    await expect
-      .poll(() => user.api.get('/top-ups/saved'))
-      .toMatchObject({ numbers: [{ phone: MUM }] });
+    await number.fill('0803 555 010');
+    await number.fill('0803 555 0101');
+    await expect(radio(page, '9mobile')).toBeChecked();
+    await press(page, '₦100', 'Continue', 'Close');
+    expect(await saved()).toEqual([]);
+    await press(page, 'Continue');
+    await payAndSee(page, user);
+    expect(await saved()).toEqual([{ phone: MUM, name: null, network: '9mobile' }]);
 
     await restart(page, user);
-    await button(page, 'Data').click();
+    await button(page, 'Airtime').click();
     await expect(radio(page, 'MTN')).toBeChecked();
-    await field(page, 'Phone number').fill(MUM);
+    await number.fill('0803 555');
+    await radio(page, 'Glo').click();
+    await number.fill(MUM);
     await expect(radio(page, '9mobile')).toBeChecked();
+    await radio(page, 'Glo').click();
+    await press(page, '₦200', 'Continue');
+    await expect(confirmSheet(page)).toContainText('is saved on 9mobile, and this goes to Glo.');
   });
 
   test('comes from a contact, or is typed when there are none', async ({ page, openWallet }) => {

@@ -1,11 +1,15 @@
 import { naira } from '@money-transfer/core/money/naira';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
-import { button, openApp, press } from './support/screens';
+import { dataLine, startDueRoutine, WEEKLY_1GB } from './support/people';
+import { button, openApp, press, row } from './support/screens';
 import {
   buyAgainCard,
   buyAirtime,
   buyData,
+  chooseMonthly2Gb,
+  confirmSheet,
+  MONTHLY_2GB,
   DAD,
   FUNDED,
   MUM,
@@ -92,5 +96,47 @@ test.describe('taps from Home', () => {
       await button(page, 'Done').click();
     }
     expect(await user.balanceKobo()).toBe(naira(20_000 - 3 * 1_500 - 2 * 200));
+  });
+
+  test('renewing whoever runs out next takes one, and so does a routine that is due', async ({
+    page,
+    createUser,
+  }) => {
+    const user = await createUser(FUNDED);
+    await saveName(user, MUM, 'Mum');
+    await buyData(user, MUM, WEEKLY_1GB);
+    await buyData(user, user.phone);
+    const four = ['08035551111', '08035552222', '08035553333', '08035554444'];
+    await startDueRoutine(
+      user,
+      await Promise.all(four.map((phone) => dataLine(user, phone, MONTHLY_2GB))),
+    );
+    await openApp(page, user);
+
+    for (const [name, recipient] of [
+      [/^Mum's data should end/, 'Mum'],
+      [/^Family is due/, '4 numbers'],
+    ] as const) {
+      const taps = await countTaps(page);
+      await press(page, name);
+      await expect(confirmSheet(page)).toContainText(recipient);
+      await payAndSee(page, user);
+      expect((await taps()) - PIN_TAPS).toBe(1);
+      await button(page, 'Done').click();
+    }
+    await expect(row(page, /^Family is due/)).toBeHidden();
+  });
+
+  test('any bundle for a saved person takes four', async ({ page, createUser }) => {
+    const user = await createUser(FUNDED);
+    await saveName(user, MUM, 'Mum');
+    await openApp(page, user);
+    const taps = await countTaps(page);
+    await press(page, 'People and routines', 'Buy data for Mum');
+    await chooseMonthly2Gb(page);
+    await expect(confirmSheet(page)).toContainText('Mum · 0803 555 0101');
+    await payAndSee(page, user);
+    expect((await taps()) - PIN_TAPS).toBe(4);
+    expect(await user.balanceKobo()).toBe(naira(18_500));
   });
 });

@@ -16,6 +16,8 @@ import { MONEY_ROUTES } from './money/routes';
 import { ACCOUNT_ROUTES, AUTH_ROUTES } from './people/routes';
 import { SUPPORT_ROUTES } from './support/routes';
 import { SWAP_ROUTES } from './swaps/routes';
+import { PERSON_ROUTES } from './top-ups/people/routes';
+import { ROUTINE_ROUTES } from './top-ups/routines/routes';
 import { TOP_UP_ROUTES } from './top-ups/routes';
 import { TRANSFER_ROUTES } from './transfers/routes';
 
@@ -39,6 +41,8 @@ export const ROUTES = {
   ...MONEY_ROUTES,
   ...TRANSFER_ROUTES,
   ...TOP_UP_ROUTES,
+  ...PERSON_ROUTES,
+  ...ROUTINE_ROUTES,
   ...BILL_ROUTES,
   ...SWAP_ROUTES,
   ...CARD_ROUTES,

@@ -4,6 +4,7 @@ import { CARD_CASES } from './cards';
 import type { Cases } from './case';
 import { HANDOVER_CASES } from './handovers';
 import { MERCHANT_CASES } from './merchants';
+import { ROUTINE_CASES } from './routines';
 import { TOP_UP_CASES } from './top-ups';
 import { WALLET_CASES } from './wallet';
 
@@ -12,6 +13,7 @@ export const CASES: Cases = {
   ...MERCHANT_CASES,
   ...CARD_CASES,
   ...TOP_UP_CASES,
+  ...ROUTINE_CASES,
   ...WALLET_CASES,
   ...HANDOVER_CASES,
   ...ACCOUNT_CASES,

@@ -6,6 +6,7 @@ import { alerts, moneyIn, support } from './alerts';
 import { bills } from './bills';
 import { cards } from './cards';
 import { hasItLanded } from './check';
+import { people } from './people';
 import { topUps } from './top-ups';
 import { atRest, type Chapter } from './walk';
 import { paymentTrouble, wallet } from './wallet';
@@ -15,6 +16,7 @@ const CHAPTERS: Record<string, Chapter> = {
   wallet,
   'payment trouble': paymentTrouble,
   'top-ups': topUps,
+  people,
   cards,
   alerts,
   'money in': moneyIn,

@@ -85,9 +85,11 @@ export async function startWorld({ settings: overrides = {}, sandbox: sandboxOpt
     async idle() {
       await Promise.all(nodes.map((node) => node.idle()));
     },
-    async advance(durationMs) {
+    /** `meanwhile` runs at the new time, before the work that fell due is waited for. */
+    async advance(durationMs, meanwhile = undefined) {
       await world.idle();
       nowMs += durationMs;
+      await meanwhile?.();
       await world.idle();
     },
     /** Another node on the same PostgreSQL. */
@@ -96,8 +98,9 @@ export async function startWorld({ settings: overrides = {}, sandbox: sandboxOpt
       return nodes.at(-1);
     },
     /** Needs a database that outlives its server. */
-    async restart(change = {}) {
+    async restart(change = {}, downForMs = 0) {
       await nodes[0].close();
+      nowMs += downForMs;
       nodes[0] = await startNode(change);
       sandbox.connect(nodes[0].url);
     },

@@ -167,6 +167,7 @@ export async function makeRecords(world) {
   await meetMerchants(world);
   await owner.idOf('beneficiaries');
   await owner.idOf('lists');
+  await owner.idOf('routines');
   await ok(owner.api.put(`/credits/${await owner.idOf('credits')}/handover`, { note: 'Rice' }));
   await ok(owner.api.put('/top-ups/numbers/08051234567', { name: 'Mum', network: 'glo' }));
   await owner.credit(AMOUNT_KOBO, { accountNumber: '0000000001' });

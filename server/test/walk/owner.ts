@@ -101,6 +101,14 @@ export async function newOwner(world) {
       const line = { type: 'airtime', amountKobo: AMOUNT_KOBO, phone: user.phone, network: 'mtn' };
       return (await post('/top-ups/lists', { name: 'Family', lines: [line] })).lists[0];
     },
+    routines: () => {
+      const lines = [user.airtime(AMOUNT_KOBO)];
+      return post('/top-ups/routines', {
+        name: 'Rent day',
+        schedule: { every: 'month', day: 25 },
+        lines,
+      });
+    },
     again: payment,
     recheck: payment,
     customers: async () => user,

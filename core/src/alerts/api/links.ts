@@ -17,6 +17,7 @@ export const AlertLink = z.discriminatedUnion('to', [
   z.object({ to: z.literal('replace_card'), cardId: Id }),
   z.object({ to: z.literal('dispute'), disputeId: Id }),
   z.object({ to: z.literal('buy_again'), transactionId: Id }),
+  z.object({ to: z.literal('routine'), routineId: Id }),
   z.object({ to: z.literal('swap'), swapId: Id }),
   z.object({ to: z.literal('ticket'), ticketId: Id }),
   z.object({ to: z.literal('fund_wallet') }),

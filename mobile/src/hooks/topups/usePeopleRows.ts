@@ -17,6 +17,14 @@ const MAX_RECENT_ROWS = 8;
 const plain = (text: string): string =>
   withoutSeparators(text).normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
+const termsOf = (phone: string, name = ''): string =>
+  `${plain(name)} ${nationalPhone(phone)} ${phone}`;
+
+export const matcherOf =
+  (search: string) =>
+  (phone: string, name?: string): boolean =>
+    termsOf(phone, name).includes(plain(search));
+
 const headed = (heading: PersonRow['heading'], rows: PersonRow[]): PersonRow[] =>
   rows.map((row, index) => (index === 0 ? { ...row, heading } : row));
 
@@ -37,7 +45,7 @@ export function usePeopleRows(search: string): PersonRow[] {
       phone,
       name: nameOf(phone),
       isRecent: latest.includes(phone),
-      terms: `${plain(nameOf(phone) ?? '')} ${nationalPhone(phone)} ${phone}`,
+      terms: termsOf(phone, nameOf(phone)),
     }));
   }, [nameOf, ownPhone, recent, saved]);
 

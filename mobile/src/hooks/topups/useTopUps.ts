@@ -23,7 +23,8 @@ const BUNDLES = {
   queryFn: topUps.listBundles,
   meta: { persist: true, sameForEveryone: true },
 };
-const HABITS_KEY = [TRANSACTIONS_KEY, 'top-up-habits'];
+/** It leads the key of all that is worked out from purchases, prices and saved numbers. */
+export const HABITS_KEY = [TRANSACTIONS_KEY, 'top-up-habits'];
 const SAVED_KEY = ['saved-top-ups'];
 
 export const useBundles = (): UseQueryResult<Bundle[]> => useQuery(BUNDLES);

@@ -19,6 +19,8 @@ function follow(link: AlertLink): void {
       return goTo('Dispute', { id: link.disputeId });
     case 'buy_again':
       return goTo('BuyAgain', { transactionId: link.transactionId });
+    case 'routine':
+      return goTo('Routine', { id: link.routineId, confirm: true });
     case 'swap':
       return goTo('SwapStatus', { swapId: link.swapId });
     case 'ticket':

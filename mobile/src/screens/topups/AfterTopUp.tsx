@@ -6,6 +6,7 @@ import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo } from '../../navigation/routes';
 import { isPending } from '../../services/history/transactions';
 import { PersonSheet } from './people/PersonSheet';
+import { RecipientOfReceipt, TellThem } from './people/TellThem';
 import { CheaperPlanNote } from './plans/CheaperPlan';
 import { NotArrivedButton } from './missing/NotArrived';
 import { RetryFailed } from './lists/RetryFailed';
@@ -28,6 +29,7 @@ function BuyAgainButton({ transaction }: { transaction: Transaction }): ReactEle
 export const ReceiptActions = (props: { transaction: Transaction }): ReactElement => (
   <>
     <BuyAgainButton {...props} />
+    <RecipientOfReceipt {...props} />
     <NotArrivedButton {...props} />
   </>
 );
@@ -58,6 +60,7 @@ export function AfterTopUp({ transactions }: { transactions: Transaction[] }): R
     return (
       <>
         <RetryFailed transactions={transactions} />
+        <TellThem transactions={transactions} />
         <SaveListButton lines={lines} />
       </>
     );
@@ -65,6 +68,7 @@ export function AfterTopUp({ transactions }: { transactions: Transaction[] }): R
   return first.status === 'successful' ? (
     <>
       {line.type === 'data' && <CheaperPlanNote {...first.counterparty} />}
+      <TellThem transactions={transactions} />
       <SaveNumberButton phone={line.phone} />
     </>
   ) : (

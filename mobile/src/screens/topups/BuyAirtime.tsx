@@ -19,7 +19,7 @@ import { useAmountRule } from '../../hooks/home/useBusinessTerms';
 export function BuyAirtime({ route }: ScreenProps<'Airtime'>): ReactElement {
   const forList = route.params?.forList ?? false;
   const editing = route.params?.editing;
-  const recipient = useRecipient({ editing, startBlank: forList });
+  const recipient = useRecipient({ editing, startBlank: forList, startWith: route.params?.phone });
   const phoneInput = useRef<TextInput>(null);
   const usualKobo = useHabits().data?.usualAmountsKobo ?? usualAmounts([]);
   const rule = useAmountRule('airtime');

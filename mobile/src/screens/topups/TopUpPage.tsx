@@ -1,6 +1,6 @@
 import type { TopUp } from '@money-transfer/core/top-ups/api';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Stack } from '../../components/layout/Stack';
 import { BalanceLine } from '../../components/money/BalanceLine';
@@ -8,6 +8,8 @@ import { Button } from '../../components/basics/Button';
 import { Page } from '../../components/layout/Page';
 import { useBuyTopUp } from './useBuyTopUp';
 import { useOnline } from '../../hooks/common/useOnline';
+import type { ScreenProps } from '../../navigation/routes';
+import { addRoutineLines } from '../../stores/routine-lines';
 import { changeLines, replaceLine } from '../../stores/top-up-list';
 import { Shortfall } from './Shortfall';
 import { TopUpMenu } from './TopUpMenu';
@@ -23,6 +25,8 @@ interface TopUpPageProps {
   priceKobo: number | undefined;
   /** Checks the form, and hands over its top-up if all is well. */
   onSubmit: (proceed: (topUp: TopUp) => void) => unknown;
+  /** The bundle that is chosen. For a person chosen beforehand, each new one opens Confirm. */
+  chosenId?: string;
   /** Pinned above the button. */
   summary?: ReactNode;
   /** Beside More, in the header. */
@@ -43,24 +47,30 @@ export function TopUpPage({
   editing,
   priceKobo,
   onSubmit,
+  chosenId,
   summary,
   ...page
 }: TopUpPageProps): ReactElement {
   const navigation = useNavigation();
+  const { params } = useRoute<ScreenProps<'Airtime' | 'Data'>['route']>();
   const online = useOnline();
   const buy = useBuyTopUp();
 
   function addToList(topUp: TopUp): void {
     // A second tap can land while the screen is sliding away.
     if (!navigation.isFocused()) return;
-    if (editing) replaceLine(editing, topUp);
+    if (params?.forRoutine) addRoutineLines(topUp);
+    else if (editing) replaceLine(editing, topUp);
     else changeLines((lines) => [...lines, topUp]);
     navigation.goBack();
   }
 
+  const goOn = useEffectEvent(() => params?.phone && online && onSubmit(buy));
+  useEffect(() => void (chosenId && goOn()), [chosenId]);
+
   const footer = forList ? (
     <Button
-      label={editing ? 'Change line' : 'Add to list'}
+      label={editing ? 'Change line' : params?.forRoutine ? 'Add to routine' : 'Add to list'}
       compact={compact}
       onPress={() => onSubmit(addToList)}
     />

@@ -55,6 +55,8 @@ const NAMES: Partial<Record<RouteName, string>> = {
   'PATCH /subscriptions/:id': 'subscription change',
   'POST /cards/:id/replace': 'request to replace the card',
   'POST /card-purchases/:id/dispute': 'dispute',
+  'POST /top-ups/routines': 'new routine',
+  'PATCH /top-ups/routines/:id': 'routine change',
   'POST /swaps': 'request to start a swap',
   'POST /swaps/:id/sent': '“I have sent”',
   'POST /swaps/:id/cancel': 'request to cancel the swap',

@@ -14,6 +14,8 @@ export type PaymentDraft = {
   /** The part of the fee that is stamp duty. */
   stampDutyKobo?: number;
   warnings?: string[];
+  /** Given when the server has chosen them, so that no other phone pays the same thing. */
+  references?: PaymentAttempt['references'];
 } & ({ purchase: Purchase } | { lines: Purchase<'airtime' | 'data'>[] });
 
 /** A draft with a reference for each of its lines. However often it is sent, it is paid once. */
@@ -29,6 +31,7 @@ export const draftPurchases = (draft: PaymentDraft): Purchase[] =>
   'lines' in draft ? draft.lines : [draft.purchase];
 
 export function newAttempt(draft: PaymentDraft): PaymentAttempt {
+  if (draft.references) return { draft, references: draft.references };
   const furtherLines = draftPurchases(draft).slice(1);
   return { draft, references: [newReference(), ...furtherLines.map(() => newReference())] };
 }

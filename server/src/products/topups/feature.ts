@@ -6,17 +6,24 @@ import { remindOfEndingBundles } from './people/reminders';
 import { peopleRoutes } from './people/routes';
 import { peopleMigrations } from './people/tables';
 import { planRoutes } from './plans/routes';
+import { routinesJob } from './routines/job';
+import { routineRoutes } from './routines/routes';
+import { routineMigrations } from './routines/tables';
 import { topUpRoutes } from './routes';
 import { migrations } from './tables';
 
 export const topups: MoneyFeature = {
-  migrations: { ...migrations, ...peopleMigrations },
+  migrations: { ...migrations, ...peopleMigrations, ...routineMigrations },
   routes(api, deps) {
     topUpRoutes(api, deps);
     planRoutes(api, deps);
     listRoutes(api, deps);
     peopleRoutes(api, deps);
+    routineRoutes(api, deps);
   },
   paymentKinds: [airtimeKind, dataKind],
-  jobs: [{ name: 'bundle-reminders', everyMs: 5 * MINUTE_MS, run: remindOfEndingBundles }],
+  jobs: [
+    routinesJob,
+    { name: 'bundle-reminders', everyMs: 5 * MINUTE_MS, run: remindOfEndingBundles },
+  ],
 };

@@ -26,7 +26,7 @@ interface PeopleSheetProps {
   onClose: () => void;
 }
 
-function personMark(book: SavedNumbers, phone: string): MarkProps {
+export function personMark(book: SavedNumbers, phone: string): MarkProps {
   const network = book.saved.get(phone)?.network ?? guessNetwork(phone);
   return lineMark(book, { phone, network }, 'airtime');
 }

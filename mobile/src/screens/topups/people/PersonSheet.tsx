@@ -28,6 +28,7 @@ interface PersonSheetProps {
   removable?: boolean;
   /** A new name goes to their other numbers too. */
   everyNumber?: boolean;
+  onRemoved?: (phone: string) => void;
   onClose: () => void;
 }
 
@@ -36,6 +37,7 @@ export function PersonSheet({
   person,
   removable,
   everyNumber,
+  onRemoved,
   onClose,
 }: PersonSheetProps): ReactElement {
   const { phone = '', name = '' } = person;
@@ -64,10 +66,17 @@ export function PersonSheet({
         visible
         destructive
         title={`Remove ${formatPhone(phone)}?`}
-        message="It leaves your people and Buy again. Its receipts stay in History."
+        message="It leaves your people, your routines and Buy again. Its receipts stay in History."
         confirmLabel="Remove"
         busy={removal.isPending}
-        onConfirm={() => removal.mutate(phone, { onSuccess: done })}
+        onConfirm={() =>
+          removal.mutate(phone, {
+            onSuccess() {
+              done();
+              onRemoved?.(phone);
+            },
+          })
+        }
         onCancel={() => setRemoving(false)}
       >
         {removal.error && <Callout tone="negative" message={removal.error.message} />}

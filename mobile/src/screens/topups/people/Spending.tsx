@@ -19,6 +19,14 @@ import { useSpending } from '../../../hooks/topups/useTopUps';
 const monthLabel = (month: string): string =>
   formatDay(startOfWatDay(`${month}-01`)).slice('1 '.length);
 
+/** The months before the first purchase say nothing, and are left out. */
+export const monthBars = (
+  months: { month: string; totalKobo: number }[],
+): { label: string; amountKobo: number }[] =>
+  months
+    .slice(0, months.findLastIndex(({ totalKobo }) => totalKobo > 0) + 1)
+    .map(({ month, totalKobo }) => ({ label: monthLabel(month), amountKobo: totalKobo }));
+
 function Charts({ months, people, complete }: TopUpSpending): ReactElement {
   const { labelOf } = useSavedNumbers();
   const airtimeKobo = sumKobo(months.map((month) => month.airtimeKobo));
@@ -34,10 +42,7 @@ function Charts({ months, people, complete }: TopUpSpending): ReactElement {
     );
   }
 
-  const byMonth = months.map((it) => ({
-    label: monthLabel(it.month),
-    amountKobo: it.airtimeKobo + it.dataKobo,
-  }));
+  const byMonth = months.map((it) => ({ ...it, totalKobo: it.airtimeKobo + it.dataKobo }));
   const byPerson = people.map((it) => ({ label: labelOf(it.phone), amountKobo: it.totalKobo }));
   const othersKobo = totalKobo - sumKobo(byPerson.map(({ amountKobo }) => amountKobo));
   if (othersKobo > 0) byPerson.push({ label: 'Everyone else', amountKobo: othersKobo });
@@ -59,10 +64,7 @@ function Charts({ months, people, complete }: TopUpSpending): ReactElement {
       </Stack>
       <Section title="By month">
         <Panel>
-          {/* The months before the first purchase say nothing. */}
-          <BarChart
-            bars={byMonth.slice(0, byMonth.findLastIndex((bar) => bar.amountKobo > 0) + 1)}
-          />
+          <BarChart bars={monthBars(byMonth)} />
         </Panel>
       </Section>
       <Section title="By person">

@@ -37,7 +37,7 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
   const { height } = useWindowDimensions();
   const isShort = height < SHORT_SCREEN;
   const { cramped } = useRoom();
-  const recipient = useRecipient({ editing, startBlank: forList });
+  const recipient = useRecipient({ editing, startBlank: forList, startWith: route.params?.phone });
   const catalogue = useBundles();
   const bundleList = useBundleList(
     catalogue.data,
@@ -150,6 +150,7 @@ export function BuyData({ route }: ScreenProps<'Data'>): ReactElement {
       scroll={false}
       forList={forList}
       editing={editing}
+      chosenId={chosenId}
       priceKobo={chosen?.priceKobo}
       summary={
         chosen ? (

@@ -14,11 +14,13 @@ export interface Owned {
   phone: string;
 }
 
-export type NumberBook = (number: Owned) => SavedNumber | undefined;
+type Kept = SavedNumber & { removedAt: Date | null };
 
-const selectNumbers = statement<SavedNumber & Owned>(`
+export type NumberBook = (number: Owned) => Kept | undefined;
+
+const selectNumbers = statement<Kept & Owned>(`
   SELECT saved.* FROM unnest($1::uuid[], $2::text[]) AS wanted (owner_id, number), LATERAL (
-    SELECT user_id, phone, name, network FROM top_up_numbers
+    SELECT user_id, phone, name, network, removed_at FROM top_up_numbers
     WHERE user_id = owner_id AND phone = number LIMIT 1
   ) AS saved`);
 

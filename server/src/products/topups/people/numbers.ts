@@ -5,6 +5,7 @@ import type { Updateable } from 'kysely';
 import type { Tx } from '../../../platform/db/database';
 import type { Tables } from '../../../platform/db/tables';
 import { statement } from '../../../platform/db/statement';
+import { dropFromRoutines } from '../routines/edits';
 import type { Edit } from '../saved';
 import { PURCHASES_READ } from './habits';
 
@@ -54,6 +55,7 @@ export const removeNumber =
   (phone: string, now: Date): Edit =>
   async (tx, userId) => {
     await store(tx, userId, phone, { name: null, removedAt: now, ...editedNetwork(null, now) });
+    await dropFromRoutines(tx, userId, phone);
     await dropOldRemovals(tx, userId, 2 * PURCHASES_READ);
   };
 

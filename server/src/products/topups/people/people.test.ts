@@ -69,6 +69,51 @@ describe('people', () => {
   });
 });
 
+describe("a person's page", () => {
+  it('has what each number usually gets, and the bundle that ends last', async () => {
+    const user = await richUser();
+    const { updatedAt } = await paid(user, data(user, await bundle(user)));
+    await paid(user, data(user, await bundle(user, 'mtn-1024mb-24h')));
+    for (const amount of [200, 200, 900])
+      await paid(user, user.airtime(naira(amount), { phone: MUM }));
+    await paid(user, user.airtime(naira(100), { phone: DAD }));
+    await ok(user.api.delete(`/top-ups/numbers/${DAD}`));
+    await world.control('switches', { payment: 'fail' });
+    await paid(user, data(user, await bundle(user), user.phone));
+
+    expect((await get(user, 'people')).numbers).toMatchObject([
+      {
+        phone: MUM,
+        usual: [{ bundle: { code: 'mtn-1024mb-24h' } }, { amountKobo: naira(200) }],
+        data: {
+          endsAt: new Date(Date.parse(updatedAt) + 30 * DAY_MS).toISOString(),
+          renewal: { bundle: { code: MONTHLY_2GB } },
+        },
+      },
+    ]);
+  });
+
+  it('adds up what was delivered to all their numbers, and lists every receipt', async () => {
+    const [user, other] = [await richUser(), await world.createUser()];
+    for (const phone of [MUM, DAD])
+      await ok(user.api.put(`/top-ups/numbers/${phone}`, { name: 'Mum' }));
+    await paid(user, user.airtime(naira(200), { phone: MUM }));
+    await world.advance(31 * DAY_MS);
+    await paid(user, user.airtime(naira(300), { phone: DAD }));
+    await paid(user, user.airtime(naira(700)));
+    await world.control('switches', { payment: 'fail' });
+    await paid(user, user.airtime(naira(900), { phone: MUM }));
+
+    const { months, receipts, complete } = await get(user, 'people/08035550101');
+    expect([months.map(({ totalKobo }) => totalKobo), complete]).toEqual([
+      [300, 200, 0, 0, 0, 0].map(naira),
+      true,
+    ]);
+    expect(receipts.map(({ amountKobo }) => amountKobo)).toEqual([900, 300, 200].map(naira));
+    expect((await get(other, 'people/08035550101')).receipts).toEqual([]);
+  });
+});
+
 describe('expiry reminders', () => {
   const remindersOf = (user) =>
     world.db

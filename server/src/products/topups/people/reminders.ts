@@ -1,14 +1,8 @@
 // Reminders are worked out from purchases after the fact, so that paying and settling do no more work.
-import {
-  after,
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-  startOfWatDay,
-  watDay,
-} from '@money-transfer/core/common/time';
+import { after, DAY_MS, HOUR_MS, MINUTE_MS, watDay } from '@money-transfer/core/common/time';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { formatAllowance } from '@money-transfer/core/top-ups/bundles';
+import { MIN_RENEWED_HOURS, morningOf } from '@money-transfer/core/top-ups/routines/schedule';
 import type { TransactionRow } from '../../../money/ledger/tables';
 import { stored } from '../../../money/payment-kind';
 import { lockFreeInboxes, recordAlerts, type NewAlert } from '../../../outbox/record';
@@ -17,9 +11,6 @@ import type { Tx } from '../../../platform/db/database';
 import { statement } from '../../../platform/db/statement';
 import type { Deps } from '../../../platform/platform';
 
-/** A shorter bundle would be "ending tomorrow" on the day it was bought. */
-const MIN_VALIDITY_HOURS = 48;
-const MORNING_MS = 9 * HOUR_MS;
 /** Read again, for purchases that were still committing. It is over before any reminder is due. */
 const OVERLAP_MS = 10 * MINUTE_MS;
 const BATCH_SIZE = 500;
@@ -51,6 +42,10 @@ const takeDue = statement<Due>(`
     users.status <> 'active'
       OR EXISTS (SELECT FROM bundle_reminder_opt_outs WHERE user_id = users.id)
       OR EXISTS (
+        SELECT FROM top_up_routines WHERE user_id = users.id AND NOT paused AND schedule->>'every' = 'bundle'
+          AND lines @> jsonb_build_array(jsonb_build_object('phone', bought.counterparty->'phone'))
+      )
+      OR EXISTS (
         SELECT FROM (
           SELECT * FROM transactions
           WHERE user_id = users.id AND type = 'data' AND (created_at, id) > (bought.created_at, bought.id)
@@ -70,8 +65,7 @@ const endOf = ({ updatedAt, detail }: Due): Date =>
   after(updatedAt, stored(detail.validityHours) * HOUR_MS);
 
 /** Nine in the morning, West Africa Time, on the day before the bundle ends. */
-const reminderTime = (bought: Due): Date =>
-  after(startOfWatDay(watDay(endOf(bought))), MORNING_MS - DAY_MS);
+const reminderTime = (bought: Due): Date => after(morningOf(endOf(bought)), -DAY_MS);
 
 function reminderOf(bought: Due, now: Date): NewAlert {
   const { id, userId, name, isOwn, counterparty, detail } = bought;
@@ -82,7 +76,7 @@ function reminderOf(bought: Due, now: Date): NewAlert {
     userId,
     category: 'reminder',
     title: `${whose} should end ${watDay(endOf(bought)) === watDay(now) ? 'today' : 'tomorrow'}`,
-    body: `Buy ${detail.productName} for ${phone} again. Nothing is paid without your PIN.`,
+    body: `Buy ${detail.productName} for ${name ?? phone} again. Nothing is paid without your PIN.`,
     link: { to: 'buy_again', transactionId: id },
   };
 }
@@ -115,7 +109,7 @@ async function sendBatch(tx: Tx, now: Date): Promise<number> {
 
 export async function remindOfEndingBundles({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
   const now = clock.now();
-  await collectPurchases(db, after(now, -OVERLAP_MS), MIN_VALIDITY_HOURS, now);
+  await collectPurchases(db, after(now, -OVERLAP_MS), MIN_RENEWED_HOURS, now);
   for (let batch = 0; batch < MAX_BATCHES; batch += 1) {
     const taken = await transact(db, (tx) => sendBatch(tx, clock.now()));
     if (taken < BATCH_SIZE) return;

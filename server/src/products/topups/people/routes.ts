@@ -4,6 +4,7 @@ import type { Deps } from '../../../platform/platform';
 import { editSaved } from '../saved';
 import { quoteAgain, readHabits } from './habits';
 import { removeNumber, saveNumber, switchReminders } from './numbers';
+import { readPeople, readPerson } from './people';
 import { readSpending } from './spending';
 
 export function peopleRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
@@ -13,6 +14,12 @@ export function peopleRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
 
   serve(api, 'GET /top-ups/again/:id', ({ session, params }) =>
     quoteAgain(db, session.userId, params.id),
+  );
+
+  serve(api, 'GET /top-ups/people', ({ session }) => readPeople(deps, session.userId));
+
+  serve(api, 'GET /top-ups/people/:phone', ({ session, params }) =>
+    readPerson(deps, session.userId, params.phone),
   );
 
   serve(api, 'GET /top-ups/spending', ({ session }) => readSpending(deps, session.userId));

@@ -45,13 +45,17 @@ function topPeople(totals: Total[]): TopUpSpending['people'] {
     .slice(0, PEOPLE_SHOWN);
 }
 
+/** As YYYY-MM, newest first. */
+export const monthsShown = (now: Date): string[] =>
+  Array.from({ length: MONTHS_SHOWN }, (_, ago) => watMonth(monthsAfter(now, -ago)));
+
 /** What was delivered in the last six months. Refunded and pending purchases are left out. */
 export async function readSpending(
   { db, clock }: Deps<'db' | 'clock'>,
   userId: string,
 ): Promise<TopUpSpending> {
   const now = clock.now();
-  const months = Array.from({ length: MONTHS_SHOWN }, (_, ago) => watMonth(monthsAfter(now, -ago)));
+  const months = monthsShown(now);
   const starts = months.map((month) => startOfWatDay(`${month}-01`)).reverse();
   // Side by side, since each may have to visit thousands of pages.
   const [airtime, data] = await Promise.all([
