@@ -83,6 +83,11 @@ export default defineConfig(
   { files: ['**/*.js'], ignores: ['**/assets/**'], languageOptions: { globals: globals.node } },
   { files: ['**/assets/**/*.js'], languageOptions: { globals: globals.browser } },
   {
+    // The assistant's page is ES5, where a `catch` has to name its error.
+    files: ['server/src/alerts/stall/assets/*.js'],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { caughtErrors: 'none' }] },
+  },
+  {
     files: ['mobile/*.js', 'mobile/test/**', 'mobile/**/*.test.*'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -14,6 +14,7 @@ import { OutcomeRequest, RequestOutcome } from './common/idempotency';
 import type { Access, RouteTable } from './common/route';
 import { MONEY_ROUTES } from './money/routes';
 import { ACCOUNT_ROUTES, AUTH_ROUTES } from './people/routes';
+import { STALL_ROUTES } from './stall/routes';
 import { SUPPORT_ROUTES } from './support/routes';
 import { SWAP_ROUTES } from './swaps/routes';
 import { PERSON_ROUTES } from './top-ups/people/routes';
@@ -53,6 +54,7 @@ export const ROUTES = {
   ...ALERT_ROUTES,
   ...CHECK_ROUTES,
   ...CREDIT_ROUTES,
+  ...STALL_ROUTES,
   ...SUPPORT_ROUTES,
 } satisfies RouteTable;
 

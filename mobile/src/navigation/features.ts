@@ -7,6 +7,7 @@ import { PaymentRecovery } from '../screens/pay/PaymentRecovery';
 import { Result } from '../screens/pay/Result';
 import { Receipt } from '../screens/receipt/Receipt';
 import { settingsFeature } from '../screens/settings/feature';
+import { stallFeature } from '../screens/stall/feature';
 import { supportFeature } from '../screens/support/feature';
 import { topupsFeature } from '../screens/topups/feature';
 import type { Feature } from './feature';
@@ -23,6 +24,7 @@ export const FEATURES: readonly Feature[] = [
   walletFeature,
   alertsFeature,
   checkFeature,
+  stallFeature,
   topupsFeature,
   cardsFeature,
   billsFeature,

@@ -8,6 +8,7 @@ import type { AlertRow } from '../outbox/tables';
 import type { Deps } from '../platform/platform';
 import { deliveryQueue } from './queue';
 import { smsQueue } from './sms';
+import { isInShop } from './stall/in-shop';
 
 const PUSH_LANE = { partner: 'push', lane: 'alerts' } as const;
 
@@ -53,7 +54,8 @@ export const pushQueue = deliveryQueue<DuePush>({
   lane: 'push',
   laneCapacity: 256,
   select: `title, body, (SELECT hide_amounts FROM inboxes WHERE user_id = alert.user_id), (
-    SELECT json_agg(json_build_object('token', push_token, 'kind', push_kind, 'hideBalance', push_hides_balance))
+    SELECT json_agg(json_build_object('token', push_token, 'kind', push_kind,
+      'hideBalance', push_hides_balance OR ${isInShop('alert.user_id')}))
     FROM devices WHERE user_id = alert.user_id AND push_token IS NOT NULL
   ) AS devices`,
 

@@ -2,12 +2,13 @@ import type { SmsReason } from '@money-transfer/core/alerts/api/alerts';
 import { after, DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import type { UserRow } from '../identity/tables';
 import { recordSmsAttempt, type SmsAttempt } from '../outbox/deliveries';
-import { withoutSmsAmounts } from '../outbox/gsm';
+import { withOpeningAmountOnly, withoutSmsAmounts } from '../outbox/gsm';
 import type { AlertRow } from '../outbox/tables';
 import { sendSms, type Sms } from '../platform/partners/sms';
 import type { Deps } from '../platform/platform';
 import { wasDelivered } from './present';
 import { deliveryQueue } from './queue';
+import { isInShop } from './stall/in-shop';
 
 const SMS_LANE = { partner: 'sms', lane: 'alerts' } as const;
 const FIRST_RETRY_MS = 2 * SECOND_MS;
@@ -20,6 +21,7 @@ interface DueSms
   attempts: number;
   userStatus: UserRow['status'];
   frozenAt: Date | null;
+  inShop: boolean;
 }
 
 function isNeeded(due: DueSms): boolean {
@@ -29,8 +31,8 @@ function isNeeded(due: DueSms): boolean {
 }
 
 /** A frozen wallet's SIM may be a thief's. Decided at sending, to cover what was queued before. */
-function textOf({ text, category, frozenAt }: DueSms): string {
-  if (!frozenAt) return text;
+function textOf({ text, category, frozenAt, inShop }: DueSms): string {
+  if (!frozenAt) return inShop ? withOpeningAmountOnly(text) : text;
   return category === 'security'
     ? withoutSmsAmounts(text)
     : 'Money Transfer: your frozen wallet has a new alert. Sign in to read it.';
@@ -55,8 +57,8 @@ async function attemptSms(
 export const smsQueue = deliveryQueue<DueSms>({
   lane: 'sms',
   laneCapacity: { partnerLane: () => SMS_LANE },
-  select:
-    'text, reason, attempts, created_at, acknowledged_at, push_outcome, owner.status AS user_status, frozen_at',
+  select: `text, reason, attempts, created_at, acknowledged_at, push_outcome, owner.status AS user_status,
+    frozen_at, ${isInShop('alert.user_id')} AS in_shop`,
   async run(deps, due) {
     const { id, reason } = due;
     const attempt = await attemptSms(deps, due);

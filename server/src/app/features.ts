@@ -1,6 +1,7 @@
 import { check } from '../alerts/check/feature';
 import { credits } from '../alerts/credits/feature';
 import { alerts } from '../alerts/feature';
+import { stall } from '../alerts/stall/feature';
 import { account } from '../identity/account/feature';
 import { auth } from '../identity/auth/feature';
 import { catalogue } from '../money/catalogue/feature';
@@ -34,6 +35,7 @@ export const FEATURES: AppFeature[] = [
   alerts,
   credits,
   check,
+  stall,
   wallet,
   payments,
   catalogue,

@@ -25,3 +25,7 @@ export const plainSms = (title: string, body: string): string =>
 
 export const withoutSmsAmounts = (text: string): string =>
   text.replace(/NGN\d+(?:[,.]\d+)*/g, '***');
+
+/** A transaction's SMS opens with what moved. Any later figure may be a balance. */
+export const withOpeningAmountOnly = (text: string): string =>
+  text.replace(/ .*/, withoutSmsAmounts);

@@ -183,6 +183,9 @@ export async function makeRecords(world) {
   await world.advance(DAY_MS + HOUR_MS);
   await askForHelp(world, owner, pending.id);
   await leaveAccountsMidway(world);
+  await owner.assistantLink();
+  await ok(owner.api.put('/day/summary', { hour: 20 }));
+  await ok(owner.api.post('/shop'));
   // Leaves an alert waiting to be sent.
   await world.control('switches', { sms: 'fail' });
   await owner.credit(AMOUNT_KOBO);

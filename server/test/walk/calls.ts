@@ -23,6 +23,7 @@ function credentialOf(url) {
   if (/^\/(auth\/|requests\/outcome$|health$|business$|docs|console\/static\/)/.test(url))
     return 'none';
   if (/^\/console\/(sign-in|code|sign-out)$/.test(url)) return 'form';
+  if (/^\/(shop\/watch$|counter)/.test(url)) return 'none';
   if (url.startsWith('/console')) return 'agent';
   if (url.startsWith('/notices/')) return 'signature';
   return FEED_ROUTES.includes(url) ? 'feed' : 'session';

@@ -1,6 +1,8 @@
 // A good input for each call. Bad ones differ from it in one place, so they get as far as they can.
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_BUSINESS, transferCharges } from '@money-transfer/core/business/terms';
+import { ok } from '../client';
+import { secretOf } from '../stall';
 import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN } from '../users';
 import { optionsOf } from './calls';
 import { AMOUNT_KOBO } from './owner';
@@ -32,6 +34,9 @@ const BY_NAME = {
       ? (await owner.product(type)).priceKobo
       : AMOUNT_KOBO + (FEES_KOBO[type] ?? 0),
   expectedPayoutKobo: (owner) => owner.swapPayoutKobo(),
+  shopToken: async (owner) => (await ok(owner.api.post('/shop'))).shopToken,
+  linkSecret: async (owner) => secretOf(await owner.assistantLink()),
+  creditId: (owner) => owner.idOf('credits'),
   refreshToken: (owner) => owner.refreshToken,
   deviceToken: (owner) => owner.deviceToken,
   phone: (owner) => owner.phone,

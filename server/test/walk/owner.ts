@@ -3,6 +3,7 @@ import { DEFAULT_BUSINESS } from '@money-transfer/core/business/terms';
 import { naira } from '@money-transfer/core/money/naira';
 import { ok } from '../client';
 import { postNotice } from '../notices';
+import { makeLink } from '../stall';
 import { TRANSACTION_PIN } from '../users';
 
 const LOOKUPS = {
@@ -59,7 +60,10 @@ export async function newOwner(world) {
     return (await get('/transactions?type=card_spend')).items[0];
   });
 
+  const assistantLink = once(() => makeLink(user));
+
   const makers = {
+    'assistant-links': assistantLink,
     transactions: payment,
     cards: card,
     'card-approvals': async () => {
@@ -129,6 +133,7 @@ export async function newOwner(world) {
       return (await get('/transactions?type=card_spend')).items[0].id;
     },
     swapPayoutKobo,
+    assistantLink,
     idOf,
     kinds: Object.keys(makers),
   });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Id, Kobo } from '../../common/api';
+import { Day, Id, Kobo } from '../../common/api';
 
 /** Where a tap on an alert leads, when that is not the receipt of its own transaction. */
 export const AlertLink = z.discriminatedUnion('to', [
@@ -20,6 +20,8 @@ export const AlertLink = z.discriminatedUnion('to', [
   z.object({ to: z.literal('routine'), routineId: Id }),
   z.object({ to: z.literal('swap'), swapId: Id }),
   z.object({ to: z.literal('ticket'), ticketId: Id }),
+  z.object({ to: z.literal('day'), day: Day }),
+  z.object({ to: z.literal('assistant_links') }),
   z.object({ to: z.literal('fund_wallet') }),
   z.object({ to: z.literal('settings') }),
 ]);

@@ -23,7 +23,7 @@ export interface DayEntry<Item> {
 
 export type DayRow<Item> = Day<Item> | DayEntry<Item>;
 
-function dayLabel(day: string, today: string): string {
+export function dayLabel(day: string, today: string): string {
   if (day === today) return 'Today';
   const start = startOfWatDay(day);
   return watDay(after(start, DAY_MS)) === today ? 'Yesterday' : formatDay(start);

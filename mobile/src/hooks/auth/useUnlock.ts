@@ -15,11 +15,11 @@ interface Unlock {
   withBiometrics: () => Promise<void>;
 }
 
-export function useUnlock(isInFront: boolean): Unlock {
+export function useUnlock(isInFront: boolean, takesBiometrics: boolean): Unlock {
   const [attemptsLeft, setAttemptsLeft] = useState<number>();
   const [failure, setFailure] = useState<RequestFailure>();
   const { setting, reread } = useBiometricSetting();
-  const biometrics = setting?.isOn ? setting.kind : null;
+  const biometrics = takesBiometrics && setting?.isOn ? setting.kind : null;
 
   useEffect(() => void readAttemptsLeft().then(setAttemptsLeft), []);
 

@@ -25,6 +25,10 @@ function follow(link: AlertLink): void {
       return goTo('SwapStatus', { swapId: link.swapId });
     case 'ticket':
       return goTo('Ticket', { ticketId: link.ticketId });
+    case 'day':
+      return goTo('TradingDay', { day: link.day });
+    case 'assistant_links':
+      return goTo('AssistantLinks');
     case 'fund_wallet':
       return goTo('FundWallet');
     case 'settings':

@@ -25,35 +25,42 @@ const describeAttempts = (left: number): string =>
 
 const maskedPhone = (phone: string): string => formatPhone(phone).replace(/ \d{3} /, ' ••• ');
 
-export function Lock({ isInFront }: { isInFront: boolean }): ReactElement {
+interface LockProps {
+  isInFront: boolean;
+  /** For leaving shop mode, which takes the PIN itself and offers a stranger no way to sign out. */
+  onBackToShop?: () => void;
+}
+
+export function Lock(props: LockProps): ReactElement {
   const [isRecovering, setIsRecovering] = useState(false);
   return isRecovering ? (
     <Recovery suggested="signInPin" onClose={() => setIsRecovering(false)} />
   ) : (
-    <LockPad isInFront={isInFront} onForgot={() => setIsRecovering(true)} />
+    <LockPad {...props} onForgot={() => setIsRecovering(true)} />
   );
 }
 
 function LockPad({
   isInFront,
+  onBackToShop,
   onForgot,
-}: {
-  isInFront: boolean;
-  onForgot: () => void;
-}): ReactElement {
+}: LockProps & { onForgot: () => void }): ReactElement {
   const phone = useSessionStore((session) => session.phone ?? '');
   const notice = useSessionStore((session) => session.notice);
-  const { attemptsLeft, failure, biometrics, withPin, withBiometrics } = useUnlock(isInFront);
+  const { attemptsLeft, failure, biometrics, withPin, withBiometrics } = useUnlock(
+    isInFront,
+    !onBackToShop,
+  );
   const [isLeaving, setIsLeaving] = useState(false);
   // Otherwise the button would reach the screens beneath the lock.
-  useHardwareBack(useIsLocked() ? () => BackHandler.exitApp() : null);
+  useHardwareBack(useIsLocked() ? (onBackToShop ?? (() => BackHandler.exitApp())) : null);
 
   const attempts = attemptsLeft === undefined ? undefined : describeAttempts(attemptsLeft);
   const intro = (
     <>
       <Wordmark size={44} markOnly />
       <Intro
-        title="Welcome back"
+        title={onBackToShop ? 'Leave shop mode' : 'Welcome back'}
         message={notice ?? `Enter the sign-in PIN for ${maskedPhone(phone)}.`}
         align="center"
       />
@@ -80,7 +87,11 @@ function LockPad({
         />
         <Stack row style={styles.links}>
           <Button label="Forgot PIN?" kind="quiet" compact onPress={onForgot} />
-          <Button label="Not you?" kind="quiet" compact onPress={() => setIsLeaving(true)} />
+          {onBackToShop ? (
+            <Button label="Back to shop mode" kind="quiet" compact onPress={onBackToShop} />
+          ) : (
+            <Button label="Not you?" kind="quiet" compact onPress={() => setIsLeaving(true)} />
+          )}
         </Stack>
         <SupportContacts />
       </PinLayout>

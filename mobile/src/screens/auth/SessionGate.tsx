@@ -9,8 +9,10 @@ import { CONCEALED, hideInAppSwitcher } from '../../platform/screenPrivacy';
 import { lockApp } from '../../services/auth/lock';
 import { restoreSession } from '../../services/auth/session';
 import { useIsLocked, useSessionStore } from '../../stores/session';
+import { useShopStore } from '../../stores/shop';
 import { noteTouch } from '../../stores/touch';
 import { themedStyles } from '../../theme/useTheme';
+import { ShopMode } from '../stall/ShopMode';
 import { BiometricOffer } from './BiometricOffer';
 import { ConfirmPins } from './ConfirmPins';
 import { Lock } from './Lock';
@@ -27,6 +29,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
   useIdleLock();
   useFreshBusiness(isInFront);
   const isLocked = useIsLocked();
+  const shop = useShopStore((store) => store.shop);
   const isCovered = isLocked || isNewSignIn;
 
   useEffect(() => {
@@ -61,14 +64,19 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
           >
             <OverlaysHiddenContext value={isCovered}>
               <PrivacyCoverContext value={privacyCover}>
-                <Deferred>{children}</Deferred>
+                {/* Strangers stand before a shop's phone, so there nothing is kept beneath. */}
+                {!(shop && isLocked) && <Deferred>{children}</Deferred>}
               </PrivacyCoverContext>
             </OverlaysHiddenContext>
           </View>
           {/* The lock waits out of sight for the server's answer, in case it has a refusal to show. */}
           {(phase === 'locked' || isNewSignIn) && (
             <View style={isCovered ? styles.cover : styles.gone}>
-              {phase === 'locked' ? <Lock isInFront={isInFront} /> : <BiometricOffer />}
+              {phase !== 'locked' && <BiometricOffer />}
+              {phase === 'locked' && shop && (
+                <ShopMode account={shop.account} isInFront={isInFront} />
+              )}
+              {phase === 'locked' && !shop && <Lock isInFront={isInFront} />}
             </View>
           )}
         </>

@@ -2,13 +2,11 @@ import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import { receiptCaution, receiptRows, tokenRows } from '@money-transfer/core/money/receipt';
 import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
+import { asText } from '../../components/basics/html';
 import { STATUS_TONES } from '../../components/money/StatusPill';
 import { LOGO_SVG } from '../../theme/logo';
 import { LIGHT, LIGHT_TONES } from '../../theme/palette';
 import { useBusiness } from '../../stores/business';
-
-const asText = (text: string): string =>
-  text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 export const receiptName = ({ reference }: Transaction): string => `Receipt ${reference}`;
 

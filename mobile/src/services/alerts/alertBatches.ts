@@ -2,6 +2,7 @@ import type { Alert } from '@money-transfer/core/alerts/api/alerts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useAlertsStore } from '../../stores/alerts';
 import { useSessionStore } from '../../stores/session';
+import { leaveToShop } from '../stall/shopAlerts';
 import { followFeed } from './alertFeed';
 import { followInInbox } from './inbox';
 
@@ -50,7 +51,7 @@ export function followAlerts(onAlerts: (news: AlertBatch) => void): () => void {
         if (hasMore || useSessionStore.getState().feedToken !== feedToken) return;
         // With no news too, since an update of the app discards the offline copy.
         followInInbox({ alerts: backlog, position, unreadCount });
-        if (backlog.length > 0 || changed) onAlerts({ alerts: backlog, hideAmounts });
+        if (backlog.length > 0 || changed) onAlerts({ alerts: leaveToShop(backlog), hideAmounts });
         backlog = [];
         save({ position });
       },

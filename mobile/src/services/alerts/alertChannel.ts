@@ -6,6 +6,7 @@ import { BUILD_SETTINGS } from '../../platform/buildSettings';
 import { LOCAL_TOKEN_KIND, showInFront } from '../../platform/notifications';
 import { onPushTokenChange, readPushToken, revokePushToken } from '../../platform/pushToken';
 import { useAlertsStore } from '../../stores/alerts';
+import { isOnCounter } from '../../stores/shop';
 import { useAppearanceStore } from '../../theme/appearance';
 import { announce, type Banner } from './alertAnnouncer';
 import { acknowledge } from './alertFeed';
@@ -82,7 +83,8 @@ export const gatewayChannel: AlertChannel = {
         useAlertsStore.setState(({ pushedIds }) => ({
           pushedIds: [alertId, ...pushedIds].slice(0, REMEMBERED_PUSHES),
         }));
-        if (!isFirstSight(alertId)) return false;
+        // On a counter it is left to the feed, which knows money in from the rest.
+        if (isOnCounter() || !isFirstSight(alertId)) return false;
         handler({ kind: 'news' });
         void acknowledge([alertId]);
         return true;

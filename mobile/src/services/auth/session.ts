@@ -3,6 +3,7 @@ import type { Tokens, Verified } from '@money-transfer/core/people/api/auth';
 import { onSecretChangedElsewhere } from '../../platform/secureStore';
 import { eraseSharedFiles } from '../../platform/sharedFiles';
 import { useSessionStore } from '../../stores/session';
+import { useShopStore } from '../../stores/shop';
 import { queryClient, restoreCache } from '../client/cache';
 import { failedWith, RequestFailure } from '../client/failure';
 import { vault, wipeAfterReinstall, wipeUserData, type StoredSession } from './vault';
@@ -36,11 +37,13 @@ export const restoreSession = (): Promise<void> =>
 async function loadSession(): Promise<void> {
   await wipeAfterReinstall();
   eraseSharedFiles();
-  const [stored, deviceToken] = await Promise.all([
+  const [stored, deviceToken, shop] = await Promise.all([
     vault.read('session'),
     vault.read('deviceToken'),
+    vault.read('shop'),
     restoreCache(),
   ]);
+  useShopStore.setState({ shop });
   const { resumeAt, ...session } = stored ?? { resumeAt: 'signed_out' as const };
   useSessionStore.setState({ ...session, deviceToken, phase: resumeAt });
 }

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { eraseBiometricSecret } from '../../platform/biometrics';
 import { eraseSecret, readSecret, writeSecret } from '../../platform/secureStore';
+import type { Shop } from '../../stores/shop';
 
 export interface StoredSession {
   resumeAt: 'set_pins' | 'confirm_pins' | 'locked';
@@ -16,9 +17,10 @@ interface Secrets {
   wrongPins: number;
   biometricsOn: true;
   deviceToken: string;
+  shop: Shop;
 }
 
-const USER_SECRETS = ['session', 'pinCheck', 'wrongPins', 'biometricsOn'] as const;
+const USER_SECRETS = ['session', 'pinCheck', 'wrongPins', 'biometricsOn', 'shop'] as const;
 
 /** AsyncStorage keys that start with this belong to the phone, and survive signing out. */
 export const DEVICE_KEY_PREFIX = 'device.';

@@ -7,6 +7,9 @@ export const MAX_IN_FLIGHT = { signedIn: 2_048, notices: 2_048, passwords: 128, 
 
 const HASHES_A_PASSWORD = /^\/(auth\/(signup|signin|recovery\/reset)|console\/sign-in)$/;
 
+/** These stay open, and cost nothing while they wait. */
+const WAITS_FOR_NEWS = ['/alerts/feed', '/shop/watch', '/counter/watch'];
+
 type Gate = (request: FastifyRequest, reply: FastifyReply, done: HookHandlerDoneFunction) => void;
 
 function gateFor(maxInFlight: number): Gate {
@@ -35,8 +38,7 @@ export function createGates(): Record<'signedIn' | 'open', Gate> {
     signedIn: gateFor(MAX_IN_FLIGHT.signedIn),
     open(request, reply, done) {
       const { url = '' } = request.routeOptions;
-      // A feed stays open for hours, and costs nothing while it waits.
-      if (url === '/alerts/feed') return done();
+      if (WAITS_FOR_NEWS.includes(url)) return done();
       if (url.startsWith('/notices/')) return notices(request, reply, done);
       (HASHES_A_PASSWORD.test(url) ? passwords : open)(request, reply, done);
     },

@@ -1,0 +1,142 @@
+import type { Credit } from '@money-transfer/core/alerts/credits/api';
+import { after, DAY_MS, startOfWatDay, watDay } from '@money-transfer/core/common/time';
+import { formatClock } from '@money-transfer/core/common/wat-format';
+import { countOf } from '@money-transfer/core/common/words';
+import { formatNairaShort } from '@money-transfer/core/money/naira';
+import type { DayTotals } from '@money-transfer/core/stall/api';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/basics/IconButton';
+import { Mark } from '../../components/basics/Mark';
+import { Text } from '../../components/basics/Text';
+import { CachedNote } from '../../components/feedback/CachedNote';
+import { failureNotice, notify } from '../../components/feedback/notices';
+import { QueryState } from '../../components/feedback/QueryState';
+import { dayLabel } from '../../components/layout/days';
+import { ListRow } from '../../components/layout/ListRow';
+import { OlderButton } from '../../components/layout/OlderButton';
+import { Page } from '../../components/layout/Page';
+import { Panel } from '../../components/layout/Panel';
+import { Section } from '../../components/layout/Section';
+import { Stack } from '../../components/layout/Stack';
+import { useToday } from '../../hooks/common/useToday';
+import { useDayTotals, useOpenCredits } from '../../hooks/stall/useStall';
+import { goTo, type ScreenProps } from '../../navigation/routes';
+import { handOver, undoHandover } from '../../services/alerts/credits';
+import { EveningSummary } from './EveningSummary';
+
+function Totals({ credits, inKobo, outKobo, pendingOutKobo }: DayTotals): ReactElement {
+  const otherKobo = inKobo - credits.totalKobo;
+  const other = otherKobo > 0 ? `, and ${formatNairaShort(otherKobo)} of other money in` : '';
+  const pending = pendingOutKobo > 0 ? `. ${formatNairaShort(pendingOutKobo)} more is pending` : '';
+  return (
+    <Panel>
+      <Stack gap="xs">
+        <Text variant="label" colour="muted">
+          In
+        </Text>
+        <Text variant="amount" colour="positive">
+          {formatNairaShort(inKobo)}
+        </Text>
+        <Text
+          variant="caption"
+          colour="muted"
+        >{`${countOf(credits.count, 'payment')} received${other}`}</Text>
+      </Stack>
+      <Stack gap="xs">
+        <Text variant="label" colour="muted">
+          Out
+        </Text>
+        <Text variant="amount">{formatNairaShort(outKobo)}</Text>
+        <Text variant="caption" colour="muted">{`Fees included${pending}`}</Text>
+      </Stack>
+    </Panel>
+  );
+}
+
+function OpenCredit({ credit }: { credit: Credit }): ReactElement {
+  const { id, amountKobo, senderName, createdAt } = credit;
+  const amount = formatNairaShort(amountKobo);
+  const undo = (): void => void undoHandover(id).catch(failureNotice('It is still marked'));
+  const mark = useMutation({
+    mutationFn: () => handOver(id),
+    onSuccess: () => notify.success(`Handed over for ${amount}`, 'Tap to undo.', undo),
+    onError: failureNotice('It was not marked'),
+  });
+  return (
+    <ListRow
+      leading={<Mark name={senderName} />}
+      title={amount}
+      subtitle={`${senderName} · ${formatClock(createdAt)}`}
+      onPress={() => goTo('Receipt', { id })}
+      action={
+        <IconButton
+          icon="check-square"
+          colour="brand"
+          label={`Mark ${amount} from ${senderName} as handed over`}
+          disabled={mark.isPending}
+          onPress={() => mark.mutate()}
+        />
+      }
+    />
+  );
+}
+
+function NotHandedOver({ day, credits, open }: DayTotals): ReactElement | null {
+  const list = useOpenCredits(day);
+  if (credits.count === 0) return null;
+  return (
+    <Section title="Not handed over">
+      <Text weight={600}>
+        {open.count === 0
+          ? 'Nothing. Every payment is settled with its customer.'
+          : `${countOf(open.count, 'payment')}, ${formatNairaShort(open.totalKobo)}`}
+      </Text>
+      {open.count > 0 && (
+        <QueryState query={list}>
+          {(items) => (
+            <Panel ruled>
+              {items.map((credit) => (
+                <OpenCredit key={credit.id} credit={credit} />
+              ))}
+            </Panel>
+          )}
+        </QueryState>
+      )}
+      <OlderButton label="Show earlier" query={list} />
+    </Section>
+  );
+}
+
+export function TradingDay({ route, navigation }: ScreenProps<'TradingDay'>): ReactElement {
+  const today = useToday();
+  const day = route.params?.day ?? today;
+  const totals = useDayTotals(day);
+  const moveBy = (days: number): void =>
+    navigation.setParams({ day: watDay(after(startOfWatDay(day), days * DAY_MS)) });
+  return (
+    <Page title="The day" onRefresh={totals.refetch}>
+      <Stack gap="sm">
+        <Stack row gap="sm">
+          <IconButton icon="chevron-left" label="Day before" onPress={() => moveBy(-1)} />
+          <Text variant="title" align="center" style={styles.day}>
+            {dayLabel(day, today)}
+          </Text>
+          <IconButton
+            icon="chevron-right"
+            label="Day after"
+            disabled={day >= today}
+            onPress={() => moveBy(1)}
+          />
+        </Stack>
+        <QueryState query={totals}>{(data) => <Totals {...data} />}</QueryState>
+        <CachedNote query={totals} />
+      </Stack>
+      {totals.data && <NotHandedOver {...totals.data} />}
+      <EveningSummary />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ day: { flex: 1 } });
