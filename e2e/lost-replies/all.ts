@@ -5,6 +5,7 @@ import type { Cases } from './case';
 import { HANDOVER_CASES } from './handovers';
 import { MERCHANT_CASES } from './merchants';
 import { ROUTINE_CASES } from './routines';
+import { STALL_CASES } from './stall';
 import { TOP_UP_CASES } from './top-ups';
 import { WALLET_CASES } from './wallet';
 
@@ -16,6 +17,7 @@ export const CASES: Cases = {
   ...ROUTINE_CASES,
   ...WALLET_CASES,
   ...HANDOVER_CASES,
+  ...STALL_CASES,
   ...ACCOUNT_CASES,
 };
 
@@ -33,6 +35,11 @@ export const WITHOUT_CASE: Partial<Record<RouteName, string>> = {
   'POST /cards/:id/reveal': ONLY_READS,
   'POST /wallet/identity':
     'It needs a wallet with no account, so identity.spec.ts loses this reply.',
+  'POST /shop': 'The app says that shop mode did not start, and starting it again is harmless.',
+  'POST /shop/watch': ONLY_READS,
+  'POST /counter/watch': ONLY_READS,
+  'POST /counter/handover':
+    'The app never calls it. The assistant’s page follows the outcome live.',
   'POST /auth/refresh': 'The last token stays good until the next is used.',
   'POST /auth/unlock': 'With no answer it is an offline unlock, which the lock’s tests cover.',
   'POST /auth/unlock/biometric': 'A browser has no biometrics, and unlocking twice is harmless.',

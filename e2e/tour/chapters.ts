@@ -7,6 +7,7 @@ import { bills } from './bills';
 import { cards } from './cards';
 import { hasItLanded } from './check';
 import { people } from './people';
+import { stall } from './stall';
 import { topUps } from './top-ups';
 import { atRest, type Chapter } from './walk';
 import { paymentTrouble, wallet } from './wallet';
@@ -21,6 +22,7 @@ const CHAPTERS: Record<string, Chapter> = {
   alerts,
   'money in': moneyIn,
   'has it landed': hasItLanded,
+  stall,
   bills,
   support,
   settings,

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { haptics } from '../../platform/haptics';
 import { allowOnSilent, playSound } from '../../platform/sound';
 import type { SoundName } from '../../platform/soundFiles';
-import { speak, stopSpeaking } from '../../platform/speech';
+import { speak } from '../../platform/speech';
 import { useStayAwake } from '../../platform/stayAwake';
 import { claimCreditSound } from '../../services/alerts/creditSound';
 import { watchShop } from '../../services/stall/shopWatch';
@@ -88,8 +88,6 @@ export function useShopCounter(isInFront: boolean): ShopCounter {
       setLine('connecting');
     };
   }, [isInFront]);
-
-  useEffect(() => stopSpeaking, []);
 
   // Neither the money-in sound nor an amount, since anyone at the counter can press it.
   const testVoice = (): void => say(['Shop mode is on']);

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@money-transfer/core/common/time';
+import { MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,8 @@ import { AccountBoard } from './AccountBoard';
 import { LostLine, ShopCredits } from './ShopCredits';
 
 /** A PIN pad that someone opened and left gives way to the account number again. */
-const PAD_IDLE_MS = MINUTE_MS;
+const PAD_IDLE_MS = 2 * MINUTE_MS;
+const CHECK_EVERY_MS = 10 * SECOND_MS;
 
 const LINE_WORDS: Record<Line, string> = {
   connecting: 'Connecting…',
@@ -41,7 +42,7 @@ export function ShopMode({ account, isInFront }: ShopModeProps): ReactElement {
 
   useEffect(() => {
     if (!isLeaving) return;
-    const timer = setInterval(() => idleMs() >= PAD_IDLE_MS && setIsLeaving(false), PAD_IDLE_MS);
+    const timer = setInterval(() => idleMs() >= PAD_IDLE_MS && setIsLeaving(false), CHECK_EVERY_MS);
     return () => clearInterval(timer);
   }, [isLeaving]);
 

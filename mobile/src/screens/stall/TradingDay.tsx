@@ -1,20 +1,16 @@
 import type { Credit } from '@money-transfer/core/alerts/credits/api';
 import { after, DAY_MS, startOfWatDay, watDay } from '@money-transfer/core/common/time';
-import { formatClock } from '@money-transfer/core/common/wat-format';
 import { countOf } from '@money-transfer/core/common/words';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
 import type { DayTotals } from '@money-transfer/core/stall/api';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/basics/IconButton';
-import { Mark } from '../../components/basics/Mark';
 import { Text } from '../../components/basics/Text';
 import { CachedNote } from '../../components/feedback/CachedNote';
-import { failureNotice, notify } from '../../components/feedback/notices';
+import { Callout } from '../../components/feedback/Callout';
 import { QueryState } from '../../components/feedback/QueryState';
 import { dayLabel } from '../../components/layout/days';
-import { ListRow } from '../../components/layout/ListRow';
 import { OlderButton } from '../../components/layout/OlderButton';
 import { Page } from '../../components/layout/Page';
 import { Panel } from '../../components/layout/Panel';
@@ -22,8 +18,10 @@ import { Section } from '../../components/layout/Section';
 import { Stack } from '../../components/layout/Stack';
 import { useToday } from '../../hooks/common/useToday';
 import { useDayTotals, useOpenCredits } from '../../hooks/stall/useStall';
-import { goTo, type ScreenProps } from '../../navigation/routes';
-import { handOver, undoHandover } from '../../services/alerts/credits';
+import type { ScreenProps } from '../../navigation/routes';
+import { creditLabel, CreditRows } from '../check/CreditRows';
+import { HandoverSheet } from '../check/HandoverSheet';
+import { useHandovers } from '../check/useHandovers';
 import { EveningSummary } from './EveningSummary';
 
 function Totals({ credits, inKobo, outKobo, pendingOutKobo }: DayTotals): ReactElement {
@@ -55,36 +53,10 @@ function Totals({ credits, inKobo, outKobo, pendingOutKobo }: DayTotals): ReactE
   );
 }
 
-function OpenCredit({ credit }: { credit: Credit }): ReactElement {
-  const { id, amountKobo, senderName, createdAt } = credit;
-  const amount = formatNairaShort(amountKobo);
-  const undo = (): void => void undoHandover(id).catch(failureNotice('It is still marked'));
-  const mark = useMutation({
-    mutationFn: () => handOver(id),
-    onSuccess: () => notify.success(`Handed over for ${amount}`, 'Tap to undo.', undo),
-    onError: failureNotice('It was not marked'),
-  });
-  return (
-    <ListRow
-      leading={<Mark name={senderName} />}
-      title={amount}
-      subtitle={`${senderName} · ${formatClock(createdAt)}`}
-      onPress={() => goTo('Receipt', { id })}
-      action={
-        <IconButton
-          icon="check-square"
-          colour="brand"
-          label={`Mark ${amount} from ${senderName} as handed over`}
-          disabled={mark.isPending}
-          onPress={() => mark.mutate()}
-        />
-      }
-    />
-  );
-}
-
 function NotHandedOver({ day, credits, open }: DayTotals): ReactElement | null {
   const list = useOpenCredits(day);
+  const [settled, setSettled] = useState<Credit>();
+  const actions = useHandovers(setSettled);
   if (credits.count === 0) return null;
   return (
     <Section title="Not handed over">
@@ -95,16 +67,24 @@ function NotHandedOver({ day, credits, open }: DayTotals): ReactElement | null {
       </Text>
       {open.count > 0 && (
         <QueryState query={list}>
-          {(items) => (
-            <Panel ruled>
-              {items.map((credit) => (
-                <OpenCredit key={credit.id} credit={credit} />
-              ))}
-            </Panel>
-          )}
+          {(items) => <CreditRows credits={items} now={list.dataUpdatedAt} actions={actions} />}
         </QueryState>
       )}
       <OlderButton label="Show earlier" query={list} />
+      {settled?.handover && (
+        <Callout
+          icon="check"
+          message={`Handed over for ${creditLabel(settled)}.`}
+          action={{ label: 'Add a note, or undo', onPress: () => actions.open(settled) }}
+        />
+      )}
+      {actions.opened && (
+        <HandoverSheet
+          credit={actions.opened}
+          onChanged={setSettled}
+          onClose={() => actions.open(undefined)}
+        />
+      )}
     </Section>
   );
 }
@@ -133,7 +113,7 @@ export function TradingDay({ route, navigation }: ScreenProps<'TradingDay'>): Re
         <QueryState query={totals}>{(data) => <Totals {...data} />}</QueryState>
         <CachedNote query={totals} />
       </Stack>
-      {totals.data && <NotHandedOver {...totals.data} />}
+      {totals.data && <NotHandedOver key={day} {...totals.data} />}
       <EveningSummary />
     </Page>
   );

@@ -1,6 +1,7 @@
 import type { Feature } from '../../navigation/feature';
 import { AssistantLinks } from './AssistantLinks';
 import { PaySign } from './PaySign';
+import { StallTools } from './StallTools';
 import { TradingDay } from './TradingDay';
 
 declare module '../../navigation/routes' {
@@ -11,4 +12,7 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const stallFeature: Feature = { screens: { TradingDay, AssistantLinks, PaySign } };
+export const stallFeature: Feature = {
+  screens: { TradingDay, AssistantLinks, PaySign },
+  CheckSection: StallTools,
+};

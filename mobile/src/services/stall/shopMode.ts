@@ -1,6 +1,7 @@
 // Shop mode is the lock with another face: the server locks the device as ever, so no idle time,
 // restart or trick of the screen opens anything.
 import { clearNotifications } from '../../platform/notifications';
+import { speak, stopSpeaking } from '../../platform/speech';
 import { useSessionStore } from '../../stores/session';
 import { isInShopMode, useShopStore, type PayeeAccount, type Shop } from '../../stores/shop';
 import { lockApp } from '../auth/lock';
@@ -28,6 +29,9 @@ export async function moveShopTo(position: number): Promise<void> {
 export function endShopMode(): void {
   useShopStore.setState({ shop: null });
   void vault.erase('shop');
+  stopSpeaking();
+  // Unless its owner ended it, she may still be listening for payments.
+  if (useSessionStore.getState().phase !== 'unlocked') speak('Shop mode has ended');
 }
 
 useSessionStore.subscribe(({ phase }, before) => {

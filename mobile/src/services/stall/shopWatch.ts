@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@money-transfer/core/common/time';
 import type { ShopNews } from '@money-transfer/core/stall/api';
 import { WATCH_HOLD_MS } from '@money-transfer/core/stall/rules';
-import { useShopStore } from '../../stores/shop';
-import { sayAtLock } from '../auth/lock';
+import { isInShopMode, useShopStore } from '../../stores/shop';
+import { sayAtLock, untilUnlockAnswered } from '../auth/lock';
 import { onConnectionChange } from '../client/connection';
 import { failedWith, type RequestFailure } from '../client/failure';
 import { publicApi } from '../client/publicApi';
@@ -45,6 +45,9 @@ export function watchShop({ onAnswer, onFailure }: ShopListener): () => void {
     } catch (error) {
       if (own !== turn) return;
       if (failedWith(error, 'shop_ended')) {
+        // The owner's own unlock ends it on the server a moment before it ends here.
+        await untilUnlockAnswered();
+        if (!isInShopMode()) return;
         sayAtLock((error as RequestFailure).message);
         return endShopMode();
       }
