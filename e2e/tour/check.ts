@@ -26,7 +26,7 @@ export const hasItLanded: Chapter = async ({ page, sandbox, createUser, stop }) 
   await ask('125k', 'check-landed', 'Landed');
   await press(page, 'Hand over with a note');
   await stop('handover', 'Note (optional)');
-  await press(page, 'Handed over');
+  await press(page, 'Mark handed over');
   await stop('check-handed-over', /^Handed over for/);
   await ask('125k', 'check-again', /^You handed over for this/);
 };

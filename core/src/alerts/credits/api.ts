@@ -24,7 +24,7 @@ export type Credit = z.infer<typeof Credit>;
 
 export const CreditsQuery = PageQuery.extend({
   day: Day.optional().describe('A West Africa Time day.'),
-  status: z.enum(['open', 'handed_over']).optional(),
+  status: z.enum(['open', 'handed_over']).optional().describe('Within `day`, or else today.'),
   limit: z.coerce.number().int().min(1).max(100).default(30),
 });
 export type CreditsQuery = z.infer<typeof CreditsQuery>;

@@ -41,7 +41,7 @@ export function HandoverSheet({ credit, onChanged, onClose }: HandoverSheetProps
 
   const buttons = (
     <Stack gap="xs">
-      <Button label={handover ? 'Save note' : 'Handed over'} busy={isPending} onPress={save} />
+      <Button label={handover ? 'Save note' : 'Mark handed over'} busy={isPending} onPress={save} />
       {handover && (
         <Button
           kind="quiet"

@@ -21,8 +21,9 @@ function useLandingSound(answer: Answer | undefined): void {
   const wasWatching = useRef(false);
   useEffect(() => {
     if (!answer) return;
-    if (wasWatching.current && answer.kind === 'landed' && answer.credit) {
-      soundCredit(answer.credit.id, true);
+    const newest = answer.credit ?? answer.others?.credits[0];
+    if (wasWatching.current && answer.kind === 'landed' && newest) {
+      soundCredit(newest.id, true);
       haptics.success();
     }
     wasWatching.current = !!answer.isWatching;
@@ -45,8 +46,7 @@ function Answered({ answer, result, actions }: AnsweredProps): ReactElement {
         {credit && !credit.handover && (
           <Button
             kind={kind === 'landed' ? 'primary' : 'secondary'}
-            icon="check"
-            label="Handed over"
+            label={kind === 'refused' ? 'Hand over anyway' : 'Mark handed over'}
             busy={actions.busyId === credit.id}
             onPress={() => actions.handOver(credit)}
           />

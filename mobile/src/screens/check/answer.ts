@@ -2,10 +2,10 @@
 import type { CheckResult } from '@money-transfer/core/alerts/check/api';
 import { RECENT_MS } from '@money-transfer/core/alerts/check/rules';
 import type { Credit, Handover } from '@money-transfer/core/alerts/credits/api';
-import { watDay } from '@money-transfer/core/common/time';
+import { MINUTE_MS, watDay } from '@money-transfer/core/common/time';
 import { formatClock, formatDay } from '@money-transfer/core/common/wat-format';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
-import { formatNairaShort } from '@money-transfer/core/money/naira';
+import { formatNairaShort, sumKobo } from '@money-transfer/core/money/naira';
 
 export interface Answer {
   /** Only `landed` says that goods may go. */
@@ -20,6 +20,7 @@ export interface Answer {
   isWatching?: boolean;
 }
 
+const JUST_IN_MS = 10 * MINUTE_MS;
 const HOLD_ON = 'Do not hand anything over.';
 const NOT_THIS_ONE = 'If you are waiting for a new payment, this is not it.';
 
@@ -38,7 +39,13 @@ function answerAbout(credit: Credit, now: string): Answer {
   // A true message from an earlier sale is the easiest fake of all.
   if (!isRecent(credit, now))
     return { kind: 'caution', title: 'Came earlier', message: NOT_THIS_ONE, credit };
-  return { kind: 'landed', title: 'Landed', credit };
+  const isJustIn = Date.parse(now) - Date.parse(credit.createdAt) <= JUST_IN_MS;
+  return {
+    kind: 'landed',
+    title: 'Landed',
+    message: isJustIn ? undefined : 'Check the name and the time.',
+    credit,
+  };
 }
 
 function whyNotReceived({ direction, status, detail }: Transaction): string {
@@ -87,14 +94,34 @@ function landedAnswer(fresh: Credit[], { credits, checkedAt }: CheckResult): Ans
     return { kind: 'caution', title, message, others: { title: 'Which is theirs?', credits } };
   }
   const others = { title: 'Others like it', credits: credits.filter((one) => one !== newest) };
-  const message = credits.some((one) => one.handover && isRecent(one, checkedAt))
-    ? 'Check the name. You have handed over for another like it.'
-    : undefined;
-  return { ...answerAbout(newest, checkedAt), message, others };
+  const answer = { ...answerAbout(newest, checkedAt), others };
+  return credits.some((one) => one.handover && isRecent(one, checkedAt))
+    ? { ...answer, message: 'Check the name. You have handed over for another like it.' }
+    : answer;
+}
+
+function otherAmountAnswer(
+  { claimedKobo, fromSender, shortByKobo }: CheckResult,
+  newest: Credit,
+): Answer {
+  const claimed = formatNairaShort(claimedKobo ?? 0);
+  const others = { title: 'From this sender', credits: fromSender };
+  const isOneSender = fromSender.every(({ senderName }) => senderName === newest.senderName);
+  if (isOneSender && sumKobo(fromSender.map(({ amountKobo }) => amountKobo)) === claimedKobo) {
+    const message = `Together they make ${claimed}.`;
+    return { kind: 'landed', title: `Landed in ${fromSender.length} parts`, message, others };
+  }
+  return {
+    kind: shortByKobo ? 'refused' : 'caution',
+    title: shortByKobo ? `Short by ${formatNairaShort(shortByKobo)}` : 'Another amount came',
+    message: `You expected ${claimed}.`,
+    isWatching: true,
+    ...(fromSender.length > 1 ? { others } : { credit: newest }),
+  };
 }
 
 function searchAnswer(result: CheckResult): Answer {
-  const { verdict, claimedKobo, credits, fromSender, shortByKobo, checkedAt } = result;
+  const { verdict, claimedKobo, credits, fromSender, checkedAt } = result;
   const fitting = verdict === 'matches' ? credits : [];
   const fresh = fitting.filter((credit) => !credit.handover && isRecent(credit, checkedAt));
   const landed = landedAnswer(fresh, result);
@@ -103,16 +130,8 @@ function searchAnswer(result: CheckResult): Answer {
   const claimed = formatNairaShort(claimedKobo ?? 0);
   const [part] = fromSender;
   const [earlier, ...rest] = fitting;
-  if (part && !(earlier && earlier.createdAt > part.createdAt)) {
-    const parts =
-      fromSender.length > 1
-        ? { others: { title: 'From this sender', credits: fromSender } }
-        : { credit: part };
-    const title = shortByKobo ? `Short by ${formatNairaShort(shortByKobo)}` : 'Another amount came';
-    const kind = shortByKobo ? 'refused' : 'caution';
-    return { kind, title, message: `You expected ${claimed}.`, isWatching: true, ...parts };
-  }
-
+  if (part && !(earlier && earlier.createdAt > part.createdAt))
+    return otherAmountAnswer(result, part);
   if (earlier) {
     const others = { title: 'Others like it', credits: rest };
     return { ...answerAbout(earlier, checkedAt), others, isWatching: true };

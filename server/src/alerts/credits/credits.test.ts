@@ -63,6 +63,7 @@ test('credits are listed by day, by whether they are handed over, and in pages',
 
   expect(await amounts(`?day=${watDay(world.clock.now())}&status=open`)).toEqual([400, 200]);
   expect(await amounts('?status=handed_over')).toEqual([300]);
+  expect(await amounts('?status=open')).toEqual([400, 200]);
   const { nextCursor } = await ok(user.api.get('/credits?limit=2'));
   expect(await amounts(`?cursor=${nextCursor}`)).toEqual([200, 100]);
 });
