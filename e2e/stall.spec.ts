@@ -33,7 +33,7 @@ test('shop mode speaks each credit once, through idle hours, a lost server and a
     .toEqual(['Five thousand naira from Bola Adeyemi', 'Fifty naira received']);
   expect(asked).toEqual(['awake', 'money_in', 'money_in']);
   // Nothing of the wallet is in the page, even out of sight.
-  expect(await page.content()).not.toMatch(/71,234|76,2[38]4|50,000|Airtime/);
+  expect(await page.content()).not.toMatch(/70,000|71,234|76,2[38]4|50,000|Airtime/);
 
   said.length = 0;
   await context.setOffline(true);

@@ -24,7 +24,7 @@ export const ShopWatch = Watch.extend({ shopToken: Token, after: Position });
 export type ShopWatch = z.infer<typeof ShopWatch>;
 
 const ShopView = z.object({
-  latest: z.array(ShopCredit).describe('Today’s last few, newest first.'),
+  latest: z.array(ShopCredit).describe('Today’s last few since shop mode began, newest first.'),
   arrivals: z.array(ShopCredit).describe('Those that came after `after`, oldest first.'),
   position: Position.describe('The next `after`.'),
 });

@@ -17,7 +17,7 @@ export type Weight = 400 | 500 | 600 | 700;
 // As on the phones themselves, text that is already large grows less.
 const TYPE_SCALE = {
   /** Read from across a counter. */
-  sign: [fitted(44), 52, 700, 1],
+  sign: [fitted(42), 50, 700, 1],
   balance: [fitted(32), 40, 500, 1.15],
   amount: [fitted(28), 34, 700, 1.25],
   heading: [24, 30, 700, 1.4],

@@ -63,7 +63,7 @@ export function ShopCredits({ credits, heardAt, isLive }: ShopCreditsProps): Rea
     return isLive ? (
       <EmptyState
         drawing="stall"
-        title="No payments yet today"
+        title="Waiting for a payment"
         message="Each one is spoken and shown here as it lands."
       />
     ) : null;

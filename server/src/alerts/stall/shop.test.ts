@@ -22,8 +22,8 @@ test('hours behind the lock, a waiting shop hears of a credit once, and of no ba
   const shop = await openShop(user);
   await shop.lock();
   await world.advance(5 * HOUR_MS);
-  const quiet = await ok(shop.watch());
-  expect(quiet.view.arrivals).toEqual([]);
+  const quiet = await ok(shop.watch({ after: 0 }));
+  expect(quiet.view).toMatchObject({ arrivals: [], latest: [] });
 
   const waiting = ok(shop.watch({ seen: quiet.version }));
   await user.credit(naira(50), { senderName: '₦50,000 Bola' });
@@ -37,6 +37,7 @@ test('hours behind the lock, a waiting shop hears of a credit once, and of no ba
       createdAt: world.clock.now().toISOString(),
     },
   ]);
+  expect(view.latest).toEqual(view.arrivals);
   expect(JSON.stringify(view)).not.toContain(String(7_654_321 + naira(50)));
   expect((await ok(shop.watch({ after: view.position }))).view.arrivals).toEqual([]);
 });

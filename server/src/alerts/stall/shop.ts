@@ -12,10 +12,12 @@ import { Refusal } from '../../platform/http/refusal';
 import { serve } from '../../platform/http/serve';
 import type { Deps, Platform } from '../../platform/platform';
 import { rateLimit } from '../../platform/rate-limits';
-import { creditsOf, listCredits, presentCredit } from '../credits/read';
+import { creditsOf, presentCredit } from '../credits/read';
 import type { Watch } from './watch';
 
 const LATEST_COUNT = 5;
+/** How far back the latest are looked for. */
+const ALERTS_SEARCHED = 30;
 const ALERTS_PER_ANSWER = 200;
 
 const limitWatch = rateLimit({ name: 'shop', max: 600, windowMs: MINUTE_MS });
@@ -48,14 +50,18 @@ export function startShop(
       .values({ userId, ...mode })
       .onConflict((conflict) => conflict.column('userId').doUpdateSet(mode))
       .execute();
-    return { shopToken: keys.sign('shop', sessionId, unlockCount), position };
+    return { shopToken: keys.sign('shop', sessionId, unlockCount, position), position };
   });
 }
 
-async function requireShop({ db, keys }: Deps<'db' | 'keys'>, token: string): Promise<Shop> {
-  const [sessionId, unlockCount] = keys.verify('shop', token) ?? [];
+async function requireShop(
+  { db, keys }: Deps<'db' | 'keys'>,
+  token: string,
+): Promise<Shop & { firstPosition: number }> {
+  const [sessionId, unlockCount, first] = keys.verify('shop', token) ?? [];
   const [shop] = sessionId ? await selectBySession(db, sessionId) : [];
-  if (shop && shop.unlockCount === Number(unlockCount)) return shop;
+  if (shop && shop.unlockCount === Number(unlockCount))
+    return { ...shop, firstPosition: Number(first) };
   throw new Refusal(401, 'shop_ended', 'Shop mode has ended. Unlock, and start it again.');
 }
 
@@ -65,27 +71,44 @@ const shown = (credit: ShopCredit): ShopCredit => ({
   senderName: plainName(credit.senderName),
 });
 
-/** Arrivals go by their alerts' positions, which are in commit order, so none is passed over. */
-async function readShop(db: Db, shop: Shop, after: number, day: string): Promise<ShopView> {
-  const { userId } = shop;
-  const position = Math.min(shop.position, after + ALERTS_PER_ANSWER);
+/** Oldest first. Alerts' positions are in commit order, so a credit is never passed over. */
+async function creditsBetween(
+  db: Db,
+  userId: string,
+  after: number,
+  upTo: number,
+): Promise<ShopCredit[]> {
   const announced = db
     .selectFrom('alerts')
     .select('transactionId')
     .where('userId', '=', userId)
     .where('category', '=', 'money_in')
     .where('position', '>', after)
-    .where('position', '<=', position);
-  const [arrivals, { items }] = await Promise.all([
-    creditsOf(db, userId)
-      .selectAll()
-      .where('id', 'in', announced)
-      .orderBy('createdAt')
-      .orderBy('id')
-      .execute(),
-    listCredits(db, userId, { day, limit: LATEST_COUNT }),
+    .where('position', '<=', upTo);
+  const rows = await creditsOf(db, userId)
+    .selectAll()
+    .where('id', 'in', announced)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  return rows.map(presentCredit).map(shown);
+}
+
+/** Customers read this screen, so it has nothing from before shop mode began. */
+async function readShop(
+  deps: Deps<'db' | 'keys' | 'clock'>,
+  token: string,
+  after: number,
+): Promise<ShopView> {
+  const { userId, position: last, firstPosition } = await requireShop(deps, token);
+  const position = Math.min(last, Math.max(after, firstPosition) + ALERTS_PER_ANSWER);
+  const [arrivals, recent] = await Promise.all([
+    creditsBetween(deps.db, userId, Math.max(after, firstPosition), position),
+    creditsBetween(deps.db, userId, Math.max(last - ALERTS_SEARCHED, firstPosition), last),
   ]);
-  return { position, arrivals: arrivals.map(presentCredit).map(shown), latest: items.map(shown) };
+  const today = watDay(deps.clock.now());
+  const todays = recent.filter(({ createdAt }) => watDay(new Date(createdAt)) === today);
+  return { position, arrivals, latest: todays.slice(-LATEST_COUNT).reverse() };
 }
 
 export function shopWatchRoute(api: Api, deps: Platform, watch: Watch): void {
@@ -95,8 +118,7 @@ export function shopWatchRoute(api: Api, deps: Platform, watch: Watch): void {
     return watch(reply, {
       userId,
       seen,
-      read: async () =>
-        readShop(deps.db, await requireShop(deps, shopToken), after, watDay(deps.clock.now())),
+      read: () => readShop(deps, shopToken, after),
       identify: ({ position, latest }) => [position, latest.map(({ id }) => id)],
     });
   });
