@@ -1,12 +1,13 @@
 import { bell, inboxRows, tapBanner } from './support/alerts';
 import { cutOffServer } from './support/connection';
 import { expect, test } from './support/fixtures';
-import { button, heading, openApp, press, restart, row } from './support/screens';
+import { button, heading, openApp, press, restart, row, signInElsewhere } from './support/screens';
 import { radio } from './support/top-ups';
 import { shown } from './support/transfers';
 
 test('the inbox groups, filters, marks read, shows delivery and works offline', async ({
   page,
+  api,
   createUser,
   sandbox,
   snap,
@@ -14,7 +15,7 @@ test('the inbox groups, filters, marks read, shows delivery and works offline', 
   const user = await createUser({ balanceKobo: 299_000 });
   await sandbox.setSwitches({ payment: 'fail' });
   await user.pay({ type: 'airtime', amountKobo: 50_000, phone: '08031234567', network: 'mtn' });
-  await openApp(page, user);
+  await openApp(page, await signInElsewhere(api, sandbox, user));
   await bell(page).click();
 
   await expect(heading(page, 'Today')).toBeVisible();
@@ -59,10 +60,12 @@ test('the inbox groups, filters, marks read, shows delivery and works offline', 
 
 test('time away ends in one summary, and the inbox pages to the oldest alert', async ({
   page,
-  openWallet,
+  api,
+  createUser,
   sandbox,
 }) => {
-  const user = await openWallet();
+  const user = await createUser();
+  await openApp(page, await signInElsewhere(api, sandbox, user));
   await expect(bell(page)).toHaveAccessibleName('Alerts, 1 unread');
   await page.route('**/alerts/feed*', (route) => route.abort());
   await restart(page, user);

@@ -11,6 +11,7 @@ import {
   signInInApp,
   unlock,
 } from './support/screens';
+import { refreshTokenIn } from './support/session';
 import type { TestUser } from './support/users';
 
 const NEW_PASSWORD = 'suya on a saturday';
@@ -80,7 +81,7 @@ test('a reset of both PINs waits, and a locked phone can cancel it', async ({
   await page.reload();
   await button(page, 'Cancel the reset').click();
   await expect(page.getByText(/Both PINs will be reset/)).toHaveCount(0);
-  const { refreshToken } = user;
+  const refreshToken = await refreshTokenIn(page);
   expect(await api.post('/auth/recovery/pending', { refreshToken })).toEqual({ effectiveAt: null });
   await unlock(page, user);
 });

@@ -12,19 +12,17 @@ import {
   startSignUp,
   unlock,
 } from '../support/screens';
+import { refreshTokenIn } from '../support/session';
 import { textsWith, type Cases, type Scene } from './case';
 
 const NEW_PASSWORD = 'suya on a saturday';
-
-const refreshTokenOf = (page: Page): Promise<string> =>
-  page.evaluate(() => JSON.parse(localStorage['device.secret.session']).refreshToken);
 
 async function ask(page: Page, path: string, refreshToken: string): Promise<unknown> {
   return (await page.request.post(path, { data: { refreshToken } })).json();
 }
 
 const waitingReset = async (page: Page) =>
-  ask(page, '/auth/recovery/pending', await refreshTokenOf(page));
+  ask(page, '/auth/recovery/pending', await refreshTokenIn(page));
 
 const expectOneText = (scene: Scene, phone: string, words: string) =>
   expect.poll(() => textsWith(scene, phone, words)).toHaveLength(1);
@@ -40,11 +38,10 @@ export const FIRST_CASES: Cases = {
   },
 };
 
-/** Last of all, since a new secret signs out the device behind `user.api`. */
+/** Last of all, since they change the user's secrets. */
 export const ACCOUNT_CASES: Cases = {
   async 'POST /auth/recovery'(scene) {
     const { page, user } = scene;
-    await press(page, 'Back');
     await openSetting(page, 'Forgot a PIN or password');
     await page.getByRole('radio', { name: 'Both PINs' }).click();
     await press(page, 'Send code');
@@ -124,13 +121,13 @@ export const ACCOUNT_CASES: Cases = {
 
   async 'POST /auth/lock'({ newPage: page, newcomer }) {
     await backgroundAndReturn(page);
-    const refresh = async () => ask(page, '/auth/refresh', await refreshTokenOf(page));
+    const refresh = async () => ask(page, '/auth/refresh', await refreshTokenIn(page));
     await expect.poll(refresh).toMatchObject({ code: 'device_locked' });
     await unlock(page, newcomer);
   },
 
   async 'POST /auth/signout'({ newPage: page }) {
-    const refreshToken = await refreshTokenOf(page);
+    const refreshToken = await refreshTokenIn(page);
     await openSetting(page, 'Sign out');
     await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
     await expect(heading(page, 'Sign in')).toBeVisible();

@@ -6,6 +6,7 @@ import { HANDOVER_CASES } from './handovers';
 import { MERCHANT_CASES } from './merchants';
 import { ROUTINE_CASES } from './routines';
 import { STALL_CASES } from './stall';
+import { SECURITY_CASES } from './security';
 import { TOP_UP_CASES } from './top-ups';
 import { WALLET_CASES } from './wallet';
 
@@ -18,6 +19,7 @@ export const CASES: Cases = {
   ...WALLET_CASES,
   ...HANDOVER_CASES,
   ...STALL_CASES,
+  ...SECURITY_CASES,
   ...ACCOUNT_CASES,
 };
 

@@ -9,7 +9,7 @@ export interface Api {
 
 /** A JSON client for the server or the sandbox. */
 export function apiAt(baseUrl: string, accessToken?: string): Api {
-  async function send<Body>(method: string, path: string, body?: object) {
+  return apiThrough(async <Body>(method: string, path: string, body?: object) => {
     const response = await fetch(baseUrl + path, {
       method,
       headers: {
@@ -20,8 +20,10 @@ export function apiAt(baseUrl: string, accessToken?: string): Api {
     });
     const text = await response.text();
     return { status: response.status, body: (text && JSON.parse(text)) as Body };
-  }
+  });
+}
 
+export function apiThrough(send: Api['send']): Api {
   async function succeed<Body>(method: string, path: string, body?: object) {
     const reply = await send<Body>(method, path, body);
     if (reply.status < 300) return reply.body;

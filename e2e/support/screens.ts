@@ -1,7 +1,8 @@
 import type { Challenge, Tokens, Verified } from '@money-transfer/core/people/api/auth';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { apiAt } from './api';
-import { sandboxAt, type SandboxControls } from './sandbox';
+import type { Api } from './api';
+import type { SandboxControls } from './sandbox';
+import { holdSessionIn } from './session';
 import type { Person, TestUser } from './users';
 
 export const button = (page: Page, name: string): Locator =>
@@ -103,32 +104,34 @@ export async function signInInApp(
   sandbox: SandboxControls,
   person: Person,
 ): Promise<void> {
+  holdSessionIn(page, person.phone);
   await field(page, 'Phone number').fill(person.phone);
   await field(page, 'Password').fill(person.password);
   await button(page, 'Continue').click();
   await field(page, 'SMS code').fill(await sandbox.smsCode(person.phone));
 }
 
-/**
- * The quick way to an unlocked Home. The browser is a second device of the user's, so locking it
- * leaves `user.api` open.
- */
-export async function openApp(page: Page, user: TestUser): Promise<void> {
+/** Signs in on a new device, over the API. That signs the last one out, and starts a first day. */
+export async function signInElsewhere(
+  visitor: Api,
+  sandbox: SandboxControls,
+  user: TestUser,
+): Promise<TestUser> {
   const { phone, password, signInPin, transactionPin } = user;
-  const health = await page.request.get('/health');
-  const server = new URL(health.url());
-  const visitor = apiAt(server.origin);
-  const sandbox = sandboxAt(`http://${server.hostname}:${Number(server.port) + 1}`);
-
   const { challengeId } = await visitor.post<Challenge>('/auth/signin', { phone, password });
   const code = await sandbox.smsCode(phone);
   const verified = await visitor.post<Verified>('/auth/verify', { challengeId, code });
   const pins = { refreshToken: verified.refreshToken, signInPin, transactionPin };
-  const { refreshToken, feedToken } = await visitor.post<Tokens>('/auth/pins', pins);
+  return { ...user, ...verified, ...(await visitor.post<Tokens>('/auth/pins', pins)) };
+}
 
+/** The quick way to an unlocked Home. The browser becomes the device that the user is signed in on. */
+export async function openApp(page: Page, user: TestUser): Promise<void> {
+  const { phone, deviceToken, refreshToken, feedToken } = user;
+  holdSessionIn(page, phone);
   const stored = {
     'device.installed': true,
-    'device.secret.deviceToken': verified.deviceToken,
+    'device.secret.deviceToken': deviceToken,
     'device.secret.session': { resumeAt: 'locked', phone, refreshToken, feedToken },
   };
   await page.addInitScript((entries) => {

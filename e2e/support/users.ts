@@ -10,6 +10,7 @@ import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { Wallet } from '@money-transfer/core/money/api/wallet';
 import { apiAt, type Api } from './api';
 import { waitFor, type SandboxControls } from './sandbox';
+import { sessionApi } from './session';
 
 /** Someone who could sign up. `phone` is in its +234 form, on MTN. */
 export interface Person extends SignUpRequest {
@@ -20,7 +21,7 @@ export interface Person extends SignUpRequest {
 export interface TestUser extends Person, Tokens {
   accountNumber: string;
   deviceToken: string;
-  /** Signed in on a device of its own, apart from any in the browser. */
+  /** Signed in on the user's one device, which becomes the browser once the app is opened. */
   api: Api;
   balanceKobo(): Promise<number>;
   /** Newest first. */
@@ -62,7 +63,7 @@ export async function signUpOverApi(
   const pins = { refreshToken: verified.refreshToken, signInPin, transactionPin };
   const tokens = await visitor.post<Tokens>('/auth/pins', pins);
 
-  const api = apiAt(serverUrl, tokens.accessToken);
+  const api = sessionApi(serverUrl, person, tokens);
   const wallet = () => api.get<Wallet>('/wallet');
   const accountNumber = await waitFor(
     'an account number',

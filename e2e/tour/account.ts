@@ -38,8 +38,24 @@ export const signingIn: Chapter = async ({ page, sandbox, createUser, stop }) =>
   await stop('sign-out', 'Cancel');
   await press(page, 'Sign out');
   await stop('sign-in', 'Forgot your password or a PIN?');
-  await signInInApp(page, sandbox, await createUser());
+  const owner = await createUser(TOURIST);
+  await press(page, 'I lost my phone');
+  await field(page, 'Phone number').fill(owner.phone);
+  await field(page, 'Password').fill(owner.password);
+  await stop('lost-phone', 'Freeze my wallet');
+  await press(page, 'Freeze my wallet');
+  await stop('frozen', 'Your wallet is frozen');
+  await press(page, 'Done');
+  await signInInApp(page, sandbox, owner);
   await stop('new-phone', 'New phone');
+  await enterPin(page, owner.signInPin + owner.transactionPin);
+  await stop('first-day', 'A careful first day');
+  await openSetting(page, 'Security activity');
+  await stop('security-activity', 'Wallet frozen');
+  await press(page, /Freeze my wallet/);
+  await stop('freeze', 'Freeze your wallet?');
+  await press(page, 'Cancel', 'Back', /Limits/);
+  await stop('limits', 'Left today');
 };
 
 export const settings: Chapter = async ({ page, sandbox, createUser, stop }) => {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { voucherRows } from '@money-transfer/core/money/receipt';
-import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { consoleBrowser, signedInAgent } from './agents';
@@ -53,8 +52,7 @@ test('no route opens without its own credential', async () => {
   const owner = await fullOwner();
   const agent = await signedInAgent(world);
   const otherDevice = async (step) => {
-    await world.advance(MINUTE_MS);
-    const device = await owner.addDevice();
+    const device = await owner.addOlderDevice();
     await ok(world.api.post(`/auth/${step}`, { refreshToken: device.refreshToken }));
     return device;
   };

@@ -6,7 +6,7 @@ import { callsOf } from './walk/calls';
 const world = sharedWorld();
 
 /** Pages for people, and the partners' side of their own protocols. */
-const NOT_API = /^\/((docs|console|notices)(\/|$)|counter$)/;
+const NOT_API = /^\/((docs|console|lost-phone|notices)(\/|$)|counter$)/;
 
 const CREDENTIALS = { public: 'none', feed: 'feed', unlocked: 'session' };
 

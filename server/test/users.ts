@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_BUSINESS, transferCharges } from '@money-transfer/core/business/terms';
+import { tokensFor } from '../src/identity/auth/tokens';
 import { jsonClient, ok } from './client';
 
 export const PASSWORD = 'correct horse battery';
@@ -51,15 +52,26 @@ async function finishSignIn(world, phone, challenge) {
   return { deviceToken, ...(await ok(world.api.post('/auth/pins', pins))) };
 }
 
-async function openDevice(world, phone, challenge) {
-  const device = await finishSignIn(world, phone, challenge);
-  return Object.assign(
+const withClients = (world, device) =>
+  Object.assign(
     device,
     clientOf(world, device, () => world.server),
-    {
-      via: (node) => clientOf(world, device, () => node).api,
-    },
+    { via: (node) => clientOf(world, device, () => node).api },
   );
+
+const openDevice = async (world, phone, challenge) =>
+  withClients(world, await finishSignIn(world, phone, challenge));
+
+/** Release 1.2.0 let a user have several, and they stay signed in until the next sign-in. */
+async function addOlderDevice(world, userId) {
+  const now = world.clock.now();
+  const session = { sessionId: randomUUID(), known: true, unlocked: true, unlockCount: 1 };
+  const row = await world.db
+    .insertInto('devices')
+    .values({ id: randomUUID(), userId, ...session, lastSeen: now, createdAt: now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return withClients(world, tokensFor(world.server.services.keys, row, now));
 }
 
 export async function createUser(world, { balanceKobo = 0, ...profile } = {}) {
@@ -109,6 +121,8 @@ export async function createUser(world, { balanceKobo = 0, ...profile } = {}) {
       const challenge = await ok(world.api.post('/auth/signin', { phone, password, deviceToken }));
       Object.assign(user, await finishSignIn(world, phone, challenge));
     },
+    addOlderDevice: () => addOlderDevice(world, user.id),
+    /** Signs the others out, and starts a first day. */
     async addDevice() {
       const challenge = await ok(world.api.post('/auth/signin', person));
       return openDevice(world, person.phone, challenge);

@@ -1,9 +1,16 @@
 import { IdParams, pageOf } from '../common/api';
 import type { RouteTable } from '../common/route';
+import { Challenge } from '../people/api/auth';
 import { Delay } from './api/delays';
 import { Overview } from './api/overview';
 import { BatchRequest, PaymentRequest } from './api/payments';
 import { Product, ProductQuery } from './api/products';
+import {
+  LimitsChange,
+  LooseningCode,
+  LooseningRequest,
+  SpendingLimits,
+} from './api/spending-limits';
 import { HistoryQuery, Transaction } from './api/transactions';
 import { IdentityAnswer, Wallet } from './api/wallet';
 
@@ -23,8 +30,32 @@ export const MONEY_ROUTES = {
   },
   'GET /overview': {
     access: 'unlocked',
-    summary: 'The user, wallet and last five transactions',
+    summary: 'The user, wallet, limits and last five transactions',
     reply: Overview,
+  },
+  'GET /account/limits': {
+    access: 'unlocked',
+    summary: 'What limits payments today',
+    reply: SpendingLimits,
+  },
+  'PATCH /account/limits': {
+    access: 'unlocked',
+    summary: 'Lower the daily limit or switch transfers off, at once',
+    body: LimitsChange,
+    reply: SpendingLimits,
+  },
+  'POST /account/limits/loosening': {
+    access: 'unlocked',
+    summary: 'Ask to raise the daily limit or switch transfers on, and send an SMS code',
+    description: 'The code confirms this change and no other. `POST /auth/resend` sends a new one.',
+    body: LooseningRequest,
+    reply: Challenge,
+  },
+  'POST /account/limits/loosening/confirm': {
+    access: 'unlocked',
+    summary: 'Make the change that the SMS code was sent for',
+    body: LooseningCode,
+    reply: SpendingLimits,
   },
   'GET /transactions': {
     access: 'unlocked',

@@ -161,7 +161,7 @@ describe('push and SMS', () => {
     ['silent', { sms: 1, push: 0 }],
   ])('two devices with push at %s share at most one SMS', async (push, counts) => {
     const user = await userWithToken();
-    await registerToken(await user.addDevice());
+    await registerToken(await user.addOlderDevice());
     await world.control('switches', { push });
     await user.credit(500_000);
 

@@ -60,7 +60,7 @@ describe('the feed', () => {
 
   test('reaches both devices of a user, and nobody else', async () => {
     const [user, other] = [await world.createUser(), await world.createUser()];
-    const devices = [user, await user.addDevice(), other];
+    const devices = [user, await user.addOlderDevice(), other];
     const [one, two, stranger] = await Promise.all(
       devices.map((device) => openFeed(world.server, device)),
     );
@@ -163,7 +163,8 @@ describe('the inbox', () => {
 test('each security event is pushed, and sent by SMS whatever becomes of the push', async () => {
   const user = await world.createUser({ balanceKobo: 100_000 });
   await registerToken(user);
-  await user.addDevice();
+  Object.assign(user, await user.addDevice());
+  await registerToken(user);
   await ok(user.api.put('/account/pins/signInPin', { currentPin: SIGN_IN_PIN, newPin: '8052' }));
   await ok(
     user.api.put('/account/password', {
@@ -179,10 +180,11 @@ test('each security event is pushed, and sent by SMS whatever becomes of the pus
     events.map((title) => expect.stringMatching(title)),
   );
   const { sms, push } = await received(world, user, /./);
-  for (const { id } of alerts) {
+  for (const { id, title } of alerts) {
     expect(sms.filter((message) => message.id === id)).toHaveLength(1);
-    expect(push.filter((message) => message.id === id)).toMatchObject([
-      { androidChannel: 'security' },
-    ]);
+    // The sign-in left no device to push it to: the old one may be a thief's.
+    expect(push.filter((message) => message.id === id)).toMatchObject(
+      title.startsWith('New device') ? [] : [{ androidChannel: 'security' }],
+    );
   }
 });

@@ -26,7 +26,7 @@ export function deliveryQueue<Due>({
     laneCapacity,
     leaseMs: ({ partners }) => partners.timeoutMs + 5 * SECOND_MS,
     claim: leaseDeliveries(`
-      SELECT lane, alert.id, alert.category, owner.phone, ${select}
+      SELECT lane, alert.id, alert.category, coalesce(leased.phone, owner.phone) AS phone, ${select}
       FROM leased,
         LATERAL (SELECT * FROM alerts WHERE id = alert_id LIMIT 1) AS alert,
         LATERAL (SELECT phone, status, frozen_at FROM users WHERE id = alert.user_id LIMIT 1) AS owner`),

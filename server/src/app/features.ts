@@ -10,6 +10,7 @@ import { flags } from '../money/flags/feature';
 import { ledger } from '../money/ledger/feature';
 import { payments } from '../money/payments/feature';
 import { wallet } from '../money/wallet/feature';
+import { ownLimits } from '../money/wallet/own-limits';
 import { operations } from '../operator/feature';
 import { reports } from '../operator/reports/feature';
 import { support } from '../operator/support/feature';
@@ -37,6 +38,7 @@ export const FEATURES: AppFeature[] = [
   check,
   stall,
   wallet,
+  ownLimits,
   payments,
   catalogue,
   transfers,

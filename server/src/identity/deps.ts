@@ -13,6 +13,8 @@ export interface WalletHooks {
   /** Whether any transaction was ever made in it. */
   hasHistory(db: Db, userId: string): Promise<boolean>;
   closeWithUser(tx: Tx, userId: string): Promise<void>;
+  /** Starts the 24 careful hours that follow a new device or a reset. It locks the wallet. */
+  startFirstDay(tx: Tx, now: Date, userId: string): Promise<void>;
   requestAccountNumber(user: UserRow): Promise<void>;
   readOverview(userId: string): Promise<Overview>;
 }
@@ -23,6 +25,8 @@ export interface SignUpBudget {
   /** Tells the operator that a sign-up was turned away. */
   onExhausted(): Promise<unknown>;
 }
+
+export type SecretDeps = Pick<IdentityDeps, 'db' | 'keys' | 'clock' | 'wallets'>;
 
 export interface IdentityDeps extends Platform {
   wallets: WalletHooks;

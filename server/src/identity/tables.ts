@@ -3,7 +3,7 @@ import type { Generated, Selectable } from 'kysely';
 import type { Tables } from '../platform/db/tables';
 
 export type SecretKind = 'password' | 'sign_in_pin' | 'transaction_pin';
-export type CodePurpose = 'sign_up' | 'sign_in' | 'recovery';
+export type CodePurpose = 'sign_up' | 'sign_in' | 'recovery' | 'limits';
 /** Why a device was signed out from elsewhere. */
 export type SignOutReason =
   'other_device' | 'frozen' | 'secret_replaced' | 'restored' | 'closed' | 'unused';

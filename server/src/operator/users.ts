@@ -11,7 +11,9 @@ import { recordSecurityEvent } from '../identity/auth/security-events';
 import { liftFreeze } from '../identity/auth/standing';
 import type { UserRow } from '../identity/tables';
 import type { MoneyDeps } from '../money/deps';
+import { startFirstDay } from '../money/ledger/spending-limits';
 import { cancelUnsentOrders } from '../money/payments/cancel';
+import { recordAlertTo, type NewAlert } from '../outbox/record';
 import { transact } from '../platform/db/contention';
 import type { Db } from '../platform/db/database';
 import type { Deps } from '../platform/platform';
@@ -77,6 +79,14 @@ export const unfreezeUser = (
     await recordSecurityEvent(tx, now, { userId, title: 'Freeze lifted', alert });
   });
 
+/** Whoever talked support into the move has the new number, so the old one must hear of it. */
+const movedAlert = (userId: string, oldPhone: string): NewAlert => ({
+  userId,
+  category: 'security',
+  title: 'Wallet moved to another number',
+  body: `Support moved it from the number ending ${oldPhone.slice(-4)}. If you did not ask for this, contact us now.`,
+});
+
 export interface Restoration {
   newPhone?: string;
   /** Replaces the password with a generated one, and has both PINs set again at sign-in. */
@@ -96,6 +106,7 @@ export async function restoreAccess(
 
   await transact(db, async (tx) => {
     const { id: userId } = await requireUser(tx, phone);
+    await startFirstDay(tx, clock.now(), userId);
     await revokeAccess(tx, userId, 'restored');
     await liftFreeze(tx, userId);
     await revokeSmsCodes(tx, phone);
@@ -111,6 +122,7 @@ export async function restoreAccess(
     const alert =
       'Support restored your access and signed out every device. If you did not ask for this, contact us now.';
     await recordSecurityEvent(tx, clock.now(), { userId, title: 'Access restored', alert });
+    if (newPhone) await recordAlertTo(tx, clock.now(), phone, movedAlert(userId, phone));
   });
   return password;
 }

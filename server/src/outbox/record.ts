@@ -93,3 +93,20 @@ export async function recordAlerts(db: Db, now: Date, alerts: NewAlert[]): Promi
   }));
   await insertAlerts(db, JSON.stringify(rows), now, after(now, SILENCE_MS));
 }
+
+/** Writes an alert whose SMS goes to a number that is no longer its user's. */
+export async function recordAlertTo(
+  tx: Tx,
+  now: Date,
+  phone: string,
+  alert: NewAlert,
+): Promise<void> {
+  const id = newId();
+  await recordAlerts(tx, now, [{ ...alert, id }]);
+  await tx
+    .updateTable('alertDeliveries')
+    .set({ phone })
+    .where('alertId', '=', id)
+    .where('lane', '=', 'sms')
+    .execute();
+}

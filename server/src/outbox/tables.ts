@@ -50,6 +50,8 @@ declare module '../platform/db/tables' {
       attempts: Generated<number>;
       reason: SmsReason | null;
       text: string | null;
+      /** Where an SMS goes, if not to the user's number. */
+      phone: string | null;
     };
   }
 }
@@ -115,6 +117,8 @@ export const migrations = {
     UPDATE alerts SET transaction_id = swaps.id, status = 'failed' FROM swaps
     WHERE swaps.status = 'rejected' AND alerts.user_id = swaps.user_id AND category = 'money_in'
       AND link ->> 'swapId' = swaps.id::text;`,
+
+  '285-sms-to-an-old-number': 'ALTER TABLE alert_deliveries ADD phone text;',
 
   '250-low-balance-from-the-ledger': `
     ALTER TABLE inboxes DROP COLUMN told_balance_kobo, DROP COLUMN just_fell_low;`,

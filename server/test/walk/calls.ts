@@ -20,9 +20,11 @@ const FEED_ROUTES = ['/alerts/feed', '/alerts/acknowledgements'];
 
 /** What a route must ask for. A new one needs an unlocked session unless it is named here. */
 function credentialOf(url) {
-  if (/^\/(auth\/|requests\/outcome$|health$|business$|docs|console\/static\/)/.test(url))
+  if (
+    /^\/(auth\/|requests\/outcome$|health$|business$|docs|(console|lost-phone)\/static\/)/.test(url)
+  )
     return 'none';
-  if (/^\/console\/(sign-in|code|sign-out)$/.test(url)) return 'form';
+  if (/^\/(console\/(sign-in|code|sign-out)|lost-phone)$/.test(url)) return 'form';
   if (/^\/(shop\/watch$|counter)/.test(url)) return 'none';
   if (url.startsWith('/console')) return 'agent';
   if (url.startsWith('/notices/')) return 'signature';

@@ -46,7 +46,7 @@ const BY_NAME = {
   accountNumber: (owner) => owner.accountNumber,
   pin: (_owner, { url }) => (url.startsWith('/auth') ? SIGN_IN_PIN : TRANSACTION_PIN),
   provider: (_owner, { url }) => (url.includes('meter') ? 'ikeja' : 'gotv'),
-  code: (_owner, { url }) => (url.startsWith('/auth') ? '123456' : 'delivered'),
+  code: (_owner, { url }) => (/^\/(auth|account)/.test(url) ? '123456' : 'delivered'),
   cursor: (_owner, { url }) => (url === '/alerts' ? '9' : `1900000000000_${randomUUID()}`),
   sessionId: () => randomUUID(),
   partnerRef: () => randomUUID(),

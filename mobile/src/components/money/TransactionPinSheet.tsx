@@ -1,7 +1,10 @@
 import type { Problem } from '@money-transfer/core/common/api';
+import { notOnFirstDay } from '@money-transfer/core/money/spending-limits';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFirstDay } from '../../hooks/home/useFirstDay';
 import { haptics } from '../../platform/haptics';
 import { RequestFailure } from '../../services/client/failure';
+import { Callout } from '../feedback/Callout';
 import { Sheet } from '../layout/Sheet';
 import { Text } from '../basics/Text';
 import { TransactionPinPad } from './TransactionPinPad';
@@ -13,6 +16,8 @@ interface TransactionPinSheetProps {
   /** Makes the request. A refusal is shown on the sheet; success closes it. */
   onSubmit: (pin: string) => Promise<unknown>;
   onClose: () => void;
+  /** What a first day forbids here, to follow "you cannot". That is said in place of the pad. */
+  waitsOutFirstDay?: string;
   children?: ReactNode;
 }
 
@@ -23,9 +28,11 @@ export function TransactionPinSheet({
   message,
   onSubmit,
   onClose,
+  waitsOutFirstDay,
   children,
 }: TransactionPinSheetProps): ReactElement {
   const [refusal, setRefusal] = useState<Problem>();
+  const firstDay = useFirstDay();
 
   function close(): void {
     setRefusal(undefined);
@@ -43,6 +50,13 @@ export function TransactionPinSheet({
     }
   }
 
+  if (firstDay && waitsOutFirstDay) {
+    return (
+      <Sheet visible={visible} title={title} onClose={close}>
+        <Callout tone="waiting" message={notOnFirstDay(waitsOutFirstDay, firstDay.endsAt)} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       visible={visible}

@@ -7,10 +7,11 @@ const ACCOUNT_POLL_MS = 1_000;
 const PENDING_POLL_MS = 15_000;
 
 /** The user, the wallet and the last five transactions, kept for offline use. */
-export function useOverview(): UseQueryResult<Overview> {
+export function useOverview({ refetchOnMount = true } = {}): UseQueryResult<Overview> {
   return useQuery({
     queryKey: OVERVIEW_KEY,
     queryFn: fetchOverview,
+    refetchOnMount,
     meta: { persist: true },
     refetchInterval: ({ state: { data, dataUpdateCount } }) => {
       if (data?.wallet.virtualAccountNumber === null && !data.wallet.identityRequest) {

@@ -29,6 +29,9 @@ export function SignIn({ navigation }: SignedOutProps<'SignIn'>): ReactElement {
     ifFocused(() => navigation.navigate('VerifyCode', { phone: details.phone, challengeId }));
   });
 
+  const leaveFor = (screen: 'Recover' | 'LostPhone'): void =>
+    navigation.navigate(screen, { typedPhone: form.getValues('phone') });
+
   return (
     <Page wide footer={<SubmitBar label="Continue" {...request} />}>
       <Intro title="Sign in" message="We will text you a code to make sure it is you." />
@@ -46,12 +49,20 @@ export function SignIn({ navigation }: SignedOutProps<'SignIn'>): ReactElement {
           label="Password"
           onSubmitEditing={request.submit}
         />
-        <Button
-          label="Forgot your password or a PIN?"
-          kind="quiet"
-          compact
-          onPress={() => navigation.navigate('Recover', { typedPhone: form.getValues('phone') })}
-        />
+        <Stack gap="xs">
+          <Button
+            label="Forgot your password or a PIN?"
+            kind="quiet"
+            compact
+            onPress={() => leaveFor('Recover')}
+          />
+          <Button
+            label="I lost my phone"
+            kind="quiet"
+            compact
+            onPress={() => leaveFor('LostPhone')}
+          />
+        </Stack>
       </Stack>
       <SupportContacts />
     </Page>

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useSessionStore } from '../../stores/session';
 import { useTheme } from '../../theme/useTheme';
+import { LostPhone } from './LostPhone';
 import { Recovery } from './Recovery';
 import type { SignedOutRoutes } from './routes';
 import { SignIn } from './SignIn';
@@ -25,6 +26,7 @@ export function SignedOut(): ReactElement {
         <Screen name="SignUp" component={SignUp} />
         <Screen name="SignIn" component={SignIn} />
         <Screen name="VerifyCode" component={VerifyCode} />
+        <Screen name="LostPhone" component={LostPhone} />
         <Screen name="Recover">
           {({ route, navigation }) => (
             <Recovery

@@ -5,6 +5,7 @@ export type SignedOutRoutes = {
   SignUp: undefined;
   SignIn: undefined;
   VerifyCode: { phone: string; challengeId: string };
+  LostPhone: { typedPhone: string };
   Recover: { typedPhone: string };
 };
 

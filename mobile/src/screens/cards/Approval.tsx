@@ -160,6 +160,7 @@ function Question({ approval }: { approval: CardApproval }): ReactElement {
       )}
       <TransactionPinSheet
         visible={asking && isWaiting}
+        waitsOutFirstDay="approve a card payment"
         title={`Approve ${amount}`}
         message={`Only if you are paying ${name} yourself, right now.`}
         onSubmit={(pin) => sendAnswer(id, { approve: true, pin })}

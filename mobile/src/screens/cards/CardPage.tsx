@@ -103,6 +103,7 @@ export function CardPage({ card }: CardProps): ReactElement {
       </Stack>
       <TransactionPinSheet
         visible={reveal.asking}
+        waitsOutFirstDay="see a card's details"
         title="Reveal card details"
         message={`They show for ${REVEAL_SECONDS} seconds, and are never saved on this phone. If you leave to pay, unlocking within ${REVEAL_AGAIN_MINUTES} minutes shows them again.`}
         onSubmit={reveal.submit}

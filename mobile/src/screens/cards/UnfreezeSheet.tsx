@@ -16,6 +16,7 @@ export function UnfreezeSheet({ card, visible, onClose }: UnfreezeSheetProps): R
   return (
     <TransactionPinSheet
       visible={visible}
+      waitsOutFirstDay="unfreeze a card"
       title="Unfreeze card"
       onSubmit={(pin) => showChanged(actOnCard(card.id, once ? 'open-once' : 'unfreeze', pin))}
       onClose={() => {

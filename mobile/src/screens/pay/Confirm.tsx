@@ -3,6 +3,7 @@ import { chargeLines } from '@money-transfer/core/business/terms';
 import { countOf } from '@money-transfer/core/common/words';
 import { describeDelay } from '@money-transfer/core/money/delays';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
+import { limitProblem } from '@money-transfer/core/money/spending-limits';
 import type { ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
 import { DetailRows } from '../../components/layout/DetailRows';
@@ -13,8 +14,10 @@ import { TransactionPinPad } from '../../components/money/TransactionPinPad';
 import { useOverview } from '../../hooks/home/useOverview';
 import { usePaymentDelay } from '../../hooks/pay/usePaymentDelay';
 import { Slot } from '../../navigation/feature';
-import { draftTotalKobo } from '../../services/pay/payments';
+import { draftPurchases, draftTotalKobo } from '../../services/pay/payments';
 import { showCheckout, useCheckoutStore, type Checkout } from '../../stores/checkout';
+import { FirstDayNotice } from '../settings/FirstDayNotice';
+import { LimitCallout } from './LimitCallout';
 import { PriceChange } from './PriceChange';
 import { submitCheckout } from './submit-checkout';
 import { UnansweredWarning } from './UnansweredWarning';
@@ -30,11 +33,13 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
   const { draft } = attempt;
   const totalKobo = draftTotalKobo(draft);
   const overview = useOverview();
-  // Only a balance fetched for this sheet may stand in the way of a payment.
-  const balanceKobo =
-    overview.isFetchedAfterMount && !overview.isError && !sending
-      ? overview.data && netBalanceKobo(overview.data.wallet)
-      : undefined;
+  // Only a balance or limit fetched for this sheet may stand in the way of a payment.
+  const isFresh = overview.isFetchedAfterMount && !overview.isError && !sending;
+  const fresh = isFresh ? overview.data : undefined;
+  const balanceKobo = fresh && netBalanceKobo(fresh.wallet);
+  const isTransfer = draftPurchases(draft).some(({ type }) => type === 'transfer');
+  const overLimit =
+    fresh?.limits && limitProblem(fresh.limits, { ...draft, totalKobo, isTransfer });
   const shortByKobo = refusal?.shortByKobo ?? totalKobo - (balanceKobo ?? totalKobo);
   const { delay, hasUnseenDelay } = usePaymentDelay(draft);
   const close = (): void => (sending ? undefined : showCheckout(null));
@@ -61,6 +66,7 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
       return <Callout tone="negative" message={describeDelay(delay)} />;
     if (change) return <PriceChange checkout={checkout} change={change} />;
     if (shortByKobo > 0) return <ShortfallCallout shortByKobo={shortByKobo} onLeave={close} />;
+    if (overLimit) return <LimitCallout problem={overLimit} onLeave={close} />;
     return <TransactionPinPad onComplete={submit} refusal={refusal} disabled={sending} />;
   }
 
@@ -84,6 +90,7 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
     <>
       <UnansweredWarning attempt={attempt} sending={sending} />
       {delay?.refused === false && <Callout tone="waiting" message={describeDelay(delay)} />}
+      {!overLimit && <FirstDayNotice />}
       {draft.warnings?.map((warning) => (
         <Callout key={warning} tone="waiting" message={warning} />
       ))}

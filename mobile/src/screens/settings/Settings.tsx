@@ -10,6 +10,7 @@ import { PendingResetWarning } from '../auth/PendingResetWarning';
 import { PIN_NAMES, PIN_TITLES } from '../auth/pinPrompts';
 import { SignOutDialog } from '../auth/SignOutDialog';
 import { BiometricsRow } from './BiometricsRow';
+import { FreezeRow } from './FreezeRow';
 import { Identity } from './Identity';
 import { ThemeRow } from './ThemeRow';
 
@@ -31,6 +32,8 @@ export function Settings(): ReactElement {
       <Section title="Security">
         <Panel ruled>
           {biometricKind && <BiometricsRow kind={biometricKind} />}
+          <ListRow icon="sliders" title="Limits" onPress={() => goTo('OwnLimits')} />
+          <ListRow icon="activity" title="Security activity" onPress={() => goTo('SecurityLog')} />
           {PIN_NAMES.map((name) => (
             <ListRow
               key={name}
@@ -45,6 +48,7 @@ export function Settings(): ReactElement {
             title="Forgot a PIN or password"
             onPress={() => goTo('ForgottenSecret')}
           />
+          <FreezeRow />
         </Panel>
       </Section>
       <Panel ruled>

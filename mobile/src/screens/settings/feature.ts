@@ -1,12 +1,14 @@
 import type { PinName } from '@money-transfer/core/people/api/account';
 import type { Feature } from '../../navigation/feature';
-import { PendingResetWarning } from '../auth/PendingResetWarning';
 import { AccountClosing } from './AccountClosing';
 import { LastTransfer } from './LastTransfer';
 import { ForgottenSecret } from './ForgottenSecret';
+import { HomeWarnings } from './HomeWarnings';
 import { NewPassword } from './NewPassword';
+import { OwnLimits } from './OwnLimits';
 import { PinReplacement } from './PinReplacement';
 import { Profile } from './Profile';
+import { SecurityLog } from './SecurityLog';
 import { Settings } from './Settings';
 
 declare module '../../navigation/routes' {
@@ -15,13 +17,24 @@ declare module '../../navigation/routes' {
     PinReplacement: { name: PinName };
     NewPassword: undefined;
     ForgottenSecret: { name: PinName } | undefined;
+    OwnLimits: undefined;
+    SecurityLog: undefined;
     AccountClosing: undefined;
     LastTransfer: undefined;
   }
 }
 
 export const settingsFeature: Feature = {
-  screens: { Profile, PinReplacement, NewPassword, ForgottenSecret, AccountClosing, LastTransfer },
+  screens: {
+    Profile,
+    PinReplacement,
+    NewPassword,
+    ForgottenSecret,
+    OwnLimits,
+    SecurityLog,
+    AccountClosing,
+    LastTransfer,
+  },
   tabs: { Settings },
-  HomeSection: PendingResetWarning,
+  HomeSection: HomeWarnings,
 };

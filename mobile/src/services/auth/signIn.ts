@@ -1,5 +1,6 @@
 // From a phone number to a session: sign-up, sign-in, the SMS code and the PINs.
 import type { Challenge, SignUpRequest, VerifyRequest } from '@money-transfer/core/people/api/auth';
+import { deviceName } from '../../platform/deviceName';
 import { useSessionStore } from '../../stores/session';
 import { failedWith, RequestFailure } from '../client/failure';
 import { rememberPin } from './offlinePin';
@@ -32,7 +33,10 @@ export const requestNewCode = (challengeId: string): Promise<Challenge> =>
   publicApi('POST /auth/resend', { body: { challengeId } });
 
 export const submitCode = async (phone: string, answer: VerifyRequest): Promise<void> =>
-  beginSession(phone, await publicApi('POST /auth/verify', { body: answer }));
+  beginSession(
+    phone,
+    await publicApi('POST /auth/verify', { body: { ...answer, deviceName: deviceName() } }),
+  );
 
 /** Sets the PINs of a new account, or confirms them on a new phone. */
 export async function submitPins(pins: PinPair): Promise<void> {

@@ -4,6 +4,7 @@ import type {
   PinChange,
   PinName,
 } from '@money-transfer/core/people/api/account';
+import type { SecurityActivity } from '@money-transfer/core/people/api/security';
 import { queryClient } from '../client/cache';
 import { api } from '../client/client';
 import { whilePinChanges } from '../auth/offlinePin';
@@ -24,6 +25,8 @@ export function replacePin(name: PinName, change: PinChange): Promise<void> {
 
 export const replacePassword = (change: PasswordChange): Promise<void> =>
   replace(api('PUT /account/password', { body: change }));
+
+export const fetchSecurityActivity = (): Promise<SecurityActivity> => api('GET /account/security');
 
 export const fetchClosingCheck = (): Promise<ClosingCheck> => api('GET /account/closing');
 

@@ -42,7 +42,7 @@ describe('changing a secret', () => {
 
   it('replaces the sign-in PIN, signs other devices out and alerts', async () => {
     const user = await world.createUser();
-    const other = await user.addDevice();
+    const other = await user.addOlderDevice();
     await ok(changePin(user, 'signInPin', SIGN_IN_PIN, FRESH.signInPin));
     expect(await unlock(user, SIGN_IN_PIN)).toMatchObject(refusal(422, 'wrong_pin'));
     await ok(unlock(user, FRESH.signInPin));
@@ -122,7 +122,7 @@ describe('closing the account', () => {
 
   it('needs the PIN, signs every device out and frees the number', async () => {
     const user = await world.createUser();
-    const other = await user.addDevice();
+    const other = await user.addOlderDevice();
     expect(await close(user, '0000')).toMatchObject(refusal(422, 'wrong_pin'));
     await ok(close(user));
     expect(await other.raw.get('/wallet')).toMatchObject(SIGNED_OUT);

@@ -12,6 +12,7 @@ import { samePins } from '../auth/set-pins';
 import { signedOut } from '../auth/sign-out';
 import { signInPinRefusal } from '../auth/unlock';
 import { refuseWeakPassword, refuseWeakPin } from '../auth/weak-secrets';
+import type { SecretDeps } from '../deps';
 import { replaceSecret, requireSecret } from './secrets';
 
 // "The PINs must differ" tells someone who knows one PIN whether they have guessed the other.
@@ -38,7 +39,7 @@ async function requireSignInPin(
 }
 
 export async function changePin(
-  deps: Deps<'db' | 'keys' | 'clock'>,
+  deps: SecretDeps,
   session: Session,
   name: PinName,
   { currentPin, newPin }: PinChange,
@@ -61,7 +62,7 @@ export async function changePin(
 }
 
 export async function changePassword(
-  deps: Deps<'db' | 'keys' | 'clock'>,
+  deps: SecretDeps,
   session: Session,
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {

@@ -165,3 +165,30 @@ describe('the operator', () => {
     expect(await user.pay(user.airtime(naira(50)))).toMatchObject(refusal(422, 'account_locked'));
   });
 });
+
+describe('the web page', () => {
+  async function submit(fields) {
+    const body = new URLSearchParams(fields);
+    const reply = await fetch(`${world.server.url}/lost-phone`, { method: 'POST', body });
+    return { status: reply.status, html: await reply.text() };
+  }
+
+  it('freezes, and shows a wrong password as it does an unknown number', async () => {
+    const [user, nobody] = [await world.createUser(), newPerson()];
+    const wrong = await submit({ phone: user.phone, password: 'not the password' });
+    const unknown = await submit({ phone: nobody.phone, password: PASSWORD });
+    expect({ ...unknown, html: unknown.html.replace(nobody.phone, user.phone) }).toEqual(wrong);
+    expect(wrong).toEqual({ status: 422, html: expect.stringContaining('is not right') });
+
+    const { html } = await submit({ phone: user.phone, password: PASSWORD });
+    expect(html).toContain('Your wallet is frozen');
+    expect(await user.raw.get('/wallet')).toMatchObject(FROZEN);
+  });
+
+  it('gives back what was typed as text, and never the password', async () => {
+    const { status, html } = await submit({ phone: '"><script>', password: PASSWORD });
+    expect(status).toBe(400);
+    expect(html).toContain('value="&quot;&gt;&lt;script&gt;"');
+    expect(html).not.toContain(PASSWORD);
+  });
+});

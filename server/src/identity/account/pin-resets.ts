@@ -8,6 +8,7 @@ import { transactInTurn } from '../../platform/db/in-turn';
 import type { Deps } from '../../platform/platform';
 import { hashSecret } from '../auth/hashing';
 import { recordSecurityEvent } from '../auth/security-events';
+import type { SecretDeps } from '../deps';
 import { requireNotFrozen } from './freeze';
 import { replaceSecrets, type Replacement } from './secrets';
 
@@ -76,7 +77,12 @@ export async function cancelPinReset(
 }
 
 /** Deleting its row first settles a race with a cancellation, or with another node. */
-async function finishReset(tx: Tx, now: Date, userId: string): Promise<void> {
+async function finishReset(
+  { wallets }: SecretDeps,
+  tx: Tx,
+  now: Date,
+  userId: string,
+): Promise<void> {
   const reset = await tx
     .deleteFrom('pinResets')
     .where('userId', '=', userId)
@@ -84,6 +90,7 @@ async function finishReset(tx: Tx, now: Date, userId: string): Promise<void> {
     .returningAll()
     .executeTakeFirst();
   if (!reset) return;
+  await wallets.startFirstDay(tx, now, userId);
   await replaceSecrets(tx, now, {
     userId,
     deviceId: reset.deviceId ?? undefined,
@@ -95,7 +102,8 @@ async function finishReset(tx: Tx, now: Date, userId: string): Promise<void> {
   });
 }
 
-export async function finishDueResets({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
+export async function finishDueResets(deps: SecretDeps): Promise<void> {
+  const { db, clock } = deps;
   const now = clock.now();
   const due = await db
     .selectFrom('pinResets')
@@ -107,6 +115,6 @@ export async function finishDueResets({ db, clock }: Deps<'db' | 'clock'>): Prom
   // Several at once, so that a user whose rows are locked holds up nobody else's reset.
   const limit = pLimit(RESETS_AT_ONCE);
   const finish = (userId: string): Promise<void> =>
-    transactInTurn(db, userId, (tx) => finishReset(tx, now, userId));
+    transactInTurn(db, userId, (tx) => finishReset(deps, tx, now, userId));
   await Promise.all(due.map(({ userId }) => limit(finish, userId)));
 }

@@ -24,7 +24,7 @@ describe('a forgotten secret', () => {
     ['transactionPin', payWith],
   ])('the code and the other two reset the %s', async (name, use) => {
     const user = await world.createUser({ balanceKobo: naira(100) });
-    const other = await user.addDevice();
+    const other = await user.addOlderDevice();
     const reset = await recover(user);
     const request = { [name]: FRESH[name], refreshToken: user.refreshToken };
     expect(await ok(reset(name, request))).toEqual({ effectiveAt: null });
@@ -96,7 +96,7 @@ describe('resetting both PINs', () => {
 
   it('waits 24 hours, then signs the other devices out', async () => {
     const user = await world.createUser({ balanceKobo: naira(100) });
-    const other = await user.addDevice();
+    const other = await user.addOlderDevice();
     const reset = await recover(user);
     const { effectiveAt } = await ok(
       reset('bothPins', { ...NEW_PINS, refreshToken: user.refreshToken }),

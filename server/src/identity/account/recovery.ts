@@ -18,6 +18,7 @@ import { samePins } from '../auth/set-pins';
 import { findUserByPhone } from '../auth/sign-in';
 import { redeemCode } from '../auth/sms-codes';
 import { readRefreshToken } from '../auth/tokens';
+import type { SecretDeps } from '../deps';
 import { RECOVERY_IS_OFF, requireNotFrozen } from './freeze';
 import { noPinsRefusal } from '../auth/unfinished';
 import { refuseWeakPassword, refuseWeakPin } from '../auth/weak-secrets';
@@ -108,7 +109,7 @@ async function ownDeviceId(
 }
 
 export async function resetForgotten(
-  deps: Deps<'db' | 'keys' | 'clock'>,
+  deps: SecretDeps,
   request: RecoveryRequest,
 ): Promise<PendingReset> {
   const { forgotten } = request;

@@ -11,6 +11,7 @@ import { hashSecret } from '../auth/hashing';
 import { signOutDevices } from '../auth/sign-out';
 import { requireTransactionPin } from '../auth/transaction-pin';
 import { recordSecurityEvent } from '../auth/security-events';
+import type { SecretDeps } from '../deps';
 import type { SecretKind } from '../tables';
 import { requireNotFrozen } from './freeze';
 
@@ -68,7 +69,7 @@ export async function replaceSecrets(tx: Tx, now: Date, replacement: Replacement
   await tx.deleteFrom('pinResets').where('userId', '=', userId).execute();
   await tx
     .deleteFrom('smsChallenges')
-    .where('purpose', '=', 'sign_in')
+    .where('purpose', 'in', ['sign_in', 'limits'])
     .where('phone', '=', tx.selectFrom('users').select('phone').where('id', '=', userId))
     .execute();
   // Devices before credentials, the order in which an unlock locks them.
@@ -84,12 +85,16 @@ export async function replaceSecrets(tx: Tx, now: Date, replacement: Replacement
 }
 
 export async function replaceSecret(
-  { db, keys, clock }: Deps<'db' | 'keys' | 'clock'>,
+  { db, keys, clock, wallets }: SecretDeps,
   { userId, deviceId }: Pick<Replacement, 'userId' | 'deviceId'>,
   { name, secret, verb }: { name: SecretName; secret: string; verb: 'changed' | 'reset' },
 ): Promise<void> {
   const { kind, label } = SECRETS[name];
   const hashes = [{ kind, hash: await hashSecret(keys, kind, secret) }];
   const replacement = { userId, deviceId, hashes, change: `${label} was ${verb}` };
-  await transactInTurn(db, userId, (tx) => replaceSecrets(tx, clock.now(), replacement));
+  await transactInTurn(db, userId, async (tx) => {
+    const now = clock.now();
+    if (verb === 'reset') await wallets.startFirstDay(tx, now, userId);
+    await replaceSecrets(tx, now, replacement);
+  });
 }

@@ -1,7 +1,9 @@
 // What follows from the first right PIN of a session.
 import type { Tx } from '../../platform/db/database';
+import type { WalletHooks } from '../deps';
 import type { DeviceRow } from '../tables';
 import { recordSecurityEvent, type NewSecurityEvent } from './security-events';
+import { devicesOf, endSessions } from './sign-out';
 import { liftFreeze } from './standing';
 
 function newsOf(isNew: boolean, wasFrozen: boolean): Pick<NewSecurityEvent, 'title' | 'alert'> {
@@ -16,9 +18,17 @@ function newsOf(isNew: boolean, wasFrozen: boolean): Pick<NewSecurityEvent, 'tit
     : { title: 'Signed in' };
 }
 
-export async function finishSignIn(tx: Tx, now: Date, device: DeviceRow): Promise<void> {
+/** Leaves this the user's one device. Of two that finish together, the later finds itself out. */
+export async function finishSignIn(
+  wallets: WalletHooks,
+  tx: Tx,
+  now: Date,
+  device: DeviceRow,
+): Promise<void> {
   const { userId, id: deviceId } = device;
   const isNew = device.unlockCount === 0 && !device.signedUp;
+  if (isNew) await wallets.startFirstDay(tx, now, userId);
+  await endSessions(tx, 'other_device', devicesOf(userId, deviceId));
   // A freeze leaves no device known, so whoever comes this far has given both PINs.
   const wasFrozen = await liftFreeze(tx, userId);
   await recordSecurityEvent(tx, now, { userId, deviceId, ...newsOf(isNew, wasFrozen) });

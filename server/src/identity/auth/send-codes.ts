@@ -18,7 +18,12 @@ import { toGsm } from '../../outbox/gsm';
 export const RESEND_MS = SMS_RESEND_SECONDS * SECOND_MS;
 
 const CODES_PER_NUMBER: RateLimit = { name: 'sms-codes', max: 10, windowMs: HOUR_MS };
-const PURPOSE_WORDS = { sign_up: 'sign-up', sign_in: 'sign-in', recovery: 'reset' };
+const PURPOSE_WORDS = {
+  sign_up: 'sign-up',
+  sign_in: 'sign-in',
+  recovery: 'reset',
+  limits: 'higher limits',
+};
 
 export type CodeDeps = Deps<'db' | 'business' | 'keys' | 'clock' | 'partners'> &
   Pick<IdentityDeps, 'signUpBudget'>;

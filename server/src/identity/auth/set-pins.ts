@@ -1,6 +1,6 @@
 import type { PinsRequest, Tokens } from '@money-transfer/core/people/api/auth';
 import { Refusal, refused } from '../../platform/http/refusal';
-import type { Deps } from '../../platform/platform';
+import type { SecretDeps } from '../deps';
 import type { DeviceRow } from '../tables';
 import { hasPins, withDevice } from './devices';
 import { hashSecret } from './hashing';
@@ -12,10 +12,7 @@ export const samePins = (field: string): Refusal =>
   refused('same_pins', 'The sign-in PIN and the transaction PIN must differ.', { field });
 
 /** Sets the PINs of a user who has none. For anyone else it only confirms them. */
-export async function setOrConfirmPins(
-  deps: Deps<'db' | 'keys' | 'clock'>,
-  request: PinsRequest,
-): Promise<Tokens> {
+export async function setOrConfirmPins(deps: SecretDeps, request: PinsRequest): Promise<Tokens> {
   const { refreshToken, signInPin, transactionPin } = request;
   if (signInPin === transactionPin) throw samePins('transactionPin');
 

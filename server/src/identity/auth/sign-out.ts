@@ -1,6 +1,7 @@
 // Ending sessions, and telling a device why its own has ended.
 import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { UNUSED_DEVICE_DAYS } from '@money-transfer/core/people/devices';
+import { FROZEN_NOTICE } from '@money-transfer/core/people/freezing';
 import { sql, type ExpressionBuilder, type Expression, type SqlBool } from 'kysely';
 import type { Db } from '../../platform/db/database';
 import type { Tables } from '../../platform/db/tables';
@@ -23,7 +24,7 @@ export const SIGNED_OUT = {
 const REASONS: Record<SignOutReason, string> = {
   other_device:
     'Your wallet was signed in on another device. If that was not you, choose “I lost my phone” to freeze it.',
-  frozen: 'Your wallet is frozen. To lift the freeze, sign in and enter both PINs.',
+  frozen: FROZEN_NOTICE,
   secret_replaced:
     'Your password or a PIN was changed. Sign in with the new one. If that was not you, contact support.',
   restored: 'Support restored this account. Sign in again. If you did not ask, contact support.',

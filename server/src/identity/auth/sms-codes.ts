@@ -96,6 +96,23 @@ export async function redeemCode<Context>(
   return request;
 }
 
+/** For a signed-in user, who has one code of each purpose at a time. */
+export async function redeemLatestCode<Context>(
+  deps: Deps<'db' | 'keys' | 'clock'>,
+  phone: string,
+  purpose: CodePurpose,
+  code: string,
+): Promise<CodeRequest<Context>> {
+  const challenge = await deps.db
+    .selectFrom('smsChallenges')
+    .select('id as challengeId')
+    .where('phone', '=', phone)
+    .where('purpose', '=', purpose)
+    .executeTakeFirst();
+  if (!challenge) throw expired();
+  return redeemCode(deps, [purpose], { ...challenge, code });
+}
+
 export const challengeExpiry = expiry({
   table: 'sms_challenges',
   since: 'requested_at',

@@ -6,7 +6,7 @@ import type { Tx } from '../../platform/db/database';
 import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
-import type { IdentityDeps } from '../deps';
+import type { IdentityDeps, SecretDeps } from '../deps';
 import { recordSecurityEvent } from './security-events';
 import type { DeviceRow } from '../tables';
 import { checkCredential } from './credentials';
@@ -28,13 +28,13 @@ const attemptsLeftAfter = (result: GuessResult | undefined): number =>
   result?.outcome === 'wrong' ? result.attemptsLeft : 0;
 
 export async function openDevice(
-  { keys, clock }: Deps<'keys' | 'clock'>,
+  { keys, clock, wallets }: SecretDeps,
   tx: Tx,
   device: DeviceRow,
   refreshCount: number,
 ): Promise<Tokens> {
   const now = clock.now();
-  if (device.signingIn || !device.known) await finishSignIn(tx, now, device);
+  if (device.signingIn || !device.known) await finishSignIn(wallets, tx, now, device);
   const change = {
     known: true,
     signingIn: false,

@@ -7,12 +7,24 @@ import type { WalletRow } from './tables';
 
 export type WalletState = Pick<
   WalletRow,
-  'userId' | 'balanceKobo' | 'debtKobo' | 'spentDay' | 'spentKobo' | 'closed'
+  | 'userId'
+  | 'balanceKobo'
+  | 'debtKobo'
+  | 'spentDay'
+  | 'spentKobo'
+  | 'closed'
+  | 'ownDailyMaxKobo'
+  | 'transfersOff'
+  | 'firstDayEndsAt'
+  | 'firstDaySpentKobo'
 >;
+
+export const WALLET_STATE = `user_id, balance_kobo, debt_kobo, spent_day, spent_kobo, closed,
+  own_daily_max_kobo, transfers_off, first_day_ends_at, first_day_spent_kobo`;
 
 /** Locks those of the users' wallets that are free. */
 export const freeWalletsSql = (userIdsSql: string): string => `
-  SELECT user_id, balance_kobo, debt_kobo, spent_day, spent_kobo, closed, next_transaction_at
+  SELECT ${WALLET_STATE}, first_day_began_at, next_transaction_at
   FROM wallets WHERE user_id = ANY (${userIdsSql}) FOR NO KEY UPDATE SKIP LOCKED`;
 
 /** Gives each key's wallet, in order: `BUSY` if it is locked, and undefined if there is none. */

@@ -1,12 +1,13 @@
 // The only code that changes a balance.
+import { FIRST_DAY_MAX_KOBO } from '@money-transfer/core/money/spending-limits';
 import { recordAlerts, type NewAlert } from '../../outbox/record';
 import { BUSY, RowLocked, type Busy } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
 import { only, statement } from '../../platform/db/statement';
 import { entriesOf, netKobo, type Move } from './accounts';
-import { freeWalletsSql, type WalletState } from './lock';
+import { freeWalletsSql, WALLET_STATE, type WalletState } from './lock';
 import { LOW_BALANCE_SQL, lowBalanceWarnings } from './low-balance';
-import { draftPostings, type Draft, type Posting } from './posting';
+import { draftPostings, isTransfer, type Draft, type Posting } from './posting';
 import type { TransactionRow } from './tables';
 
 const writeDrafts = statement<
@@ -15,7 +16,8 @@ const writeDrafts = statement<
   WITH drafted AS (
     SELECT * FROM json_to_recordset($2) AS draft (
       "userId" uuid, "changeKobo" bigint, "debtChangeKobo" bigint, "postingCount" int,
-      "transactionCount" int, "refundedDay" date, "amountKobo" bigint, "dailyMaxKobo" bigint
+      "transactionCount" int, "refundedAt" timestamptz, "amountKobo" bigint, "dailyMaxKobo" bigint,
+      "isTransfer" boolean
     )
   ), new_transactions AS (
     SELECT * FROM json_to_recordset($3) AS new (
@@ -37,11 +39,16 @@ const writeDrafts = statement<
     -- The day's total lives on the locked row, since a SUM would miss debits committing beside it.
     -- It stops at zero, so that it can never hold up a refund.
     SELECT *, CASE
-        WHEN "refundedDay" = spent_day THEN greatest(0, spent_kobo + "amountKobo")
+        WHEN ("refundedAt" AT TIME ZONE INTERVAL '1 hour')::date = spent_day
+          THEN greatest(0, spent_kobo + "amountKobo")
         WHEN debit_day IS NULL THEN spent_kobo
         WHEN debit_day <= spent_day THEN spent_kobo + "amountKobo"
         ELSE "amountKobo"
-      END AS spent_after_kobo
+      END AS spent_after_kobo, CASE
+        WHEN debit_day IS NOT NULL AND posted_at < first_day_ends_at OR "refundedAt" >= first_day_began_at
+          THEN greatest(0, first_day_spent_kobo - "changeKobo" + "debtChangeKobo")
+        ELSE first_day_spent_kobo
+      END AS first_day_after_kobo
     FROM dated
   ), resent AS (
     SELECT "userId" FROM new_transactions AS new, LATERAL (
@@ -56,12 +63,16 @@ const writeDrafts = statement<
     ) AS original WHERE new.fingerprint IS NOT NULL
   ), allowed AS (
     SELECT * FROM projected WHERE balance_kobo + "changeKobo" >= 0
-      AND (spent_after_kobo > "dailyMaxKobo") IS NOT TRUE
+      AND (debit_day IS NOT NULL AND (
+        spent_after_kobo > least("dailyMaxKobo", own_daily_max_kobo)
+        OR first_day_after_kobo > ${FIRST_DAY_MAX_KOBO} OR transfers_off AND "isTransfer"
+      )) IS NOT TRUE
       AND user_id NOT IN (SELECT * FROM resent)
   ), moved AS (
     UPDATE wallets SET balance_kobo = allowed.balance_kobo + "changeKobo",
       debt_kobo = allowed.debt_kobo + "debtChangeKobo", ledger_version = ledger_version + "postingCount",
       spent_day = greatest(allowed.spent_day, debit_day), spent_kobo = spent_after_kobo,
+      first_day_spent_kobo = first_day_after_kobo,
       next_transaction_at = posted_at + "transactionCount" * interval '1 microsecond'
     FROM allowed WHERE wallets.user_id = allowed.user_id AND wallets.user_id = ANY ($1::uuid[])
   ), recorded AS (
@@ -83,7 +94,7 @@ const writeDrafts = statement<
       "userId" uuid, "transactionId" uuid, lane text
     ) WHERE "userId" IN (SELECT user_id FROM allowed)
   )
-  SELECT user_id, balance_kobo, debt_kobo, spent_day, spent_kobo, closed, posted_at,
+  SELECT ${WALLET_STATE}, posted_at,
     user_id IN (SELECT user_id FROM allowed) AS written, ${LOW_BALANCE_SQL}
   FROM projected`);
 
@@ -91,7 +102,7 @@ export interface Attempt {
   /** As it stood before the draft. */
   wallet: WalletState;
   postedAt: Date;
-  /** Undefined if nothing was written: it passed the balance or the daily limit, or reused a reference. */
+  /** Undefined if nothing was written: it passed the balance or a limit, or reused a reference. */
   transactions?: TransactionRow[];
   /** For the caller to record, if this took the balance below the user's warning level. */
   warnings: NewAlert[];
@@ -116,6 +127,7 @@ export async function commitDrafts(
     ...totals,
     ...spend,
     transactionCount: transactions.length,
+    isTransfer: isTransfer(transactions),
   }));
   const rows = await writeDrafts(
     db,

@@ -22,8 +22,8 @@ export interface Spend {
   amountKobo: number;
   /** A payment is refused if the day's total would pass this. */
   dailyMaxKobo?: number;
-  /** A refund is negative, and frees only the day of its payment. */
-  refundedDay?: string;
+  /** A refund is negative, and frees only the day, and any first day, on which its payment was made. */
+  refundedAt?: Date;
 }
 
 export interface DraftTransaction extends Pick<
@@ -47,6 +47,9 @@ export interface Draft {
   entries: (Entry & { userId: string; postingId: string })[];
   orders: { userId: string; transactionId: string; lane: string }[];
 }
+
+export const isTransfer = (transactions: DraftTransaction[]): boolean =>
+  transactions.some(({ type }) => type === 'transfer');
 
 export function draftPostings(userId: string, postings: Posting[], spend?: Spend): Draft {
   const rows = { transactions: [], entries: [], orders: [] };

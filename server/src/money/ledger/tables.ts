@@ -30,6 +30,12 @@ declare module '../../platform/db/tables' {
       /** The daily limit's running total. A SUM would miss debits committing beside it. */
       spentDay: string | null;
       spentKobo: Generated<number>;
+      /** The user's own limits and their first day are here too, so one lock covers every check. */
+      ownDailyMaxKobo: number | null;
+      transfersOff: Generated<boolean>;
+      firstDayBeganAt: Date | null;
+      firstDayEndsAt: Date | null;
+      firstDaySpentKobo: Generated<number>;
       closed: Generated<boolean>;
       accountName: string;
       virtualAccountNumber: string | null;
@@ -205,6 +211,11 @@ export const migrations = {
     WHERE status = 'verifying' OR ended_at IS NOT NULL;`,
 
   '190-vouchers': 'ALTER TABLE transactions RENAME sealed_valuables TO sealed_voucher;',
+
+  '284-spending-limits': `
+    ALTER TABLE wallets ADD own_daily_max_kobo bigint, ADD transfers_off boolean NOT NULL DEFAULT false,
+      ADD first_day_began_at timestamptz, ADD first_day_ends_at timestamptz,
+      ADD first_day_spent_kobo bigint NOT NULL DEFAULT 0;`,
 
   '310-identity-requests': 'ALTER TABLE wallets ADD identity_request jsonb;',
 };

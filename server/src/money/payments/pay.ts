@@ -1,4 +1,3 @@
-import { watDay } from '@money-transfer/core/common/time';
 import { sumKobo } from '@money-transfer/core/money/naira';
 import pg from 'pg';
 import type { Session } from '../../identity/auth/session';
@@ -69,12 +68,13 @@ async function debit(
     debits.map(({ posting }) => posting),
     spend,
   );
-  const { wallet, postedAt, transactions, warnings } = await commit(
+  const attempt = await commit(
     deps,
     draft,
     debits.map(({ kind }) => kind),
   );
-  if (!transactions) throw refusalOf(wallet, draft.changeKobo, spend, watDay(postedAt));
+  const { transactions, warnings } = attempt;
+  if (!transactions) throw refusalOf(attempt, draft);
   for (const { lane } of draft.orders) deps.wakeUps.emit(orderQueue.name, lane);
   if (warnings.length > 0 && !transactions.some(closesAccount)) await warn(deps, warnings);
   return transactions;

@@ -1,12 +1,14 @@
 import { hash } from 'node:crypto';
 import type { Purchase } from '@money-transfer/core/money/api/payments';
 import { formatNaira, sumKobo } from '@money-transfer/core/money/naira';
+import { limitProblem } from '@money-transfer/core/money/spending-limits';
 import { netBalanceKobo } from '@money-transfer/core/money/wallet';
 import type { Session } from '../../identity/auth/session';
 import { referenceReused, Refusal, refused } from '../../platform/http/refusal';
 import type { MoneyDeps } from '../deps';
-import type { WalletState } from '../ledger/lock';
-import type { Posting, Spend } from '../ledger/posting';
+import type { Attempt } from '../ledger/post';
+import { isTransfer, type Draft, type Posting } from '../ledger/posting';
+import { limitsOf } from '../ledger/spending-limits';
 import { findKind, requireAmount, requireOnSale, type PaymentKind } from '../payment-kind';
 import { requireOpenLane } from './backlog';
 import { paymentIdOf } from './payment-id';
@@ -89,13 +91,9 @@ export function requireExpectedTotal(debits: Debit[], expectedTotalKobo: number)
 }
 
 /** Puts into words why the ledger turned a draft down. */
-export function refusalOf(
-  wallet: WalletState,
-  changeKobo: number,
-  { amountKobo, dailyMaxKobo = Infinity }: Spend,
-  day: string,
-): Refusal {
-  const shortByKobo = -changeKobo - netBalanceKobo(wallet);
+export function refusalOf({ wallet, postedAt }: Attempt, draft: Draft): Refusal {
+  const totalKobo = -draft.changeKobo;
+  const shortByKobo = totalKobo - netBalanceKobo(wallet);
   if (shortByKobo > 0) {
     const owed = wallet.debtKobo > 0 ? `, since you owe ${formatNaira(wallet.debtKobo)}` : '';
     return refused(
@@ -104,11 +102,13 @@ export function refusalOf(
       { shortByKobo },
     );
   }
-  const isNewDay = wallet.spentDay === null || wallet.spentDay < day;
-  const leftTodayKobo = Math.max(0, dailyMaxKobo - (isNewDay ? 0 : wallet.spentKobo));
-  if (amountKobo <= leftTodayKobo) return referenceReused('payment');
-  return refused(
-    'daily_limit',
-    `The daily limit is ${formatNaira(dailyMaxKobo)}. You can pay ${formatNaira(leftTodayKobo)} more today.`,
-  );
+  const { spend, transactions } = draft;
+  const problem =
+    spend &&
+    limitProblem(limitsOf(wallet, spend.dailyMaxKobo ?? Infinity, postedAt), {
+      amountKobo: spend.amountKobo,
+      totalKobo,
+      isTransfer: isTransfer(transactions),
+    });
+  return problem ? refused(problem.code, problem.message) : referenceReused('payment');
 }

@@ -1,4 +1,3 @@
-import { watDay } from '@money-transfer/core/common/time';
 import { FAILURE_REASONS, type FailureCode } from '@money-transfer/core/partners/orders';
 import type { Booking } from '../deps';
 import { raiseFlag } from '../flags/raise';
@@ -42,7 +41,7 @@ export async function refund(
       },
     },
     // A recovery never counted toward the daily limit.
-    type === 'recovery' ? undefined : { refundedDay: watDay(createdAt), amountKobo: -amountKobo },
+    type === 'recovery' ? undefined : { refundedAt: createdAt, amountKobo: -amountKobo },
   );
 
   if (failureCode === 'float_exhausted') {

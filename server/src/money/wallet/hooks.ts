@@ -2,6 +2,7 @@ import type { WalletHooks } from '../../identity/deps';
 import { closeWithUser } from '../closing';
 import type { MoneyDeps } from '../deps';
 import { lockWallet } from '../ledger/lock';
+import { startFirstDay } from '../ledger/spending-limits';
 import { openWallet } from '../ledger/wallets';
 import { requestAccountNumber } from './account-numbers';
 import { readOverview } from './overview';
@@ -19,6 +20,7 @@ export const walletHooks = (deps: MoneyDeps): WalletHooks => ({
     return (await any.executeTakeFirst()) !== undefined;
   },
   closeWithUser,
+  startFirstDay,
   requestAccountNumber: async (user) => void (await requestAccountNumber(deps, user)),
-  readOverview: (userId) => readOverview(deps.db, userId),
+  readOverview: (userId) => readOverview(deps, userId),
 });

@@ -1,11 +1,15 @@
 import type { Overview } from '@money-transfer/core/money/api/overview';
-import type { User, Wallet } from '@money-transfer/core/money/api/wallet';
+import type { SpendingLimits } from '@money-transfer/core/money/api/spending-limits';
+import type { User } from '@money-transfer/core/money/api/wallet';
 import type { Db } from '../../platform/db/database';
+import type { Deps } from '../../platform/platform';
+import { limitsOf } from '../ledger/spending-limits';
+import type { WalletRow } from '../ledger/tables';
 import { listTransactions } from './history';
 
 const RECENT_COUNT = 5;
 
-export const readWallet = (db: Db, userId: string): Promise<Wallet> =>
+export const readWallet = (db: Db, userId: string): Promise<WalletRow> =>
   db.selectFrom('wallets').selectAll().where('userId', '=', userId).executeTakeFirstOrThrow();
 
 async function readUser(db: Db, id: string): Promise<User> {
@@ -17,11 +21,21 @@ async function readUser(db: Db, id: string): Promise<User> {
   return { ...user, createdAt: user.createdAt.toISOString() };
 }
 
-export async function readOverview(db: Db, userId: string): Promise<Overview> {
+type LimitDeps = Deps<'db' | 'clock' | 'business'>;
+
+const limitsNow = ({ clock, business }: LimitDeps, wallet: WalletRow): SpendingLimits =>
+  limitsOf(wallet, business.limits.dailyMaxKobo, clock.now());
+
+export const readLimits = async (deps: LimitDeps, userId: string): Promise<SpendingLimits> =>
+  limitsNow(deps, await readWallet(deps.db, userId));
+
+export async function readOverview(deps: LimitDeps, userId: string): Promise<Overview> {
+  const { db } = deps;
   const [user, { items }] = await Promise.all([
     readUser(db, userId),
     listTransactions(db, userId, { limit: RECENT_COUNT }),
   ]);
   // Read last, so the balance is never older than the rows beside it.
-  return { user, recent: items, wallet: await readWallet(db, userId) };
+  const wallet = await readWallet(db, userId);
+  return { user, recent: items, wallet, limits: limitsNow(deps, wallet) };
 }

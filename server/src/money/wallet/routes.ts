@@ -18,7 +18,7 @@ export function walletRoutes(api: Api, deps: MoneyDeps): void {
     return readWallet(db, session.userId);
   });
 
-  serve(api, 'GET /overview', ({ session }) => readOverview(db, session.userId));
+  serve(api, 'GET /overview', ({ session }) => readOverview(deps, session.userId));
 
   serve(api, 'GET /transactions', ({ session, query }) =>
     listTransactions(db, session.userId, query),

@@ -1,6 +1,8 @@
 import { isInUse } from '@money-transfer/core/cards/rules';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
-import type { Tx } from '../../platform/db/database';
+import { notOnFirstDay } from '@money-transfer/core/money/spending-limits';
+import { findFirstDayEnd } from '../../money/ledger/spending-limits';
+import type { Db, Tx } from '../../platform/db/database';
 import { refused, type Refusal } from '../../platform/http/refusal';
 import { selectCardsOf, type Card, type Debt } from './store';
 
@@ -17,6 +19,21 @@ export function requireNoDebt(debt: Debt | null, attempt: string): void {
   if (!debt) return;
   const owed = formatNairaShort(debt.owedKobo);
   throw refused('card_owing', `One of your cards owes ${owed}. Fund it before you ${attempt}.`);
+}
+
+/** `attempt` follows "you cannot". */
+export const firstDayRefusal = (attempt: string, endsAt: Date): Refusal =>
+  refused('first_day', notOnFirstDay(attempt, endsAt));
+
+/** A card's money is beyond the first day's cap, so nothing may open a way to spend it. */
+export async function requireNoFirstDay(
+  db: Db,
+  now: Date,
+  userId: string,
+  attempt: string,
+): Promise<void> {
+  const endsAt = await findFirstDayEnd(db, now, userId);
+  if (endsAt) throw firstDayRefusal(attempt, endsAt);
 }
 
 export const pinRequired = (attempt: string): Refusal =>

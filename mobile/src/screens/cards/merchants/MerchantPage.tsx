@@ -143,6 +143,7 @@ function Pairing({ merchant, known: { name, descriptors }, others }: PairingProp
       />
       <TransactionPinSheet
         visible={!!pair && !picking}
+        waitsOutFirstDay="join or separate merchants"
         title={pair?.same ? 'Join these merchants' : 'Separate these merchants'}
         message={
           pair?.same

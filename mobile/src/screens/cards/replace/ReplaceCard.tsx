@@ -111,6 +111,7 @@ function Offer({ card }: CardProps): ReactElement {
       <Callout message="This number stops at once. The name, controls, holds and later refunds move to the new one, and we list the subscriptions that need it." />
       <TransactionPinSheet
         visible={asking}
+        waitsOutFirstDay="replace a card"
         title="Get a new number"
         message={terms?.feeKobo ? `Your wallet pays ${formatNaira(terms.feeKobo)}.` : 'It is free.'}
         onSubmit={submit}

@@ -106,6 +106,7 @@ export function AgreementSheet({
   return (
     <TransactionPinSheet
       {...sheet}
+      waitsOutFirstDay="loosen a card's controls"
       title="Agree to pay"
       message="From now on it pays like any other card, from the money on it."
       onSubmit={(pin) => showChanged(agreeToPay(card.id, pin))}

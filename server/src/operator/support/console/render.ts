@@ -1,9 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import type { FastifyReply } from 'fastify';
+import { HTML } from '../../../platform/http/pages';
 import { WORDING } from './wording';
-
-export const HTML = 'text/html; charset=utf-8';
 
 // Not through @fastify/view, which empties this cache before every page.
 const eta = new Eta({

@@ -7,28 +7,18 @@ import type { Problem } from '@money-transfer/core/common/api';
 import { BRAND_ASSETS } from '@money-transfer/core/web/brand';
 import type { FastifyError } from 'fastify';
 import type { Api } from '../../../platform/http/api';
+import { HTML, SCRIPTLESS_POLICY } from '../../../platform/http/pages';
 import { notFound, Refusal } from '../../../platform/http/refusal';
 import type { Platform } from '../../../platform/platform';
 import { disputePages } from './dispute-pages';
 import { flagPages } from './flag-pages';
 import { lookupPages } from './lookup-pages';
-import { fillTemplate, HTML } from './render';
+import { fillTemplate } from './render';
 import { reportPages } from './report-pages';
 import { cookieOptions, requireAgent, signInPages } from './sign-in-pages';
 import { ticketPages } from './ticket-pages';
 
 const PUBLIC_FOLDER = fileURLToPath(new URL('./assets/public', import.meta.url));
-
-// The console has no script at all.
-const POLICY = [
-  "default-src 'none'",
-  "style-src 'self'",
-  "font-src 'self'",
-  "img-src 'self'",
-  "form-action 'self'",
-  "base-uri 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
 
 /** Refusals are decided as on every other route, and then shown as a page. */
 function showProblemsAsPages(scope: Api): void {
@@ -42,7 +32,7 @@ function showProblemsAsPages(scope: Api): void {
     );
   });
   scope.addHook('onSend', async (_request, reply, payload) => {
-    reply.header('content-security-policy', POLICY);
+    reply.header('content-security-policy', SCRIPTLESS_POLICY);
     if (!String(reply.getHeader('content-type')).includes('json')) return payload;
     reply.type(HTML);
     return fillTemplate('problem', JSON.parse(String(payload)) as Problem);

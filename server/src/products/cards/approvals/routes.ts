@@ -8,7 +8,7 @@ import { wholeList } from '../../../platform/http/paging';
 import { notFound, Refusal, refused } from '../../../platform/http/refusal';
 import { serve } from '../../../platform/http/serve';
 import type { Platform } from '../../../platform/platform';
-import { pinRequired } from '../guards';
+import { pinRequired, requireNoFirstDay } from '../guards';
 import { codeSeal, tellIssuer } from './challenges';
 import type { ApprovalRow } from './tables';
 
@@ -59,6 +59,7 @@ export function approvalRoutes(api: Api, deps: Platform): void {
   serve(api, 'POST /card-approvals/:id', async ({ session, params, body: { approve, pin } }) => {
     const { id, sealedCode } = await findOwn(session, params.id);
     if (approve) {
+      await requireNoFirstDay(db, clock.now(), session.userId, 'approve a card payment');
       if (!pin) throw pinRequired('approve a payment');
       await requireTransactionPin(deps, session, pin);
       requireCanSpend(session);

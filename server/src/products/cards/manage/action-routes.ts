@@ -6,6 +6,7 @@ import { presentTransaction } from '../../../money/ledger/present';
 import { transact } from '../../../platform/db/contention';
 import type { Api } from '../../../platform/http/api';
 import { serve } from '../../../platform/http/serve';
+import { requireNoFirstDay } from '../guards';
 import { changeCard, findOwnCard, type Card, type ShownCard } from '../store';
 import { forgetDecline } from '../usage';
 import {
@@ -40,6 +41,12 @@ export function actionRoutes(api: Api, deps: MoneyDeps): void {
     return card;
   }
 
+  async function cardToOpen(request: CardRequest & { body: { pin: string } }): Promise<Card> {
+    const card = await unlockedCard(request);
+    await requireNoFirstDay(db, clock.now(), card.userId, 'unfreeze a card');
+    return card;
+  }
+
   async function act(card: Card, action: Action): Promise<VirtualCard> {
     await transact(db, (tx) =>
       changeCard(tx, card.id, (locked) => {
@@ -64,11 +71,11 @@ export function actionRoutes(api: Api, deps: MoneyDeps): void {
   serve(api, 'POST /cards/:id/freeze', async (request) => act(await ownCard(request), freezeCard));
 
   serve(api, 'POST /cards/:id/unfreeze', async (request) =>
-    act(await unlockedCard(request), unfreezeCard),
+    act(await cardToOpen(request), unfreezeCard),
   );
 
   serve(api, 'POST /cards/:id/open-once', async (request) =>
-    act(await unlockedCard(request), openOnce),
+    act(await cardToOpen(request), openOnce),
   );
 
   serve(api, 'POST /cards/:id/terminate', async (request) => {

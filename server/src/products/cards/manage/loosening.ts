@@ -2,8 +2,9 @@
 import type { CardControls } from '@money-transfer/core/cards/api';
 import type { Session } from '../../../identity/auth/session';
 import { requireTransactionPin } from '../../../identity/auth/transaction-pin';
+import { findFirstDayEnd } from '../../../money/ledger/spending-limits';
 import type { Platform } from '../../../platform/platform';
-import { pinRequired } from '../guards';
+import { firstDayRefusal, pinRequired } from '../guards';
 import type { CardRow } from '../tables';
 
 type Rule<Value> = (before: Value, after: Value) => boolean;
@@ -36,7 +37,8 @@ export function isLoosened(before: CardRow, after: CardRow): boolean {
 
 /**
  * Checks the PIN if one was sent, which must happen outside a transaction. Call what it gives once
- * the card is locked and the change turns out to loosen something: without a PIN, that refuses.
+ * the card is locked and the change turns out to loosen something: without a PIN or on a first day,
+ * that refuses.
  */
 export async function loosenerFor(
   deps: Platform,
@@ -44,7 +46,10 @@ export async function loosenerFor(
   pin: string | undefined,
 ): Promise<() => void> {
   if (pin) await requireTransactionPin(deps, session, pin);
+  const firstDayEnd = await findFirstDayEnd(deps.db, deps.clock.now(), session.userId);
+  const attempt = "loosen a card's controls";
   return () => {
-    if (!pin) throw pinRequired("loosen a card's controls");
+    if (firstDayEnd) throw firstDayRefusal(attempt, firstDayEnd);
+    if (!pin) throw pinRequired(attempt);
   };
 }

@@ -64,10 +64,13 @@ it('a reveal needs no PIN on that device for three minutes, which revealing so d
   expect((await card.act('reveal', NO_PIN)).body.code).toBe('pin_required');
 
   await ok(card.act('reveal'));
-  const { accessToken } = await user.addDevice();
+  const { accessToken } = await user.addOlderDevice();
   const other = jsonClient(
     () => world.server.url,
     () => ({ authorization: `Bearer ${accessToken}` }),
   );
-  expect((await other.post(`/cards/${card.id}/reveal`, {})).status).toBe(422);
+  expect(await other.post(`/cards/${card.id}/reveal`, {})).toMatchObject({
+    status: 422,
+    body: { code: 'pin_required' },
+  });
 });

@@ -6,7 +6,7 @@ import { requireTransactionPin } from '../../../identity/auth/transaction-pin';
 import { partnerUnavailable } from '../../../platform/http/refusal';
 import type { Platform } from '../../../platform/platform';
 import { rateLimit } from '../../../platform/rate-limits';
-import { pinRequired, requireInUse } from '../guards';
+import { pinRequired, requireInUse, requireNoFirstDay } from '../guards';
 import { fetchSecrets } from '../replace/expiry';
 import type { Card } from '../store';
 
@@ -48,6 +48,7 @@ export async function reveal(
   card: Card,
   pin: string | undefined,
 ): Promise<CardSecrets> {
+  await requireNoFirstDay(deps.db, deps.clock.now(), card.userId, "see a card's details");
   if (pin) await requireTransactionPin(deps, session, pin);
   else await requireRecentReveal(deps, card.id, session.deviceId);
   requireInUse(card, 'be shown');

@@ -4,7 +4,7 @@ import type {
   ReplacementTerms,
 } from '@money-transfer/core/cards/replacement/api';
 import { FREE_REPLACEMENTS_A_YEAR } from '@money-transfer/core/cards/replacement/rules';
-import { after, DAY_MS, watDay } from '@money-transfer/core/common/time';
+import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import { requireCanSpend } from '../../../identity/auth/standing';
 import { commitDrafts } from '../../../money/ledger/post';
@@ -19,7 +19,7 @@ import type { Db, Tx } from '../../../platform/db/database';
 import { only, statement } from '../../../platform/db/statement';
 import { referenceReused, Refusal, refused } from '../../../platform/http/refusal';
 import { freeze } from '../authorise/decide';
-import { requireInUse, requireNoDebt } from '../guards';
+import { requireInUse, requireNoDebt, requireNoFirstDay } from '../guards';
 import { LANE } from '../manage/kinds';
 import { lockCard, saveCards, type Card } from '../store';
 import { expiresSoon } from './expiry';
@@ -73,6 +73,7 @@ export async function orderReplacement(
   if (original) throw referenceReused('payment');
 
   requireCanSpend({ status: card.holderStatus });
+  await requireNoFirstDay(tx, now, userId, 'replace a card');
   requireInUse(card, 'be replaced');
   requireNoDebt(card.debt, 'replace one');
   const { feeKobo, isRenewal, pendingId } = await termsOf(tx, now, business, card);
@@ -108,10 +109,10 @@ export async function orderReplacement(
       },
     },
   };
-  const attempt = only(await commitDrafts(tx, now, [draftPostings(userId, [posting])]));
+  const draft = draftPostings(userId, [posting]);
+  const attempt = only(await commitDrafts(tx, now, [draft]));
   if (attempt === BUSY) throw new RowLocked();
-  if (!attempt.transactions)
-    throw refusalOf(attempt.wallet, -feeKobo, { amountKobo: 0 }, watDay(now));
+  if (!attempt.transactions) throw refusalOf(attempt, draft);
   await recordAlerts(tx, now, attempt.warnings);
   return only(attempt.transactions);
 }
