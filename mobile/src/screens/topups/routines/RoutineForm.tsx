@@ -108,9 +108,13 @@ export function RoutineForm({ route, navigation }: ScreenProps<'RoutineForm'>): 
     else navigation.replace('Routine', { id: saved.id });
   });
 
+  // A refusal is of what was sent, and goes once that has been changed.
+  const sent = saving.variables;
+  const problem =
+    sent?.schedule === schedule && sent.lines.length === lines.length && request.problem;
   const footer = (
     <>
-      {!!request.problem && <Callout tone="negative" message={request.problem} />}
+      {!!problem && <Callout tone="negative" message={problem} />}
       <Button
         label="Save routine"
         busy={request.busy}

@@ -3,7 +3,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { after, DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { netBalanceKobo } from '@money-transfer/core/money/wallet';
-import { lastMorning, latestTurn, turnAfter } from '@money-transfer/core/top-ups/routines/schedule';
+import {
+  lastMorning,
+  latestTurn,
+  MAX_ROUTINES,
+  turnAfter,
+} from '@money-transfer/core/top-ups/routines/schedule';
 import { lockFreeInboxes, recordAlerts, type NewAlert } from '../../../outbox/record';
 import { transact } from '../../../platform/db/contention';
 import type { Db, Tx } from '../../../platform/db/database';
@@ -20,7 +25,7 @@ import { askFor, totalOf } from './turn';
 export const ROUTINES_JOB = 'routines';
 
 /** A small part of the push lane, which is never given more of these at once. */
-const USERS_AT_ONCE = 25;
+const BATCH_SIZE = MAX_ROUTINES + 1;
 const ROUND_MS = 5 * SECOND_MS;
 const LOOK_AGAIN_MS = 5;
 
@@ -31,17 +36,28 @@ const takeTurn = statement(
   `SELECT WHERE pg_try_advisory_xact_lock(hashtext('money-transfer routines'))`,
 );
 
-// A user's routines are taken together, so that their costs can be added up.
-const takeDue = statement<Due>(`
+// `IS TRUE` keeps the planner on the index of users, however many routines are due.
+const lockDue = statement<Due>(`
   SELECT routine.*, status, balance_kobo, debt_kobo FROM (
     SELECT DISTINCT user_id AS owner_id FROM (
       SELECT user_id FROM top_up_routines WHERE due_at <= $1
-      ORDER BY due_at LIMIT ${USERS_AT_ONCE} FOR UPDATE SKIP LOCKED
+      ORDER BY due_at LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
     ) AS first_due
   ) AS owners,
-    LATERAL (SELECT * FROM top_up_routines WHERE user_id = owner_id ORDER BY id FOR UPDATE SKIP LOCKED) AS routine,
+    LATERAL (
+      SELECT * FROM top_up_routines WHERE user_id = owner_id AND (due_at <= $1) IS TRUE
+      ORDER BY id FOR UPDATE SKIP LOCKED
+    ) AS routine,
     LATERAL (SELECT status FROM users WHERE id = owner_id LIMIT 1) AS owner,
-    LATERAL (SELECT balance_kobo, debt_kobo FROM wallets WHERE user_id = owner_id LIMIT 1) AS wallet`);
+    LATERAL (SELECT balance_kobo, debt_kobo FROM wallets WHERE user_id = owner_id LIMIT 1) AS wallet
+  LIMIT ${BATCH_SIZE}`);
+
+/** A user's routines are taken together or left for the next batch, so that their costs add up. */
+async function takeDue(tx: Tx, now: Date): Promise<Due[]> {
+  const rows = await lockDue(tx, now);
+  const cutShort = rows[BATCH_SIZE - 1]?.userId;
+  return rows.filter(({ userId }) => userId !== cutShort);
+}
 
 interface Visit {
   row: RoutineRow;
@@ -90,8 +106,7 @@ function visit(loaded: Loaded<Due>, now: Date): Visit {
 /** A turn opens in the commit that writes its alert, so it alerts once. Undefined when none was due. */
 async function takeBatch(tx: Tx, now: Date): Promise<string[] | undefined> {
   if ((await takeTurn(tx)).length === 0) return undefined;
-  const due = (await takeDue(tx, now)).filter(({ dueAt }) => dueAt && dueAt <= now);
-  const routines = await load(tx, due);
+  const routines = await load(tx, await takeDue(tx, now));
   if (routines.length === 0) return undefined;
   const byUser = groupBy(routines, ({ row }) => row.userId);
   const held = await lockFreeInboxes(tx, [...byUser.keys()]);
