@@ -75,6 +75,16 @@ it.each([
   expect(await skipped()).toEqual([]);
 });
 
+it('withdraws a plan whose code is given to something else, and still quotes it', async () => {
+  await add('catalogue', [OFFER]);
+  const { id } = (await listed('/products')).find(({ code }) => code === OFFER.code);
+  await add('catalogue', [{ ...OFFER, category: 'airtime', priceKobo: null }]);
+  const lines = [{ type: 'data', phone: user.phone, productId: id }];
+  expect((await ok(user.api.post('/top-ups/quote', { lines }))).items).toMatchObject([
+    { bundle: { active: false, priceKobo: OFFER.priceKobo } },
+  ]);
+});
+
 it.each([
   [null, '"number 1"'],
   ['1GB', '"number 1"'],

@@ -7,6 +7,7 @@ import { fetchList } from '../partner-lists';
 import { OFFERS } from './offers';
 
 // A product keeps its id through a new price or a withdrawal, so favourites and receipts hold.
+// A code that comes back in another category withdraws its product, which keeps its last price.
 const replaceProducts = statement(`
   WITH offered AS (
     SELECT * FROM json_to_recordset($1) AS offer (
@@ -26,10 +27,11 @@ const replaceProducts = statement(`
     coalesce(bonuses, '[]'), coalesce(unlimited, false), "speedMbps", true
   FROM offered
   ON CONFLICT (code) DO UPDATE SET provider_name = excluded.provider_name, name = excluded.name,
-    price_kobo = excluded.price_kobo, allowance_mb = excluded.allowance_mb,
+    price_kobo = CASE products.category WHEN excluded.category THEN excluded.price_kobo ELSE products.price_kobo END,
+    allowance_mb = excluded.allowance_mb,
     validity_hours = excluded.validity_hours, restrictions = excluded.restrictions,
     sample = excluded.sample, bonuses = excluded.bonuses, unlimited = excluded.unlimited,
-    speed_mbps = excluded.speed_mbps, active = true`);
+    speed_mbps = excluded.speed_mbps, active = products.category = excluded.category`);
 
 export async function syncCatalogue(deps: Deps<'db' | 'clock' | 'partners'>): Promise<void> {
   if (!deps.partners.has('biller')) return;
