@@ -16,10 +16,17 @@ export function TopUpWarnings({ draft }: { draft: PaymentDraft }): ReactElement 
   const purchases = draftPurchases(draft).filter(
     (purchase) => purchase.type === 'airtime' || purchase.type === 'data',
   );
-  return purchases.length > 0 ? <Warnings purchases={purchases} /> : null;
+  const isRoutine = !!draft.references;
+  return purchases.length > 0 ? <Warnings purchases={purchases} isRoutine={isRoutine} /> : null;
 }
 
-function Warnings({ purchases }: { purchases: TopUpPurchase[] }): ReactElement {
+interface WarningsProps {
+  purchases: TopUpPurchase[];
+  /** A routine marks its own changes of price. */
+  isRoutine: boolean;
+}
+
+function Warnings({ purchases, isRoutine }: WarningsProps): ReactElement {
   const { saved, ownPhone } = useSavedNumbers();
   const { data: habits, dataUpdatedAt } = useHabits();
   const bundles = useKnownBundles();
@@ -35,7 +42,7 @@ function Warnings({ purchases }: { purchases: TopUpPurchase[] }): ReactElement {
   const warnings = [
     ...purchases.flatMap((purchase) => {
       const bundle = bundleOf(purchase);
-      return bundle ? bundleWarnings(bundle, purchase.phone, recent) : [];
+      return bundle ? bundleWarnings(bundle, purchase.phone, isRoutine ? [] : recent) : [];
     }),
     ...mistakeWarnings(purchases, { recent, names, now }),
   ];

@@ -24,6 +24,7 @@ import { usePeople, usePersonHistory } from '../../../hooks/topups/usePeople';
 import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
 import { goTo, type ScreenProps } from '../../../navigation/routes';
 import { describeLine } from '../lists/useListCheckout';
+import { CheaperPlanNote } from '../plans/CheaperPlan';
 import { writeRoutine } from '../routines/RoutineForm';
 import { useBuyTopUp } from '../useBuyTopUp';
 import { personMark } from './PeopleSheet';
@@ -79,6 +80,7 @@ function NumberPanel({
           />
         ))}
       </Panel>
+      <CheaperPlanNote phone={phone} network={network} />
       <Grid columns={2} crampedColumns={1}>
         {(['Airtime', 'Data'] as const).map((screen) => (
           <Button
