@@ -18,7 +18,7 @@ export default defineConfig({
     projects: [
       project({ name: 'core', include: ['core/**/*.test.ts'] }),
       project({ name: 'scripts', include: ['scripts/**/*.test.ts'] }),
-      project({ name: 'sandbox', include: ['sandbox/**/*.test.ts'] }),
+      project({ name: 'sandbox', include: ['{bridge,sandbox}/**/*.test.ts'] }),
       project({ name: 'pglite', include: SERVER_TESTS, exclude: ['**/*.pg.test.ts'] }),
       project({
         name: 'postgres',

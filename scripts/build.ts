@@ -28,6 +28,10 @@ const PARTS: Record<string, Part> = {
     sources: [...BUNDLED_WORKSPACES.map((name) => `${name}/src`), 'scripts/bundle.ts'],
     build: async () => (await import('./bundle')).bundleCommand(BUNDLED_WORKSPACES),
   },
+  types: {
+    sources: ['bridge/src', 'core/src', 'scripts/bridge-types.ts'],
+    build: async () => (await import('./bridge-types')).writeBridgeTypes(DIST),
+  },
   database: {
     sources: ['scripts/blank-database.ts'],
     build: async () => (await import('./blank-database')).keepBlankDatabase(DIST),

@@ -1,6 +1,6 @@
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { join, relative } from 'node:path';
-import { build, type Plugin } from 'esbuild';
+import { build, type BuildOptions, type Plugin } from 'esbuild';
 import { globSync } from 'tinyglobby';
 import manifest from '../package.json' with { type: 'json' };
 import { ROOT } from './shell';
@@ -20,22 +20,27 @@ const keepModuleAddresses: Plugin = {
   },
 };
 
-/** Makes dist/money-transfer.js, with every `assets` folder beside it. */
+export const NODE_BUNDLE: BuildOptions = {
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  // These hold WebAssembly and native code, so npm installs them beside the bundle. It installs
+  // zod only for the bridge kit's types.
+  external: Object.keys(manifest.dependencies).filter((name) => name !== 'zod'),
+  // The CommonJS packages in the bundle still call require for Node's own modules.
+  banner: {
+    js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+  },
+};
+
+/** Makes dist/money-transfer.js and dist/bridge.js, with every `assets` folder beside them. */
 export async function bundleCommand(workspaces: string[]): Promise<void> {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { 'money-transfer': 'cli/src/main.ts' },
+    entryPoints: { 'money-transfer': 'cli/src/main.ts', bridge: 'bridge/src/index.ts' },
     outdir: 'dist',
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    // These hold WebAssembly and native code, so npm installs them beside the bundle.
-    external: Object.keys(manifest.dependencies),
-    // The CommonJS packages in the bundle still call require for Node's own modules.
-    banner: {
-      js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
-    },
+    ...NODE_BUNDLE,
     plugins: [keepModuleAddresses],
     logLevel: 'warning',
   });

@@ -2,6 +2,7 @@
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ensureChromium } from './chromium';
+import { FAKE_SMS_CENTRE } from './kannel';
 import { findPgBouncer } from './pgbouncer';
 import { findPostgres } from './postgres';
 import { ROOT, run } from './shell';
@@ -25,6 +26,9 @@ const NO_POSTGRES = `
 `;
 const NO_PGBOUNCER = `
 !!! PGBOUNCER IS NOT INSTALLED, so running behind a connection pooler went untested.
+`;
+const NO_KANNEL = `
+!!! KANNEL IS NOT INSTALLED, so its SMS bridge and a production node on bridges went untested.
 `;
 
 const tallies: Record<string, Tally> = {};
@@ -73,6 +77,7 @@ for (const [name, { passed, failed }] of Object.entries(tallies)) {
 }
 if (!hasPostgres) console.log(NO_POSTGRES);
 if (!findPgBouncer()) console.log(NO_PGBOUNCER);
+if (!existsSync(FAKE_SMS_CENTRE)) console.log(NO_KANNEL);
 
 const total = (kind: keyof Tally): number =>
   Object.values(tallies).reduce((sum, tally) => sum + tally[kind], 0);

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
 import { agent } from './commands/agent';
 import { audit } from './commands/audit';
+import { bridge } from './commands/bridge';
 import { demo } from './commands/demo';
 import { flag } from './commands/flag';
 import { keys } from './commands/keys';
@@ -17,6 +18,7 @@ const program = new Command(manifest.name)
   .version(manifest.version)
   .addCommand(demo)
   .addCommand(serve)
+  .addCommand(bridge)
   .addCommand(migrate)
   .addCommand(audit)
   .addCommand(reconcile)

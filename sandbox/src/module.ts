@@ -7,7 +7,7 @@ import type { ControlPage } from './page/page';
 import type { Statements } from './statements';
 import type { Store } from './store/store';
 import type { Switches } from './switches';
-import type { Timers } from './timers';
+import type { Timers } from '@money-transfer/bridge/timers';
 
 export interface SandboxContext {
   /** Routes under a partner's name (`/biller/...`) need the API key; `/control/...` does not. */

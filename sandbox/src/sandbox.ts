@@ -17,7 +17,7 @@ import { floats } from './floats';
 import { createApp, Refusal } from './http';
 import { gateways } from './messages/gateways';
 import type { SandboxContext, SandboxModule } from './module';
-import { createCourier } from './notices/courier';
+import { createCourier } from '@money-transfer/bridge/notices/courier';
 import { startNotices, type NoticeInterceptor } from './notices/notices';
 import { oddItems } from './odd-items/module';
 import { openOrderBook } from './orders/book';
@@ -28,7 +28,7 @@ import { serveStatements } from './statements';
 import { openStore } from './store/store';
 import { swaps } from './swaps/module';
 import { serveSwitches } from './switches';
-import { createTimers } from './timers';
+import { createTimers } from '@money-transfer/bridge/timers';
 import { topups } from './topups/module';
 import { traffic } from './traffic/module';
 

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { lineKeyOf, type CheckedNotice } from '@money-transfer/bridge/notices/kinds';
 import type { Clock } from '@money-transfer/core/common/time';
 import { ORDER_PARTNERS, type OrderPartner } from '@money-transfer/core/partners/common';
 import { StatementQuery } from '@money-transfer/core/partners/statements';
@@ -7,8 +8,8 @@ import type { App } from './http';
 import type { Store } from './store/store';
 
 export interface Statements {
-  /** A line has the shape of its notice. Recording a key again changes the line, which a later day lists too. */
-  record<Line extends { type: string }>(partner: OrderPartner, key: string, line: Line): void;
+  /** A line has the shape of its notice. Recording it again changes the line, which a later day lists too. */
+  record(partner: OrderPartner, line: CheckedNotice, key?: string): void;
 }
 
 interface Entry {
@@ -44,7 +45,7 @@ export function serveStatements(app: App, store: Store, clock: Clock): Statement
   }
 
   return {
-    record(partner, key, line) {
+    record(partner, line, key = lineKeyOf(line)) {
       const known = saved.get(`${partner}/${key}`);
       const nowMs = clock.now().getTime();
       const entry = known ?? { partner, takenAtMs: nowMs, line };

@@ -1,5 +1,5 @@
 // How an alert's delivery reads, to its owner and to support agents alike.
-import type { Alert, PushOutcome, SmsOutcome, SmsReason } from './api/alerts';
+import type { Alert, PushOutcome, SmsOutcome, SmsReason, SmsReport } from './api/alerts';
 
 export interface TrailStep {
   label: string;
@@ -36,6 +36,15 @@ const SMS_NOTES: Record<SmsReason, string> = {
   test: 'A test goes every way at once.',
 };
 
+const SMS_REPORT_STEPS: Record<SmsReport, Omit<TrailStep, 'at'>> = {
+  delivered: { label: 'SMS delivered', note: 'The network confirmed it.', wentWell: true },
+  failed: {
+    label: 'SMS not delivered',
+    note: 'The network could not reach the phone.',
+    wentWell: false,
+  },
+};
+
 /** Oldest first. */
 export function trailOf({
   createdAt,
@@ -55,5 +64,6 @@ export function trailOf({
       wentWell,
     });
   }
+  if (sms?.report) steps.push({ ...SMS_REPORT_STEPS[sms.report.status], at: sms.report.at });
   return steps.sort((first, second) => first.at.localeCompare(second.at));
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SmsReport } from '../alerts/api/alerts';
 import { Code } from '../common/api';
 import { ApnsPush, FcmPush } from './push-payloads';
 
@@ -10,6 +11,14 @@ export const SmsRequest = z.object({
   route: z.literal('transactional').describe('Reaches Do-Not-Disturb numbers, at any hour.'),
 });
 export const SmsReply = z.object({ accepted: z.literal(true) });
+
+/** Optional: what became of a text that the gateway accepted. It shows in the alert's trail. */
+export const SmsReportNotice = z.object({
+  type: z.literal('sms_report'),
+  id: Code.describe("The message's id."),
+  status: SmsReport.describe('Send only a final state.'),
+});
+export type SmsReportNotice = z.infer<typeof SmsReportNotice>;
 
 /** The push gateway's `POST /messages`. */
 export const PushRequest = z.object({

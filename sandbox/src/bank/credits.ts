@@ -34,7 +34,7 @@ export const credits: SandboxModule = ({ app, notices, statements, store }) => {
     };
     // A repeat is the same transfer told again, so the statement keeps only the first.
     const key = fields.sessionId || partnerRef;
-    if (!sent.has(key)) statements.record('bank', `credit/${key}`, notice);
+    if (!sent.has(key)) statements.record('bank', notice, `credit/${key}`);
     sent.set(key, true);
     if (notify) await notices.deliver('bank', notice);
     return notice;

@@ -43,7 +43,7 @@ export function serveIssuer(context: SandboxContext): Issuer {
   function close(card: IssuedCard): ClosureNotice {
     const notice: ClosureNotice = { type: 'card_closure', cardId: card.cardId };
     cards.set(card.cardId, { ...card, closed: true });
-    statements.record('issuer', `closure/${card.cardId}`, notice);
+    statements.record('issuer', notice);
     return notice;
   }
 

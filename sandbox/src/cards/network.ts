@@ -69,7 +69,7 @@ export function openNetwork({ clock, notices, statements, store }: SandboxContex
     const notice: ClearingNotice = { ...clearing, type: 'card_clearing', id, occurredAt };
     if (clearedIds.has(id)) return notice;
     clearedIds.set(id, true);
-    statements.record('issuer', `clearing/${id}`, notice);
+    statements.record('issuer', notice);
     const purchase = purchases.get(clearing.authorisationId ?? '');
     if (purchase) purchases.set(purchase.authorisationId, cleared(purchase, clearing));
     return notice;

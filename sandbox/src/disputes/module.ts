@@ -24,7 +24,7 @@ export const disputes: SandboxModule = ({ app, notices, page, statements, store,
 
   function record(notice: DisputeNotice): DisputeNotice {
     cases.set(notice.clearingId, notice);
-    statements.record('issuer', `dispute/${notice.clearingId}/${notice.status}`, notice);
+    statements.record('issuer', notice);
     return notice;
   }
 

@@ -1,5 +1,5 @@
 import { Phone } from '@money-transfer/core/common/api';
-import { PushRequest, SmsRequest } from '@money-transfer/core/partners/messaging';
+import { PushRequest, SmsReportNotice, SmsRequest } from '@money-transfer/core/partners/messaging';
 import { z } from 'zod';
 import { listOf, outage } from '../http';
 import type { SandboxModule } from '../module';
@@ -12,7 +12,7 @@ const PUSH_OUTCOMES = {
   dead: 'dead_token',
 } as const;
 
-export const gateways: SandboxModule = ({ app, store, switches, clock }) => {
+export const gateways: SandboxModule = ({ app, store, switches, notices, clock }) => {
   const inbox = openInbox(store, clock);
 
   app.post('/sms/messages', { schema: { body: SmsRequest } }, ({ body: { id, phone, text } }) => {
@@ -27,6 +27,12 @@ export const gateways: SandboxModule = ({ app, store, switches, clock }) => {
       inbox.receive({ ...push, channel: 'push', text: `${push.title}\n${push.body}` });
     }
     return { outcome };
+  });
+
+  const report = SmsReportNotice.omit({ type: true });
+  app.post('/control/sms-report', { schema: { body: report } }, async ({ body }) => {
+    await notices.deliver('sms', { type: 'sms_report', ...body });
+    return body;
   });
 
   const querystring = z.object({ phone: Phone.optional() });

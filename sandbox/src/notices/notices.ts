@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
+import type { Answer, Courier, Notice } from '@money-transfer/bridge/notices/courier';
+import {
+  ATTEMPT_TIMEOUT_MS,
+  isAcknowledgement,
+  untilAnswered,
+} from '@money-transfer/bridge/notices/retries';
 import { SECOND_MS } from '@money-transfer/core/common/time';
 import type { PartnerName } from '@money-transfer/core/partners/common';
 import { Refusal } from '../http';
 import type { Store } from '../store/store';
-import type { Timers } from '../timers';
-import type { Answer, Courier, Notice } from './courier';
+import type { Timers } from '@money-transfer/bridge/timers';
 
 /** The delay of each copy to send, in ms: `[]` drops a notice, and `[0, 50]` repeats it. */
 export type NoticeInterceptor = (notice: Notice) => number[];
@@ -21,15 +26,7 @@ export interface Notices {
   drained(): Promise<void>;
 }
 
-const ATTEMPT_TIMEOUT_MS = 10 * SECOND_MS;
 const CONTROL_PATIENCE_MS = 25 * SECOND_MS;
-const FIRST_RETRY_MS = 200;
-const LONGEST_RETRY_MS = 10 * SECOND_MS;
-
-/** These say that the notice itself is wrong, so sending it again cannot help. */
-const FINAL_REFUSALS = [400, 413, 422];
-
-const isAcknowledgement = ({ status }: Answer): boolean => status >= 200 && status < 300;
 
 interface Parts {
   courier: Courier;
@@ -43,23 +40,20 @@ export function startNotices({ courier, store, timers, intercept = () => [0] }: 
   const answers = new EventEmitter().setMaxListeners(0);
   let waitingCount = 0;
 
-  async function attempt(key: string, notice: Notice, retryMs: number): Promise<void> {
-    const answer = (await store.saved()) && (await courier.post(notice, ATTEMPT_TIMEOUT_MS));
-    if (answer && (isAcknowledgement(answer) || FINAL_REFUSALS.includes(answer.status))) {
-      outbox.delete(key);
-      answers.emit(notice.id, answer);
-      if (--waitingCount === 0) answers.emit('drained');
-      return;
-    }
-    const nextRetryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
-    timers.after(retryMs, () => void attempt(key, notice, nextRetryMs));
+  async function carry(key: string, notice: Notice): Promise<void> {
+    const answer = await untilAnswered(timers, async () =>
+      (await store.saved()) ? courier.post(notice, ATTEMPT_TIMEOUT_MS) : undefined,
+    );
+    outbox.delete(key);
+    answers.emit(notice.id, answer);
+    if (--waitingCount === 0) answers.emit('drained');
   }
 
   function send(key: string, delayMs: number): void {
     const notice = outbox.get(key);
     if (!notice) return;
     waitingCount++;
-    const start = (): void => void attempt(key, notice, FIRST_RETRY_MS);
+    const start = (): void => void carry(key, notice);
     if (delayMs > 0) timers.after(delayMs, start);
     else start();
   }

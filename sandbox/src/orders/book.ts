@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { reportOn } from '@money-transfer/bridge/orders/outcomes';
 import type { OrderPartner } from '@money-transfer/core/partners/common';
 import {
   DELIVERED,
@@ -10,7 +11,7 @@ import {
 import type { Notices } from '../notices/notices';
 import type { Statements } from '../statements';
 import type { Store } from '../store/store';
-import type { Timers } from '../timers';
+import type { Timers } from '@money-transfer/bridge/timers';
 
 export interface Outcome {
   code: string;
@@ -41,13 +42,8 @@ export interface OrderBook {
   record(taken: TakenOrder): OrderNotice;
 }
 
-export const reportOf = ({ order, outcome }: TakenOrder): Report => ({
-  id: order.id,
-  code: outcome.code,
-  amountKobo: order.amountKobo,
-  partnerRef: `SBX-${order.id}`,
-  delivery: outcome.code === DELIVERED ? outcome.delivery : undefined,
-});
+export const reportOf = ({ order, outcome }: TakenOrder): Report =>
+  reportOn(order, { ...outcome, partnerRef: `SBX-${order.id}` });
 
 interface Parts {
   store: Store;
@@ -82,7 +78,7 @@ export function openOrderBook({ store, statements, notices, timers }: Parts): Or
   function record(taken: TakenOrder): OrderNotice {
     const notice: OrderNotice = { type: 'order', report: reportOf(taken) };
     orders.set(taken.order.id, taken);
-    statements.record(taken.partner, taken.order.id, notice);
+    statements.record(taken.partner, notice);
     follow(taken);
     arrivals.emit(taken.order.id);
     return notice;

@@ -1,8 +1,8 @@
+import { duplicateId, noSuchOrder, outage } from '@money-transfer/bridge/http';
 import { IdParams } from '@money-transfer/core/common/api';
 import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
 import { Order, PROCESSING } from '@money-transfer/core/partners/orders';
 import { SECOND_MS } from '@money-transfer/core/common/time';
-import { outage, Refusal } from '../http';
 import type { SandboxContext } from '../module';
 import type { Behaviour } from '../switches';
 import { reportOf, type OrderBook, type Outcome } from './book';
@@ -35,7 +35,7 @@ export function serveOrders(context: SandboxContext, choose?: BehaviourChooser):
 
   for (const partner of ORDER_PARTNERS) {
     app.post(`/${partner}/orders`, { schema: { body: Order } }, ({ body: order }, reply) => {
-      if (orders.get(order.id)) throw new Refusal(409, 'duplicate_id', 'That id was used before.');
+      if (orders.get(order.id)) throw duplicateId();
       const behaviour = choose?.(order) ?? switches.behaviourFor(order);
       if (behaviour === 'down') throw outage();
 
@@ -51,9 +51,7 @@ export function serveOrders(context: SandboxContext, choose?: BehaviourChooser):
       const { query } = switches.now();
       if (query === 'down') throw outage();
       const taken = orders.get(params.id);
-      if (taken?.partner !== partner || query === 'not_found') {
-        throw new Refusal(404, 'not_found', 'There is no such order.');
-      }
+      if (taken?.partner !== partner || query === 'not_found') throw noSuchOrder();
       return reportOf(taken);
     });
   }

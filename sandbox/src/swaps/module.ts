@@ -52,7 +52,7 @@ export const swaps: SandboxModule = (context) => {
     // A repeat is the same transfer told again, so only the first is kept.
     if (!seenReceipts.has(receiptId)) {
       seenReceipts.set(receiptId, true);
-      statements.record('biller', `swap/${receiptId}`, receipt);
+      statements.record('biller', receipt);
       const swap = known.get(latestIdBySender.get(receipt.senderPhone) ?? '');
       if (swap?.network === receipt.network) {
         known.set(swap.id, { ...swap, receipts: [...swap.receipts, receipt] });

@@ -1,4 +1,4 @@
-import type { Alert, AlertTransaction } from '@money-transfer/core/alerts/api/alerts';
+import type { Alert, AlertTransaction, SmsReport } from '@money-transfer/core/alerts/api/alerts';
 import type { AlertRow } from '../outbox/tables';
 
 export interface ShownAlertRow extends AlertRow {
@@ -44,6 +44,15 @@ function announced({ transaction, status }: ShownAlertRow): Alert['transaction']
   return { ...transaction, status, counterparty };
 }
 
+function reportOn(
+  { smsReport, smsReportedAt }: AlertRow,
+  sentAt: Date,
+): { status: SmsReport; at: string } | undefined {
+  if (!smsReport || !smsReportedAt) return undefined;
+  // A quick report can be written before the sending is.
+  return { status: smsReport, at: (smsReportedAt > sentAt ? smsReportedAt : sentAt).toISOString() };
+}
+
 export function presentAlert(row: ShownAlertRow): Alert {
   const { pushOutcome, smsOutcome, smsReason, smsAt } = row;
   return {
@@ -68,7 +77,12 @@ export function presentAlert(row: ShownAlertRow): Alert {
       acknowledgedAt: row.acknowledgedAt?.toISOString() ?? null,
       sms: smsOutcome &&
         smsReason &&
-        smsAt && { outcome: smsOutcome, reason: smsReason, at: smsAt.toISOString() },
+        smsAt && {
+          outcome: smsOutcome,
+          reason: smsReason,
+          at: smsAt.toISOString(),
+          report: reportOn(row, smsAt),
+        },
     },
   };
 }

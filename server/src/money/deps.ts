@@ -78,8 +78,8 @@ export interface MoneyEvent<Event extends PartnerEvent = PartnerEvent> extends E
 }
 
 /** A notice that moves no money, and only sets us doing something. */
-export interface Prompt extends EventKind<PartnerEvent> {
-  react(deps: MoneyDeps): Promise<void>;
+export interface Prompt<Event extends PartnerEvent = PartnerEvent> extends EventKind<Event> {
+  react(deps: MoneyDeps, event: Event): Promise<void>;
 }
 
 export type EventHandler = MoneyEvent | Prompt;

@@ -41,7 +41,10 @@ export function wholeNumber(value: unknown): unknown {
 }
 
 /** Gives the usable items, and what is wrong with each of the others by its name. */
-function sift<Item>(list: PartnerList<Item>, listed: unknown[]): [Item[], Map<string, string>] {
+export function sift<Item>(
+  list: PartnerList<Item>,
+  listed: unknown[],
+): [Item[], Map<string, string>] {
   const usable = new Map<unknown, Item>();
   const faults = new Map<string, string>();
   listed.forEach((raw, index) => {

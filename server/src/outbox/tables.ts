@@ -1,6 +1,11 @@
 import type { AlertCategory } from '@money-transfer/core/alerts/rules';
 import type { AlertLink } from '@money-transfer/core/alerts/api/links';
-import type { PushOutcome, SmsOutcome, SmsReason } from '@money-transfer/core/alerts/api/alerts';
+import type {
+  PushOutcome,
+  SmsOutcome,
+  SmsReason,
+  SmsReport,
+} from '@money-transfer/core/alerts/api/alerts';
 import type { TransactionStatus } from '@money-transfer/core/money/transaction';
 import type { Generated } from 'kysely';
 
@@ -28,6 +33,8 @@ export interface AlertRow {
   smsOutcome: SmsOutcome | null;
   smsReason: SmsReason | null;
   smsAt: Date | null;
+  smsReport: SmsReport | null;
+  smsReportedAt: Date | null;
 }
 
 declare module '../platform/db/tables' {

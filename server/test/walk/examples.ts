@@ -83,7 +83,7 @@ async function exampleOf(anyOf, name, owner, call) {
   const schema = optionsOf(anyOf)[0];
   if ('const' in schema) return schema.const;
   if (name === 'id' && isShared(call, name)) return BY_NAME.productId(owner, call);
-  if (name === 'id' && call.type === 'card_clearing') return randomUUID();
+  if (name === 'id' && ['card_clearing', 'sms_report'].includes(call.type)) return randomUUID();
   if (name in BY_NAME) return BY_NAME[name](owner, call);
   if (name in CONSTANTS) return CONSTANTS[name];
   if (schema.enum) return schema.enum[0];

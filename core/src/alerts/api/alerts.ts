@@ -20,10 +20,23 @@ export type SmsReason = z.infer<typeof SmsReason>;
 export const SmsOutcome = z.enum(['sent', 'retrying', 'abandoned']);
 export type SmsOutcome = z.infer<typeof SmsOutcome>;
 
+export const SmsReport = z.enum(['delivered', 'failed']);
+export type SmsReport = z.infer<typeof SmsReport>;
+
 const Delivery = z.object({
   push: z.object({ outcome: PushOutcome, at: Moment }).nullable(),
   acknowledgedAt: Moment.nullable(),
-  sms: z.object({ outcome: SmsOutcome, reason: SmsReason, at: Moment }).nullable(),
+  sms: z
+    .object({
+      outcome: SmsOutcome,
+      reason: SmsReason,
+      at: Moment,
+      report: z
+        .object({ status: SmsReport, at: Moment })
+        .optional()
+        .describe('Only where the gateway gives delivery reports.'),
+    })
+    .nullable(),
 });
 export type Delivery = z.infer<typeof Delivery>;
 

@@ -17,7 +17,7 @@ import { raiseFlag } from '../flags/raise';
 import { findRepeats } from './once';
 
 export const findHandler = (
-  { eventHandlers }: MoneyDeps,
+  { eventHandlers }: Pick<MoneyDeps, 'eventHandlers'>,
   partner: Incoming['partner'],
   type: unknown,
 ): EventHandler | undefined =>
@@ -82,7 +82,7 @@ export async function receive<Event extends PartnerEvent>(
   incoming: Incoming<Event>,
 ): Promise<Outcome> {
   const handler = handlerOf(deps, incoming);
-  if ('react' in handler) return handler.react(deps).then(() => ({}));
+  if ('react' in handler) return handler.react(deps, incoming.event).then(() => ({}));
   if (handler.prepare && !(await handler.prepare(deps, incoming))) return {};
   return batchOf(handler)(deps, incoming);
 }

@@ -8,7 +8,7 @@ import { findHandler } from '../../money/events/receive';
 import type { Deps } from '../../platform/platform';
 
 /** Each line is read by itself, so that a bad one costs no other. */
-const Page = Statement.extend({ items: z.array(z.unknown()).max(MAX_STATEMENT_LINES) });
+export const Page = Statement.extend({ items: z.array(z.unknown()).max(MAX_STATEMENT_LINES) });
 
 const Typed = z.object({ type: z.string() });
 
@@ -39,7 +39,7 @@ export async function* statementPages(
 
 /** A problem names fields and never their values, since a line can hold a token or gift code. */
 export function readLine(
-  deps: MoneyDeps,
+  deps: Pick<MoneyDeps, 'eventHandlers'>,
   partner: OrderPartner,
   line: unknown,
 ): { event?: PartnerEvent; problem?: string } {

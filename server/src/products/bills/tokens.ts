@@ -1,13 +1,8 @@
+import { readToken } from '@money-transfer/core/bills/tokens';
 import type { Report } from '@money-transfer/core/partners/orders';
 import type { Delivery } from '../../money/payment-kind';
 
 type Vended = NonNullable<Report['delivery']>;
-
-// A long run of digits, grouped or not, wherever it sits: "Token : 1234-5678-…". "N/A" has none.
-const TOKEN = /\b\d(?:[ -]?\d){15,}/;
-
-const readToken = (text: string | null | undefined): string | undefined =>
-  text?.match(TOKEN)?.[0].replace(/\D/g, '');
 
 function readUnits(units: Vended['units']): string | undefined {
   const count = String(units ?? '').match(/\d[\d,]*(\.\d+)?/)?.[0];

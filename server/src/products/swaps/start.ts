@@ -26,7 +26,7 @@ export const limitSwapCalls = rateLimit({ name: 'swaps', max: 60, windowMs: MINU
 export const swapsUnavailable = (): Refusal =>
   partnerUnavailable('We cannot reach our airtime partner right now. Try again in a moment.');
 
-const TERMS: PartnerList<SwapTerms> = {
+export const TERMS: PartnerList<SwapTerms> = {
   partner: 'biller',
   path: '/swap-terms',
   field: 'terms',

@@ -16,7 +16,7 @@ export interface BankAccount {
 
 export const bankLookups = lookupSeal<{ account: BankAccount; lookupRef: string }>('bank');
 
-const BANKS: PartnerList<Bank> = {
+export const BANKS: PartnerList<Bank> = {
   partner: 'bank',
   path: '/banks',
   field: 'banks',

@@ -1,4 +1,4 @@
-/** Timers in real time, all of which end when the sandbox closes. */
+/** Timers in real time, all of which end on `close`. */
 export interface Timers {
   after(delayMs: number, action: () => void): void;
   close(): void;
@@ -21,4 +21,15 @@ export function createTimers(): Timers {
       running.forEach(clearTimeout);
     },
   };
+}
+
+/** Gives undefined when the work takes longer. The work itself goes on. */
+export function within<Result>(
+  limitMs: number,
+  work: Promise<Result>,
+): Promise<Result | undefined> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(undefined), limitMs).unref();
+    work.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
 }
