@@ -122,7 +122,7 @@ test('a receipt is shared as an image, and printed with its text as text', async
   expect(png.readUInt32BE(20), 'height').toBeGreaterThan(400);
 
   await button(page, 'Save PDF').click();
-  const printed = page.frameLocator('#receipt-frame').locator('body');
+  const printed = page.frameLocator('#print-frame').locator('body');
   for (const text of ['₦5,000.00', senderName, narration])
     await expect(printed).toContainText(text);
 });

@@ -158,7 +158,7 @@ test('the day adds up, keeps its summary’s hour, and the sign prints on one pa
   await expect(heading(page, 'Not handed over')).toBeHidden();
 
   await press(page, 'Back', /Pay here/, 'Print or save PDF');
-  const sign = page.frameLocator('#receipt-frame').locator('body');
+  const sign = page.frameLocator('#print-frame').locator('body');
   for (const text of [
     'Pay here',
     'O’Kafor',
@@ -168,6 +168,6 @@ test('the day adds up, keeps its summary’s hour, and the sign prints on one pa
     await expect(sign).toContainText(text);
   }
   const paper = await page.context().newPage();
-  await paper.setContent(await page.locator('#receipt-frame').getAttribute('srcdoc'));
+  await paper.setContent(await page.locator('#print-frame').getAttribute('srcdoc'));
   expect((await paper.pdf({ preferCSSPageSize: true })).toString('latin1')).toContain('/Count 1\n');
 });

@@ -15,6 +15,7 @@ import type { Access, RouteTable } from './common/route';
 import { MONEY_ROUTES } from './money/routes';
 import { ACCOUNT_ROUTES, AUTH_ROUTES } from './people/routes';
 import { STALL_ROUTES } from './stall/routes';
+import { STATEMENT_ROUTES } from './statements/api';
 import { SUPPORT_ROUTES } from './support/routes';
 import { SWAP_ROUTES } from './swaps/routes';
 import { PERSON_ROUTES } from './top-ups/people/routes';
@@ -56,6 +57,7 @@ export const ROUTES = {
   ...CREDIT_ROUTES,
   ...STALL_ROUTES,
   ...SUPPORT_ROUTES,
+  ...STATEMENT_ROUTES,
 } satisfies RouteTable;
 
 export type Routes = typeof ROUTES;

@@ -45,7 +45,10 @@ export const wallet: Chapter = async ({ page, sandbox, createUser, stop }) => {
   await stop('history-types', 'All types');
   await press(page, 'Close', /^Dates: /, 'Previous month');
   await stop('history-dates', /7 days/);
-  await press(page, 'Close');
+  await press(page, 'Close', 'Statement');
+  await page.getByRole('radio', { name: 'Other days' }).click();
+  await stop('statement', 'Save PDF');
+  await press(page, 'Back');
   await tab(page, 'Home').click();
   await page.context().setOffline(true);
   await stop('home-offline', /^As of /);

@@ -35,7 +35,7 @@ const LAYERS = {
     'wallet',
   ],
   alerts: [],
-  products: [['topups', 'cards', 'transfers', 'bills', 'swaps']],
+  products: [['topups', 'cards', 'transfers', 'bills', 'swaps', 'statements']],
   operator: [
     'tables',
     'reports',

@@ -19,6 +19,8 @@ export interface Route {
   reply: z.ZodType;
   /** The reply is a stream of server-sent events, and `reply` describes each. */
   stream?: true;
+  /** The reply is a file of this media type, and not JSON. A refusal is JSON all the same. */
+  download?: 'text/csv';
   /**
    * Takes no `Idempotency-Key`, so its reply is never stored. For a route other than GET that is
    * harmless to repeat, has its own reference, or answers with card details or a voucher.

@@ -8,6 +8,7 @@ import { Result } from '../screens/pay/Result';
 import { Receipt } from '../screens/receipt/Receipt';
 import { settingsFeature } from '../screens/settings/feature';
 import { stallFeature } from '../screens/stall/feature';
+import { statementsFeature } from '../screens/statements/feature';
 import { supportFeature } from '../screens/support/feature';
 import { topupsFeature } from '../screens/topups/feature';
 import type { Feature } from './feature';
@@ -28,6 +29,7 @@ export const FEATURES: readonly Feature[] = [
   topupsFeature,
   cardsFeature,
   billsFeature,
+  statementsFeature,
   supportFeature,
   settingsFeature,
 ];

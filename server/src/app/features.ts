@@ -19,6 +19,7 @@ import { migrations as scheduleMigrations } from '../platform/jobs/scheduled';
 import { rateLimits } from '../platform/rate-limits';
 import { bills } from '../products/bills/feature';
 import { cards } from '../products/cards/feature';
+import { statements } from '../products/statements/feature';
 import { swaps } from '../products/swaps/feature';
 import { topups } from '../products/topups/feature';
 import { transfers } from '../products/transfers/feature';
@@ -46,6 +47,7 @@ export const FEATURES: AppFeature[] = [
   cards,
   bills,
   swaps,
+  statements,
   support,
   account,
   operations,

@@ -1,8 +1,9 @@
-// Each day's report, against sums that are made here from the ledger's own rows.
+// Reports and statements, against sums that are made here from the ledger's own rows.
 import { isDeepStrictEqual } from 'node:util';
 import { watDay } from '@money-transfer/core/common/time';
 import { sumKobo } from '@money-transfer/core/money/naira';
 import { reportOn } from '../../src/operator/reports/report';
+import { findPeriod, openStatement } from '../../src/products/statements/statement';
 
 const totalOf = (rows, field = 'amountKobo') => sumKobo(rows.map((row) => row[field]));
 
@@ -48,5 +49,27 @@ export async function reportFaults({ world: { db, clock } }) {
     totalOf(now.partners, 'positionKobo') + now.owedByCustomersKobo,
     now.owedToCustomersKobo + now.inSuspenseKobo + now.feesToDateKobo + now.stampDutyToDateKobo,
   );
+  return faults;
+}
+
+/** From the start, every statement opens at zero and closes at what the ledger's entries come to. */
+export async function statementFaults({ world: { db, clock } }) {
+  const wallets = await db.selectFrom('wallets').select('userId').execute();
+  const cards = await db.selectFrom('cards').select(['userId', 'id as cardId']).execute();
+  const entries = await db.selectFrom('entries').selectAll().execute();
+  const faults = [];
+  for (const { userId, cardId } of [...wallets, ...cards]) {
+    const query = { from: '2000-01-01', to: watDay(clock.now()), cardId };
+    const { openingKobo, batches } = await openStatement(db, await findPeriod(db, userId, query));
+    let closingKobo = openingKobo;
+    for await (const lines of batches) closingKobo += totalOf(lines, 'changeKobo');
+    const owner = cardId ?? userId;
+    const enteredKobo = totalOf(entries.filter(({ ownerId }) => ownerId === owner));
+    if (openingKobo !== 0 || closingKobo !== enteredKobo) {
+      faults.push(
+        `The statement of ${owner} runs from ${openingKobo} to ${closingKobo}, and its entries from 0 to ${enteredKobo}.`,
+      );
+    }
+  }
   return faults;
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { audit } from '../../src/operator/audit/audit';
 import { UnansweredQuery } from '../../src/operator/reconciliation/unlisted';
 import { statementOf } from '../controls';
-import { reportFaults } from './figures';
+import { reportFaults, statementFaults } from './figures';
 
 /** What each user should hold, worked out from the partners' books and never from ours. */
 async function moneyFaults({ world, users, payments }) {
@@ -86,6 +86,7 @@ export async function findFaults(run) {
     ...(await moneyFaults(run)),
     ...(await alertFaults(run)),
     ...(await reportFaults(run)),
+    ...(await statementFaults(run)),
     ...pending.map(({ id }) => `Payment ${id} never settled.`),
     ...flags.map(({ summary }) => `Flagged: ${summary}`),
     ...logs.filter(isOurOwnError).map((line) => `Logged: ${line}`),

@@ -102,6 +102,7 @@ export function ManageCard({ card }: CardProps): ReactElement {
           title="Name and colour"
           onPress={() => goTo('CardLook', { cardId })}
         />
+        <ListRow icon="file-text" title="Statement" onPress={() => goTo('Statement', { cardId })} />
         <ListRow
           icon="arrow-up-right"
           title="Withdraw to wallet"

@@ -2,6 +2,7 @@ import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { formatClock } from '@money-transfer/core/common/wat-format';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/basics/IconButton';
 import { CachedNote } from '../../components/feedback/CachedNote';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { DayList } from '../../components/layout/DayList';
@@ -11,6 +12,7 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { TransactionRow } from '../../components/money/TransactionRow';
 import { useTransactionList } from '../../hooks/history/useTransactionList';
 import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
+import { goTo } from '../../navigation/routes';
 import type { HistoryFilters } from '../../services/history/transactions';
 import { GUTTER, SPACE } from '../../theme/metrics';
 import { Filters } from './Filters';
@@ -39,7 +41,11 @@ export function History(): ReactElement {
   );
 
   return (
-    <Page title="History" scroll={false}>
+    <Page
+      title="History"
+      scroll={false}
+      action={<IconButton icon="download" label="Statement" onPress={() => goTo('Statement')} />}
+    >
       <Filters filters={filters} onChange={setFilters} />
       <CachedNote query={newest} style={styles.note} />
       <QueryState query={newest}>

@@ -17,7 +17,7 @@ import { useOverview } from '../../hooks/home/useOverview';
 import { useTransaction } from '../../hooks/history/useTransaction';
 import { Slot } from '../../navigation/feature';
 import type { ScreenProps } from '../../navigation/routes';
-import { saveAsPdf, shareAsImage } from '../../platform/receipt-export';
+import { saveAsPdf, shareAsImage } from '../../platform/documents';
 import { SharedReceipt } from './SharedReceipt';
 import { receiptHtml, receiptName } from './receipt-html';
 

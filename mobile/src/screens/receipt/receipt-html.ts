@@ -4,24 +4,16 @@ import { receiptCaution, receiptRows, tokenRows } from '@money-transfer/core/mon
 import { shownStatus, STATUS_LABELS } from '@money-transfer/core/money/transaction';
 import { asText } from '../../components/basics/html';
 import { STATUS_TONES } from '../../components/money/StatusPill';
-import { LOGO_SVG } from '../../theme/logo';
 import { LIGHT, LIGHT_TONES } from '../../theme/palette';
-import { useBusiness } from '../../stores/business';
+import { printedPage } from './printed-page';
 
 export const receiptName = ({ reference }: Transaction): string => `Receipt ${reference}`;
 
-// System fonts, since every phone's has ₦ and the marks of Nigerian names.
 const STYLE = `
-  @page { size: A4; margin: 18mm }
-  body { max-width: 520px; margin: 0 auto; color: ${LIGHT.text}; font: 14px/1.45 system-ui, sans-serif;
-    -webkit-print-color-adjust: exact; print-color-adjust: exact }
-  header { display: flex; align-items: center; gap: 10px; color: ${LIGHT.brand}; font-size: 18px; font-weight: 700 }
-  header svg { width: 32px; height: 32px }
-  header span { margin-left: auto; color: ${LIGHT.muted}; font-size: 14px; font-weight: 400 }
+  body { max-width: 520px }
   h1 { margin: 36px 0 8px; font-size: 32px; text-align: center }
   .status { width: fit-content; margin: 0 auto 28px; padding: 3px 12px; border-radius: 20px; font-weight: 600 }
   .caution { margin: -12px 0 28px; font-weight: 600; text-align: center }
-  table { width: 100%; border-collapse: collapse }
   th, td { padding: 11px 0; border-top: 1px solid ${LIGHT.rule}; vertical-align: top }
   th { width: 150px; color: ${LIGHT.muted}; font-weight: 400; text-align: left }
   td { font-weight: 500; text-align: right; overflow-wrap: anywhere }
@@ -39,13 +31,10 @@ export function receiptHtml(transaction: Transaction, holderName?: string): stri
           `<tr class="${kind}"><th>${asText(label)}</th><td>${asText(value)}</td></tr>`,
       )
       .join('');
-  return `<!doctype html>
-<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width">
-<title>${asText(receiptName(transaction))}</title><style>${STYLE}</style></head>
-<body><header>${LOGO_SVG}${asText(useBusiness.getState().name)}<span>Transaction receipt</span></header>
-<h1>${formatNaira(transaction.amountKobo)}</h1>
+  const body = `<h1>${formatNaira(transaction.amountKobo)}</h1>
 <p class="status" style="background: ${fill}; color: ${ink}">${STATUS_LABELS[status]}</p>
 ${caution ? `<p class="caution">${caution}</p>` : ''}
-<table>${rowsOf('token', tokenRows(transaction))}${rowsOf('field', receiptRows(transaction, holderName))}</table>
-</body></html>`;
+<table>${rowsOf('token', tokenRows(transaction))}${rowsOf('field', receiptRows(transaction, holderName))}</table>`;
+  const title = receiptName(transaction);
+  return printedPage({ title, kind: 'Transaction receipt', style: STYLE, body });
 }

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { notify } from '../../components/feedback/notices';
 import { Page } from '../../components/layout/Page';
 import { usePayeeAccount } from '../../hooks/stall/useStall';
-import { saveAsPdf } from '../../platform/receipt-export';
+import { saveAsPdf } from '../../platform/documents';
 import { useBusiness } from '../../stores/business';
 import type { PayeeAccount } from '../../stores/shop';
 import { AccountBoard } from './AccountBoard';

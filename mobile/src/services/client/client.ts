@@ -70,3 +70,9 @@ export const api = <Name extends RouteFor<'unlocked'>>(
   untilKnown(route, { timeoutMs: isRead(route) ? READ_TIMEOUT_MS : undefined, ...call }, (keyed) =>
     sendSigned(route, keyed, true),
   );
+
+/** For a reply that is handed to another app, which the lock would not cover if it fell meanwhile. */
+export function whileUnlocked<Reply>(reply: Reply): Reply {
+  if (useSessionStore.getState().accessToken === null) throw new RequestFailure(403, NOT_UNLOCKED);
+  return reply;
+}

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@money-transfer/core/common/time';
 import { IDLE_HEADER } from '@money-transfer/core/people/idle';
 import type { ReplyOf, RequestOf, RouteName } from '@money-transfer/core/routes';
-import { create, isAxiosError } from 'axios';
+import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { SERVER_ADDRESS } from '../../platform/serverAddress';
 import { idleMs } from '../../stores/touch';
 import { noteAnswer, noteNoAnswer } from './connection';
@@ -18,7 +18,8 @@ export const http = create({
 });
 
 /** A route's params, query and body, and how long to wait for its reply. */
-export type Call<Name extends RouteName> = RequestOf<Name> & { timeoutMs?: number };
+export type Call<Name extends RouteName> = RequestOf<Name> &
+  Pick<AnyCall, 'timeoutMs' | 'download'>;
 
 /** The call may be left out only when the route takes nothing. */
 export type CallArguments<Name extends RouteName> =
@@ -30,14 +31,27 @@ export interface AnyCall {
   body?: unknown;
   timeoutMs?: number;
   idempotencyKey?: string;
+  /** The media type of the file that the route answers with. */
+  download?: string;
 }
 
 export const isRead = (route: RouteName): boolean => route.startsWith('GET ');
 
+/** A refusal is still JSON, and anything else, such as a captive portal's page, is no reply. */
+const asFile = (mediaType: string): AxiosRequestConfig => ({
+  responseType: 'text',
+  transformResponse(text: string, headers) {
+    const type = String(headers['content-type']);
+    if (type.startsWith(mediaType)) return text;
+    if (type.startsWith('application/json')) return JSON.parse(text) as unknown;
+    throw new AxiosError('The reply is not ours.', AxiosError.ERR_BAD_RESPONSE);
+  },
+});
+
 /** One request. Features use `api` from `./client`, which adds the session, or `publicApi`. */
 export async function exchange<Name extends RouteName>(
   route: Name,
-  { params = {}, query, body, timeoutMs, idempotencyKey }: AnyCall,
+  { params = {}, query, body, timeoutMs, idempotencyKey, download }: AnyCall,
   bearer?: string | null,
 ): Promise<ReplyOf<Name>> {
   const [method, path = ''] = route.split(' ');
@@ -54,6 +68,7 @@ export async function exchange<Name extends RouteName>(
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       },
       timeout: timeoutMs,
+      ...(download && asFile(download)),
     });
     noteAnswer();
     return data;

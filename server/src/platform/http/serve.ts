@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { Route } from '@money-transfer/core/common/route';
 import { ROUTES, type RouteName, type Routes } from '@money-transfer/core/routes';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -18,7 +19,13 @@ export type RouteRequest<Name extends RouteName> = FastifyRequest<{
 type Handler<Name extends RouteName> = (
   request: RouteRequest<Name>,
   reply: FastifyReply,
-) => Promise<Routes[Name] extends { stream: true } ? void : Parsed<Name, 'reply'>>;
+) => Promise<
+  Routes[Name] extends { stream: true }
+    ? void
+    : Routes[Name] extends { download: string }
+      ? Readable
+      : Parsed<Name, 'reply'>
+>;
 
 /** Serves a route that `core` declares, with its checks, its types and its entry in /docs. */
 export function serve<Name extends RouteName>(
@@ -26,12 +33,13 @@ export function serve<Name extends RouteName>(
   name: Name,
   handler: Handler<NoInfer<Name>>,
 ): void {
-  const { summary, description, params, query, headers, body, reply, stream }: Route = ROUTES[name];
+  const { summary, description, params, query, headers, body, reply, stream, download }: Route =
+    ROUTES[name];
   const [method = '', url = ''] = name.split(' ');
   api.route({
     method,
     url,
-    exposeHeadRoute: !stream,
+    exposeHeadRoute: !stream && !download,
     schema: {
       summary,
       description,
@@ -39,7 +47,7 @@ export function serve<Name extends RouteName>(
       ...(query && { querystring: query }),
       ...(headers && { headers }),
       ...(body && { body }),
-      response: { 200: reply },
+      response: { 200: download ? { content: { [download]: { schema: reply } } } : reply },
     },
     handler: (request, response) => handler(request as RouteRequest<Name>, response),
   });

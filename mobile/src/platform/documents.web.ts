@@ -1,19 +1,25 @@
 import type { View } from 'react-native';
 
+const download = (href: string, name: string): void =>
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+
 export async function shareAsImage(view: View, title: string): Promise<void> {
   // In a browser this library draws the page again on a canvas, and is too large to load up front.
   const { captureRef } = await import('react-native-view-shot');
-  const link = document.createElement('a');
-  link.href = await captureRef(view, { format: 'png', result: 'data-uri' });
-  link.download = `${title}.png`;
-  link.click();
+  download(await captureRef(view, { format: 'png', result: 'data-uri' }), `${title}.png`);
 }
 
-/** A browser makes PDFs through its print dialog, here for a frame that holds only the receipt. */
+export async function saveAsCsv(csv: string, title: string): Promise<void> {
+  const address = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
+  download(address, `${title}.csv`);
+  URL.revokeObjectURL(address);
+}
+
+/** A browser makes PDFs through its print dialog, here for a frame that holds only the document. */
 export async function saveAsPdf(html: string, title: string): Promise<void> {
-  document.getElementById('receipt-frame')?.remove();
+  document.getElementById('print-frame')?.remove();
   const frame = Object.assign(document.createElement('iframe'), {
-    id: 'receipt-frame',
+    id: 'print-frame',
     title,
     srcdoc: html,
   });

@@ -2,7 +2,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import { keepForSharing } from './sharedFiles';
+import { keepForSharing, writeForSharing } from './sharedFiles';
 
 const A4_POINTS = { width: 595, height: 842 };
 
@@ -18,4 +18,9 @@ export async function saveAsPdf(html: string, title: string): Promise<void> {
   const { uri } = await printToFileAsync({ html, ...A4_POINTS });
   const file = await keepForSharing(uri, `${title}.pdf`);
   await shareAsync(file, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
+}
+
+export async function saveAsCsv(csv: string, title: string): Promise<void> {
+  const kind = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
+  await shareAsync(writeForSharing(csv, `${title}.csv`), { ...kind, dialogTitle: title });
 }
