@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { naira } from '@money-transfer/core/money/naira';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { signedInAgent } from '../../../test/agents';
 import { ok } from '../../../test/harness';
 import { bundle, data, paid, richUser, world } from '../../../test/worlds/top-ups';
 
@@ -34,6 +36,17 @@ describe('asking again about a delivered top-up', () => {
       expect(reply).toMatchObject({ answer: 'reversed', transaction: { status: 'reversed' } });
     }
     expect(await balance()).toBe(naira(50_000));
+  });
+
+  it("has its refund told on the agent's page of its ticket", async () => {
+    const ticket = { reference: randomUUID(), subject: 'Missing', message: 'It did not arrive.' };
+    const { id } = await ok(user.api.post('/tickets', { ...ticket, transactionId: topUp.id }));
+    const agent = await signedInAgent(world);
+    const page = async () => (await agent.open(`/console/tickets/${id}`)).html;
+    expect(await page()).not.toContain('went back to the wallet');
+    await quietly('reversed');
+    await ok(recheck());
+    expect(await page()).toContain('₦1,500.00 went back to the wallet');
   });
 
   it.each([
