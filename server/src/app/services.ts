@@ -15,6 +15,7 @@ import type { Feature } from '../platform/feature';
 import { createKeyring } from '../platform/keyring';
 import { createPartnerClient } from '../platform/partners/client';
 import type { Settings } from './settings';
+import { savedNumbers } from '../products/topups/people/networks';
 
 export type AppFeature = Feature<Services> & Omit<MoneyFeature, keyof Feature>;
 
@@ -61,6 +62,7 @@ export async function openServices(
     features,
     signUpBudget: signUpBudgetOf({ db: database.db, clock }, settings.signUpSmsPerHour ?? Infinity),
     paymentKinds: features.flatMap(({ paymentKinds = [] }) => paymentKinds),
+    recipients: savedNumbers,
     eventHandlers: features.flatMap(({ events = [] }) => events),
     closingBlockers: features.flatMap(({ closingBlocker }) => closingBlocker ?? []),
     freezeHooks: features.flatMap(({ onFreeze }) => onFreeze ?? []),
@@ -74,6 +76,7 @@ export async function openServices(
     partners,
     log,
     wakeUps: new EventEmitter(),
+    workers: new Map(),
     async close() {
       await partners.hangUp();
       await database.close();

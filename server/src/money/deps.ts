@@ -6,6 +6,7 @@ import type { Feature } from '../platform/feature';
 import type { Platform } from '../platform/platform';
 import type { NewFlag } from './flags/raise';
 import type { WalletLock, WalletState } from './ledger/lock';
+import type { TransactionRow } from './ledger/tables';
 import type { PaymentKind } from './payment-kind';
 
 export interface PartnerEvent {
@@ -17,6 +18,8 @@ export interface Incoming<Event = PartnerEvent> {
   /** The road that it came by. A statement tells the partner's latest word; the rest may be stale. */
   source: 'reply' | 'notice' | 'query' | 'statement' | 'operator';
   event: Event;
+  /** The pending payment that an order's report is about, if the caller has it at hand. */
+  about?: { payment: TransactionRow; balanceKobo: number };
   /** What the user is told, when the decision is ours and not the partner's. */
   reason?: string;
 }
@@ -73,6 +76,8 @@ export interface MoneyEvent<Event extends PartnerEvent = PartnerEvent> extends E
    * one, `book` must be safe repeated.
    */
   identify?(admitted: Admitted<Event>): Identity | undefined;
+  /** Books it with no transaction around it, where one statement can. Undefined leaves it to `book`. */
+  bookAtOnce?(deps: MoneyDeps, incoming: Incoming<Event>): Promise<Outcome | undefined>;
   /** Books events with different keys, in any order, and answers in theirs. */
   book(booking: Booking, events: Admitted<Event>[]): Promise<Outcome[]>;
 }
@@ -90,7 +95,21 @@ export type ClosingBlocker = (tx: Tx, userId: string) => Promise<string | undefi
 /** Acts in the commit that freezes this user's wallet, with the wallet locked. Safe repeated. */
 export type FreezeHook = (booking: Booking, userId: string) => Promise<unknown>;
 
+/**
+ * The user's own record of whom they pay, as SQL for the statement that settles. Both pieces see a
+ * payment's `"userId"` and `note`.
+ */
+export interface Recipients {
+  /** Undefined for a payment that it keeps no record of. */
+  noteOf(payment: TransactionRow): object | undefined;
+  /** Selects the user's name for the recipient, which the alert then uses. */
+  nameSql: string;
+  /** Writes what is to be learnt from `saved`, which also has each `id`, `status` and `created_at`. */
+  learnSql: string;
+}
+
 export interface MoneyDeps extends Platform {
+  recipients: Recipients;
   paymentKinds: PaymentKind[];
   eventHandlers: EventHandler[];
   closingBlockers: ClosingBlocker[];

@@ -54,11 +54,6 @@ export interface PaymentKind<Type extends PaymentType = PaymentType> {
   ): Delivery | undefined;
   /** Runs in the commit that marks it successful, with the wallet locked. */
   afterDelivery?(tx: Tx, now: Date, payment: TransactionRow, report: Report): Promise<void>;
-  /**
-   * Runs once in a commit, for all the payments of this kind that it decides. Gives, by their ids,
-   * the user's own names for the recipients, which their alerts then use.
-   */
-  noteOutcomes?(tx: Tx, payments: TransactionRow[]): Promise<Map<string, string>>;
   /** Runs in the commit that refunds a payment which had been delivered, to take that back. */
   undoDelivery?(tx: Tx, now: Date, payment: TransactionRow): Promise<void>;
 }

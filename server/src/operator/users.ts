@@ -5,7 +5,7 @@ import {
   revokeSmsCodes,
   updateUser,
 } from '../identity/account/users';
-import { hashSecret } from '../identity/auth/hashing';
+import { hashPassword } from '../identity/auth/hashing';
 import { findUserByPhone } from '../identity/auth/sign-in';
 import { recordSecurityEvent } from '../identity/auth/security-events';
 import { liftFreeze } from '../identity/auth/standing';
@@ -102,7 +102,7 @@ export async function restoreAccess(
 ): Promise<string | undefined> {
   if (!newPhone && !resetSecrets) throw new Error('Give --new-phone, --reset-secrets or both.');
   const password = resetSecrets ? randomBytes(9).toString('base64url') : undefined;
-  const hash = password && (await hashSecret(keys, 'password', password));
+  const hash = password && (await hashPassword(keys, password));
 
   await transact(db, async (tx) => {
     const { id: userId } = await requireUser(tx, phone);

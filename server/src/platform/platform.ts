@@ -8,6 +8,13 @@ import type { Mode } from './db/schema';
 import type { Keyring } from './keyring';
 import type { PartnerClient } from './partners/client';
 
+/** A place for one job on this node. Whoever writes its row leases it `until` then, and hands it over. */
+export interface Slot<Job> {
+  until: Date;
+  /** Call it exactly once: with the job when its row is committed, and otherwise with nothing. */
+  fill(job?: Job): void;
+}
+
 /** A node's connections to the outside, passed in so that tests can steer time. */
 export interface Platform {
   mode: Mode;
@@ -22,6 +29,8 @@ export interface Platform {
   log: Logger;
   /** Emit a queue's name, and the lane if it is known, to have this node look for its due rows now. */
   wakeUps: EventEmitter;
+  /** By queue. A command has none. */
+  workers: Map<string, { takeSlot(lane: string): Slot<never> | undefined }>;
 }
 
 /** The parts of the platform that one function uses. */

@@ -91,7 +91,7 @@ describe('a weak secret', () => {
       ['sign_in_pin', old.signInPin],
       ['transaction_pin', old.transactionPin],
     ]) {
-      const hash = await hashSecret(world.server.services.keys, kind, secret);
+      const hash = await hashSecret(world.server.services.keys, userId, kind, secret);
       await storeCredential(world.db, { userId, kind, hash });
     }
     const challenge = await ok(world.api.post('/auth/signin', { phone, ...old }));

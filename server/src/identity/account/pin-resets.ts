@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 import type { Db, Tx } from '../../platform/db/database';
 import { transactInTurn } from '../../platform/db/in-turn';
 import type { Deps } from '../../platform/platform';
-import { hashSecret } from '../auth/hashing';
+import { hashPin } from '../auth/hashing';
 import { recordSecurityEvent } from '../auth/security-events';
 import type { SecretDeps } from '../deps';
 import { requireNotFrozen } from './freeze';
@@ -24,8 +24,8 @@ export async function schedulePinReset(
 ): Promise<PendingReset> {
   const now = clock.now();
   const reset = {
-    signInPinHash: await hashSecret(keys, 'sign_in_pin', pins.signInPin),
-    transactionPinHash: await hashSecret(keys, 'transaction_pin', pins.transactionPin),
+    signInPinHash: hashPin(keys, userId, 'sign_in_pin', pins.signInPin),
+    transactionPinHash: hashPin(keys, userId, 'transaction_pin', pins.transactionPin),
     deviceId: deviceId ?? null,
     effectiveAt: after(now, WAIT_MS),
   };

@@ -90,7 +90,7 @@ export async function replaceSecret(
   { name, secret, verb }: { name: SecretName; secret: string; verb: 'changed' | 'reset' },
 ): Promise<void> {
   const { kind, label } = SECRETS[name];
-  const hashes = [{ kind, hash: await hashSecret(keys, kind, secret) }];
+  const hashes = [{ kind, hash: await hashSecret(keys, userId, kind, secret) }];
   const replacement = { userId, deviceId, hashes, change: `${label} was ${verb}` };
   await transactInTurn(db, userId, async (tx) => {
     const now = clock.now();

@@ -5,7 +5,7 @@ import { statement } from '../../platform/db/statement';
 import type { Deps } from '../../platform/platform';
 import type { SecretKind } from '../tables';
 import { guessCounter, type GuessCounter, type GuessResult, type Lockout } from './guesses';
-import { hashSecret, secretMatches, usesOldKey } from './hashing';
+import { hashSecret, secretMatches, needsRehash } from './hashing';
 
 export const LOCKOUTS: Record<SecretKind, Required<Lockout>> = {
   password: { attempts: 10, lockMs: 30 * MINUTE_MS },
@@ -80,8 +80,8 @@ export async function checkCredential(
   const result = await COUNTERS[kind](deps, { subject: userId, checkedAgainst: hash, isRight });
   // The secret was replaced after its hash was read.
   if (!result) return checkCredential(deps, kind, { userId, secret });
-  if (result.outcome === 'right' && usesOldKey(keys, hash)) {
-    await replaceHash(db, userId, kind, hash, await hashSecret(keys, kind, secret));
+  if (result.outcome === 'right' && needsRehash(keys, hash)) {
+    await replaceHash(db, userId, kind, hash, await hashSecret(keys, userId, kind, secret));
   }
   return result;
 }

@@ -1,35 +1,51 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 import type { Keyring } from '../../platform/keyring';
 import type { SecretKind } from '../tables';
 
 const PASSWORD_COST = { memoryCost: 19 * 1024, timeCost: 2 };
-// No cost protects 10,000 values. The pepper and the lockouts do, so PINs are kept cheap.
-const PIN_COST = { memoryCost: 64, timeCost: 1 };
+const HMAC = '$hmac$';
+/** How PINs were hashed up to 1.2.0. Each is hashed anew when it is next given rightly. */
+const ARGON2_PIN = '$m=64,';
 
-// Node has four threads for such work. One stays free, so a rush of sign-ins delays no PIN.
+// Node has four threads for such work. One stays free for files and names.
 const onPasswordThread = pLimit(3);
 
 /** Argon2id, salted, with a pepper from outside the database whose id leads the result. */
-export async function hashSecret(keys: Keyring, kind: SecretKind, secret: string): Promise<string> {
-  const pepper = { secret: keys.pepper(keys.currentId) };
-  const hashing =
-    kind === 'password'
-      ? onPasswordThread(hash, secret, { ...PASSWORD_COST, ...pepper })
-      : hash(secret, { ...PIN_COST, ...pepper });
-  return keys.currentId + (await hashing);
+export const hashPassword = async (keys: Keyring, password: string): Promise<string> =>
+  keys.currentId +
+  (await onPasswordThread(hash, password, { ...PASSWORD_COST, secret: keys.pepper(keys.currentId) }));
+
+function macOfPin(keys: Keyring, keyId: string, salt: string, pin: string): string {
+  const mac = createHmac('sha256', keys.pepper(keyId)).update(`${salt}\n${pin}`);
+  return `${keyId}${HMAC}${salt}$${mac.digest('base64url')}`;
 }
 
-export async function secretMatches(
+/**
+ * No cost protects 10,000 values: the pepper and the lockouts do. Its owner is its salt, so a
+ * payment can hash a PIN without reading anything first.
+ */
+export const hashPin = (keys: Keyring, userId: string, kind: SecretKind, pin: string): string =>
+  macOfPin(keys, keys.currentId, `${userId}/${kind}`, pin);
+
+/** What every hash from `hashPin` starts with. */
+export const pinHashPrefix = (keys: Keyring): string => keys.currentId + HMAC;
+
+export const hashSecret = async (
   keys: Keyring,
-  stored: string,
-  guess: string,
-): Promise<boolean> {
-  const start = stored.indexOf('$');
-  const check = (): Promise<boolean> =>
-    verify(stored.slice(start), guess, { secret: keys.pepper(stored.slice(0, start)) });
-  return stored.includes(`$m=${PIN_COST.memoryCost},`) ? check() : onPasswordThread(check);
+  userId: string,
+  kind: SecretKind,
+  secret: string,
+): Promise<string> => (kind === 'password' ? hashPassword(keys, secret) : hashPin(keys, userId, kind, secret));
+
+export async function secretMatches(keys: Keyring, stored: string, guess: string): Promise<boolean> {
+  const [keyId = '', , salt = ''] = stored.split('$');
+  if (stored.includes(HMAC)) {
+    return timingSafeEqual(Buffer.from(stored), Buffer.from(macOfPin(keys, keyId, salt, guess)));
+  }
+  return onPasswordThread(verify, stored.slice(keyId.length), guess, { secret: keys.pepper(keyId) });
 }
 
-export const usesOldKey = (keys: Keyring, stored: string): boolean =>
-  !stored.startsWith(keys.currentId);
+export const needsRehash = (keys: Keyring, stored: string): boolean =>
+  !stored.startsWith(keys.currentId) || stored.includes(ARGON2_PIN);

@@ -34,7 +34,7 @@ export async function setOrConfirmPins(deps: SecretDeps, request: PinsRequest): 
         pins.map(async ([kind, pin]) => ({
           userId,
           kind,
-          hash: await hashSecret(deps.keys, kind, pin),
+          hash: await hashSecret(deps.keys, userId, kind, pin),
         })),
       );
       const { numInsertedOrUpdatedRows } = await tx

@@ -18,7 +18,7 @@ import type { IdentityDeps } from '../deps';
 import type { UserRow } from '../tables';
 import { checkCredential, LOCKOUTS, storeCredential } from './credentials';
 import { hasPins } from './devices';
-import { hashSecret } from './hashing';
+import { hashPassword } from './hashing';
 import { queueRecoveryCode } from './recovery-codes';
 import { sendCode, type CodeDeps } from './send-codes';
 import { SIGNED_OUT } from './sign-out';
@@ -68,7 +68,7 @@ export async function signUp(
   const { phone } = profile;
   refuseWeakPassword(password, 'password');
   const attempt = await limitTries(deps, `sign_up:${phone}`);
-  const passwordHash = await hashSecret(deps.keys, 'password', password);
+  const passwordHash = await hashPassword(deps.keys, password);
   const holder = await findUserByPhone(deps.db, phone);
   const isTaken = holder && !(await mayStartAgain(deps.db, deps.wallets, holder.id));
   const textInstead = isTaken
@@ -93,7 +93,7 @@ export async function requirePassword(
     if (outcome === 'right') return { userId: user.id, attempt };
   } else {
     // Takes as long as a real check, so timing does not show who is registered either.
-    await hashSecret(deps.keys, 'password', password);
+    await hashPassword(deps.keys, password);
   }
   const { attempts, lockMs } = LOCKOUTS.password;
   throw refused(

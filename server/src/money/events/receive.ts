@@ -84,7 +84,7 @@ export async function receive<Event extends PartnerEvent>(
   const handler = handlerOf(deps, incoming);
   if ('react' in handler) return handler.react(deps, incoming.event).then(() => ({}));
   if (handler.prepare && !(await handler.prepare(deps, incoming))) return {};
-  return batchOf(handler)(deps, incoming);
+  return (await handler.bookAtOnce?.(deps, incoming)) ?? batchOf(handler)(deps, incoming);
 }
 
 /** Books the operator's word in the caller's commit, beside its line in the audit log. */

@@ -27,17 +27,19 @@ export const freeWalletsSql = (userIdsSql: string): string => `
   SELECT ${WALLET_STATE}, first_day_began_at, next_transaction_at
   FROM wallets WHERE user_id = ANY (${userIdsSql}) FOR NO KEY UPDATE SKIP LOCKED`;
 
+/** A column for a statement that holds wallets, which must not then wait long for any other row. */
+export const SHORT_WAITS = `(SELECT set_config('lock_timeout', '250ms', true))`;
+
 /** Gives each key's wallet, in order: `BUSY` if it is locked, and undefined if there is none. */
 export type WalletLock = (tx: Tx, keys: string[]) => Promise<(WalletState | Busy | undefined)[]>;
 
 /** `ownerSql` selects the id of the user that `key` leads to, such as the holder of a card. */
 export function walletLock(ownerSql: string): WalletLock {
-  // Whoever holds wallets must not then wait long for any other row.
   const lock = statement<(WalletState | { userId: null }) & { hasOwner: boolean }>(`
     WITH asked AS MATERIALIZED (
       SELECT place, (${ownerSql}) AS owner_id FROM unnest($1::text[]) WITH ORDINALITY AS keys (key, place)
     ), held AS (${freeWalletsSql('ARRAY (SELECT owner_id FROM asked)')})
-    SELECT held.*, owner_id IS NOT NULL AS has_owner, (SELECT set_config('lock_timeout', '250ms', true))
+    SELECT held.*, owner_id IS NOT NULL AS has_owner, ${SHORT_WAITS}
     FROM asked LEFT JOIN held ON user_id = owner_id ORDER BY place`);
 
   return async (tx, keys) =>

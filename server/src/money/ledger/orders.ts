@@ -17,6 +17,8 @@ export interface DueOrder extends TransactionRow {
   attempts: number;
   /** Until this lease, the partner surely had not had it. */
   isFirstSend: boolean;
+  /** The wallet's when it was leased, less any debt. */
+  balanceKobo: number;
   payerStatus: Standing;
 }
 
@@ -28,7 +30,8 @@ export const leaseOrders = leaseFrom<DueOrder>({
   select: `
     SELECT payment.*, attempts, leased.sent_at = $4 AS is_first_send,
       lane || CASE WHEN attempts > 1 THEN '${QUERY_SUFFIX}' ELSE '' END AS lane,
-      (SELECT ${STANDING} FROM users WHERE id = payment.user_id) AS payer_status
+      (SELECT ${STANDING} FROM users WHERE id = payment.user_id) AS payer_status,
+      (SELECT balance_kobo - debt_kobo FROM wallets WHERE user_id = payment.user_id) AS balance_kobo
     FROM leased, LATERAL (SELECT * FROM transactions WHERE id = transaction_id LIMIT 1) AS payment`,
 });
 

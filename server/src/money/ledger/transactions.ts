@@ -1,39 +1,38 @@
 // Reading a transaction, and the changes to one that move no money.
 import type { Db, Tx } from '../../platform/db/database';
-import { statement } from '../../platform/db/statement';
+import { namedStatement, statement } from '../../platform/db/statement';
 import type { TransactionRow } from './tables';
 
 export const findTransactionRow = (db: Db, id: string): Promise<TransactionRow | undefined> =>
   db.selectFrom('transactions').selectAll().where('id', '=', id).executeTakeFirst();
 
-const writeOutcomes = statement(`
-  WITH done AS (
-    DELETE FROM orders WHERE transaction_id = ANY ($1::uuid[]) RETURNING transaction_id, sent_at
-  )
-  UPDATE transactions SET status = new.status, detail = new.detail, partner_ref = "partnerRef",
-    sealed_voucher = "sealedVoucher", updated_at = greatest($3, updated_at),
-    sent_at = coalesce(done.sent_at, transactions.sent_at)
-  FROM json_to_recordset($2) AS new (
-    id uuid, status text, detail jsonb, "partnerRef" text, "sealedVoucher" text
-  ) LEFT JOIN done ON transaction_id = new.id
-  WHERE transactions.id = new.id AND transactions.id = ANY ($1::uuid[])`);
+/** The columns that `outcomeOf` fills. */
+export const OUTCOME_COLUMNS = `id uuid, "wasPending" boolean, status text, detail jsonb, "partnerRef" text, "sealedVoucher" text`;
 
-/** Saves decided transactions, whose wallets are locked, and ends their orders. */
+/** With `wasPending`, it is saved only if the transaction still is. */
+export const outcomeOf = ({ id, status, detail, partnerRef, sealedVoucher }: TransactionRow, wasPending = false): object =>
+  ({ id, wasPending, status, detail, partnerRef, sealedVoucher });
+
+/** Pieces that save the rows of `outcomes`, whose wallets are locked, and end their orders. */
+export const OUTCOME_PIECES = `
+  saved AS (
+    UPDATE transactions SET status = outcomes.status, detail = outcomes.detail, partner_ref = "partnerRef",
+      sealed_voucher = "sealedVoucher", updated_at = greatest($now, updated_at),
+      sent_at = coalesce((SELECT sent_at FROM orders WHERE transaction_id = outcomes.id), sent_at)
+    FROM outcomes
+    WHERE transactions.id = outcomes.id AND transactions.id = ANY (ARRAY (SELECT id FROM outcomes))
+      AND (transactions.status = 'pending' OR NOT "wasPending")
+    RETURNING outcomes.*, created_at
+  ), ended AS (
+    DELETE FROM orders WHERE transaction_id = ANY (ARRAY (SELECT id FROM saved))
+  )`;
+
+const writeOutcomes = namedStatement(`
+  WITH outcomes AS (SELECT * FROM json_to_recordset($outcomes) AS outcome (${OUTCOME_COLUMNS})),
+  ${OUTCOME_PIECES} SELECT`);
+
 export async function saveOutcomes(tx: Tx, now: Date, rows: TransactionRow[]): Promise<void> {
-  if (rows.length === 0) return;
-  const outcomes = rows.map(({ id, status, detail, partnerRef, sealedVoucher }) => ({
-    id,
-    status,
-    detail,
-    partnerRef,
-    sealedVoucher,
-  }));
-  await writeOutcomes(
-    tx,
-    rows.map(({ id }) => id),
-    JSON.stringify(outcomes),
-    now,
-  );
+  await writeOutcomes(tx, { now, outcomes: JSON.stringify(rows.map((row) => outcomeOf(row))) });
 }
 
 /** Gives a recovered payment the reference that a restore made us forget. */

@@ -56,7 +56,8 @@ async function exchange(deps: MoneyDeps, order: DueOrder): Promise<Exchange> {
   }
   if (reply.outcome !== 'answered' || reply.body.id !== id) return {};
   const event: OrderNotice = { type: 'order', report: reply.body };
-  return { incoming: { partner: call.partner, source: isDue ? 'reply' : 'query', event } };
+  const about = { payment: order, balanceKobo: order.balanceKobo };
+  return { incoming: { partner: call.partner, source: isDue ? 'reply' : 'query', event, about } };
 }
 
 /** False also when the wallet stays locked, which is only a reason to ask again. */

@@ -5,18 +5,18 @@ import { OrderNotice, type Report } from '@money-transfer/core/partners/orders';
 import { RowLocked } from '../../platform/db/contention';
 import { statement } from '../../platform/db/statement';
 import { closesAccount, finishClosing } from '../closing';
-import type { Admitted, Booking, MoneyEvent, Outcome } from '../deps';
+import type { Admitted, Booking, Incoming, MoneyDeps, MoneyEvent, Outcome } from '../deps';
 import { clearFlags } from '../flags/raise';
 import type { FlagKind } from '../flags/tables';
 import { lockWallet, walletLock } from '../ledger/lock';
 import { sealVoucher } from '../ledger/present';
 import type { TransactionRow } from '../ledger/tables';
-import { saveOutcomes } from '../ledger/transactions';
 import { stored } from '../payment-kind';
-import { alertStatusChanges, type StatusChange } from '../wording/status-alerts';
+import type { StatusChange } from '../wording/status-alerts';
 import { kindOf, latestCharge, partnerOf } from './charges';
 import { isDefinite, nextStep, type Step } from './outcome';
 import { refund } from './refund';
+import { saveChanges, saveIfStillPending } from './save-changes';
 import { explainUnknownOrder } from './unknown-orders';
 
 const selectPayments = statement<TransactionRow & { isFlagged: boolean }>(`
@@ -26,6 +26,30 @@ const selectPayments = statement<TransactionRow & { isFlagged: boolean }>(`
   FROM transactions WHERE id = ANY ($1::uuid[])`);
 
 /** Undefined while what it delivered is still missing. */
+function asDelivered(deps: MoneyDeps, payment: TransactionRow, report: Report): TransactionRow | undefined {
+  const kind = stored(kindOf(deps, payment));
+  const delivery = kind.readDelivery ? kind.readDelivery(payment, report) : {};
+  return delivery && {
+    ...payment,
+    status: 'successful',
+    detail: { ...payment.detail, ...delivery.detail },
+    sealedVoucher: delivery.voucher ? sealVoucher(deps.keys, payment.id, delivery.voucher) : null,
+  };
+}
+
+const asReported = (payment: TransactionRow, { partnerRef }: Report): TransactionRow => ({ ...payment, partnerRef: partnerRef ?? payment.partnerRef });
+
+/** The usual end of a payment moves no money, and so needs no more than the statement that saves it. */
+async function deliverAtOnce(deps: MoneyDeps, incoming: Incoming<OrderNotice>): Promise<Outcome | undefined> {
+  if (!incoming.about) return undefined;
+  const { about: { payment, balanceKobo }, event: { report } } = incoming;
+  if (kindOf(deps, payment)?.afterDelivery || closesAccount(payment)) return undefined;
+  if (nextStep(payment, incoming).action !== 'deliver') return undefined;
+  const transaction = asDelivered(deps, asReported(payment, report), report);
+  const isSaved = transaction && (await saveIfStillPending(deps, { transaction, balanceKobo }));
+  return isSaved ? { booked: true } : undefined;
+}
+
 async function deliver(
   { deps, tx, now }: Booking,
   payment: TransactionRow,
@@ -33,31 +57,12 @@ async function deliver(
   balanceKobo: number,
 ): Promise<StatusChange | undefined> {
   const kind = stored(kindOf(deps, payment));
-  const delivery = kind.readDelivery ? kind.readDelivery(payment, report) : {};
-  if (!delivery) return undefined;
-  const transaction: TransactionRow = {
-    ...payment,
-    status: 'successful',
-    detail: { ...payment.detail, ...delivery.detail },
-    sealedVoucher: delivery.voucher ? sealVoucher(deps.keys, payment.id, delivery.voucher) : null,
-  };
+  const transaction = asDelivered(deps, payment, report);
+  if (!transaction) return undefined;
   if (!kind.afterDelivery) return { transaction, balanceKobo };
   await kind.afterDelivery(tx, now, transaction, report);
   // It may have moved money, and the alert tells the balance after everything.
   return { transaction, balanceKobo: netBalanceKobo(await lockWallet(tx, payment.userId)) };
-}
-
-/** Lets each kind see its decided payments together, and name their recipients. */
-async function noteOutcomes({ deps, tx }: Booking, changes: StatusChange[]): Promise<void> {
-  for (const kind of deps.paymentKinds) {
-    const own = changes.filter(({ transaction }) => transaction.type === kind.type);
-    if (!kind.noteOutcomes || own.length === 0) continue;
-    const names = await kind.noteOutcomes(
-      tx,
-      own.map(({ transaction }) => transaction),
-    );
-    for (const change of own) change.nickname = names.get(change.transaction.id);
-  }
 }
 
 /** The flags that this report shows to be over. */
@@ -100,7 +105,7 @@ async function settle(booking: Booking, events: Admitted<OrderNotice>[]): Promis
       return explainUnknownOrder(booking, admitted);
 
     const charge = await latestCharge(tx, found);
-    const payment = { ...charge, partnerRef: report.partnerRef ?? charge.partnerRef };
+    const payment = asReported(charge, report);
     const step = nextStep(payment, admitted);
     if (found.isFlagged || charge !== found) {
       const outdated = { kinds: outdatedFlags(admitted, step), subjects: [payment.id] };
@@ -121,13 +126,7 @@ async function settle(booking: Booking, events: Admitted<OrderNotice>[]): Promis
 
   const outcomes: Outcome[] = [];
   for (const admitted of events) outcomes.push(await apply(admitted));
-  await saveOutcomes(
-    tx,
-    now,
-    changes.map(({ transaction }) => transaction),
-  );
-  await noteOutcomes(booking, changes);
-  await alertStatusChanges(tx, now, changes);
+  await saveChanges(booking, changes);
   for (const { transaction } of changes) {
     if (closesAccount(transaction)) await finishClosing(booking, transaction);
   }
@@ -143,5 +142,6 @@ export const orderReports: MoneyEvent<OrderNotice> = {
   lock: walletLock('SELECT user_id FROM transactions WHERE id = key::uuid'),
   // "Still processing" may be stale by any other road.
   prepare: (_deps, { source, event }) => isDefinite(event.report) || source === 'statement',
+  bookAtOnce: deliverAtOnce,
   book: settle,
 };

@@ -1,5 +1,5 @@
 import type { AlertLink } from '@money-transfer/core/alerts/api/links';
-import { recordAlerts } from '../../outbox/record';
+import { recordAlerts, type NewAlert } from '../../outbox/record';
 import type { Db } from '../../platform/db/database';
 import type { TransactionRow } from '../ledger/tables';
 import { wordsFor } from './words';
@@ -17,16 +17,14 @@ export interface StatusChange {
   link?: AlertLink;
 }
 
+export const alertOf = ({ transaction, balanceKobo, isCardClosed, nickname, link }: StatusChange): NewAlert => ({
+  ...wordsFor(transaction, balanceKobo, isCardClosed, nickname),
+  userId: transaction.userId,
+  transactionId: transaction.id,
+  status: transaction.status,
+  amountKobo: transaction.amountKobo,
+  link,
+});
+
 export const alertStatusChanges = (db: Db, now: Date, changes: StatusChange[]): Promise<void> =>
-  recordAlerts(
-    db,
-    now,
-    changes.map(({ transaction, balanceKobo, isCardClosed, nickname, link }) => ({
-      ...wordsFor(transaction, balanceKobo, isCardClosed, nickname),
-      userId: transaction.userId,
-      transactionId: transaction.id,
-      status: transaction.status,
-      amountKobo: transaction.amountKobo,
-      link,
-    })),
-  );
+  recordAlerts(db, now, changes.map(alertOf));

@@ -1,7 +1,7 @@
 import { after, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { countOf } from '@money-transfer/core/common/words';
 import { guessCounter } from '../../identity/auth/guesses';
-import { hashSecret, secretMatches, usesOldKey } from '../../identity/auth/hashing';
+import { hashPassword, secretMatches, needsRehash } from '../../identity/auth/hashing';
 import { statement } from '../../platform/db/statement';
 import { Refusal, refused } from '../../platform/http/refusal';
 import { expiry } from '../../platform/jobs/expiry';
@@ -45,10 +45,10 @@ async function findByPassword(
     .where('disabledAt', 'is', null)
     .executeTakeFirst();
   // Hashed for a stranger too, so that the time taken does not tell who is an agent.
-  const passwordHash = await hashSecret(keys, 'password', password);
+  const passwordHash = await hashPassword(keys, password);
   const isRight = await secretMatches(keys, agent?.passwordHash ?? passwordHash, password);
   if (!agent || !isRight) return undefined;
-  if (usesOldKey(keys, agent.passwordHash)) {
+  if (needsRehash(keys, agent.passwordHash)) {
     await db
       .updateTable('agents')
       .set({ passwordHash })

@@ -1,4 +1,4 @@
-import { hashSecret } from '../../identity/auth/hashing';
+import { hashPassword } from '../../identity/auth/hashing';
 import { transact } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
 import { newId } from '../../platform/ids';
@@ -28,7 +28,7 @@ export async function createAgent(
   actor: string,
   { email, name, password }: NewAgent,
 ): Promise<void> {
-  const fields = { name, passwordHash: await hashSecret(keys, 'password', password) };
+  const fields = { name, passwordHash: await hashPassword(keys, password) };
   await transact(db, async (tx) => {
     const agent = await tx
       .insertInto('agents')
@@ -94,7 +94,7 @@ export async function keepDemoAgent(
   password: string,
 ): Promise<Omit<NewAgent, 'name'> & { totpSecret: string; currentCode: () => string }> {
   const email = 'agent@example.com';
-  const passwordHash = await hashSecret(keys, 'password', password);
+  const passwordHash = await hashPassword(keys, password);
   const { id } = await db
     .insertInto('agents')
     .values({ id: newId(), email, name: 'Ngozi', passwordHash, createdAt: clock.now() })

@@ -22,6 +22,17 @@ export function statement<Row = never>(
     (await db.executeQuery<Row>(CompiledQuery.raw(text, parameters))).rows;
 }
 
+/** For a statement made of pieces from several files, whose parameters have names such as `$now`. */
+export function namedStatement<Row = never>(
+  sql: string,
+): (db: Db, parameters: Record<string, unknown>) => Promise<Row[]> {
+  const NAMED = /\$[a-z]\w*/gi;
+  const names = [...new Set(sql.match(NAMED))];
+  const run = statement<Row>(sql.replaceAll(NAMED, (name) => `$${names.indexOf(name) + 1}`));
+  const keys = names.map((name) => name.slice(1));
+  return (db, parameters) => run(db, ...keys.map((key) => parameters[key]));
+}
+
 /** The one row that a query must have found. */
 export function only<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('Expected a row, and found none.');

@@ -2,7 +2,7 @@ import { after } from '@money-transfer/core/common/time';
 import type { Db } from '../db/database';
 import { DatabaseUnavailable } from '../db/outage';
 import type { PartnerLane } from '../partners/client';
-import type { Platform } from '../platform';
+import type { Deps, Platform, Slot } from '../platform';
 import { nextIdleTurn } from './idle-turn';
 import type { LaneLease } from './lease';
 
@@ -38,9 +38,17 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
+/** Undefined when the lane is full or has older work. The row then waits for a lease like any other. */
+export const takeSlot = <Claimed extends Job>(
+  { workers }: Deps<'workers'>,
+  queue: Pick<Queue<Claimed>, 'name' | 'claim'>,
+  lane: string,
+): Slot<Claimed> | undefined => workers.get(queue.name)?.takeSlot(lane) as Slot<Claimed> | undefined;
+
 export function startWorker<Needs extends Platform>(deps: Needs, queue: Queue<Job, Needs>): Worker {
   const lanes = queue.lanes(deps);
   const running = new Map(lanes.map((lane) => [lane, new Set<Promise<void>>()]));
+  const unfilledSlots = new Set<Promise<void>>();
   const allRunning = (): Promise<void>[] => [...running.values()].flatMap((jobs) => [...jobs]);
   const logFailure = (err: unknown): void => {
     // An outage is logged once, where it is noticed, and not again by every poll.
@@ -51,6 +59,8 @@ export function startWorker<Needs extends Platform>(deps: Needs, queue: Queue<Jo
 
   /** The lanes that may have due rows. One that is served goes to the back. */
   const inLine = new Set<string>();
+  /** The lanes whose last lease may have left due rows behind. */
+  const behind = new Set<string>();
   let claiming: Promise<void> | undefined;
   let watching: Promise<void> | undefined;
   let nextLook: NodeJS.Timeout | undefined;
@@ -97,12 +107,16 @@ export function startWorker<Needs extends Platform>(deps: Needs, queue: Queue<Jo
           until: after(now, queue.leaseMs(deps, lane)),
         }))
         .filter(({ room }) => room > 0);
+      for (const [index, lane] of waiting.entries()) if (!rooms[index]) behind.add(lane);
       if (leases.length === 0) return;
 
       for (const { lane } of leases) inLine.delete(lane);
       const jobs = await queue.claim(deps.db, now, leases);
       for (const { lane, room } of leases) {
-        if (jobs.filter((job) => job.lane === lane).length === room) inLine.add(lane);
+        behind.delete(lane);
+        if (jobs.filter((job) => job.lane === lane).length < room) continue;
+        inLine.add(lane);
+        behind.add(lane);
       }
       jobs.forEach(start);
       // What an empty lane did not use may go to another.
@@ -127,6 +141,23 @@ export function startWorker<Needs extends Platform>(deps: Needs, queue: Queue<Jo
       });
   }
 
+  function takeSlot(lane: string): Slot<Job> | undefined {
+    if (stopped || behind.has(lane)) return undefined;
+    // A partner's room is shared by its lanes, and a slot has made no call yet.
+    if ((roomsIn([lane])[0] ?? 0) <= unfilledSlots.size) return undefined;
+    let filled: () => void;
+    const unfilled = new Promise<void>((resolve) => (filled = resolve));
+    unfilledSlots.add(unfilled);
+    return {
+      until: after(deps.clock.now(), queue.leaseMs(deps, lane)),
+      fill(job) {
+        unfilledSlots.delete(unfilled);
+        if (job) start(job);
+        filled();
+      },
+    };
+  }
+
   const watch = (): Promise<void> | undefined =>
     (watching ??= queue
       .watch?.(deps)
@@ -134,6 +165,7 @@ export function startWorker<Needs extends Platform>(deps: Needs, queue: Queue<Jo
       .finally(() => (watching = undefined)));
 
   const timers = [setInterval(wake, POLL_MS, lanes), setInterval(() => void watch(), WATCH_MS)];
+  deps.workers.set(queue.name, { takeSlot });
   deps.wakeUps.on(queue.name, (lane?: string) => wake(lane ? [lane] : lanes));
   wake(lanes);
   void watch();
@@ -154,7 +186,7 @@ export function startWorker<Needs extends Platform>(deps: Needs, queue: Queue<Jo
     async stop() {
       stopped = true;
       [...timers, nextLook].forEach(clearTimeout);
-      await Promise.all([claiming, watching]);
+      await Promise.all([claiming, watching, ...unfilledSlots]);
       await Promise.all(allRunning());
       await queue.flush?.(deps).catch(logFailure);
     },

@@ -100,7 +100,7 @@ export function createPartnerClient(
     failures,
     async call(call) {
       if (call.lane === undefined) return sendAhead(call);
-      return traffic[call.partner].pausedForMs(call) > 0 ? { outcome: 'unsent' } : send(call);
+      return traffic[call.partner].isShut(call) ? { outcome: 'unsent' } : send(call);
     },
     grant(wants) {
       const rooms = wants.map(() => 0);

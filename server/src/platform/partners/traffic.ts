@@ -38,7 +38,8 @@ export interface Stall {
 export interface Traffic {
   /** How many jobs each lane may start now. Earlier lanes get the odd ones. */
   grant(wants: Want[]): number[];
-  pausedForMs(purpose: Purpose): number;
+  /** A pause has begun, or the cap was reached, since the call was granted. */
+  isShut(purpose: Purpose): boolean;
   /** Holds every lane back, and waits out a pause. False if it will outlast the deadline. */
   awaitTurn(purpose: Purpose, deadlineMs: number): Promise<boolean>;
   /** Notes a call, and gives what to do with its result. */
@@ -60,7 +61,7 @@ interface Lane extends Record<'sends' | 'queries', Flow> {
 export function createTraffic(clock: Clock, maxOpen: number, timeoutMs: number): Traffic {
   const [pace, queryPace] = [createPace(), createPace()];
   const lanes = new Map<string, Lane>();
-  let [open, waiting, sendsInARow] = [0, 0, 0];
+  let [open, openOnLanes, waiting, sendsInARow] = [0, 0, 0, 0];
   const nowMs = (): number => clock.now().getTime();
 
   function laneNamed(name: string): Lane {
@@ -139,7 +140,9 @@ export function createTraffic(clock: Clock, maxOpen: number, timeoutMs: number):
     const { circuit, concurrency } = flowOf(lane, isQuery);
     const [fail, end, startedMs] = [circuit.send(nowMs()), concurrency.send(), performance.now()];
     sendsInARow = isQuery ? 0 : sendsInARow + 1;
+    openOnLanes += 1;
     return ({ reply: { outcome }, retryAfterMs }) => {
+      openOnLanes -= 1;
       const isAnswered = outcome === 'answered' || outcome === 'duplicate';
       end(isAnswered ? performance.now() - startedMs : undefined);
       if (outcome === 'unknown' || outcome === 'unsent') fail(nowMs(), retryAfterMs);
@@ -173,5 +176,7 @@ export function createTraffic(clock: Clock, maxOpen: number, timeoutMs: number):
     return { downMs: isDown ? nowMs() - Math.max(firstAtMs, inUseSinceMs) : 0, pausedMs };
   }
 
-  return { grant, pausedForMs, awaitTurn, send, stallOf };
+  const isShut = (purpose: Purpose): boolean => openOnLanes >= maxOpen || pausedForMs(purpose) > 0;
+
+  return { grant, isShut, awaitTurn, send, stallOf };
 }

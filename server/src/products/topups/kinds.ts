@@ -3,7 +3,7 @@ import { formatPhone } from '@money-transfer/core/people/phone';
 import { NETWORK_NAMES, NETWORKS, type Network } from '@money-transfer/core/top-ups/networks';
 import { productOnSale } from '../../money/catalogue/products';
 import { requireAmount, stored, type PaymentKind } from '../../money/payment-kind';
-import { noteRecipients, unlearnNetwork } from './people/networks';
+import { unlearnNetwork } from './people/networks';
 import { findReplacement, networkOf } from './plans/bundles';
 
 const recipient = (phone: string, network: Network): Counterparty => ({
@@ -18,7 +18,6 @@ export const airtimeKind: PaymentKind<'airtime'> = {
   soldAs: 'airtime',
   partner: 'biller',
   lanes: NETWORKS,
-  noteOutcomes: noteRecipients,
   undoDelivery: unlearnNetwork,
 
   price(deps, _payer, { amountKobo, phone, network }) {
@@ -40,7 +39,6 @@ export const dataKind: PaymentKind<'data'> = {
   soldAs: 'data',
   partner: 'biller',
   lanes: NETWORKS,
-  noteOutcomes: noteRecipients,
   undoDelivery: unlearnNetwork,
 
   async price({ db }, _payer, { productId, phone }) {

@@ -3,6 +3,7 @@
 import type { SavedNumber, TopUp, TopUpPurchase } from '@money-transfer/core/top-ups/api';
 import { nearestBundle, type Bundle } from '@money-transfer/core/top-ups/bundles';
 import { guessNetwork, type Network } from '@money-transfer/core/top-ups/networks';
+import type { Recipients } from '../../../money/deps';
 import type { TransactionRow } from '../../../money/ledger/tables';
 import { stored } from '../../../money/payment-kind';
 import type { Db, Tx } from '../../../platform/db/database';
@@ -65,43 +66,28 @@ export async function followNetworks(db: Db, userId: string, topUps: TopUp[]): P
 export const quoteFor = async (db: Db, userId: string, lines: TopUpPurchase[]): Promise<TopUp[]> =>
   followNetworks(db, userId, await quoteLines(db, lines));
 
-// The wallet's lock guards these rows. A purchase made before the latest edit changes nothing.
-const learnAndName = statement<{ id: string; name: string }>(`
-  WITH decided AS MATERIALIZED (
-    SELECT bought.*, saved.name, saved.network AS known, saved.network_set_at
-    FROM json_to_recordset($1) AS bought (
-      id uuid, owner_id uuid, number text, network text, paid_at timestamptz, delivered boolean, as_guessed boolean
-    ) LEFT JOIN LATERAL (
-      SELECT * FROM top_up_numbers WHERE user_id = owner_id AND phone = number LIMIT 1
-    ) AS saved ON true
-  ), learnt AS (
+export const savedNumbers: Recipients = {
+  noteOf({ type, counterparty: { phone, network } }) {
+    if (type !== 'airtime' && type !== 'data') return undefined;
+    return { phone, network, asGuessed: network === guessNetwork(stored(phone)) };
+  },
+
+  nameSql: `SELECT name FROM top_up_numbers WHERE user_id = "userId" AND phone = note ->> 'phone'`,
+
+  // The wallet's lock guards these rows. A purchase made before the latest edit changes nothing.
+  learnSql: `
     INSERT INTO top_up_numbers AS kept (user_id, phone, network, network_set_at, network_set_by, as_guessed)
-    SELECT DISTINCT ON (owner_id, number) owner_id, number, network, paid_at, id, as_guessed FROM decided
-    WHERE delivered AND network IS DISTINCT FROM known AND (network_set_at > paid_at) IS NOT TRUE
-    ORDER BY owner_id, number, paid_at DESC
+    SELECT DISTINCT ON (1, 2)
+      "userId", note ->> 'phone', note ->> 'network', created_at, id, (note -> 'asGuessed')::boolean
+    FROM saved WHERE status = 'successful' AND note IS NOT NULL AND note ->> 'network' IS DISTINCT FROM (
+      SELECT network FROM top_up_numbers WHERE user_id = "userId" AND phone = note ->> 'phone'
+    )
+    ORDER BY 1, 2, created_at DESC
     ON CONFLICT (user_id, phone) DO UPDATE SET network = excluded.network, former_network = kept.network,
       network_set_at = excluded.network_set_at, network_set_by = excluded.network_set_by,
       as_guessed = excluded.as_guessed
-  )
-  SELECT id, name FROM decided WHERE name IS NOT NULL`);
-
-/** Keeps the network of each delivery, and gives the saved name of each recipient who has one. */
-export async function noteRecipients(
-  tx: Tx,
-  payments: TransactionRow[],
-): Promise<Map<string, string>> {
-  const decided = payments.map(({ id, userId, status, createdAt, counterparty }) => ({
-    id,
-    owner_id: userId,
-    number: counterparty.phone,
-    network: counterparty.network,
-    paid_at: createdAt,
-    delivered: status === 'successful',
-    as_guessed: counterparty.network === guessNetwork(stored(counterparty.phone)),
-  }));
-  const named = await learnAndName(tx, JSON.stringify(decided));
-  return new Map(named.map(({ id, name }) => [id, name]));
-}
+    WHERE (kept.network_set_at > excluded.network_set_at) IS NOT TRUE`,
+};
 
 const restoreNetwork = statement(`
   UPDATE top_up_numbers SET network = former_network, network_set_by = NULL, as_guessed = false
