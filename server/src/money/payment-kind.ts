@@ -9,11 +9,14 @@ import type { Counterparty, Detail, Voucher } from '@money-transfer/core/money/a
 import { amountProblem } from '@money-transfer/core/money/limits';
 import type { OrderPartner } from '@money-transfer/core/partners/common';
 import type { Customer, Order, Report } from '@money-transfer/core/partners/orders';
-import type { Session } from '../identity/auth/session';
 import type { Tx } from '../platform/db/database';
 import { refused } from '../platform/http/refusal';
 import type { Deps, Platform } from '../platform/platform';
 import type { TransactionRow } from './ledger/tables';
+
+export interface Payer {
+  userId: string;
+}
 
 export interface Quote {
   amountKobo: number;
@@ -37,10 +40,10 @@ export interface PaymentKind<Type extends PaymentType = PaymentType> {
   partner: OrderPartner;
   /** Orders in one lane can wait on each other, and never on another lane's. */
   lanes: readonly string[];
-  /** Prices a purchase or refuses it, with no lock held. `id` will be the payment's. */
+  /** Prices a purchase or refuses it, before its payer is checked, so it changes nothing. `id` will be the payment's. */
   price(
     deps: Platform,
-    payer: Session,
+    payer: Payer,
     purchase: Purchase<Type>,
     id: string,
   ): Quote | Promise<Quote>;

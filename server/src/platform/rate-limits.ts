@@ -1,4 +1,5 @@
 // Fixed windows, counted in the database so that all nodes share them.
+import { after } from '@money-transfer/core/common/time';
 import { batched } from './batched';
 import { BUSY, retryWhileBusy } from './db/contention';
 import { statement } from './db/statement';
@@ -20,10 +21,10 @@ interface Hit {
   windowEndsAt: Date;
 }
 
-// A key whose row something else holds is left out of the answer.
-const addHits = statement<{ key: string; used: number }>(`
+/** Counts each row of `hitsSql`, a `key` and an `ends_at`. A key whose row is held is left out. */
+export const addHitsSql = (hitsSql: string): string => `
   INSERT INTO rate_windows AS current (key, ends_at, used)
-  SELECT key, max(ends_at), count(*) FROM unnest($1::text[], $2::timestamptz[]) AS hit (key, ends_at)
+  SELECT key, max(ends_at), count(*) FROM ${hitsSql} AS hit (key, ends_at)
   GROUP BY key
   HAVING EXISTS (SELECT FROM rate_windows WHERE key = hit.key FOR NO KEY UPDATE SKIP LOCKED)
     OR NOT EXISTS (SELECT FROM rate_windows WHERE key = hit.key OFFSET 0)
@@ -31,7 +32,14 @@ const addHits = statement<{ key: string; used: number }>(`
   ON CONFLICT (key) DO UPDATE SET
     used = excluded.used + CASE WHEN current.ends_at >= excluded.ends_at THEN current.used ELSE 0 END,
     ends_at = greatest(current.ends_at, excluded.ends_at)
-  RETURNING key, used`);
+  RETURNING key, used`;
+
+const addHits = statement<{ key: string; used: number }>(addHitsSql('unnest($1::text[], $2::timestamptz[])'));
+
+export const rateKey = ({ name }: RateLimit, subject: string): string => `${name}:${subject}`;
+
+export const windowEnd = ({ windowMs }: RateLimit, now: Date): Date =>
+  after(now, windowMs - (now.getTime() % windowMs));
 
 /** Counts a hit, and gives its place in its window: 1 for the first. */
 const countHit = batched<Hit, number, Deps<'db'>>(async ({ db }, hits) => {
@@ -64,15 +72,14 @@ export interface Counted {
 
 export async function countRequest(
   deps: LimitDeps,
-  { name, max, windowMs }: RateLimit,
+  limit: RateLimit,
   subject: string,
 ): Promise<Counted> {
-  const nowMs = deps.clock.now().getTime();
-  const windowLeftMs = windowMs - (nowMs % windowMs);
-  const hit = { key: `${name}:${subject}`, windowEndsAt: new Date(nowMs + windowLeftMs) };
+  const now = deps.clock.now();
+  const hit = { key: rateKey(limit, subject), windowEndsAt: windowEnd(limit, now) };
   return {
-    left: max - (await countHit(deps, hit)),
-    windowLeftMs,
+    left: limit.max - (await countHit(deps, hit)),
+    windowLeftMs: hit.windowEndsAt.getTime() - now.getTime(),
     undo: () => retryWhileBusy(() => takeBack(deps.db, hit.key, hit.windowEndsAt)),
   };
 }
@@ -92,9 +99,9 @@ const selectUsed = statement<{ used: number }>(
 
 export const readCount = async (
   { db, clock }: LimitDeps,
-  { name }: RateLimit,
+  limit: RateLimit,
   subject: string,
-): Promise<number> => (await selectUsed(db, `${name}:${subject}`, clock.now()))[0]?.used ?? 0;
+): Promise<number> => (await selectUsed(db, rateKey(limit, subject), clock.now()))[0]?.used ?? 0;
 
 export const rateLimits: Feature = {
   migrations: {

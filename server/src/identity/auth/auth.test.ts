@@ -26,10 +26,10 @@ describe('signing up', () => {
       .where('userId', '=', user.id)
       .orderBy('kind')
       .execute();
-    expect(rows.map(({ hash }) => /\$argon2id\$v=19\$m=(\d+)/.exec(hash)[1])).toEqual([
-      '19456',
-      '64',
-      '64',
+    expect(rows.map(({ hash }) => hash.slice(8))).toEqual([
+      expect.stringMatching(/^\$argon2id\$v=19\$m=19456,/),
+      expect.stringMatching(`^\\$hmac\\$${user.id}/sign_in_pin\\$[\\w-]{43}$`),
+      expect.stringMatching(`^\\$hmac\\$${user.id}/transaction_pin\\$[\\w-]{43}$`),
     ]);
   });
 

@@ -4,7 +4,7 @@ import type { Db } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
 import type { Deps } from '../../platform/platform';
 import type { SecretKind } from '../tables';
-import { guessCounter, type GuessCounter, type GuessResult, type Lockout } from './guesses';
+import { guessCounter, type CounterTable, type GuessCounter, type GuessResult, type Lockout } from './guesses';
 import { hashSecret, secretMatches, needsRehash } from './hashing';
 
 export const LOCKOUTS: Record<SecretKind, Required<Lockout>> = {
@@ -37,18 +37,17 @@ export async function storeCredential(
     .execute();
 }
 
-const counterOf = (kind: SecretKind): GuessCounter =>
-  guessCounter({
-    table: 'credentials',
-    column: 'failures',
-    where: `user_id = subject::uuid AND kind = '${kind}' AND hash = checked_against`,
-    ...LOCKOUTS[kind],
-  });
+export const counterOf = (kind: SecretKind): CounterTable => ({
+  table: 'credentials',
+  column: 'failures',
+  where: `user_id = subject::uuid AND kind = '${kind}' AND hash = checked_against`,
+  ...LOCKOUTS[kind],
+});
 
 const COUNTERS: Record<SecretKind, GuessCounter> = {
-  password: counterOf('password'),
-  sign_in_pin: counterOf('sign_in_pin'),
-  transaction_pin: counterOf('transaction_pin'),
+  password: guessCounter(counterOf('password')),
+  sign_in_pin: guessCounter(counterOf('sign_in_pin')),
+  transaction_pin: guessCounter(counterOf('transaction_pin')),
 };
 
 const selectHash = statement<{ hash: string }>(

@@ -1,8 +1,8 @@
 // Counting wrong guesses: at a password, a PIN or an SMS code, by a user or by an agent.
-import { after, MINUTE_MS } from '@money-transfer/core/common/time';
+import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { batched } from '../../platform/batched';
 import { BUSY, RowLocked, type Busy } from '../../platform/db/contention';
-import { statement } from '../../platform/db/statement';
+import { namedStatement } from '../../platform/db/statement';
 import type { Deps } from '../../platform/platform';
 
 export interface Lockout {
@@ -11,7 +11,7 @@ export interface Lockout {
   lockMs?: number;
 }
 
-interface CounterTable extends Lockout {
+export interface CounterTable extends Lockout {
   table: string;
   /** The column that holds the count of wrong guesses in a row. */
   column: string;
@@ -40,7 +40,7 @@ export type GuessCounter = (
 ) => Promise<GuessResult | undefined>;
 
 /** A row as it stood before the guess. */
-interface Count {
+export interface Count {
   isRight: boolean;
   hasRow: boolean;
   /** Null if the row is missing, or was skipped because something else holds it. */
@@ -49,36 +49,34 @@ interface Count {
   lockedUntil: Date | null;
 }
 
+// Pieces that count the guesses in `asked`, and give each one's `Count` in `judged`.
 // Right and wrong guesses need the same row lock, so parallel ones are counted one by one, and a
 // right one cannot overtake the wrong ones before it. A right one usually writes nothing.
-function countingSql({ table, column, where, attempts, lockMs }: CounterTable): string {
+export function countingPieces({ table, column, where, attempts, lockMs }: CounterTable): string {
   const isLast = `NOT is_right AND guess.failures + 1 >= ${attempts}`;
   const next = 'CASE WHEN is_right THEN 0 ELSE guess.failures + 1 END';
   const assignments = lockMs
     ? `${column} = CASE WHEN ${isLast} THEN 0 ELSE ${next} END,
-      locked_until = CASE WHEN ${isLast} THEN ends_at END`
+      locked_until = CASE WHEN ${isLast} THEN $now::timestamptz + interval '${lockMs} ms' END`
     : `${column} = ${next}`;
 
   return `
-    WITH guess AS (
-      SELECT *, $5::timestamptz AS ends_at,
-        (failures >= ${attempts} OR locked_until > $4::timestamptz) IS TRUE AS is_locked_out
-      FROM unnest($1::text[], $2::text[], $3::boolean[])
-        WITH ORDINALITY AS asked (subject, checked_against, is_right)
-      LEFT JOIN LATERAL (
+    guess AS (
+      SELECT *, (failures >= ${attempts} OR locked_until > $now::timestamptz) IS TRUE AS is_locked_out
+      FROM asked LEFT JOIN LATERAL (
         SELECT ${column} AS failures, ${lockMs ? '' : 'NULL::timestamptz AS '}locked_until
         FROM ${table} WHERE ${where} FOR NO KEY UPDATE SKIP LOCKED
       ) AS held ON true
     ), counted AS (
       UPDATE ${table} SET ${assignments} FROM guess
       WHERE ${where} AND NOT is_locked_out AND guess.failures <> ${next}
-    )
-    SELECT is_right, failures, is_locked_out, locked_until,
-      failures IS NOT NULL OR EXISTS (SELECT FROM ${table} WHERE ${where} OFFSET 0) AS has_row
-    FROM guess ORDER BY ordinality`;
+    ), judged AS (
+      SELECT *, failures IS NOT NULL OR EXISTS (SELECT FROM ${table} WHERE ${where} OFFSET 0) AS has_row
+      FROM guess
+    )`;
 }
 
-function resultOf(
+export function resultOf(
   { attempts, lockMs = Infinity }: Lockout,
   { isRight, hasRow, failures, isLockedOut, lockedUntil }: Count,
   now: Date,
@@ -97,21 +95,24 @@ function resultOf(
 
 /** A right guess clears the count, and the last wrong one starts the lockout. */
 export function guessCounter(counter: CounterTable): GuessCounter {
-  const writeCounts = statement<Count>(countingSql(counter));
+  const writeCounts = namedStatement<Count>(`
+    WITH asked AS (
+      SELECT * FROM unnest($subjects::text[], $checkedAgainst::text[], $areRight::boolean[])
+        WITH ORDINALITY AS asked (subject, checked_against, is_right)
+    ), ${countingPieces(counter)}
+    SELECT is_right, failures, is_locked_out, locked_until, has_row FROM judged ORDER BY ordinality`);
 
   async function count(
     { db, clock }: CounterDeps,
     guesses: CheckedGuess[],
   ): Promise<(GuessResult | Busy | undefined)[]> {
     const now = clock.now();
-    const counts = await writeCounts(
-      db,
-      guesses.map(({ subject }) => subject),
-      guesses.map(({ checkedAgainst }) => checkedAgainst),
-      guesses.map(({ isRight }) => isRight),
+    const counts = await writeCounts(db, {
+      subjects: guesses.map(({ subject }) => subject),
+      checkedAgainst: guesses.map(({ checkedAgainst }) => checkedAgainst),
+      areRight: guesses.map(({ isRight }) => isRight),
       now,
-      after(now, counter.lockMs ?? 0),
-    );
+    });
     return counts.map((before) => resultOf(counter, before, now));
   }
   const countInBatch = batched<CheckedGuess, GuessResult | undefined, CounterDeps>(

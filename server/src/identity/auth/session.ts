@@ -1,4 +1,3 @@
-import type { IncomingHttpHeaders } from 'node:http';
 import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { batched } from '../../platform/batched';
 import { statement } from '../../platform/db/statement';
@@ -11,7 +10,7 @@ import type { DeviceRow, UserRow } from '../tables';
 import { noteActivity, touchedAt } from './activity';
 import { deviceLocked, isOpen } from './devices';
 import { sessionEnded, signedOut } from './sign-out';
-import { bearerOf, readAccessToken } from './tokens';
+import { bearerOf, readAccessToken, type AccessToken } from './tokens';
 
 export interface Session {
   userId: string;
@@ -22,15 +21,26 @@ export interface Session {
   pinHash: string;
 }
 
+/** Whoever shows a signed token. Nothing has yet checked that its device is still signed in and open. */
+export interface Caller extends Required<AccessToken> {
+  touchedAt: Date;
+}
+
 declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The route gets a `caller` and no `session`, and has its own statement check them. */
+    provesSession?: boolean;
+  }
   interface FastifyRequest {
     session: Session;
+    caller: Caller;
   }
 }
 
 type SessionRow = Session & Pick<DeviceRow, 'sessionId' | 'unlocked' | 'unlockCount' | 'lastSeen'>;
 
-const limitUser = rateLimit({ name: 'user', max: 1_200, windowMs: MINUTE_MS });
+export const USER_RATE = { name: 'user', max: 1_200, windowMs: MINUTE_MS };
+const limitUser = rateLimit(USER_RATE);
 
 const selectSessions = statement<SessionRow>(`
   SELECT session_id, devices.id AS device_id, user_id, unlocked, unlock_count, last_seen, phone, status,
@@ -43,12 +53,10 @@ const findSession = batched(async ({ db }: Deps<'db'>, sessionIds: string[]) => 
   return sessionIds.map((id) => rows.get(id));
 });
 
-async function authenticate(
-  deps: Deps<'db' | 'keys' | 'clock'>,
-  headers: IncomingHttpHeaders,
+export async function authenticate(
+  deps: Deps<'db' | 'clock'>,
+  token: AccessToken & Pick<Caller, 'touchedAt'>,
 ): Promise<Session> {
-  const token = readAccessToken(deps.keys, bearerOf(headers.authorization));
-  if (!token) throw signedOut();
   await nextIdleTurn();
   const row = await findSession(deps, token.sessionId);
   if (!row) throw await sessionEnded(deps.db, token.sessionId);
@@ -59,17 +67,25 @@ async function authenticate(
     throw new Refusal(401, 'token_expired', 'Your session needs refreshing.');
   }
   await limitUser(deps, row.userId);
-  await noteActivity(deps, row, touchedAt(headers, now));
+  await noteActivity(deps, row, token.touchedAt);
   return row;
 }
 
 /** Opens every route in this scope to unlocked devices only. */
 export function requireSession(scope: Api, deps: Deps<'db' | 'keys' | 'clock'>): void {
   scope.decorateRequest('session');
+  scope.decorateRequest('caller');
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ accessToken: [] }] };
   });
   scope.addHook('onRequest', async (request) => {
-    request.session = await authenticate(deps, request.headers);
+    const { headers, routeOptions } = request;
+    const signed = readAccessToken(deps.keys, bearerOf(headers.authorization));
+    if (!signed) throw signedOut();
+    const now = deps.clock.now();
+    const token = { ...signed, touchedAt: touchedAt(headers, now) };
+    let userId = routeOptions.config.provesSession && token.expiresAtMs > now.getTime() && token.userId;
+    userId ||= (request.session = await authenticate(deps, token)).userId;
+    request.caller = { ...token, userId };
   });
 }

@@ -13,7 +13,7 @@ export const refreshTokenFor = (keys: Keyring, device: DeviceRow): string =>
 export function tokensFor(keys: Keyring, device: DeviceRow, now: Date): Tokens {
   const sessionId = String(device.sessionId);
   return {
-    accessToken: keys.sign('access', sessionId, device.unlockCount, now.getTime() + ACCESS_LIFE_MS),
+    accessToken: keys.sign('access', sessionId, device.unlockCount, now.getTime() + ACCESS_LIFE_MS, device.userId),
     refreshToken: refreshTokenFor(keys, device),
     feedToken: keys.sign('feed', sessionId),
   };
@@ -27,13 +27,17 @@ export function readRefreshToken(
   return sessionId ? { sessionId, refreshCount: Number(count) } : undefined;
 }
 
-export function readAccessToken(
-  keys: Keyring,
-  token: string,
-): { sessionId: string; unlockCount: number; expiresAtMs: number } | undefined {
-  const [sessionId, count, expiry] = keys.verify('access', token) ?? [];
+export interface AccessToken {
+  sessionId: string;
+  unlockCount: number;
+  expiresAtMs: number;
+  userId?: string;
+}
+
+export function readAccessToken(keys: Keyring, token: string): AccessToken | undefined {
+  const [sessionId, count, expiry, userId] = keys.verify('access', token) ?? [];
   return sessionId
-    ? { sessionId, unlockCount: Number(count), expiresAtMs: Number(expiry) }
+    ? { sessionId, unlockCount: Number(count), expiresAtMs: Number(expiry), userId }
     : undefined;
 }
 

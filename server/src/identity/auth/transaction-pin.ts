@@ -4,6 +4,7 @@ import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
 import { recordSecurityEvent } from './security-events';
 import { checkCredential } from './credentials';
+import type { GuessResult } from './guesses';
 
 /** The one counter behind every route that takes the transaction PIN. Call outside a transaction. */
 export async function requireTransactionPin(
@@ -17,6 +18,15 @@ export async function requireTransactionPin(
     secret: pin,
     hash: pinHash,
   });
+  await refuseUnlessRight(deps, { userId, deviceId }, result, field);
+}
+
+export async function refuseUnlessRight(
+  deps: Deps<'db' | 'clock'>,
+  { userId, deviceId }: { userId: string; deviceId?: string },
+  result: GuessResult,
+  field = 'pin',
+): Promise<void> {
   if (result.outcome === 'right') return;
   if (result.outcome === 'wrong') {
     const { attemptsLeft } = result;

@@ -1,102 +1,18 @@
 // The only code that changes a balance.
-import { FIRST_DAY_MAX_KOBO } from '@money-transfer/core/money/spending-limits';
 import { recordAlerts, type NewAlert } from '../../outbox/record';
 import { BUSY, RowLocked, type Busy } from '../../platform/db/contention';
 import type { Db, Tx } from '../../platform/db/database';
-import { only, statement } from '../../platform/db/statement';
+import { namedStatement, only, statement } from '../../platform/db/statement';
 import { entriesOf, netKobo, type Move } from './accounts';
-import { freeWalletsSql, WALLET_STATE, type WalletState } from './lock';
-import { LOW_BALANCE_SQL, lowBalanceWarnings } from './low-balance';
-import { draftPostings, isTransfer, type Draft, type Posting } from './posting';
+import { draftParameters, draftPieces } from './draft-sql';
+import type { WalletState } from './lock';
+import { lowBalanceWarnings } from './low-balance';
+import { draftPostings, type Draft, type Posting } from './posting';
 import type { TransactionRow } from './tables';
 
-const writeDrafts = statement<
-  WalletState & { written: boolean; postedAt: Date; lowBalanceKobo: number | null }
->(`
-  WITH drafted AS (
-    SELECT * FROM json_to_recordset($2) AS draft (
-      "userId" uuid, "changeKobo" bigint, "debtChangeKobo" bigint, "postingCount" int,
-      "transactionCount" int, "refundedAt" timestamptz, "amountKobo" bigint, "dailyMaxKobo" bigint,
-      "isTransfer" boolean
-    )
-  ), new_transactions AS (
-    SELECT * FROM json_to_recordset($3) AS new (
-      id uuid, "userId" uuid, reference text, type text, direction text, status text,
-      "amountKobo" bigint, "feeKobo" bigint, counterparty jsonb, detail jsonb, "partnerRef" text,
-      "parentId" uuid, fingerprint text, "sealedVoucher" text, place int, "changeSoFarKobo" bigint
-    )
-  ), new_entries AS (
-    SELECT * FROM json_to_recordset($4) AS new (
-      "userId" uuid, "postingId" uuid, account text, "ownerId" uuid, "amountKobo" bigint
-    )
-  ), held AS (${freeWalletsSql('$1::uuid[]')}
-  ), dated AS (
-    SELECT *, greatest($6, next_transaction_at) AS posted_at, CASE WHEN "amountKobo" > 0
-        THEN (greatest($6, next_transaction_at) AT TIME ZONE INTERVAL '1 hour')::date
-      END AS debit_day
-    FROM held JOIN drafted ON "userId" = user_id
-  ), projected AS (
-    -- The day's total lives on the locked row, since a SUM would miss debits committing beside it.
-    -- It stops at zero, so that it can never hold up a refund.
-    SELECT *, CASE
-        WHEN ("refundedAt" AT TIME ZONE INTERVAL '1 hour')::date = spent_day
-          THEN greatest(0, spent_kobo + "amountKobo")
-        WHEN debit_day IS NULL THEN spent_kobo
-        WHEN debit_day <= spent_day THEN spent_kobo + "amountKobo"
-        ELSE "amountKobo"
-      END AS spent_after_kobo, CASE
-        WHEN debit_day IS NOT NULL AND posted_at < first_day_ends_at OR "refundedAt" >= first_day_began_at
-          THEN greatest(0, first_day_spent_kobo - "changeKobo" + "debtChangeKobo")
-        ELSE first_day_spent_kobo
-      END AS first_day_after_kobo
-    FROM dated
-  ), resent AS (
-    SELECT "userId" FROM new_transactions AS new, LATERAL (
-      SELECT FROM transactions WHERE reference = new.reference AND user_id = "userId"
-      UNION ALL
-      -- A payment that a restore forgot may be sent again, but no other may take its place.
-      SELECT FROM flags WHERE subject = new.id::text AND kind = 'forgotten_payment' AND resolved_at IS NULL
-        AND NOT EXISTS (
-          SELECT FROM new_entries WHERE "postingId" = new.id AND account = partner AND "amountKobo" = amount_kobo
-        )
-      LIMIT 1
-    ) AS original WHERE new.fingerprint IS NOT NULL
-  ), allowed AS (
-    SELECT * FROM projected WHERE balance_kobo + "changeKobo" >= 0
-      AND (debit_day IS NOT NULL AND (
-        spent_after_kobo > least("dailyMaxKobo", own_daily_max_kobo)
-        OR first_day_after_kobo > ${FIRST_DAY_MAX_KOBO} OR transfers_off AND "isTransfer"
-      )) IS NOT TRUE
-      AND user_id NOT IN (SELECT * FROM resent)
-  ), moved AS (
-    UPDATE wallets SET balance_kobo = allowed.balance_kobo + "changeKobo",
-      debt_kobo = allowed.debt_kobo + "debtChangeKobo", ledger_version = ledger_version + "postingCount",
-      spent_day = greatest(allowed.spent_day, debit_day), spent_kobo = spent_after_kobo,
-      first_day_spent_kobo = first_day_after_kobo,
-      next_transaction_at = posted_at + "transactionCount" * interval '1 microsecond'
-    FROM allowed WHERE wallets.user_id = allowed.user_id AND wallets.user_id = ANY ($1::uuid[])
-  ), recorded AS (
-    INSERT INTO transactions (
-      id, user_id, reference, type, direction, status, amount_kobo, fee_kobo, counterparty, detail,
-      partner_ref, parent_id, fingerprint, sealed_voucher, balance_after_kobo, created_at, updated_at
-    )
-    SELECT id, user_id, reference, type, direction, status, new."amountKobo", "feeKobo", counterparty, detail,
-      "partnerRef", "parentId", fingerprint, "sealedVoucher", balance_kobo + "changeSoFarKobo",
-      posted_at + place * interval '1 microsecond', posted_at
-    FROM new_transactions AS new JOIN allowed ON user_id = new."userId"
-  ), entered AS (
-    INSERT INTO entries (posting_id, account, owner_id, amount_kobo, created_at)
-    SELECT "postingId", account, "ownerId", "amountKobo", $6 FROM new_entries
-    WHERE "userId" IN (SELECT user_id FROM allowed)
-  ), ordered AS (
-    INSERT INTO orders (transaction_id, lane, due_at, created_at)
-    SELECT "transactionId", lane, $6, $6 FROM json_to_recordset($5) AS new (
-      "userId" uuid, "transactionId" uuid, lane text
-    ) WHERE "userId" IN (SELECT user_id FROM allowed)
-  )
-  SELECT ${WALLET_STATE}, posted_at,
-    user_id IN (SELECT user_id FROM allowed) AS written, ${LOW_BALANCE_SQL}
-  FROM projected`);
+export type AttemptRow = WalletState & { written: boolean; postedAt: Date; lowBalanceKobo: number | null };
+
+const writeDrafts = namedStatement<AttemptRow>(`WITH ${draftPieces('$userIds::uuid[]')} SELECT * FROM attempts`);
 
 export interface Attempt {
   /** As it stood before the draft. */
@@ -117,37 +33,24 @@ const rowsOf = (draft: Draft, { balanceKobo }: WalletState, postedAt: Date): Tra
     updatedAt: postedAt,
   }));
 
+export const attemptOf = (draft: Draft, wallet: AttemptRow): Attempt => ({
+  wallet,
+  postedAt: wallet.postedAt,
+  transactions: wallet.written ? rowsOf(draft, wallet, wallet.postedAt) : undefined,
+  warnings: wallet.written ? lowBalanceWarnings(draft, wallet) : [],
+});
+
 /** Locks, checks and writes the drafts of different wallets in one statement, each whole or not at all. */
 export async function commitDrafts(
   db: Db,
   now: Date,
   drafts: Draft[],
 ): Promise<(Attempt | Busy)[]> {
-  const summaries = drafts.map(({ transactions, entries, orders, spend, ...totals }) => ({
-    ...totals,
-    ...spend,
-    transactionCount: transactions.length,
-    isTransfer: isTransfer(transactions),
-  }));
-  const rows = await writeDrafts(
-    db,
-    drafts.map(({ userId }) => userId),
-    JSON.stringify(summaries),
-    JSON.stringify(drafts.flatMap(({ transactions }) => transactions)),
-    JSON.stringify(drafts.flatMap(({ entries }) => entries)),
-    JSON.stringify(drafts.flatMap(({ orders }) => orders)),
-    now,
-  );
+  const rows = await writeDrafts(db, draftParameters(now, drafts));
   const byUser = new Map(rows.map((row) => [row.userId, row]));
   return drafts.map((draft) => {
     const wallet = byUser.get(draft.userId);
-    if (!wallet) return BUSY;
-    return {
-      wallet,
-      postedAt: wallet.postedAt,
-      transactions: wallet.written ? rowsOf(draft, wallet, wallet.postedAt) : undefined,
-      warnings: wallet.written ? lowBalanceWarnings(draft, wallet) : [],
-    };
+    return wallet ? attemptOf(draft, wallet) : BUSY;
   });
 }
 

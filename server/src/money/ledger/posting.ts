@@ -45,7 +45,7 @@ export interface Draft {
   spend?: Spend;
   transactions: DraftTransaction[];
   entries: (Entry & { userId: string; postingId: string })[];
-  orders: { userId: string; transactionId: string; lane: string }[];
+  orders: { userId: string; transactionId: string; lane: string; leasedUntil?: Date }[];
 }
 
 export const isTransfer = (transactions: DraftTransaction[]): boolean =>

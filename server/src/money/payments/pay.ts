@@ -1,7 +1,7 @@
 import { sumKobo } from '@money-transfer/core/money/naira';
 import pg from 'pg';
-import type { Session } from '../../identity/auth/session';
-import { requireTransactionPin } from '../../identity/auth/transaction-pin';
+import { requireProof, type Proof } from '../../identity/auth/proof';
+import type { Caller } from '../../identity/auth/session';
 import { recordAlerts, type NewAlert } from '../../outbox/record';
 import { requireCanSpend } from '../../identity/auth/standing';
 import { batched } from '../../platform/batched';
@@ -16,7 +16,8 @@ import { commitDrafts, type Attempt } from '../ledger/post';
 import { draftPostings, type Draft } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
 import { restoreReference } from '../ledger/transactions';
-import type { PaymentKind } from '../payment-kind';
+import type { Payer, PaymentKind } from '../payment-kind';
+import { accept, type Acceptance } from './accept';
 import { orderQueue } from './dispatch';
 import { paymentIdOf } from './payment-id';
 import { fingerprintOf, priceLine, refusalOf, requireExpectedTotal, type Line } from './pricing';
@@ -27,21 +28,28 @@ export interface Checkout {
   lines: Line[];
 }
 
+interface Priced {
+  draft: Draft;
+  /** The rules of its kinds, which must be checked with the wallet locked. */
+  checks: NonNullable<PaymentKind['check']>[];
+}
+
 const commitInBatch = batched<Draft, Attempt>(
   ({ db, clock }, drafts) => commitDrafts(db, clock.now(), drafts),
   ({ userId }) => userId,
 );
 
-/** One statement, shared with other users' payments, unless a kind has a rule of its own to check. */
-function commit(deps: MoneyDeps, draft: Draft, kinds: PaymentKind[]): Promise<Attempt> {
-  const closing = draft.transactions.find(closesAccount);
-  if (!closing && !kinds.some((kind) => kind.check)) return commitInBatch(deps, draft);
-  return transact(deps.db, async (tx) => {
-    await lockWallet(tx, draft.userId);
-    if (closing) await requireReadyToClose(deps, tx, draft.userId, closing.amountKobo);
-    for (const kind of kinds) await kind.check?.(tx, draft.userId);
-    return only(await commitDrafts(tx, deps.clock.now(), [draft]));
-  });
+/** For a payer who has been checked already. Its orders wait for a lease, which looks at the payer again. */
+async function commit(deps: MoneyDeps, { draft, checks }: Priced): Promise<Attempt> {
+  const attempt = await (checks.length === 0
+    ? commitInBatch(deps, draft)
+    : transact(deps.db, async (tx) => {
+        await lockWallet(tx, draft.userId);
+        for (const check of checks) await check(tx, draft.userId);
+        return only(await commitDrafts(tx, deps.clock.now(), [draft]));
+      }));
+  for (const { lane } of draft.orders) deps.wakeUps.emit(orderQueue.name, lane);
+  return attempt;
 }
 
 /** In a commit of its own, so that a held inbox never fails a batch of payments. */
@@ -50,34 +58,19 @@ const warn = ({ db, clock, log }: MoneyDeps, warnings: NewAlert[]): Promise<void
     log.warn({ err: error }, 'a low-balance warning was not recorded'),
   );
 
-async function debit(
-  deps: MoneyDeps,
-  payer: Session,
-  { lines, expectedTotalKobo }: Checkout,
-): Promise<TransactionRow[]> {
-  requireCanSpend(payer);
+async function price(deps: MoneyDeps, payer: Payer, { lines, expectedTotalKobo }: Checkout): Promise<Priced> {
   const debits = await Promise.all(lines.map((line) => priceLine(deps, payer, line)));
   requireExpectedTotal(debits, expectedTotalKobo);
-
   const spend = {
     amountKobo: sumKobo(debits.map(({ amountKobo }) => amountKobo)),
     dailyMaxKobo: deps.business.limits.dailyMaxKobo,
   };
-  const draft = draftPostings(
-    payer.userId,
-    debits.map(({ posting }) => posting),
-    spend,
-  );
-  const attempt = await commit(
-    deps,
-    draft,
-    debits.map(({ kind }) => kind),
-  );
-  const { transactions, warnings } = attempt;
-  if (!transactions) throw refusalOf(attempt, draft);
-  for (const { lane } of draft.orders) deps.wakeUps.emit(orderQueue.name, lane);
-  if (warnings.length > 0 && !transactions.some(closesAccount)) await warn(deps, warnings);
-  return transactions;
+  const postings = debits.map(({ posting }) => posting);
+  const draft = draftPostings(payer.userId, postings, spend);
+  const checks: Priced['checks'] = debits.flatMap(({ kind }) => kind.check ?? []);
+  const closing = draft.transactions.find(closesAccount);
+  if (closing) checks.unshift((tx, userId) => requireReadyToClose(deps, tx, userId, closing.amountKobo));
+  return { draft, checks };
 }
 
 /** The payments that this request made before. Undefined when none of its references was used. */
@@ -113,23 +106,42 @@ async function findOriginals(
 const isUniqueViolation = (error: unknown): boolean =>
   error instanceof pg.DatabaseError && error.code === '23505';
 
+/** Empty when the payment needs more than one statement, or will be refused whoever sent it. */
+async function acceptAtOnce(deps: MoneyDeps, proof: Proof, pricing: Promise<Priced>): Promise<Acceptance> {
+  const priced = await pricing.catch(() => undefined);
+  if (!priced || priced.checks.length > 0) return {};
+  return accept(deps, { proof, draft: priced.draft }).catch((error: unknown) =>
+    isUniqueViolation(error) ? {} : Promise.reject(error),
+  );
+}
+
 /** Debits every line or none, and leaves each pending for the dispatcher. */
 export async function pay(
   deps: MoneyDeps,
-  payer: Session,
+  caller: Caller,
   checkout: Checkout,
 ): Promise<TransactionRow[]> {
   const { lines, pin } = checkout;
   if (new Set(lines.map(({ reference }) => reference)).size < lines.length) {
     throw malformed('Each line needs a reference of its own.', 'lines');
   }
-  await requireTransactionPin(deps, payer, pin);
+  const proof = { caller, pin };
+  const pricing = price(deps, caller, checkout);
+  const accepted = await acceptAtOnce(deps, proof, pricing);
+  // Nothing is told to a caller, not even a price, until their session and PIN have passed.
+  const payer = await requireProof(deps, proof, accepted.verdict);
   try {
-    return await debit(deps, payer, checkout);
+    requireCanSpend(payer);
+    const priced = await pricing;
+    const attempt = accepted.attempt ?? (await commit(deps, priced));
+    const { transactions, warnings } = attempt;
+    if (!transactions) throw refusalOf(attempt, priced.draft);
+    if (warnings.length > 0 && !transactions.some(closesAccount)) await warn(deps, warnings);
+    return transactions;
   } catch (error) {
     // A resend gets its original, whatever has become of the price or the balance since.
     const mayBeResend = error instanceof Refusal || isUniqueViolation(error);
-    const originals = mayBeResend && (await findOriginals(deps.db, payer.userId, lines));
+    const originals = mayBeResend && (await findOriginals(deps.db, caller.userId, lines));
     if (originals) return originals;
     throw error;
   }

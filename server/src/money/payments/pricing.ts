@@ -3,13 +3,12 @@ import type { Purchase } from '@money-transfer/core/money/api/payments';
 import { formatNaira, sumKobo } from '@money-transfer/core/money/naira';
 import { limitProblem } from '@money-transfer/core/money/spending-limits';
 import { netBalanceKobo } from '@money-transfer/core/money/wallet';
-import type { Session } from '../../identity/auth/session';
 import { referenceReused, Refusal, refused } from '../../platform/http/refusal';
 import type { MoneyDeps } from '../deps';
 import type { Attempt } from '../ledger/post';
 import { isTransfer, type Draft, type Posting } from '../ledger/posting';
 import { limitsOf } from '../ledger/spending-limits';
-import { findKind, requireAmount, requireOnSale, type PaymentKind } from '../payment-kind';
+import { findKind, requireAmount, requireOnSale, type Payer, type PaymentKind } from '../payment-kind';
 import { requireOpenLane } from './backlog';
 import { paymentIdOf } from './payment-id';
 import { chargeMoves } from '../ledger/accounts';
@@ -37,7 +36,7 @@ export interface Debit {
   stampDutyKobo: number;
 }
 
-export async function priceLine(deps: MoneyDeps, payer: Session, line: Line): Promise<Debit> {
+export async function priceLine(deps: MoneyDeps, payer: Payer, line: Line): Promise<Debit> {
   const { purchase, reference, path } = line;
   try {
     const kind = findKind(deps, purchase.type);

@@ -11,20 +11,21 @@ export function paymentRoutes(api: Api, deps: MoneyDeps): void {
   serve(
     api,
     'POST /payments',
-    async ({ session, body: { reference, pin, expectedTotalKobo, ...purchase } }) => {
+    async ({ caller, body: { reference, pin, expectedTotalKobo, ...purchase } }) => {
       const checkout = { pin, expectedTotalKobo, lines: [{ reference, purchase }] };
-      return presentTransaction(only(await pay(deps, session, checkout)));
+      return presentTransaction(only(await pay(deps, caller, checkout)));
     },
+    { provesSession: true },
   );
 
   serve(api, 'GET /payments/delays', async () => wholeList(listDelays(deps)));
 
-  serve(api, 'POST /payments/batch', async ({ session, body }) => {
+  serve(api, 'POST /payments/batch', async ({ caller, body }) => {
     const lines = body.lines.map(({ reference, ...purchase }, index) => ({
       reference,
       purchase,
       path: `lines.${index}`,
     }));
-    return wholeList((await pay(deps, session, { ...body, lines })).map(presentTransaction));
-  });
+    return wholeList((await pay(deps, caller, { ...body, lines })).map(presentTransaction));
+  }, { provesSession: true });
 }

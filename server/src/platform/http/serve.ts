@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { Route } from '@money-transfer/core/common/route';
 import { ROUTES, type RouteName, type Routes } from '@money-transfer/core/routes';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyContextConfig, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Api } from './api';
 
@@ -32,6 +32,7 @@ export function serve<Name extends RouteName>(
   api: Api,
   name: Name,
   handler: Handler<NoInfer<Name>>,
+  config?: FastifyContextConfig,
 ): void {
   const { summary, description, params, query, headers, body, reply, stream, download }: Route =
     ROUTES[name];
@@ -39,6 +40,7 @@ export function serve<Name extends RouteName>(
   api.route({
     method,
     url,
+    config,
     exposeHeadRoute: !stream && !download,
     schema: {
       summary,
