@@ -4,7 +4,7 @@ import { sessionEnded, signedOut } from '../identity/auth/sign-out';
 import { bearerOf, readFeedToken } from '../identity/auth/tokens';
 import { CHANGES_CHANNEL } from '../outbox/changes';
 import { acknowledgeAlerts } from '../outbox/deliveries';
-import { ALERTS_CHANNEL } from '../outbox/tables';
+import { ALERTS_CHANNEL, DELIVERIES_CHANNEL } from '../outbox/tables';
 import { batched } from '../platform/batched';
 import { statement } from '../platform/db/statement';
 import type { Api } from '../platform/http/api';
@@ -48,10 +48,11 @@ async function requireFeedSession(
 export async function feedRoutes(api: Api, deps: Platform): Promise<void> {
   const feeds = createFeeds(deps);
   api.addHook('preClose', async () => feeds.close());
-  await deps.listen(ALERTS_CHANNEL, (userId) => {
-    feeds.refresh(userId);
-    deps.wakeUps.emit(pushQueue.name);
-    deps.wakeUps.emit(smsQueue.name);
+  await deps.listen(ALERTS_CHANNEL, (userId) => feeds.refresh(userId));
+  // Were every process to look, they would only race for the same rows. They all poll for the rest.
+  await deps.listen(DELIVERIES_CHANNEL, (payload) => {
+    if (payload === `push ${deps.processName}`) deps.wakeUps.emit(pushQueue.name);
+    if (payload === `sms ${deps.processName}`) deps.wakeUps.emit(smsQueue.name);
   });
   await deps.listen(CHANGES_CHANNEL, (userId) => feeds.refresh(userId, true));
 

@@ -71,6 +71,7 @@ export async function openServices(
     db: database.db,
     patientDb,
     listen: database.listen,
+    processName: database.processName,
     clock,
     keys,
     partners,

@@ -41,12 +41,7 @@ export interface PaymentKind<Type extends PaymentType = PaymentType> {
   /** Orders in one lane can wait on each other, and never on another lane's. */
   lanes: readonly string[];
   /** Prices a purchase or refuses it, before its payer is checked, so it changes nothing. `id` will be the payment's. */
-  price(
-    deps: Platform,
-    payer: Payer,
-    purchase: Purchase<Type>,
-    id: string,
-  ): Quote | Promise<Quote>;
+  price(deps: Platform, payer: Payer, purchase: Purchase<Type>, id: string): Quote | Promise<Quote>;
   /** Refuses by a rule that parallel payments could slip past. Runs with the wallet locked. */
   check?(tx: Tx, userId: string): Promise<void>;
   order(payment: TransactionRow, readPayer: () => Promise<Customer>): Order | Promise<Order>;

@@ -6,7 +6,7 @@ import type { Db, Tx } from '../platform/db/database';
 import { namedStatement, statement } from '../platform/db/statement';
 import { newId } from '../platform/ids';
 import { plainSms } from './gsm';
-import { ALERTS_CHANNEL } from './tables';
+import { ALERTS_CHANNEL, DELIVERIES_CHANNEL } from './tables';
 
 /** These can wait in the inbox, so they never cost an SMS. */
 const WITHOUT_SMS: AlertCategory[] = ['reminder', 'support'];
@@ -68,6 +68,9 @@ export const alertPieces = (whereSql: string): string => `
     UNION ALL
     SELECT id, 'sms', CASE reason WHEN 'silence' THEN $silenceEndsAt::timestamptz ELSE $now END, reason, sms
     FROM placed WHERE sms IS NOT NULL
+    RETURNING CASE WHEN due_at <= $now THEN
+      pg_notify('${DELIVERIES_CHANNEL}', lane || ' ' || current_setting('application_name'))
+    END
   )`;
 
 export function alertParameters(now: Date, alerts: NewAlert[]): Record<string, unknown> {

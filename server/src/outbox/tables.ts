@@ -12,6 +12,9 @@ import type { Generated } from 'kysely';
 /** Carries a user's id whenever their alerts change. A released migration holds its value. */
 export const ALERTS_CHANNEL = 'alert_news';
 
+/** Carries a lane that has a delivery due, and the name of the process that queued it. */
+export const DELIVERIES_CHANNEL = 'deliveries_due';
+
 export interface AlertRow {
   id: string;
   userId: string;

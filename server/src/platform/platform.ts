@@ -23,6 +23,8 @@ export interface Platform {
   /** For work that reads whole tables. Its statements may run for hours, on connections of their own. */
   patientDb: Db;
   listen: Listen;
+  /** Its `application_name` in the database. */
+  processName: string;
   clock: Clock;
   keys: Keyring;
   partners: PartnerClient;

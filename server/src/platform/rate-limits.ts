@@ -34,7 +34,9 @@ export const addHitsSql = (hitsSql: string): string => `
     ends_at = greatest(current.ends_at, excluded.ends_at)
   RETURNING key, used`;
 
-const addHits = statement<{ key: string; used: number }>(addHitsSql('unnest($1::text[], $2::timestamptz[])'));
+const addHits = statement<{ key: string; used: number }>(
+  addHitsSql('unnest($1::text[], $2::timestamptz[])'),
+);
 
 export const rateKey = ({ name }: RateLimit, subject: string): string => `${name}:${subject}`;
 

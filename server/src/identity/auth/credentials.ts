@@ -4,7 +4,13 @@ import type { Db } from '../../platform/db/database';
 import { statement } from '../../platform/db/statement';
 import type { Deps } from '../../platform/platform';
 import type { SecretKind } from '../tables';
-import { guessCounter, type CounterTable, type GuessCounter, type GuessResult, type Lockout } from './guesses';
+import {
+  guessCounter,
+  type CounterTable,
+  type GuessCounter,
+  type GuessResult,
+  type Lockout,
+} from './guesses';
 import { hashSecret, secretMatches, needsRehash } from './hashing';
 
 export const LOCKOUTS: Record<SecretKind, Required<Lockout>> = {

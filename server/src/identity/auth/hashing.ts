@@ -15,7 +15,10 @@ const onPasswordThread = pLimit(3);
 /** Argon2id, salted, with a pepper from outside the database whose id leads the result. */
 export const hashPassword = async (keys: Keyring, password: string): Promise<string> =>
   keys.currentId +
-  (await onPasswordThread(hash, password, { ...PASSWORD_COST, secret: keys.pepper(keys.currentId) }));
+  (await onPasswordThread(hash, password, {
+    ...PASSWORD_COST,
+    secret: keys.pepper(keys.currentId),
+  }));
 
 function macOfPin(keys: Keyring, keyId: string, salt: string, pin: string): string {
   const mac = createHmac('sha256', keys.pepper(keyId)).update(`${salt}\n${pin}`);
@@ -37,14 +40,21 @@ export const hashSecret = async (
   userId: string,
   kind: SecretKind,
   secret: string,
-): Promise<string> => (kind === 'password' ? hashPassword(keys, secret) : hashPin(keys, userId, kind, secret));
+): Promise<string> =>
+  kind === 'password' ? hashPassword(keys, secret) : hashPin(keys, userId, kind, secret);
 
-export async function secretMatches(keys: Keyring, stored: string, guess: string): Promise<boolean> {
+export async function secretMatches(
+  keys: Keyring,
+  stored: string,
+  guess: string,
+): Promise<boolean> {
   const [keyId = '', , salt = ''] = stored.split('$');
   if (stored.includes(HMAC)) {
     return timingSafeEqual(Buffer.from(stored), Buffer.from(macOfPin(keys, keyId, salt, guess)));
   }
-  return onPasswordThread(verify, stored.slice(keyId.length), guess, { secret: keys.pepper(keyId) });
+  return onPasswordThread(verify, stored.slice(keyId.length), guess, {
+    secret: keys.pepper(keyId),
+  });
 }
 
 export const needsRehash = (keys: Keyring, stored: string): boolean =>

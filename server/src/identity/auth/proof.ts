@@ -51,7 +51,11 @@ export const PROOF_PIECES = `
     SELECT user_id FROM verdicts WHERE is_right AND NOT is_locked_out
   )`;
 
-export function proofParameters({ keys }: Deps<'keys'>, now: Date, proofs: Proof[]): Record<string, unknown> {
+export function proofParameters(
+  { keys }: Deps<'keys'>,
+  now: Date,
+  proofs: Proof[],
+): Record<string, unknown> {
   const rows = proofs.map(({ caller: { userId, sessionId, unlockCount }, pin }) => ({
     userId,
     sessionId,

@@ -84,7 +84,8 @@ export function requireSession(scope: Api, deps: Deps<'db' | 'keys' | 'clock'>):
     if (!signed) throw signedOut();
     const now = deps.clock.now();
     const token = { ...signed, touchedAt: touchedAt(headers, now) };
-    let userId = routeOptions.config.provesSession && token.expiresAtMs > now.getTime() && token.userId;
+    let userId =
+      routeOptions.config.provesSession && token.expiresAtMs > now.getTime() && token.userId;
     userId ||= (request.session = await authenticate(deps, token)).userId;
     request.caller = { ...token, userId };
   });

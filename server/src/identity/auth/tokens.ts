@@ -13,7 +13,13 @@ export const refreshTokenFor = (keys: Keyring, device: DeviceRow): string =>
 export function tokensFor(keys: Keyring, device: DeviceRow, now: Date): Tokens {
   const sessionId = String(device.sessionId);
   return {
-    accessToken: keys.sign('access', sessionId, device.unlockCount, now.getTime() + ACCESS_LIFE_MS, device.userId),
+    accessToken: keys.sign(
+      'access',
+      sessionId,
+      device.unlockCount,
+      now.getTime() + ACCESS_LIFE_MS,
+      device.userId,
+    ),
     refreshToken: refreshTokenFor(keys, device),
     feedToken: keys.sign('feed', sessionId),
   };

@@ -10,9 +10,15 @@ import { lowBalanceWarnings } from './low-balance';
 import { draftPostings, type Draft, type Posting } from './posting';
 import type { TransactionRow } from './tables';
 
-export type AttemptRow = WalletState & { written: boolean; postedAt: Date; lowBalanceKobo: number | null };
+export type AttemptRow = WalletState & {
+  written: boolean;
+  postedAt: Date;
+  lowBalanceKobo: number | null;
+};
 
-const writeDrafts = namedStatement<AttemptRow>(`WITH ${draftPieces('$userIds::uuid[]')} SELECT * FROM attempts`);
+const writeDrafts = namedStatement<AttemptRow>(
+  `WITH ${draftPieces('$userIds::uuid[]')} SELECT * FROM attempts`,
+);
 
 export interface Attempt {
   /** As it stood before the draft. */

@@ -10,8 +10,10 @@ export const findTransactionRow = (db: Db, id: string): Promise<TransactionRow |
 export const OUTCOME_COLUMNS = `id uuid, "wasPending" boolean, status text, detail jsonb, "partnerRef" text, "sealedVoucher" text`;
 
 /** With `wasPending`, it is saved only if the transaction still is. */
-export const outcomeOf = ({ id, status, detail, partnerRef, sealedVoucher }: TransactionRow, wasPending = false): object =>
-  ({ id, wasPending, status, detail, partnerRef, sealedVoucher });
+export const outcomeOf = (
+  { id, status, detail, partnerRef, sealedVoucher }: TransactionRow,
+  wasPending = false,
+): object => ({ id, wasPending, status, detail, partnerRef, sealedVoucher });
 
 /** Pieces that save the rows of `outcomes`, whose wallets are locked, and end their orders. */
 export const OUTCOME_PIECES = `

@@ -47,7 +47,14 @@ function handOver(deps: MoneyDeps, slots: Slots, draft: Draft, attempt: Attempt)
     const slot = slots.get(transactionId);
     slots.delete(transactionId);
     if (!slot) deps.wakeUps.emit(orderQueue.name, lane);
-    slot?.fill({ ...payment, lane, balanceKobo, attempts: 1, isFirstSend: true, payerStatus: 'active' });
+    slot?.fill({
+      ...payment,
+      lane,
+      balanceKobo,
+      attempts: 1,
+      isFirstSend: true,
+      payerStatus: 'active',
+    });
   }
 }
 
@@ -56,8 +63,15 @@ async function acceptAll(deps: MoneyDeps, payments: Payment[]): Promise<Acceptan
   const slots: Slots = new Map();
   try {
     const rows = await proveAndWrite(deps.db, {
-      ...proofParameters(deps, now, payments.map(({ proof }) => proof)),
-      ...draftParameters(now, payments.map(({ draft }) => withLeases(deps, slots, draft))),
+      ...proofParameters(
+        deps,
+        now,
+        payments.map(({ proof }) => proof),
+      ),
+      ...draftParameters(
+        now,
+        payments.map(({ draft }) => withLeases(deps, slots, draft)),
+      ),
     });
     const byUser = new Map(rows.map((row) => [row.userId, row]));
     return payments.map(({ draft }) => {
@@ -71,4 +85,7 @@ async function acceptAll(deps: MoneyDeps, payments: Payment[]): Promise<Acceptan
   }
 }
 
-export const accept = batched<Payment, Acceptance, MoneyDeps>(acceptAll, ({ draft }) => draft.userId);
+export const accept = batched<Payment, Acceptance, MoneyDeps>(
+  acceptAll,
+  ({ draft }) => draft.userId,
+);

@@ -58,7 +58,11 @@ const warn = ({ db, clock, log }: MoneyDeps, warnings: NewAlert[]): Promise<void
     log.warn({ err: error }, 'a low-balance warning was not recorded'),
   );
 
-async function price(deps: MoneyDeps, payer: Payer, { lines, expectedTotalKobo }: Checkout): Promise<Priced> {
+async function price(
+  deps: MoneyDeps,
+  payer: Payer,
+  { lines, expectedTotalKobo }: Checkout,
+): Promise<Priced> {
   const debits = await Promise.all(lines.map((line) => priceLine(deps, payer, line)));
   requireExpectedTotal(debits, expectedTotalKobo);
   const spend = {
@@ -69,7 +73,8 @@ async function price(deps: MoneyDeps, payer: Payer, { lines, expectedTotalKobo }
   const draft = draftPostings(payer.userId, postings, spend);
   const checks: Priced['checks'] = debits.flatMap(({ kind }) => kind.check ?? []);
   const closing = draft.transactions.find(closesAccount);
-  if (closing) checks.unshift((tx, userId) => requireReadyToClose(deps, tx, userId, closing.amountKobo));
+  if (closing)
+    checks.unshift((tx, userId) => requireReadyToClose(deps, tx, userId, closing.amountKobo));
   return { draft, checks };
 }
 
@@ -107,7 +112,11 @@ const isUniqueViolation = (error: unknown): boolean =>
   error instanceof pg.DatabaseError && error.code === '23505';
 
 /** Empty when the payment needs more than one statement, or will be refused whoever sent it. */
-async function acceptAtOnce(deps: MoneyDeps, proof: Proof, pricing: Promise<Priced>): Promise<Acceptance> {
+async function acceptAtOnce(
+  deps: MoneyDeps,
+  proof: Proof,
+  pricing: Promise<Priced>,
+): Promise<Acceptance> {
   const priced = await pricing.catch(() => undefined);
   if (!priced || priced.checks.length > 0) return {};
   return accept(deps, { proof, draft: priced.draft }).catch((error: unknown) =>

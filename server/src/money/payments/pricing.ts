@@ -8,7 +8,13 @@ import type { MoneyDeps } from '../deps';
 import type { Attempt } from '../ledger/post';
 import { isTransfer, type Draft, type Posting } from '../ledger/posting';
 import { limitsOf } from '../ledger/spending-limits';
-import { findKind, requireAmount, requireOnSale, type Payer, type PaymentKind } from '../payment-kind';
+import {
+  findKind,
+  requireAmount,
+  requireOnSale,
+  type Payer,
+  type PaymentKind,
+} from '../payment-kind';
 import { requireOpenLane } from './backlog';
 import { paymentIdOf } from './payment-id';
 import { chargeMoves } from '../ledger/accounts';

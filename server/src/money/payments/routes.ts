@@ -20,12 +20,17 @@ export function paymentRoutes(api: Api, deps: MoneyDeps): void {
 
   serve(api, 'GET /payments/delays', async () => wholeList(listDelays(deps)));
 
-  serve(api, 'POST /payments/batch', async ({ caller, body }) => {
-    const lines = body.lines.map(({ reference, ...purchase }, index) => ({
-      reference,
-      purchase,
-      path: `lines.${index}`,
-    }));
-    return wholeList((await pay(deps, caller, { ...body, lines })).map(presentTransaction));
-  }, { provesSession: true });
+  serve(
+    api,
+    'POST /payments/batch',
+    async ({ caller, body }) => {
+      const lines = body.lines.map(({ reference, ...purchase }, index) => ({
+        reference,
+        purchase,
+        path: `lines.${index}`,
+      }));
+      return wholeList((await pay(deps, caller, { ...body, lines })).map(presentTransaction));
+    },
+    { provesSession: true },
+  );
 }

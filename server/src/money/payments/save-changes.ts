@@ -51,7 +51,11 @@ function statementsOf({ recipients }: MoneyDeps): Statements {
   return statements;
 }
 
-const outcomesOf = ({ recipients }: MoneyDeps, changes: StatusChange[], wasPending: boolean): string =>
+const outcomesOf = (
+  { recipients }: MoneyDeps,
+  changes: StatusChange[],
+  wasPending: boolean,
+): string =>
   JSON.stringify(
     changes.map(({ transaction, balanceKobo, nickname }) => ({
       ...outcomeOf(transaction, wasPending),
@@ -81,7 +85,10 @@ async function save(
 }
 
 /** For changes that were decided with their wallets locked. */
-export async function saveChanges({ deps, tx, now }: Booking, changes: StatusChange[]): Promise<void> {
+export async function saveChanges(
+  { deps, tx, now }: Booking,
+  changes: StatusChange[],
+): Promise<void> {
   if (changes.length === 0) return;
   const outcomes = outcomesOf(deps, changes, false);
   const names = byId(await statementsOf(deps).name(tx, { outcomes }));
@@ -104,5 +111,6 @@ const saveInBatch = batched<StatusChange, Found, MoneyDeps>(
 export async function saveIfStillPending(deps: MoneyDeps, change: StatusChange): Promise<boolean> {
   const { isSaved, balanceKobo, nickname } = await saveInBatch(deps, change);
   if (isSaved) return true;
-  return (await saveInBatch(deps, { ...change, balanceKobo, nickname: nickname ?? undefined })).isSaved;
+  return (await saveInBatch(deps, { ...change, balanceKobo, nickname: nickname ?? undefined }))
+    .isSaved;
 }

@@ -26,23 +26,38 @@ const selectPayments = statement<TransactionRow & { isFlagged: boolean }>(`
   FROM transactions WHERE id = ANY ($1::uuid[])`);
 
 /** Undefined while what it delivered is still missing. */
-function asDelivered(deps: MoneyDeps, payment: TransactionRow, report: Report): TransactionRow | undefined {
+function asDelivered(
+  deps: MoneyDeps,
+  payment: TransactionRow,
+  report: Report,
+): TransactionRow | undefined {
   const kind = stored(kindOf(deps, payment));
   const delivery = kind.readDelivery ? kind.readDelivery(payment, report) : {};
-  return delivery && {
-    ...payment,
-    status: 'successful',
-    detail: { ...payment.detail, ...delivery.detail },
-    sealedVoucher: delivery.voucher ? sealVoucher(deps.keys, payment.id, delivery.voucher) : null,
-  };
+  return (
+    delivery && {
+      ...payment,
+      status: 'successful',
+      detail: { ...payment.detail, ...delivery.detail },
+      sealedVoucher: delivery.voucher ? sealVoucher(deps.keys, payment.id, delivery.voucher) : null,
+    }
+  );
 }
 
-const asReported = (payment: TransactionRow, { partnerRef }: Report): TransactionRow => ({ ...payment, partnerRef: partnerRef ?? payment.partnerRef });
+const asReported = (payment: TransactionRow, { partnerRef }: Report): TransactionRow => ({
+  ...payment,
+  partnerRef: partnerRef ?? payment.partnerRef,
+});
 
 /** The usual end of a payment moves no money, and so needs no more than the statement that saves it. */
-async function deliverAtOnce(deps: MoneyDeps, incoming: Incoming<OrderNotice>): Promise<Outcome | undefined> {
+async function deliverAtOnce(
+  deps: MoneyDeps,
+  incoming: Incoming<OrderNotice>,
+): Promise<Outcome | undefined> {
   if (!incoming.about) return undefined;
-  const { about: { payment, balanceKobo }, event: { report } } = incoming;
+  const {
+    about: { payment, balanceKobo },
+    event: { report },
+  } = incoming;
   if (kindOf(deps, payment)?.afterDelivery || closesAccount(payment)) return undefined;
   if (nextStep(payment, incoming).action !== 'deliver') return undefined;
   const transaction = asDelivered(deps, asReported(payment, report), report);

@@ -17,7 +17,13 @@ export interface StatusChange {
   link?: AlertLink;
 }
 
-export const alertOf = ({ transaction, balanceKobo, isCardClosed, nickname, link }: StatusChange): NewAlert => ({
+export const alertOf = ({
+  transaction,
+  balanceKobo,
+  isCardClosed,
+  nickname,
+  link,
+}: StatusChange): NewAlert => ({
   ...wordsFor(transaction, balanceKobo, isCardClosed, nickname),
   userId: transaction.userId,
   transactionId: transaction.id,

@@ -20,6 +20,7 @@ export interface Connection {
 export interface Driver {
   connect(pace: Pace): Promise<Connection>;
   listen: Listen;
+  processName: string;
   close(): Promise<void>;
 }
 

@@ -40,6 +40,8 @@ const asSocket = (stream: Duplex): Duplex =>
     ref() {},
   });
 
+const PROCESS_NAME = 'money-transfer';
+
 const ignore = (): void => {};
 
 export interface EmbeddedOptions {
@@ -62,6 +64,7 @@ export function drive(
     client.on('error', ignore);
     client.on('notification', ({ channel, payload }) => channels.emit(channel, payload));
     await client.query('ROLLBACK; DEALLOCATE ALL; SELECT pg_advisory_unlock_all()');
+    await client.query(`SET application_name = '${PROCESS_NAME}'`);
     const { rows } = await client.query<Record<string, string>>('SHOW transaction_read_only');
     if (rows[0]?.transaction_read_only === 'on') throw readOnly();
     for (const channel of channels.eventNames()) {
@@ -102,6 +105,7 @@ export function drive(
 
   return {
     connect,
+    processName: PROCESS_NAME,
     async listen(channel, onPayload) {
       const connection = await connect('prompt');
       channels.on(channel, onPayload);

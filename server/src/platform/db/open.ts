@@ -36,14 +36,14 @@ export async function openDatabase(
   log: Logger,
   use: DatabaseUse = {},
 ): Promise<Database> {
-  const { connect, listen, close } = await openDriver(location, log, use);
+  const { connect, ...driver } = await openDriver(location, log, use);
   const at = (pace: Pace): Db =>
     new Kysely<Tables>({
       dialect: new PostgresDialect({
-        pool: { connect: () => connect(pace), end: close } as unknown as PostgresPool,
+        pool: { connect: () => connect(pace), end: driver.close } as unknown as PostgresPool,
       }),
       plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
     });
   const patientDb = at('patient');
-  return { db: use.role === 'node' ? at('prompt') : patientDb, patientDb, listen, close };
+  return { db: use.role === 'node' ? at('prompt') : patientDb, patientDb, ...driver };
 }

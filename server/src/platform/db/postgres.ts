@@ -76,6 +76,7 @@ export async function connectToPostgres(url: string, role: Role, log: Logger): P
   const keeping = keepLinked();
 
   return {
+    processName: options.name,
     connect: (pace) => (current instanceof Error ? Promise.reject(current) : current.connect(pace)),
     async listen(channel, onPayload) {
       channels.on(channel, onPayload);

@@ -43,7 +43,8 @@ export const takeSlot = <Claimed extends Job>(
   { workers }: Deps<'workers'>,
   queue: Pick<Queue<Claimed>, 'name' | 'claim'>,
   lane: string,
-): Slot<Claimed> | undefined => workers.get(queue.name)?.takeSlot(lane) as Slot<Claimed> | undefined;
+): Slot<Claimed> | undefined =>
+  workers.get(queue.name)?.takeSlot(lane) as Slot<Claimed> | undefined;
 
 export function startWorker<Needs extends Platform>(deps: Needs, queue: Queue<Job, Needs>): Worker {
   const lanes = queue.lanes(deps);

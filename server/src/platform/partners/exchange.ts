@@ -1,10 +1,10 @@
 // One request to a partner, and what its reply or its failure means.
-import { EventEmitter } from 'node:events';
 import type { Clock } from '@money-transfer/core/common/time';
 import type { PartnerAccess } from '@money-transfer/core/partners/common';
 import { neverConnected } from '@money-transfer/core/partners/connection';
-import { request, type Dispatcher } from 'undici';
+import type { Dispatcher } from 'undici';
 import type { z } from 'zod';
+import { fetchWhole } from './fetch-whole';
 import { retryAfterMs } from './retry-after';
 
 /**
@@ -36,31 +36,27 @@ export interface Line {
   clock: Clock;
 }
 
+const utf8 = new TextDecoder();
+
 /** Never throws. */
 export async function exchange<Body>(
   { access, dispatcher, clock }: Line,
   { path, body, expect }: Request<Body>,
   timeoutMs: number,
 ): Promise<Exchanged<Body>> {
-  // undici takes an emitter as its signal, and one costs far less than an AbortController.
-  const signal = new EventEmitter();
-  const timer = setTimeout(() => signal.emit('abort'), timeoutMs);
   try {
-    const {
-      statusCode,
-      headers,
-      body: content,
-    } = await request(access.url + path, {
+    const { origin, pathname, search } = new URL(access.url + path);
+    const request = {
+      origin,
+      path: pathname + search,
       method: body === undefined ? 'GET' : 'POST',
       headers: { authorization: `Bearer ${access.apiKey}`, 'content-type': 'application/json' },
       body: JSON.stringify(body),
-      dispatcher,
-      signal,
-    });
+    };
+    const { statusCode, headers, bytes } = await fetchWhole(dispatcher, request, timeoutMs);
     if (statusCode < 300) {
-      return { reply: { outcome: 'answered', body: expect.parse(await content.json()) } };
+      return { reply: { outcome: 'answered', body: expect.parse(JSON.parse(utf8.decode(bytes))) } };
     }
-    await content.dump();
     if (statusCode === 404) return { reply: { outcome: 'not_found' } };
     if (statusCode === 409) return { reply: { outcome: 'duplicate' } };
     return {
@@ -72,7 +68,5 @@ export async function exchange<Body>(
     const { name, code } = error as NodeJS.ErrnoException;
     const outcome = neverConnected(error) ? 'unsent' : 'unknown';
     return { reply: { outcome }, fault: { error: name, code } };
-  } finally {
-    clearTimeout(timer);
   }
 }
