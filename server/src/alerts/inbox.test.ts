@@ -137,6 +137,7 @@ describe('the inbox', () => {
       [1],
     ]);
     expect(third.nextCursor).toBeNull();
+    expect((await user.api.get('/alerts?search=ola%00')).status).toBe(400);
     expect((await search('', await world.createUser())).items).toEqual([]);
   });
 

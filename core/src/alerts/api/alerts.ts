@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { ALERT_CATEGORIES } from '../rules';
 import { AlertLink } from './links';
-import { AmountKobo, Id, Moment, Token } from '../../common/api';
+import { AmountKobo, Id, Moment, Token, typed } from '../../common/api';
+import { textReader } from '../../common/fields';
 import { Counterparty, Detail, Transaction } from '../../money/api/transactions';
 
-const SEARCH_MAX_LENGTH = 60;
+const readSearch = textReader({ label: 'search', maxLength: 60, mayBeEmpty: true });
 
 const Position = z.int().min(0);
 const PositionText = z.coerce.number().pipe(Position);
@@ -79,9 +80,7 @@ export type InboxFilter = z.infer<typeof InboxFilter>;
 export const InboxQuery = z.object({
   filter: InboxFilter.optional(),
   transactionId: Id.optional().describe('Only the alerts about this transaction.'),
-  search: z
-    .string()
-    .max(SEARCH_MAX_LENGTH, `Search for at most ${SEARCH_MAX_LENGTH} characters.`)
+  search: typed(readSearch)
     .optional()
     .describe(
       'Names, amounts, numbers or words. A page may be short or empty and still have a `nextCursor`.',

@@ -19,8 +19,8 @@ const MARKED_AMOUNT = new RegExp(
   'giu',
 );
 
-/** Up to three digits, as in "Studio 360", or a year. Any more could be money, or a card's number. */
-const INNOCENT_FIGURE = /^(?:\p{N}{1,3}|(?:19|20)(?!00)\d\d|\p{N}{1,2}[-/&]\p{N})$/u;
+/** Up to three digits, as in "Studio 360". Any more could be money, or a card's number. */
+const INNOCENT_FIGURE = /^(?:\p{N}{1,3}|\p{N}{1,2}[-/&]\p{N})$/u;
 
 const withoutAmounts = (name: string): string =>
   name

@@ -61,6 +61,20 @@ test('only the whole balance goes free, once, and with nothing else in the way',
   expect(replies[0].body.id).toBe(replies[1].body.id);
 });
 
+test('closing is no way round transfers that are off, or a first day’s cap', async () => {
+  const careful = await world.createUser({ balanceKobo: LEFT });
+  await ok(careful.api.patch('/account/limits', { transfersOff: true }));
+  expect(await careful.pay(lastTransfer(careful))).toMatchObject(refusal('transfers_off'));
+
+  const balanceKobo = naira(20_000) + 1;
+  const robbed = await world.createUser({ balanceKobo });
+  Object.assign(robbed, await robbed.addDevice());
+  expect(await robbed.pay(lastTransfer(robbed, balanceKobo))).toMatchObject(
+    refusal('first_day_limit'),
+  );
+  expect(await walletOf(robbed)).toEqual({ closed: false, balanceKobo });
+});
+
 describe('the account stays open', () => {
   test('while the transfer is pending', async () => {
     const user = await world.createUser({ balanceKobo: LEFT });

@@ -1,4 +1,4 @@
-import { plainText } from './plain-text';
+import { plainText } from '@money-transfer/core/common/plain-text';
 
 const MAX_CANDIDATES = 8;
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { plainText } from './plain-text';
+import { plainText } from '@money-transfer/core/common/plain-text';
 import { isFrom, senderIn } from './sender';
 
 test.each([

@@ -1,7 +1,7 @@
 // Whom a text names as the sender, and whether a credit is from them.
 import { withWordsAsFigures } from './number-words';
 import { withoutOtherNumbers } from './other-numbers';
-import { plainText } from './plain-text';
+import { plainText } from '@money-transfer/core/common/plain-text';
 
 const setOf = (words: string): Set<string> => new Set(words.split(/\s+/));
 
