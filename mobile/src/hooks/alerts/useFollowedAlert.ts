@@ -11,7 +11,7 @@ function nextPollMs({ category, delivered, delivery }: Alert, polls: number): nu
   const { push, sms, acknowledgedAt } = delivery;
   // An SMS is retried for days, so it is followed for as long as anyone looks.
   if (polls >= QUICK_POLLS) return sms?.outcome === 'retrying' && SLOW_POLL_MS;
-  const hasEnded = category === 'test' ? push && sms && acknowledgedAt : sms || delivered;
+  const hasEnded = category === 'test' ? push && sms?.report && acknowledgedAt : sms || delivered;
   return (!hasEnded || sms?.outcome === 'retrying') && POLL_MS;
 }
 

@@ -23,3 +23,9 @@ test.each([
   const { title, message } = diagnose(alertWith(push, sms), wasSeen).verdict;
   expect(`${title}. ${message}`).toMatch(words);
 });
+
+test('an SMS that the network could not deliver reaches nobody', () => {
+  const alert = alertWith('feed', 'sent');
+  alert.delivery.sms.report = { status: 'failed' };
+  expect(diagnose(alert, false).verdict.title).toMatch(/not being reached/);
+});

@@ -1,5 +1,10 @@
 // A test alert goes every way at once. This words what became of each, and what that means.
-import type { Alert, PushOutcome, SmsOutcome } from '@money-transfer/core/alerts/api/alerts';
+import type {
+  Alert,
+  PushOutcome,
+  SmsOutcome,
+  SmsReport,
+} from '@money-transfer/core/alerts/api/alerts';
 import type { Tone } from '../../theme/palette';
 
 export interface Way {
@@ -31,7 +36,12 @@ const PUSH_FATES: Record<PushOutcome, Fate> = {
   },
 };
 
-const SMS_FATES: Record<SmsOutcome, Fate> = {
+const SMS_FATES: Record<SmsOutcome | SmsReport, Fate> = {
+  delivered: { state: 'arrived', note: 'Your network confirmed it.' },
+  failed: {
+    state: 'failed',
+    note: 'Your network could not deliver it. Check your SIM and signal, and send another test.',
+  },
   sent: { state: 'arrived', note: 'Sent. Look in your messages.' },
   retrying: {
     state: 'awaited',
@@ -69,7 +79,9 @@ export function diagnose(alert: Alert, wasPushSeen: boolean): Diagnosis {
     : delivery.push
       ? PUSH_FATES[delivery.push.outcome]
       : ON_ITS_WAY;
-  const sms = delivery.sms ? SMS_FATES[delivery.sms.outcome] : ON_ITS_WAY;
+  const sms = delivery.sms
+    ? SMS_FATES[delivery.sms.report?.status ?? delivery.sms.outcome]
+    : ON_ITS_WAY;
   const inApp: Fate = delivery.acknowledgedAt
     ? { state: 'arrived', note: 'It was shown on your phone.' }
     : { state: 'awaited', note: 'Not shown yet.' };
