@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { pushPayloads } from '@money-transfer/core/partners/push-payloads';
 import { expect, test, vi } from 'vitest';
 import { freeUrl, startKit } from '../test/harness';
 import { NotTaken, startBridge, toKobo, toNaira } from './index';
@@ -101,6 +102,33 @@ test('a text is sent once, unless the gateway surely did not take it', async () 
   expect([await send('b'), await send('b')]).toEqual([502, 409]);
   expect(sendSms).toHaveBeenCalledTimes(3);
   expect(kit.logged.join()).toContain('Cut while sending …');
+});
+
+test('a push reaches the vendor with both payloads, under the key or the one before it', async () => {
+  const sendPush = vi.fn(async () => ({ outcome: 'accepted' }));
+  const { call, settings } = await startKit('push', { sendPush }, { PUSH_OLD_API_KEY: 'old' });
+  const content = { title: 'Hi', body: 'Hello', androidChannel: 'security', data: { alertId: 'a' } };
+  const to = { id: 'a', token: 't', tokenKind: 'fcm', phone: '+2348031234567', priority: 'high' };
+  const push = { ...to, ...content, ...pushPayloads('a', 't', content) };
+  const under = async (key) =>
+    (await call('/messages', push, { headers: { authorization: `Bearer ${key}`, 'content-type': 'application/json' } })).status;
+
+  expect([await under(settings.apiKey), await under('old'), await under('older')]).toEqual([200, 200, 401]);
+  expect(sendPush.mock.calls.map(([sent]) => sent)).toEqual([push, push]);
+});
+
+test("a plan's extra terms, and a transfer's sender, pass through unchanged", async () => {
+  const offers = [{ code: 'n', bonuses: [{ use: 'night', allowanceMb: 3072 }], unlimited: true, restrictions: ['router'] }];
+  const biller = await startKit('biller', { catalogue: async () => ({ offers }) });
+  expect((await biller.call('/catalogue')).body).toEqual({ offers });
+
+  const placeOrder = vi.fn(async () => ({ code: 'delivered' }));
+  const bank = await startKit('bank', { placeOrder });
+  const sender = { customerId: randomUUID(), firstName: 'Ṣadé', lastName: 'Ọlá', phone: '+2348031234567', email: 'sade@example.com', accountNumber: null };
+  const to = { bankCode: '000013', accountNumber: '0123456789', lookupRef: 'L', narration: '' };
+  const order = { type: 'transfer', id: randomUUID(), amountKobo: 10_000, ...to, sender };
+  await bank.call('/orders', order);
+  expect(placeOrder.mock.lastCall[0]).toEqual(order);
 });
 
 test('a callback needs the secret address, and comes as its raw bytes', async () => {

@@ -83,7 +83,7 @@ export async function runBridge(
   });
   const under = { prefix: new URL(settings.url).pathname };
   app.register(async (guarded: App) => {
-    const check = bearerCheck(settings.apiKey);
+    const check = bearerCheck(settings.apiKey, settings.oldApiKey ?? settings.apiKey);
     guarded.addHook('onRequest', ({ headers }, _reply, done) => done(check(headers.authorization)));
     serveCalls(guarded, kit, outbox, vendor);
     if (partner === 'sms' || partner === 'push') return;

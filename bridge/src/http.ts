@@ -45,10 +45,10 @@ export function matcherOf(secret: string): (given?: string) => boolean {
 }
 
 /** Gives the refusal that an Authorization header earns, if any. */
-export function bearerCheck(apiKey: string): (authorization?: string) => Refusal | undefined {
-  const isRight = matcherOf(`Bearer ${apiKey}`);
+export function bearerCheck(...apiKeys: string[]): (authorization?: string) => Refusal | undefined {
+  const matchers = apiKeys.map((key) => matcherOf(`Bearer ${key}`));
   return (authorization) =>
-    isRight(authorization) ? undefined : new Refusal(401, 'wrong_api_key', 'The API key is wrong.');
+    matchers.some((matches) => matches(authorization)) ? undefined : new Refusal(401, 'wrong_api_key', 'The API key is wrong.');
 }
 
 const BODY_LIMIT_BYTES = 64 * 1024;

@@ -18,6 +18,8 @@ export interface BridgeSettings {
   host: string;
   port: number;
   apiKey: string;
+  /** Also accepted, while the nodes change over. */
+  oldApiKey?: string;
   /** Without one, the bridge sends no notices. */
   noticeSecret?: string;
   serverUrls: string[];
@@ -49,6 +51,7 @@ export function readBridgeSettings(
   );
   const host = read('BRIDGE_HOST', z.string().optional());
   const apiKey = read(`${prefix}_API_KEY`, ApiKey);
+  const oldApiKey = read(`${prefix}_OLD_API_KEY`, ApiKey.optional());
   const noticeSecrets = read(
     `${prefix}_NOTICE_SECRETS`,
     partner === 'sms' || partner === 'push' ? secrets(24).optional() : secrets(24),
@@ -73,6 +76,7 @@ export function readBridgeSettings(
     host: host ?? (isBehindProxy ? '127.0.0.1' : address.hostname.replace(/[[\]]/g, '')),
     port: port ?? Number(address.port || 80),
     apiKey,
+    oldApiKey,
     noticeSecret: noticeSecrets?.[0],
     serverUrls,
     directory: join(data, partner),
