@@ -107,24 +107,49 @@ test('a text is sent once, unless the gateway surely did not take it', async () 
 test('a push reaches the vendor with both payloads, under the key or the one before it', async () => {
   const sendPush = vi.fn(async () => ({ outcome: 'accepted' }));
   const { call, settings } = await startKit('push', { sendPush }, { PUSH_OLD_API_KEY: 'old' });
-  const content = { title: 'Hi', body: 'Hello', androidChannel: 'security', data: { alertId: 'a' } };
+  const content = {
+    title: 'Hi',
+    body: 'Hello',
+    androidChannel: 'security',
+    data: { alertId: 'a' },
+  };
   const to = { id: 'a', token: 't', tokenKind: 'fcm', phone: '+2348031234567', priority: 'high' };
   const push = { ...to, ...content, ...pushPayloads('a', 't', content) };
   const under = async (key) =>
-    (await call('/messages', push, { headers: { authorization: `Bearer ${key}`, 'content-type': 'application/json' } })).status;
+    (
+      await call('/messages', push, {
+        headers: { authorization: `Bearer ${key}`, 'content-type': 'application/json' },
+      })
+    ).status;
 
-  expect([await under(settings.apiKey), await under('old'), await under('older')]).toEqual([200, 200, 401]);
+  expect([await under(settings.apiKey), await under('old'), await under('older')]).toEqual([
+    200, 200, 401,
+  ]);
   expect(sendPush.mock.calls.map(([sent]) => sent)).toEqual([push, push]);
 });
 
 test("a plan's extra terms, and a transfer's sender, pass through unchanged", async () => {
-  const offers = [{ code: 'n', bonuses: [{ use: 'night', allowanceMb: 3072 }], unlimited: true, restrictions: ['router'] }];
+  const offers = [
+    {
+      code: 'n',
+      bonuses: [{ use: 'night', allowanceMb: 3072 }],
+      unlimited: true,
+      restrictions: ['router'],
+    },
+  ];
   const biller = await startKit('biller', { catalogue: async () => ({ offers }) });
   expect((await biller.call('/catalogue')).body).toEqual({ offers });
 
   const placeOrder = vi.fn(async () => ({ code: 'delivered' }));
   const bank = await startKit('bank', { placeOrder });
-  const sender = { customerId: randomUUID(), firstName: 'Ṣadé', lastName: 'Ọlá', phone: '+2348031234567', email: 'sade@example.com', accountNumber: null };
+  const sender = {
+    customerId: randomUUID(),
+    firstName: 'Ṣadé',
+    lastName: 'Ọlá',
+    phone: '+2348031234567',
+    email: 'sade@example.com',
+    accountNumber: null,
+  };
   const to = { bankCode: '000013', accountNumber: '0123456789', lookupRef: 'L', narration: '' };
   const order = { type: 'transfer', id: randomUUID(), amountKobo: 10_000, ...to, sender };
   await bank.call('/orders', order);

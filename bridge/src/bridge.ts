@@ -1,4 +1,5 @@
-import type { Clock } from '@money-transfer/core/common/time';
+import { setImmediate as endOfTurn } from 'node:timers/promises';
+import { SECOND_MS, type Clock } from '@money-transfer/core/common/time';
 import type { PartnerName } from '@money-transfer/core/partners/common';
 import type { Logger } from 'pino';
 import { serveCallbacks } from './callbacks';
@@ -15,9 +16,11 @@ import { serveOrders, serveStatement } from './orders/routes';
 import { callbackUrlOf, type BridgeSettings } from './settings';
 import { openStatementBook } from './statement';
 import { openStore } from './store';
-import { createTimers } from './timers';
+import { createTimers, within } from './timers';
 import type { Bridge, OrderCalls, Vendors, Wallet } from './vendor';
 import { callVendor, describeError } from './vendor-calls';
+
+const CLOSING_PATIENCE_MS = 5 * SECOND_MS;
 
 export interface Surroundings {
   settings: BridgeSettings;
@@ -35,6 +38,7 @@ export async function runBridge(
     settings.noticeSecret === undefined ? undefined : createCourier(settings.noticeSecret);
   courier?.connect(settings.serverUrls);
   const callbackUrl = callbackUrlOf(settings);
+  const openCalls = new Set<Promise<unknown>>();
   let isClosed = false;
 
   /** A refusal was logged where it arose. */
@@ -48,7 +52,11 @@ export async function runBridge(
     clock,
     log,
     timers: createTimers(),
-    callVendor: (name, call) => callVendor(log, { wallet, callbackUrl }, name, call),
+    callVendor(name, call) {
+      const result = callVendor(log, { wallet, callbackUrl }, name, call);
+      openCalls.add(result);
+      return result.finally(() => openCalls.delete(result));
+    },
     inBackground: (what, work) => void work().catch((error: unknown) => logFailure(what, error)),
   };
   const statement = openStatementBook(store, clock);
@@ -98,11 +106,18 @@ export async function runBridge(
     );
   }
 
+  const flush = (): Promise<void> => store.change(() => undefined).then(() => endOfTurn());
+
   async function close(): Promise<void> {
+    if (isClosed) return;
     isClosed = true;
     kit.timers.close();
-    await Promise.all([app.close(), courier?.close()]);
-    await store.close();
+    await app.close();
+    // An id that is being stored is about to go to the vendor, and a call's outcome to the disk.
+    await flush();
+    await within(CLOSING_PATIENCE_MS, Promise.allSettled(openCalls));
+    await flush();
+    await Promise.all([courier?.close(), store.close()]);
   }
 
   await app.listen({ host: settings.host, port: settings.port }).catch(async (error: unknown) => {

@@ -48,13 +48,20 @@ export function matcherOf(secret: string): (given?: string) => boolean {
 export function bearerCheck(...apiKeys: string[]): (authorization?: string) => Refusal | undefined {
   const matchers = apiKeys.map((key) => matcherOf(`Bearer ${key}`));
   return (authorization) =>
-    matchers.some((matches) => matches(authorization)) ? undefined : new Refusal(401, 'wrong_api_key', 'The API key is wrong.');
+    matchers.some((matches) => matches(authorization))
+      ? undefined
+      : new Refusal(401, 'wrong_api_key', 'The API key is wrong.');
 }
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 export function createPartnerApp(): App {
-  const app = Fastify({ bodyLimit: BODY_LIMIT_BYTES, forceCloseConnections: true });
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    forceCloseConnections: true,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler((error: FastifyError, _request, reply) => {
     const [issue] = error.validation ?? [];

@@ -144,6 +144,6 @@ export interface Bridge<Partner extends PartnerName = PartnerName> extends Walle
   url: string;
   /** Where the vendor can call `onCallback`. It holds a secret. */
   callbackUrl: string;
-  /** Stopping the process in any other way is just as safe. */
+  /** Gives open calls to the vendor 5 seconds to end. */
   close(): Promise<void>;
 }

@@ -97,7 +97,7 @@ function offersOf({ id, kind, name, plans = [] }: Service): Offer[] {
   }));
 }
 
-await startBridge('biller', {
+const bridge = await startBridge('biller', {
   // Kiosk answers 014 to a request id that it has had, so the kit may send a lost order again.
   refusesReusedIds: true,
 
@@ -137,3 +137,4 @@ await startBridge('biller', {
     await wallet.recheck((JSON.parse(body.toString()) as { requestId: string }).requestId);
   },
 });
+process.once('SIGTERM', () => bridge.close());

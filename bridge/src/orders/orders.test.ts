@@ -135,6 +135,18 @@ test('a refusal of a resend refunds only once the vendor has had time to find th
   expect(new Set(placeOrder.mock.calls.map(([, { takenAt }]) => takenAt.getTime())).size).toBe(1);
 });
 
+test('a call that is open when the bridge closes has its outcome kept', async () => {
+  const answer = [];
+  const placeOrder = vi.fn(() => new Promise((resolve) => answer.push(resolve)));
+  const { call, restart, codeOf } = await startBiller({ placeOrder });
+  const order = airtimeOrder();
+  const cut = call('/orders', order).catch(() => answer[0]({ code: 'delivered' }));
+  await expect.poll(() => placeOrder).toHaveBeenCalled();
+
+  await Promise.all([restart(), cut]);
+  expect(await codeOf(order)).toBe('delivered');
+});
+
 test('a prepaid order is followed until its token comes', async () => {
   const token = 'Token : 1234-5678-9012-3456-7890';
   const { call, told } = await startBiller({
