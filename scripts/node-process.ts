@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { closeSync, openSync, readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -10,6 +10,8 @@ export interface NodeProcess {
   url: string;
   port: number;
   pid: number;
+  /** Empty when it runs as one process. */
+  workerIds(): number[];
   /** Gives its exit code, which is null when the signal killed it. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -67,6 +69,10 @@ export async function launchNode({ env, logFile, ...launch }: NodeLaunch): Promi
     url,
     port,
     pid: child.pid ?? 0,
+    workerIds: () =>
+      (String(spawnSync('pgrep', ['-P', String(child.pid)]).stdout).match(/\d+/g) ?? []).map(
+        Number,
+      ),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       return (await ended)[0] as number | null;

@@ -11,10 +11,13 @@ import { launchNode, productionEnv } from '../../scripts/node-process';
 import { newSecret } from '../../server/test/harness';
 import { startLoad } from './crash-load';
 
-export async function startTwoNodes(databaseUrl) {
+export async function startTwoNodes(databaseUrl, processCount = 1) {
   const folder = mkdtempSync(join(tmpdir(), 'money-transfer-nodes-'));
   const sandbox = await startSandbox({ port: 0, apiKey: newSecret(), noticeSecret: newSecret() });
-  const env = productionEnv(databaseUrl, newSecret(), sandbox.partners);
+  const env = {
+    ...productionEnv(databaseUrl, newSecret(), sandbox.partners),
+    PROCESSES: String(processCount),
+  };
   const logFile = join(folder, 'nodes.log');
   const launch = (port = undefined) => launchNode({ env, port, logFile });
   const nodes = await Promise.all([launch(), launch()]);

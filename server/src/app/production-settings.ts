@@ -16,7 +16,9 @@ import {
 import Fastify from 'fastify';
 import { z } from 'zod';
 import { readHosts } from '../platform/db/hosts';
+import { MIN_CONNECTIONS } from '../platform/db/link';
 import { readBusiness } from './business-file';
+import { DEFAULT_CONNECTIONS, defaultProcessCount } from './processes/share';
 import type { Settings } from './settings';
 
 /** The library that will use a setting has the last word on it. */
@@ -84,6 +86,21 @@ export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
     (partner) => needsPartner(business, partner) || isGiven(partner.toUpperCase()),
   );
 
+  const connections =
+    read(
+      'DATABASE_CONNECTIONS',
+      Count.refine(
+        (count) => count >= MIN_CONNECTIONS,
+        `must be at least ${MIN_CONNECTIONS}`,
+      ).default(DEFAULT_CONNECTIONS),
+    ) ?? DEFAULT_CONNECTIONS;
+  const processCount = read(
+    'PROCESSES',
+    CallCount.refine(
+      (count) => count * MIN_CONNECTIONS <= connections,
+      `needs ${MIN_CONNECTIONS} of DATABASE_CONNECTIONS for each`,
+    ).default(defaultProcessCount(connections)),
+  );
   const metricsPort = read('METRICS_PORT', Port.optional());
   const metricsHost = read('METRICS_HOST', z.string().default('127.0.0.1'));
   const settings: Settings = {
@@ -92,6 +109,8 @@ export function readProductionSettings(env: NodeJS.ProcessEnv): Settings {
     host: read('HOST', z.string().default('127.0.0.1')),
     port: read('PORT', Port.default(4000)),
     database: { url: read('DATABASE_URL', DatabaseUrl) },
+    connections,
+    processCount,
     secretKeys: read('SECRET_KEYS', secrets(32)),
     retiredKeys: read('RETIRED_KEYS', secrets(32).optional()),
     partners: Object.fromEntries(partners.map(readPartner)) as Settings['partners'],

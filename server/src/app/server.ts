@@ -4,6 +4,7 @@ import type { Api } from '../platform/http/api';
 import { startWorker } from '../platform/jobs/queue';
 import { startSchedule } from '../platform/jobs/scheduled';
 import { FEATURES } from './features';
+import type { AddressCounts } from './http/address-counts';
 import { buildApi } from './http/build';
 import { openServices, type Overrides, type Services } from './services';
 import type { Settings } from './settings';
@@ -19,9 +20,16 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+/** What a node with several processes asks of each. */
+interface AsWorker {
+  addressCounts?: AddressCounts;
+  skipsStartUpJobs?: boolean;
+  beforeListening?: () => Promise<unknown>;
+}
+
 export async function startServer(
   settings: Settings,
-  overrides?: Overrides,
+  { addressCounts, skipsStartUpJobs, beforeListening, ...overrides }: Overrides & AsWorker = {},
 ): Promise<RunningServer> {
   const services = await openServices('node', settings, FEATURES, overrides);
   try {
@@ -29,8 +37,11 @@ export async function startServer(
     const schedule = await startSchedule(
       services,
       FEATURES.flatMap(({ jobs = [] }) => jobs),
+      skipsStartUpJobs,
     );
-    const api = await buildApi(services);
+    const api = await buildApi(services, addressCounts);
+    await api.ready();
+    await beforeListening?.();
     const url = await api.listen({ host: settings.host, port: settings.port, backlog: 4096 });
     const queues = [schedule, ...FEATURES.flatMap(({ queues = [] }) => queues)];
     const workers = queues.map((queue) => startWorker(services, queue));

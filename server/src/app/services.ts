@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { DEFAULT_BUSINESS } from '@money-transfer/core/business/terms';
 import { systemClock, type Clock } from '@money-transfer/core/common/time';
-import { destination, pino, type DestinationStream } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 import type { IdentityDeps } from '../identity/deps';
 import type { MoneyDeps, MoneyFeature } from '../money/deps';
 import { walletHooks } from '../money/wallet/hooks';
@@ -32,20 +32,28 @@ export interface Overrides {
   detour?: Detour;
 }
 
+// A pipe keeps a write of up to 4 KB whole, so the lines of several processes do not mix.
+const standardOutput = (): DestinationStream =>
+  destination({ sync: false, minLength: 2_048, maxWrite: 4_096, periodicFlush: 100 });
+
+export const createLog = ({ logLevel = 'info' }: Settings, logTo = standardOutput()): Logger =>
+  // PostgreSQL quotes the offending row in the first two fields.
+  pino({ level: logLevel, redact: ['err.detail', 'err.where', 'err.client'] }, logTo);
+
 /** A node migrates its database. A command requires that to have been done. */
 export async function openServices(
   role: 'node' | 'command',
   settings: Settings,
   features: AppFeature[],
-  { clock = systemClock, logTo = destination({ sync: false }), detour }: Overrides = {},
+  { clock = systemClock, logTo, detour }: Overrides = {},
 ): Promise<Services> {
-  const log = pino(
-    // PostgreSQL quotes the offending row in these two fields.
-    { level: settings.logLevel ?? 'info', redact: ['err.detail', 'err.where', 'err.client'] },
-    logTo,
-  );
+  const log = createLog(settings, logTo);
   const keys = createKeyring(settings.secretKeys, settings.retiredKeys);
-  const database = await openDatabase(settings.database, log, { role, detour });
+  const database = await openDatabase(settings.database, log, {
+    role,
+    detour,
+    connections: settings.connections,
+  });
   const { patientDb } = database;
   try {
     if (role === 'node') await migrate(patientDb, settings.mode, features, log);

@@ -10,6 +10,9 @@ export interface Settings extends PartnerSettings {
   host: string;
   port: number;
   database: DatabaseLocation;
+  processCount?: number;
+  /** The most connections to PostgreSQL. */
+  connections?: number;
   /** Base64, 32 bytes each. The first makes new secrets; the rest still open old ones. */
   secretKeys: string[];
   /** Old keys that only check the passwords and PINs which they hashed. */

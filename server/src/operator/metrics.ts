@@ -1,7 +1,8 @@
+import cluster from 'node:cluster';
 import { watDay } from '@money-transfer/core/common/time';
-import Fastify from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { sql, type RawBuilder } from 'kysely';
-import { collectDefaultMetrics, Counter, Gauge, Registry } from 'prom-client';
+import { AggregatorRegistry, collectDefaultMetrics, Counter, Gauge, Registry } from 'prom-client';
 import { signUpSmsThisHour } from '../identity/auth/sign-up-budget';
 import type { IdentityDeps } from '../identity/deps';
 import type { MoneyDeps } from '../money/deps';
@@ -26,6 +27,7 @@ function buildRegistry(deps: IdentityDeps & MoneyDeps): Registry {
       name: `money_transfer_${name}`,
       help,
       labelNames: [label],
+      aggregator: 'max',
       registers,
       async collect() {
         const { rows } = await sql<{ label: string; value: number }>`
@@ -73,6 +75,7 @@ function buildRegistry(deps: IdentityDeps & MoneyDeps): Registry {
     name: 'money_transfer_sign_up_sms',
     help: 'SMS sent for sign-ups in this clock hour, and their budget.',
     labelNames: ['figure'],
+    aggregator: 'max',
     registers,
     async collect() {
       this.set({ figure: 'sent' }, await signUpSmsThisHour(deps));
@@ -84,6 +87,7 @@ function buildRegistry(deps: IdentityDeps & MoneyDeps): Registry {
     name: 'money_transfer_lane_wait_seconds',
     help: 'How long this node expects a new payment to wait before it is sent.',
     labelNames: ['lane'],
+    aggregator: 'max',
     registers,
     collect() {
       for (const lane of lanesOf(deps)) this.set({ lane }, expectedWaitMs(deps, lane) / 1000);
@@ -103,16 +107,36 @@ function buildRegistry(deps: IdentityDeps & MoneyDeps): Registry {
   return registry;
 }
 
-/** Serves /metrics on a port of its own, for as long as the API runs. */
+interface Address {
+  host: string;
+  port: number;
+}
+
+async function serveText(address: Address, read: () => Promise<string>): Promise<FastifyInstance> {
+  const exporter = Fastify().get('/metrics', async (_request, reply) =>
+    reply.type(Registry.PROMETHEUS_CONTENT_TYPE).send(await read()),
+  );
+  await exporter.listen(address);
+  return exporter;
+}
+
+/** Serves /metrics on a port of its own while the API runs. A worker gives its own to its supervisor. */
 export async function serveMetrics(
   api: Api,
   deps: IdentityDeps & MoneyDeps,
-  address: { host: string; port: number },
+  address: Address,
 ): Promise<void> {
   const registry = buildRegistry(deps);
-  const exporter = Fastify().get('/metrics', async (_request, reply) =>
-    reply.type(registry.contentType).send(await registry.metrics()),
-  );
-  await exporter.listen(address);
+  if (cluster.isWorker) return AggregatorRegistry.setRegistries(registry);
+  const exporter = await serveText(address, () => registry.metrics());
   api.addHook('onClose', () => exporter.close());
+}
+
+/** Making the registry is what has a worker answer its supervisor's scrapes. */
+export const answerScrapes = (): void => void new AggregatorRegistry();
+
+/** The whole node's figures: counts and memory are added up over its processes. */
+export function serveClusterMetrics(address: Address): Promise<FastifyInstance> {
+  const registry = new AggregatorRegistry();
+  return serveText(address, () => registry.clusterMetrics());
 }

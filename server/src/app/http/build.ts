@@ -12,6 +12,7 @@ import { nestingProblem } from '../../platform/http/nesting';
 import { notFound, tooFast } from '../../platform/http/refusal';
 import { serve } from '../../platform/http/serve';
 import type { Services } from '../services';
+import { createAddressCounts } from './address-counts';
 import { checkHealth } from './health';
 import { createGates } from './overload';
 import { serveReference } from './reference';
@@ -63,7 +64,10 @@ function createFastify({ log, settings }: Services): Api {
   return api;
 }
 
-export async function buildApi(services: Services): Promise<Api> {
+export async function buildApi(
+  services: Services,
+  addressCounts = createAddressCounts(),
+): Promise<Api> {
   const { settings, features } = services;
   const api = createFastify(services);
 
@@ -80,6 +84,7 @@ export async function buildApi(services: Services): Promise<Api> {
   await api.register(addressLimit, {
     max: REQUESTS_PER_ADDRESS_A_MINUTE,
     timeWindow: MINUTE_MS,
+    store: addressCounts.Store,
     errorResponseBuilder: (_request, { ttl }) => tooFast(ttl),
   });
   honourIdempotencyKeys(api, services);

@@ -12,6 +12,11 @@ const ARGON2_PIN = '$m=64,';
 // Node has four threads for such work. One stays free for files and names.
 const onPasswordThread = pLimit(3);
 
+/** So that a rush of sign-ins does not take every core of a node with several processes. */
+export function sharePasswordThreads(processCount: number): void {
+  onPasswordThread.concurrency = Math.ceil(onPasswordThread.concurrency / processCount);
+}
+
 /** Argon2id, salted, with a pepper from outside the database whose id leads the result. */
 export const hashPassword = async (keys: Keyring, password: string): Promise<string> =>
   keys.currentId +

@@ -22,13 +22,22 @@ const BEAT_EVERY_MS = SECOND_MS;
 /** How long after its own deadline for a statement the server has to say so. */
 const GRACE_MS = 2 * SECOND_MS;
 
-const POOLS: Record<Pace, pg.PoolConfig> = {
-  prompt: { max: 12, idleTimeoutMillis: 5 * MINUTE_MS },
-  patient: { max: 2, idleTimeoutMillis: 5 * SECOND_MS },
-};
+/** Of one process. One listens, two are for patient work, and the rest are for requests. */
+export const MIN_CONNECTIONS = 8;
+const MAX_CONNECTIONS = 15;
+const PATIENT_CONNECTIONS = 2;
+
+const poolSizeOf = (pace: Pace, connections = MAX_CONNECTIONS): pg.PoolConfig =>
+  pace === 'patient'
+    ? { max: PATIENT_CONNECTIONS, idleTimeoutMillis: 5 * SECOND_MS }
+    : {
+        max: Math.min(connections, MAX_CONNECTIONS) - PATIENT_CONNECTIONS - 1,
+        idleTimeoutMillis: 5 * MINUTE_MS,
+      };
 
 export interface LinkOptions {
   role: Role;
+  connections?: number;
   /** This process's `application_name`. */
   name: string;
   onNotification(channel: string, payload: string): void;
@@ -78,7 +87,7 @@ export async function openLink(url: string, options: LinkOptions): Promise<Link>
   const poolFor = (pace: Pace): pg.Pool =>
     new pg.Pool({
       ...config,
-      ...POOLS[pace],
+      ...poolSizeOf(pace, options.connections),
       connectionTimeoutMillis: DEADLINES[pace].poolMs,
       onConnect: (client) => setUpPooled(client, pace),
     }).on('error', ignore);

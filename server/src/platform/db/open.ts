@@ -19,15 +19,16 @@ export interface Database extends Omit<Driver, 'connect'> {
 export interface DatabaseUse {
   role?: Role;
   detour?: Detour;
+  connections?: number;
 }
 
 function openDriver(
   location: DatabaseLocation,
   log: Logger,
-  { role = 'command', detour }: DatabaseUse,
+  { role = 'command', detour, connections }: DatabaseUse,
 ): Promise<Driver> {
   if (location === 'memory') return openInMemory({ log, detour });
-  if ('url' in location) return connectToPostgres(location.url, role, log);
+  if ('url' in location) return connectToPostgres(location.url, role, log, connections);
   return openInDirectory(location.directory, { log, detour });
 }
 

@@ -26,11 +26,17 @@ async function linkToFirstFit(hosts: Host[], options: LinkOptions): Promise<Link
   throw new DatabaseUnavailable(faults.join(' '), [...causes].join(' '));
 }
 
-export async function connectToPostgres(url: string, role: Role, log: Logger): Promise<Driver> {
+export async function connectToPostgres(
+  url: string,
+  role: Role,
+  log: Logger,
+  connections?: number,
+): Promise<Driver> {
   const hosts = readHosts(url);
   const channels = new EventEmitter();
   const options: LinkOptions = {
     role,
+    connections,
     name: `money-transfer ${role} ${randomUUID()}`,
     onNotification: (channel, payload) => channels.emit(channel, payload),
   };

@@ -63,10 +63,13 @@ async function runJob<Needs extends Platform>(
 export async function startSchedule<Needs extends Platform>(
   deps: Needs,
   jobs: ScheduledJob<Needs>[],
+  skipsStartUpJobs = false,
 ): Promise<Queue<Job, Needs>> {
   const names = jobs.map(({ name }) => name);
   await register(deps.db, names, deps.clock.now());
-  await Promise.all(jobs.filter((job) => job.atStartUp).map((job) => runJob(deps, job)));
+  await Promise.all(
+    jobs.filter((job) => job.atStartUp && !skipsStartUpJobs).map((job) => runJob(deps, job)),
+  );
   const named = (lane: string): ScheduledJob<Needs> =>
     only(jobs.filter(({ name }) => name === lane));
 

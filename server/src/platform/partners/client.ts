@@ -12,7 +12,7 @@ import { createTraffic, type Purpose, type Stall, type Traffic, type Want } from
 export type { PartnerReply };
 
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
-const DEFAULT_MAX_OPEN_CALLS = 4_096;
+export const DEFAULT_MAX_OPEN_CALLS = 4_096;
 /** How long a call that someone waits for may be held by a partner's Retry-After. */
 const PATIENCE_MS = 5 * SECOND_MS;
 const MAX_REPLY_BYTES = 8 * 1024 * 1024;

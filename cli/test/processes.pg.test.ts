@@ -1,0 +1,121 @@
+// One node, on several processes.
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { startSandbox } from '@money-transfer/sandbox/sandbox';
+import getPort from 'get-port';
+import pg from 'pg';
+import { Client } from 'undici';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { launchNode, productionEnv } from '../../scripts/node-process';
+import { newDatabase, newSecret } from '../../server/test/harness';
+
+const folder = mkdtempSync(join(tmpdir(), 'money-transfer-processes-'));
+const logFile = join(folder, 'node.log');
+let sandbox, env, node, metricsUrl;
+
+beforeAll(async () => {
+  sandbox = await startSandbox({ port: 0, apiKey: newSecret(), noticeSecret: newSecret() });
+  const metricsPort = await getPort({ host: '127.0.0.1' });
+  metricsUrl = `http://127.0.0.1:${metricsPort}/metrics`;
+  env = {
+    ...productionEnv((await newDatabase()).url, newSecret(), sandbox.partners),
+    PROCESSES: '2',
+    DATABASE_CONNECTIONS: '16',
+  };
+  node = await launchNode({ env: { ...env, METRICS_PORT: String(metricsPort) }, logFile });
+});
+
+afterAll(async () => {
+  await Promise.all([node.stop('SIGKILL'), sandbox.close()]);
+  rmSync(folder, { recursive: true });
+});
+
+const logLines = () =>
+  readFileSync(logFile, 'utf8')
+    .split('\n')
+    .slice(0, -1)
+    .map((line) => JSON.parse(line));
+const isRunning = (pid) => {
+  try {
+    return process.kill(pid, 0);
+  } catch {
+    return false;
+  }
+};
+
+/** Sends them down one new connection, and so to one process. Gives what the address has left. */
+async function requests(count, path = '/business') {
+  const client = new Client(node.url);
+  let left;
+  for (let sent = 0; sent < count; sent += 1) {
+    const { headers, body } = await client.request({ method: 'GET', path });
+    await body.dump();
+    left = Number(headers['x-ratelimit-remaining']);
+  }
+  await client.close();
+  return left;
+}
+
+const servedBy = async () => {
+  await Promise.all(Array.from({ length: 8 }, () => requests(1)));
+  return new Set(
+    logLines()
+      .slice(-8)
+      .filter(({ route }) => route)
+      .map(({ pid }) => pid),
+  );
+};
+
+it('shares the requests out, and counts an address once for the whole node', async () => {
+  await expect.poll(servedBy).toEqual(new Set(node.workerIds()));
+  const before = await requests(1);
+  await requests(400);
+  const after = [await requests(1), await requests(1)];
+  for (const left of after) expect(left).toBeLessThan(before - 250);
+});
+
+it('keeps within its database connections', async () => {
+  await Promise.all(Array.from({ length: 60 }, () => requests(3, '/health')));
+  const client = new pg.Client(env.DATABASE_URL);
+  await client.connect();
+  const { rows } = await client.query(`
+    SELECT count(*)::int FROM pg_stat_activity
+    WHERE datname = current_database() AND application_name LIKE 'money-transfer node%' GROUP BY application_name`);
+  await client.end();
+  expect(rows).toHaveLength(2);
+  for (const { count } of rows) expect(count).toBeLessThanOrEqual(8);
+});
+
+it('gives one set of metrics, in which the database’s figures are not added up', async () => {
+  const text = await (await fetch(metricsUrl)).text();
+  expect(text.match(/^money_transfer_sign_up_sms\{figure="budget"\}.*/gm)).toEqual([
+    'money_transfer_sign_up_sms{figure="budget"} 5000',
+  ]);
+  expect(text.match(/^process_resident_memory_bytes \d+/gm)).toHaveLength(1);
+});
+
+it('says once why it cannot start', async () => {
+  const failure = await launchNode({
+    env: {
+      ...env,
+      DATABASE_URL: 'postgres://postgres@127.0.0.1:' + (await getPort({ host: '127.0.0.1' })),
+    },
+    logFile: join(folder, 'failed.log'),
+  }).catch((error) => error);
+  expect(failure.message.match(/DATABASE_URL leads to no database/g)).toHaveLength(1);
+});
+
+it('replaces a process that dies, and ends them all on a clean stop', async () => {
+  const [victim] = node.workerIds();
+  process.kill(victim, 'SIGKILL');
+  await expect.poll(() => node.workerIds().filter((id) => id !== victim)).toHaveLength(2);
+  const workers = node.workerIds();
+  await expect.poll(servedBy).toEqual(new Set(workers));
+
+  expect(await node.stop('SIGTERM')).toBe(0);
+  expect(workers.filter(isRunning)).toEqual([]);
+  expect(logLines().filter(({ level }) => level >= 50)).toMatchObject([
+    { process: victim, signalCode: 'SIGKILL' },
+  ]);
+});
