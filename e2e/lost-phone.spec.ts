@@ -62,9 +62,7 @@ test('the owner of a lost phone freezes the wallet, and pays again on a new phon
   await expect(sheet).toContainText(new RegExp(`until ${UNTIL}`));
   await snap('first-day-confirm');
   await enterPin(page, user.transactionPin);
-  await expect(
-    heading(page, 'Transfer successful').or(heading(page, 'Payment successful')),
-  ).toBeVisible();
+  await expect(heading(page, 'Payment successful')).toBeVisible();
   expect(await user.balanceKobo()).toBe(naira(68_990));
 
   await restart(page, user);

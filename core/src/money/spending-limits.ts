@@ -22,8 +22,11 @@ export interface LimitProblem {
 
 const FIRST_DAY = 'For 24 hours after a new phone or a reset';
 
-export const firstDayNote = ({ endsAt, leftKobo }: FirstDay): string =>
-  `${FIRST_DAY}, only ${formatNairaShort(FIRST_DAY_MAX_KOBO)} can leave your wallet. You can pay ${formatNairaShort(leftKobo)} more, fees included, until ${formatMoment(endsAt)}.`;
+export const firstDayAllowance = ({ endsAt, leftKobo }: FirstDay): string =>
+  `You can pay ${formatNairaShort(leftKobo)} more, fees included, until ${formatMoment(endsAt)}.`;
+
+export const firstDayNote = (firstDay: FirstDay): string =>
+  `${FIRST_DAY}, only ${formatNairaShort(FIRST_DAY_MAX_KOBO)} can leave your wallet. ${firstDayAllowance(firstDay)}`;
 
 /** `attempt` follows "you cannot". */
 export const notOnFirstDay = (attempt: string, endsAt: Date | string): string =>

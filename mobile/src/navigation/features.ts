@@ -23,6 +23,7 @@ const walletFeature: Feature = {
 /** Where several fill one slot, they are drawn in this order. */
 export const FEATURES: readonly Feature[] = [
   walletFeature,
+  settingsFeature,
   alertsFeature,
   checkFeature,
   stallFeature,
@@ -31,5 +32,4 @@ export const FEATURES: readonly Feature[] = [
   billsFeature,
   statementsFeature,
   supportFeature,
-  settingsFeature,
 ];

@@ -16,7 +16,7 @@ import { usePaymentDelay } from '../../hooks/pay/usePaymentDelay';
 import { Slot } from '../../navigation/feature';
 import { draftPurchases, draftTotalKobo } from '../../services/pay/payments';
 import { showCheckout, useCheckoutStore, type Checkout } from '../../stores/checkout';
-import { FirstDayNotice } from '../settings/FirstDayNotice';
+import { FirstDayWarning } from './FirstDayWarning';
 import { LimitCallout } from './LimitCallout';
 import { PriceChange } from './PriceChange';
 import { submitCheckout } from './submit-checkout';
@@ -90,7 +90,7 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
     <>
       <UnansweredWarning attempt={attempt} sending={sending} />
       {delay?.refused === false && <Callout tone="waiting" message={describeDelay(delay)} />}
-      {!overLimit && <FirstDayNotice />}
+      {!overLimit && <FirstDayWarning draft={draft} />}
       {draft.warnings?.map((warning) => (
         <Callout key={warning} tone="waiting" message={warning} />
       ))}

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { naira } from '@money-transfer/core/money/naira';
 import { describe, expect, it } from 'vitest';
+import { signedInAgent } from '../../../test/agents';
 import { createCard } from '../../../test/cards';
 import { ok } from '../../../test/harness';
 import { newPerson, PASSWORD, SIGN_IN_PIN, verifyByPhone } from '../../../test/users';
@@ -155,6 +156,14 @@ describe('the operator', () => {
     await ok(freeze(user));
     await lift(user);
     expect(await card.reasonFor(naira(100))).toBeNull();
+  });
+
+  it("has agents who see that it was the customer's own freeze", async () => {
+    const [user, agent] = [await world.createUser(), await signedInAgent(world)];
+    const page = async () => (await agent.open(`/console/customers/${user.id}`)).html;
+    expect(await page()).not.toContain('frozen');
+    await ok(freeze(user));
+    expect(await page()).toContain('frozen by the customer');
   });
 
   it('keeps a lock that no freeze or sign-in lifts', async () => {

@@ -40,7 +40,7 @@ export async function schedulePinReset(
       userId,
       deviceId,
       title: 'PIN reset requested',
-      alert: `Both PINs change on ${formatMoment(reset.effectiveAt)}. Not you? Cancel it in the app and change your password.`,
+      alert: `Both PINs change on ${formatMoment(reset.effectiveAt)}. Not you? Cancel it in the app or freeze the wallet, then change your password.`,
       link: { to: 'settings' },
     });
   });

@@ -323,7 +323,7 @@ it('locks payments for 30 minutes on the fifth wrong transaction PIN in a row', 
   expect(await payWith('0000')).toMatchObject({ status: 423, body: { minutesLeft: 30 } });
   await world.advance(29 * MINUTE_MS);
   expect((await payWith(TRANSACTION_PIN)).body.message).toBe(
-    'Too many wrong PINs. Payments are locked for 1 minute.',
+    'Too many wrong PINs. Payments are locked for 1 minute. Wait, or reset the PIN.',
   );
   await world.advance(MINUTE_MS);
   expect((await payWith('0000')).body.attemptsLeft).toBe(4);

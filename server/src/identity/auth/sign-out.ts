@@ -28,7 +28,7 @@ const REASONS: Record<SignOutReason, string> = {
   secret_replaced:
     'Your password or a PIN was changed. Sign in with the new one. If that was not you, contact support.',
   restored: 'Support restored this account. Sign in again. If you did not ask, contact support.',
-  closed: 'This account is closed. You can sign up afresh.',
+  closed: 'Your account is closed. You can sign up afresh.',
   unused: `This device was not used for ${UNUSED_DEVICE_DAYS} days. Sign in again.`,
 };
 

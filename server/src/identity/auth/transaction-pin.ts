@@ -1,4 +1,5 @@
 import { countOf } from '@money-transfer/core/common/words';
+import { paymentsLocked } from '@money-transfer/core/people/lockouts';
 import { transactInTurn } from '../../platform/db/in-turn';
 import { Refusal, refused } from '../../platform/http/refusal';
 import type { Deps } from '../../platform/platform';
@@ -35,9 +36,9 @@ export async function refuseUnlessRight(
   }
 
   const { minutesLeft, byThisGuess } = result;
-  const message = `Too many wrong PINs. Payments are locked for ${countOf(minutesLeft, 'minute')}.`;
+  const message = paymentsLocked(minutesLeft);
   if (byThisGuess) {
-    const alert = `${message} If this was not you, change your password and PINs.`;
+    const alert = `${message} Not you? Freeze your wallet now.`;
     await transactInTurn(deps.db, userId, (tx) =>
       recordSecurityEvent(tx, deps.clock.now(), {
         userId,
