@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import {
   backgroundAndReturn,
+  beginSignInElsewhere,
   button,
   enterPin,
   field,
@@ -32,14 +33,24 @@ test('the profile shows who is signed in, and the theme outlives a restart', asy
   await expect.poll(ink).not.toBe(lightInk);
 });
 
-test('a changed sign-in PIN opens the app, offline too', async ({ page, context, openWallet }) => {
+test('a changed sign-in PIN opens the app, offline too', async ({
+  api,
+  sandbox,
+  page,
+  context,
+  openWallet,
+}) => {
   const user = await openWallet();
+  const { refreshToken } = await beginSignInElsewhere(api, sandbox, user);
+  const otherDevice = async () =>
+    (await api.send('POST', '/auth/refresh', { refreshToken })).status;
+  expect(await otherDevice()).toBe(403);
   await openSetting(page, 'Change sign-in PIN');
   await enterPin(page, user.signInPin + user.transactionPin + user.transactionPin);
   await expect(page.getByText(/PIN must differ/)).toBeVisible();
   await enterPin(page, '4455' + '4455');
   await expect(heading(page, 'Settings')).toBeVisible();
-  expect((await user.api.send('GET', '/wallet')).status).toBe(401);
+  expect(await otherDevice()).toBe(401);
 
   await context.setOffline(true);
   await backgroundAndReturn(page);

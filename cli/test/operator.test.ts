@@ -101,6 +101,7 @@ it(
     );
 
     expect(await run('user', 'lock', user.phone, ...REASON)).toEqual(saying(0, 'is locked'));
+    expect(await run('user', 'unfreeze', user.phone, ...REASON)).toEqual(saying(1, 'not frozen'));
     const restored = await run(
       'user',
       'restore',

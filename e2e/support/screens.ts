@@ -111,16 +111,24 @@ export async function signInInApp(
   await field(page, 'SMS code').fill(await sandbox.smsCode(person.phone));
 }
 
+/** Gives the password and the SMS code on another device, which signs nobody out. */
+export async function beginSignInElsewhere(
+  visitor: Api,
+  sandbox: SandboxControls,
+  { phone, password }: Person,
+): Promise<Verified> {
+  const { challengeId } = await visitor.post<Challenge>('/auth/signin', { phone, password });
+  return visitor.post('/auth/verify', { challengeId, code: await sandbox.smsCode(phone) });
+}
+
 /** Signs in on a new device, over the API. That signs the last one out, and starts a first day. */
 export async function signInElsewhere(
   visitor: Api,
   sandbox: SandboxControls,
   user: TestUser,
 ): Promise<TestUser> {
-  const { phone, password, signInPin, transactionPin } = user;
-  const { challengeId } = await visitor.post<Challenge>('/auth/signin', { phone, password });
-  const code = await sandbox.smsCode(phone);
-  const verified = await visitor.post<Verified>('/auth/verify', { challengeId, code });
+  const { signInPin, transactionPin } = user;
+  const verified = await beginSignInElsewhere(visitor, sandbox, user);
   const pins = { refreshToken: verified.refreshToken, signInPin, transactionPin };
   return { ...user, ...verified, ...(await visitor.post<Tokens>('/auth/pins', pins)) };
 }
