@@ -109,6 +109,12 @@ function forgettingLater() {
 }
 
 const BREAKS = [
+  [
+    'schemas',
+    'biller',
+    'a bonus as bare text',
+    { 'GET /catalogue': eachOffer(({ bonuses }) => bonuses && { bonuses: ['3GB at night'] }) },
+  ],
   ['answers', 'bank', 'no list of banks', { 'GET /banks': () => ({ status: 404 }) }],
   ['key', 'biller', 'an open statement', { 'GET /statement': anyKey }],
   ['key', 'issuer', 'open orders', { 'POST /orders': anyKey }],
@@ -346,6 +352,13 @@ test('a bridge that offers none of the optional calls, and is slow to deliver, b
     broken: ['answers'],
     kept: [],
   });
+});
+
+test('a bank that wants a BVN first breaks nothing, and is sent none', async () => {
+  const { sandbox, call } = await startBench();
+  await call('/control/switches', { account: 'identity' });
+  const { broken, skipped } = await check('bank', sandbox.partners.bank, RECIPIENT);
+  expect([broken, skipped]).toEqual([[], ['statementPaging', 'sameAccount']]);
 });
 
 test('the kit can send each notice that the server takes', () => {

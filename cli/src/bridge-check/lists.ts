@@ -27,10 +27,31 @@ function readList<Item>({ read, judge }: Probe, list: PartnerList<Item>, reply: 
   return items;
 }
 
-async function readNeededList<Item>(probe: Probe, list: PartnerList<Item>): Promise<Item[]> {
-  const items = readList(probe, list, await probe.ask(list.path));
-  probe.judge('answers', items.length > 0, `GET ${list.path} lists nothing that we can use.`);
+function readNeededList<Item>(probe: Probe, list: PartnerList<Item>, reply: Reply): Item[] {
+  const items = readList(probe, list, reply);
+  probe.judge('answers', items.length > 0, `${reply.call} lists nothing that we can use.`);
   return items;
+}
+
+const Bonuses = z.object({
+  offers: z.array(
+    z.object({ code: z.coerce.string(), bonuses: z.unknown().optional() }).nullable().catch(null),
+  ),
+});
+
+/** A node sells such a plan without the bonus, and tells nobody. */
+function judgeBonuses({ judge }: Probe, reply: Reply, offers: Offer[]): void {
+  const usable = new Map(offers.map(({ code, bonuses = [] }) => [code, bonuses.length]));
+  for (const listed of Bonuses.safeParse(reply.body).data?.offers ?? []) {
+    const kept = listed && usable.get(listed.code.trim());
+    if (!listed?.bonuses || kept == null) continue;
+    const isWhole = kept >= [listed.bonuses].flat().length;
+    judge(
+      'schemas',
+      isWhole,
+      `We would leave out a bonus of "${listed.code}", which is unreadable or one too many.`,
+    );
+  }
 }
 
 export async function tryBalance(probe: Probe): Promise<void> {
@@ -49,7 +70,7 @@ function judgeNobody({ judge, skip }: Probe, call: string, code: string, nobody:
 }
 
 export async function tryBanks(probe: Probe): Promise<void> {
-  const [bank] = await readNeededList(probe, BANKS);
+  const [bank] = readNeededList(probe, BANKS, await probe.ask(BANKS.path));
   if (!bank) return;
   const reply = await probe.ask('/name-enquiries', {
     bankCode: bank.code,
@@ -66,7 +87,9 @@ function enquiryFor({ category, provider }: Offer): CustomerEnquiry {
 }
 
 export async function tryCatalogue(probe: Probe): Promise<void> {
-  const offers = await readNeededList(probe, OFFERS);
+  const catalogue = await probe.ask(OFFERS.path);
+  const offers = readNeededList(probe, OFFERS, catalogue);
+  judgeBonuses(probe, catalogue, offers);
   const prices = offers.flatMap(({ priceKobo }) => priceKobo ?? []).sort((a, b) => a - b);
   const middleKobo = prices[Math.floor(prices.length / 2)];
   if (middleKobo === undefined) probe.skip('prices', 'Nothing in the catalogue has a price.');
