@@ -53,3 +53,8 @@ export async function received(world, user, about = /NGN|₦/) {
     push: messages.filter(({ channel }) => channel === 'push'),
   };
 }
+
+export async function userWithToken(world, fields = {}) {
+  const user = await world.createUser();
+  return Object.assign(user, { token: await registerToken(user, fields) });
+}
