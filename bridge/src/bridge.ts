@@ -1,7 +1,10 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { SECOND_MS, type Clock } from '@money-transfer/core/common/time';
 import type { PartnerName } from '@money-transfer/core/partners/common';
+import { SmsRequest } from '@money-transfer/core/partners/messaging';
+import { ordersFor } from '@money-transfer/core/partners/orders';
 import type { Logger } from 'pino';
+import { answerOrders, answerTexts, offerBatches, serveBatches } from './batches';
 import { serveCallbacks } from './callbacks';
 import { serveCalls } from './calls';
 import { bearerCheck, createPartnerApp, Refusal, type App } from './http';
@@ -93,8 +96,22 @@ export async function runBridge(
   app.register(async (guarded: App) => {
     const check = bearerCheck(settings.apiKey, settings.oldApiKey ?? settings.apiKey);
     guarded.addHook('onRequest', ({ headers }, _reply, done) => done(check(headers.authorization)));
-    serveCalls(guarded, kit, outbox, vendor);
-    if (partner === 'sms' || partner === 'push') return;
+    const sendSms = serveCalls(guarded, kit, outbox, vendor).get('sendSms');
+    if (partner === 'push') return;
+    guarded.addHook('onRequest', async (_request, reply) => offerBatches(reply));
+    const answer =
+      partner === 'sms'
+        ? answerTexts(SmsRequest, (sms) => sendSms?.(sms))
+        : answerOrders(ordersFor(partner), desk);
+    serveBatches(guarded, async (call) => {
+      try {
+        return await answer(call);
+      } catch (error) {
+        logFailure('answering a call in a batch', error);
+        throw error;
+      }
+    });
+    if (partner === 'sms') return;
     serveOrders(guarded, partner, desk);
     serveStatement(guarded, statement, catchUp);
   }, under);

@@ -70,26 +70,38 @@ function handlersOf({ store }: Kit, outbox: Outbox): Record<string, Handler> {
 
 type VendorCall = (...inputs: [...unknown[], Context]) => Promise<unknown>;
 
-export function serveCalls(app: App, kit: Kit, outbox: Outbox, vendor: object): void {
+/** Gives each call's answerer by its name, for batches to use. */
+export function serveCalls(
+  app: App,
+  kit: Kit,
+  outbox: Outbox,
+  vendor: object,
+): Map<string, (input: unknown) => Promise<unknown>> {
   const handlers = handlersOf(kit, outbox) as Record<string, Handler<unknown>>;
+  const answerers = new Map<string, (input: unknown) => Promise<unknown>>();
   for (const [name, { path, body }] of Object.entries(callsTo(kit.partner))) {
     const call = (vendor as Record<string, VendorCall | undefined>)[name]?.bind(vendor);
     if (!call) continue;
     const hasId = path.includes('{id}');
+
+    function answer(...inputs: unknown[]): Promise<unknown> {
+      async function ask(): Promise<unknown> {
+        const reply = await kit.callVendor(name, async (context) => call?.(...inputs, context));
+        if (hasId && reply === undefined)
+          throw new Refusal(404, 'not_found', 'The vendor does not know it.');
+        return reply;
+      }
+      return handlers[name]?.(inputs[0], ask) ?? ask();
+    }
+
+    answerers.set(name, answer);
     app.route({
       method: body ? 'POST' : 'GET',
       url: path.replace('{id}', ':id'),
       schema: hasId ? { params: IdParams } : body ? { body } : {},
-      handler(request) {
-        const inputs = hasId ? [(request.params as { id: string }).id] : body ? [request.body] : [];
-        async function ask(): Promise<unknown> {
-          const reply = await kit.callVendor(name, async (context) => call?.(...inputs, context));
-          if (hasId && reply === undefined)
-            throw new Refusal(404, 'not_found', 'The vendor does not know it.');
-          return reply;
-        }
-        return handlers[name]?.(inputs[0], ask) ?? ask();
-      },
+      handler: (request) =>
+        answer(...(hasId ? [(request.params as { id: string }).id] : body ? [request.body] : [])),
     });
   }
+  return answerers;
 }

@@ -47,6 +47,7 @@ async function busySandbox() {
 
 /** A bridge that is the sandbox, but for what `fault` does. `pass` forwards the call, with any changes. */
 async function planted(access, fault) {
+  const calls = { 'POST /batch': () => ({ status: 404 }), ...fault };
   const server = createServer(async (request, response) => {
     const { method, headers } = request;
     const sent = await text(request);
@@ -63,9 +64,9 @@ async function planted(access, fault) {
         headers: { authorization, 'content-type': 'application/json' },
       };
       const reply = await fetch(access.url + url.pathname + url.search, init);
-      return { status: reply.status, body: await reply.json() };
+      return { status: reply.status, body: JSON.parse((await reply.text()).split('\n')[0]) };
     }
-    const { status = 200, body = {} } = await (fault[call.name] ?? (() => pass()))(pass, call);
+    const { status = 200, body = {} } = await (calls[call.name] ?? (() => pass()))(pass, call);
     response.writeHead(status).end(JSON.stringify(body));
   });
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
@@ -269,6 +270,8 @@ const BREAKS = [
     'a new account each time',
     { 'POST /accounts': (pass, { body }) => pass({ body: { ...body, customerId: randomUUID() } }) },
   ],
+  ['batches', 'biller', 'only the first line of a batch', { 'POST /batch': (pass) => pass() }],
+  ['batches', 'sms', 'only the first line of a batch', { 'POST /batch': (pass) => pass() }],
   ['cards', 'issuer', 'no way to close', { 'POST /cards/:id/close': () => ({ status: 404 }) }],
   [
     'repeatedText',

@@ -13,6 +13,9 @@ export { outage, Refusal, type App };
 
 export const listOf = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
+export const diskFull = (): Refusal =>
+  new Refusal(507, 'disk_full', 'The sandbox cannot write its journal. Is the disk full?');
+
 const LOOPBACK_HOST = /^(127\.0\.0\.1|localhost)(:\d+)?$/;
 const PARTNER_ROUTE = new RegExp(`^/(${PARTNERS.join('|')})/`);
 

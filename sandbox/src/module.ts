@@ -1,4 +1,5 @@
 import type { Clock } from '@money-transfer/core/common/time';
+import type { ServeBatches } from './batches';
 import type { Catalogue } from './catalogue';
 import type { App } from './http';
 import type { Notices } from './notices/notices';
@@ -16,8 +17,11 @@ export interface SandboxContext {
   timers: Timers;
   store: Store;
   switches: Switches;
+  serveBatches: ServeBatches;
   notices: Notices;
   orders: OrderBook;
+  /** Each sees an order's id before it is reported on, and may throw a refusal. */
+  queryGuards: ((id: string) => void)[];
   catalogue: Catalogue;
   statements: Statements;
   page: ControlPage;

@@ -7,6 +7,7 @@ import { systemClock, type Clock } from '@money-transfer/core/common/time';
 import { accounts } from './bank/accounts';
 import { credits } from './bank/credits';
 import { bankLookups } from './bank/lookups';
+import { batchesOf } from './batches';
 import { bills } from './bills/module';
 import { cards } from './cards/module';
 import { disputes } from './disputes/module';
@@ -14,7 +15,7 @@ import { serveCatalogue } from './catalogue';
 import { serveDatabaseFaults } from './database/module';
 import type { Relay } from './database/relay';
 import { floats } from './floats';
-import { createApp, Refusal } from './http';
+import { createApp, diskFull } from './http';
 import { gateways } from './messages/gateways';
 import type { SandboxContext, SandboxModule } from './module';
 import { createCourier } from '@money-transfer/bridge/notices/courier';
@@ -80,12 +81,13 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
   const store = openStore(options.stateDirectory);
   app.addHook('onSend', async (_request, { statusCode }) => {
     if ((await store.saved()) || statusCode === 507) return;
-    throw new Refusal(507, 'disk_full', 'The sandbox cannot write its journal. Is the disk full?');
+    throw diskFull();
   });
   const timers = createTimers();
   const courier = createCourier(noticeSecret);
   const notices = startNotices({ courier, store, timers, intercept: options.interceptNotice });
   const statements = serveStatements(app, store, clock);
+  const switches = serveSwitches(app, store);
   const context: SandboxContext = {
     app,
     clock,
@@ -93,8 +95,10 @@ export async function startSandbox(options: SandboxOptions): Promise<Sandbox> {
     store,
     notices,
     statements,
-    switches: serveSwitches(app, store),
+    switches,
+    serveBatches: batchesOf(app, store, switches),
     orders: openOrderBook({ store, statements, notices, timers }),
+    queryGuards: [],
     catalogue: serveCatalogue(app, notices),
     page: servePage(app),
   };

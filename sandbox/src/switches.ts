@@ -20,6 +20,7 @@ const Positions = z.object({
   account: z.enum(['ok', 'slow', 'fail', 'identity', 'slow_identity']),
   push: z.enum(['ok', 'fail', 'silent', 'dead']),
   sms: z.enum(['ok', 'fail']),
+  batches: z.enum(['on', 'off']),
 });
 export type Positions = z.infer<typeof Positions>;
 
@@ -51,6 +52,7 @@ const ALL_WELL: SwitchState = {
   account: 'ok',
   push: 'ok',
   sms: 'ok',
+  batches: 'on',
   aimed: [],
 };
 
@@ -73,7 +75,7 @@ const fits = (aim: AimedSwitch, order: z.infer<typeof Aim>): boolean =>
 
 export function serveSwitches(app: App, store: Store): Switches {
   const saved = store.map<SwitchState>('switches');
-  const now = (): SwitchState => saved.get('now') ?? ALL_WELL;
+  const now = (): SwitchState => ({ ...ALL_WELL, ...saved.get('now') });
 
   app.get('/control/switches', now);
   app.post('/control/switches', { schema: { body: SwitchChange } }, ({ body }) => {

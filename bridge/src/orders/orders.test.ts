@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { expect, test, vi } from 'vitest';
 import { startKit } from '../../test/harness';
-import { airtimeOrder } from '../../test/partner';
+import { airtimeOrder, apiKey } from '../../test/partner';
 import { NotTaken } from '../vendor';
 
 async function startBiller(calls = {}) {
@@ -31,6 +31,39 @@ test('of many orders under one id, at once or after a restart, the vendor gets o
   expect((await call(`/orders/${order.id}`)).body).toEqual(report);
   expect(await statement()).toEqual([{ type: 'order', report }]);
   expect(told()).toEqual([]);
+});
+
+test('in a batch, each order has its own outcome, and a repeat reaches no vendor', async () => {
+  const [order, refused] = [airtimeOrder(), airtimeOrder()];
+  const placeOrder = vi.fn(async ({ id }) => ({
+    code: id === order.id ? 'delivered' : 'declined',
+  }));
+  const kit = await startBiller({ placeOrder });
+  const calls = [order, refused, order, { id: 'bad' }].map((body) => ({ path: '/orders', body }));
+  const reply = await fetch(`${kit.bridge.url}/batch`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${apiKey}`, 'content-type': 'application/json' },
+    body: JSON.stringify({
+      calls: [...calls, { path: `/orders/${randomUUID()}` }, { path: '/catalogue' }],
+    }),
+  });
+  const lines = (await reply.text())
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+
+  expect(reply.headers.get('batch-max-calls')).toBe('100');
+  expect(
+    lines.sort((a, b) => a.index - b.index).map(({ status, body }) => [status, body.code]),
+  ).toEqual([
+    [200, 'delivered'],
+    [200, 'declined'],
+    [409, 'duplicate_id'],
+    [400, 'malformed'],
+    [404, 'not_found'],
+    [400, 'malformed'],
+  ]);
+  expect(placeOrder).toHaveBeenCalledTimes(2);
 });
 
 test("a wrong key, a bad order and another partner's order reach no vendor", async () => {

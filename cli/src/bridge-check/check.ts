@@ -4,6 +4,7 @@ import type { PartnerName } from '@money-transfer/core/partners/common';
 import { PushReply } from '@money-transfer/core/partners/messaging';
 import { pushPayloads } from '@money-transfer/core/partners/push-payloads';
 import { tryReaching, tryWrongKeys } from './access';
+import { tryBatch } from './batches';
 import { tryBalance, tryBanks, tryCatalogue } from './lists';
 import { tryListedOrders, tryUnknownId } from './orders';
 import { answerTo, createProbe, isKeyRefusal, isSuccess, type Probe } from './probe';
@@ -45,10 +46,10 @@ async function tryPush({ ask, read, judge }: Probe): Promise<void> {
 }
 
 const FREE_TRIES: Record<PartnerName, ((probe: Probe) => Promise<void>)[]> = {
-  bank: [tryUnknownId, tryBalance, tryBanks],
-  biller: [tryUnknownId, tryBalance, tryCatalogue],
-  issuer: [tryUnknownId, tryBalance, tryUnknownCard],
-  sms: [],
+  bank: [tryUnknownId, tryBatch, tryBalance, tryBanks],
+  biller: [tryUnknownId, tryBatch, tryBalance, tryCatalogue],
+  issuer: [tryUnknownId, tryBatch, tryBalance, tryUnknownCard],
+  sms: [tryBatch],
   push: [tryPush],
 };
 

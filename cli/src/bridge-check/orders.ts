@@ -6,12 +6,13 @@ import { formatNaira } from '@money-transfer/core/money/naira';
 import { DELIVERED, isFailureCode, Report, type Order } from '@money-transfer/core/partners/orders';
 import { isDefinite } from '@money-transfer/server/money/payments/outcome';
 import { wrongKey } from './access';
+import { tryBatch } from './batches';
 import { answerTo, isKeyRefusal, isSuccess, type Probe } from './probe';
 import { dayOf, readStatement } from './statement';
 
 const SENT_AT_ONCE = 3;
-/** With one repeat, and one under a wrong key. */
-export const MOST_SENDS = SENT_AT_ONCE + 2;
+/** With a repeat, alone and in a batch, and each of those under a wrong key. */
+export const MOST_SENDS = SENT_AT_ONCE + 4;
 const LISTED_ORDERS_ASKED = 5;
 
 /** A vendor's own word for an end. Others, such as "completed", may truly mean pending. */
@@ -143,6 +144,19 @@ export async function tryOrder(
   judge('repeatedId', repeat.status === 409, `${answerTo(repeat)} to an id that it had taken.`);
   const stranger = await ask('/orders', order, wrongKey());
   judge('key', isKeyRefusal(stranger), `${answerTo(stranger)} to a good order with a wrong key.`);
+  await tryBatch(probe, [
+    {
+      path: '/orders',
+      body: order,
+      what: 'an id that it had taken',
+      isRight: (status) => status === 409,
+    },
+    {
+      path: `/orders/${order.id}`,
+      what: 'a query about an order that it took',
+      isRight: (status) => status === 200,
+    },
+  ]);
 
   // An outcome is asked for once more after it is given, to see that it stands.
   for (const deadlineMs = Date.now() + patienceMs; ;) {

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@money-transfer/core/common/time';
+import { BATCH_HEADER } from '@money-transfer/core/partners/batches';
 import type { PartnerName } from '@money-transfer/core/partners/common';
 import { retryAfterMs } from '@money-transfer/server/platform/partners/retry-after';
 import type { z } from 'zod';
@@ -12,6 +13,8 @@ export interface Reply {
   status: number;
   /** Undefined when it is not JSON. */
   body: unknown;
+  text: string;
+  offersBatches: boolean;
 }
 
 export interface Probe extends Findings {
@@ -31,6 +34,14 @@ export const isKeyRefusal = ({ status }: Reply): boolean => status === 401 || st
 
 export const answerTo = ({ call, status }: Reply): string =>
   status === 0 ? `${call} got no answer` : `${call} answered ${status}`;
+
+export function jsonIn(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
 
 export function createProbe(
   partner: PartnerName,
@@ -56,10 +67,14 @@ export function createProbe(
         redirect: 'manual',
         signal: AbortSignal.timeout(TIMEOUT_MS),
       }).catch(() => undefined);
+      const text = (await response?.text().catch(() => undefined)) ?? '';
+      const offersBatches = Number(response?.headers.get(BATCH_HEADER)) > 1;
       const reply = {
         call,
         status: response?.status ?? 0,
-        body: await response?.json().catch(() => undefined),
+        body: jsonIn(text),
+        text,
+        offersBatches,
       };
       if (response?.status !== 429 || tries === MAX_THROTTLED_TRIES) return reply;
       const waitMs = retryAfterMs(Object.fromEntries(response.headers), Date.now()) ?? SECOND_MS;

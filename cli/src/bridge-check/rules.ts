@@ -72,6 +72,10 @@ export const RULES = {
     rule: 'A new card can be shown, and closed twice',
     cost: 'Users pay for a card that they cannot use, or cannot get their money off it.',
   },
+  batches: {
+    rule: 'In a batch, each call gets its own line and outcome',
+    cost: 'Under load orders stay pending, or one takes the outcome of another or is delivered twice.',
+  },
   repeatedText: {
     rule: 'A repeated message id gets 200 or 409',
     cost: 'After a lost reply we would send that text again for three days.',

@@ -1,3 +1,4 @@
+import { answerTexts } from '@money-transfer/bridge/batches';
 import { Phone } from '@money-transfer/core/common/api';
 import { PushRequest, SmsReportNotice, SmsRequest } from '@money-transfer/core/partners/messaging';
 import { z } from 'zod';
@@ -12,14 +13,17 @@ const PUSH_OUTCOMES = {
   dead: 'dead_token',
 } as const;
 
-export const gateways: SandboxModule = ({ app, store, switches, notices, clock }) => {
+export const gateways: SandboxModule = ({ app, store, switches, notices, clock, serveBatches }) => {
   const inbox = openInbox(store, clock);
 
-  app.post('/sms/messages', { schema: { body: SmsRequest } }, ({ body: { id, phone, text } }) => {
+  function takeSms({ id, phone, text }: z.infer<typeof SmsRequest>): object {
     if (switches.now().sms === 'fail') throw outage();
     inbox.receive({ id, channel: 'sms', phone, text });
     return { accepted: true };
-  });
+  }
+
+  app.post('/sms/messages', { schema: { body: SmsRequest } }, ({ body }) => takeSms(body));
+  serveBatches('sms', answerTexts(SmsRequest, takeSms));
 
   app.post('/push/messages', { schema: { body: PushRequest } }, ({ body: push }) => {
     const outcome = PUSH_OUTCOMES[switches.now().push];

@@ -1,7 +1,8 @@
+import { answerOrders } from '@money-transfer/bridge/batches';
 import { duplicateId, noSuchOrder, outage } from '@money-transfer/bridge/http';
 import { IdParams } from '@money-transfer/core/common/api';
 import { ORDER_PARTNERS } from '@money-transfer/core/partners/common';
-import { Order, PROCESSING } from '@money-transfer/core/partners/orders';
+import { Order, PROCESSING, type Report } from '@money-transfer/core/partners/orders';
 import { SECOND_MS } from '@money-transfer/core/common/time';
 import type { SandboxContext } from '../module';
 import type { Behaviour } from '../switches';
@@ -31,28 +32,44 @@ function firstOutcome(behaviour: Behaviour, order: Order, orders: OrderBook): Ou
 }
 
 export function serveOrders(context: SandboxContext, choose?: BehaviourChooser): void {
-  const { app, orders, switches } = context;
+  const { app, orders, switches, queryGuards, serveBatches } = context;
 
   for (const partner of ORDER_PARTNERS) {
-    app.post(`/${partner}/orders`, { schema: { body: Order } }, ({ body: order }, reply) => {
+    function take(order: Order): { behaviour: Behaviour; report: Report } {
       if (orders.get(order.id)) throw duplicateId();
       const behaviour = choose?.(order) ?? switches.behaviourFor(order);
       if (behaviour === 'down') throw outage();
-
       const outcome = firstOutcome(behaviour, order, orders);
-      const { report } = orders.record({ partner, order, outcome });
+      return { behaviour, report: orders.record({ partner, order, outcome }).report };
+    }
+
+    function report(id: string): Report {
+      for (const guard of queryGuards) guard(id);
+      const { query } = switches.now();
+      if (query === 'down') throw outage();
+      const taken = orders.get(id);
+      if (taken?.partner !== partner || query === 'not_found') throw noSuchOrder();
+      return reportOf(taken);
+    }
+
+    /** The same faults, but a batch shares its connection, so a dropped order only loses its line. */
+    function takeInBatch(order: Order): unknown {
+      const { behaviour, report } = take(order);
+      if (behaviour === 'hang') return new Promise(() => {});
+      if (behaviour === 'garble') return GATEWAY_ERROR_PAGE;
+      return behaviour === 'drop' ? undefined : report;
+    }
+
+    app.post(`/${partner}/orders`, { schema: { body: Order } }, ({ body: order }, reply) => {
+      const { behaviour, report } = take(order);
       if (behaviour === 'hang') reply.hijack();
       else if (behaviour === 'drop') reply.hijack().raw.destroy();
       else if (behaviour === 'garble') reply.code(502).type('text/html').send(GATEWAY_ERROR_PAGE);
       else reply.send(report);
     });
-
-    app.get(`/${partner}/orders/:id`, { schema: { params: IdParams } }, ({ params }) => {
-      const { query } = switches.now();
-      if (query === 'down') throw outage();
-      const taken = orders.get(params.id);
-      if (taken?.partner !== partner || query === 'not_found') throw noSuchOrder();
-      return reportOf(taken);
-    });
+    app.get(`/${partner}/orders/:id`, { schema: { params: IdParams } }, ({ params }) =>
+      report(params.id),
+    );
+    serveBatches(partner, answerOrders(Order, { take: takeInBatch, report }));
   }
 }

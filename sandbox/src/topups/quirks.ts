@@ -59,7 +59,7 @@ export interface Biller {
   reset(): void;
 }
 
-export function playQuirks({ app, store, clock }: SandboxContext): Biller {
+export function playQuirks({ app, store, clock, queryGuards }: SandboxContext): Biller {
   const saved = store.map<Quirks>('top-up-quirks');
   const quirks = (): Quirks => saved.get('now') ?? NONE;
   // Filled only while the quirk that reads it is on.
@@ -84,11 +84,9 @@ export function playQuirks({ app, store, clock }: SandboxContext): Biller {
     return false;
   }
 
-  app.addHook<{ Params: { id: string } }>('preHandler', ({ routeOptions, params }, _reply, done) =>
-    routeOptions.url === '/biller/orders/:id' && refusesQuery(params.id)
-      ? done(new Refusal(429, 'too_soon', 'Ask again later.'))
-      : done(),
-  );
+  queryGuards.push((id) => {
+    if (refusesQuery(id)) throw new Refusal(429, 'too_soon', 'Ask again later.');
+  });
 
   return {
     fulfil({ id, type, phone, network }) {

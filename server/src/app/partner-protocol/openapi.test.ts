@@ -28,6 +28,12 @@ const BODIES = {
   '/bank/orders': { type: 'transfer', id, amountKobo, ...account, lookupRef: 'a', narration: '' },
   '/biller/orders': { type: 'airtime', id: billerOrderId, amountKobo, phone, network: 'mtn' },
   '/issuer/orders': { type: 'card_create', id: issuerOrderId, amountKobo, cardId: id },
+  ...Object.fromEntries(
+    ['bank', 'biller', 'issuer', 'sms'].map((name) => [
+      `/${name}/batch`,
+      { calls: [{ path: `/orders/${id}` }] },
+    ]),
+  ),
   '/bank/accounts': { customerId: id, name: 'Ada Okafor', phone },
   '/bank/name-enquiries': account,
   '/biller/customer-enquiries': { type: 'cable', provider: 'gotv', smartcardNumber: '7012345678' },

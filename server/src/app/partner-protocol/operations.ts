@@ -9,6 +9,12 @@ import {
 import { FAILURE_REASONS, ordersFor, Report } from '@money-transfer/core/partners/orders';
 import { Statement, StatementQuery } from '@money-transfer/core/partners/statements';
 import type { z } from 'zod';
+import {
+  BATCH_HEADER,
+  BATCH_PATH,
+  BatchLine,
+  BatchRequest,
+} from '@money-transfer/core/partners/batches';
 
 export interface PartnerOperation extends Call {
   partner: PartnerName;
@@ -46,6 +52,15 @@ const orderOperations = (partner: OrderPartner): PartnerOperation[] => [
 
 export const partnerOperations = (): PartnerOperation[] => [
   ...ORDER_PARTNERS.flatMap(orderOperations),
+  ...[...ORDER_PARTNERS, 'sms' as const].map((partner) => ({
+    partner,
+    path: BATCH_PATH,
+    summary: 'Take several orders, status queries or texts at once. Optional',
+    description: `Offer it with the header \`${BATCH_HEADER}\` on your replies. Answer with one of these for each call, one to a line, in any order. A call with no line is unknown.`,
+    body: BatchRequest,
+    reply: BatchLine,
+    statuses: { 404: 'No batches are taken. We make each call by itself.' },
+  })),
   ...PARTNERS.flatMap((partner) =>
     Object.values(callsTo(partner)).map((call) => ({ partner, ...call })),
   ),

@@ -35,7 +35,7 @@ async function exchange(deps: MoneyDeps, order: DueOrder): Promise<Exchange> {
   if (isFirstSend && !maySend)
     return { incoming: cancellationOf(deps, order, payerStatus), untaken: 'unsent' };
 
-  const call = { ...partnerLaneOf(deps, order.lane), expect: Report };
+  const call = { ...partnerLaneOf(deps, order.lane), expect: Report, mayBatch: true };
   const asked =
     call.isQuery || !maySend
       ? await deps.partners.call({ ...call, path: `/orders/${id}` })

@@ -6,6 +6,7 @@ import {
 } from '@money-transfer/core/partners/common';
 import type { Logger } from 'pino';
 import { Agent } from 'undici';
+import { createBatcher } from './batches';
 import { exchange, type PartnerReply, type Request } from './exchange';
 import { createTraffic, type Purpose, type Stall, type Traffic, type Want } from './traffic';
 
@@ -27,6 +28,8 @@ export type PartnerLane = Purpose & { partner: PartnerName; lane: string };
 export interface PartnerCall<Body> extends Request<Body>, Purpose {
   partner: PartnerName;
   timeoutMs?: number;
+  /** It is one that the protocol allows in a batch. */
+  mayBatch?: boolean;
 }
 
 export interface PartnerClient {
@@ -67,12 +70,21 @@ export function createPartnerClient(
     ]),
   ) as Record<PartnerName, Traffic>;
 
+  const links = new Map(
+    Object.entries(settings.partners).map(([partner, access]) => {
+      const line = { access, dispatcher, clock, maxBatchCalls: 0 };
+      return [partner, { line, inBatch: createBatcher(line, timeoutMs) }];
+    }),
+  );
+
   async function send<Body>(call: PartnerCall<Body>): Promise<PartnerReply<Body>> {
     const { partner } = call;
-    const access = settings.partners[partner];
-    if (!access) return { outcome: 'unsent' };
+    const link = links.get(partner);
+    if (!link) return { outcome: 'unsent' };
     const end = traffic[partner].send(call);
-    const result = await exchange({ access, dispatcher, clock }, call, call.timeoutMs ?? timeoutMs);
+    const result = await (call.mayBatch
+      ? link.inBatch(call)
+      : exchange(link.line, call, call.timeoutMs ?? timeoutMs));
     end(result);
     if (result.fault) {
       log.warn({ partner, ...result.fault }, 'no usable reply from a partner');

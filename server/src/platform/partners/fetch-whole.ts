@@ -12,6 +12,8 @@ export const fetchWhole = (
   dispatcher: Dispatcher,
   request: Dispatcher.DispatchOptions,
   timeoutMs: number,
+  /** Takes the bytes of a successful reply as they come, which then are not kept. */
+  onBytes?: (chunk: Buffer) => void,
 ): Promise<WholeReply> =>
   new Promise((resolve, reject) => {
     const chunks: Buffer[] = [];
@@ -26,7 +28,8 @@ export const fetchWhole = (
     dispatcher.dispatch(request, {
       onRequestStart: (controller) => (late ? controller.abort(late) : (started = controller)),
       onResponseStart: (_controller, statusCode, headers) => (head = { statusCode, headers }),
-      onResponseData: (_controller, chunk) => chunks.push(chunk),
+      onResponseData: (_controller, chunk) =>
+        onBytes && head.statusCode < 300 ? onBytes(chunk) : chunks.push(chunk),
       onResponseEnd() {
         clearTimeout(timer);
         resolve({ ...head, bytes: Buffer.concat(chunks) });

@@ -15,6 +15,7 @@ export async function sendSms(partners: PartnerClient, sms: Sms, lane?: string):
   const { outcome } = await partners.call({
     partner: 'sms',
     lane,
+    mayBatch: lane !== undefined,
     path: '/messages',
     body: { ...sms, route: 'transactional' },
     expect: SmsReply,
