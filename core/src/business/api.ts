@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Kobo } from '../common/api';
 import type { RouteTable } from '../common/route';
-import { PRODUCT_LINES } from './terms';
+import { PRODUCT_LINES } from './products';
 
 const Range = z.object({ minKobo: Kobo, maxKobo: Kobo });
 

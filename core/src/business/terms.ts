@@ -3,18 +3,7 @@ import type { AmountRule } from '../money/limits';
 import { naira } from '../money/naira';
 import type { PartnerName } from '../partners/common';
 import type { Business } from './api';
-
-export const PRODUCT_LINES = [
-  'transfer',
-  'airtime',
-  'data',
-  'cable',
-  'electricity',
-  'swap',
-  'giftcard',
-  'cards',
-] as const;
-export type ProductLine = (typeof PRODUCT_LINES)[number];
+import { PRODUCT_LINES, type ProductLine } from './products';
 
 const PAYMENT_MAX_KOBO = naira(1_000_000);
 

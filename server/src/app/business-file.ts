@@ -1,7 +1,8 @@
 // The operator's settings file, as docs/business.md describes it.
 import { readFileSync } from 'node:fs';
 import type { Business } from '@money-transfer/core/business/api';
-import { DEFAULT_BUSINESS, PRODUCT_LINES } from '@money-transfer/core/business/terms';
+import { PRODUCT_LINES } from '@money-transfer/core/business/products';
+import { DEFAULT_BUSINESS } from '@money-transfer/core/business/terms';
 import { typed } from '@money-transfer/core/common/api';
 import { readEmail, textReader } from '@money-transfer/core/common/fields';
 import { withoutSeparators } from '@money-transfer/core/common/reading';

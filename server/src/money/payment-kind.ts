@@ -1,9 +1,5 @@
-import {
-  amountRule,
-  isOnSale,
-  type AmountName,
-  type ProductLine,
-} from '@money-transfer/core/business/terms';
+import type { ProductLine } from '@money-transfer/core/business/products';
+import { amountRule, isOnSale, type AmountName } from '@money-transfer/core/business/terms';
 import type { PaymentType, Purchase } from '@money-transfer/core/money/api/payments';
 import type { Counterparty, Detail, Voucher } from '@money-transfer/core/money/api/transactions';
 import { amountProblem } from '@money-transfer/core/money/limits';

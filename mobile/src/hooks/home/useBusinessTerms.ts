@@ -1,9 +1,5 @@
-import {
-  amountRule,
-  isOnSale,
-  type AmountName,
-  type ProductLine,
-} from '@money-transfer/core/business/terms';
+import type { ProductLine } from '@money-transfer/core/business/products';
+import { amountRule, isOnSale, type AmountName } from '@money-transfer/core/business/terms';
 import type { AmountRule } from '@money-transfer/core/money/limits';
 import { useEffect } from 'react';
 import { refreshBusiness } from '../../services/home/business';

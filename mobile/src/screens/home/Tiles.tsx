@@ -1,4 +1,5 @@
-import { isOnSale, type ProductLine } from '@money-transfer/core/business/terms';
+import type { ProductLine } from '@money-transfer/core/business/products';
+import { isOnSale } from '@money-transfer/core/business/terms';
 import type { ReactElement } from 'react';
 import { ActionTile } from '../../components/basics/ActionTile';
 import { Grid } from '../../components/layout/Grid';
