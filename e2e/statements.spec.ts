@@ -44,6 +44,11 @@ test('a statement is saved as CSV and as PDF, for the wallet or one card', async
     '₦3,000.00',
     '₦6,234.50',
   ]);
+  const paper = await page.context().newPage();
+  await paper.setViewportSize({ width: 660, height: 500 });
+  await paper.setContent(await page.locator('#print-frame').getAttribute('srcdoc'));
+  await snap('statement-printed', paper);
+  await paper.close();
 
   await press(page, 'Account: Wallet');
   await page.getByText(/^Books ••••/).click();
