@@ -13,7 +13,7 @@ import { isInShop } from './stall/in-shop';
 const SMS_LANE = { partner: 'sms', lane: 'alerts' } as const;
 const FIRST_RETRY_MS = 2 * SECOND_MS;
 const LONGEST_RETRY_MS = MINUTE_MS;
-export const SMS_GIVE_UP_MS = 3 * DAY_MS;
+const GIVE_UP_MS = 3 * DAY_MS;
 
 interface DueSms
   extends Sms, Pick<AlertRow, 'category' | 'createdAt' | 'acknowledgedAt' | 'pushOutcome'> {
@@ -49,7 +49,7 @@ async function attemptSms(
   if (await sendSms(deps.partners, { id, phone, text }, SMS_LANE.lane)) return { outcome: 'sent' };
 
   const now = deps.clock.now();
-  if (now >= after(createdAt, SMS_GIVE_UP_MS)) return { outcome: 'abandoned' };
+  if (now >= after(createdAt, GIVE_UP_MS)) return { outcome: 'abandoned' };
   const waitMs = Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
   return { outcome: 'retrying', retryAt: after(now, waitMs) };
 }

@@ -56,8 +56,6 @@ declare module '../platform/db/tables' {
       deviceId: string | null;
       createdAt: Date;
     };
-    /** A row for each code that the gateway took, for the day's report. */
-    sentCodes: { sentAt: Date };
     smsChallenges: {
       id: string;
       phone: string;
@@ -164,8 +162,4 @@ export const migrations = {
     );
     CREATE INDEX security_events_latest ON security_events (user_id, created_at, id);
     CREATE INDEX security_events_age ON security_events (created_at);`,
-
-  '293-sent-codes': `
-    CREATE TABLE sent_codes (sent_at timestamptz NOT NULL);
-    CREATE INDEX sent_codes_by_day ON sent_codes USING brin (sent_at) WITH (autosummarize = on);`,
 };

@@ -70,6 +70,10 @@ export const recordSmsAttempt = outcomeWriter<SmsAttempt>(`
     UPDATE alerts SET sms_outcome = outcome, sms_reason = reason, sms_at = at FROM attempt
     WHERE alerts.id = attempt.id AND alerts.id = ANY (ARRAY (SELECT id FROM attempt))
       AND sms_outcome IS DISTINCT FROM outcome AND sms_outcome IS DISTINCT FROM 'sent'
+    RETURNING outcome, at
+  ), counted AS (
+    INSERT INTO sent_sms (sent_at, kind, count)
+    SELECT min(at), 'alert', count(*) FROM noted WHERE outcome = 'sent' GROUP BY date_trunc('hour', at)
   ), postponed AS (
     UPDATE alert_deliveries SET due_at = "retryAt" FROM attempt
     WHERE lane = 'sms' AND alert_id = id
@@ -79,6 +83,10 @@ export const recordSmsAttempt = outcomeWriter<SmsAttempt>(`
     WHERE lane = 'sms' AND alert_id = ANY (ARRAY (SELECT id FROM attempt WHERE "retryAt" IS NULL))
   )
   SELECT id FROM attempt`);
+
+export async function countSentCode({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
+  await db.insertInto('sentSms').values({ sentAt: clock.now(), kind: 'code', count: 1 }).execute();
+}
 
 interface Acknowledgement {
   userId: string;

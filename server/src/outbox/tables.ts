@@ -52,6 +52,8 @@ declare module '../platform/db/tables' {
       lowBalanceKobo: number | null;
     };
     alerts: AlertRow;
+    /** What the gateway took, for the day's report. Each batch adds a row, so that none is shared. */
+    sentSms: { sentAt: Date; kind: 'alert' | 'code'; count: number };
     /** What is still to be sent: at most one push and one SMS for each alert. */
     alertDeliveries: {
       alertId: string;
@@ -132,4 +134,10 @@ export const migrations = {
 
   '250-low-balance-from-the-ledger': `
     ALTER TABLE inboxes DROP COLUMN told_balance_kobo, DROP COLUMN just_fell_low;`,
+
+  '292-sent-sms': `
+    CREATE TABLE sent_sms (sent_at timestamptz NOT NULL, count int NOT NULL, kind text NOT NULL);
+    CREATE INDEX sent_sms_by_day ON sent_sms USING brin (sent_at) WITH (autosummarize = on);
+    INSERT INTO sent_sms SELECT date_trunc('hour', sms_at), count(*), 'alert' FROM alerts
+    WHERE sms_outcome = 'sent' GROUP BY 1 ORDER BY 1;`,
 };

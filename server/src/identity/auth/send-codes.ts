@@ -4,6 +4,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { after, HOUR_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { SMS_CODE_LENGTH, SMS_RESEND_SECONDS } from '@money-transfer/core/money/limits';
 import type { Challenge } from '@money-transfer/core/people/api/auth';
+import { countSentCode } from '../../outbox/deliveries';
 import type { Db } from '../../platform/db/database';
 import { partnerUnavailable, tooFast } from '../../platform/http/refusal';
 import { sendSms } from '../../platform/partners/sms';
@@ -123,7 +124,7 @@ export async function textCode(
     await Promise.all(counts.map(({ undo }) => undo()));
     throw error;
   }
-  await deps.db.insertInto('sentCodes').values({ sentAt: deps.clock.now() }).execute();
+  await countSentCode(deps);
 }
 
 /** The number's earlier code works until this one has gone out. A resend passes its `challenge`. */

@@ -3,8 +3,7 @@ import { after, DAY_MS } from '@money-transfer/core/common/time';
 import type { TransactionType } from '@money-transfer/core/money/transaction';
 import type { Network } from '@money-transfer/core/top-ups/networks';
 import { sql } from 'kysely';
-import { SMS_GIVE_UP_MS } from '../../alerts/sms';
-import type { Db } from '../../platform/db/database';
+import type { Db, Tx } from '../../platform/db/database';
 import { only } from '../../platform/db/statement';
 
 /** Money that comes back from a card is stored as a credit, and is no new money. */
@@ -74,7 +73,9 @@ function tallyOf(row: TallyRow): Tally {
 }
 
 /** The transactions made in the day from `start`, as they stand now. The largest value is first. */
-export async function tallyProducts(db: Db, start: Date): Promise<ProductTally[]> {
+export async function tallyProducts(db: Tx, start: Date): Promise<ProductTally[]> {
+  // Room to sort a busy day in memory, for the percentiles.
+  await sql`SET LOCAL work_mem = '128MB'`.execute(db);
   const { rows } = await sql<TallyRow>`
     SELECT product, network, grouping(network) = 1 AS is_whole_product, count(*), ${OUTCOMES},
       coalesce(sum(amount_kobo) FILTER (WHERE status = 'successful'), 0) AS value_kobo,
@@ -115,16 +116,11 @@ export async function tallyHours(db: Db, start: Date): Promise<HourTally[]> {
   );
 }
 
-/** What the gateway took in the day from `start`. An alert's SMS may go days after the alert. */
+/** What the gateway took in the day from `start`. */
 export async function countSms(db: Db, start: Date): Promise<SmsSent> {
-  const end = after(start, DAY_MS);
   const { rows } = await sql<SmsSent>`
-    SELECT (
-      SELECT count(*) FROM alerts
-      WHERE created_at >= ${after(start, -SMS_GIVE_UP_MS - DAY_MS)} AND created_at < ${end}
-        AND sms_at >= ${start} AND sms_at < ${end} AND sms_outcome NOT IN ('retrying', 'abandoned')
-    ) AS alerts, (
-      SELECT count(*) FROM sent_codes WHERE sent_at >= ${start} AND sent_at < ${end}
-    ) AS codes`.execute(db);
+    SELECT coalesce(sum(count) FILTER (WHERE kind = 'alert'), 0) AS alerts,
+      coalesce(sum(count) FILTER (WHERE kind = 'code'), 0) AS codes
+    FROM sent_sms WHERE sent_at >= ${start} AND sent_at < ${after(start, DAY_MS)}`.execute(db);
   return only(rows);
 }

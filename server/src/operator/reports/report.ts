@@ -2,7 +2,7 @@ import { Day } from '@money-transfer/core/common/api';
 import { accept, reject, type Reading } from '@money-transfer/core/common/reading';
 import { startOfWatDay, watDay } from '@money-transfer/core/common/time';
 import { ORDER_PARTNERS, type OrderPartner } from '@money-transfer/core/partners/common';
-import type { Db } from '../../platform/db/database';
+import type { Db, Tx } from '../../platform/db/database';
 import {
   countSms,
   tallyHours,
@@ -54,7 +54,7 @@ export function readPastDay(typed: string, now: Date): Reading<string> {
 /** Zero has no sign here, as `-0` would in a comparison. */
 const negated = (amountKobo: number): number => 0 - amountKobo;
 
-async function compile(db: Db, day: string): Promise<DayReport> {
+async function compile(db: Tx, day: string): Promise<DayReport> {
   const start = startOfWatDay(day);
   const account = await readAccounts(db, day);
   const floats = await readFloats(db, day);

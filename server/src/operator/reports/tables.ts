@@ -41,8 +41,4 @@ export const migrations = {
   '291-entries-by-day': `
     CREATE INDEX CONCURRENTLY entries_by_day ON entries USING brin (created_at)
       WITH (autosummarize = on);`,
-
-  '292-alerts-by-day': `
-    CREATE INDEX CONCURRENTLY alerts_by_day ON alerts USING brin (created_at)
-      WITH (autosummarize = on);`,
 };
