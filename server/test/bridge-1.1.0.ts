@@ -42,6 +42,8 @@ export function oldBridge(fallback) {
       const report = reports.get(url.slice('/orders/'.length));
       return report ? [200, report] : [404, {}];
     }
+    if (url === '/accounts' && Object.keys(body).join() !== 'customerId,name,phone')
+      return [422, {}];
     if (url === '/disputes') return [404, {}];
     if (url.startsWith('/statement')) {
       const orders = [...reports.values()].map((report) => ({ type: 'order', report }));

@@ -31,6 +31,7 @@ async function pushTo(
   const reply = await deps.partners.call({
     ...PUSH_LANE,
     path: '/messages',
+    newerFields: ['apns', 'fcm'],
     body: {
       id,
       token,

@@ -141,6 +141,13 @@
                     <option value="slow_identity">Need one, checked slowly</option>
                   </select></label
                 >
+                <label
+                  >Batches
+                  <select name="batches">
+                    <option value="on">Are offered</option>
+                    <option value="off">Are not</option>
+                  </select></label
+                >
                 <button class="quiet">Reset switches</button>
               </div>
               <output></output>

@@ -48,6 +48,7 @@ async function exchange(deps: MoneyDeps, order: DueOrder): Promise<Exchange> {
         ...call,
         path: '/orders',
         body: await kind.order(order, () => readCustomer(deps, order.userId)),
+        newerFields: ['sender', 'holder'],
       })
     : asked;
 

@@ -26,6 +26,7 @@ export async function requestAccountNumber(
     partner: 'bank',
     path: '/accounts',
     body: { customerId: id, name, phone, firstName, lastName, email, identity },
+    newerFields: ['firstName', 'lastName', 'email'],
     expect: AccountReply,
     timeoutMs: identity ? undefined : SIGN_UP_PATIENCE_MS,
   });

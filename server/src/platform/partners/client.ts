@@ -7,7 +7,7 @@ import {
 import type { Logger } from 'pino';
 import { Agent } from 'undici';
 import { createBatcher } from './batches';
-import { exchange, type PartnerReply, type Request } from './exchange';
+import { exchange, type Exchanged, type PartnerReply, type Request } from './exchange';
 import { createTraffic, type Purpose, type Stall, type Traffic, type Want } from './traffic';
 
 export type { PartnerReply };
@@ -30,6 +30,11 @@ export interface PartnerCall<Body> extends Request<Body>, Purpose {
   timeoutMs?: number;
   /** It is one that the protocol allows in a batch. */
   mayBatch?: boolean;
+  /**
+   * The body's fields that an older bridge may not know. If it calls the body malformed, the call is
+   * made again without them, so it must be one that is safe to repeat.
+   */
+  newerFields?: string[];
 }
 
 export interface PartnerClient {
@@ -53,6 +58,13 @@ export interface PartnerSettings {
   partnerTimeoutMs?: number;
   /** The most calls that a node's queues may have open with each partner. */
   maxOpenCalls?: Partial<Record<PartnerName, number>>;
+}
+
+/** Undefined when the body has none of them. */
+function withoutNewerFields({ body, newerFields = [] }: PartnerCall<unknown>): object | undefined {
+  const fields = Object.entries(body ?? {});
+  const older = fields.filter(([name]) => !newerFields.includes(name));
+  return older.length < fields.length ? Object.fromEntries(older) : undefined;
 }
 
 export function createPartnerClient(
@@ -82,9 +94,13 @@ export function createPartnerClient(
     const link = links.get(partner);
     if (!link) return { outcome: 'unsent' };
     const end = traffic[partner].send(call);
-    const result = await (call.mayBatch
-      ? link.inBatch(call)
-      : exchange(link.line, call, call.timeoutMs ?? timeoutMs));
+    const ask = (request: Request<Body>): Promise<Exchanged<Body>> =>
+      call.mayBatch
+        ? link.inBatch(request)
+        : exchange(link.line, request, call.timeoutMs ?? timeoutMs);
+    let result = await ask(call);
+    const older = /^HTTP_4(00|22)$/.test(result.fault?.code ?? '') && withoutNewerFields(call);
+    if (older) result = await ask({ ...call, body: older });
     end(result);
     if (result.fault) {
       log.warn({ partner, ...result.fault }, 'no usable reply from a partner');
