@@ -85,7 +85,7 @@ export const WALLET_CASES: Cases = {
 
   async 'POST /alerts/test'(scene) {
     await press(scene.page, /Alert check-up/, 'Send a test alert');
-    await expect(shown(scene.page, /^It (went|arrived)/)).toBeVisible();
+    await expect(shown(scene.page, /^A closed app is reached/)).toBeVisible();
     expect(await listOf(scene, '/alerts?filter=test')).toHaveLength(1);
   },
 
