@@ -9,6 +9,7 @@ export class Device {
   keychain = new Map<string, string>();
   tray = new Map<string, { title: string; body: string }>();
   allowsNotifications = false;
+  soundsPlayed = 0;
 }
 
 export class SharedObject {
@@ -106,7 +107,9 @@ export function expoGlobal(device: Device, ExpoFetchModule: object) {
       setAudioModeAsync: done,
       AudioPlayer: class {
         seekTo = done;
-        play() {}
+        play() {
+          device.soundsPlayed += 1;
+        }
       },
       AudioRecorder: class {},
     },
