@@ -1,30 +1,41 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
+// With `extends`, each project would inherit the root's `maxWorkers`, and ignore the command line's.
 const project = (test: TestProjectInlineConfiguration['test']): TestProjectInlineConfiguration => ({
-  extends: true,
-  test,
+  // Generous, so that a slow or busy machine fails nothing.
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
+    ...test,
+  },
 });
 
 const SERVER_TESTS = ['server/{src,test}/**/*.test.ts'];
 
+const FRESH_MODULES = 'scripts/vitest/fresh-modules.ts';
+
 export default defineConfig({
   test: {
-    // Generous, so that a slow or busy machine fails nothing.
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
-    expect: { poll: { timeout: 30_000 } },
     maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
-      project({ name: 'core', include: ['core/**/*.test.ts'] }),
+      project({ name: 'core', include: ['core/**/*.test.ts'], isolate: false }),
       project({ name: 'scripts', include: ['scripts/**/*.test.ts'] }),
       project({ name: 'sandbox', include: ['{bridge,sandbox}/**/*.test.ts'] }),
-      project({ name: 'pglite', include: SERVER_TESTS, exclude: ['**/*.pg.test.ts'] }),
+      project({
+        name: 'pglite',
+        include: SERVER_TESTS,
+        exclude: ['**/*.pg.test.ts'],
+        isolate: false,
+        setupFiles: FRESH_MODULES,
+      }),
       project({
         name: 'postgres',
         include: [...SERVER_TESTS, '{cli,e2e}/**/*.pg.test.ts'],
         globalSetup: 'scripts/vitest/start-postgres.ts',
-        setupFiles: 'scripts/vitest/use-postgres.ts',
+        isolate: false,
+        setupFiles: [FRESH_MODULES, 'scripts/vitest/use-postgres.ts'],
       }),
       project({
         name: 'cli',
