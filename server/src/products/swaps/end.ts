@@ -1,5 +1,6 @@
 import { applyRate, formatNaira } from '@money-transfer/core/money/naira';
 import { NETWORK_NAMES } from '@money-transfer/core/top-ups/networks';
+import { clearFlags } from '../../money/flags/raise';
 import { creditWallet } from '../../money/ledger/credit';
 import { lockOne } from '../../money/ledger/lock';
 import { alertStatusChanges } from '../../money/wording/status-alerts';
@@ -18,6 +19,10 @@ export const payableKobo = ({ limits }: Business, { receivedKobo, airtimeKobo }:
 
 const payoutOf = (business: Business, swap: SwapRow): number =>
   applyRate(payableKobo(business, swap), swap.rateBasisPoints);
+
+/** Nobody asks the biller about a swap that has ended, so no answer would ever clear its flag. */
+const clearOverdue = (tx: Tx, now: Date, id: string): Promise<void> =>
+  clearFlags(tx, now, { kinds: ['swap_overdue'], subjects: [id] }, 'The swap has ended.');
 
 /** The swap's one payout, for the airtime that arrived. Its wallet must be locked. */
 export async function payOut(
@@ -40,6 +45,7 @@ export async function payOut(
     .set({ status: 'paid', payoutKobo, transactionId: id, reason, dueAt: null })
     .where('id', '=', id)
     .execute();
+  await clearOverdue(tx, now, id);
   await alertStatusChanges(tx, now, [credited]);
 }
 
@@ -61,6 +67,7 @@ async function reject(
     .set({ status: 'rejected', reason, dueAt: null })
     .where('id', '=', id)
     .execute();
+  await clearOverdue(tx, now, id);
   const wasSent = swap.status === 'verifying';
   if (wasSent) await recordUnpaid(tx, now, swap, reason);
   else if (byUser) return;

@@ -7,6 +7,7 @@ import { signedInAgent } from '../../../test/agents';
 import { ok, sharedWorld } from '../../../test/harness';
 import { postNotice } from '../../../test/notices';
 import { audit } from '../../operator/audit/audit';
+import { endEarly } from './end';
 import { swaps } from './feature';
 
 const world = sharedWorld();
@@ -274,6 +275,22 @@ describe('a swap that ends early', () => {
     expect((await act('cancel')).status).toBe(503);
     expect((await read()).status).toBe('submitted');
     expect(await rowsOf('flags', user)).toMatchObject([{ kind: 'swap_overdue' }]);
+  });
+
+  it('loses its flag when a notice or its user ends it', async () => {
+    const [paid, cancelled] = [await started(naira(1_000)), await started(naira(1_000))];
+    const flags = async () => [
+      ...(await rowsOf('flags', paid.user)),
+      ...(await rowsOf('flags', cancelled.user)),
+    ];
+    await world.control('switches', { query: 'down' });
+    await world.advance(DAY_MS + MINUTE_MS);
+    expect(await flags()).toMatchObject([{ resolvedAt: null }, { resolvedAt: null }]);
+
+    await paid.arrive(naira(1_000));
+    await endEarly(world.server.services, cancelled.swap.id, { reason: 'No.', byUser: true });
+    expect((await paid.read()).status).toBe('paid');
+    expect(await flags()).toMatchObject(Array(2).fill({ resolution: 'The swap has ended.' }));
   });
 
   it('can be cancelled until "I have sent", and keeps the account open until then', async () => {
