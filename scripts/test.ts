@@ -1,25 +1,14 @@
 // Runs every check, even after one has failed, and adds up their results.
-import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { ensureChromium } from './chromium';
 import { FAKE_SMS_CENTRE } from './kannel';
 import { findPgBouncer } from './pgbouncer';
 import { findPostgres } from './postgres';
-import { ROOT, run } from './shell';
+import { ROOT } from './shell';
+import { reportOf, RESULTS, runStage, type Stage, type Tally } from './stages';
 
-interface Tally {
-  passed: number;
-  failed: number;
-}
-
-/** Jest and Vitest write the first two fields, and Playwright the last. */
-interface RunnerReport {
-  numPassedTests?: number;
-  numFailedTests?: number;
-  stats?: { expected: number; unexpected: number };
-}
-
-const RESULTS = join(ROOT, 'test-results');
 const NO_POSTGRES = `
 !!! POSTGRESQL IS NOT INSTALLED, so the server was tested only on the embedded database.
 !!! Races, crashes and several nodes went untested. Install PostgreSQL 15 or later to cover them.
@@ -31,44 +20,79 @@ const NO_KANNEL = `
 !!! KANNEL IS NOT INSTALLED, so its SMS bridge and a production node on bridges went untested.
 `;
 
-const tallies: Record<string, Tally> = {};
+/**
+ * Where PostgreSQL runs every server test, the embedded database repeats only these: its own
+ * outages, every migration, and the statements that move money, send alerts and expire rows.
+ */
+const REPEATED_ON_EMBEDDED = [
+  'src/platform/db/outages',
+  'test/upgrades/upgrades',
+  'src/money/payments/payments',
+  'src/money/payments/trips',
+  'src/money/events/events',
+  'src/products/cards/spending',
+  'src/alerts/delivery',
+  'src/platform/jobs/expiry',
+  // Throws for a file that has moved, which Vitest would pass over in silence.
+].map((name) => realpathSync(join(ROOT, `server/${name}.test.ts`)));
 
-/** A step that fails counts as a failure even when none of its tests did. */
-function step(name: string, action: (reportFile: string) => boolean): void {
-  console.log(`\n=== ${name} ===`);
-  const file = join(RESULTS, `${name}.json`);
-  const succeeded = action(file);
-  const report = (existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : {}) as RunnerReport;
-  tallies[name] = {
-    passed: report.numPassedTests ?? report.stats?.expected ?? 0,
-    failed: Math.max(report.numFailedTests ?? report.stats?.unexpected ?? 0, succeeded ? 0 : 1),
-  };
+/** A suite often waits, for a deadline or its last file. With cores to spare, another fills in. */
+const SUITES_AT_ONCE = availableParallelism() >= 4 ? 2 : 1;
+
+const vitest = (name: string, projects: string[], files: string[] = []): Stage => ({
+  name,
+  command:
+    `npx vitest run ${files.map((file) => `"${file}"`).join(' ')}` +
+    projects.map((project) => ` --project ${project}`).join('') +
+    ` --reporter default --reporter json --outputFile "${reportOf(name)}"`,
+});
+
+const hasPostgres = findPostgres() !== undefined;
+
+const lint = { name: 'lint', command: 'npm run lint' };
+const types = { name: 'types', command: 'npm run typecheck' };
+const build = { name: 'build', command: 'npm run build' };
+const embedded = vitest(
+  'embedded',
+  ['core', 'scripts', 'sandbox', 'pglite'],
+  hasPostgres ? ['core/', 'scripts/', 'bridge/', 'sandbox/', ...REPEATED_ON_EMBEDDED] : [],
+);
+const suites: Stage[] = [
+  embedded,
+  ...(hasPostgres ? [vitest('postgres', ['postgres'])] : []),
+  vitest('command', ['cli']),
+  { name: 'phones', command: `npm test -w mobile -- --json --outputFile "${reportOf('phones')}"` },
+  vitest('phone-bundles', ['phones']),
+];
+const browser = {
+  name: 'browser',
+  command: 'npx playwright test -c e2e --reporter list,json',
+  env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportOf('browser') },
+};
+
+// In the summary's order. A stage has failed until it has run.
+const tallies: Record<string, Tally> = Object.fromEntries(
+  [lint, types, build, ...suites, browser].map(({ name }) => [name, { passed: 0, failed: 1 }]),
+);
+
+async function runInTurn(queue: Stage[]): Promise<void> {
+  for (let stage; (stage = queue.shift());) tallies[stage.name] = await runStage(stage);
 }
 
-const vitest = (projects: string[], reportFile: string): boolean =>
-  run(
-    `npx vitest run ${projects.map((name) => `--project ${name}`).join(' ')}` +
-      ` --reporter default --reporter json --outputFile "${reportFile}"`,
-  );
+async function buildAndTest(queue: Stage[]): Promise<void> {
+  await runInTurn([build]);
+  await Promise.all(Array.from({ length: SUITES_AT_ONCE }, () => runInTurn(queue)));
+}
 
 rmSync(RESULTS, { recursive: true, force: true });
 mkdirSync(RESULTS);
-const hasPostgres = findPostgres() !== undefined;
 
-step('lint', () => run('npm run lint'));
-step('types', () => run('npm run typecheck'));
-step('build', () => run('npm run build'));
-step('embedded', (file) => vitest(['core', 'scripts', 'sandbox', 'pglite'], file));
-if (hasPostgres) step('postgres', (file) => vitest(['postgres'], file));
-step('command', (file) => vitest(['cli'], file));
-step('phones', (file) => run(`npm test -w mobile -- --json --outputFile "${file}"`));
-step('phone-bundles', (file) => vitest(['phones'], file));
-step(
-  'browser',
-  (file) =>
-    ensureChromium() &&
-    run('npx playwright test -c e2e --reporter list,json', { PLAYWRIGHT_JSON_OUTPUT_FILE: file }),
-);
+// The browser's suite is the longest, so it starts first.
+await Promise.all([
+  buildAndTest([...(ensureChromium() ? [browser] : []), ...suites]),
+  runInTurn([lint]),
+  runInTurn([types]),
+]);
 
 writeFileSync(join(RESULTS, 'summary.json'), JSON.stringify(tallies, null, 2));
 console.log('');

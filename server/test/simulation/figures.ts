@@ -56,7 +56,11 @@ export async function reportFaults({ world: { db, clock } }) {
 export async function statementFaults({ world: { db, clock } }) {
   const wallets = await db.selectFrom('wallets').select('userId').execute();
   const cards = await db.selectFrom('cards').select(['userId', 'id as cardId']).execute();
-  const entries = await db.selectFrom('entries').selectAll().execute();
+  const entries = await db.selectFrom('entries').select(['ownerId', 'amountKobo']).execute();
+  const entered = new Map();
+  for (const { ownerId, amountKobo } of entries) {
+    entered.set(ownerId, (entered.get(ownerId) ?? 0) + amountKobo);
+  }
   const faults = [];
   for (const { userId, cardId } of [...wallets, ...cards]) {
     const query = { from: '2000-01-01', to: watDay(clock.now()), cardId };
@@ -64,7 +68,7 @@ export async function statementFaults({ world: { db, clock } }) {
     let closingKobo = openingKobo;
     for await (const lines of batches) closingKobo += totalOf(lines, 'changeKobo');
     const owner = cardId ?? userId;
-    const enteredKobo = totalOf(entries.filter(({ ownerId }) => ownerId === owner));
+    const enteredKobo = entered.get(owner) ?? 0;
     if (openingKobo !== 0 || closingKobo !== enteredKobo) {
       faults.push(
         `The statement of ${owner} runs from ${openingKobo} to ${closingKobo}, and its entries from 0 to ${enteredKobo}.`,
