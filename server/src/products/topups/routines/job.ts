@@ -27,7 +27,8 @@ export const ROUTINES_JOB = 'routines';
 /** A small part of the push lane, which is never given more of these at once. */
 const BATCH_SIZE = MAX_ROUTINES + 1;
 const ROUND_MS = 5 * SECOND_MS;
-const LOOK_AGAIN_MS = 5;
+/** The least rest between batches. A longer one spares payments more, and alerts a crowd later. */
+const PAUSE_MS = 5;
 
 type Due = RoutineRow & { status: string; balanceKobo: number; debtKobo: number };
 
@@ -140,7 +141,7 @@ const selectUnpushed = statement(
 
 async function untilPushed(db: Db, alertIds: string[]): Promise<void> {
   const deadlineMs = performance.now() + ROUND_MS;
-  do await sleep(LOOK_AGAIN_MS);
+  do await sleep(PAUSE_MS);
   while (performance.now() < deadlineMs && (await selectUnpushed(db, alertIds)).length > 0);
 }
 
