@@ -64,7 +64,7 @@ export const RoutineChange = NewRoutine.partial().extend({
       line: z
         .string()
         .max(64)
-.regex(/^[\w+ ]+$/, 'Give the key of a line.')
+        .regex(/^[\w+ ]+$/, 'Give the key of a line.')
         .optional()
         .describe('A line of the due turn, by its `key`. Without it, the whole turn.'),
     })
