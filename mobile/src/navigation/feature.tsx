@@ -1,3 +1,4 @@
+import type { ProductLine } from '@money-transfer/core/business/products';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { createContext, use, type ComponentType, type ReactElement } from 'react';
 import type { PaymentDraft } from '../services/pay/payments';
@@ -34,8 +35,8 @@ export interface Feature extends Slots {
   /** What each of its tiles on Home does. Home decides their order and icons. */
   tiles?: Partial<Record<TileName, () => void>>;
   tabs?: Partial<Record<'Cards' | 'Settings', ComponentType>>;
-  /** Each draws one `ListRow` or `SwitchRow` in the Settings panel. */
-  settingsRows?: ComponentType[];
+  /** Each draws one `ListRow` or `SwitchRow` in the Settings panel, unless its product is off. */
+  settingsRows?: { Row: ComponentType; soldAs?: ProductLine }[];
 }
 
 // A context rather than an import, since the screens that read the list are themselves on it.

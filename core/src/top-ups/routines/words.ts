@@ -23,7 +23,7 @@ export function leftOutNote({ reason, at }: LeftOut): string {
     skipped: 'skipped this time',
     topped_up: `topped up on ${day}`,
     has_data: `data should last until ${day}`,
-    not_on_sale: 'nothing like this plan is on sale',
+    not_on_sale: 'nothing like it is on sale',
     kept_failing: 'failed three times, and was refunded',
   }[reason];
 }

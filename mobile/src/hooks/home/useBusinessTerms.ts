@@ -18,3 +18,9 @@ export const useAmountRule = (name: AmountName): AmountRule => amountRule(useBus
 
 export const useIsOnSale = (line: ProductLine): boolean =>
   useBusiness((business) => isOnSale(business, line));
+
+/** The top-up screens whose product is on sale. */
+export function useTopUpScreens(): ('Airtime' | 'Data')[] {
+  const isSold = { Airtime: useIsOnSale('airtime'), Data: useIsOnSale('data') };
+  return (['Airtime', 'Data'] as const).filter((screen) => isSold[screen]);
+}

@@ -22,7 +22,7 @@ export const alertsFeature: Feature = {
   HomeAction: Bell,
   HomeSection: HomeExplainer,
   ReceiptSection: DeliveryRow,
-  settingsRows: [NotificationsRow],
+  settingsRows: [{ Row: NotificationsRow }],
   WhileSignedIn: AlertListener,
   WhileUnlocked: UnlockedAlertWork,
 };

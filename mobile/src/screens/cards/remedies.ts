@@ -1,9 +1,11 @@
+import { isOnSale } from '@money-transfer/core/business/terms';
 import type { CardChange, Decline, VirtualCard } from '@money-transfer/core/cards/api';
 import { adviseOn } from '@money-transfer/core/cards/declines';
 import type { MerchantNote } from '@money-transfer/core/cards/merchants/api';
 import { includesMerchant } from '@money-transfer/core/cards/merchants/merchant';
 import { isInUse, missingFor } from '@money-transfer/core/cards/rules';
 import { goTo } from '../../navigation/routes';
+import { useBusiness } from '../../stores/business';
 
 export interface RemedyAction {
   label: string;
@@ -91,6 +93,8 @@ export function remedyFor(
     case 'support':
       return { label, onPress: () => goTo('Support') };
     case 'new_card':
-      return { label, onPress: () => goTo('NewCard') };
+      return isOnSale(useBusiness.getState(), 'cards')
+        ? { label, onPress: () => goTo('NewCard') }
+        : undefined;
   }
 }

@@ -1,3 +1,4 @@
+import { isOnSale } from '@money-transfer/core/business/terms';
 import { useState, type ReactElement } from 'react';
 import { ListRow } from '../../components/layout/ListRow';
 import { Page } from '../../components/layout/Page';
@@ -6,6 +7,7 @@ import { Section } from '../../components/layout/Section';
 import { useBiometricSetting } from '../../hooks/settings/useBiometricSetting';
 import { useFeatures } from '../../navigation/feature';
 import { goTo } from '../../navigation/routes';
+import { useBusiness } from '../../stores/business';
 import { PendingResetWarning } from '../auth/PendingResetWarning';
 import { PIN_NAMES, PIN_TITLES } from '../auth/pinPrompts';
 import { SignOutDialog } from '../auth/SignOutDialog';
@@ -15,7 +17,10 @@ import { Identity } from './Identity';
 import { ThemeRow } from './ThemeRow';
 
 export function Settings(): ReactElement {
-  const featureRows = useFeatures().flatMap(({ settingsRows = [] }) => settingsRows);
+  const business = useBusiness();
+  const featureRows = useFeatures()
+    .flatMap(({ settingsRows = [] }) => settingsRows)
+    .filter(({ soldAs }) => !soldAs || isOnSale(business, soldAs));
   const biometricKind = useBiometricSetting().setting?.kind;
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
@@ -24,7 +29,7 @@ export function Settings(): ReactElement {
       <PendingResetWarning />
       <Panel ruled>
         <ListRow icon="user" title="Profile" onPress={() => goTo('Profile')} />
-        {featureRows.map((Row, index) => (
+        {featureRows.map(({ Row }, index) => (
           <Row key={index} />
         ))}
         <ThemeRow />

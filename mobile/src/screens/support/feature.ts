@@ -17,5 +17,5 @@ export const supportFeature: Feature = {
   screens: { Support, NewTicket, Ticket },
   HomeAction: SupportButton,
   ReceiptSection: GetHelpRow,
-  settingsRows: [SupportRow],
+  settingsRows: [{ Row: SupportRow }],
 };

@@ -1,7 +1,9 @@
+import { isOnSale } from '@money-transfer/core/business/terms';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { purchaseIn } from '@money-transfer/core/top-ups/rules';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
+import { useBusiness } from '../../stores/business';
 import { useSavedNumbers } from '../../hooks/topups/useSavedNumbers';
 import { goTo } from '../../navigation/routes';
 import { isPending } from '../../services/history/transactions';
@@ -14,7 +16,9 @@ import { SaveListButton } from './lists/SaveListButton';
 
 /** Not while it is pending, when buying again would be the very mistake to avoid. */
 function BuyAgainButton({ transaction }: { transaction: Transaction }): ReactElement | null {
-  if (!purchaseIn(transaction) || isPending(transaction)) return null;
+  const business = useBusiness();
+  const bought = purchaseIn(transaction);
+  if (!bought || !isOnSale(business, bought.type) || isPending(transaction)) return null;
   return (
     <Button
       kind="secondary"

@@ -3,11 +3,13 @@ import { IconButton } from '../../components/basics/IconButton';
 import { ListRow } from '../../components/layout/ListRow';
 import { Panel } from '../../components/layout/Panel';
 import { Sheet } from '../../components/layout/Sheet';
+import { useIsOnSale } from '../../hooks/home/useBusinessTerms';
 import { goTo } from '../../navigation/routes';
 import { RemindersRow } from './people/RemindersRow';
 
 export function TopUpMenu(): ReactElement {
   const [open, setOpen] = useState(false);
+  const sellsData = useIsOnSale('data');
   const leadTo = (screen: 'SeveralPeople' | 'TopUpSpending') => () => {
     setOpen(false);
     goTo(screen);
@@ -29,7 +31,7 @@ export function TopUpMenu(): ReactElement {
             subtitle="By month and by person"
             onPress={leadTo('TopUpSpending')}
           />
-          <RemindersRow />
+          {sellsData && <RemindersRow />}
         </Panel>
       </Sheet>
     </>

@@ -60,7 +60,7 @@ export const topupsFeature: Feature = {
     RoutineForm,
   },
   tiles: { Airtime: () => goTo('Airtime'), Data: () => goTo('Data') },
-  settingsRows: [RemindersRow],
+  settingsRows: [{ Row: RemindersRow, soldAs: 'data' }],
   HomeSection: HomePeople,
   ConfirmWarning: TopUpWarnings,
   ResultSection: AfterTopUp,

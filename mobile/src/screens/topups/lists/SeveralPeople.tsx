@@ -16,6 +16,7 @@ import { Section } from '../../../components/layout/Section';
 import { Stack } from '../../../components/layout/Stack';
 import { useListCheckout } from './useListCheckout';
 import { useOnline } from '../../../hooks/common/useOnline';
+import { useTopUpScreens } from '../../../hooks/home/useBusinessTerms';
 import { useSavedTopUps } from '../../../hooks/topups/useTopUps';
 import { goTo, type ScreenProps } from '../../../navigation/routes';
 import { clearDraftList, useDraftList } from '../../../stores/top-up-list';
@@ -30,11 +31,12 @@ const TITLE = 'Several people';
 
 function AddButtons({ room }: { room: number }): ReactElement {
   const [choosing, setChoosing] = useState(false);
+  const screens = useTopUpScreens();
   const full = room <= 0;
   return (
     <Stack gap="sm">
       <Grid columns={2} crampedColumns={1}>
-        {(['Airtime', 'Data'] as const).map((screen) => (
+        {screens.map((screen) => (
           <Button
             key={screen}
             kind="secondary"
@@ -46,14 +48,16 @@ function AddButtons({ room }: { room: number }): ReactElement {
           />
         ))}
       </Grid>
-      <Button
-        kind="secondary"
-        compact
-        icon="users"
-        label="One amount for several"
-        disabled={full}
-        onPress={() => setChoosing(true)}
-      />
+      {screens.includes('Airtime') && (
+        <Button
+          kind="secondary"
+          compact
+          icon="users"
+          label="One amount for several"
+          disabled={full}
+          onPress={() => setChoosing(true)}
+        />
+      )}
       {choosing && <SameAmountSheet room={room} onClose={() => setChoosing(false)} />}
       <FieldMessage
         hint={full ? `A list holds at most ${MAX_BATCH_LINES} lines.` : undefined}

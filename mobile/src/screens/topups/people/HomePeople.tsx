@@ -10,6 +10,7 @@ import { Mark } from '../../../components/basics/Mark';
 import { Pill } from '../../../components/basics/Pill';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Panel } from '../../../components/layout/Panel';
+import { useTopUpScreens } from '../../../hooks/home/useBusinessTerms';
 import { usePeople } from '../../../hooks/topups/usePeople';
 import { isDue, useRoutines } from '../../../hooks/topups/useRoutines';
 import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
@@ -22,7 +23,7 @@ import { personMark } from './PeopleSheet';
 const MAX_DUE_SHOWN = 2;
 
 /** The routines that are due, whoever runs out next, and the way to everyone else. */
-export function HomePeople(): ReactElement {
+function PeoplePanel(): ReactElement {
   const book = useSavedNumbers();
   const buy = useBuyTopUp();
   const { people, now } = usePeople();
@@ -62,3 +63,6 @@ export function HomePeople(): ReactElement {
     </>
   );
 }
+
+export const HomePeople = (): ReactElement | null =>
+  useTopUpScreens().length > 0 ? <PeoplePanel /> : null;

@@ -19,6 +19,7 @@ import { Page } from '../../../components/layout/Page';
 import { Panel } from '../../../components/layout/Panel';
 import { Section } from '../../../components/layout/Section';
 import { Stack } from '../../../components/layout/Stack';
+import { useIsOnSale } from '../../../hooks/home/useBusinessTerms';
 import { usePeople } from '../../../hooks/topups/usePeople';
 import { matcherOf } from '../../../hooks/topups/usePeopleRows';
 import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
@@ -35,6 +36,7 @@ const SEARCHED_FROM = 12;
 function PersonRow({ person, now }: { person: Person; now: Date }): ReactElement {
   const book = useSavedNumbers();
   const buy = useBuyTopUp();
+  const sellsData = useIsOnSale('data');
   const [{ phone, data, usual }] = person.numbers;
   const label = book.labelOf(phone);
   const habit = usual[0] ? `Usually ${topUpLabel(usual[0])}` : 'Nothing bought yet';
@@ -55,12 +57,14 @@ function PersonRow({ person, now }: { person: Person; now: Date }): ReactElement
                 onPress={() => buy(data.renewal)}
               />
             )}
-            <IconButton
-              icon="wifi"
-              colour="brand"
-              label={`Buy data for ${label}`}
-              onPress={() => goTo('Data', { phone })}
-            />
+            {sellsData && (
+              <IconButton
+                icon="wifi"
+                colour="brand"
+                label={`Buy data for ${label}`}
+                onPress={() => goTo('Data', { phone })}
+              />
+            )}
           </Stack>
         }
       />

@@ -20,6 +20,7 @@ import { Section } from '../../../components/layout/Section';
 import { Stack } from '../../../components/layout/Stack';
 import { BarChart } from '../../../components/money/BarChart';
 import { TransactionRows } from '../../../components/money/TransactionRows';
+import { useTopUpScreens } from '../../../hooks/home/useBusinessTerms';
 import { usePeople, usePersonHistory } from '../../../hooks/topups/usePeople';
 import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
 import { goTo, type ScreenProps } from '../../../navigation/routes';
@@ -44,6 +45,7 @@ function NumberPanel({
 }: NumberPanelProps): ReactElement {
   const book = useSavedNumbers();
   const buy = useBuyTopUp();
+  const screens = useTopUpScreens();
   const network = book.saved.get(phone)?.network ?? guessNetwork(phone);
   const number = formatPhone(phone);
   return (
@@ -82,7 +84,7 @@ function NumberPanel({
       </Panel>
       <CheaperPlanNote phone={phone} network={network} />
       <Grid columns={2} crampedColumns={1}>
-        {(['Airtime', 'Data'] as const).map((screen) => (
+        {screens.map((screen) => (
           <Button
             key={screen}
             kind="secondary"

@@ -17,6 +17,7 @@ import { Section } from '../../../components/layout/Section';
 import { useFormRequest } from '../../../hooks/common/useFormRequest';
 import { useOnline } from '../../../hooks/common/useOnline';
 import { useReaderForm } from '../../../hooks/common/useReaderForm';
+import { useTopUpScreens } from '../../../hooks/home/useBusinessTerms';
 import { useRoutineChange } from '../../../hooks/topups/useRoutines';
 import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
 import { goTo, type ScreenProps } from '../../../navigation/routes';
@@ -41,6 +42,7 @@ function Lines({ error }: { error?: string }): ReactElement {
   const { labelOf } = useSavedNumbers();
   const { lines } = useRoutineLines();
   const [choosing, setChoosing] = useState(false);
+  const screens = useTopUpScreens();
   const isFull = lines.length >= MAX_BATCH_LINES;
   return (
     <Section title="Who gets what">
@@ -72,7 +74,7 @@ function Lines({ error }: { error?: string }): ReactElement {
         onPress={() => setChoosing(true)}
       />
       <Grid columns={2} crampedColumns={1}>
-        {(['Airtime', 'Data'] as const).map((screen) => (
+        {screens.map((screen) => (
           <Button
             key={screen}
             kind="secondary"

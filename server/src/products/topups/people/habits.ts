@@ -1,3 +1,4 @@
+import { isOnSale } from '@money-transfer/core/business/terms';
 import type { TopUp, TopUpHabits, TopUpPurchase } from '@money-transfer/core/top-ups/api';
 import {
   purchaseIn,
@@ -33,10 +34,12 @@ const selectLatest = statement<Latest>(`
 const purchaseFrom = (bought: PastPurchase): TopUpPurchase => stored(purchaseIn(bought));
 
 export async function readHabits(
-  { db, clock }: Deps<'db' | 'clock'>,
+  { db, clock, business }: Deps<'db' | 'clock' | 'business'>,
   userId: string,
 ): Promise<TopUpHabits> {
-  const latest = await selectLatest(db, userId, PURCHASES_READ);
+  const latest = (await selectLatest(db, userId, PURCHASES_READ)).filter((row) =>
+    isOnSale(business, purchaseFrom(row).type),
+  );
   const newestOfEach = new Map<string, Latest>();
   for (const row of latest) {
     const key = purchaseKey(purchaseFrom(row));

@@ -1,3 +1,4 @@
+import { isOnSale } from '@money-transfer/core/business/terms';
 import { startOfWatDay, watMonth } from '@money-transfer/core/common/time';
 import { sumKobo } from '@money-transfer/core/money/naira';
 import type { TopUp, TopUpPurchase } from '@money-transfer/core/top-ups/api';
@@ -41,7 +42,7 @@ function usualOf(purchases: Bought[]): TopUpPurchase[] {
 }
 
 export async function readPeople(
-  { db, clock }: Deps<'db' | 'clock'>,
+  { db, clock, business }: Deps<'db' | 'clock' | 'business'>,
   userId: string,
 ): Promise<PeopleStatus> {
   const all = (await readPurchases(db, new Map([[userId, EVER]]))).filter(({ stands }) => stands);
@@ -58,7 +59,10 @@ export async function readPeople(
   const room = { named: MAX_NAMED, unnamed: MAX_UNNAMED };
   const shown = [...groupBy(kept, ({ purchase }) => purchase.phone)]
     .filter(([phone]) => (room[book({ userId, phone })?.name ? 'named' : 'unnamed'] -= 1) >= 0)
-    .map(([phone, own]) => ({ phone, usual: usualOf(own), lasting: longestLasting(own) }));
+    .map(([phone, own]) => {
+      const sold = own.filter(({ purchase }) => isOnSale(business, purchase.type));
+      return { phone, usual: usualOf(sold), lasting: longestLasting(sold) };
+    });
 
   const asked = shown.flatMap(({ usual, lasting }) =>
     lasting ? [...usual, lasting.purchase] : usual,

@@ -1,4 +1,5 @@
 // Reminders are worked out from purchases after the fact, so that paying and settling do no more work.
+import { isOnSale } from '@money-transfer/core/business/terms';
 import { after, DAY_MS, HOUR_MS, MINUTE_MS, watDay } from '@money-transfer/core/common/time';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { formatAllowance } from '@money-transfer/core/top-ups/bundles';
@@ -107,7 +108,12 @@ async function sendBatch(tx: Tx, now: Date): Promise<number> {
   return taken.length;
 }
 
-export async function remindOfEndingBundles({ db, clock }: Deps<'db' | 'clock'>): Promise<void> {
+export async function remindOfEndingBundles({
+  db,
+  clock,
+  business,
+}: Deps<'db' | 'clock' | 'business'>): Promise<void> {
+  if (!isOnSale(business, 'data')) return;
   const now = clock.now();
   await collectPurchases(db, after(now, -OVERLAP_MS), MIN_RENEWED_HOURS, now);
   for (let batch = 0; batch < MAX_BATCHES; batch += 1) {

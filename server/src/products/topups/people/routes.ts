@@ -7,7 +7,7 @@ import { removeNumber, saveNumber, switchReminders } from './numbers';
 import { readPeople, readPerson } from './people';
 import { readSpending } from './spending';
 
-export function peopleRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
+export function peopleRoutes(api: Api, deps: Deps<'db' | 'clock' | 'business'>): void {
   const { db, clock } = deps;
 
   serve(api, 'GET /top-ups/habits', ({ session }) => readHabits(deps, session.userId));

@@ -6,7 +6,7 @@ import { editSaved } from '../saved';
 import { addFavourite, removeFavourite } from './favourites';
 import { readSavings } from './savings';
 
-export function planRoutes(api: Api, deps: Deps<'db' | 'clock'>): void {
+export function planRoutes(api: Api, deps: Deps<'db' | 'clock' | 'business'>): void {
   const { db } = deps;
 
   serve(api, 'GET /top-ups/savings', ({ session }) =>

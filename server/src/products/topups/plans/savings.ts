@@ -1,3 +1,4 @@
+import { isOnSale } from '@money-transfer/core/business/terms';
 import { after, DAY_MS } from '@money-transfer/core/common/time';
 import type { Saving } from '@money-transfer/core/top-ups/api';
 import { ADVICE_DAYS, cheaperPlan, type Bought } from '@money-transfer/core/top-ups/bundle-advice';
@@ -25,9 +26,10 @@ const selectBought = statement<Bought & { phone: string; network: Network }>(`
 
 /** At most one for each number, on the network of its latest bundle. The largest comes first. */
 export async function readSavings(
-  { db, clock }: Deps<'db' | 'clock'>,
+  { db, clock, business }: Deps<'db' | 'clock' | 'business'>,
   userId: string,
 ): Promise<Saving[]> {
+  if (!isOnSale(business, 'data')) return [];
   const since = after(clock.now(), -ADVICE_DAYS * DAY_MS);
   const bought = await selectBought(db, userId, since, PURCHASES_READ);
   if (bought.length < 2) return [];

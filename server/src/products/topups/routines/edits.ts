@@ -100,7 +100,7 @@ async function changed(
 
 /** The wallet's lock makes a user's edits take turns, so the limit holds. */
 async function edit(
-  { db, clock }: Deps<'db' | 'clock'>,
+  { db, clock, business }: Deps<'db' | 'clock' | 'business'>,
   userId: string,
   change: RoutineChange,
   choose: (routines: RoutineRow[]) => RoutineRow,
@@ -112,11 +112,11 @@ async function edit(
     return row;
   });
   await runSoon(db, clock.now(), ROUTINES_JOB);
-  return present(only(await load(db, [routine])));
+  return present(only(await load(db, business, [routine])));
 }
 
 export const startRoutine = (
-  deps: Deps<'db' | 'clock'>,
+  deps: Deps<'db' | 'clock' | 'business'>,
   userId: string,
   asked: NewRoutine,
 ): Promise<Routine> =>
@@ -144,7 +144,7 @@ export const startRoutine = (
   });
 
 export const changeRoutine = (
-  deps: Deps<'db' | 'clock'>,
+  deps: Deps<'db' | 'clock' | 'business'>,
   userId: string,
   id: string,
   change: RoutineChange,

@@ -1,6 +1,7 @@
 // Opens the turns that have fallen due, and warns of those that the wallet cannot pay. Most fall
 // due at the same minute, so the job goes in small commits and leaves room for payments between them.
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Business } from '@money-transfer/core/business/api';
 import { after, DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { netBalanceKobo } from '@money-transfer/core/money/wallet';
 import {
@@ -84,7 +85,7 @@ function visit(loaded: Loaded<Due>, now: Date): Visit {
   const waitingAt = nextTurnOf(loaded);
   if (waitingAt && waitingAt <= now) {
     const turn = opened(row, now);
-    alert = dueAlert(loaded, askFor(turn, turn, lines), netBalanceKobo(row));
+    if (loaded.isSold) alert = dueAlert(loaded, askFor(turn, turn, lines), netBalanceKobo(row));
     row = turn;
   }
 
@@ -105,9 +106,9 @@ function visit(loaded: Loaded<Due>, now: Date): Visit {
 }
 
 /** A turn opens in the commit that writes its alert, so it alerts once. Undefined when none was due. */
-async function takeBatch(tx: Tx, now: Date): Promise<string[] | undefined> {
+async function takeBatch(tx: Tx, business: Business, now: Date): Promise<string[] | undefined> {
   if ((await takeTurn(tx)).length === 0) return undefined;
-  const routines = await load(tx, await takeDue(tx, now));
+  const routines = await load(tx, business, await takeDue(tx, now));
   if (routines.length === 0) return undefined;
   const byUser = groupBy(routines, ({ row }) => row.userId);
   const held = await lockFreeInboxes(tx, [...byUser.keys()]);
@@ -148,10 +149,10 @@ async function untilPushed(db: Db, alertIds: string[]): Promise<void> {
 export const routinesJob: ScheduledJob = {
   name: ROUTINES_JOB,
   everyMs: ROUND_MS,
-  async run({ db, clock, wakeUps }) {
+  async run({ db, clock, wakeUps, business }) {
     const endsAt = after(clock.now(), ROUND_MS);
     while (clock.now() < endsAt) {
-      const alertIds = await transact(db, (tx) => takeBatch(tx, clock.now()));
+      const alertIds = await transact(db, (tx) => takeBatch(tx, business, clock.now()));
       if (!alertIds) return;
       // The next batch waits for these pushes, so a payment's alert never queues behind a crowd.
       wakeUps.emit(pushQueue.name);

@@ -10,7 +10,7 @@ export function routineRoutes(api: Api, deps: Deps<'db' | 'clock' | 'business'>)
   const { db } = deps;
 
   serve(api, 'GET /top-ups/routines', ({ session }) =>
-    listRoutines(db, session.userId).then(wholeList),
+    listRoutines(deps, session.userId).then(wholeList),
   );
 
   serve(api, 'POST /top-ups/routines', ({ session, body }) => {
@@ -25,6 +25,6 @@ export function routineRoutes(api: Api, deps: Deps<'db' | 'clock' | 'business'>)
 
   serve(api, 'DELETE /top-ups/routines/:id', async ({ session, params }) => {
     await endRoutine(db, session.userId, params.id);
-    return wholeList(await listRoutines(db, session.userId));
+    return wholeList(await listRoutines(deps, session.userId));
   });
 }

@@ -1,4 +1,6 @@
 // Reading routines, any number of them in a few statements.
+import type { Business } from '@money-transfer/core/business/api';
+import { isOnSale } from '@money-transfer/core/business/terms';
 import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { formatPhone } from '@money-transfer/core/people/phone';
 import type { TopUpPurchase } from '@money-transfer/core/top-ups/api';
@@ -6,6 +8,7 @@ import type { Routine } from '@money-transfer/core/top-ups/routines/api';
 import { stored } from '../../../money/payment-kind';
 import type { Db } from '../../../platform/db/database';
 import { statement } from '../../../platform/db/statement';
+import type { Deps } from '../../../platform/platform';
 import { moverOf, readNumbers } from '../people/networks';
 import { EVER, groupBy, readPurchases } from '../people/purchases';
 import { priceToday } from '../plans/bundles';
@@ -16,6 +19,8 @@ export interface Loaded<Row = RoutineRow> {
   row: Row;
   lines: OfferedLine[];
   labelOf(phone: string): string;
+  /** False while the operator sells none of its lines' products. */
+  isSold: boolean;
 }
 
 /** The earliest purchase that can bear on a routine. */
@@ -31,7 +36,11 @@ const purchaseIn = ({
   ...purchase
 }: StoredLine): TopUpPurchase => purchase;
 
-export async function load<Row extends RoutineRow>(db: Db, rows: Row[]): Promise<Loaded<Row>[]> {
+export async function load<Row extends RoutineRow>(
+  db: Db,
+  business: Business,
+  rows: Row[],
+): Promise<Loaded<Row>[]> {
   if (rows.length === 0) return [];
   const since = new Map<string, Date>();
   for (const row of rows) {
@@ -52,10 +61,11 @@ export async function load<Row extends RoutineRow>(db: Db, rows: Row[]): Promise
     lines.map((line) => purchaseIn(line.stored)),
   );
   const move = moverOf(db, book);
+  const sells = ({ type }: StoredLine): boolean => isOnSale(business, type);
   const offered = await Promise.all(
     lines.map(async (line, index) => ({
       ...line,
-      offer: offerOf(line, await move(line.row.userId, stored(priced[index]))),
+      offer: offerOf(line, await move(line.row.userId, stored(priced[index])), sells(line.stored)),
     })),
   );
 
@@ -64,6 +74,7 @@ export async function load<Row extends RoutineRow>(db: Db, rows: Row[]): Promise
     row,
     lines: byRoutine.get(row.id) ?? [],
     labelOf: (phone) => book({ userId: row.userId, phone })?.name ?? formatPhone(phone),
+    isSold: row.lines.some(sells),
   }));
 }
 
@@ -97,8 +108,10 @@ const selectRoutines = statement<RoutineRow>(
   'SELECT * FROM top_up_routines WHERE user_id = $1 ORDER BY lower(name), id',
 );
 
-export const listRoutines = async (db: Db, userId: string): Promise<Routine[]> =>
-  (await load(db, await selectRoutines(db, userId))).map(present);
+export const listRoutines = async (
+  { db, business }: Deps<'db' | 'business'>,
+  userId: string,
+): Promise<Routine[]> => (await load(db, business, await selectRoutines(db, userId))).map(present);
 
 const upsert = statement(`
   INSERT INTO top_up_routines (

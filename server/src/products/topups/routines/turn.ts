@@ -102,7 +102,11 @@ function ownPayments({ id }: RoutineRow, { turnAt, formerTurnAt }: Turn, lines: 
 }
 
 /** The line at today's price, with the nearest bundle in place of a withdrawn one. */
-export function offerOf({ key, stored }: Line, { replacement, ...today }: TopUp): RoutineLine {
+export function offerOf(
+  { key, stored }: Line,
+  { replacement, ...today }: TopUp,
+  isSold: boolean,
+): RoutineLine {
   const offer: RoutineLine =
     replacement && today.bundle
       ? {
@@ -113,7 +117,8 @@ export function offerOf({ key, stored }: Line, { replacement, ...today }: TopUp)
           replaces: describeBundle(today.bundle),
         }
       : { ...today, key };
-  if (offer.bundle?.active === false) return { ...offer, leftOut: { reason: 'not_on_sale' } };
+  if (!isSold || offer.bundle?.active === false)
+    return { ...offer, leftOut: { reason: 'not_on_sale' } };
   return offer.amountKobo === stored.priceKobo ? offer : { ...offer, wasKobo: stored.priceKobo };
 }
 
