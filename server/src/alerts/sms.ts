@@ -2,7 +2,7 @@ import type { SmsReason } from '@money-transfer/core/alerts/api/alerts';
 import { after, DAY_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import type { UserRow } from '../identity/tables';
 import { recordSmsAttempt, type SmsAttempt } from '../outbox/deliveries';
-import { withOpeningAmountOnly, withoutSmsAmounts } from '../outbox/gsm';
+import { toGsm, withOpeningAmountOnly, withoutSmsAmounts } from '../outbox/gsm';
 import type { AlertRow } from '../outbox/tables';
 import { sendSms, type Sms } from '../platform/partners/sms';
 import type { Deps } from '../platform/platform';
@@ -31,19 +31,19 @@ function isNeeded(due: DueSms): boolean {
 }
 
 /** A frozen wallet's SIM may be a thief's. Decided at sending, to cover what was queued before. */
-function textOf({ text, category, frozenAt, inShop }: DueSms): string {
+function textOf({ text, category, frozenAt, inShop }: DueSms, businessName: string): string {
   if (!frozenAt) return inShop ? withOpeningAmountOnly(text) : text;
   return category === 'security'
     ? withoutSmsAmounts(text)
-    : 'Money Transfer: your frozen wallet has a new alert. Sign in to read it.';
+    : `${toGsm(businessName)}: your frozen wallet has a new alert. Sign in to read it.`;
 }
 
 async function attemptSms(
-  deps: Deps<'clock' | 'partners'>,
+  deps: Deps<'clock' | 'partners' | 'business'>,
   due: DueSms,
 ): Promise<Pick<SmsAttempt, 'outcome' | 'retryAt'>> {
   const { id, phone, createdAt, attempts } = due;
-  const text = textOf(due);
+  const text = textOf(due, deps.business.name);
   if (!isNeeded(due)) return { outcome: null };
   // The alert's own id: however many nodes or retries send it, the gateway makes one message.
   if (await sendSms(deps.partners, { id, phone, text }, SMS_LANE.lane)) return { outcome: 'sent' };

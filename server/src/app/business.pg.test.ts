@@ -1,14 +1,14 @@
 // A node that runs on an operator's own terms.
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_BUSINESS } from '@money-transfer/core/business/terms';
-import { DAY_MS, watDay } from '@money-transfer/core/common/time';
+import { DAY_MS, MINUTE_MS, watDay } from '@money-transfer/core/common/time';
 import { naira } from '@money-transfer/core/money/naira';
 import { receiptRows } from '@money-transfer/core/money/receipt';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createCard } from '../../test/cards';
 import { ok, sharedWorld, startWorld } from '../../test/harness';
-import { TRANSACTION_PIN } from '../../test/users';
+import { PASSWORD, TRANSACTION_PIN } from '../../test/users';
 import { audit } from '../operator/audit/audit';
 import { reconcile } from '../operator/reconciliation/reconcile';
 import { startServer } from './server';
@@ -49,6 +49,15 @@ describe('an operator’s own terms', () => {
     const user = await world.createUser();
     const texts = (await world.messages(user.phone)).map(({ text }) => text);
     expect(texts).toContainEqual(expect.stringContaining('is your Oja Pay sign-up code'));
+  });
+
+  it('name the business in a frozen wallet’s SMS', async () => {
+    const user = await world.createUser();
+    await ok(world.api.post('/auth/freeze', { phone: user.phone, password: PASSWORD }));
+    await world.control('credit', { accountNumber: user.accountNumber, amountKobo: naira(100) });
+    await world.advance(MINUTE_MS);
+    const texts = (await world.messages(user.phone)).map(({ text }) => text);
+    expect(texts).toContainEqual(expect.stringMatching(/^Oja Pay: your frozen wallet/));
   });
 
   it('charge stamp duty from its threshold, hold it apart, and refund it with a failure', async () => {
@@ -130,6 +139,20 @@ describe('an operator’s own terms', () => {
     }
     expect(await user.balanceKobo()).toBe(naira(5_000));
   });
+});
+
+it('with transfers off, still sends what is left in an account that closes', async () => {
+  const world = await startWorld({ settings: { business: { ...business, onSale: ['airtime'] } } });
+  onTestFinished(() => world.close());
+  const user = await world.createUser({ balanceKobo: naira(530) });
+  const send = (amountKobo, fields) => user.pay(user.transfer(amountKobo, fields));
+  expect(await send(naira(100))).toMatchObject({ body: { code: 'not_offered' } });
+  const closing = (amountKobo) =>
+    send(amountKobo, { closesAccount: true, expectedTotalKobo: amountKobo });
+  expect(await closing(naira(100))).toMatchObject({ body: { code: 'balance_changed' } });
+  await ok(closing(naira(530)));
+  await world.idle();
+  expect((await user.raw.get('/wallet')).status).toBe(401);
 });
 
 it('runs without a partner whose products are off, once it has no user’s money', async () => {

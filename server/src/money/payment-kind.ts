@@ -31,7 +31,7 @@ export interface Delivery {
 /** All that is particular to one kind of payment. The pipeline does the rest. */
 export interface PaymentKind<Type extends PaymentType = PaymentType> {
   type: Type;
-  /** The product that the operator can switch off. Without one, it is always taken. */
+  /** The product that the operator can switch off. Without one, only `price` can refuse it. */
   soldAs?: ProductLine;
   partner: OrderPartner;
   /** Orders in one lane can wait on each other, and never on another lane's. */

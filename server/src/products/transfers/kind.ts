@@ -1,16 +1,19 @@
 import { transferCharges } from '@money-transfer/core/business/terms';
-import { requireAmount, stored, type PaymentKind } from '../../money/payment-kind';
+import { requireAmount, requireOnSale, stored, type PaymentKind } from '../../money/payment-kind';
 import { bankLookups } from './banks';
 
 export const transferKind: PaymentKind<'transfer'> = {
   type: 'transfer',
-  soldAs: 'transfer',
   partner: 'bank',
   lanes: ['bank'],
 
   price(deps, { userId }, { amountKobo, lookupId, narration, closesAccount }) {
-    // The pipeline holds a closing transfer to the whole balance, which may be below the minimum.
-    if (!closesAccount) requireAmount(deps, 'transfer', amountKobo);
+    // The pipeline holds a closing transfer to the whole balance. That may be below the minimum, and
+    // must be able to leave whatever is on sale.
+    if (!closesAccount) {
+      requireOnSale(deps, 'transfer');
+      requireAmount(deps, 'transfer', amountKobo);
+    }
     const { account, lookupRef } = bankLookups.open(deps, userId, lookupId);
     const { accountName, ...where } = account;
     const { feeKobo, stampDutyKobo } = closesAccount
