@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { holder, world } from '../../../test/worlds/cards';
 import { authorisationRequests } from './authorise/authorise';
 import { meetMerchants } from './merchants/directory';
@@ -67,4 +67,19 @@ it('reads a few rows for a check, a raise and a decline, after 20,000 purchases'
     expect(answers.map(({ reply }) => reply.reason)).toEqual([null, null, 'insufficient_funds']);
     expect((await rowsRead(tx, tables)) - before).toBeLessThanOrEqual(10);
   });
+});
+
+it('decides purchases with one statement to read and one to write', async () => {
+  const { card } = await holder();
+  const requests = ['one', 'two'].map((authorisationId) => ({
+    wallet: {},
+    event: { authorisationId, amountKobo: 100, cardId: card.id, merchant: 'Test Shop' },
+  }));
+  onTestFinished(() => vi.restoreAllMocks());
+  await world.db.transaction().execute(async (tx) => {
+    const sent = vi.spyOn(tx.getExecutor(), 'executeQuery');
+    await authorisationRequests.book({ tx, now: world.clock.now() }, requests);
+    expect(sent).toHaveBeenCalledTimes(2);
+  });
+  expect(await card.money()).toEqual([499_800, 200]);
 });

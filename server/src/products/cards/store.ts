@@ -4,7 +4,7 @@ import type { Cadence } from '@money-transfer/core/cards/rules';
 import { STANDING, type Standing } from '../../identity/auth/standing';
 import { lockOne, walletLock } from '../../money/ledger/lock';
 import type { Db, Tx } from '../../platform/db/database';
-import { statement } from '../../platform/db/statement';
+import { namedStatement, statement } from '../../platform/db/statement';
 import { notFound } from '../../platform/http/refusal';
 import type { Billing } from './subscriptions/tables';
 import type { CardRow } from './tables';
@@ -116,30 +116,39 @@ export const selectCardQuota = statement<{ openCount: number; debt: Debt | null 
 
 export const lockHolders = walletLock('SELECT user_id FROM cards WHERE id = key::uuid');
 
-/** Call it once the holders' wallets are locked, which is what guards their cards. */
-export const selectLockedCards = statement<LockedCard>(`
+/** Run it once the holders' wallets are locked, which is what guards their cards. */
+export const lockedCardsSql = (cardIdsSql: string): string => `
   SELECT ${CARD}, ${debtOf('cards.user_id')} AS debt, ${PLANS} AS plans,
     (SELECT ${STANDING} FROM users WHERE users.id = cards.user_id) AS holder_status
   FROM cards, LATERAL (SELECT * FROM card_balances WHERE card_id = cards.id LIMIT 1) AS balance
-  WHERE cards.id = ANY ($1::uuid[])`);
+  WHERE cards.id = ANY (${cardIdsSql})`;
+
+export const selectLockedCards = statement<LockedCard>(lockedCardsSql('$1::uuid[]'));
 
 export async function lockCard(tx: Tx, cardId: string): Promise<LockedCard | undefined> {
   return (await lockOne(tx, lockHolders, cardId)) && (await selectLockedCards(tx, [cardId]))[0];
 }
 
-const updateCards = statement(`
+export const SAVE_CARDS = `
   UPDATE cards SET name = new.name, colour = new.colour, status = new.status, closing = new.closing,
     open_until = "openUntil", controls = new.controls, usage = new.usage,
     terminated_at = "terminatedAt", terminated_by = "terminatedBy"
-  FROM json_to_recordset($2) AS new (
+  FROM json_to_recordset($cards) AS new (
     id uuid, name text, colour text, status text, closing boolean, "openUntil" timestamptz,
     controls jsonb, usage jsonb, "terminatedAt" timestamptz, "terminatedBy" text
-  ) WHERE cards.id = new.id AND cards.id = ANY ($1::uuid[])`);
+  ) WHERE cards.id = new.id AND cards.id = ANY ($cardIds::uuid[])`;
+
+export const cardParameters = (cards: Card[]): Record<string, unknown> => ({
+  cardIds: cards.map(({ id }) => id),
+  cards: JSON.stringify(
+    cards.map((card) => ({ ...card, merchantNotes: undefined, plans: undefined })),
+  ),
+});
+
+const updateCards = namedStatement(SAVE_CARDS);
 
 export async function saveCards(tx: Tx, cards: Card[]): Promise<void> {
-  const cardIds = cards.map(({ id }) => id);
-  const stored = cards.map((card) => ({ ...card, merchantNotes: undefined, plans: undefined }));
-  await updateCards(tx, cardIds, JSON.stringify(stored));
+  await updateCards(tx, cardParameters(cards));
 }
 
 /** Runs `change` on a locked card and saves what it leaves. Undefined when there is no such card. */

@@ -2,6 +2,7 @@ import type {
   CardActivity,
   CardControls,
   Decline,
+  OriginalAmount,
   VirtualCard,
 } from '@money-transfer/core/cards/api';
 import type { Generated } from 'kysely';
@@ -62,6 +63,8 @@ export interface AuthorisationRow {
   createdAt: Date;
   /** Once its hold has been raised. A release frees the share of the last raise's day first. */
   raised?: { firstKobo: number; at: string; thatDayKobo: number } | null;
+  /** The total in the merchant's own currency, when that is not naira. */
+  original?: OriginalAmount | null;
 }
 
 declare module '../../platform/db/tables' {
@@ -181,4 +184,6 @@ export const migrations = {
       device_id uuid NOT NULL,
       revealed_at timestamptz NOT NULL
     );`,
+
+  '320-foreign-holds': 'ALTER TABLE card_authorisations ADD original jsonb;',
 };

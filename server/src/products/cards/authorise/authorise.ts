@@ -1,29 +1,20 @@
 // The issuer is waiting, so purchases that arrive together are decided in order in one commit.
+import { priceOf } from '@money-transfer/core/cards/subscriptions/prices';
 import {
   AuthorisationRequest,
   type AuthorisationAnswer,
 } from '@money-transfer/core/partners/issuer';
 import type { Admitted, Booking, MoneyEvent, Outcome } from '../../../money/deps';
 import { amountMismatch } from '../../../money/events/once';
-import { postDrafts } from '../../../money/ledger/post';
-import { draftPostings, type Posting } from '../../../money/ledger/posting';
-import { recordAlerts, type NewAlert } from '../../../outbox/record';
 import { newId } from '../../../platform/ids';
-import { raiseHold, saveAuthorisations, selectAuthorisations, TOO_LATE } from '../clear/holds';
-import { meetMerchants } from '../merchants/directory';
-import { lockHolders, saveCards, selectLockedCards, type LockedCard } from '../store';
-import { noteAskedPrices } from '../subscriptions/price-guard';
+import { raiseHold, TOO_LATE } from '../clear/holds';
+import { recogniseMerchants } from '../merchants/directory';
+import { lockHolders, type LockedCard } from '../store';
 import type { AuthorisationRow } from '../tables';
 import { guessingAlert, holdAlert, raiseAlert } from '../wording';
-import { attemptOn, recordAttempts, type Attempt } from './attempts';
+import { attemptOn } from './attempts';
 import { decide } from './decide';
-
-interface Unwritten {
-  authorisations: AuthorisationRow[];
-  holdsByUser: Map<string, Posting[]>;
-  attempts: Attempt[];
-  alerts: NewAlert[];
-}
+import { readForDecisions, saveDecisions, type Unwritten } from './statements';
 
 const answerWith = (reason: string | null): Outcome => {
   const reply: AuthorisationAnswer = { approved: reason === null, reason };
@@ -42,9 +33,10 @@ function tryToHold(
   extraKobo: number,
   now: Date,
   unwritten: Unwritten,
+  raised?: AuthorisationRow,
 ): string | null {
   const { cardId, amountKobo, merchant, raiseId } = request;
-  const { decline, frozeCard } = decide(card, request, extraKobo, now);
+  const { decline, frozeCard } = decide(card, request, extraKobo, now, raised);
   if (decline || extraKobo === 0) {
     unwritten.attempts.push(attemptOn(card, merchant, now, decline));
   } else {
@@ -68,9 +60,10 @@ function tryToRaise(
   const extraKobo = request.amountKobo - hold.heldKobo - hold.capturedKobo;
   // A later raise has overtaken it.
   if (extraKobo <= 0) return request.declinedFor ?? null;
-  const reason = tryToHold(card, request, extraKobo, now, unwritten);
+  const reason = tryToHold(card, request, extraKobo, now, unwritten, hold);
   if (reason === null) {
     raiseHold(hold, extraKobo, now);
+    hold.original = priceOf(request).original;
     unwritten.authorisations.push(hold);
   }
   return reason;
@@ -88,7 +81,11 @@ function answerNew(
     ? tryToRaise(card, request, hold, now, unwritten)
     : tryToHold(card, request, amountKobo, now, unwritten);
   const id = recordIdOf(request);
-  const money = { amountKobo, heldKobo: reason || raiseId ? 0 : amountKobo, capturedKobo: 0 };
+  const money = {
+    ...priceOf(request),
+    heldKobo: reason || raiseId ? 0 : amountKobo,
+    capturedKobo: 0,
+  };
   unwritten.authorisations.push({ id, cardId, merchant, reason, createdAt: now, ...money });
   return answerWith(reason);
 }
@@ -117,22 +114,16 @@ async function authoriseAll(
   requests: Admitted<AuthorisationRequest>[],
 ): Promise<Outcome[]> {
   const ours = requests.flatMap(({ wallet, event }) => (wallet ? event : []));
-  const cards = await selectLockedCards(
-    tx,
-    ours.map(({ cardId }) => cardId),
-  );
   const wanted = ours.flatMap((request) =>
-    [...new Set([request.authorisationId, recordIdOf(request)])].map((id) => ({ id, request })),
+    [...new Set([request.authorisationId, recordIdOf(request)])].map((id) => ({
+      id,
+      cardId: request.cardId,
+    })),
   );
-  const known = await selectAuthorisations(
-    tx,
-    wanted.map(({ id }) => id),
-    wanted.map(({ request }) => request.cardId),
-  );
-
-  await meetMerchants(tx, now, cards, ours);
+  const { cards, known } = await readForDecisions(tx, wanted);
 
   const unwritten: Unwritten = {
+    sightings: await recogniseMerchants(tx, cards, ours),
     authorisations: [],
     holdsByUser: new Map(),
     attempts: [],
@@ -149,16 +140,7 @@ async function authoriseAll(
       : answerNew(card, request, hold, now, unwritten);
   });
 
-  const drafts = [...unwritten.holdsByUser].map(([userId, holds]) => draftPostings(userId, holds));
-  await postDrafts(tx, now, drafts);
-  await saveAuthorisations(tx, unwritten.authorisations);
-  const attemptAlerts = await recordAttempts(tx, now, unwritten.attempts);
-  await noteAskedPrices(
-    tx,
-    unwritten.attempts.flatMap(({ row }) => row.decline ?? []),
-  );
-  await saveCards(tx, cards);
-  await recordAlerts(tx, now, [...attemptAlerts, ...unwritten.alerts]);
+  await saveDecisions(tx, now, cards, unwritten);
   return answers;
 }
 

@@ -11,7 +11,7 @@ import type { AuthorisationRequest } from '@money-transfer/core/partners/issuer'
 import type { LockedCard } from '../store';
 import { guardAgainst } from '../subscriptions/price-guard';
 import { isCheck } from '../subscriptions/trials';
-import type { CardRow } from '../tables';
+import type { AuthorisationRow, CardRow } from '../tables';
 import { countSpending, forgetDecline, spentInMonth, spentOnDay } from '../usage';
 import { claimOnePayment, isOpenOnce, keptFrom, raisesOpening, setOpening } from './one-payment';
 
@@ -33,6 +33,7 @@ function objectionTo(
   extraKobo: number,
   card: LockedCard,
   now: Date,
+  raised?: AuthorisationRow,
 ): Objection | undefined {
   const { amountKobo, merchant, codeCheck, declinedFor, raiseId } = request;
   const { controls, usage, debt, merchantNotes: notes } = card;
@@ -65,7 +66,7 @@ function objectionTo(
   if (extraKobo === 0) return undefined;
   if (controls.trial && !isCheck(request, card, controls.trial, now))
     return { reason: 'free_trial' };
-  const subscriptionId = guardAgainst(request, extraKobo, card, now)?.id;
+  const subscriptionId = guardAgainst(request, card, now, raised)?.id;
   if (subscriptionId) {
     return {
       reason: 'price_rise',
@@ -114,17 +115,18 @@ export interface Decision {
 
 /**
  * Decides, and leaves `card` as the next purchase must find it. `extraKobo` is what would newly be
- * held, which for a raise is less than the request's total.
+ * held, which is less than the request's total when a hold is being `raised`.
  */
 export function decide(
   card: LockedCard,
   request: AuthorisationRequest,
   extraKobo: number,
   now: Date,
+  raised?: AuthorisationRow,
 ): Decision {
   const { usage } = card;
   if (request.codeCheck === 'right') usage.wrongCodes = 0;
-  const objection = objectionTo(request, extraKobo, card, now);
+  const objection = objectionTo(request, extraKobo, card, now, raised);
   if (!objection) {
     approve(card, request, extraKobo, now);
     return {};

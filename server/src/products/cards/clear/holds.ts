@@ -4,7 +4,7 @@ import { after, DAY_MS, watDay } from '@money-transfer/core/common/time';
 import { recordAlerts } from '../../../outbox/record';
 import { transactUnlessLocked } from '../../../platform/db/contention';
 import type { Db, Tx } from '../../../platform/db/database';
-import { statement } from '../../../platform/db/statement';
+import { namedStatement, statement } from '../../../platform/db/statement';
 import type { Deps } from '../../../platform/platform';
 import { book, sweepIfTerminated } from '../book';
 import { changeCard, type Card } from '../store';
@@ -19,25 +19,30 @@ const EXPIRED_AT_ONCE = 1000;
 /** Our answer to a request that comes after its own void or capture. It holds nothing. */
 export const TOO_LATE = 'too_late';
 
-export const selectAuthorisations = statement<AuthorisationRow>(`
+/** Selects those that exist, of the ids in `$1` on the cards in `$2`. */
+export const AUTHORISATIONS_ASKED = `
   SELECT found.* FROM unnest($1::text[], $2::uuid[]) AS asked (id, card_id), LATERAL (
     SELECT * FROM card_authorisations WHERE id = asked.id AND card_id = asked.card_id LIMIT 1
-  ) AS found`);
+  ) AS found`;
 
-const upsertAuthorisations = statement(`
+export const selectAuthorisations = statement<AuthorisationRow>(AUTHORISATIONS_ASKED);
+
+export const SAVE_AUTHORISATIONS = `
   INSERT INTO card_authorisations (
-    card_id, id, merchant, amount_kobo, held_kobo, captured_kobo, reason, created_at, raised
+    card_id, id, merchant, amount_kobo, held_kobo, captured_kobo, reason, created_at, raised, original
   )
-  SELECT * FROM json_to_recordset($1) AS new (
+  SELECT * FROM json_to_recordset($authorisations) AS new (
     "cardId" uuid, id text, merchant text, "amountKobo" bigint, "heldKobo" bigint,
-    "capturedKobo" bigint, reason text, "createdAt" timestamptz, raised jsonb
+    "capturedKobo" bigint, reason text, "createdAt" timestamptz, raised jsonb, original jsonb
   )
   ON CONFLICT (id, card_id) DO UPDATE
   SET held_kobo = excluded.held_kobo, captured_kobo = excluded.captured_kobo,
-    amount_kobo = excluded.amount_kobo, raised = excluded.raised`);
+    amount_kobo = excluded.amount_kobo, raised = excluded.raised, original = excluded.original`;
+
+const upsertAuthorisations = namedStatement(SAVE_AUTHORISATIONS);
 
 export async function saveAuthorisations(tx: Tx, rows: AuthorisationRow[]): Promise<void> {
-  await upsertAuthorisations(tx, JSON.stringify(rows));
+  await upsertAuthorisations(tx, { authorisations: JSON.stringify(rows) });
 }
 
 export function raiseHold(hold: AuthorisationRow, extraKobo: number, now: Date): void {

@@ -11,7 +11,7 @@ import { priceOf } from '@money-transfer/core/cards/subscriptions/prices';
 import type { Detail } from '@money-transfer/core/money/api/transactions';
 import type { ClearingNotice } from '@money-transfer/core/partners/issuer';
 import type { Db, Tx } from '../../../platform/db/database';
-import { statement } from '../../../platform/db/statement';
+import { namedStatement, statement } from '../../../platform/db/statement';
 import { wholeList } from '../../../platform/http/paging';
 import type { Card } from '../store';
 import type { MerchantRow } from './tables';
@@ -22,7 +22,7 @@ const MAX_LISTED_SPELLINGS = 300;
 const SPELLINGS_PER_ID = 5;
 
 type Charge = Pick<ClearingNotice, 'cardId' | 'merchant' | 'merchantId' | 'category'>;
-type Sighting = Pick<MerchantRow, 'userId' | 'merchant' | 'merchantId' | 'category'>;
+export type Sighting = Pick<MerchantRow, 'userId' | 'merchant' | 'merchantId' | 'category'>;
 
 export async function readNotes(db: Db, userId: string): Promise<MerchantNote[]> {
   const row = await db
@@ -47,10 +47,10 @@ const selectByIds = statement<Sighting>(`
     WHERE user_id = asked.user_id AND merchant_id = asked.merchant_id LIMIT ${SPELLINGS_PER_ID}
   ) AS found`);
 
-const upsertSightings = statement(`
+export const SAVE_SIGHTINGS = `
   INSERT INTO card_merchants AS known
-  SELECT DISTINCT ON (1, 2) "userId", md5(spelling), merchant, "merchantId", category, $2::timestamptz
-  FROM json_to_recordset($1) AS new (
+  SELECT DISTINCT ON (1, 2) "userId", md5(spelling), merchant, "merchantId", category, $now::timestamptz
+  FROM json_to_recordset($sightings) AS new (
     "userId" uuid, spelling text, merchant text, "merchantId" text, category text
   )
   ON CONFLICT (user_id, spelling) DO UPDATE SET merchant = excluded.merchant, seen_at = excluded.seen_at,
@@ -58,24 +58,24 @@ const upsertSightings = statement(`
     category = coalesce(excluded.category, known.category)
   WHERE known.seen_at < excluded.seen_at - interval '1 hour'
     OR (known.merchant_id IS NULL AND excluded.merchant_id IS NOT NULL)
-    OR (known.category IS NULL AND excluded.category IS NOT NULL)`);
+    OR (known.category IS NULL AND excluded.category IS NOT NULL)`;
+
+const upsertSightings = namedStatement(SAVE_SIGHTINGS);
 
 /**
- * Records who is charging locked cards. A new descriptor under a known merchant id is joined to
- * that merchant in the cards' notes, so that from here on descriptors alone tell merchants apart.
+ * Gives who is charging locked cards, for the caller to save. A new descriptor under a known merchant
+ * id is joined to that merchant in the cards' notes, so that descriptors alone tell merchants apart.
  */
-export async function meetMerchants(
+export async function recogniseMerchants(
   tx: Tx,
-  now: Date,
   cards: Card[],
   charges: Charge[],
-): Promise<void> {
+): Promise<Sighting[]> {
   const sightings = charges.flatMap(({ cardId, merchant, merchantId = null, category = null }) => {
     const card = cards.find(({ id }) => id === cardId);
     const { spelling } = readDescriptor(merchant);
     return card ? { userId: card.userId, spelling, merchant, merchantId, category } : [];
   });
-  if (sightings.length === 0) return;
   const withIds = sightings.filter(({ merchantId }) => merchantId);
   const known =
     withIds.length === 0
@@ -102,7 +102,17 @@ export async function meetMerchants(
     for (const card of holders) card.merchantNotes = notes;
     if (notes.length <= MAX_NOTES / 2) await saveNotes(tx, userId, notes);
   }
-  await upsertSightings(tx, JSON.stringify(sightings), now);
+  return sightings;
+}
+
+export async function meetMerchants(
+  tx: Tx,
+  now: Date,
+  cards: Card[],
+  charges: Charge[],
+): Promise<void> {
+  const sightings = await recogniseMerchants(tx, cards, charges);
+  await upsertSightings(tx, { now, sightings: JSON.stringify(sightings) });
 }
 
 /** What a purchase or refund keeps of its merchant, beside the descriptor. */

@@ -6,6 +6,7 @@ import { isSamePrice, priceOf, priceRatio } from '@money-transfer/core/cards/sub
 import type { AuthorisationRequest } from '@money-transfer/core/partners/issuer';
 import type { Tx } from '../../../platform/db/database';
 import type { GuardedPlan, LockedCard } from '../store';
+import type { AuthorisationRow } from '../tables';
 import { daysBetween } from './calendar';
 import { LIKELY_RATIO, nearestInPrice, SLACK_DAYS } from './recurring';
 
@@ -22,19 +23,19 @@ const isPriceOfOne = (plans: GuardedPlan[], price: Price): boolean =>
 /** The plan that this request would renew at more than its guard allows. No I/O. */
 export function guardAgainst(
   request: AuthorisationRequest,
-  extraKobo: number,
   card: LockedCard,
   now: Date,
+  raised?: AuthorisationRow,
 ): GuardedPlan | undefined {
-  const { amountKobo, merchant, codeCheck, recurring, raiseId } = request;
+  const { merchant, codeCheck, recurring } = request;
   // With the security code typed, the holder is at the checkout and can see the price.
   if (!recurring && codeCheck === 'right') return undefined;
   const price = priceOf(request);
   const plans = plansAt(card, merchant);
   if (isPriceOfOne(plans, price)) return undefined;
   // A hold that did not stand at a plan's price is another purchase's, such as a ride's.
-  const held = priceOf({ amountKobo: amountKobo - extraKobo });
-  if (raiseId && !recurring && !isPriceOfOne(plans, held)) return undefined;
+  const held = raised && priceOf({ ...raised, amountKobo: raised.heldKobo + raised.capturedKobo });
+  if (held && !recurring && !isPriceOfOne(plans, held)) return undefined;
 
   const due = plans.filter(
     ({ nextDueAt, cadence }) => daysBetween(now, new Date(nextDueAt)) <= SLACK_DAYS[cadence],

@@ -121,6 +121,21 @@ describe('a price guard', () => {
     expect(await raiseRenewal()).toBeNull();
   });
 
+  it("knows a dollar plan's hold by its dollars, however the rate has moved", async () => {
+    const { user, card } = await holder();
+    await card.capture(naira(1_000), renewal(merchant, 30, dollars(99)));
+    await ok(change(user, (await all(user)).items[0], { priceGuard: true }));
+    async function raiseFrom(amount, cents) {
+      const { authorisationId } = await card.authorise(naira(amount), {
+        merchant,
+        ...dollars(cents),
+      });
+      return (await card.raise(naira(1_800), { merchant, authorisationId, ...dollars(129) }))
+        .reason;
+    }
+    expect([await raiseFrom(1_400, 99), await raiseFrom(1_000, 71)]).toEqual(['price_rise', null]);
+  });
+
   it('goes by dollars, and outlasts a merchant that waits', async () => {
     const { user, card } = await holder();
     await card.capture(naira(1_000), renewal(merchant, 0, dollars(99)));
