@@ -14,6 +14,7 @@ import { rateLimit } from '../platform/rate-limits';
 import { createFeeds } from './feeds';
 import { pushQueue } from './push';
 import { smsQueue } from './sms';
+import { createWaves } from './waves';
 
 interface FeedSession {
   sessionId: string;
@@ -33,12 +34,16 @@ const findFeedSession = batched(async ({ db }: Deps<'db'>, sessionIds: string[])
 
 const limitFeed = rateLimit({ name: 'feed', max: 600, windowMs: MINUTE_MS });
 
-async function requireFeedSession(
-  deps: Deps<'db' | 'keys' | 'clock'>,
-  { headers }: FastifyRequest,
-): Promise<FeedSession> {
-  const sessionId = readFeedToken(deps.keys, bearerOf(headers.authorization));
+function requireFeedToken({ keys }: Deps<'keys'>, { headers }: FastifyRequest): string {
+  const sessionId = readFeedToken(keys, bearerOf(headers.authorization));
   if (!sessionId) throw signedOut();
+  return sessionId;
+}
+
+async function requireFeedSession(
+  deps: Deps<'db' | 'clock'>,
+  sessionId: string,
+): Promise<FeedSession> {
   const session = await findFeedSession(deps, sessionId);
   if (!session) throw await sessionEnded(deps.db, sessionId);
   await limitFeed(deps, sessionId);
@@ -46,7 +51,8 @@ async function requireFeedSession(
 }
 
 export async function feedRoutes(api: Api, deps: Platform): Promise<void> {
-  const feeds = createFeeds(deps);
+  const inWave = createWaves();
+  const feeds = createFeeds({ db: deps.db, log: deps.log, inWave });
   api.addHook('preClose', async () => feeds.close());
   await deps.listen(ALERTS_CHANNEL, (userId) => feeds.refresh(userId));
   // Were every process to look, they would only race for the same rows. They all poll for the rest.
@@ -57,14 +63,17 @@ export async function feedRoutes(api: Api, deps: Platform): Promise<void> {
   await deps.listen(CHANGES_CHANNEL, (userId) => feeds.refresh(userId, true));
 
   serve(api, 'GET /alerts/feed', async (request, reply) => {
-    const session = await requireFeedSession(deps, request);
+    const sessionId = requireFeedToken(deps, request);
     const position = request.headers['last-event-id'] ?? request.query.after;
-    // Changes are not kept, so any may have been missed while there was no connection.
-    feeds.open({ ...session, position, changed: true, response: reply.hijack().raw });
+    await inWave(async () => {
+      const session = await requireFeedSession(deps, sessionId);
+      // Changes are not kept, so any may have been missed while there was no connection.
+      await feeds.open({ ...session, position, changed: true, response: reply.hijack().raw });
+    });
   });
 
   serve(api, 'POST /alerts/acknowledgements', async (request) => {
-    const { userId } = await requireFeedSession(deps, request);
+    const { userId } = await requireFeedSession(deps, requireFeedToken(deps, request));
     await acknowledgeAlerts(deps, { userId, ...request.body });
     return {};
   });

@@ -6,13 +6,14 @@ import { batched } from '../platform/batched';
 import { isOutage } from '../platform/db/outage';
 import type { Deps } from '../platform/platform';
 import { nextEvents, type FeedCursor } from './feed-events';
+import type { InWave } from './waves';
 
 const HEARTBEAT_MS = 25 * SECOND_MS;
 const RETRY_MS = 2 * SECOND_MS;
 const MAX_UNSENT_BYTES = 64 * 1024;
 const MAX_FEEDS_PER_SESSION = 4;
 
-type FeedDeps = Deps<'db' | 'log'>;
+type FeedDeps = Deps<'db' | 'log'> & { inWave: InWave };
 
 export interface Feed extends FeedCursor {
   userId: string;
@@ -22,7 +23,8 @@ export interface Feed extends FeedCursor {
 }
 
 export interface Feeds {
-  open(feed: Feed): void;
+  /** Resolves once it has tried to send the first event. */
+  open(feed: Feed): Promise<void>;
   /** Sends a user's feeds what is new to them, or every feed if the user is not known. */
   refresh(userId: string | null, changed?: boolean): void;
   close(): void;
@@ -44,10 +46,22 @@ const sendEvents = batched<Feed, void, FeedDeps>(async (deps, asked) => {
     feed.position = event.position;
     event.changed = feed.changed;
     feed.changed = false;
-    const onSent = event.hasMore ? (): void => catchUp(deps, feed) : undefined;
+    const onSent = event.hasMore ? (): void => void catchUp(deps, feed) : undefined;
     write(feed, `id: ${event.position}\ndata: ${JSON.stringify(event)}\n\n`, onSent);
   });
 });
+
+const queued = new WeakSet<Feed>();
+
+/** For what befalls every feed together. A feed with a new alert goes ahead of these. */
+function catchUpInWave(deps: FeedDeps, feed: Feed): void {
+  if (queued.has(feed)) return;
+  queued.add(feed);
+  void deps.inWave(() => {
+    queued.delete(feed);
+    return catchUp(deps, feed);
+  });
+}
 
 const retrying = new WeakSet<Feed>();
 
@@ -56,13 +70,13 @@ function retryLater(deps: FeedDeps, feed: Feed): void {
   retrying.add(feed);
   setTimeout(() => {
     retrying.delete(feed);
-    catchUp(deps, feed);
+    catchUpInWave(deps, feed);
   }, RETRY_MS).unref();
 }
 
-function catchUp(deps: FeedDeps, feed: Feed): void {
+async function catchUp(deps: FeedDeps, feed: Feed): Promise<void> {
   if (feed.response.destroyed) return;
-  sendEvents(deps, feed).catch((err: unknown) => {
+  await sendEvents(deps, feed).catch((err: unknown) => {
     // Dropped, every phone would come back at once, to a node that cannot answer.
     if (isOutage(err)) return retryLater(deps, feed);
     deps.log.warn({ err }, 'alert feed dropped');
@@ -80,7 +94,7 @@ export function createFeeds(deps: FeedDeps): Feeds {
     const waiting = all().filter(({ response }) => response.writableLength > 0);
     for (const feed of waiting) if (stalled.has(feed)) feed.response.destroy();
     stalled = new Set(waiting);
-    for (const feed of all()) write(feed, ':\n\n');
+    for (const feed of all()) void deps.inWave(() => write(feed, ':\n\n'));
   }, HEARTBEAT_MS).unref();
 
   function forget(feed: Feed): void {
@@ -90,7 +104,7 @@ export function createFeeds(deps: FeedDeps): Feeds {
   }
 
   return {
-    open(feed) {
+    async open(feed) {
       const { userId, sessionId, response } = feed;
       if (closed || response.destroyed) return void response.destroy();
       const feeds = [...(byUser.get(userId) ?? []), feed];
@@ -105,12 +119,13 @@ export function createFeeds(deps: FeedDeps): Feeds {
         'cache-control': 'no-store, no-transform',
         'x-accel-buffering': 'no',
       });
-      catchUp(deps, feed);
+      await catchUp(deps, feed);
     },
     refresh(userId, changed = false) {
       for (const feed of userId === null ? all() : (byUser.get(userId) ?? [])) {
         feed.changed ||= changed;
-        catchUp(deps, feed);
+        if (userId === null) catchUpInWave(deps, feed);
+        else void catchUp(deps, feed);
       }
     },
     close() {
