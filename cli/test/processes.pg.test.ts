@@ -6,9 +6,12 @@ import { startSandbox } from '@money-transfer/sandbox/sandbox';
 import getPort from 'get-port';
 import pg from 'pg';
 import { Client } from 'undici';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { launchNode, productionEnv } from '../../scripts/node-process';
+import { jsonClient } from '../../server/test/client';
+import { sandboxControls } from '../../server/test/controls';
 import { newDatabase, newSecret } from '../../server/test/harness';
+import { createUser } from '../../server/test/users';
 
 const folder = mkdtempSync(join(tmpdir(), 'money-transfer-processes-'));
 const logFile = join(folder, 'node.log');
@@ -93,6 +96,34 @@ it('gives one set of metrics, in which the database’s figures are not added up
     'money_transfer_sign_up_sms{figure="budget"} 5000',
   ]);
   expect(text.match(/^process_resident_memory_bytes \d+/gm)).toHaveLength(1);
+});
+
+it('tells a feed on each process of an alert that one of them made', async () => {
+  sandbox.connect([node.url]);
+  const world = { server: node, api: jsonClient(() => node.url), ...sandboxControls(sandbox.url) };
+  const user = await createUser(world);
+  const clients = [];
+  onTestFinished(() => Promise.all(clients.map((client) => client.destroy())));
+
+  // The log names the process that has a connection, which then carries the feed.
+  const answers = () => logLines().filter(({ route }) => route === '/business');
+  const heardBy = new Map();
+  while (heardBy.size < 2) {
+    const [client, before] = [new Client(node.url), answers().length];
+    clients.push(client);
+    await (await client.request({ method: 'GET', path: '/business' })).body.dump();
+    await expect.poll(() => answers().length).toBeGreaterThan(before);
+    const { pid } = answers().at(-1);
+    if (heardBy.has(pid)) continue;
+    heardBy.set(pid, '');
+    const headers = { authorization: `Bearer ${user.feedToken}` };
+    const { body } = await client.request({ method: 'GET', path: '/alerts/feed', headers });
+    body.on('error', () => {}).on('data', (text) => heardBy.set(pid, heardBy.get(pid) + text));
+  }
+
+  await user.credit(123_456);
+  const told = expect.stringContaining('1,234.56');
+  await expect.poll(() => [...heardBy.values()]).toEqual([told, told]);
 });
 
 it('says once why it cannot start', async () => {
