@@ -1,5 +1,8 @@
 // One node, on several processes.
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startSandbox } from '@money-transfer/sandbox/sandbox';
@@ -137,9 +140,25 @@ it('says once why it cannot start', async () => {
   expect(failure.message.match(/DATABASE_URL leads to no database/g)).toHaveLength(1);
 });
 
-it('replaces a process that dies, and ends them all on a clean stop', async () => {
-  const [victim] = node.workerIds();
+/** The supervisor is held still, so that it asks for the metrics before it hears of the death. */
+async function killDuringScrape(victim) {
+  const stateOf = (pid) => String(spawnSync('ps', ['-o', 'state=', '-p', String(pid)]).stdout)[0];
+  const socket = connect(new URL(metricsUrl).port, '127.0.0.1');
+  const send = (path) =>
+    new Promise((resolve) => socket.write(`GET ${path} HTTP/1.1\r\nHost: node\r\n\r\n`, resolve));
+  await Promise.all([send('/'), once(socket, 'data')]);
+  process.kill(node.pid, 'SIGSTOP');
+  await expect.poll(() => stateOf(node.pid)).toBe('T');
+  await send('/metrics');
   process.kill(victim, 'SIGKILL');
+  await expect.poll(() => stateOf(victim)).toBe('Z');
+  process.kill(node.pid, 'SIGCONT');
+  socket.end();
+}
+
+it('replaces a process that dies, even during a scrape, and ends them all on a clean stop', async () => {
+  const [victim] = node.workerIds();
+  await killDuringScrape(victim);
   await expect.poll(() => node.workerIds().filter((id) => id !== victim)).toHaveLength(2);
   const workers = node.workerIds();
   await expect.poll(servedBy).toEqual(new Set(workers));

@@ -1,6 +1,5 @@
 // The first process of a node with several. It hands out connections, and replaces a worker that dies.
 import cluster, { type Worker } from 'node:cluster';
-import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@money-transfer/core/common/time';
 import type { Logger } from 'pino';
@@ -29,15 +28,22 @@ const hear = (worker: Worker, type: Message['type']): Promise<void> =>
 
 /** None listens until all are ready, so that the first does not get every connection. */
 async function start(workers: Worker[]): Promise<void> {
-  await Promise.all(workers.map((worker) => hear(worker, 'ready')));
-  for (const worker of workers) tell(worker, { type: 'listen' });
-  await Promise.all(workers.map((worker) => hear(worker, 'serving')));
+  const fromAll = (type: Message['type']): Promise<unknown> =>
+    Promise.all(workers.map((worker) => hear(worker, type)));
+  await Promise.all([
+    fromAll('ready').then(() => workers.forEach((worker) => tell(worker, { type: 'listen' }))),
+    // From the start, so that one which dies while it waits for the others is noticed.
+    fromAll('serving'),
+  ]);
 }
 
+/** Not `events.once`, which would reject on a write that failed. */
+const exitOf = (worker: Worker): Promise<unknown> =>
+  new Promise((resolve) => (worker.isDead() ? resolve(undefined) : worker.once('exit', resolve)));
+
 async function end(worker: Worker): Promise<void> {
-  if (worker.isDead()) return;
   worker.process.kill('SIGTERM');
-  await once(worker, 'exit');
+  await exitOf(worker);
 }
 
 /** Resolves once it has been told to stop and every worker has drained. */
@@ -57,7 +63,7 @@ export async function supervise(
 
   async function keepReplacing(place: number, first: Worker): Promise<void> {
     for (let worker = first; ;) {
-      if (!worker.isDead()) await once(worker, 'exit');
+      await exitOf(worker);
       if (isStopping) return;
       const { pid, exitCode, signalCode } = worker.process;
       log.error({ process: pid, exitCode, signalCode }, 'a process ended, and is replaced');
@@ -84,4 +90,9 @@ export async function supervise(
 }
 
 const fork = (runsStartUpJobs: boolean): Worker =>
-  cluster.fork({ MONEY_TRANSFER_START_UP_JOBS: runsStartUpJobs ? 'yes' : '' });
+  cluster
+    .fork({ MONEY_TRANSFER_START_UP_JOBS: runsStartUpJobs ? 'yes' : '' })
+    .on('error', (error: NodeJS.ErrnoException) => {
+      // A scrape may write to a worker that has just died, whose exit is dealt with anyway.
+      if (error.syscall !== 'write') throw error;
+    });
