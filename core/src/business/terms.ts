@@ -1,6 +1,6 @@
 // What an operator may set, and what follows from it for a payment.
 import type { AmountRule } from '../money/limits';
-import { naira } from '../money/naira';
+import { formatNairaShort, naira } from '../money/naira';
 import type { PartnerName } from '../partners/common';
 import type { Business } from './api';
 import { PRODUCT_LINES, type ProductLine } from './products';
@@ -57,6 +57,12 @@ export function transferCharges({ fees }: Business, amountKobo: number): Charges
   const duty = fees.stampDuty;
   const stampDutyKobo = duty && amountKobo >= duty.fromKobo ? duty.amountKobo : undefined;
   return { feeKobo: (band?.feeKobo ?? 0) + (stampDutyKobo ?? 0), stampDutyKobo };
+}
+
+/** Ends a sentence such as "We send it to your bank, …". */
+export function closingCost({ feeKobo, stampDutyKobo }: Charges): string {
+  if (feeKobo === 0) return 'free';
+  return `less ${formatNairaShort(feeKobo)} in ${feeKobo === stampDutyKobo ? 'stamp duty' : 'charges'}`;
 }
 
 /** The fee and any stamp duty, each under its own name. */

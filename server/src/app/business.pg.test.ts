@@ -94,6 +94,28 @@ describe('an operator’s own terms', () => {
     expect((await audit(world.db)).faults).toEqual([]);
   });
 
+  it('take stamp duty, and no fee, out of a closing account’s last transfer', async () => {
+    const balanceKobo = naira(12_000);
+    const user = await world.createUser({ balanceKobo });
+    const duty = naira(50);
+    expect((await ok(user.api.get('/account/closing'))).charges).toEqual({
+      feeKobo: duty,
+      stampDutyKobo: duty,
+    });
+    const last = user.transfer(balanceKobo, {
+      closesAccount: true,
+      expectedTotalKobo: balanceKobo,
+    });
+    expect(figuresOf(await ok(user.pay(last)))).toEqual([
+      'Amount ₦11,950.00',
+      'Fee ₦0.00',
+      'Stamp duty ₦50.00',
+      'Total ₦12,000.00',
+    ]);
+    await world.idle();
+    expect((await user.raw.get('/wallet')).status).toBe(401);
+  });
+
   it('set the limits and the card’s fee', async () => {
     const user = await world.createUser({ balanceKobo: naira(40_000) });
     expect((await user.pay(user.airtime(naira(50)))).body.message).toBe(

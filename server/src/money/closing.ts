@@ -1,5 +1,11 @@
 // An account closes at once if it is empty, or once a last transfer of what is left has arrived.
-import { amountRule } from '@money-transfer/core/business/terms';
+import {
+  amountRule,
+  closingCost,
+  transferCharges,
+  type Charges,
+} from '@money-transfer/core/business/terms';
+import { after, DAY_MS } from '@money-transfer/core/common/time';
 import { formatNaira, formatNairaShort } from '@money-transfer/core/money/naira';
 import type { ClosingCheck } from '@money-transfer/core/people/api/account';
 import { sql } from 'kysely';
@@ -9,10 +15,47 @@ import { recordAlerts, type NewAlert } from '../outbox/record';
 import { transact } from '../platform/db/contention';
 import type { Tx } from '../platform/db/database';
 import { refused } from '../platform/http/refusal';
+import type { Deps } from '../platform/platform';
 import type { Booking, MoneyDeps } from './deps';
 import { lockWallet, type WalletState } from './ledger/lock';
 import type { TransactionRow } from './ledger/tables';
 import { closeWallet } from './ledger/wallets';
+
+const FREE_ONCE_IN_MS = 90 * DAY_MS;
+
+/** An account can stay open after its last transfer, and a closed one's number can sign up again. */
+async function closedLately({ db, clock }: Deps<'db' | 'clock'>, userId: string): Promise<boolean> {
+  const phone = db.selectFrom('users').select('phone').where('id', '=', userId);
+  const earlier = await db
+    .selectFrom('users')
+    .select('id')
+    .where('status', '=', sql.lit('closed' as const))
+    .where('phone', '=', phone)
+    .execute();
+  const transfer = await db
+    .selectFrom('transactions')
+    .select('id')
+    .where('userId', 'in', [userId, ...earlier.map(({ id }) => id)])
+    .where('type', '=', 'transfer')
+    .where('createdAt', '>', after(clock.now(), -FREE_ONCE_IN_MS))
+    .where('status', '=', 'successful')
+    .where(sql<boolean>`detail @> '{"closesAccount": true}'`)
+    .limit(1)
+    .executeTakeFirst();
+  return transfer !== undefined;
+}
+
+/** What comes out of a balance on its way to the bank. It never takes all, so closing stays possible. */
+export async function closingCharges(
+  deps: Deps<'db' | 'clock' | 'business'>,
+  userId: string,
+  balanceKobo: number,
+): Promise<Charges> {
+  const usual = transferCharges(deps.business, balanceKobo);
+  if (usual.feeKobo < balanceKobo && (await closedLately(deps, userId))) return usual;
+  const { stampDutyKobo = 0 } = usual;
+  return stampDutyKobo < balanceKobo ? { ...usual, feeKobo: stampDutyKobo } : { feeKobo: 0 };
+}
 
 /** Everything in the way but the balance. The wallet is locked, so the answer holds. */
 async function otherBlockers(
@@ -42,9 +85,11 @@ export async function checkClosing(deps: MoneyDeps, tx: Tx, userId: string): Pro
 
   const { maxKobo } = amountRule(deps.business, 'transfer');
   const upTo = balanceKobo > maxKobo ? `the last ${formatNairaShort(maxKobo)}` : 'it';
-  const money = `Send out or spend the ${formatNaira(balanceKobo)} in your wallet. Closing can send ${upTo} to your bank, free.`;
+  const sentKobo = Math.min(balanceKobo, maxKobo);
+  const charges = await closingCharges({ ...deps, db: tx }, userId, sentKobo);
+  const money = `Send out or spend the ${formatNaira(balanceKobo)} in your wallet. Closing can send ${upTo} to your bank, ${closingCost(charges)}.`;
   const canSend = others.length === 0 && balanceKobo <= maxKobo;
-  return { blockers: [...others, money], remainderKobo: canSend ? balanceKobo : undefined };
+  return { blockers: [...others, money], ...(canSend && { remainderKobo: balanceKobo, charges }) };
 }
 
 /** The books keep the account's history. */
@@ -73,15 +118,15 @@ export const closeAccount = (deps: MoneyDeps, userId: string): Promise<void> =>
 export const closesAccount = ({ type, detail }: Pick<TransactionRow, 'type' | 'detail'>): boolean =>
   type === 'transfer' && detail.closesAccount === true;
 
-/** Only the whole balance of an account that is otherwise ready goes free of charge. */
+/** Only the whole balance of an account that is otherwise ready goes on closing's terms. */
 export async function requireReadyToClose(
   deps: MoneyDeps,
   tx: Tx,
   userId: string,
-  amountKobo: number,
+  totalKobo: number,
 ): Promise<void> {
   const { blockers, remainderKobo } = await checkClosing(deps, tx, userId);
-  if (remainderKobo === amountKobo) return;
+  if (remainderKobo === totalKobo) return;
   if (remainderKobo === undefined && blockers[0]) throw refused('cannot_close', blockers[0]);
   const message = `Your wallet has ${formatNaira(remainderKobo ?? 0)}, and closing sends exactly that.`;
   throw refused('balance_changed', message, { field: 'amountKobo' });

@@ -16,7 +16,7 @@ export const PURCHASES = {
       .boolean()
       .optional()
       .describe(
-        'Sends the whole balance, free and with no minimum. The account closes once it has succeeded.',
+        'Sends the whole balance, with no minimum, less the `charges` of `GET /account/closing`. The account closes once it has succeeded.',
       ),
   }),
   airtime: z.object({

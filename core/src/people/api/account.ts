@@ -45,6 +45,10 @@ export const ClosingCheck = z.object({
   remainderKobo: Kobo.optional().describe(
     'When only the balance is in the way: what a transfer with `closesAccount` must send.',
   ),
+  charges: z
+    .object({ feeKobo: Kobo, stampDutyKobo: Kobo.optional() })
+    .optional()
+    .describe('What comes out of the remainder. `feeKobo` includes any stamp duty.'),
 });
 export type ClosingCheck = z.infer<typeof ClosingCheck>;
 

@@ -1,3 +1,4 @@
+import { closingCost } from '@money-transfer/core/business/terms';
 import { formatNaira } from '@money-transfer/core/money/naira';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/basics/Button';
@@ -39,12 +40,12 @@ export function AccountClosing(): ReactElement {
   return (
     <Page title="Close account" footer={footer}>
       <QueryState query={check}>
-        {({ blockers }) =>
+        {({ blockers, charges = { feeKobo: 0 } }) =>
           canClose ? (
             <Callout tone="positive" message="Your wallet is empty and nothing is pending." />
           ) : remainderKobo ? (
             <Callout
-              message={`You have ${formatNaira(remainderKobo)} left. We send it to your bank, free, and close your account once it has arrived.`}
+              message={`You have ${formatNaira(remainderKobo)} left. We send it to your bank, ${closingCost(charges)}, and close your account once it has arrived.`}
             />
           ) : (
             <Section title="Before you can close it">

@@ -1,3 +1,4 @@
+import { closingCost } from '@money-transfer/core/business/terms';
 import { readAccountNumber } from '@money-transfer/core/common/fields';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -29,6 +30,7 @@ export function LastTransfer({ navigation }: ScreenProps<'LastTransfer'>): React
   const account = bankCode && number.ok ? { bankCode, accountNumber: number.value } : undefined;
   const lookup = useAccountLookup(account);
   const amountKobo = check.data?.remainderKobo;
+  const { charges = { feeKobo: 0 } } = check.data ?? {};
 
   const pay = usePayment({
     onRefused: ({ field, message }) => {
@@ -44,7 +46,8 @@ export function LastTransfer({ navigation }: ScreenProps<'LastTransfer'>): React
     const { lookupId } = lookup.data;
     pay({
       purchase: { type: 'transfer', amountKobo, lookupId, closesAccount: true },
-      amountKobo,
+      amountKobo: amountKobo - charges.feeKobo,
+      ...charges,
       rows: recipientRows(lookup.data, account, banks.data),
       warnings: ['Your account closes once this has arrived. That cannot be undone.'],
     });
@@ -56,8 +59,8 @@ export function LastTransfer({ navigation }: ScreenProps<'LastTransfer'>): React
   return (
     <Page title="Your bank account" footer={footer}>
       <Text colour="muted">
-        We send what is left here, free. If it does not arrive, it comes back and your account stays
-        open.
+        We send what is left here, {closingCost(charges)}. If it does not arrive, it comes back and
+        your account stays open.
       </Text>
       <QueryState query={banks}>
         {(list) => (

@@ -74,7 +74,9 @@ async function price(
   const checks: Priced['checks'] = debits.flatMap(({ kind }) => kind.check ?? []);
   const closing = draft.transactions.find(closesAccount);
   if (closing)
-    checks.unshift((tx, userId) => requireReadyToClose(deps, tx, userId, closing.amountKobo));
+    checks.unshift((tx, userId) =>
+      requireReadyToClose(deps, tx, userId, closing.amountKobo + closing.feeKobo),
+    );
   return { draft, checks };
 }
 

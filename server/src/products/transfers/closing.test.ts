@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@money-transfer/core/common/time';
 import { naira } from '@money-transfer/core/money/naira';
 import { describe, expect, test } from 'vitest';
 import { received } from '../../../test/alerts';
@@ -118,6 +119,38 @@ describe('the account stays open', () => {
     await decide('successful');
 
     expect(await walletOf(user)).toEqual({ closed: false, balanceKobo: 0 });
+  });
+});
+
+describe('only one last transfer is free', () => {
+  test('for an account that stayed open, unless the fee would take everything', async () => {
+    const user = await world.createUser({ balanceKobo: LEFT });
+    const decide = await startClosing(user);
+    await user.credit(naira(10));
+    await decide('successful');
+    expect((await ok(user.api.get('/account/closing'))).charges).toEqual({ feeKobo: 0 });
+
+    await user.credit(naira(690));
+    expect(await ok(user.api.get('/account/closing'))).toEqual({
+      blockers: [expect.stringContaining('less ₦10 in charges')],
+      remainderKobo: naira(700),
+      charges: { feeKobo: naira(10) },
+    });
+    const paid = await ok(user.pay(lastTransfer(user, naira(700))));
+    expect(paid).toMatchObject({ amountKobo: naira(690), feeKobo: naira(10) });
+    await world.idle();
+    await world.control('notice', { transactionId: paid.id, outcome: 'successful' });
+    expect(await walletOf(user)).toEqual({ closed: true, balanceKobo: 0 });
+  });
+
+  test('for a number that signs up again', async () => {
+    const first = await world.createUser({ balanceKobo: LEFT });
+    await (
+      await startClosing(first)
+    )('successful');
+    await world.advance(MINUTE_MS);
+    const again = await world.createUser({ phone: first.phone, balanceKobo: LEFT });
+    expect(await ok(again.pay(lastTransfer(again)))).toMatchObject({ feeKobo: naira(10) });
   });
 });
 

@@ -1,4 +1,5 @@
 import { transferCharges } from '@money-transfer/core/business/terms';
+import { closingCharges } from '../../money/closing';
 import { requireAmount, requireOnSale, stored, type PaymentKind } from '../../money/payment-kind';
 import { bankLookups } from './banks';
 
@@ -7,7 +8,7 @@ export const transferKind: PaymentKind<'transfer'> = {
   partner: 'bank',
   lanes: ['bank'],
 
-  price(deps, { userId }, { amountKobo, lookupId, narration, closesAccount }) {
+  async price(deps, { userId }, { amountKobo, lookupId, narration, closesAccount }) {
     // The pipeline holds a closing transfer to the whole balance. That may be below the minimum, and
     // must be able to leave whatever is on sale.
     if (!closesAccount) {
@@ -17,10 +18,10 @@ export const transferKind: PaymentKind<'transfer'> = {
     const { account, lookupRef } = bankLookups.open(deps, userId, lookupId);
     const { accountName, ...where } = account;
     const { feeKobo, stampDutyKobo } = closesAccount
-      ? {}
+      ? await closingCharges(deps, userId, amountKobo)
       : transferCharges(deps.business, amountKobo);
     return {
-      amountKobo,
+      amountKobo: closesAccount ? amountKobo - feeKobo : amountKobo,
       feeKobo,
       counterparty: { name: accountName, ...where },
       detail: {
