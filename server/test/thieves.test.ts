@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { naira } from '@money-transfer/core/money/naira';
 import { describe, expect, it } from 'vitest';
-import { setUserStatus } from '../src/operator/users';
+import { freezeUser, unfreezeUser } from '../src/operator/users';
 import { openFeed } from './alerts';
 import { createCard } from './cards';
 import { jsonClient, ok } from './client';
@@ -25,6 +25,12 @@ import {
 
 const GUESS = FRESH.transactionPin;
 const HIS_PINS = { signInPin: FRESH.signInPin, transactionPin: FRESH.transactionPin };
+
+const freezeFrom = (address, body) =>
+  jsonClient(
+    () => world.server.url,
+    () => ({ 'x-forwarded-for': address }),
+  ).post('/auth/freeze', body);
 
 async function victim() {
   const owner = await world.createUser({ balanceKobo: naira(56_000) });
@@ -68,18 +74,35 @@ describe('a thief with the locked phone and its SIM', () => {
     await expectNothingLost(scene, naira(51_234));
   });
 
-  it('can hold up the freeze by locking the password, and support then stops the wallet', async () => {
+  it('cannot hold up the freeze by guessing at the password', async () => {
     const scene = await victim();
     const { owner, card } = scene;
     for (let tries = 0; tries < 10; tries += 1) await signIn(owner, FRESH.password);
-    expect((await freeze(owner)).status).toBe(422);
-    await setUserStatus(world.server.services, owner.phone, 'locked', NOTE);
-    expect(await card.reasonFor(naira(100))).toBe('account_locked');
+    const guess = { phone: owner.phone, password: FRESH.password };
+    for (let tries = 0; tries < 35; tries += 1) await freezeFrom('198.51.100.7', guess);
+    const right = { phone: owner.phone, password: PASSWORD };
+    expect(await freezeFrom('198.51.100.7', right)).toMatchObject(
+      refusal(422, 'wrong_credentials'),
+    );
+    expect((await signIn(owner, PASSWORD)).status).toBe(422);
 
-    await world.advance(30 * MINUTE_MS);
     await ok(freeze(owner));
-    await setUserStatus(world.server.services, owner.phone, 'active', NOTE);
+    expect(await card.reasonFor(naira(100))).toBe('account_locked');
+    await world.advance(30 * MINUTE_MS);
     await expectNothingLost(scene);
+  });
+
+  it('is shut out by support when the owner has forgotten the password', async () => {
+    const { owner, card } = await victim();
+    await freezeUser(world.server.services, owner.phone, NOTE);
+    expect(await unlock(owner, SIGN_IN_PIN)).toMatchObject(SIGNED_OUT);
+    expect(await card.reasonFor(naira(100))).toBe('account_locked');
+    await owner.credit(naira(1_234));
+    expect((await texts(owner))[0]).not.toMatch(/\d/);
+
+    await unfreezeUser(world.server.services, owner.phone, NOTE);
+    await ok((await recover(owner))('password', { password: FRESH.password }));
+    await ok(signIn(owner, FRESH.password));
   });
 });
 

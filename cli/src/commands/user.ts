@@ -1,6 +1,7 @@
 import { countOf } from '@money-transfer/core/common/words';
 import { readPhone } from '@money-transfer/core/people/phone';
 import {
+  freezeUser,
   restoreAccess,
   setUserStatus,
   unfreezeUser,
@@ -26,6 +27,11 @@ const setStatus =
     if (refunded > 0) console.log(`Refunded ${countOf(refunded, 'unsent order')}.`);
   };
 
+async function freeze(phone: string, options: AuditedOptions): Promise<void> {
+  await withServices(options, (services) => freezeUser(services, phone, auditNoteOf(options)));
+  console.log(`${phone} is frozen, and every device is signed out.`);
+}
+
 async function unfreeze(phone: string, options: AuditedOptions): Promise<void> {
   await withServices(options, (services) => unfreezeUser(services, phone, auditNoteOf(options)));
   console.log(`${phone} is no longer frozen.`);
@@ -40,13 +46,14 @@ async function restore(phone: string, options: AuditedOptions & Restoration): Pr
 }
 
 export const user = new Command('user')
-  .description('lock, unlock, unfreeze or restore an account')
+  .description('lock, unlock, freeze, unfreeze or restore an account')
   .addCommand(
     onUser('lock', 'stop it spending, and refund its unsent orders; it is still credited').action(
       setStatus('locked'),
     ),
   )
   .addCommand(onUser('unlock', 'let it spend again').action(setStatus('active')))
+  .addCommand(onUser('freeze', 'freeze it for a user who has lost their phone').action(freeze))
   .addCommand(onUser('unfreeze', 'lift the freeze that its user made').action(unfreeze))
   .addCommand(
     onUser('restore', 'give access back after a lost SIM or forgotten secrets')

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { freezeInCommit } from '../identity/account/freeze';
 import {
   resetCredentials,
   revokeAccess,
@@ -13,6 +14,7 @@ import type { UserRow } from '../identity/tables';
 import type { MoneyDeps } from '../money/deps';
 import { startFirstDay } from '../money/ledger/spending-limits';
 import { cancelUnsentOrders } from '../money/payments/cancel';
+import { walletHooks } from '../money/wallet/hooks';
 import { recordAlertTo, type NewAlert } from '../outbox/record';
 import { transact } from '../platform/db/contention';
 import type { Db } from '../platform/db/database';
@@ -56,6 +58,24 @@ export const setUserStatus = (
     await recordAudit(tx, now, { actor, action, subject: user.id, detail: { reason } });
     await recordSecurityEvent(tx, now, { userId: user.id, ...LOCK_ALERTS[status] });
     return refunded;
+  });
+
+/** For an owner who has lost the phone and forgotten the password. A lock would leave the thief reading. */
+export const freezeUser = (
+  deps: MoneyDeps,
+  phone: string,
+  { actor, reason }: AuditNote,
+): Promise<void> =>
+  transact(deps.db, async (tx) => {
+    const { clock } = deps;
+    const { id: userId } = await requireUser(tx, phone);
+    await freezeInCommit({ clock, wallets: walletHooks(deps) }, tx, { userId });
+    await recordAudit(tx, clock.now(), {
+      actor,
+      action: 'user.freeze',
+      subject: userId,
+      detail: { reason },
+    });
   });
 
 /** Lifts a user's own freeze. The operator's lock, if there is one, stays. */

@@ -4,7 +4,7 @@ import { ok, sharedWorld } from '../harness';
 import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN } from '../users';
 import { restoreAccess } from '../../src/operator/users';
 
-export const world = sharedWorld();
+export const world = sharedWorld({ settings: { trustedProxies: ['loopback'] } });
 
 export const KNOWN = {
   password: PASSWORD,

@@ -50,7 +50,7 @@ export function LostPhone({ route, navigation }: SignedOutProps<'LostPhone'>): R
           onSubmitEditing={request.submit}
         />
         <Text variant="caption" colour="muted">
-          Forgot the password? Support can lock the wallet for you.
+          Forgot the password? Support can freeze the wallet for you.
         </Text>
       </Stack>
       <SupportContacts />

@@ -48,8 +48,8 @@ function servePage(scope: Api, deps: IdentityDeps): void {
 
   scope.get(PATH, { schema: { hide: true } }, async () => page({}));
   // No cookie stands behind it, so a forged form could do nothing without the password.
-  scope.post(PATH, { schema: { hide: true, body: FreezeRequest } }, async ({ body }) => {
-    await freezeByPassword(deps, body);
+  scope.post(PATH, { schema: { hide: true, body: FreezeRequest } }, async ({ body, ip }) => {
+    await freezeByPassword(deps, body, ip);
     return page({ isFrozen: true });
   });
 }

@@ -24,7 +24,9 @@ export function recoveryRoutes(api: Api, deps: IdentityDeps): void {
   const ownerOf = (refreshToken: string): Promise<{ userId: string; deviceId: string }> =>
     withDevice(deps, refreshToken, async (_tx, { userId, id }) => ({ userId, deviceId: id }));
 
-  serve(api, 'POST /auth/freeze', ({ body }) => freezeByPassword(deps, body).then(() => ({})));
+  serve(api, 'POST /auth/freeze', ({ body, ip }) =>
+    freezeByPassword(deps, body, ip).then(() => ({})),
+  );
   serve(api, 'POST /auth/recovery', ({ body }) => startRecovery(deps, body.phone));
   serve(api, 'POST /auth/recovery/verify', ({ body }) => verifyRecoveryCode(deps, body));
   serve(api, 'POST /auth/recovery/reset', ({ body }) => resetForgotten(deps, body));

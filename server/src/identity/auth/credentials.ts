@@ -70,16 +70,16 @@ export const findHash = async (
   kind: SecretKind,
 ): Promise<string | undefined> => (await selectHash(db, userId, kind))[0]?.hash;
 
-/** Checks a guess and counts it. In a transaction, commit before refusing. */
+/** Checks a guess and counts it. In a transaction, commit before refusing. `isRight` ignores a lockout. */
 export async function checkCredential(
   deps: Deps<'db' | 'keys' | 'clock'>,
   kind: SecretKind,
   guess: Guess,
-): Promise<GuessResult> {
+): Promise<GuessResult & { isRight: boolean }> {
   const { db, keys } = deps;
   const { userId, secret } = guess;
   const hash = guess.hash ?? (await findHash(db, userId, kind));
-  if (!hash) return { outcome: 'wrong', attemptsLeft: LOCKOUTS[kind].attempts - 1 };
+  if (!hash) return { outcome: 'wrong', attemptsLeft: LOCKOUTS[kind].attempts - 1, isRight: false };
 
   const isRight = await secretMatches(keys, hash, secret);
   const result = await COUNTERS[kind](deps, { subject: userId, checkedAgainst: hash, isRight });
@@ -88,5 +88,5 @@ export async function checkCredential(
   if (result.outcome === 'right' && needsRehash(keys, hash)) {
     await replaceHash(db, userId, kind, hash, await hashSecret(keys, userId, kind, secret));
   }
-  return result;
+  return { ...result, isRight };
 }

@@ -78,6 +78,15 @@ export async function signUp(
   return sendFirstCode(deps, attempt, { phone, purpose: 'sign_up', context, textInstead });
 }
 
+export function wrongCredentials(): Refusal {
+  const { attempts, lockMs } = LOCKOUTS.password;
+  return refused(
+    'wrong_credentials',
+    `The phone number or password is not right. After ${attempts} wrong tries, wait ${lockMs / MINUTE_MS} minutes.`,
+    { field: 'password' },
+  );
+}
+
 /** Counts a wrong password. An unknown number and a lockout are refused in the same way. */
 export async function requirePassword(
   deps: Deps<'db' | 'keys' | 'clock'>,
@@ -89,18 +98,14 @@ export async function requirePassword(
 
   if (user) {
     const guess = { userId: user.id, secret: password };
-    const { outcome } = await checkCredential(deps, 'password', guess);
-    if (outcome === 'right') return { userId: user.id, attempt };
+    const { outcome, isRight } = await checkCredential(deps, 'password', guess);
+    // Anyone who knows the number can lock its password, so a lockout must not stop a freeze.
+    if (purpose === 'freeze' ? isRight : outcome === 'right') return { userId: user.id, attempt };
   } else {
     // Takes as long as a real check, so timing does not show who is registered either.
     await hashPassword(deps.keys, password);
   }
-  const { attempts, lockMs } = LOCKOUTS.password;
-  throw refused(
-    'wrong_credentials',
-    `The phone number or password is not right. After ${attempts} wrong tries, wait ${lockMs / MINUTE_MS} minutes.`,
-    { field: 'password' },
-  );
+  throw wrongCredentials();
 }
 
 export async function signIn(deps: CodeDeps, request: SignInRequest): Promise<Challenge> {
