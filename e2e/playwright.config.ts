@@ -1,11 +1,13 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findChromium } from '../scripts/chromium';
+import { findHeadlessChromium } from '../scripts/chromium';
 
 export default defineConfig({
   testMatch: '**/*.spec.ts',
   globalSetup: '../scripts/ensure-built.ts',
   outputDir: 'test-results',
-  workers: 2,
+  // A worker's test, demo and browser take turns, so together they fill about one core.
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: true,
   reporter: 'list',
   // Generous, so that a slow or busy machine fails nothing.
@@ -20,7 +22,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: findChromium(),
+      executablePath: findHeadlessChromium(),
       args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
     },
   },

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect, type Page } from '@playwright/test';
 import { launchDemo, type DemoProcess } from '../../scripts/demo-process';
 import { apiAt, type Api } from './api';
+import { actAsFullBrowser } from './headless-shell';
 import { sandboxAt, type SandboxControls } from './sandbox';
 import { openApp } from './screens';
 import { signUpOverApi, type TestUser, type UserOptions } from './users';
@@ -37,6 +38,7 @@ export const test = base.extend<TestFixtures, { demo: DemoProcess }>({
   context: async ({ context }, provide) => {
     const errors: string[] = [];
     context.on('weberror', (event) => errors.push(event.error().stack ?? event.error().message));
+    await actAsFullBrowser(context);
     await provide(context);
     expect(errors, 'errors that a page did not catch').toEqual([]);
   },
