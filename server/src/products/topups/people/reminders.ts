@@ -4,6 +4,7 @@ import { after, DAY_MS, HOUR_MS, MINUTE_MS, watDay } from '@money-transfer/core/
 import { formatPhone } from '@money-transfer/core/people/phone';
 import { formatAllowance } from '@money-transfer/core/top-ups/bundles';
 import { MIN_RENEWED_HOURS, morningOf } from '@money-transfer/core/top-ups/routines/schedule';
+import { STANDING } from '../../../identity/auth/standing';
 import type { TransactionRow } from '../../../money/ledger/tables';
 import { stored } from '../../../money/payment-kind';
 import { lockFreeInboxes, recordAlerts, type NewAlert } from '../../../outbox/record';
@@ -40,7 +41,7 @@ const takeDue = statement<Due>(`
     RETURNING transaction_id
   )
   SELECT bought.*, saved.name, users.phone = counterparty->>'phone' AS is_own,
-    users.status <> 'active'
+    ${STANDING} <> 'active'
       OR EXISTS (SELECT FROM bundle_reminder_opt_outs WHERE user_id = users.id)
       OR EXISTS (
         SELECT FROM top_up_routines WHERE user_id = users.id AND NOT paused AND schedule->>'every' = 'bundle'

@@ -10,6 +10,7 @@ import {
   MAX_ROUTINES,
   turnAfter,
 } from '@money-transfer/core/top-ups/routines/schedule';
+import { STANDING } from '../../../identity/auth/standing';
 import { lockFreeInboxes, recordAlerts, type NewAlert } from '../../../outbox/record';
 import { transact } from '../../../platform/db/contention';
 import type { Db, Tx } from '../../../platform/db/database';
@@ -50,7 +51,7 @@ const lockDue = statement<Due>(`
       SELECT * FROM top_up_routines WHERE user_id = owner_id AND (due_at <= $1) IS TRUE
       ORDER BY id FOR UPDATE SKIP LOCKED
     ) AS routine,
-    LATERAL (SELECT status FROM users WHERE id = owner_id LIMIT 1) AS owner,
+    LATERAL (SELECT ${STANDING} AS status FROM users WHERE id = owner_id LIMIT 1) AS owner,
     LATERAL (SELECT balance_kobo, debt_kobo FROM wallets WHERE user_id = owner_id LIMIT 1) AS wallet
   LIMIT ${BATCH_SIZE}`);
 

@@ -3,7 +3,7 @@ import { naira } from '@money-transfer/core/money/naira';
 import { WEEKDAYS } from '@money-transfer/core/top-ups/routines/schedule';
 import { describe, expect, it } from 'vitest';
 import { ok } from '../../../../test/harness';
-import { TRANSACTION_PIN } from '../../../../test/users';
+import { PASSWORD, TRANSACTION_PIN } from '../../../../test/users';
 import {
   advanceDays,
   alertsOf,
@@ -59,6 +59,15 @@ describe('a turn', () => {
       naira(49_300),
       ['“Family” is due'],
     ]);
+  });
+
+  it('alerts nobody whose wallet is frozen, and nor does a bundle that ends', async () => {
+    const user = await richUser();
+    await paid(user, data(user, await bundle(user)));
+    await start(user, inDays(1), LINES);
+    await ok(world.api.post('/auth/freeze', { phone: user.phone, password: PASSWORD }));
+    await advanceDays(29, '09:10');
+    expect(await titles(user)).toEqual([]);
   });
 
   it('asks again only for a line that was refunded, and three times at most', async () => {
