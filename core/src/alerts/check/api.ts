@@ -23,7 +23,7 @@ export const CheckResult = z.object({
   similar: z
     .array(Transaction)
     .describe(
-      'With `matches`: the last day’s credits that fit. With `not_found`: those of that amount, under another name or reference.',
+      'With `matches`: the last day’s credits that fit. With `not_found`: those of that amount, under another name, date or reference.',
     ),
   credits: z
     .array(Credit)

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@money-transfer/core/common/time';
+import { formatDay } from '@money-transfer/core/common/wat-format';
 import { naira } from '@money-transfer/core/money/naira';
 import { expect, test } from 'vitest';
 import { received } from '../../../test/alerts';
@@ -78,6 +79,7 @@ test('an amount, a name or a message with no reference finds the credits that fi
     ['5000', chidi, bola],
     ['You got N5,000', chidi, bola],
     ['Debit Amt:NGN5,010.75 Desc:TRF TO ADA OKAFOR Avail Bal:NGN250.00', chidi, bola],
+    [`Debit Amt:NGN5,000.00 Date:${formatDay(bola.createdAt)}`, chidi, bola],
     ['adeyemi bola', bola],
     ['5k Bola', bola],
     ['eze', small, chidi],
@@ -94,6 +96,7 @@ test('an amount, a name or a message with no reference finds the credits that fi
     ['50000'],
     ['Musa'],
     ['5000 Musa', chidi, bola],
+    [`Debit Amt:NGN5,000.00 Date:${formatDay(Date.parse(bola.createdAt) - DAY_MS)}`, chidi, bola],
     [`N5,000 from Bola Adeyemi. Session ID ${newSessionId()}`, chidi, bola],
   ]) {
     expect(await user.check(text), text).toMatchObject({

@@ -6,6 +6,7 @@ import type { Deps } from '../../platform/platform';
 import { presentCredit } from '../credits/read';
 import { selectReferenced } from './queries';
 import { claimIn, judge } from './reading/claim';
+import { daysIn } from './reading/dates';
 import { referencesIn } from './reading/references';
 import { senderIn } from './reading/sender';
 import { searchCredits } from './search';
@@ -43,7 +44,8 @@ export async function checkText(
   const checkedAt = now.toISOString();
 
   if (!row) {
-    const found = await searchCredits(db, { userId, now, claim, sender: senderIn(text), stated });
+    const [sender, days] = [senderIn(text), daysIn(text)];
+    const found = await searchCredits(db, { userId, now, claim, sender, stated, days });
     return { ...found, claimedKobo: claim.kobo, transaction: null, checkedAt };
   }
   const verdict = reachedWallet(row) ? judge(claim, row.amountKobo) : 'not_received';

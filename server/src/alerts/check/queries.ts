@@ -11,6 +11,7 @@ export interface Candidate {
   id: string;
   senderName: string;
   hasSessionId: boolean;
+  createdAt: Date;
 }
 
 const withHandovers = (rows: string): string => `
@@ -46,7 +47,7 @@ export const selectFound = statement<FoundRow>(
 );
 
 const candidates = (filter: string): string => `
-  SELECT id, counterparty ->> 'name' AS sender_name, detail ? 'sessionId' AS has_session_id
+  SELECT id, created_at, counterparty ->> 'name' AS sender_name, detail ? 'sessionId' AS has_session_id
   FROM transactions WHERE user_id = $1 AND created_at > $2 AND ${IS_CREDIT} ${filter}
   ORDER BY created_at DESC, id DESC LIMIT ${SEARCHED}`;
 

@@ -14,6 +14,7 @@ import {
   type FoundRow,
 } from './queries';
 import { amountsFitting, type Claim } from './reading/claim';
+import { mayBeOfDay, type WrittenDay } from './reading/dates';
 import type { References } from './reading/references';
 import { isFrom, type Sender } from './reading/sender';
 
@@ -25,6 +26,7 @@ export interface Search {
   claim: Claim;
   sender: Sender;
   stated: References['stated'];
+  days: WrittenDay[];
 }
 
 type Findings = Pick<CheckResult, 'verdict' | 'similar' | 'credits' | 'fromSender' | 'shortByKobo'>;
@@ -35,13 +37,18 @@ const idsOf = (candidates: Candidate[]): string[] =>
 const sentBy = (sender: Sender, candidates: Candidate[]): Candidate[] =>
   candidates.filter(({ senderName }) => isFrom(sender, senderName));
 
-function thoseThatFit({ claim, sender, stated }: Search, candidates: Candidate[]): Candidate[] {
+function thoseThatFit(
+  { claim, sender, stated, days }: Search,
+  candidates: Candidate[],
+): Candidate[] {
   // A reference that is not ours is another payment's, unless the bank gave us none to compare.
   const possible = candidates.filter(
     ({ hasSessionId }) => !stated || (stated === 'session' && !hasSessionId),
   );
   const named = sentBy(sender, possible);
-  return named.length > 0 || sender.terms.length > 0 || !claim.kobo ? named : possible;
+  if (named.length > 0 || sender.terms.length > 0 || !claim.kobo) return named;
+  // A transfer may land a day late, but only its sender's name can show that it is the same one.
+  return possible.filter(({ createdAt }) => mayBeOfDay(days, createdAt));
 }
 
 /** A customer may pay in parts. Two who share a name do not pay for each other. */

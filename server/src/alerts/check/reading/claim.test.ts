@@ -10,6 +10,7 @@ const verdictOf = (text, paidKobo) => judge(claimIn(referencesIn(text).text), pa
 test.each([
   ['working', 126, 2],
   ['held-out', 40, 1],
+  ['unseen', 48, 10],
 ])('no %s message is judged wrongly, and few are unclear', (name, count, unclearCount) => {
   const judged = messagesIn(name).map((one) => ({
     ...one,
@@ -58,7 +59,10 @@ test.each([
   ['Sent N5,010 (including N10 fee)', 'genuine'],
   ['N5,000 Order #45120 Narration: January 2027 rent', 'genuine'],
   ['N5,000 received. Loans from N10,000 to N500,000 available', 'genuine'],
+  ['Sent 5000 for eggs, 2500x2', 'genuine'],
+  ['N5,000 for 2 x N2,500. Acct 301xx45', 'genuine'],
   ['Bal N5,000 N50,000', 'altered'],
+  ['Sent 50000x1', 'altered'],
   ['**50000** sent', 'altered'],
   ['Sent 10 May 50000', 'altered'],
   ['Sent 500', 'altered'],
@@ -69,6 +73,12 @@ test.each([
   ['Ref 50000', 'unclear'],
   ['N5,0000', 'unclear'],
   ['$5,000', 'unclear'],
+  ['Sent 5000*10', 'unclear'],
+  ['Sent 10 × N5,000', 'unclear'],
+  ['Sent 5k 3 times', 'unclear'],
+  ['Sent 2500x2', 'unclear'],
+  ['5e4', 'unclear'],
+  ['Sent 5l000', 'unclear'],
   ['Sent ٥٠٠٠٠', 'unclear'],
 ])('for ₦5,000, %j is %s', (text, verdict) => {
   expect(verdictOf(`${text} Session ID ${SESSION_ID}`, 500_000)).toBe(verdict);

@@ -63,10 +63,12 @@ export const amountsFitting = ({ kobo, isDebit }: Claim): number[] =>
   kobo ? [kobo, ...(isDebit ? TAXED_CHARGES_KOBO.map((charges) => kobo - charges) : [])] : [];
 
 /** Whether a figure beside the true one could be taken for the payment. */
-function misleads({ role, kobo }: Figure, { feesKobo }: Claim, paidKobo: number): boolean {
+function misleads({ role, kobo }: Figure, { feesKobo, figures }: Claim, paidKobo: number): boolean {
   if (role === 'aside') return false;
   if (kobo === null) return role !== 'bare';
-  if (role === 'payment') return kobo !== paidKobo && kobo > 0;
+  // Points or a coupon may have paid a part, and the receipt then gives the rest too.
+  if (role === 'payment')
+    return kobo !== paidKobo && kobo > 0 && !amountsOf(figures, 'aside').includes(paidKobo - kobo);
   if (role === 'fee') return kobo > MAX_FEE_KOBO && kobo > paidKobo;
   if (role === 'total')
     return kobo > paidKobo + feesKobo && !USUAL_CHARGES_KOBO.includes(kobo - paidKobo - feesKobo);

@@ -1,11 +1,12 @@
 import { naira, readAmount } from '@money-transfer/core/money/naira';
 import { endsInRemark, isPitch, labelAfter, labelBefore, type Label } from './labels';
+import { withoutMultipliers } from './multipliers';
 import { withWordsAsFigures } from './number-words';
 import { BLANK, withoutOtherNumbers } from './other-numbers';
 
 /**
  * - `payment`: labelled as the payment, or the headline.
- * - `likely`: written as money, with no label.
+ * - `likely`: written as money with no label, or left to be multiplied out.
  * - `bare`: a number with no label, which may not be money at all.
  * - `remark`: money in the sender's narration, or where a code should be.
  * - `aside`: a balance, a reward or an advert.
@@ -38,6 +39,9 @@ const FIGURE = new RegExp(
 );
 const FOREIGN = /^(?:[$£€]|usd|ghs)$/;
 const UNREADABLE = /(?!\d)\p{Nd}|\b(?:thousand|million)\b/u;
+/** A power, as in "5e4", or letters amid the digits of what is called the amount. */
+const DISGUISED =
+  /\b\d+(?:e\+?| ?\^ ?)\d\b|\b(?:sen[dt]|paid|received|amount|amt)\W{1,3}(?:ngn|n)?\d+(?!k\d\b)[a-z]+\d/;
 const SENTENCE_END = /[.!?] |\n/;
 /** No receipt has more. */
 const MAX_FIGURES = 60;
@@ -129,7 +133,8 @@ function roleOf(spot: Spot, label: Label | undefined, isFirst: boolean): Role | 
 
 /** Each sum that `text` holds, with the part that it plays. `text` is plain. */
 export function figuresIn(text: string): Figure[] {
-  const tidied = tidy(text);
+  const { rest, productsKobo } = withoutMultipliers(text);
+  const tidied = tidy(rest);
   const figures: Figure[] = [];
   let previous: Label | undefined;
   const spots = spotsIn(tidied);
@@ -142,7 +147,7 @@ export function figuresIn(text: string): Figure[] {
     if (role) figures.push({ role, kobo: spot.kobo });
     previous = label;
   }
-  if (spots.length > MAX_FIGURES || UNREADABLE.test(tidied.replace(FIGURE, '')))
-    figures.push({ role: 'likely', kobo: null });
-  return figures;
+  const isUnreadable = DISGUISED.test(tidied) || UNREADABLE.test(tidied.replace(FIGURE, ''));
+  if (spots.length > MAX_FIGURES || isUnreadable) figures.push({ role: 'likely', kobo: null });
+  return [...figures, ...productsKobo.map((kobo): Figure => ({ role: 'likely', kobo }))];
 }

@@ -4,9 +4,9 @@ export type Label = 'amount' | 'payment' | 'total' | 'fee' | 'available' | 'asid
 
 const FEE = String.raw`fees?|charges?|chgs?|charged|commission|comm?|vat|tax|levy|emtl|stamp(?: duty)?|duty|cost|sms`;
 const BALANCE = String.raw`bal|balance|owes?|limit|remaining|left(?! your| my)|outstanding|cleared`;
-const REWARD = String.raw`cash ?back|bonus|rewards?|discount|points?|coupons?|vouchers?|interest|loans?|airtime(?: sent)?`;
+const REWARD = String.raw`cash ?back|bonus|rewards?|discount|(?:palm)?points?|coupons?|vouchers?|interest|loans?|airtime(?: sent)?`;
 const MOVED = String.raw`sent|paid|received|recieved|credited|debited|transferr?ed|deposited|cr|dr`;
-const CODE = String.raw`no|number|num|id|ref|reference|code|acct?|a/?c|account|ending(?: in)?|rrn|stan|tid|terminal|order|invoice|inv|otp|pin|tel|phone|call|dial|help|rc|branch|shop|plot`;
+const CODE = String.raw`no|number|num|id|ref|reference|code|acct?|a/?c|account|ending(?: in)?|rrn|stan|tid|terminal|order|invoice|inv|otp|pin|tel|phone|call|dial|help|rc|branch|shop|plot|stall|block|flat|room|table|size`;
 
 /** Words that may stand between a label and its figure. */
 const FILLER =
@@ -28,7 +28,7 @@ const LEADING: [Label, RegExp][] = [
   [
     'aside',
     endingIn(
-      String.raw`(?:${BALANCE})(?: (?:after|before)(?: [a-z]+)?)?|${REWARD}|up ?to|as low as`,
+      String.raw`(?:${BALANCE})(?: (?:after|before)(?: [a-z]+)?)?|${REWARD}|up ?to|as low as|no be|not|instead`,
     ),
   ],
   ['fee', endingIn(FEE)],

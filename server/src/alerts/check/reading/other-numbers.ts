@@ -26,5 +26,9 @@ const PATTERNS = {
 const RATE = new RegExp(String.raw`@?${STARTS}\d{1,3}(?:\.\d+)? ?%`, 'g');
 const OTHER_NUMBER = new RegExp(Object.values(PATTERNS).join('|'), 'g');
 
+const DATE = new RegExp(`${PATTERNS.numericDate}|${PATTERNS.date}`, 'g');
+
+export const datesIn = (text: string): string[] => text.match(DATE) ?? [];
+
 export const withoutOtherNumbers = (text: string): string =>
   text.replace(RATE, ' ').replace(OTHER_NUMBER, ` ${BLANK} `);
