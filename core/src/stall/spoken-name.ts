@@ -11,6 +11,8 @@ const HOOKED: Record<string, string> = { ɓ: 'b', ɗ: 'd', ƙ: 'k', ƴ: 'y' };
 const soundOf = (word: string): string =>
   word
     .replace(/ph/g, 'f')
+    .replace(/(?<=u|ei)gh/g, '')
+    .replace(/igh/g, 'ai')
     .replace(/th/g, 't')
     .replace(/z|c(?=[eiy])/g, 's')
     .replace(/[cq]/g, 'k')
@@ -22,7 +24,7 @@ const AMOUNT_WORDS = [
   ...SMALL_NUMBERS,
   ...TENS,
   ...`won wan wun to too tu tree for fore fo fiv faiv faif sicks sevn sevin ate eit ait nain nein
-    elevn twelv twenny fourty ninty eity half double triple dozen grand kay mil mill bn mn ngn usd
+    elevn twelv twenny fourty ninty eity half double triple dozen grand thou hunnid kay mil mill bn mn ngn usd
     kobo dollar dollars pound pounds euro euros dubu dari puku nari egberun ogorun`.split(/\s+/),
 ];
 /** One or more of them, run together. */
@@ -35,7 +37,7 @@ const LARGE_AMOUNT = new RegExp(
     't[aeiou]+s[aeiou]*n[dt]$',
     'h[aou]nd[aeiou]?r[aeiou]+[dt]',
     '(?:m|b|tr)[ie]li[aeou]n',
-    'n(?:ai|igh|ei)e?ra|^nira',
+    'n(?:ai|ei)e?ra|^nira',
     '(?:twen|t[iue]r|fif|siks|seven)t(?:i|ei)',
   ].join('|'),
 );

@@ -19,8 +19,11 @@ const MARKED_AMOUNT = new RegExp(
   'giu',
 );
 
-/** Up to three digits, as in "Studio 360". Any more could be money, or a card's number. */
-const INNOCENT_FIGURE = /^(?:\p{N}{1,3}|\p{N}{1,2}[-/&]\p{N})$/u;
+/**
+ * Up to three digits, as in "Studio 360", or a year that is no round sum, as in "1960 Bet".
+ * Any other could be money, or a card's number.
+ */
+const INNOCENT_FIGURE = /^(?:\p{N}{1,3}|(?:19|20)(?![05]0)\d\d|\p{N}{1,2}[-/&]\p{N})$/u;
 
 const withoutAmounts = (name: string): string =>
   name
