@@ -54,7 +54,9 @@ async function pushTo(
 export const pushQueue = deliveryQueue<DuePush>({
   lane: 'push',
   laneCapacity: 256,
-  select: `title, body, (SELECT hide_amounts FROM inboxes WHERE user_id = alert.user_id), (
+  // The evening summary is a reminder, and a day's takings are not for customers to read.
+  select: `title, body, (SELECT hide_amounts FROM inboxes WHERE user_id = alert.user_id)
+    OR (alert.category = 'reminder' AND ${isInShop('alert.user_id')}) AS hide_amounts, (
     SELECT json_agg(json_build_object('token', push_token, 'kind', push_kind,
       'hideBalance', push_hides_balance OR ${isInShop('alert.user_id')}))
     FROM devices WHERE user_id = alert.user_id AND push_token IS NOT NULL

@@ -218,12 +218,13 @@ test('no notification states the balance, and money in makes one only while the 
 
   await feed(alert('credit', 'money_in', 'credit'), alert('airtime', 'money_out', 'airtime'));
   await moveTo('background');
-  await feed(alert('away', 'money_in', 'credit'));
+  await feed(alert('away', 'money_in', 'credit'), alert('day', 'reminder'));
   const body = '₦500 moved. Balance ₦•••.';
   await waitFor(() =>
     expect(shown()).toEqual([
       ['airtime', body],
       ['away', body],
+      ['day', '₦••• moved. Balance ₦•••.'],
     ]),
   );
   const acknowledged = server

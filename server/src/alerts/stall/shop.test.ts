@@ -96,3 +96,17 @@ test('no push or SMS states the balance until the phone is unlocked again', asyn
   await user.balanceKobo();
   expect(await textsOf(456)).toEqual(Array(2).fill(expect.stringContaining('70,579')));
 });
+
+test('the evening summary keeps the day’s takings off the counter', async () => {
+  const user = await world.createUser();
+  await ok(user.api.put('/devices/current/push-token', { token: `token-${user.id}` }));
+  await ok(user.api.put('/day/summary', { hour: 18 }));
+  await user.credit(naira(4_321));
+  await (await openShop(user)).lock();
+  await world.advance(10 * HOUR_MS);
+  await world.idle();
+
+  const texts = (await world.messages(user.phone)).map(({ text }) => text);
+  const summaries = texts.filter((text) => text.includes('Not handed over'));
+  expect(summaries).toEqual([expect.not.stringContaining('4,321')]);
+});
