@@ -85,6 +85,11 @@ test('"Not yet" waits, calls out a short payment, and lands with a sound', async
   await sandbox.credit(accountNumber, naira(8_000), BOLA);
   await expect(answer(page)).toHaveText('Landed');
   await expect(page.locator('html')).toHaveAttribute('data-played', /money_in/);
+
+  await ask(page, '13000 bola', 'Landed in 3 parts');
+  await press(page, 'Mark handed over');
+  await expect(questionBox(page)).toHaveValue('');
+  await ask(page, '2000', /^You handed over/);
 });
 
 test('two who pay the same are told apart, and a payment is handed over for once', async ({

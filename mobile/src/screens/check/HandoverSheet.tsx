@@ -14,6 +14,7 @@ import { goTo } from '../../navigation/routes';
 import { handOver, undoHandover } from '../../services/alerts/credits';
 import { handoverWords } from './answer';
 import { creditLabel } from './CreditRows';
+import { warnIfSecond } from './useHandovers';
 
 interface HandoverSheetProps {
   credit: Credit;
@@ -28,7 +29,7 @@ export function HandoverSheet({ credit, onChanged, onClose }: HandoverSheetProps
   const { mutate, isPending, error } = useMutation({
     mutationFn: (note: string | null) => (note === null ? undoHandover(id) : handOver(id, note)),
     onSuccess(changed) {
-      onChanged(changed);
+      if (handover || !warnIfSecond(changed)) onChanged(changed);
       onClose();
     },
   });

@@ -37,12 +37,19 @@ interface AnsweredProps {
 }
 
 function Answered({ answer, result, actions }: AnsweredProps): ReactElement {
-  const { kind, credit, others } = answer;
+  const { kind, credit, parts, others } = answer;
   const { transaction, checkedAt } = result;
   return (
     <>
       <Stack gap="sm">
         <AnswerPanel answer={answer} now={checkedAt} />
+        {parts && (
+          <Button
+            label="Mark handed over"
+            busy={actions.busyId !== undefined}
+            onPress={() => actions.handOver(...parts)}
+          />
+        )}
         {credit && !credit.handover && (
           <Button
             kind={kind === 'landed' ? 'primary' : 'secondary'}
@@ -70,7 +77,11 @@ function Answered({ answer, result, actions }: AnsweredProps): ReactElement {
       </Stack>
       {!!others?.credits.length && (
         <Section title={others.title}>
-          <CreditRows credits={others.credits} now={checkedAt} actions={actions} />
+          <CreditRows
+            credits={others.credits}
+            now={checkedAt}
+            actions={parts ? { ...actions, handOver: () => actions.handOver(...parts) } : actions}
+          />
         </Section>
       )}
       <Text variant="caption" colour="muted" align="center">

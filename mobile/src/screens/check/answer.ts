@@ -14,6 +14,8 @@ export interface Answer {
   message?: string;
   /** The one payment that it is about. */
   credit?: Credit;
+  /** The credits that make up one payment, which are handed over for together. */
+  parts?: Credit[];
   /** Listed beneath it. */
   others?: { title: string; credits: Credit[] };
   /** A new payment would change it. */
@@ -109,7 +111,8 @@ function otherAmountAnswer(
   const isOneSender = fromSender.every(({ senderName }) => senderName === newest.senderName);
   if (isOneSender && sumKobo(fromSender.map(({ amountKobo }) => amountKobo)) === claimedKobo) {
     const message = `Together they make ${claimed}.`;
-    return { kind: 'landed', title: `Landed in ${fromSender.length} parts`, message, others };
+    const title = `Landed in ${fromSender.length} parts`;
+    return { kind: 'landed', title, message, parts: fromSender, others };
   }
   return {
     kind: shortByKobo ? 'refused' : 'caution',
@@ -140,7 +143,7 @@ function searchAnswer(result: CheckResult): Answer {
     kind: 'waiting',
     title: 'Not yet',
     message: `${claimedKobo ? `No such payment of ${claimed}` : 'No such payment'} has come in the last 24 hours. ${HOLD_ON}`,
-    others: { title: 'Same amount, but another name or reference', credits },
+    others: { title: 'Same amount, but another name, date or reference', credits },
     isWatching: true,
   };
 }

@@ -56,11 +56,19 @@ async function readCounter(deps: CounterDeps, secret: string, limit: number): Pr
   };
 }
 
+/** The page may be behind. Only a mark that the assistant could undo may be this one, sent again. */
+async function markOnce(deps: CounterDeps, userId: string, creditId: string): Promise<void> {
+  const credit = await handOver(deps, userId, creditId, { by: 'assistant' });
+  if (!credit.handover || canUndo(credit, deps.clock.now())) return;
+  const message = `This was handed over at ${formatClock(credit.handover.at)}. Do not hand over for it again.`;
+  throw refused('already_handed_over', message);
+}
+
 async function mark(deps: CounterDeps, userId: string, change: CounterMark): Promise<void> {
   const now = deps.clock.now();
   const credit = await readCredit(deps.db, userId, change.creditId);
   if (watDay(new Date(credit.createdAt)) !== watDay(now)) throw notFound('payment');
-  if (change.handedOver) return void (await handOver(deps, userId, credit.id, { by: 'assistant' }));
+  if (change.handedOver) return markOnce(deps, userId, credit.id);
   if (!credit.handover) return;
   if (!canUndo(credit, now)) throw refused('cannot_undo', 'Only the owner can undo that now.');
   await undoHandover(deps, userId, credit.id);

@@ -66,7 +66,10 @@ test('an assistant marks only today’s credits, and undoes only their own slip,
   await ok(mark(link, first));
   await ok(user.api.put(`/credits/${second.id}/handover`, {}));
   expect((await mark(link, second, false)).body.code).toBe('cannot_undo');
+  expect((await mark(link, second)).body.code).toBe('already_handed_over');
+  await ok(mark(link, first));
   await world.advance(MINUTE_MS);
+  expect((await mark(link, first)).body.code).toBe('already_handed_over');
   expect((await mark(link, first, false)).body.code).toBe('cannot_undo');
   expect((await creditsOf(user)).map(({ handover }) => handover?.by)).toEqual([
     'assistant',

@@ -54,9 +54,11 @@
       '/counter/handover',
       { creditId: row.id, handedOver: !row.handedOverAt },
       function (status, reply) {
-        if (status === 200 || status === 401) return watchAfresh();
+        // A dialog, since the row may have been drawn again by now.
+        if (status === 422) window.alert(reply.message);
+        if (status === 200 || status === 401 || status === 422) return watchAfresh();
         button.disabled = false;
-        button.textContent = status === 422 ? reply.message : 'Not saved. Tap to try again';
+        button.textContent = 'Not saved. Tap to try again';
       }
     );
   }
