@@ -32,7 +32,9 @@ test('a short card is topped up from its decline, and held money cannot be withd
   await button(page, 'Withdraw to wallet').click();
   await field(page, 'Amount').fill('500.01');
   await button(page, 'Continue').click();
-  await expect(shown(page, 'This card has only ₦500.00 available.')).toBeVisible();
+  await expect(
+    shown(page, 'This card has only ₦500.00 available. Enter that or less.'),
+  ).toBeVisible();
   await button(page, 'Withdraw all').click();
   await pressWithPin(page, 'Continue', user.transactionPin);
   await expect(row(page, /^To your wallet, −₦500.00/)).toBeVisible();

@@ -54,7 +54,7 @@ export function limitProblem(limits: SpendingLimits, payment: Outgoing): LimitPr
   const facts = `daily limit is ${formatNaira(limitKobo)}. You can pay ${formatNaira(leftTodayKobo(limits))} more today`;
   const message = isOwn
     ? `Your own ${facts}, or raise it in Settings, under Limits.`
-    : `The ${facts}.`;
+    : `The ${facts}. Pay the rest after midnight.`;
   return { code: 'daily_limit', message, isOwn };
 }
 

@@ -128,7 +128,7 @@ export async function requireReadyToClose(
   const { blockers, remainderKobo } = await checkClosing(deps, tx, userId);
   if (remainderKobo === totalKobo) return;
   if (remainderKobo === undefined && blockers[0]) throw refused('cannot_close', blockers[0]);
-  const message = `Your wallet has ${formatNaira(remainderKobo ?? 0)}, and closing sends exactly that.`;
+  const message = `Your wallet has ${formatNaira(remainderKobo ?? 0)}, and closing sends exactly that. Continue with that amount.`;
   throw refused('balance_changed', message, { field: 'amountKobo' });
 }
 

@@ -71,7 +71,7 @@ export function requireOnSale({ business }: Deps<'business'>, line: ProductLine)
   if (isOnSale(business, line)) return;
   throw refused(
     'not_offered',
-    'We do not sell this at the moment. Nothing was paid, and the rest of your wallet works as usual.',
+    'We do not sell this at the moment. Nothing was paid, and the rest of your wallet works as usual. Try again another day.',
   );
 }
 

@@ -64,8 +64,16 @@ function answerRepeat(outcome: RequestOutcome, reply: FastifyReply): void {
   if (outcome.state === 'answered') return void reply.code(outcome.status).send(outcome.body);
   reply.send(
     outcome.state === 'not_received'
-      ? new Refusal(409, 'request_cancelled', 'That request came too late, and changed nothing.')
-      : new Refusal(503, 'outcome_unknown', 'We have that request, and no answer to it yet.'),
+      ? new Refusal(
+          409,
+          'request_cancelled',
+          'That request came too late, and changed nothing. Try again.',
+        )
+      : new Refusal(
+          503,
+          'outcome_unknown',
+          'We have that request, and no answer to it yet. Check again in a moment.',
+        ),
   );
 }
 

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { Text } from '../basics/Text';
 import { Callout } from '../feedback/Callout';
 
 interface NameCheckProps<Found> {
@@ -14,7 +15,15 @@ export function NameCheck<Found>({ lookup, children }: NameCheckProps<Found>): R
     const { message, status } = lookup.error;
     const isDefiniteNo = status === 422;
     const retry = { label: 'Try again', onPress: lookup.refetch };
-    return <Callout tone="negative" message={message} action={isDefiniteNo ? undefined : retry} />;
+    if (!isDefiniteNo) return <Callout tone="negative" message={message} action={retry} />;
+    return (
+      <>
+        <Callout tone="negative" message={message} />
+        <Text variant="caption" colour="muted">
+          Check the number, and the bank or company that you chose.
+        </Text>
+      </>
+    );
   }
   return (
     <Callout

@@ -35,7 +35,7 @@ export function CardWithdrawal({ card }: CardProps): ReactElement {
   const readAvailable: Reader<number> = (typed) => {
     const amount = readAmount(typed);
     return amount.ok && amount.value > availableKobo
-      ? reject(`This card has only ${formatNaira(availableKobo)} available.`)
+      ? reject(`This card has only ${formatNaira(availableKobo)} available. Enter that or less.`)
       : amount;
   };
   const { control, handleSubmit, setValue } = useReaderForm({ amountKobo: readAvailable });

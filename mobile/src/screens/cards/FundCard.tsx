@@ -86,7 +86,10 @@ function FundingForm({ card, suggestedKobo, onSent }: FundingFormProps): ReactEl
         <Callout tone="positive" message="There is nothing more to add for this." />
       )}
       {!isFundable && (
-        <Callout tone="waiting" message="This card is terminated, so it cannot be funded." />
+        <Callout
+          tone="waiting"
+          message="This card is terminated, so it cannot be funded. Go back and choose another."
+        />
       )}
       <Stack>
         <AmountField control={control} name="amountKobo" hint="From your wallet, with no fee." />

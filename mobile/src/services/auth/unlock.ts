@@ -22,7 +22,7 @@ import { seedOverview } from '../home/wallet';
 
 // Shorter than other calls: after this, it is more honest to say that the app is offline.
 const UNLOCK_TIMEOUT_MS = 10_000;
-const TOO_MANY_WRONG_PINS = 'Too many wrong PINs, so we signed this phone out.';
+const TOO_MANY_WRONG_PINS = 'Too many wrong PINs, so we signed this phone out. Sign in again.';
 const BIOMETRICS_CHANGED = {
   code: 'biometrics_revoked',
   message: 'Use your PIN this time. You can turn biometrics on again in Settings.',

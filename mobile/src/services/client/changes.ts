@@ -151,7 +151,8 @@ export async function untilKnown<Name extends RouteName>(
     const message = `We are still waiting to hear of your last ${changeName(route)}, so we sent nothing new.`;
     throw notMade('still_waiting', message);
   }
-  if (!isOnline()) throw notMade('offline', 'You are offline, so nothing was sent.');
+  if (!isOnline())
+    throw notMade('offline', 'You are offline, so nothing was sent. Connect, and try again.');
 
   const { phone } = useSessionStore.getState();
   const change = { key: uuid(), route, params: call.params, phone, sentAtMs: Date.now() };

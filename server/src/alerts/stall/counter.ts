@@ -70,7 +70,8 @@ async function mark(deps: CounterDeps, userId: string, change: CounterMark): Pro
   if (watDay(new Date(credit.createdAt)) !== watDay(now)) throw notFound('payment');
   if (change.handedOver) return markOnce(deps, userId, credit.id);
   if (!credit.handover) return;
-  if (!canUndo(credit, now)) throw refused('cannot_undo', 'Only the owner can undo that now.');
+  if (!canUndo(credit, now))
+    throw refused('cannot_undo', 'Only the owner can undo that now. Ask them.');
   await undoHandover(deps, userId, credit.id);
 }
 

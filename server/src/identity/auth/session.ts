@@ -64,7 +64,11 @@ export async function authenticate(
   const now = deps.clock.now();
   if (!isOpen(row, now)) throw deviceLocked();
   if (token.unlockCount !== row.unlockCount || token.expiresAtMs <= now.getTime()) {
-    throw new Refusal(401, 'token_expired', 'Your session needs refreshing.');
+    throw new Refusal(
+      401,
+      'token_expired',
+      'Your session needs refreshing. Refresh it, and try again.',
+    );
   }
   await limitUser(deps, row.userId);
   await noteActivity(deps, row, token.touchedAt);

@@ -9,7 +9,9 @@ import { openDevice, signInPinRefusal } from './unlock';
 import { refuseWeakPin } from './weak-secrets';
 
 export const samePins = (field: string): Refusal =>
-  refused('same_pins', 'The sign-in PIN and the transaction PIN must differ.', { field });
+  refused('same_pins', 'The sign-in PIN and the transaction PIN must differ. Choose another.', {
+    field,
+  });
 
 /** Sets the PINs of a user who has none. For anyone else it only confirms them. */
 export async function setOrConfirmPins(deps: SecretDeps, request: PinsRequest): Promise<Tokens> {

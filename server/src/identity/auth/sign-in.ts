@@ -82,7 +82,7 @@ export function wrongCredentials(): Refusal {
   const { attempts, lockMs } = LOCKOUTS.password;
   return refused(
     'wrong_credentials',
-    `The phone number or password is not right. After ${attempts} wrong tries, wait ${lockMs / MINUTE_MS} minutes.`,
+    `The phone number or password is not right. After ${attempts} wrong tries, wait ${lockMs / MINUTE_MS} minutes. If you have forgotten it, reset it or contact support.`,
     { field: 'password' },
   );
 }

@@ -63,7 +63,7 @@ export async function signInPinRefusal(
   if (result.outcome === 'locked' && !result.byThisGuess) {
     const { minutesLeft } = result;
     const wait = countOf(Math.ceil(minutesLeft / 60), 'hour');
-    const message = `Too many wrong sign-in PINs. Reset your PIN, or try again in ${wait}.`;
+    const message = `Too many wrong sign-in PINs. Reset your PIN, try again in ${wait}, or contact support.`;
     return new Refusal(423, 'sign_in_locked', message, { minutesLeft });
   }
 

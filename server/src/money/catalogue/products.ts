@@ -60,7 +60,7 @@ export async function productOnSale(
   const [product] = await selectPriced(db, id, category);
   if (!product) throw unknownProduct();
   if (product.active) return product;
-  throw refused('product_withdrawn', `${product.name} is no longer on sale.`, {
+  throw refused('product_withdrawn', `${product.name} is no longer on sale. Choose another.`, {
     field: 'productId',
     replacementId: await findReplacementId?.(product),
   });

@@ -46,7 +46,10 @@ export async function priceLine(deps: MoneyDeps, payer: Payer, line: Line): Prom
   const { purchase, reference, path } = line;
   try {
     const kind = findKind(deps, purchase.type);
-    if (!kind) throw refused('not_offered', 'We do not offer that payment.', { field: 'type' });
+    if (!kind)
+      throw refused('not_offered', 'We do not offer that payment. Choose another kind.', {
+        field: 'type',
+      });
     if (kind.soldAs) requireOnSale(deps, kind.soldAs);
     const id = paymentIdOf(payer.userId, reference);
     const quote = await kind.price(deps, payer, purchase, id);
@@ -103,7 +106,7 @@ export function refusalOf({ wallet, postedAt }: Attempt, draft: Draft): Refusal 
     const owed = wallet.debtKobo > 0 ? `, since you owe ${formatNaira(wallet.debtKobo)}` : '';
     return refused(
       'insufficient_funds',
-      `Your wallet is ${formatNaira(shortByKobo)} short${owed}.`,
+      `Your wallet is ${formatNaira(shortByKobo)} short${owed}. Fund it, then pay again.`,
       { shortByKobo },
     );
   }

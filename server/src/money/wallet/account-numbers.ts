@@ -64,7 +64,7 @@ export async function passOnIdentity(
     .executeTakeFirstOrThrow();
   if (!request) return;
   if (!request.kinds.includes(identity.kind)) {
-    const message = `The bank takes only your ${identityNames(request.kinds)}.`;
+    const message = `The bank takes only your ${identityNames(request.kinds)}. Enter that instead.`;
     throw refused('identity_not_taken', message, { field: 'kind' });
   }
 

@@ -22,7 +22,7 @@ type LimitDeps = CodeDeps & Deps<'business'>;
 function requireUnderUsual({ business }: LimitDeps, { ownDailyMaxKobo }: LimitsChange): void {
   const { dailyMaxKobo } = business.limits;
   if ((ownDailyMaxKobo ?? 0) <= dailyMaxKobo) return;
-  const message = `The daily limit can be at most ${formatNairaShort(dailyMaxKobo)}.`;
+  const message = `The daily limit can be at most ${formatNairaShort(dailyMaxKobo)}. Enter a lower one.`;
   throw refused('limit_too_high', message, { field: 'ownDailyMaxKobo' });
 }
 
@@ -49,7 +49,7 @@ const changeLimits = (
     if (loosens && !mayLoosen) {
       throw refused(
         'code_required',
-        'Loosening a limit takes your transaction PIN and an SMS code.',
+        'Loosening a limit takes your transaction PIN and an SMS code. Do it in Settings, under Limits.',
       );
     }
     const title = describeChange(before, { ...before, ...change }).join('. ');

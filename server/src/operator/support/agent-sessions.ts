@@ -70,7 +70,10 @@ export async function checkPassword(
   const result = await countGuess(deps, { subject: email, isRight: agent !== undefined });
   if (result?.outcome === 'locked') throw lockedOut(result.minutesLeft);
   if (!agent || !result) {
-    throw refused('wrong_password', 'That email address and password do not match.');
+    throw refused(
+      'wrong_password',
+      'That email address and password do not match. Try again, or ask your operator for a new password.',
+    );
   }
   return agent;
 }

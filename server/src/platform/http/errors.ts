@@ -14,7 +14,8 @@ function asRefusal(error: FastifyError): Refusal | undefined {
     // Our own messages are whole sentences. zod's need the field's name to make sense.
     return malformed(message.endsWith('.') ? message : `${field ?? 'Request'}: ${message}.`, field);
   }
-  if (error.statusCode === 413) return new Refusal(413, 'too_large', 'That request is too large.');
+  if (error.statusCode === 413)
+    return new Refusal(413, 'too_large', 'That request is too large. Send less at a time.');
   if (error.statusCode === 415) return malformed('Send the request as JSON.');
   if (error.statusCode && error.statusCode < 500)
     return malformed('We could not read that request.');
@@ -30,7 +31,12 @@ export function answerError(
   const refusal = asRefusal(error);
   if (!refusal) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-    reply.code(500).send({ code: 'server_error', message: 'Something went wrong on our side.' });
+    reply
+      .code(500)
+      .send({
+        code: 'server_error',
+        message: 'Something went wrong on our side. Check whether it went through, then try again.',
+      });
     return;
   }
   const { retryAfterSeconds } = refusal.problem;

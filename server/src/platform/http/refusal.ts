@@ -26,10 +26,14 @@ export const malformed = (message: string, field?: string): Refusal =>
 
 /** Also for another user's record, whose existence is none of this user's business. */
 export const notFound = (thing: string): Refusal =>
-  new Refusal(404, 'not_found', `We could not find that ${thing}.`);
+  new Refusal(404, 'not_found', `We could not find that ${thing}. Go back and choose again.`);
 
 export const referenceReused = (thing: string): Refusal =>
-  new Refusal(409, 'reference_reused', `That reference belongs to a different ${thing}.`);
+  new Refusal(
+    409,
+    'reference_reused',
+    `That reference belongs to a different ${thing}. Start again, with a new one.`,
+  );
 
 export const partnerUnavailable = (message: string): Refusal =>
   new Refusal(503, 'partner_unavailable', message);

@@ -92,7 +92,7 @@ describe('the life of a card', () => {
     expect((await card.withdraw(naira(1), reference)).status).toBe(409);
     expect((await card.withdraw(naira(3_501))).body).toMatchObject({
       field: 'amountKobo',
-      message: 'This card has only ₦3,500.00 available.',
+      message: 'This card has only ₦3,500.00 available. Enter that or less.',
     });
     expect([await user.balanceKobo(), await card.money()]).toEqual([
       naira(5_500),
@@ -141,7 +141,7 @@ describe('the life of a card', () => {
     expect(await ok(card.act('terminate'))).toMatchObject({ status: 'frozen', closing: true });
     expect(await card.reasonFor(100)).toBe('terminated');
     expect((await card.act('unfreeze')).body.message).toBe(
-      'This card is being terminated, so it cannot be unfrozen.',
+      'This card is being terminated, so it cannot be unfrozen. Use another card.',
     );
     expect(await user.balanceKobo()).toBe(naira(4_000));
     await world.control('switches', { payment: 'succeed' });

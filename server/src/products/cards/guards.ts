@@ -11,7 +11,10 @@ export function requireInUse(card: Card, attempt: string): void {
   if (isInUse(card)) return;
   const ending = card.closing ? 'is being terminated' : 'is terminated';
   const state = card.replacedBy ? 'has been replaced' : ending;
-  throw refused('card_terminated', `This card ${state}, so it cannot ${attempt}.`);
+  throw refused(
+    'card_terminated',
+    `This card ${state}, so it cannot ${attempt}. Use another card.`,
+  );
 }
 
 /** `attempt` ends the sentence "Fund it before you…". */
@@ -37,7 +40,9 @@ export async function requireNoFirstDay(
 }
 
 export const pinRequired = (attempt: string): Refusal =>
-  refused('pin_required', `It takes your transaction PIN to ${attempt}.`, { field: 'pin' });
+  refused('pin_required', `It takes your transaction PIN to ${attempt}. Enter it.`, {
+    field: 'pin',
+  });
 
 /** What the user's cards need before their account can close. */
 export async function closingBlocker(tx: Tx, userId: string): Promise<string | undefined> {

@@ -59,7 +59,10 @@ export async function cancelSwap(deps: MoneyDeps, userId: string, id: string): P
   const swap = await readSwap(deps.db, userId, id);
   if (!isOpenSwap(swap)) return swap;
   if (swap.status === 'verifying') {
-    throw refused('swap_verifying', 'Your airtime may be on its way, so this swap stays open.');
+    throw refused(
+      'swap_verifying',
+      'Your airtime may be on its way, so this swap stays open. Wait for its alert, or contact support.',
+    );
   }
   await limitSwapCalls(deps, userId);
   if (!(await catchUp(deps, id))) throw swapsUnavailable();

@@ -72,12 +72,12 @@ async function quote(deps: Platform, sender: Session, request: SwapRequest): Pro
   const offered = await fetchTerms(deps, sender.userId);
   const terms = offered.find((candidate) => candidate.network === network);
   if (!terms) {
-    const message = `We cannot take ${NETWORK_NAMES[network]} airtime at the moment.`;
+    const message = `We cannot take ${NETWORK_NAMES[network]} airtime at the moment. Try again later.`;
     throw refused('network_not_offered', message, { field: 'network' });
   }
   const payoutKobo = applyRate(airtimeKobo, terms.rateBasisPoints);
   if (payoutKobo !== expectedPayoutKobo) {
-    const message = `The rate has changed. You would now get ${formatNaira(payoutKobo)}.`;
+    const message = `The rate has changed. You would now get ${formatNaira(payoutKobo)}. Confirm it to go on.`;
     throw new Refusal(409, 'price_changed', message, { totalKobo: payoutKobo });
   }
 

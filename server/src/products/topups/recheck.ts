@@ -55,7 +55,10 @@ export async function recheck(deps: MoneyDeps, userId: string, id: string): Prom
   const { db, clock } = deps;
   const { status } = await findTopUp(db, userId, id);
   if (status === 'pending') {
-    throw refused('still_pending', 'This top-up is still pending, and we are already asking.');
+    throw refused(
+      'still_pending',
+      'This top-up is still pending, and we are already asking. Wait for its alert.',
+    );
   }
   await limitRechecks(deps, userId);
   const told = status === 'successful' ? await askBiller(deps, id) : undefined;

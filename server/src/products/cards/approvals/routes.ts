@@ -83,6 +83,10 @@ export function approvalRoutes(api: Api, deps: Platform): void {
           'approval_expired',
           'The time ran out, and nothing was paid. Start again at the checkout.',
         )
-      : new Refusal(409, 'already_answered', `This payment was already ${approval.status}.`);
+      : new Refusal(
+          409,
+          'already_answered',
+          `This payment was already ${approval.status}. If that was not you, freeze the card.`,
+        );
   });
 }

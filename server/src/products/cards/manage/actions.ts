@@ -27,7 +27,10 @@ export const unfreezeCard: Action = (card) => {
 export const openOnce: Action = (card, now) => {
   requireInUse(card, 'be opened');
   if (card.status !== 'frozen') {
-    throw refused('card_not_frozen', 'This card is not frozen, so it is already open.');
+    throw refused(
+      'card_not_frozen',
+      'This card is not frozen, so it is already open. Pay with it as usual.',
+    );
   }
   setOpening(card, after(now, OPEN_ONCE_MINUTES * MINUTE_MS));
   card.usage.wrongCodes = 0;

@@ -28,7 +28,7 @@ export async function withdraw(
   requireInUse(card, 'be withdrawn from');
   requireNoDebt(card.debt, 'withdraw');
   if (amountKobo > card.availableKobo) {
-    const message = `This card has only ${formatNaira(card.availableKobo)} available.`;
+    const message = `This card has only ${formatNaira(card.availableKobo)} available. Enter that or less.`;
     throw refused('insufficient_card_funds', message, { field: 'amountKobo' });
   }
   return returnToWallet(tx, now, card, amountKobo, { reference, fingerprint });

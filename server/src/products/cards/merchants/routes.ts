@@ -39,7 +39,7 @@ function paired(notes: MerchantNote[], { merchant, other, same }: MerchantPairin
   if (same) return withJoined(notes, merchant, other);
   if (areSpeltAlike(merchant, other)) {
     const message =
-      'These differ only in their codes, so their next charges could not be told apart.';
+      'These differ only in their codes, so their next charges could not be told apart. Keep them as one.';
     throw refused('same_spelling', message, { field: 'other' });
   }
   return withSeparated(notes, merchant, other);
@@ -58,7 +58,7 @@ export function merchantRoutes(api: Api, deps: MoneyDeps): void {
       if (notes.length > MAX_NOTES) {
         throw refused(
           'too_many_corrections',
-          `You can make ${MAX_NOTES} corrections to merchants.`,
+          `You can make ${MAX_NOTES} corrections to merchants. Keep this one as it is.`,
         );
       }
       await saveNotes(tx, userId, notes);

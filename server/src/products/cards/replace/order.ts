@@ -77,7 +77,11 @@ export async function orderReplacement(
   requireInUse(card, 'be replaced');
   requireNoDebt(card.debt, 'replace one');
   const { feeKobo, isRenewal, pendingId } = await termsOf(tx, now, business, card);
-  if (pendingId) throw refused('being_replaced', 'A new number for this card is on its way.');
+  if (pendingId)
+    throw refused(
+      'being_replaced',
+      'A new number for this card is on its way. Wait for its alert.',
+    );
   if (feeKobo !== (expectedFeeKobo ?? feeKobo)) {
     const message = `The fee is now ${formatNaira(feeKobo)}. Confirm it to go on.`;
     throw new Refusal(409, 'price_changed', message, { totalKobo: feeKobo });

@@ -57,7 +57,10 @@ export function subscriptionRoutes(api: Api, deps: MoneyDeps): void {
     if (!purchase) throw notFound('transaction');
     const { cardId } = purchase.detail;
     if (purchase.type !== 'card_spend' || !cardId) {
-      throw refused('not_a_card_purchase', 'Only a card purchase can be a subscription.');
+      throw refused(
+        'not_a_card_purchase',
+        'Only a card purchase can be a subscription. Choose one from a card.',
+      );
     }
     const loosen = await loosenerFor(deps, session, body.pin);
     await transact(db, (tx) =>

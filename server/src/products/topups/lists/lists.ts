@@ -27,7 +27,9 @@ export const changeList =
       .execute();
     if (!own.some((list) => list.id === id)) throw notFound('list');
     if (own.some((list) => list.id !== id && list.name === name)) {
-      throw refused('name_taken', 'Another of your lists has that name.', { field: 'name' });
+      throw refused('name_taken', 'Another of your lists has that name. Choose another.', {
+        field: 'name',
+      });
     }
     await quoteLines(tx, lines);
     await tx
