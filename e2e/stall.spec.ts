@@ -122,6 +122,23 @@ test('an assistant follows the day in another browser, until the link is revoked
   await expect(shown(assistant, '3 payments, 1 not handed over')).toBeVisible();
   await expect(assistant.getByRole('alert')).toBeHidden();
 
+  // The owner marks it while the assistant's tap is on its way.
+  await assistant.route('**/counter/handover', async (route) => {
+    await user.api.put(`/credits/${route.request().postDataJSON().creditId}/handover`, {});
+    await route.continue();
+  });
+  const warnings = [];
+  assistant.on('dialog', (dialog) => {
+    warnings.push(dialog.message());
+    void dialog.dismiss();
+  });
+  await expect(async () => {
+    await button(assistant, 'Mark handed over')
+      .click({ timeout: 1_000 })
+      .catch(() => undefined);
+    expect(warnings).toEqual([expect.stringContaining('Do not hand over for it again')]);
+  }).toPass();
+
   await press(page, 'Back', /Assistant’s link/);
   await expect(shown(page, /Last opened/)).toBeVisible();
   await press(page, 'Revoke Chidi’s link', 'Revoke');
