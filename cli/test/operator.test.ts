@@ -102,6 +102,8 @@ it(
 
     expect(await run('user', 'lock', user.phone, ...REASON)).toEqual(saying(0, 'is locked'));
     expect(await run('user', 'unfreeze', user.phone, ...REASON)).toEqual(saying(1, 'not frozen'));
+    expect(await run('user', 'freeze', user.phone, ...REASON)).toEqual(saying(0, 'is frozen'));
+    expect(await run('user', 'unfreeze', user.phone, ...REASON)).toEqual(saying(0, 'no longer'));
     const restored = await run(
       'user',
       'restore',
