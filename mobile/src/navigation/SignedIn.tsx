@@ -2,12 +2,14 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { withFirstFrame } from '../components/layout/FirstFrame';
+import { STACK_PRESENTATION } from '../platform/outOfSight';
 import { Confirm } from '../screens/pay/Confirm';
 import { useSessionStore } from '../stores/session';
 import { useTheme } from '../theme/useTheme';
 import { FeaturesContext, Slot } from './feature';
 import { FEATURES } from './features';
 import { navigationRef } from './routes';
+import { Scene } from './Scene';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -36,8 +38,8 @@ export function SignedIn(): ReactElement {
         onReady={() => setReady(true)}
       >
         <Stack.Navigator
-          screenLayout={withFirstFrame}
-          screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+          screenLayout={(scene) => <Scene routeKey={scene.route.key}>{withFirstFrame(scene)}</Scene>}
+          screenOptions={{ headerShown: false, animation: 'slide_from_right', presentation: STACK_PRESENTATION }}
         >
           <Stack.Screen name="Tabs" component={Tabs} />
           {SCREENS.map(([name, component]) => (

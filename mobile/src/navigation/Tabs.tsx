@@ -1,28 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { withFirstFrame } from '../components/layout/FirstFrame';
 import { InactiveTabContext } from '../hooks/common/useTabQuery';
-import { INACTIVE_TAB } from '../platform/inactiveTab';
 import { History } from '../screens/history/History';
 import { Home } from '../screens/home/Home';
 import { Send } from '../screens/send/Send';
 import { useFeatures } from './feature';
 import type { TabParams } from './routes';
+import { Scene, useIsShown, type SceneProps } from './Scene';
 import { TabBar } from './TabBar';
 import { useIsOnSale } from '../hooks/home/useBusinessTerms';
 import { useHasCards } from '../hooks/cards/useCards';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-function Scene({ name, children }: { name: string; children: ReactElement }): ReactElement {
-  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.name === name);
+function TabScene({ routeKey, children }: SceneProps): ReactElement {
   // The tab that is left is told after the chosen one has been drawn.
-  const isResting = useDeferredValue(!isChosen);
+  const isResting = useDeferredValue(!useIsShown(routeKey));
   return (
     <InactiveTabContext value={isResting}>
-      <View style={[{ flex: 1 }, !isChosen && INACTIVE_TAB]}>{children}</View>
+      <Scene routeKey={routeKey}>{children}</Scene>
     </InactiveTabContext>
   );
 }
@@ -37,7 +34,7 @@ export function Tabs(): ReactElement {
   const hasCards = useHasCards(!sellsCards);
   return (
     <Tab.Navigator
-      screenLayout={(scene) => <Scene name={scene.route.name}>{withFirstFrame(scene)}</Scene>}
+      screenLayout={(scene) => <TabScene routeKey={scene.route.key}>{withFirstFrame(scene)}</TabScene>}
       screenOptions={{ headerShown: false }}
       tabBar={(bar) => <TabBar {...bar} />}
     >

@@ -31,6 +31,11 @@ export function MoneyRow(props: MoneyRowProps): ReactElement {
   const { cramped } = useRoom();
   const line = cramped ? styles.stacked : styles.line;
   const fill = !cramped && styles.fill;
+  const factsLine = (
+    <Text variant="caption" colour="muted" style={[!!pill && fill, styles.facts]}>
+      {unbroken(facts.filter(Boolean).join(' · '))}
+    </Text>
+  );
   return (
     <Tap aria-label={spoken} onPress={props.onPress} style={styles.row}>
       {!cramped && <Mark {...mark} />}
@@ -43,12 +48,14 @@ export function MoneyRow(props: MoneyRowProps): ReactElement {
             {amount}
           </Text>
         </View>
-        <View style={line}>
-          <Text variant="caption" colour="muted" style={[fill, styles.facts]}>
-            {unbroken(facts.filter(Boolean).join(' · '))}
-          </Text>
-          {pill}
-        </View>
+        {pill ? (
+          <View style={line}>
+            {factsLine}
+            {pill}
+          </View>
+        ) : (
+          factsLine
+        )}
         {!!problem && (
           <Text variant="caption" colour="negative">
             {problem}

@@ -1,6 +1,6 @@
 import type { InboxFilter } from '@money-transfer/core/alerts/api/alerts';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
 import { FilterChips } from '../../components/forms/FilterChips';
@@ -58,6 +58,9 @@ export function Inbox(): ReactElement {
   const [filter, setFilter] = useState<InboxFilter | 'all'>('all');
   /** Undefined while the search is closed. */
   const [search, setSearch] = useState<string>();
+  // The chips and the search box answer first, and the list follows.
+  const listed = useDeferredValue(search === undefined && filter !== 'all' ? filter : undefined);
+  const sought = useDeferredValue(search?.trim() || undefined);
   useInboxTrimming();
   return (
     <Page
@@ -93,10 +96,8 @@ export function Inbox(): ReactElement {
             </ScrollView>
           </Stack>
           <UnreadLine />
-          <InboxList key={filter} filter={filter === 'all' ? undefined : filter} />
         </>
       ) : (
-        <>
           <Stack row gap="xs" style={styles.search}>
             <View style={styles.fill}>
               <SearchField
@@ -109,9 +110,8 @@ export function Inbox(): ReactElement {
             </View>
             <Button kind="quiet" compact label="Cancel" onPress={() => setSearch(undefined)} />
           </Stack>
-          <InboxList search={search.trim() || undefined} />
-        </>
       )}
+      <InboxList key={listed} filter={listed} search={sought} />
     </Page>
   );
 }
