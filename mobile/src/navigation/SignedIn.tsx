@@ -38,8 +38,14 @@ export function SignedIn(): ReactElement {
         onReady={() => setReady(true)}
       >
         <Stack.Navigator
-          screenLayout={(scene) => <Scene routeKey={scene.route.key}>{withFirstFrame(scene)}</Scene>}
-          screenOptions={{ headerShown: false, animation: 'slide_from_right', presentation: STACK_PRESENTATION }}
+          screenLayout={(scene) => (
+            <Scene routeKey={scene.route.key}>{withFirstFrame(scene)}</Scene>
+          )}
+          screenOptions={{
+            headerShown: false,
+            animation: 'slide_from_right',
+            presentation: STACK_PRESENTATION,
+          }}
         >
           <Stack.Screen name="Tabs" component={Tabs} />
           {SCREENS.map(([name, component]) => (

@@ -34,7 +34,9 @@ export function Tabs(): ReactElement {
   const hasCards = useHasCards(!sellsCards);
   return (
     <Tab.Navigator
-      screenLayout={(scene) => <TabScene routeKey={scene.route.key}>{withFirstFrame(scene)}</TabScene>}
+      screenLayout={(scene) => (
+        <TabScene routeKey={scene.route.key}>{withFirstFrame(scene)}</TabScene>
+      )}
       screenOptions={{ headerShown: false }}
       tabBar={(bar) => <TabBar {...bar} />}
     >

@@ -1,8 +1,9 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, Fragment, use, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
-import { useEntrance } from '../../hooks/common/motion';
+import { through, useEntrance } from '../../hooks/common/motion';
 import { useTheme } from '../../theme/useTheme';
 import { NoticeHost } from '../feedback/NoticeHost';
+import { Deferred } from './Deferred';
 import { TextScaleLimitContext } from './Pinned';
 
 /** True beneath the lock. A modal is a window of its own, and would otherwise show above it. */
@@ -15,6 +16,8 @@ export interface OverlayProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** For much content: the screen dims at once, and the content follows. */
+  deferred?: boolean;
   children: ReactNode;
 }
 
@@ -31,7 +34,8 @@ export function Overlay(props: PlacedProps): ReactElement | null {
 let openedCount = 0;
 const nextLayer = (): number => ++openedCount;
 
-function OverlayWindow({ title, onClose, place, children }: PlacedProps): ReactElement {
+function OverlayWindow({ title, onClose, place, deferred, children }: PlacedProps): ReactElement {
+  const Content = deferred ? Deferred : Fragment;
   const [layer] = useState(nextLayer);
   return (
     <Modal
@@ -42,18 +46,23 @@ function OverlayWindow({ title, onClose, place, children }: PlacedProps): ReactE
       onRequestClose={onClose}
     >
       <Scrim onPress={onClose} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { justifyContent: place }]}>
-        {/* What opened it may be a header or footer. */}
-        <TextScaleLimitContext value={Infinity}>{children}</TextScaleLimitContext>
-      </KeyboardAvoidingView>
-      <NoticeHost layer={layer} />
+      <Content>
+        <KeyboardAvoidingView behavior="padding" style={[styles.stage, { justifyContent: place }]}>
+          {/* What opened it may be a header or footer. */}
+          <TextScaleLimitContext value={Infinity}>{children}</TextScaleLimitContext>
+        </KeyboardAvoidingView>
+        <NoticeHost layer={layer} />
+      </Content>
       {use(PrivacyCoverContext)}
     </Modal>
   );
 }
 
 function Scrim({ onPress }: { onPress: () => void }): ReactElement {
-  const look = { backgroundColor: useTheme().colours.scrim, opacity: useEntrance() };
+  const look = {
+    backgroundColor: useTheme().colours.scrim,
+    opacity: through(useEntrance(), 0.5, 1),
+  };
   return (
     <Animated.View style={[StyleSheet.absoluteFill, look]}>
       <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.fill} />

@@ -56,6 +56,7 @@ function SheetBody(props: SheetProps): ReactElement {
   const safeArea = { marginTop: insets.top + SPACE.md, paddingBottom: insets.bottom + SPACE.md };
   return (
     <Animated.View
+      testID="sheet"
       style={[styles.sheet, !scroll && styles.tall, safeArea, { transform: [{ translateY }] }]}
     >
       <View style={styles.handle} />

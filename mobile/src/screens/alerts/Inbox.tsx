@@ -98,18 +98,18 @@ export function Inbox(): ReactElement {
           <UnreadLine />
         </>
       ) : (
-          <Stack row gap="xs" style={styles.search}>
-            <View style={styles.fill}>
-              <SearchField
-                label="Search alerts"
-                placeholder="Name or amount"
-                autoFocus
-                value={search}
-                onChange={setSearch}
-              />
-            </View>
-            <Button kind="quiet" compact label="Cancel" onPress={() => setSearch(undefined)} />
-          </Stack>
+        <Stack row gap="xs" style={styles.search}>
+          <View style={styles.fill}>
+            <SearchField
+              label="Search alerts"
+              placeholder="Name or amount"
+              autoFocus
+              value={search}
+              onChange={setSearch}
+            />
+          </View>
+          <Button kind="quiet" compact label="Cancel" onPress={() => setSearch(undefined)} />
+        </Stack>
       )}
       <InboxList key={listed} filter={listed} search={sought} />
     </Page>

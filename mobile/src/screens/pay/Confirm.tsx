@@ -102,6 +102,7 @@ function ConfirmSheet({ checkout }: { checkout: Checkout }): ReactElement {
   return (
     <Sheet
       visible
+      deferred
       title="Confirm payment"
       onClose={close}
       summary={summary}
