@@ -1,6 +1,6 @@
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import { formatClock } from '@money-transfer/core/common/wat-format';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/basics/IconButton';
 import { CachedNote } from '../../components/feedback/CachedNote';
@@ -20,7 +20,9 @@ import { Filters } from './Filters';
 export function History(): ReactElement {
   const book = useSavedNumbers();
   const [filters, setFilters] = useState<HistoryFilters>({});
-  const { newest, rows, more, loadMore, refresh } = useTransactionList(filters);
+  // A filter shows that it is chosen first, and the list follows.
+  const listed = useDeferredValue(filters);
+  const { newest, rows, more, loadMore, refresh } = useTransactionList(listed);
 
   const rowOf = (transaction: Transaction): ReactElement => (
     <TransactionRow
@@ -30,7 +32,7 @@ export function History(): ReactElement {
     />
   );
 
-  const empty = Object.values(filters).some(Boolean) ? (
+  const empty = Object.values(listed).some(Boolean) ? (
     <EmptyState
       drawing="lens"
       title="Nothing matches these filters"
@@ -51,7 +53,7 @@ export function History(): ReactElement {
       <QueryState query={newest}>
         {() => (
           <DayList
-            key={JSON.stringify(filters)}
+            key={JSON.stringify(listed)}
             testID="history-list"
             items={rows}
             rowOf={rowOf}
