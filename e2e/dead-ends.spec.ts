@@ -91,7 +91,7 @@ test('an account with ₦33 closes once the bank has it, and stays open if that 
   await openSetting(page, 'Close account');
   await confirmLastTransfer(page);
   await enterPin(page, user.transactionPin);
-  await expect(page.getByText(/This account is closed/)).toBeVisible();
+  await expect(page.getByText(/Your account is closed/)).toBeVisible();
   await expect(button(page, 'Continue')).toBeVisible();
   await snap('closing-done');
   await expect
