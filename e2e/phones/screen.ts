@@ -3,6 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { flatten, type View, type Views } from './stand-ins/views';
 
 const PATIENCE_MS = 60_000;
+/** A form shows the message of whatever its request threw. */
+const ENGINE_ERROR = /is not (a function|defined)/;
 
 const isSpoken = ({ props }: View) =>
   !props.accessibilityElementsHidden &&
@@ -27,6 +29,11 @@ export function screenOf({ roots, send }: Views, faults: string[]) {
   async function waitFor<Found>(what: string, look: () => Found | undefined): Promise<Found> {
     for (const deadlineMs = Date.now() + PATIENCE_MS; Date.now() < deadlineMs;) {
       await sleep(20);
+      faults.push(
+        ...roots()
+          .map(textOf)
+          .filter((text) => ENGINE_ERROR.test(text)),
+      );
       if (faults.length > 0) throw new Error(`The app failed:\n${faults.join('\n')}`);
       const found = look();
       if (found) return found;
