@@ -183,6 +183,9 @@ export async function simulate({ seed, operations, sabotage = undefined }) {
     await Promise.all(run.users.map(openCard));
     await world.idle();
     run.calm = false;
+    // A delivery report moves no money, so it is no operation. One is still lost, like every kind.
+    const [text] = await world.messages(run.users[0].phone);
+    await world.control('sms-report', { id: text.id, status: 'delivered' });
 
     const rounds = Math.ceil(operations / roundSize);
     const backupRound = world.settings.database === 'memory' ? NaN : Math.floor(rounds / 4);

@@ -67,6 +67,9 @@ const CONSTANTS = {
   smartcardNumber: '7012345678',
   meterNumber: '04123456789',
   number: '22212345678',
+  // These tighten nothing, or the calls that follow them would be refused.
+  ownDailyMaxKobo: DEFAULT_BUSINESS.limits.dailyMaxKobo,
+  transfersOff: false,
   seenCount: '1',
   expectedFeeKobo: 0,
   closesAccount: false,

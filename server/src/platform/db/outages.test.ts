@@ -41,7 +41,8 @@ describe('a node comes back by itself, with its feeds open, after', () => {
     const byReference = () => user.raw.get(`/transactions?reference=${body.reference}`);
     await expect.poll(async () => (await byReference()).body.items).toHaveLength(1);
     const { id } = await payOnceBack(user, body);
-    await world.idle();
+    // The order was written leased to this node, which never learnt of it, so it waits as after a crash.
+    await world.advance(world.settings.partnerTimeoutMs + 5_000);
     expect((await ok(world.controls.get(`orders?transactionId=${id}`))).items).toHaveLength(1);
     expect(await user.balanceKobo()).toBe(naira(900));
   });
