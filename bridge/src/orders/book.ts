@@ -3,7 +3,7 @@ import type { Kit } from '../kit';
 import type { Outbox } from '../notices/outbox';
 import type { StatementBook } from '../statement';
 import type { Outcome } from '../vendor';
-import { isFinished, merged, reportOn } from './outcomes';
+import { deniesDelivery, isFinished, merged, reportOn } from './outcomes';
 
 export interface Entry {
   order: Order;
@@ -24,7 +24,7 @@ export interface OrderBook {
 }
 
 export function openOrderBook(
-  { store, clock }: Kit,
+  { store, clock, log }: Kit,
   statement: StatementBook,
   outbox: Outbox,
 ): OrderBook {
@@ -58,6 +58,8 @@ export function openOrderBook(
       outbox.change((post) => {
         const known = entries.get(id);
         if (!known) return undefined;
+        if (deniesDelivery(known.outcome, word))
+          log.warn({ orderId: id, code: word.code }, 'ignored a failure after a delivery');
         const entry = { ...known, outcome: merged(known.order, known.outcome, word) };
         entries.put(id, entry);
         if (isFinished(entry.order, entry.outcome)) unfinished.remove(id);

@@ -200,6 +200,27 @@ test('a prepaid order is followed until its token comes', async () => {
     .toMatchObject([{ report: { partnerRef: 'V1', delivery: { token, units: 16.6 } } }]);
 });
 
+test('a failure after a delivery changes nothing, while a token is owed or after', async () => {
+  const token = '1234-5678-9012-3456-7890';
+  const { call, bridge, vendor, codeOf, statement, told } = await startBiller({
+    findOrder: answering({ code: 'provider_down', partnerRef: 'V2' }),
+  });
+  const meter = { provider: 'ikeja', meterType: 'prepaid', meterNumber: '04123456789' };
+  const order = { id: randomUUID(), type: 'electricity', amountKobo: 100_000, ...meter };
+  await call('/orders', order);
+  await bridge.recheck(order.id);
+  expect(await codeOf(order)).toBe('delivered');
+
+  vendor.findOrder.mockResolvedValue({ code: 'delivered', delivery: { token } });
+  const line = { report: { code: 'delivered', partnerRef: 'V1', delivery: { token } } };
+  await expect.poll(told).toMatchObject([line]);
+  await bridge.report(order.id, { code: 'declined' });
+  expect(await statement()).toMatchObject([line]);
+
+  await bridge.report(order.id, { code: 'reversed' });
+  await expect.poll(told).toMatchObject([line, { report: { code: 'reversed' } }]);
+});
+
 test('late words undo nothing, and a reversal is listed on its own day too', async () => {
   const { call, bridge, vendor, codeOf, clock, statement, told } = await startBiller();
   const order = airtimeOrder();

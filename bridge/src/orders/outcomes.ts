@@ -30,12 +30,18 @@ const withoutBlanks = (fields: object | null | undefined): object =>
     Object.entries(fields ?? {}).filter(([, value]) => value != null && value !== ''),
   );
 
+/** The wallet may still have a delivered order as pending, and would refund it on any failure. */
+export const deniesDelivery = (known: Outcome, { code }: Outcome): boolean =>
+  known.code === DELIVERED && isFailureCode(code) && code !== 'reversed';
+
 /**
- * Words may come late and in any order. A decided order never goes back to pending, and nothing
- * follows a reversal. Any other contradiction is passed on, for the wallet to flag.
+ * Words may come late and in any order. A decided order never goes back to pending, only a reversal
+ * undoes a delivery, and nothing follows a reversal. A delivery after any other failure is passed
+ * on, for the wallet to flag.
  */
 export function merged(order: Order, known: Outcome, word: Outcome): Outcome {
   const news = Word.parse(word);
+  if (deniesDelivery(known, news)) return known;
   const isStale = news.code === PROCESSING || known.code === 'reversed';
   const funded = order.type === 'card_fund' ? { cardId: order.cardId } : {};
   const delivery = { ...funded, ...known.delivery, ...withoutBlanks(news.delivery) };
