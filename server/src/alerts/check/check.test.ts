@@ -54,6 +54,10 @@ test('a reference is found however it is typed, and only by the user whom it pai
       claimedKobo: naira(50_000),
     });
   }
+  expect(await user.check(`Amount: ₦5,000,00.00 ${sessionId}`)).toMatchObject({
+    verdict: 'altered',
+    claimedKobo: naira(500_000),
+  });
   expect(await user.check(`Bal N50,000 ${sessionId}`)).toMatchObject({
     verdict: 'unclear',
     claimedKobo: null,

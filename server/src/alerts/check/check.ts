@@ -51,7 +51,7 @@ export async function checkText(
   const verdict = reachedWallet(row) ? judge(claim, row.amountKobo) : 'not_received';
   return {
     verdict,
-    claimedKobo: verdict === 'unclear' ? null : claim.kobo,
+    claimedKobo: verdict === 'unclear' ? null : (claim.kobo ?? claim.garbledKobo),
     transaction: presentTransaction(row),
     similar: [],
     credits: row.isCredit ? [presentCredit(row)] : [],

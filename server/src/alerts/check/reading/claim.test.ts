@@ -9,8 +9,8 @@ const verdictOf = (text, paidKobo) => judge(claimIn(referencesIn(text).text), pa
 
 test.each([
   ['working', 126, 2],
-  ['held-out', 40, 1],
-  ['unseen', 48, 10],
+  ['held-out', 40, 0],
+  ['unseen', 48, 8],
 ])('no %s message is judged wrongly, and few are unclear', (name, count, unclearCount) => {
   const judged = messagesIn(name).map((one) => ({
     ...one,
@@ -21,6 +21,12 @@ test.each([
   expect(judged.filter(({ label, verdict }) => verdict === wrong[label])).toEqual([]);
   expect(judged.filter(({ verdict }) => verdict === 'unclear')).toHaveLength(unclearCount);
   expect(judged.filter(({ text }) => !referencesIn(text).bankIds.includes(SESSION_ID))).toEqual([]);
+});
+
+test('under one in twenty of all the messages are unclear', () => {
+  const all = ['working', 'held-out', 'unseen'].flatMap(messagesIn);
+  const unclear = all.filter(({ text, paidKobo }) => verdictOf(text, paidKobo) === 'unclear');
+  expect(unclear.length / all.length).toBeLessThan(1 / 20);
 });
 
 test('an honest message is never genuine once its paid amount is changed', () => {
@@ -61,6 +67,23 @@ test.each([
   ['N5,000 received. Loans from N10,000 to N500,000 available', 'genuine'],
   ['Sent 5000 for eggs, 2500x2', 'genuine'],
   ['N5,000 for 2 x N2,500. Acct 301xx45', 'genuine'],
+  ['Price: N9,000. I paid N5,000 and owe you N4,000', 'genuine'],
+  ['Everything came to 5,500, discount 500. Sent 5k', 'genuine'],
+  ['The bill is 20k. I don send 5k, remaining 15k', 'genuine'],
+  ['Price N9,000. I paid N5,000 and owe you N1,000', 'unclear'],
+  ['Amount N5,000 Discount N45,000 Total N50,000', 'unclear'],
+  ['Amount N5,000. Total is N50,000. Bal N45,000', 'unclear'],
+  ['Total is N50,000 sent. Amount N5,000, discount N45,000', 'unclear'],
+  ['The goods na 12,000. I don send 12,000, remaining 7,000', 'altered'],
+  ['Sent N50,00,00.00', 'altered'],
+  ['Amt: NGN5,000000.00', 'altered'],
+  // An honest customer could write each of these.
+  ['Sent N5,0000.00', 'unclear'],
+  ['Sent N50,00.00', 'unclear'],
+  ['Sent N5,000,00', 'unclear'],
+  ['Sent 5,000,10.00 fee', 'unclear'],
+  ['Paid N5,000. Total N50,000', 'unclear'],
+  ['Sent N5,000 + N45,000', 'unclear'],
   ['Bal N5,000 N50,000', 'altered'],
   ['Sent 50000x1', 'altered'],
   ['**50000** sent', 'altered'],

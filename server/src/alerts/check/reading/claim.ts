@@ -6,6 +6,8 @@ import { figuresIn, type Figure, type Role } from './figures';
 const MAX_FEE_KOBO = naira(500);
 /** Smaller numbers with no mark of money are counts, or parts of names. */
 const SMALLEST_BARE_KOBO = naira(1_000);
+/** A slip of the thumb adds one digit to a figure, not two. */
+const BEYOND_A_SLIP = 100;
 
 const STAMP_DUTY_KOBO = naira(50);
 const andWithDuty = (feesKobo: number[]): number[] =>
@@ -16,6 +18,8 @@ const USUAL_CHARGES_KOBO = [...andWithDuty([0, 1_000, 2_500, 5_000]), ...TAXED_C
 
 export interface Claim {
   kobo: number | null;
+  /** What the digits of the payment spell, when its commas make it unreadable. */
+  garbledKobo: number | null;
   /** False when the figure may not be money at all. */
   isSure: boolean;
   /** It tells what left the sender's account, so its amount may hold their bank's charges. */
@@ -48,9 +52,11 @@ export function claimIn(text: string): Claim {
   const sure = [amountsOf(figures, 'payment'), amountsOf(figures, 'likely'), totals].find(
     (amounts) => amounts.some((kobo) => kobo > 0),
   );
+  const garbled = figures.find(({ role, garbledKobo }) => role === 'payment' && garbledKobo);
   return {
     // Of several, the largest is what a trader would be asked to believe.
     kobo: Math.max(0, ...(sure ?? amountsOf(figures, 'bare'))) || null,
+    garbledKobo: garbled?.garbledKobo ?? null,
     isSure: !!sure,
     isDebit: /(?<![a-z])(?:dr|debit|debited|total)\b/.test(text),
     feesKobo,
@@ -62,13 +68,21 @@ export function claimIn(text: string): Claim {
 export const amountsFitting = ({ kobo, isDebit }: Claim): number[] =>
   kobo ? [kobo, ...(isDebit ? TAXED_CHARGES_KOBO.map((charges) => kobo - charges) : [])] : [];
 
+/** "The goods na 12,000. I sent 5,000, remaining 7,000" accounts for its larger figure. */
+const isExplainedPrice = ({ inSale, kobo }: Figure, figures: Figure[], paidKobo: number): boolean =>
+  inSale === 'price' &&
+  amountsOf(figures, 'payment').includes(paidKobo) &&
+  figures.some((rest) => rest.inSale === 'unpaid' && paidKobo + (rest.kobo ?? 0) === kobo);
+
 /** Whether a figure beside the true one could be taken for the payment. */
-function misleads({ role, kobo }: Figure, { feesKobo, figures }: Claim, paidKobo: number): boolean {
+function misleads(figure: Figure, { feesKobo, figures }: Claim, paidKobo: number): boolean {
+  const { role, kobo } = figure;
   if (role === 'aside') return false;
   if (kobo === null) return role !== 'bare';
   // Points or a coupon may have paid a part, and the receipt then gives the rest too.
   if (role === 'payment')
     return kobo !== paidKobo && kobo > 0 && !amountsOf(figures, 'aside').includes(paidKobo - kobo);
+  if (isExplainedPrice(figure, figures, paidKobo)) return false;
   if (role === 'fee') return kobo > MAX_FEE_KOBO && kobo > paidKobo;
   if (role === 'total')
     return kobo > paidKobo + feesKobo && !USUAL_CHARGES_KOBO.includes(kobo - paidKobo - feesKobo);
@@ -76,11 +90,12 @@ function misleads({ role, kobo }: Figure, { feesKobo, figures }: Claim, paidKobo
 }
 
 export function judge(claim: Claim, paidKobo: number): 'genuine' | 'altered' | 'unclear' {
-  const { kobo, isSure, isDebit, feesKobo, figures } = claim;
+  const { kobo, garbledKobo, isSure, isDebit, feesKobo, figures } = claim;
   if (figures.length === 0) return 'genuine';
   if (kobo === paidKobo)
     return figures.some((figure) => misleads(figure, claim, paidKobo)) ? 'unclear' : 'genuine';
-  if (kobo === null || !isSure) return 'unclear';
+  if (kobo === null) return (garbledKobo ?? 0) >= paidKobo * BEYOND_A_SLIP ? 'altered' : 'unclear';
+  if (!isSure) return 'unclear';
 
   const excessKobo = kobo - paidKobo;
   const mayHoldCharges =

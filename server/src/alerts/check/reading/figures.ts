@@ -1,5 +1,5 @@
 import { naira, readAmount } from '@money-transfer/core/money/naira';
-import { endsInRemark, isPitch, labelAfter, labelBefore, type Label } from './labels';
+import { endsInRemark, isPitch, labelAfter, labelBefore, partInSale, type Label } from './labels';
 import { withoutMultipliers } from './multipliers';
 import { withWordsAsFigures } from './number-words';
 import { BLANK, withoutOtherNumbers } from './other-numbers';
@@ -17,13 +17,15 @@ export interface Figure {
   role: Role;
   /** Null when it cannot be read as naira. */
   kobo: number | null;
+  /** What its digits spell, when only its commas are wrong. */
+  garbledKobo?: number;
+  inSale?: ReturnType<typeof partInSale>;
 }
 
-interface Spot {
+interface Spot extends Pick<Figure, 'kobo' | 'garbledKobo'> {
   /** Everything before it, and after it. */
   before: string;
   after: string;
-  kobo: number | null;
   /** It has a currency, separators or a multiple. */
   isMarked: boolean;
   /** It is part of a word, or too long to be typed as an amount. */
@@ -42,6 +44,8 @@ const UNREADABLE = /(?!\d)\p{Nd}|\b(?:thousand|million)\b/u;
 /** A power, as in "5e4", or letters amid the digits of what is called the amount. */
 const DISGUISED =
   /\b\d+(?:e\+?| ?\^ ?)\d\b|\b(?:sen[dt]|paid|received|amount|amt)\W{1,3}(?:ngn|n)?\d+(?!k\d\b)[a-z]+\d/;
+/** In "5,000,00.00" the last comma is no decimal point, and starts no second figure. */
+const GARBLED = /^\d{1,3}(?:,\d+)*,0\d(?:\d{2,})?\.\d\d$/;
 const SENTENCE_END = /[.!?] |\n/;
 /** No receipt has more. */
 const MAX_FIGURES = 60;
@@ -88,7 +92,9 @@ function spotsIn(text: string): Spot[] {
     const isMarked = isFormatted || !!(currency || multiple || suffix);
     const isGlued = /[a-z]$/.test(before) || /^[a-z]/.test(after);
     const isLong = number.length > LONGEST_BARE || number.startsWith('0');
-    return { before, after, kobo, isMarked, isCodeLike: isGlued || isLong };
+    const digits = GARBLED.test(number) && readAmount(number.replaceAll(',', '') + multiple);
+    const garbledKobo = digits && digits.ok && !FOREIGN.test(currency) ? digits.value : undefined;
+    return { before, after, kobo, garbledKobo, isMarked, isCodeLike: isGlued || isLong };
   });
 }
 
@@ -144,7 +150,8 @@ export function figuresIn(text: string): Figure[] {
     const isWholeBalance = label === 'total' && previous === 'available';
     const isFirst = figures.every(({ role }) => role === 'bare');
     const role = isWholeBalance ? 'aside' : roleOf(spot, label, isFirst);
-    if (role) figures.push({ role, kobo: spot.kobo });
+    const { before, after, kobo, garbledKobo } = spot;
+    if (role) figures.push({ role, kobo, garbledKobo, inSale: partInSale(before, after) });
     previous = label;
   }
   const isUnreadable = DISGUISED.test(tidied) || UNREADABLE.test(tidied.replace(FIGURE, ''));

@@ -78,6 +78,17 @@ export function labelBefore(words: string): Label | undefined {
 /** `words` are those up to the next number, on the same line. */
 export const labelAfter = (words: string): Label | undefined => firstOf(TRAILING, words);
 
+const PRICE =
+  /\b(?:(?:goods|total|everything) (?:na|was|is|be|c[ao]mes? to)|(?:price|bill)(?: na| was| is| be)?)[ :]*$/;
+const UNPAID_BEFORE = /\b(?:remain(?:s|ing)?|owe|owing|discount)(?: na| is| of| you)?[ :]*$/;
+const UNPAID_AFTER = /^ (?:off|discount)\b/;
+
+/** Whether a figure is told as what the goods cost, or as a part of that which was not sent. */
+export function partInSale(before: string, after: string): 'price' | 'unpaid' | undefined {
+  if (PRICE.test(before)) return labelAfter(after) === 'payment' ? undefined : 'price';
+  return UNPAID_BEFORE.test(before) || UNPAID_AFTER.test(after) ? 'unpaid' : undefined;
+}
+
 const PITCH =
   /\b(?:get|win|earn|borrow|enjoy|save|refer|invite|dial|advance|loans|qualify|eligible|attracts?|promo|download|above|below|over|minimum|maximum)\b/;
 
