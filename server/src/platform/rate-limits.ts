@@ -61,7 +61,7 @@ const countHit = batched<Hit, number, Deps<'db'>>(async ({ db }, hits) => {
 });
 
 const takeBack = statement(
-  'UPDATE rate_windows SET used = used - 1 WHERE key = $1 AND ends_at = $2',
+  'UPDATE rate_windows SET used = greatest(used - $3, 0) WHERE key = $1 AND ends_at = $2',
 );
 
 export interface Counted {
@@ -82,9 +82,18 @@ export async function countRequest(
   return {
     left: limit.max - (await countHit(deps, hit)),
     windowLeftMs: hit.windowEndsAt.getTime() - now.getTime(),
-    undo: () => retryWhileBusy(() => takeBack(deps.db, hit.key, hit.windowEndsAt)),
+    undo: () => retryWhileBusy(() => takeBack(deps.db, hit.key, hit.windowEndsAt, 1)),
   };
 }
+
+/** For earlier requests of this window that should cost their subject nothing after all. */
+export const uncountRequests = (
+  { db, clock }: LimitDeps,
+  limit: RateLimit,
+  subject: string,
+  count: number,
+): Promise<unknown> =>
+  retryWhileBusy(() => takeBack(db, rateKey(limit, subject), windowEnd(limit, clock.now()), count));
 
 /** Gives a check that counts a request, and throws 429 once its subject has made too many. */
 export const rateLimit =

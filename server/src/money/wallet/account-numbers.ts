@@ -1,4 +1,4 @@
-import { DAY_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import type { IdentityAnswer } from '@money-transfer/core/money/api/wallet';
 import { AccountReply } from '@money-transfer/core/partners/bank';
 import { identityNames, identityRefusalOf } from '@money-transfer/core/people/identity';
@@ -6,7 +6,7 @@ import type { UserRow } from '../../identity/tables';
 import { partnerUnavailable, refused } from '../../platform/http/refusal';
 import type { PartnerReply } from '../../platform/partners/client';
 import type { Deps, Platform } from '../../platform/platform';
-import { countRequest } from '../../platform/rate-limits';
+import { countRequest, rateLimit, readCount, uncountRequests } from '../../platform/rate-limits';
 import { setAccount } from '../ledger/wallets';
 
 const RETRIED_AT_ONCE = 50;
@@ -14,13 +14,32 @@ const RETRIED_AT_ONCE = 50;
 const SIGN_UP_PATIENCE_MS = 3 * SECOND_MS;
 /** Banks charge for each check, and a wallet is no place to try out other people's numbers. */
 const IDENTITY_TRIES = { name: 'identity', max: 5, windowMs: DAY_MS };
+/** Those of the day's tries that the bank may or may not have had. */
+const UNANSWERED_TRIES = { ...IDENTITY_TRIES, name: 'identity-unanswered' };
+/** Bounds the tries that are given back too. */
+const limitIdentityCalls = rateLimit({ name: 'identity-calls', max: 10, windowMs: HOUR_MS });
+
+type AccountDeps = Deps<'db' | 'clock' | 'partners'>;
+
+/** A bank that asks again and gives no reason never had the number, so the try is given back. */
+async function settleUnansweredTries(
+  deps: AccountDeps,
+  userId: string,
+  wasChecked: boolean,
+): Promise<void> {
+  const count = await readCount(deps, UNANSWERED_TRIES, userId);
+  if (count === 0) return;
+  await uncountRequests(deps, UNANSWERED_TRIES, userId, count);
+  if (!wasChecked) await uncountRequests(deps, IDENTITY_TRIES, userId, count);
+}
 
 /** Asks the bank for the user's account. If it is not ready, the wallet shows "preparing". */
 export async function requestAccountNumber(
-  { db, partners }: Deps<'db' | 'partners'>,
+  deps: AccountDeps,
   { id, firstName, lastName, phone, email }: UserRow,
   identity?: IdentityAnswer,
 ): Promise<PartnerReply<unknown>['outcome']> {
+  const { db, partners } = deps;
   const name = `${firstName} ${lastName}`;
   const reply = await partners.call({
     partner: 'bank',
@@ -39,11 +58,13 @@ export async function requestAccountNumber(
       identityRequest: null,
     });
   } else if (needs?.length) {
+    if (!identity) await settleUnansweredTries(deps, id, !!refusal);
     const kinds = [...new Set(needs)];
     await setAccount(db, id, {
       identityRequest: { kinds, refusal: refusal ? identityRefusalOf(refusal) : undefined },
     });
-  } else if (identity && reply.outcome !== 'unsent') {
+  } else if (identity && reply.outcome !== 'unsent' && reply.outcome !== 'throttled') {
+    if (reply.outcome !== 'answered') await countRequest(deps, UNANSWERED_TRIES, id);
     // The bank may be checking the number. We have no copy, so the job below asks how that ended.
     await setAccount(db, id, { identityRequest: null });
   }
@@ -68,15 +89,20 @@ export async function passOnIdentity(
     throw refused('identity_not_taken', message, { field: 'kind' });
   }
 
+  await limitIdentityCalls(deps, userId);
   const attempt = await countRequest(deps, IDENTITY_TRIES, userId);
   if (attempt.left < 0) {
+    await attempt.undo();
     const message = `You can try ${IDENTITY_TRIES.max} numbers a day. Try again tomorrow, or contact support.`;
     throw refused('too_many_tries', message);
   }
-  if ((await requestAccountNumber(deps, user, identity)) !== 'unsent') return;
+  const outcome = await requestAccountNumber(deps, user, identity);
+  if (outcome !== 'unsent' && outcome !== 'throttled') return;
   await attempt.undo();
   throw partnerUnavailable(
-    'We could not reach the bank, so nothing was sent. Try again in a moment.',
+    outcome === 'throttled'
+      ? 'The bank is busy, and did not check your number. Try again in a moment.'
+      : 'We could not reach the bank, so nothing was sent. Try again in a moment.',
   );
 }
 

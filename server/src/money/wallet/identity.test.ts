@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, SECOND_MS } from '@money-transfer/core/common/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@money-transfer/core/common/time';
 import { naira } from '@money-transfer/core/money/naira';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
@@ -8,6 +8,9 @@ import { ok, sharedWorld } from '../../../test/harness';
 
 const world = sharedWorld();
 const BVN = '22287654321';
+
+/** Tries are counted in windows that start on the hour and on the day. */
+const startOfDay = () => world.advance(DAY_MS - (world.clock.now().getTime() % DAY_MS));
 
 async function askedUser(account = 'identity') {
   await world.control('switches', { account });
@@ -87,6 +90,48 @@ it('asks again when the bank turns out not to have had the number', async () => 
   await world.control('switches', { account: 'identity' });
   await world.advance(60 * SECOND_MS);
   expect((await wallet()).identityRequest).toEqual({ kinds: ['bvn', 'nin'] });
+});
+
+async function giveInOutage(give, number = BVN) {
+  await world.control('switches', { account: 'fail' });
+  expect((await ok(give(number))).identityRequest).toBeNull();
+  await world.control('switches', { account: 'identity' });
+  await world.advance(10 * SECOND_MS);
+}
+
+it('gives back the tries that an outage took, and allows ten of them an hour', async () => {
+  await startOfDay();
+  const { give } = await askedUser();
+  for (let tries = 0; tries < 10; tries += 1) await giveInOutage(give);
+  expect(await give(BVN)).toMatchObject({ status: 429, body: { code: 'too_fast' } });
+  await world.advance(HOUR_MS);
+  for (let tries = 0; tries < 5; tries += 1) await ok(give('22287650000'));
+  expect((await give(BVN)).body.code).toBe('too_many_tries');
+});
+
+it('counts an unanswered try that ends in a refusal', async () => {
+  await startOfDay();
+  const { give } = await askedUser();
+  for (let tries = 0; tries < 4; tries += 1) await ok(give('22287650000'));
+  await giveInOutage(give);
+  expect((await give(BVN)).body.code).toBe('too_many_tries');
+});
+
+it('keeps the form and the try when the bank is too busy', async () => {
+  await startOfDay();
+  const { give, wallet } = await askedUser();
+  for (let tries = 0; tries < 3; tries += 1) await ok(give('22287650000'));
+  await world.control('traffic', { partner: 'bank', callsPerSecond: 1 / 60, limiter: 'bucket' });
+  await ok(give('22287650000'));
+  expect(await give(BVN)).toMatchObject({
+    status: 503,
+    body: { message: 'The bank is busy, and did not check your number. Try again in a moment.' },
+  });
+  expect((await wallet()).identityRequest.kinds).toEqual(['bvn', 'nin']);
+
+  await world.control('traffic', { partner: 'bank', callsPerSecond: 0 });
+  await world.advance(2 * MINUTE_MS);
+  expect((await ok(give(BVN))).virtualAccountNumber).toMatch(/^\d{10}$/);
 });
 
 it('tells the bank who sends a transfer, and the issuer who holds a card', async () => {
