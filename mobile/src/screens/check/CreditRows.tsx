@@ -1,6 +1,6 @@
 import type { Credit } from '@money-transfer/core/alerts/credits/api';
 import { formatAgo } from '@money-transfer/core/common/wat-format';
-import { formatNairaShort } from '@money-transfer/core/money/naira';
+import { formatNairaShort, sumKobo } from '@money-transfer/core/money/naira';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/basics/Button';
@@ -10,27 +10,30 @@ import { Text } from '../../components/basics/Text';
 import { Panel } from '../../components/layout/Panel';
 import { SPACE } from '../../theme/metrics';
 import { useRoom } from '../../theme/useRoom';
-import type { HandoverActions } from './useHandovers';
+import type { HandoverActions, Parts } from './useHandovers';
 
-export const creditLabel = ({ amountKobo, senderName }: Credit): string =>
-  `${formatNairaShort(amountKobo)} from ${senderName}`;
+export const paymentLabel = (parts: Parts): string =>
+  `${formatNairaShort(sumKobo(parts.map(({ amountKobo }) => amountKobo)))} from ${parts[0].senderName}`;
 
 interface CreditRowsProps {
   credits: Credit[];
   now: string | number;
   actions: HandoverActions;
+  /** The credits are the parts of one payment, so each row stands for them all. */
+  areParts?: boolean;
 }
 
-export function CreditRows({ credits, now, actions }: CreditRowsProps): ReactElement {
+export function CreditRows({ credits, now, actions, areParts }: CreditRowsProps): ReactElement {
   const { cramped } = useRoom();
   return (
     <Panel ruled>
       {credits.map((credit) => {
         const { id, amountKobo, senderName, senderBank, createdAt, handover } = credit;
+        const parts: Parts = [credit, ...credits.filter((other) => areParts && other !== credit)];
         return (
           <View key={id} testID="credit-row" style={cramped ? styles.stacked : styles.row}>
             <Tap
-              onPress={() => actions.open(credit)}
+              onPress={() => actions.open(parts)}
               style={[styles.words, !cramped && styles.fill]}
             >
               <Text variant="title" colour={handover ? 'muted' : 'positive'}>
@@ -50,9 +53,9 @@ export function CreditRows({ credits, now, actions }: CreditRowsProps): ReactEle
                 kind="secondary"
                 compact
                 label="Hand over"
-                aria-label={`Hand over for ${creditLabel(credit)}`}
+                aria-label={`Hand over for ${paymentLabel([credit])}`}
                 busy={actions.busyId === id}
-                onPress={() => actions.handOver(credit)}
+                onPress={() => actions.handOver(parts)}
               />
             )}
           </View>

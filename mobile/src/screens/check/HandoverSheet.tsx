@@ -1,4 +1,3 @@
-import type { Credit } from '@money-transfer/core/alerts/credits/api';
 import { readHandoverNote } from '@money-transfer/core/alerts/credits/rules';
 import { formatMoment } from '@money-transfer/core/common/wat-format';
 import { useMutation } from '@tanstack/react-query';
@@ -13,23 +12,25 @@ import { useReaderForm } from '../../hooks/common/useReaderForm';
 import { goTo } from '../../navigation/routes';
 import { handOver, undoHandover } from '../../services/alerts/credits';
 import { handoverWords } from './answer';
-import { creditLabel } from './CreditRows';
-import { warnIfSecond } from './useHandovers';
+import { paymentLabel } from './CreditRows';
+import { changeEach, warnIfSecond, type Parts } from './useHandovers';
 
 interface HandoverSheetProps {
-  credit: Credit;
-  onChanged: (credit: Credit) => void;
+  /** The one that was tapped comes first. */
+  parts: Parts;
+  onChanged: (parts: Parts) => void;
   onClose: () => void;
 }
 
-export function HandoverSheet({ credit, onChanged, onClose }: HandoverSheetProps): ReactElement {
-  const { id, handover, senderBank, createdAt } = credit;
+export function HandoverSheet({ parts, onChanged, onClose }: HandoverSheetProps): ReactElement {
+  const { id, handover, senderBank, createdAt } = parts[0];
   const [openedAtMs] = useState(Date.now);
   const form = useReaderForm({ note: readHandoverNote }, { note: handover?.note ?? '' });
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (note: string | null) => (note === null ? undoHandover(id) : handOver(id, note)),
+    mutationFn: (note: string | null) =>
+      changeEach(parts, note === null ? undoHandover : (partId) => handOver(partId, note)),
     onSuccess(changed) {
-      if (handover || !warnIfSecond(changed)) onChanged(changed);
+      if (handover || !changed.some(warnIfSecond)) onChanged(changed);
       onClose();
     },
   });
@@ -62,9 +63,11 @@ export function HandoverSheet({ credit, onChanged, onClose }: HandoverSheetProps
       footer={buttons}
     >
       <Stack gap="xs">
-        <Text variant="title">{creditLabel(credit)}</Text>
+        <Text variant="title">{paymentLabel(parts)}</Text>
         <Text colour="muted">
-          {[senderBank, formatMoment(createdAt)].filter(Boolean).join(' · ')}
+          {[parts.length > 1 && `In ${parts.length} parts`, senderBank, formatMoment(createdAt)]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         {handover && <Text>{handoverWords(handover, openedAtMs)}.</Text>}
       </Stack>

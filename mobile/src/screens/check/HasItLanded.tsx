@@ -1,26 +1,26 @@
 import { readCheckedText } from '@money-transfer/core/alerts/check/rules';
-import type { Credit } from '@money-transfer/core/alerts/credits/api';
 import { useState, type ReactElement } from 'react';
 import { Callout } from '../../components/feedback/Callout';
 import { LoadingState } from '../../components/feedback/LoadingState';
 import { Page } from '../../components/layout/Page';
 import { useQuestion } from '../../hooks/check/useQuestion';
 import { Slot } from '../../navigation/feature';
-import { creditLabel } from './CreditRows';
+import { paymentLabel } from './CreditRows';
 import { HandoverSheet } from './HandoverSheet';
 import { LatestCredits } from './LatestCredits';
 import { LiveAnswer } from './LiveAnswer';
 import { QuestionBox } from './QuestionBox';
-import { useHandovers } from './useHandovers';
+import { useHandovers, type Parts } from './useHandovers';
 
 export function HasItLanded(): ReactElement {
   const { typed, isSettled, type, ask } = useQuestion();
-  const [settled, setSettled] = useState<Credit>();
+  const [settled, setSettled] = useState<Parts>();
 
   // The box is emptied for the next customer. Left as it was, it would find them another's payment.
-  function finishSale(credit: Credit): void {
-    setSettled(credit.handover ? credit : undefined);
-    if (credit.handover) ask('');
+  function finishSale(parts: Parts): void {
+    const [{ handover }] = parts;
+    setSettled(handover ? parts : undefined);
+    if (handover) ask('');
   }
   const actions = useHandovers(finishSale);
 
@@ -39,7 +39,7 @@ export function HasItLanded(): ReactElement {
           {settled && (
             <Callout
               icon="check"
-              message={`Handed over for ${creditLabel(settled)}.`}
+              message={`Handed over for ${paymentLabel(settled)}.`}
               action={{ label: 'Add a note, or undo', onPress: () => actions.open(settled) }}
             />
           )}
@@ -51,7 +51,7 @@ export function HasItLanded(): ReactElement {
       {reading?.ok && <LiveAnswer key={reading.value} text={reading.value} actions={actions} />}
       {actions.opened && (
         <HandoverSheet
-          credit={actions.opened}
+          parts={actions.opened}
           onChanged={finishSale}
           onClose={() => actions.open(undefined)}
         />

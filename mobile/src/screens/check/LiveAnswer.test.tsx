@@ -4,6 +4,7 @@ import { fakeServer } from '../../../test/fakeServer';
 import { clearNotices, useNoticeStore } from '../../components/feedback/notices';
 import { queryClient } from '../../services/client/cache';
 import { useSessionStore } from '../../stores/session';
+import { HandoverSheet } from './HandoverSheet';
 import { LiveAnswer } from './LiveAnswer';
 import { useHandovers } from './useHandovers';
 
@@ -28,7 +29,16 @@ const pass = () => act(() => jest.advanceTimersByTimeAsync(100));
 let server, onHandedOver;
 
 function Check() {
-  return <LiveAnswer text="5000 bola" actions={useHandovers(onHandedOver)} />;
+  const actions = useHandovers(onHandedOver);
+  const close = () => actions.open(undefined);
+  return (
+    <>
+      <LiveAnswer text="5000 bola" actions={actions} />
+      {actions.opened && (
+        <HandoverSheet parts={actions.opened} onChanged={onHandedOver} onClose={close} />
+      )}
+    </>
+  );
 }
 
 async function show(fields, routes = {}) {
@@ -45,10 +55,15 @@ async function show(fields, routes = {}) {
   await pass();
 }
 
-async function markHandedOver() {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Mark handed over' })));
+async function press(element) {
+  await act(async () => fireEvent.press(element));
   await pass();
 }
+
+/** An open sheet's button comes last. */
+const markHandedOver = () =>
+  press(screen.getAllByRole('button', { name: 'Mark handed over' }).at(-1));
+const handedOverIds = () => onHandedOver.mock.calls.map(([parts]) => parts.map(({ id }) => id));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -70,17 +85,36 @@ test('an answer from before the lock is not shown after it', async () => {
   expect(screen.queryByText('Landed')).toBeNull();
 });
 
-test('a payment in parts is handed over for whole', async () => {
+async function showTwo(claimedKobo) {
   const [first, second] = [credit('first', 300_000), credit('second', 200_000)];
   await show(
-    { verdict: 'not_found', fromSender: [second, first] },
+    { verdict: 'not_found', claimedKobo, fromSender: [second, first] },
     {
       'PUT /credits/first/handover': marked(first, 'owner'),
       'PUT /credits/second/handover': marked(second, 'owner'),
     },
   );
+}
+
+test('a payment in parts is handed over for whole', async () => {
+  await showTwo(500_000);
   await markHandedOver();
-  expect(onHandedOver.mock.calls.map(([{ id }]) => id)).toEqual(['second', 'first']);
+  expect(handedOverIds()).toEqual([['second', 'first']]);
+});
+
+test.each([
+  ['every part of a payment', 500_000, ['first', 'second']],
+  ['only its own credit, when they are not one payment', 900_000, ['first']],
+])('the sheet of one row marks %s', async (_name, claimedKobo, ids) => {
+  await showTwo(claimedKobo);
+  await press(screen.getByText('₦3,000'));
+  await fireEvent.changeText(screen.getByPlaceholderText('Two bags of rice'), 'Rice');
+  await markHandedOver();
+  expect(handedOverIds()).toEqual([ids]);
+  for (const id of ids)
+    expect(server.callsTo(`PUT /credits/${id}/handover`)).toMatchObject([
+      { body: { note: 'Rice' } },
+    ]);
 });
 
 test('the owner is stopped when the assistant marked it first', async () => {

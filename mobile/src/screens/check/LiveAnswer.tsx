@@ -38,16 +38,17 @@ interface AnsweredProps {
 
 function Answered({ answer, result, actions }: AnsweredProps): ReactElement {
   const { kind, credit, parts, others } = answer;
+  const [firstPart, ...otherParts] = parts ?? [];
   const { transaction, checkedAt } = result;
   return (
     <>
       <Stack gap="sm">
         <AnswerPanel answer={answer} now={checkedAt} />
-        {parts && (
+        {firstPart && (
           <Button
             label="Mark handed over"
             busy={actions.busyId !== undefined}
-            onPress={() => actions.handOver(...parts)}
+            onPress={() => actions.handOver([firstPart, ...otherParts])}
           />
         )}
         {credit && !credit.handover && (
@@ -55,7 +56,7 @@ function Answered({ answer, result, actions }: AnsweredProps): ReactElement {
             kind={kind === 'landed' ? 'primary' : 'secondary'}
             label={kind === 'refused' ? 'Hand over anyway' : 'Mark handed over'}
             busy={actions.busyId === credit.id}
-            onPress={() => actions.handOver(credit)}
+            onPress={() => actions.handOver([credit])}
           />
         )}
         {credit && (
@@ -63,7 +64,7 @@ function Answered({ answer, result, actions }: AnsweredProps): ReactElement {
             kind="quiet"
             compact
             label={credit.handover ? 'Change or undo' : 'Hand over with a note'}
-            onPress={() => actions.open(credit)}
+            onPress={() => actions.open([credit])}
           />
         )}
         {transaction && !credit && (
@@ -80,7 +81,8 @@ function Answered({ answer, result, actions }: AnsweredProps): ReactElement {
           <CreditRows
             credits={others.credits}
             now={checkedAt}
-            actions={parts ? { ...actions, handOver: () => actions.handOver(...parts) } : actions}
+            actions={actions}
+            areParts={!!parts}
           />
         </Section>
       )}

@@ -6,14 +6,21 @@ import { haptics } from '../../platform/haptics';
 import { handOver } from '../../services/alerts/credits';
 import { handoverWords } from './answer';
 
+/** The credits of one payment. They are marked together: one left out would land for the next customer. */
+export type Parts = [Credit, ...Credit[]];
+
 export interface HandoverActions {
-  /** Takes every part of a payment, since one left unmarked would land for the next customer. */
-  handOver: (...parts: Credit[]) => void;
+  handOver: (parts: Parts) => void;
   busyId: string | undefined;
-  /** Shows the credit's sheet, with its note. */
-  open: (credit: Credit | undefined) => void;
-  opened: Credit | undefined;
+  /** Shows the payment's sheet, with its note. */
+  open: (parts: Parts | undefined) => void;
+  opened: Parts | undefined;
 }
+
+export const changeEach = (
+  [first, ...rest]: Parts,
+  change: (id: string) => Promise<Credit>,
+): Promise<Parts> => Promise.all([change(first.id), ...rest.map(({ id }) => change(id))]);
 
 /** The first mark stands, and the screen may not have heard of the assistant's yet. */
 export function warnIfSecond({ handover }: Credit): boolean {
@@ -23,20 +30,20 @@ export function warnIfSecond({ handover }: Credit): boolean {
   return true;
 }
 
-export function useHandovers(onHandedOver: (credit: Credit) => void): HandoverActions {
-  const [opened, open] = useState<Credit>();
+export function useHandovers(onHandedOver: (parts: Parts) => void): HandoverActions {
+  const [opened, open] = useState<Parts>();
   const { mutate, isPending, variables } = useMutation({
-    mutationFn: (parts: Credit[]) => Promise.all(parts.map(({ id }) => handOver(id))),
+    mutationFn: (parts: Parts) => changeEach(parts, handOver),
     onSuccess(parts) {
       if (parts.some(warnIfSecond)) return;
       haptics.success();
-      parts.forEach((part) => onHandedOver(part));
+      onHandedOver(parts);
     },
     onError: failureNotice('Not marked as handed over'),
   });
   return {
-    handOver: (...parts) => mutate(parts),
-    busyId: isPending ? variables[0]?.id : undefined,
+    handOver: (parts) => mutate(parts),
+    busyId: isPending ? variables[0].id : undefined,
     open,
     opened,
   };

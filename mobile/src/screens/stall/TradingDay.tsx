@@ -1,4 +1,3 @@
-import type { Credit } from '@money-transfer/core/alerts/credits/api';
 import { after, DAY_MS, startOfWatDay, watDay } from '@money-transfer/core/common/time';
 import { countOf } from '@money-transfer/core/common/words';
 import { formatNairaShort } from '@money-transfer/core/money/naira';
@@ -19,9 +18,9 @@ import { Stack } from '../../components/layout/Stack';
 import { useToday } from '../../hooks/common/useToday';
 import { useDayTotals, useOpenCredits } from '../../hooks/stall/useStall';
 import type { ScreenProps } from '../../navigation/routes';
-import { creditLabel, CreditRows } from '../check/CreditRows';
+import { paymentLabel, CreditRows } from '../check/CreditRows';
 import { HandoverSheet } from '../check/HandoverSheet';
-import { useHandovers } from '../check/useHandovers';
+import { useHandovers, type Parts } from '../check/useHandovers';
 import { EveningSummary } from './EveningSummary';
 
 function Totals({ credits, inKobo, outKobo, pendingOutKobo }: DayTotals): ReactElement {
@@ -55,7 +54,7 @@ function Totals({ credits, inKobo, outKobo, pendingOutKobo }: DayTotals): ReactE
 
 function NotHandedOver({ day, credits, open }: DayTotals): ReactElement | null {
   const list = useOpenCredits(day);
-  const [settled, setSettled] = useState<Credit>();
+  const [settled, setSettled] = useState<Parts>();
   const actions = useHandovers(setSettled);
   if (credits.count === 0) return null;
   return (
@@ -71,16 +70,16 @@ function NotHandedOver({ day, credits, open }: DayTotals): ReactElement | null {
         </QueryState>
       )}
       <OlderButton label="Show earlier" query={list} />
-      {settled?.handover && (
+      {settled?.[0].handover && (
         <Callout
           icon="check"
-          message={`Handed over for ${creditLabel(settled)}.`}
+          message={`Handed over for ${paymentLabel(settled)}.`}
           action={{ label: 'Add a note, or undo', onPress: () => actions.open(settled) }}
         />
       )}
       {actions.opened && (
         <HandoverSheet
-          credit={actions.opened}
+          parts={actions.opened}
           onChanged={setSettled}
           onClose={() => actions.open(undefined)}
         />
