@@ -185,7 +185,8 @@ export async function makeRecords(world) {
   await leaveAccountsMidway(world);
   await owner.assistantLink();
   await ok(owner.api.put('/day/summary', { hour: 20 }));
-  await ok(owner.api.post('/shop'));
+  // Another user's, since shop mode takes the balance out of SMS.
+  await ok((await world.createUser()).api.post('/shop'));
   // Leaves an alert waiting to be sent.
   await world.control('switches', { sms: 'fail' });
   await owner.credit(AMOUNT_KOBO);
