@@ -1,6 +1,6 @@
 import type { ProductLine } from '@money-transfer/core/business/products';
 import { amountRule, isOnSale, type AmountName } from '@money-transfer/core/business/terms';
-import type { PaymentType, Purchase } from '@money-transfer/core/money/api/payments';
+import type { BundleTerms, PaymentType, Purchase } from '@money-transfer/core/money/api/payments';
 import type { Counterparty, Detail, Voucher } from '@money-transfer/core/money/api/transactions';
 import { amountProblem } from '@money-transfer/core/money/limits';
 import type { OrderPartner } from '@money-transfer/core/partners/common';
@@ -19,6 +19,8 @@ export interface Quote {
   feeKobo?: number;
   counterparty: Counterparty;
   detail?: Detail;
+  /** For data, the bundle as it is sold today. */
+  bundle?: BundleTerms;
   /** One of the kind's lanes. */
   lane: string;
 }

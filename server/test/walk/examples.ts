@@ -1,6 +1,7 @@
 // A good input for each call. Bad ones differ from it in one place, so they get as far as they can.
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_BUSINESS, transferCharges } from '@money-transfer/core/business/terms';
+import { BundleTerms } from '@money-transfer/core/money/api/payments';
 import { ok } from '../client';
 import { secretOf } from '../stall';
 import { PASSWORD, SIGN_IN_PIN, TRANSACTION_PIN } from '../users';
@@ -33,6 +34,7 @@ const BY_NAME = {
     ['data', 'cable', 'giftcard'].includes(type)
       ? (await owner.product(type)).priceKobo
       : AMOUNT_KOBO + (FEES_KOBO[type] ?? 0),
+  expectedBundle: async (owner) => BundleTerms.parse(await owner.product('data')),
   expectedPayoutKobo: (owner) => owner.swapPayoutKobo(),
   shopToken: async (owner) => (await ok(owner.api.post('/shop'))).shopToken,
   linkSecret: async (owner) => secretOf(await owner.assistantLink()),

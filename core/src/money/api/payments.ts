@@ -4,6 +4,7 @@ import { TrialDays } from '../../cards/trial-days';
 import { readNarration } from '../../common/fields';
 import { MAX_BATCH_LINES } from '../limits';
 import { AmountKobo, Id, NetworkId, Phone, Pin, Token, typed } from '../../common/api';
+import { Product } from './products';
 
 /** What each kind of payment buys. */
 export const PURCHASES = {
@@ -54,12 +55,29 @@ const consent = {
 };
 const single = { reference: Reference, ...consent };
 
+export const BundleTerms = Product.pick({
+  priceKobo: true,
+  allowanceMb: true,
+  validityHours: true,
+  restrictions: true,
+  bonuses: true,
+  unlimited: true,
+  speedMbps: true,
+}).partial();
+export type BundleTerms = z.infer<typeof BundleTerms>;
+
+const DataPurchase = PURCHASES.data.extend({
+  expectedBundle: BundleTerms.optional().describe(
+    'The bundle as the user saw it. Each field that is given must still be so.',
+  ),
+});
+
 export const PaymentRequest = z.discriminatedUnion(
   'type',
   [
     PURCHASES.transfer.extend(single),
     PURCHASES.airtime.extend(single),
-    PURCHASES.data.extend(single),
+    DataPurchase.extend(single),
     PURCHASES.cable.extend(single),
     PURCHASES.electricity.extend(single),
     PURCHASES.giftcard.extend(single),
@@ -72,7 +90,7 @@ export type PaymentRequest = z.infer<typeof PaymentRequest>;
 
 const TopUpLine = z.discriminatedUnion('type', [
   PURCHASES.airtime.extend({ reference: Reference }),
-  PURCHASES.data.extend({ reference: Reference }),
+  DataPurchase.extend({ reference: Reference }),
 ]);
 
 /** Several top-ups under one PIN. All are debited or none, and each settles by itself. */

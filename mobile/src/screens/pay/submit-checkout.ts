@@ -42,7 +42,7 @@ function showRefusal(checkout: Checkout, refusal: Problem): void {
   if (STALE_TERMS_CODES.includes(refusal.code)) refreshBusiness(0);
   if (refusal.code === 'price_changed' && refusal.totalKobo !== undefined) {
     const { totalKobo, feeKobo = 0, stampDutyKobo } = refusal;
-    const price = { amountKobo: totalKobo - feeKobo, feeKobo, stampDutyKobo };
+    const price = { amountKobo: totalKobo - feeKobo, feeKobo, stampDutyKobo, repriced: true };
     showCheckout({
       ...checkout,
       attempt: { ...attempt, draft: { ...attempt.draft, ...price } },

@@ -16,20 +16,22 @@ export function TopUpWarnings({ draft }: { draft: PaymentDraft }): ReactElement 
   const purchases = draftPurchases(draft).filter(
     (purchase) => purchase.type === 'airtime' || purchase.type === 'data',
   );
-  const isRoutine = !!draft.references;
-  return purchases.length > 0 ? <Warnings purchases={purchases} isRoutine={isRoutine} /> : null;
+  return purchases.length > 0 ? <Warnings purchases={purchases} draft={draft} /> : null;
 }
 
 interface WarningsProps {
   purchases: TopUpPurchase[];
-  /** A routine marks its own changes of price. */
-  isRoutine: boolean;
+  draft: PaymentDraft;
 }
 
-function Warnings({ purchases, isRoutine }: WarningsProps): ReactElement {
+function Warnings({ purchases, draft }: WarningsProps): ReactElement {
   const { saved, ownPhone } = useSavedNumbers();
   const { data: habits, dataUpdatedAt } = useHabits();
-  const bundles = useKnownBundles();
+  // The phone's catalogue may be hours old, so it serves only a draft that an older app stored.
+  const known = useKnownBundles(!draft.bundles);
+  const bundles = draft.bundles ?? known;
+  // A routine marks its own changes of price, and so does a Confirm that had to ask again.
+  const isPriceMarked = !!draft.references || draft.repriced;
   const [openedAtMs] = useState(Date.now);
 
   const names = new Map<string, string>(ownPhone ? [[ownPhone, 'your own number']] : []);
@@ -42,7 +44,7 @@ function Warnings({ purchases, isRoutine }: WarningsProps): ReactElement {
   const warnings = [
     ...purchases.flatMap((purchase) => {
       const bundle = bundleOf(purchase);
-      return bundle ? bundleWarnings(bundle, purchase.phone, isRoutine ? [] : recent) : [];
+      return bundle ? bundleWarnings(bundle, purchase.phone, isPriceMarked ? [] : recent) : [];
     }),
     ...mistakeWarnings(purchases, { recent, names, now }),
   ];

@@ -17,6 +17,10 @@ import type { Change } from '../../stores/checkout';
 export const withReplacement = ({ replacement, ...topUp }: TopUp): TopUp | undefined =>
   replacement && { ...topUp, bundle: replacement, amountKobo: replacement.priceKobo };
 
+/** Whether a refusal means that a bundle is no longer as it was shown. */
+export const isStaleBundle = (code: string): boolean =>
+  code === 'product_withdrawn' || code === 'bundle_changed';
+
 /** Gives `buy(topUp)`, which opens Confirm. For a withdrawn bundle, Confirm offers the nearest. */
 export function useBuyTopUp(): (topUp: TopUp) => void {
   const { nameOf } = useSavedNumbers();
@@ -34,6 +38,7 @@ export function useBuyTopUp(): (topUp: TopUp) => void {
     pay(
       {
         purchase: purchaseOf(topUp),
+        bundles: bundle && [bundle],
         amountKobo,
         rows: [
           { label: 'Recipient', value: recipient },
@@ -61,10 +66,13 @@ export function useBuyTopUp(): (topUp: TopUp) => void {
   async function recover({ code, message }: Problem): Promise<void> {
     refreshPrices();
     const [today] =
-      code === 'product_withdrawn' && confirming.current
+      isStaleBundle(code) && confirming.current
         ? await quoteLines([purchaseOf(confirming.current)], { keepNetworks: true }).catch(() => [])
         : [];
-    if (today) buy(today);
+    if (today?.bundle?.active && code === 'bundle_changed') {
+      const now = `It is now ${describeBundle(today.bundle)}. Nothing was paid.`;
+      confirm(today, { title: 'The bundle has changed', message: now });
+    } else if (today) buy(today);
     else notify.warning('Nothing was paid', message);
   }
 

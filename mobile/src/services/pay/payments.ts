@@ -1,7 +1,8 @@
 import type { Delay } from '@money-transfer/core/money/api/delays';
-import type { Purchase } from '@money-transfer/core/money/api/payments';
+import type { BundleTerms, Purchase } from '@money-transfer/core/money/api/payments';
 import type { Transaction } from '@money-transfer/core/money/api/transactions';
 import type { ReceiptRow } from '@money-transfer/core/money/receipt';
+import type { Bundle } from '@money-transfer/core/top-ups/bundles';
 import { v4 as newReference } from 'uuid';
 import { api } from '../client/client';
 
@@ -14,6 +15,10 @@ export type PaymentDraft = {
   /** The part of the fee that is stamp duty. */
   stampDutyKobo?: number;
   warnings?: string[];
+  /** Its data bundles as they were shown. The server sells them on no other terms. */
+  bundles?: Bundle[];
+  /** The server has given a new total, so the prices in `bundles` are out of date. */
+  repriced?: boolean;
   /** Given when the server has chosen them, so that no other phone pays the same thing. */
   references?: PaymentAttempt['references'];
 } & ({ purchase: Purchase } | { lines: Purchase<'airtime' | 'data'>[] });
@@ -38,15 +43,33 @@ export function newAttempt(draft: PaymentDraft): PaymentAttempt {
 
 export const listDelays = async (): Promise<Delay[]> => (await api('GET /payments/delays')).items;
 
+function termsShown(draft: PaymentDraft, purchase: Purchase): { expectedBundle?: BundleTerms } {
+  const bundle =
+    purchase.type === 'data' && draft.bundles?.find(({ id }) => id === purchase.productId);
+  if (!bundle) return {};
+  const { allowanceMb, validityHours, restrictions, bonuses, unlimited, speedMbps } = bundle;
+  const terms = { allowanceMb, validityHours, restrictions, bonuses, unlimited, speedMbps };
+  return { expectedBundle: draft.repriced ? terms : { ...terms, priceKobo: bundle.priceKobo } };
+}
+
 export async function sendPayment(
   { draft, references }: PaymentAttempt,
   pin: string,
 ): Promise<Transaction[]> {
   const consent = { pin, expectedTotalKobo: draftTotalKobo(draft) };
   if ('purchase' in draft) {
-    const body = { ...consent, ...draft.purchase, reference: references[0] };
+    const body = {
+      ...consent,
+      ...draft.purchase,
+      ...termsShown(draft, draft.purchase),
+      reference: references[0],
+    };
     return [await api('POST /payments', { body })];
   }
-  const lines = draft.lines.map((line, index) => ({ ...line, reference: references[index] ?? '' }));
+  const lines = draft.lines.map((line, index) => ({
+    ...line,
+    ...termsShown(draft, line),
+    reference: references[index] ?? '',
+  }));
   return (await api('POST /payments/batch', { body: { ...consent, lines } })).items;
 }

@@ -20,7 +20,14 @@ import type { Payer, PaymentKind } from '../payment-kind';
 import { accept, type Acceptance } from './accept';
 import { orderQueue } from './dispatch';
 import { paymentIdOf } from './payment-id';
-import { fingerprintOf, priceLine, refusalOf, requireExpectedTotal, type Line } from './pricing';
+import {
+  fingerprintOf,
+  priceLine,
+  refusalOf,
+  requireExpectedBundles,
+  requireExpectedTotal,
+  type Line,
+} from './pricing';
 
 export interface Checkout {
   pin: string;
@@ -65,6 +72,7 @@ async function price(
 ): Promise<Priced> {
   const debits = await Promise.all(lines.map((line) => priceLine(deps, payer, line)));
   requireExpectedTotal(debits, expectedTotalKobo);
+  requireExpectedBundles(debits, lines);
   const spend = {
     amountKobo: sumKobo(debits.map(({ amountKobo }) => amountKobo)),
     dailyMaxKobo: deps.business.limits.dailyMaxKobo,

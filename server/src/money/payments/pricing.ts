@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import type { Purchase } from '@money-transfer/core/money/api/payments';
+import { isDeepStrictEqual } from 'node:util';
+import { BundleTerms, type Purchase } from '@money-transfer/core/money/api/payments';
 import { formatNaira, sumKobo } from '@money-transfer/core/money/naira';
 import { limitProblem } from '@money-transfer/core/money/spending-limits';
 import { netBalanceKobo } from '@money-transfer/core/money/wallet';
@@ -22,6 +23,7 @@ import { chargeMoves } from '../ledger/accounts';
 export interface Line {
   reference: string;
   purchase: Purchase;
+  expectedBundle?: BundleTerms;
   /** Where the line sits in its request, such as `lines.2`, when it is one of several. */
   path?: string;
 }
@@ -40,6 +42,7 @@ export interface Debit {
   amountKobo: number;
   feeKobo: number;
   stampDutyKobo: number;
+  bundle?: BundleTerms;
 }
 
 export async function priceLine(deps: MoneyDeps, payer: Payer, line: Line): Promise<Debit> {
@@ -53,7 +56,7 @@ export async function priceLine(deps: MoneyDeps, payer: Payer, line: Line): Prom
     if (kind.soldAs) requireOnSale(deps, kind.soldAs);
     const id = paymentIdOf(payer.userId, reference);
     const quote = await kind.price(deps, payer, purchase, id);
-    const { amountKobo, feeKobo = 0, counterparty, detail, lane } = quote;
+    const { amountKobo, feeKobo = 0, counterparty, detail, bundle, lane } = quote;
     requireAmount(deps, 'payment', amountKobo);
     requireOpenLane(deps, lane);
 
@@ -76,7 +79,8 @@ export async function priceLine(deps: MoneyDeps, payer: Payer, line: Line): Prom
         detail,
       },
     };
-    return { kind, posting, amountKobo, feeKobo, stampDutyKobo: detail?.stampDutyKobo ?? 0 };
+    const stampDutyKobo = detail?.stampDutyKobo ?? 0;
+    return { kind, posting, amountKobo, feeKobo, stampDutyKobo, bundle };
   } catch (error) {
     if (error instanceof Refusal && path) {
       error.problem.field = [path, error.problem.field].filter(Boolean).join('.');
@@ -95,6 +99,24 @@ export function requireExpectedTotal(debits: Debit[], expectedTotalKobo: number)
     totalKobo,
     feeKobo: sumOf('feeKobo'),
     stampDutyKobo: sumOf('stampDutyKobo'),
+  });
+}
+
+const TERMS = BundleTerms.keyof().options;
+
+/** The total hides a plan that shrank at the same price, and two prices whose changes cancel out. */
+export function requireExpectedBundles(debits: Debit[], lines: Line[]): void {
+  const changed = lines.find(({ expectedBundle = {} }, index) =>
+    TERMS.some(
+      (term) =>
+        term in expectedBundle &&
+        !isDeepStrictEqual(expectedBundle[term], debits[index]?.bundle?.[term]),
+    ),
+  );
+  if (!changed) return;
+  const message = "A bundle's price or terms have changed. Check it, then pay again.";
+  throw new Refusal(409, 'bundle_changed', message, {
+    field: [changed.path, 'productId'].filter(Boolean).join('.'),
   });
 }
 

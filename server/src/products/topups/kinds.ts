@@ -59,6 +59,7 @@ export const dataKind: PaymentKind<'data'> = {
         allowanceMb: bundle.allowanceMb ?? undefined,
         validityHours: bundle.validityHours ?? undefined,
       },
+      bundle,
       lane: network,
     };
   },

@@ -13,6 +13,7 @@ import { clearDraftList, useDraftList } from '../../../stores/top-up-list';
 import { useSavedNumbers } from '../../../hooks/topups/useSavedNumbers';
 import { usePayment } from '../../../hooks/pay/usePayment';
 import { refreshPrices } from '../../../hooks/topups/useTopUps';
+import { isStaleBundle } from '../useBuyTopUp';
 
 export const describeLine = (line: TopUp): string =>
   `${NETWORK_NAMES[line.network]} ${line.bundle ? describeBundle(line.bundle) : topUpLabel(line)}`;
@@ -58,7 +59,7 @@ export function useListCheckout(): ListCheckout {
     const line = lines[Number(field?.split('.')[1])];
     if (line) setRefused({ line, message });
     notify.warning('Nothing was paid', message);
-    if (code === 'product_withdrawn') requote();
+    if (isStaleBundle(code)) requote();
   }
 
   const pay = usePayment({ onSent: clearDraftList, onRepriced: requote, onRefused: showRefusal });
@@ -76,6 +77,7 @@ export function useListCheckout(): ListCheckout {
     confirm: () =>
       pay({
         lines: lines.map(purchaseOf),
+        bundles: lines.flatMap(({ bundle }) => bundle ?? []),
         amountKobo: totalKobo,
         // Without bundles' prices, which would go stale if Confirm had to ask again.
         rows: lines.map((line) => ({

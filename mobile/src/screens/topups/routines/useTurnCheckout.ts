@@ -29,10 +29,11 @@ export function useTurnCheckout(id: string): TurnCheckout {
   const [busy, setBusy] = useState(false);
   const pay = usePayment({
     onRepriced: () => void confirm(REPRICED),
-    onRefused: ({ code, message }) =>
-      code === 'product_withdrawn'
-        ? void confirm(REPRICED)
-        : notify.warning('Nothing was paid', message),
+    onRefused({ code, message }) {
+      if (code === 'product_withdrawn') void confirm(REPRICED);
+      else if (code === 'bundle_changed') void confirm({ title: 'Nothing was paid', message });
+      else notify.warning('Nothing was paid', message);
+    },
   });
 
   function show({ lines: all, totalKobo }: Routine, change?: Change): void {
@@ -46,6 +47,7 @@ export function useTurnCheckout(id: string): TurnCheckout {
     pay(
       {
         lines: lines.map(purchaseOf),
+        bundles: lines.flatMap(({ bundle }) => bundle ?? []),
         references: [first, ...others],
         amountKobo: totalKobo,
         warnings: [...new Set([...changes, leftOutSentence(missing, labelOf) ?? []].flat())],

@@ -5,6 +5,7 @@ import { DAY_MS, MINUTE_MS } from '@money-transfer/core/common/time';
 import { describe, expect, it } from 'vitest';
 import { ok } from '../../../../test/harness';
 import {
+  batch,
   bundle,
   DAD,
   data,
@@ -74,6 +75,57 @@ describe('the catalogue', () => {
     expect(await ok(user.pay(earlier))).toMatchObject({ id });
     expect(await get(user, `again/${id}`)).toMatchObject({ phone: MUM, amountKobo: naira(1_650) });
     expect(await user.balanceKobo()).toBe(naira(48_500));
+  });
+
+  it('refuses a list whose changes of price cancel out', async () => {
+    const user = await richUser();
+    const shown = [await bundle(user), await bundle(user, 'mtn-2765mb-720h')];
+    await world.control('bundles', { code: shown[0].code, priceKobo: naira(1_600) });
+    await world.control('bundles', { code: shown[1].code, priceKobo: naira(1_900) });
+    const pay = (bundles) => {
+      const lines = bundles.map((it) => ({
+        type: 'data',
+        phone: MUM,
+        productId: it.id,
+        expectedBundle: it,
+      }));
+      return user.api.post('/payments/batch', batch(lines, 3_500));
+    };
+
+    expect(await pay(shown)).toMatchObject({
+      status: 409,
+      body: { code: 'bundle_changed', field: 'lines.0.productId' },
+    });
+    expect(await user.balanceKobo()).toBe(naira(50_000));
+    await ok(pay([await bundle(user), await bundle(user, shown[1].code)]));
+  });
+
+  it.each([
+    { allowanceMb: 4096 },
+    { validityHours: 1440 },
+    { restrictions: ['night'] },
+    { bonuses: [{ use: 'night', allowanceMb: 1 }] },
+    { unlimited: true },
+    { speedMbps: 20 },
+  ])('refuses a bundle that was shown with %j, unless it is a resend', async (former) => {
+    const user = await richUser();
+    const today = await bundle(user);
+    const body = data(user, today);
+    const stale = { ...body, expectedBundle: { ...today, ...former } };
+    expect(await user.pay(stale)).toMatchObject({
+      status: 409,
+      body: { code: 'bundle_changed', field: 'productId' },
+    });
+
+    const { id } = await paid(user, { ...body, expectedBundle: today });
+    for (const resend of [stale, body]) expect(await ok(user.pay(resend))).toMatchObject({ id });
+    expect(await user.balanceKobo()).toBe(naira(48_500));
+  });
+
+  it('sells a bundle with bonuses on the terms that it lists', async () => {
+    const user = await richUser();
+    const split = (await products(user, 'category=data')).find(({ bonuses }) => bonuses.length > 1);
+    expect((await user.pay({ ...data(user, split), expectedBundle: split })).status).toBe(200);
   });
 
   it('offers the nearest bundle in place of a withdrawn one', async () => {
