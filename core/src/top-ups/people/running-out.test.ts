@@ -28,12 +28,12 @@ it('orders people by who runs out first, and joins the numbers that share a name
 });
 
 it.each([
-  [-100, 'ended on 6 Mar 2027', false],
+  [-100, 'ended on 6\u00A0Mar\u00A02027', false],
   [-23, 'ended yesterday', true],
   [1, 'should end today', true],
   [3, 'should end tomorrow', true],
   [27, 'should end in 2 days', false],
-  [240, 'should end on 20 Mar 2027', false],
+  [240, 'should end on 20\u00A0Mar\u00A02027', false],
 ])('%i hours from ten at night in Lagos, data %s', (hours, words, isUrgent) => {
   expect([describeEnd(ending(hours), now), isRunningOut(ending(hours), now)]).toEqual([
     words,

@@ -52,6 +52,8 @@ export function describeEnd({ endsAt, pending }: DataStatus, now: Date): string 
   if (pending) return 'is on its way';
   const days = daysUntil(endsAt, now);
   const day = ['yesterday', 'today', 'tomorrow'][days + 1];
-  if (new Date(endsAt) <= now) return `ended ${day ?? `on ${formatDay(endsAt)}`}`;
-  return `should end ${day ?? (days < 7 ? `in ${days} days` : `on ${formatDay(endsAt)}`)}`;
+  // It ends a row's title, which wraps, so the date is held together.
+  const date = `on ${formatDay(endsAt).replaceAll(' ', '\u00A0')}`;
+  if (new Date(endsAt) <= now) return `ended ${day ?? date}`;
+  return `should end ${day ?? (days < 7 ? `in ${days} days` : date)}`;
 }
