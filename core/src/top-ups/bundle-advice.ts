@@ -28,13 +28,17 @@ export interface Bought {
 
 export type Cheaper = Omit<Saving, 'phone' | 'network'>;
 
+/** An unlimited plan can be counted on only as far as its fair-use limit. */
+const assuredMb = (bundle: Bundle): number =>
+  Math.min(anytimeMb(bundle), bundle.allowanceMb ?? Infinity);
+
 function replaceAll(run: Bought[], cheapestFirst: Bundle[]): Cheaper | undefined {
   const startMs = Math.min(...run.map(({ boughtAt }) => boughtAt.getTime()));
   const endMs = Math.max(...run.map((it) => it.boughtAt.getTime() + it.validityHours * HOUR_MS));
   const allowanceMb = run.reduce((total, it) => total + it.allowanceMb, 0);
   const paidKobo = sumKobo(run.map((it) => it.paidKobo));
   const bundle = cheapestFirst.find(
-    (it) => anytimeMb(it) >= allowanceMb && (it.validityHours ?? 0) * HOUR_MS >= endMs - startMs,
+    (it) => assuredMb(it) >= allowanceMb && (it.validityHours ?? 0) * HOUR_MS >= endMs - startMs,
   );
   // If the small ones have become cheaper since, the old sum is no guide to what to buy.
   const toBeatKobo = Math.min(paidKobo, sumKobo(run.map((it) => it.todayKobo)));

@@ -232,6 +232,7 @@ describe('a cheaper plan', () => {
     ['there was one purchase', [weekly(1)], plan(9, 30, 100)],
     ['it has less data', month, plan(1.9, 30, 100)],
     ['only its bonus makes up the data', month, plan(1, 30, 100, { bonuses })],
+    ['it is unlimited, with less fair use', month, plan(1, 30, 100, { unlimited: true })],
     ['it ends sooner', month, plan(9, 13, 100)],
     ['it costs the same', month, plan(9, 30, 2_400)],
     ['it is for routers', month, plan(9, 30, 100, { restrictions: ['router'] })],
