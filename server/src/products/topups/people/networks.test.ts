@@ -64,6 +64,19 @@ it('learns a network from a delivery, and not from a failure or a reversal', asy
   expect(await networkOfMum(user)).toBe('mtn');
 });
 
+it('keeps a network through a reversal for as long as another delivery bears it out', async () => {
+  const user = await richUser();
+  await airtimeOn(user, 'mtn');
+  await world.advance(SECOND_MS);
+  const deliveries = [await airtimeOn(user, 'airtel'), await airtimeOn(user, 'airtel')];
+  const networks = [];
+  for (const { id } of deliveries) {
+    await world.control('notice', { transactionId: id, outcome: 'failed' });
+    networks.push(await networkOfMum(user));
+  }
+  expect(networks).toEqual(['airtel', 'mtn']);
+});
+
 it('keeps an edit that was made while an older purchase was on its way', async () => {
   const user = await richUser();
   await world.control('top-ups', { mtn: 'stuck' });

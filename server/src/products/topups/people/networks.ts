@@ -89,11 +89,23 @@ export const savedNumbers: Recipients = {
     WHERE (kept.network_set_at > excluded.network_set_at) IS NOT TRUE`,
 };
 
-const restoreNetwork = statement(`
-  UPDATE top_up_numbers SET network = former_network, network_set_by = NULL, as_guessed = false
-  WHERE user_id = $1 AND phone = $2 AND network_set_by = $3`);
+const creditLaterDelivery = statement<{ networkSetBy: string | null }>(`
+  UPDATE top_up_numbers AS kept SET network_set_by = (
+    SELECT id FROM transactions
+    WHERE user_id = $1 AND type IN ('airtime', 'data') AND created_at >= kept.network_set_at
+      AND id <> $3 AND status = 'successful'
+      AND counterparty ->> 'phone' = $2 AND counterparty ->> 'network' = kept.network
+    LIMIT 1
+  )
+  WHERE user_id = $1 AND phone = $2 AND network_set_by = $3 RETURNING network_set_by`);
 
-/** A delivery that was reversed proves nothing. */
+const restoreNetwork = statement(`
+  UPDATE top_up_numbers SET network = former_network, as_guessed = false
+  WHERE user_id = $1 AND phone = $2`);
+
+/** A delivery that was reversed proves nothing, but a later one on that network still does. */
 export async function unlearnNetwork(tx: Tx, _now: Date, payment: TransactionRow): Promise<void> {
-  await restoreNetwork(tx, payment.userId, payment.counterparty.phone, payment.id);
+  const { id, userId, counterparty } = payment;
+  const [learnt] = await creditLaterDelivery(tx, userId, counterparty.phone, id);
+  if (learnt && !learnt.networkSetBy) await restoreNetwork(tx, userId, counterparty.phone);
 }
