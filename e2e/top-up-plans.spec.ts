@@ -129,6 +129,9 @@ for (const [width, height, least] of [
     const user = await createUser(FUNDED);
     await buyData(user, MUM);
     await page.setViewportSize({ width, height });
+    // Failures in other tests on this demo would add a warning about the network.
+    const allWell = { mtn: 'ok', airtel: 'ok', glo: 'ok', '9mobile': 'ok' };
+    await page.route('**/top-ups/health', (route) => route.fulfill({ json: allWell }));
     await openApp(page, user);
     await button(page, 'Data').click();
     await expect(buyAgainCard(page, '0803 555 0101')).toBeVisible();

@@ -31,12 +31,10 @@ export function answerError(
   const refusal = asRefusal(error);
   if (!refusal) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-    reply
-      .code(500)
-      .send({
-        code: 'server_error',
-        message: 'Something went wrong on our side. Check whether it went through, then try again.',
-      });
+    reply.code(500).send({
+      code: 'server_error',
+      message: 'Something went wrong on our side. Check whether it went through, then try again.',
+    });
     return;
   }
   const { retryAfterSeconds } = refusal.problem;
