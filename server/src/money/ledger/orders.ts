@@ -71,7 +71,7 @@ export interface NewOrders {
   lane: string;
   oldestAt: Date;
   count: number;
-  /** How many of them were there at `countedAt`. */
+  /** How many of them were there at `countedAt`. One that was sent to the back has not left. */
   remaining: number;
 }
 
@@ -86,6 +86,6 @@ export const countNewOrders: (
     SELECT due_at AS oldest_at FROM orders WHERE ${QUEUE_LANE} = lane_name AND due_at <= $2
     ORDER BY due_at LIMIT 1
   ) AS oldest, LATERAL (
-    SELECT count(*)::int AS count, count(*) FILTER (WHERE due_at <= $3)::int AS remaining
+    SELECT count(*)::int AS count, count(*) FILTER (WHERE created_at <= $3)::int AS remaining
     FROM orders WHERE ${QUEUE_LANE} = lane_name AND due_at >= oldest_at
   ) AS tally`);
