@@ -176,7 +176,13 @@ export function createTraffic(clock: Clock, maxOpen: number, timeoutMs: number):
     return { downMs: isDown ? nowMs() - Math.max(firstAtMs, inUseSinceMs) : 0, pausedMs };
   }
 
-  const isShut = (purpose: Purpose): boolean => openOnLanes >= maxOpen || pausedForMs(purpose) > 0;
+  // A slot and a lease can be granted the same room, so the limits are held at the call too.
+  function isShut(purpose: Purpose): boolean {
+    const { lane, isQuery } = purpose;
+    const openOnLane = lane === undefined ? 0 : flowOf(lane, isQuery).concurrency.open;
+    const isFull = openOnLane >= Math.max(1, Math.floor(maxOpen * LANE_SHARE));
+    return isFull || openOnLanes >= maxOpen || pausedForMs(purpose) > 0;
+  }
 
   return { grant, isShut, awaitTurn, send, stallOf };
 }
